@@ -1,0 +1,71 @@
+import type { Chances } from "./types";
+
+export function zeros(length: number): number[] {
+  return new Array<number>(length).fill(0);
+}
+
+/** The chances of each total of `count` dice. */
+export function diceChances(count: number, sides: number): Chances {
+  let chances: Chances = [1];
+  for (let rolled = 1; rolled <= count; rolled++) {
+    const highest = rolled * sides;
+    const next = zeros(highest + 1);
+    // A sliding sum is accurate only while it rises, so the falling half mirrors it.
+    let window = 0;
+    for (let low = rolled, high = highest; low <= high; low++, high--) {
+      if (low <= chances.length) window += chances[low - 1];
+      if (low > sides) window -= chances[low - sides - 1];
+      next[low] = next[high] = window / sides;
+    }
+    chances = next;
+  }
+  return chances;
+}
+
+/** The chances of what is left when each unit of the amount survives with chance `keep`. */
+export function thin(chances: Chances, keep: number): Chances {
+  const last = chances.length - 1;
+  const lose = 1 - keep;
+  const result = zeros(last + 1);
+  for (let amount = last; amount >= 0; amount--) {
+    for (let kept = last - amount; kept > 0; kept--) {
+      result[kept] = result[kept] * lose + result[kept - 1] * keep;
+    }
+    result[0] = result[0] * lose + chances[amount];
+  }
+  return result;
+}
+
+/** The chances of each number of successes among `count` dice. */
+export function successChances(count: number, success: number): Chances {
+  const certain = zeros(count + 1);
+  certain[count] = 1;
+  return thin(certain, success);
+}
+
+/** The chances of the sum of two independent amounts, with all above `cap` counted as `cap`. */
+export function addCapped(first: Chances, second: Chances, cap: number): Chances {
+  const result = zeros(Math.min(cap, first.length + second.length - 2) + 1);
+  for (let a = 0; a < first.length; a++) {
+    const chance = first[a];
+    if (chance === 0) continue;
+    for (let b = 0; b < second.length; b++) result[a + b < cap ? a + b : cap] += chance * second[b];
+  }
+  return result;
+}
+
+/** The mean amount, with all above `cap` counted as `cap`. */
+export function meanOf(chances: Chances, cap: number = chances.length): number {
+  let mean = 0;
+  for (let amount = chances.length - 1; amount > 0; amount--) {
+    mean += (amount < cap ? amount : cap) * chances[amount];
+  }
+  return mean;
+}
+
+/** The chance of each amount or more. */
+export function atLeast(chances: Chances): Chances {
+  const result = chances.slice();
+  for (let amount = result.length - 2; amount >= 0; amount--) result[amount] += result[amount + 1];
+  return result;
+}

@@ -1,0 +1,102 @@
+import type { Chances, Rng } from "./types";
+
+export function mulberry32(seed: number): Rng {
+  let state = seed | 0;
+  return () => {
+    state = (state + 0x6d2b79f5) | 0;
+    let bits = Math.imul(state ^ (state >>> 15), state | 1);
+    bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
+    return ((bits ^ (bits >>> 14)) >>> 0) / 4294967296;
+  };
+}
+
+/** How many of `trials` succeed, in a time that does not grow with `trials`. */
+export function drawBinomial(trials: number, chance: number, rng: Rng): number {
+  if (trials === 0 || chance <= 0) return 0;
+  if (chance > 0.5) return trials - drawBinomial(trials, 1 - chance, rng);
+  return trials * chance < 10
+    ? binomialByInversion(trials, chance, rng)
+    : binomialByRejection(trials, chance, rng);
+}
+
+function binomialByInversion(trials: number, chance: number, rng: Rng): number {
+  const odds = chance / (1 - chance);
+  let mass = (1 - chance) ** trials;
+  let rest = rng() - mass;
+  let successes = 0;
+  while (rest >= 0 && successes < trials) {
+    mass *= (odds * (trials - successes)) / ++successes;
+    rest -= mass;
+  }
+  return successes;
+}
+
+// Hörmann's transformed rejection with squeeze (BTRS), exact for a mean of 10 or more.
+function binomialByRejection(trials: number, chance: number, rng: Rng): number {
+  const deviation = Math.sqrt(trials * chance * (1 - chance));
+  const width = 1.15 + 2.53 * deviation;
+  const tail = -0.0873 + 0.0248 * width + 0.01 * chance;
+  const centre = trials * chance + 0.5;
+  const squeeze = 0.92 - 4.2 / width;
+  for (;;) {
+    const across = rng() - 0.5;
+    const height = rng();
+    const edge = 0.5 - (across < 0 ? -across : across);
+    const successes = Math.floor(((2 * tail) / edge + width) * across + centre);
+    if (successes < 0 || successes > trials) continue;
+    if (edge >= 0.07 && height <= squeeze) return successes;
+    const mode = Math.floor((trials + 1) * chance);
+    const hat = ((2.83 + 5.1 / width) * deviation) / (tail / (edge * edge) + width);
+    const logMassOverMode =
+      logFactorial(mode) +
+      logFactorial(trials - mode) -
+      logFactorial(successes) -
+      logFactorial(trials - successes) +
+      (successes - mode) * Math.log(chance / (1 - chance));
+    if (Math.log(height * hat) <= logMassOverMode) return successes;
+  }
+}
+
+const SMALL_LOG_FACTORIALS = [0];
+for (let n = 1; n < 32; n++) SMALL_LOG_FACTORIALS.push(SMALL_LOG_FACTORIALS[n - 1] + Math.log(n));
+const HALF_LOG_TWO_PI = Math.log(2 * Math.PI) / 2;
+
+function logFactorial(n: number): number {
+  if (n < 32) return SMALL_LOG_FACTORIALS[n];
+  // Stirling's series, good to 1e-10 from 32 up.
+  return (n + 0.5) * Math.log(n) - n + HALF_LOG_TWO_PI + (1 / 12 - 1 / (360 * n * n)) / n;
+}
+
+/** The total of `count` dice, by drawing how many show each face. */
+export function drawDiceTotal(count: number, sides: number, rng: Rng): number {
+  let total = 0;
+  for (let face = sides, unread = count; unread > 0; face--) {
+    const showing = drawBinomial(unread, 1 / face, rng);
+    total += showing * face;
+    unread -= showing;
+  }
+  return total;
+}
+
+export function drawAmount(chances: Chances, rng: Rng): number {
+  let amount = chances.length - 1;
+  for (let rest = rng() - chances[amount]; rest >= 0 && amount > 0;) rest -= chances[--amount];
+  return amount;
+}
+
+/** Shares `iterations` among the amounts as independent draws would, counting none above `cap`. */
+export function drawCounts(chances: Chances, iterations: number, cap: number, rng: Rng): number[] {
+  const last = Math.min(cap, chances.length - 1);
+  const counts: number[] = [];
+  let undrawn = iterations;
+  let restChance = 1;
+  for (let amount = 0; amount < last && undrawn > 0; amount++) {
+    const chance = chances[amount];
+    const count = chance < restChance ? drawBinomial(undrawn, chance / restChance, rng) : undrawn;
+    counts.push(count);
+    undrawn -= count;
+    restChance -= chance;
+  }
+  if (undrawn > 0) counts.push(undrawn);
+  return counts;
+}

@@ -1,0 +1,37 @@
+const modules = "<rootDir>/node_modules";
+const untranspiled = "immer|@gorhom|@reduxjs/toolkit|react-redux|@shopify/flash-list";
+
+function onPhone(platform) {
+  const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/{components,state,storage,views}/**/*.test.{ts,tsx}"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/testing/phoneSetup.js"],
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", `(?!(${untranspiled}|`),
+    ),
+    moduleNameMapper: {
+      "^lucide-react-native/icons/(.*)$": `${modules}/lucide-react-native/dist/cjs/icons/$1.js`,
+      // Load worklet libraries from src, as Metro does: their CommonJS builds workletize wrongly.
+      "^(@gorhom/bottom-sheet|react-native-(?:draggable-flatlist|gesture-handler))$": `${modules}/$1/src`,
+      "^react-native-gesture-handler/ReanimatedSwipeable$": `${modules}/react-native-gesture-handler/src/components/ReanimatedSwipeable`,
+    },
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "logic",
+      testMatch: ["<rootDir>/{engine,models,tools,transfer,utils}/**/*.test.ts"],
+      // Looking these up through Jest's sandbox makes the dice-heavy tests several times slower.
+      sandboxInjectedGlobals: ["Math"],
+    },
+    onPhone("ios"),
+    onPhone("android"),
+  ],
+};
