@@ -1,0 +1,112 @@
+// Tournament Mode's state. It lies over the saved profiles and never changes them.
+import type { Attacker, Defender, Kind } from "./profile";
+import type { Phase, Ruleset, Situation } from "./simulation";
+import type { Weapon } from "./weapon";
+
+export interface UnitChanges {
+  models?: number;
+  phase?: Phase;
+  weapons?: Record<string, { enabled?: boolean; count?: number }>;
+}
+
+export type QuickStats = Pick<
+  Defender,
+  "toughness" | "save" | "invuln" | "woundsPerModel" | "models" | "fnp"
+>;
+
+export interface Game {
+  picked: Record<Kind, string | null>;
+  recent: Record<Kind, string[]>;
+  armyTag: Record<Kind, string | null>;
+  situation: Situation;
+  /** By attacker id. */
+  units: Record<string, UnitChanges>;
+  /** By defender id. */
+  targets: Record<string, { woundsLost?: number; keywords?: string[] }>;
+  quickStats: QuickStats;
+}
+
+/** One attacker and one defender as they stand on the table. */
+export interface Duel {
+  situation: Situation;
+  attacker: Attacker;
+  defender: Defender;
+}
+
+export const QUICK_TARGET_ID = "quick-target";
+
+export function newGame(ruleset: Ruleset): Game {
+  return {
+    picked: { attacker: null, defender: null },
+    recent: { attacker: [], defender: [] },
+    armyTag: { attacker: null, defender: null },
+    situation: { ruleset },
+    units: {},
+    targets: {},
+    quickStats: { toughness: 4, save: 3, invuln: null, woundsPerModel: 2, models: 5, fnp: null },
+  };
+}
+
+export function quickTarget(stats: QuickStats): Defender {
+  return {
+    ...stats,
+    id: QUICK_TARGET_ID,
+    name: "Quick target",
+    points: null,
+    tags: [],
+    keywords: [],
+    minusOneDamage: false,
+    halfDamage: false,
+    minusOneToHit: false,
+    minusOneToWound: false,
+    createdAt: "",
+    updatedAt: "",
+  };
+}
+
+export function hasBothKinds({ weapons }: Attacker): boolean {
+  return weapons.some((weapon) => weapon.kind !== weapons[0].kind);
+}
+
+/** A unit's survivors can carry no more of a weapon each than they did at full strength. */
+function countCarried({ count }: Weapon, models: number, modelsLeft: number): number {
+  return count === null ? modelsLeft : Math.min(count, Math.ceil(count / models) * modelsLeft);
+}
+
+export function fieldedAttacker(attacker: Attacker, changes: UnitChanges = {}): Attacker {
+  const models = Math.min(changes.models ?? attacker.models, attacker.models);
+  const weapons = attacker.weapons.map((weapon) => ({
+    ...weapon,
+    count: countCarried(weapon, attacker.models, models),
+    ...changes.weapons?.[weapon.id],
+  }));
+  return { ...attacker, models, weapons };
+}
+
+/** At least one wound stays, also when the profile has shrunk since the casualties were taken. */
+export function woundsLostBy(defender: Defender, game: Pick<Game, "targets">): number {
+  const lost = game.targets[defender.id]?.woundsLost ?? 0;
+  return Math.min(lost, defender.models * defender.woundsPerModel - 1);
+}
+
+export function survivors({ models, woundsPerModel }: Defender, woundsLost: number) {
+  return {
+    models: models - Math.floor(woundsLost / woundsPerModel),
+    hurtModelWounds: woundsPerModel - (woundsLost % woundsPerModel),
+    wounds: models * woundsPerModel - woundsLost,
+  };
+}
+
+export function duelOf(game: Game, attacker: Attacker, defender: Defender): Duel {
+  const changes = game.units[attacker.id];
+  const keywords = game.targets[defender.id]?.keywords ?? [];
+  return {
+    situation: {
+      ...game.situation,
+      phase: changes?.phase ?? (hasBothKinds(attacker) ? "shooting" : "all"),
+      woundsLost: { [defender.id]: woundsLostBy(defender, game) },
+    },
+    attacker: fieldedAttacker(attacker, changes),
+    defender: { ...defender, keywords: [...defender.keywords, ...keywords] },
+  };
+}

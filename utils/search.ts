@@ -1,0 +1,60 @@
+import type { Profile } from "../models/profile";
+
+const APOSTROPHES = /['‘’‛ʼ′`´]/g;
+const NOT_ASCII = /[\u0080-\uffff]/;
+const ACCENTS = /[\u0300-\u036f]/g;
+
+/** Text without its letter case, accents and apostrophes. */
+export function fold(text: string): string {
+  const plain = text.toLowerCase().replace(APOSTROPHES, "");
+  // On phones normalize calls into the operating system, so plain names skip it.
+  return NOT_ASCII.test(plain) ? plain.normalize("NFD").replace(ACCENTS, "") : plain;
+}
+
+export function sortedBy<T>(items: readonly T[], label: (item: T) => string): T[] {
+  return items
+    .map((item) => ({ item, key: fold(label(item)) }))
+    .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
+    .map(({ item }) => item);
+}
+
+/** Caches by the list itself, which the store replaces whenever a profile changes. */
+function perList<T>(derive: (profiles: readonly Profile[]) => T) {
+  const cache = new WeakMap<readonly Profile[], T>();
+  return (profiles: readonly Profile[]): T => {
+    const value = cache.get(profiles) ?? derive(profiles);
+    cache.set(profiles, value);
+    return value;
+  };
+}
+
+const searchTexts = perList((profiles) =>
+  profiles.map((profile) => fold(`${profile.name}\n${profile.tags.join("\n")}`)),
+);
+
+/** The labels in alphabetical order, each once in any letter case. */
+export function distinctLabels(labels: Iterable<string>): string[] {
+  const byKey = new Map([...new Set(labels)].reverse().map((label) => [fold(label), label]));
+  return sortedBy([...byKey.values()], (label) => label);
+}
+
+export const tagsOf = perList((profiles) =>
+  distinctLabels(profiles.flatMap((profile) => profile.tags)),
+);
+
+/** The profiles that have `tag` and hold every word of `query` in their name or tags. */
+export function findProfiles<T extends Profile>(
+  profiles: readonly T[],
+  query: string,
+  tag: string | null,
+): readonly T[] {
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0 && tag === null) return profiles;
+  const texts = searchTexts(profiles);
+  const tagLine = tag === null ? null : `\n${fold(tag)}\n`;
+  return profiles.filter((_, index) => {
+    const text = texts[index];
+    if (tagLine !== null && !`${text}\n`.includes(tagLine)) return false;
+    return words.every((word) => text.includes(word));
+  });
+}
