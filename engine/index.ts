@@ -1,5 +1,5 @@
 export { adviseReroll, type RerollAdvice, type RerollPlan } from "./advice";
-export { atLeast } from "./chances";
+
 export { explain, type Explanation, type WeaponExplanation } from "./explain";
 export type { Note, RuleName, SkipReason } from "./notes";
 export { mulberry32 } from "./random";

@@ -1,0 +1,87 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
+import { QUICK_TARGET_ID, duelOf, quickTarget } from "../models/game";
+import { nameKey } from "../models/names";
+import type { Kind, Library, Profile } from "../models/profile";
+import type { SimConfig } from "../models/simulation";
+import { knownKeywords } from "../utils/keywords";
+import type { RootState } from "./store";
+
+const derive = createSelector.withTypes<RootState>();
+
+function byId<T extends Profile>(profiles: readonly T[]): Map<string, T> {
+  return new Map(profiles.map((profile) => [profile.id, profile]));
+}
+
+function inOrder<T>(ids: string[], profiles: Map<string, T>): T[] {
+  return ids.flatMap((id) => profiles.get(id) ?? []);
+}
+
+export const selectAttackersById = derive([(state) => state.library.attackers], byId);
+export const selectDefendersById = derive([(state) => state.library.defenders], byId);
+
+export function profilesOf(library: Library, kind: Kind): readonly Profile[] {
+  return kind === "attacker" ? library.attackers : library.defenders;
+}
+
+export function selectProfile(state: RootState, id: string): Profile | undefined {
+  return selectAttackersById(state).get(id) ?? selectDefendersById(state).get(id);
+}
+
+export function takenNames(library: Library, kind: Kind, exceptId?: string): Set<string> {
+  const others = profilesOf(library, kind).filter((profile) => profile.id !== exceptId);
+  return new Set(others.map((profile) => nameKey(profile.name)));
+}
+
+export function selectIsEmpty({ library }: RootState): boolean {
+  return library.attackers.length + library.defenders.length === 0;
+}
+
+export const selectKeywords = derive([(state) => state.library], (library) =>
+  knownKeywords(library),
+);
+
+export const selectChosen = derive(
+  [
+    (state) => state.simulation.attackerIds,
+    (state) => state.simulation.defenderIds,
+    selectAttackersById,
+    selectDefendersById,
+  ],
+  (attackerIds, defenderIds, attackers, defenders): Library => ({
+    attackers: inOrder(attackerIds, attackers),
+    defenders: inOrder(defenderIds, defenders),
+  }),
+);
+
+/** A modifier that was switched on and off again equals one that was never touched. */
+function settingsOf({ attackerIds, defenderIds, boosts, ...rest }: SimConfig): object {
+  return Object.fromEntries(Object.entries({ ...rest, ...boosts }).filter(([, value]) => value));
+}
+
+export const selectIsOutOfDate = derive(
+  [(state) => state.run.last, (state) => state.simulation, selectChosen],
+  (run, config, { attackers, defenders }) =>
+    run !== null &&
+    !(
+      shallowEqual(settingsOf(run.config), settingsOf(config)) &&
+      shallowEqual(run.attackers, attackers) &&
+      shallowEqual(run.defenders, defenders)
+    ),
+);
+
+export const selectQuickTarget = derive([(state) => state.game.quickStats], quickTarget);
+
+export function selectPickedAttacker(state: RootState) {
+  return selectAttackersById(state).get(state.game.picked.attacker ?? "");
+}
+
+export function selectPickedDefender(state: RootState) {
+  const id = state.game.picked.defender ?? "";
+  return id === QUICK_TARGET_ID ? selectQuickTarget(state) : selectDefendersById(state).get(id);
+}
+
+export const selectDuel = derive(
+  [(state) => state.game, selectPickedAttacker, selectPickedDefender],
+  (game, attacker, defender) => (attacker && defender ? duelOf(game, attacker, defender) : null),
+);

@@ -1,0 +1,31 @@
+import type { DocumentPickerAsset } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+/** `checkSize` can throw to refuse the file before it is read. */
+export async function readPicked(
+  asset: DocumentPickerAsset,
+  checkSize: (bytes: number) => void,
+): Promise<Uint8Array> {
+  // The picker hands over a copy in the app's cache, never the user's own file.
+  const copy = new File(asset.uri);
+  try {
+    checkSize(copy.size);
+    return await copy.bytes();
+  } finally {
+    if (copy.exists) copy.delete();
+  }
+}
+
+export async function shareZip(name: string, bytes: Uint8Array): Promise<void> {
+  // The file stays, as Android's receiving app may read it after the sheet has closed.
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(bytes);
+  await shareAsync(file.uri, { mimeType: "application/zip", UTI: "public.zip-archive" });
+}
+
+export function deleteSharedZip(name: string): void {
+  const file = new File(Paths.cache, name);
+  if (file.exists) file.delete();
+}
