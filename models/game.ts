@@ -73,7 +73,7 @@ function countCarried({ count }: Weapon, models: number, modelsLeft: number): nu
   return count === null ? modelsLeft : Math.min(count, Math.ceil(count / models) * modelsLeft);
 }
 
-export function fieldedAttacker(attacker: Attacker, changes: UnitChanges = {}): Attacker {
+export function fieldedAttacker(attacker: Attacker, changes: UnitChanges = {}) {
   const models = Math.min(changes.models ?? attacker.models, attacker.models);
   const weapons = attacker.weapons.map((weapon) => ({
     ...weapon,

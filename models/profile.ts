@@ -12,6 +12,7 @@ import {
   whole,
 } from "./fields";
 import { LIMITS, NO_SAVE, RANGES } from "./limits";
+import { nameKey } from "./names";
 import { type Weapon, weaponSchema } from "./weapon";
 
 const NOT_A_PROFILE = "Must be a profile with a name and stats";
@@ -89,4 +90,13 @@ export function isAttacker(profile: Profile): profile is Attacker {
 
 export function kindOf(profile: Profile | Draft): Kind {
   return "weapons" in profile ? "attacker" : "defender";
+}
+
+/** As the kind's schema, but refusing the names whose keys are taken. */
+export function schemaWithFreeName(kind: Kind, takenKeys: ReadonlySet<string>): z.ZodType<Draft> {
+  const name = commonFields.name.refine(
+    (typed) => !takenKeys.has(nameKey(typed)),
+    `Another ${kind} has this name`,
+  );
+  return kind === "attacker" ? attackerSchema.extend({ name }) : defenderSchema.extend({ name });
 }

@@ -3,7 +3,7 @@ import { shallowEqual } from "react-redux";
 import { QUICK_TARGET_ID, duelOf, quickTarget } from "../models/game";
 import { nameKey } from "../models/names";
 import type { Kind, Library, Profile } from "../models/profile";
-import type { SimConfig } from "../models/simulation";
+import type { SimConfig, Situation } from "../models/simulation";
 import { knownKeywords } from "../utils/keywords";
 import type { RootState } from "./store";
 
@@ -35,6 +35,12 @@ export function takenNames(library: Library, kind: Kind, exceptId?: string): Set
 
 export function selectIsEmpty({ library }: RootState): boolean {
   return library.attackers.length + library.defenders.length === 0;
+}
+
+/** The kind that has no profile yet, attackers first; null once both have one. */
+export function selectMissingKind({ library }: RootState): Kind | null {
+  if (library.attackers.length === 0) return "attacker";
+  return library.defenders.length === 0 ? "defender" : null;
 }
 
 export const selectKeywords = derive([(state) => state.library], (library) =>
@@ -85,3 +91,7 @@ export const selectDuel = derive(
   [(state) => state.game, selectPickedAttacker, selectPickedDefender],
   (game, attacker, defender) => (attacker && defender ? duelOf(game, attacker, defender) : null),
 );
+
+export function selectSituation(state: RootState): Situation {
+  return selectDuel(state)?.situation ?? state.game.situation;
+}

@@ -10,7 +10,13 @@ export function formatRoll(roll: number | null, suffix = "+"): string {
   return roll === null || roll >= NO_SAVE ? "None" : `${roll}${suffix}`;
 }
 
-export function weaponLine({ attacks, skill, strength, ap, damage }: Weapon): string {
+export function weaponLine({
+  attacks,
+  skill,
+  strength,
+  ap,
+  damage,
+}: Pick<Weapon, "attacks" | "skill" | "strength" | "ap" | "damage">): string {
   const hits = skill === null ? "Auto" : `${skill}+`;
   return `A ${attacks} · ${hits} · S ${strength} · AP ${-ap || 0} · D ${damage}`;
 }

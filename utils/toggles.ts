@@ -1,4 +1,5 @@
 // Every modifier that a chip can switch, for Simulate and Tournament Mode alike.
+import type { Attacker } from "../models/profile";
 import type { Boosts, Phase, Ruleset, Situation } from "../models/simulation";
 import { ruleTitle } from "./ruleWording";
 
@@ -116,15 +117,24 @@ export const FURTHER_GROUPS: ToggleGroup[] = [
 
 export const FURTHER_TOGGLES = FURTHER_GROUPS.flatMap((group) => group.toggles);
 
-export function labelsOn(situation: Situation): string[] {
-  return [...GLOBAL_TOGGLES, ...FURTHER_TOGGLES]
-    .filter((toggle) => toggle.isOn(situation))
-    .map((toggle) => toggle.label);
+export function poolName(shared: boolean): string {
+  return shared ? "Together, in order" : "Each alone";
 }
 
-/** The rule set, the phase unless it is all, and every modifier that is on. */
+/** The rule set, and the phase unless it is all. */
+export function describeRules({ ruleset = "classic", phase = "all" }: Situation): string {
+  return `${RULESET_NAMES[ruleset]} rules${phase === "all" ? "" : ` · ${PHASE_NAMES[phase]}`}`;
+}
+
+/** As `describeRules`, with every modifier that is on. */
 export function describeSituation(situation: Situation): string {
-  const { ruleset = "classic", phase = "all" } = situation;
-  const phases = phase === "all" ? [] : [PHASE_NAMES[phase]];
-  return [`${RULESET_NAMES[ruleset]} rules`, ...phases, ...labelsOn(situation)].join(" · ");
+  const on = [...GLOBAL_TOGGLES, ...FURTHER_TOGGLES].filter((toggle) => toggle.isOn(situation));
+  return [describeRules(situation), ...on.map((toggle) => toggle.label)].join(" · ");
+}
+
+/** Null unless the re-roll is held for a weapon of one of these attackers. */
+export function describeHold(situation: Situation, attackers: readonly Attacker[]): string | null {
+  const weapons = situation.rerollWeaponId ? attackers.flatMap((each) => each.weapons) : [];
+  const weapon = weapons.find(({ id }) => id === situation.rerollWeaponId);
+  return weapon ? `Re-roll held for ${weapon.name}` : null;
 }

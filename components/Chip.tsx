@@ -1,0 +1,78 @@
+import type { ReactNode } from "react";
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touch } from "./Touch";
+import { SPACE, TOUCH_SIZE, layout, useTheme } from "./theme";
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** Makes the chip a switch. Without it, it is a button that shows `icon`. */
+  on?: boolean;
+  icon?: IconName;
+  /** A second, smaller line. */
+  detail?: string;
+  spokenLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip(props: ChipProps): ReactNode {
+  const { label, onPress, on, icon, detail, spokenLabel, style } = props;
+  const theme = useTheme();
+  const fill = on
+    ? { backgroundColor: theme.accentWash, borderColor: theme.accent }
+    : { backgroundColor: theme.surface, borderColor: theme.surface };
+  const dot = on
+    ? { backgroundColor: theme.accent, borderColor: theme.accent }
+    : { borderColor: theme.muted };
+  return (
+    <Touch
+      role={on === undefined ? "button" : "switch"}
+      aria-checked={on}
+      aria-label={spokenLabel ?? (detail ? `${label}, ${detail}` : label)}
+      onPress={onPress}
+      style={[styles.chip, fill, style]}
+    >
+      {icon ? <Icon name={icon} size={14} /> : <View style={[styles.dot, dot]} />}
+      <View style={layout.shrink}>
+        <Text>{label}</Text>
+        {detail !== undefined && (
+          <Text size="caption" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </Touch>
+  );
+}
+
+/** Chips in one line that scrolls sideways. */
+export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={layout.columns}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    maxWidth: "100%",
+    borderWidth: 1,
+    borderRadius: TOUCH_SIZE / 2,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+  },
+  dot: { width: 10, height: 10, borderRadius: 5, borderWidth: 1.5 },
+  strip: { flexGrow: 0, flexShrink: 0 },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { Button } from "./Button";
+import { Text } from "./Text";
+import { RADIUS, SPACE, layout, useTheme } from "./theme";
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => unknown;
+  /** Called on cancelling, and before `onConfirm`. */
+  onClose: () => void;
+}
+
+/** Asks before something that can't be undone. It shows for as long as it is mounted. */
+export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
+  const { title, message, confirmLabel, cancelLabel = "Cancel", onConfirm, onClose } = props;
+  const theme = useTheme();
+  const confirm = (): void => {
+    onClose();
+    onConfirm();
+  };
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <View style={[layout.fill, layout.centred, styles.scrim, { backgroundColor: theme.scrim }]}>
+        <ScrollView
+          style={[styles.panel, { backgroundColor: theme.page }]}
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" size="title" bold>
+            {title}
+          </Text>
+          <Text tone="muted">{message}</Text>
+          <View style={layout.wrap}>
+            <Button grow label={cancelLabel} onPress={onClose} />
+            <Button grow kind="danger" label={confirmLabel} onPress={confirm} />
+          </View>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { padding: SPACE.lg },
+  panel: { flexGrow: 0, width: "100%", maxWidth: 360, borderRadius: RADIUS.md },
+  content: { padding: SPACE.lg, gap: SPACE.md },
+});

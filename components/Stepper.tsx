@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Range } from "../models/limits";
+import { IconButton } from "./Button";
+import { Text } from "./Text";
+import { SPACE, layout } from "./theme";
+
+interface StepperProps {
+  label: string;
+  value: number;
+  range: Range;
+  onChange: (value: number) => void;
+  format?: (value: number) => string;
+  /** Takes the place of the label's text. */
+  children?: ReactNode;
+}
+
+export function StepperRow(props: StepperProps): ReactNode {
+  const { label, value, range, onChange, format = String, children } = props;
+  return (
+    <View style={styles.row}>
+      {children ?? (
+        <Text bold style={[layout.fill, styles.label]}>
+          {label}
+        </Text>
+      )}
+      <IconButton
+        icon="Minus"
+        label={`Decrease ${label}`}
+        disabled={value <= range.min}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text size="large" bold centred aria-live="polite" style={styles.value}>
+        {format(value)}
+      </Text>
+      <IconButton
+        icon="Plus"
+        label={`Increase ${label}`}
+        disabled={value >= range.max}
+        onPress={() => onChange(value + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", minHeight: 52 },
+  label: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  value: { minWidth: 44 },
+});

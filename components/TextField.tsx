@@ -1,0 +1,103 @@
+import type { ReactNode } from "react";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { IconButton } from "./Button";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { RADIUS, SPACE, TOUCH_SIZE, layout, useTheme } from "./theme";
+
+interface InputProps extends TextInputProps {
+  label: string;
+  invalid?: boolean;
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+export function Input({ label, invalid, before, after, ...rest }: InputProps): ReactNode {
+  const theme = useTheme();
+  const borderColor = invalid ? theme.dangerText : theme.surface;
+  return (
+    <View style={[styles.box, { backgroundColor: theme.surface, borderColor }]}>
+      {before && <View style={styles.before}>{before}</View>}
+      <TextInput
+        aria-label={label}
+        aria-invalid={invalid}
+        autoCorrect={false}
+        autoComplete="off"
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={theme.muted}
+        style={[styles.input, rest.multiline && styles.multiline, { color: theme.text }]}
+        {...rest}
+      />
+      {after}
+    </View>
+  );
+}
+
+export function FieldError({ message }: { message?: string }): ReactNode {
+  return message ? (
+    <Text role="alert" size="caption" tone="dangerText">
+      {message}
+    </Text>
+  ) : null;
+}
+
+interface LabelledProps {
+  label: string;
+  error?: string;
+  children: ReactNode;
+}
+
+export function Labelled({ label, error, children }: LabelledProps): ReactNode {
+  return (
+    <View style={styles.labelled}>
+      <Text size="caption" tone="muted" bold>
+        {label}
+      </Text>
+      {children}
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+export function TextField({ error, ...rest }: InputProps & { error?: string }): ReactNode {
+  return (
+    <Labelled label={rest.label} error={error}>
+      <Input invalid={!!error} {...rest} />
+    </Labelled>
+  );
+}
+
+interface SearchFieldProps extends InputProps {
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField(props: SearchFieldProps): ReactNode {
+  const clear = <IconButton icon="X" label="Clear" onPress={() => props.onChangeText("")} />;
+  return (
+    <View style={layout.fill}>
+      <Input
+        autoCapitalize="none"
+        enterKeyHint="search"
+        before={<Icon name="Search" size={16} tone="muted" />}
+        after={props.value !== "" && clear}
+        {...props}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flexDirection: "row", alignItems: "center", borderWidth: 1, borderRadius: RADIUS.md },
+  before: { paddingLeft: SPACE.md, marginRight: -SPACE.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.md,
+    fontSize: 16,
+  },
+  multiline: { minHeight: 2 * TOUCH_SIZE, paddingVertical: SPACE.md, textAlignVertical: "top" },
+  labelled: { gap: SPACE.xs },
+});

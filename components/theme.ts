@@ -1,0 +1,64 @@
+import { StyleSheet, useColorScheme } from "react-native";
+
+const LIGHT = {
+  page: "#fafafa",
+  surface: "#ededf0",
+  raised: "#ffffff",
+  line: "#d4d4d8",
+  text: "#18181b",
+  muted: "#62626b",
+  accent: "#6b84f5",
+  accentText: "#4559d0",
+  accentFill: "#4559d0",
+  accentWash: "#e6eaff",
+  onFill: "#ffffff",
+  dangerText: "#b91c1c",
+  dangerFill: "#c62828",
+  successFill: "#15803d",
+  warningWash: "#fdf0c8",
+  scrim: "rgba(0, 0, 0, 0.5)",
+  /** Grid cells from the lowest figure to the highest; text keeps AA contrast on each. */
+  shades: ["#ededf0", "#e1e5f7", "#d0d8f9", "#bcc8fa", "#a5b4fc"],
+};
+
+export type Theme = typeof LIGHT;
+
+const DARK: Theme = {
+  ...LIGHT,
+  page: "#18181b",
+  surface: "#2e2e34",
+  raised: "#52525b",
+  line: "#4a4a52",
+  text: "#fafafa",
+  muted: "#b8b8c0",
+  accentText: "#a5b4fc",
+  accentWash: "#2c3260",
+  dangerText: "#fca5a5",
+  warningWash: "#463811",
+  shades: ["#2e2e34", "#31354f", "#353e72", "#3a4796", "#4152ba"],
+};
+
+export function useTheme(): Theme {
+  return useColorScheme() === "dark" ? DARK : LIGHT;
+}
+
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16 } as const;
+export const RADIUS = { sm: 4, md: 8 } as const;
+export const TOUCH_SIZE = 44;
+export const ROW_HEIGHT = 64;
+/** Content stops growing at this width, and sheets detach beyond it. */
+export const MAX_WIDTH = 640;
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  columns: { flexDirection: "row", gap: SPACE.sm },
+  wrap: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  stack: { gap: SPACE.sm },
+  sections: { gap: SPACE.lg },
+  footer: { paddingVertical: SPACE.sm },
+  centred: { alignItems: "center", justifyContent: "center" },
+  padded: { padding: SPACE.md, gap: SPACE.xs },
+  gutter: { width: "100%", maxWidth: MAX_WIDTH, alignSelf: "center", paddingHorizontal: SPACE.lg },
+});

@@ -1,0 +1,156 @@
+// Drives the web export as a player would. Shared by the browser tests, screenshots and benchmark.
+import { type Locator, type Page, test as base, expect } from "@playwright/test";
+import type { Kind } from "../models/profile";
+
+type Name = string | RegExp;
+type Upload = string | { name: string; mimeType: string; buffer: Buffer };
+
+export function jsonFile(records: { attackers?: object[]; defenders?: object[] }): Upload {
+  const buffer = Buffer.from(JSON.stringify({ version: 1, ...records }));
+  return { name: "units.json", mimeType: "application/json", buffer };
+}
+
+export class App {
+  constructor(readonly page: Page) {}
+
+  role(role: Parameters<Page["getByRole"]>[0], name: Name): Locator {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  button(name: Name): Locator {
+    return this.role("button", name);
+  }
+
+  field(name: Name): Locator {
+    return this.role("textbox", name);
+  }
+
+  text(text: Name): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  /** A chip, whatever figure follows its label. */
+  chip(label: string): Locator {
+    return this.role("switch", new RegExp(`^${label.replace(/[+[\]()]/g, "\\$&")}(,|$)`));
+  }
+
+  get cells(): Locator {
+    return this.page.getByTestId("results-grid").getByRole("button");
+  }
+
+  get card(): Locator {
+    return this.page.getByTestId("result-card");
+  }
+
+  async tap(name: Name): Promise<void> {
+    await this.button(name).click();
+  }
+
+  async tab(name: string): Promise<void> {
+    await this.role("tab", name).click();
+  }
+
+  async fill(values: Record<string, string>): Promise<void> {
+    for (const [name, value] of Object.entries(values)) await this.field(name).fill(value);
+  }
+
+  async sheetClosed(): Promise<void> {
+    await expect(this.page.getByRole("dialog")).toHaveCount(0);
+  }
+
+  async closeSheet(): Promise<void> {
+    await this.tap("Close");
+    await this.sheetClosed();
+  }
+
+  async addSamples(): Promise<void> {
+    await this.tap("Add sample profiles");
+    await expect(this.text("Added 16 sample profiles")).toBeVisible();
+  }
+
+  /** From the Import screen to its preview. */
+  async pickFile(file: Upload): Promise<void> {
+    const chooser = this.page.waitForEvent("filechooser");
+    await this.tap(/^(Choose a file|Other file)$/);
+    await (await chooser).setFiles(file);
+  }
+
+  async import(file: Upload): Promise<void> {
+    await this.tap("Import");
+    await this.pickFile(file);
+    await this.tap("Confirm import");
+    await this.tap("Done");
+  }
+
+  async openChooser(kind: Kind): Promise<void> {
+    await this.tap(new RegExp(`^(Choose|[\\d,]+) ${kind}`));
+  }
+
+  /** On Simulate: adds the first match of each search. */
+  async choose(kind: Kind, searches: string[]): Promise<void> {
+    await this.openChooser(kind);
+    for (const search of searches) {
+      await this.field(`Search ${kind}s`).fill(search);
+      await this.page.getByRole("checkbox", { name: search }).first().click();
+    }
+    await this.tap("Done");
+    await this.sheetClosed();
+  }
+
+  async chooseTag(kind: Kind, tag: string): Promise<void> {
+    await this.openChooser(kind);
+    await this.chip(tag).click();
+    await this.tap(/^Add all/);
+    await this.tap("Done");
+    await this.sheetClosed();
+  }
+
+  async run(): Promise<void> {
+    await this.tap("Run");
+    await expect(this.cells.first()).toBeVisible();
+    await expect(this.text(/^Out of date/)).toHaveCount(0);
+  }
+
+  async toggleTournament(): Promise<void> {
+    await this.role("switch", "Tournament Mode").click();
+  }
+
+  async openPicker(kind: Kind): Promise<void> {
+    await this.tap(
+      kind === "attacker" ? /^(Pick an attacker|Attacker:)/ : /^(Pick a target|Target:)/,
+    );
+  }
+
+  /** In Tournament Mode. */
+  async pick(kind: Kind, search: string): Promise<void> {
+    await this.openPicker(kind);
+    await this.field(`Search ${kind}s`).fill(search);
+    await this.page.getByRole("dialog").getByRole("button", { name: search }).first().click();
+    await this.sheetClosed();
+  }
+
+  /** The text beside a label in a stat row. */
+  stat(label: string): Locator {
+    return this.page
+      .locator(`xpath=//div[text()="${label}"]/following-sibling::div[1]`)
+      .filter({ visible: true });
+  }
+}
+
+/** Every test starts on a fresh install, and fails on a page error or a request to elsewhere. */
+export const test = base.extend<{ app: App }>({
+  app: async ({ page, context, baseURL }, provide) => {
+    const problems: string[] = [];
+    page.on("pageerror", (error) => problems.push(error.message));
+    context.on("request", (request) => {
+      const own = request
+        .url()
+        .replace(/^blob:/, "")
+        .startsWith(`${baseURL}/`);
+      if (!own || request.method() !== "GET") problems.push(`Request to ${request.url()}`);
+    });
+    await page.goto("/");
+    await provide(new App(page));
+    expect(problems).toEqual([]);
+  },
+});

@@ -1,0 +1,69 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon, type IconName } from "../components/Icon";
+import { Text, type Tone } from "../components/Text";
+import { useAppSelector } from "../state/store";
+import { SettingsView } from "./SettingsView";
+import { ProfileListView } from "./profiles/ProfileListView";
+import type { Tabs } from "./routes";
+import { SimulateView } from "./simulate/SimulateView";
+import { TournamentView } from "./tournament/TournamentView";
+
+const Tab = createBottomTabNavigator<Tabs>();
+const TAB_BAR_HEIGHT = 58;
+
+function tabOptions(name: string, icon: IconName): BottomTabNavigationOptions {
+  const tone = (focused: boolean): Tone => (focused ? "accentText" : "muted");
+  return {
+    tabBarAccessibilityLabel: name,
+    tabBarIcon: ({ focused }) => <Icon name={icon} size={22} tone={tone(focused)} />,
+    tabBarLabel: ({ focused }) => (
+      <Text size="caption" bold={focused} tone={tone(focused)} maxFontSizeMultiplier={1.2}>
+        {name}
+      </Text>
+    ),
+  };
+}
+
+const AttackerList = (): ReactNode => <ProfileListView kind="attacker" />;
+const DefenderList = (): ReactNode => <ProfileListView kind="defender" />;
+
+export function HomeView(): ReactNode {
+  const tournamentMode = useAppSelector((state) => state.settings.tournamentMode);
+  const { bottom } = useSafeAreaInsets();
+  if (tournamentMode) return <TournamentView />;
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: "below-icon",
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, elevation: 0 },
+      }}
+    >
+      <Tab.Screen
+        name="Attackers"
+        component={AttackerList}
+        options={tabOptions("Attackers", "Swords")}
+      />
+      <Tab.Screen
+        name="Defenders"
+        component={DefenderList}
+        options={tabOptions("Defenders", "Shield")}
+      />
+      <Tab.Screen
+        name="Simulate"
+        component={SimulateView}
+        options={tabOptions("Simulate", "Dices")}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsView}
+        options={tabOptions("Settings", "Settings")}
+      />
+    </Tab.Navigator>
+  );
+}

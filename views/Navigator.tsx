@@ -1,0 +1,49 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useKeepAwake } from "expo-keep-awake";
+import { type ReactNode, useMemo } from "react";
+import { SheetHost } from "../components/Sheet";
+import { useTheme } from "../components/theme";
+import { useAppSelector } from "../state/store";
+import { HomeView } from "./HomeView";
+import { AttackerEditorView } from "./editor/AttackerEditorView";
+import { DefenderEditorView } from "./editor/DefenderEditorView";
+import { ImportView } from "./import/ImportView";
+import { ProfileView } from "./profiles/ProfileView";
+import { ResultView } from "./result/ResultView";
+import type { Routes } from "./routes";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+function StayAwake(): null {
+  // Releasing fails harmlessly where a browser has refused the lock.
+  useKeepAwake("tournament", { suppressDeactivateWarnings: true });
+  return null;
+}
+
+export function Navigator(): ReactNode {
+  const { page, line } = useTheme();
+  const tournamentMode = useAppSelector((state) => state.settings.tournamentMode);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: { ...DefaultTheme.colors, background: page, card: page, border: line },
+    }),
+    [page, line],
+  );
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      {tournamentMode && <StayAwake />}
+      <SheetHost>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={HomeView} />
+          <Stack.Screen name="Profile" component={ProfileView} />
+          <Stack.Screen name="AttackerEditor" component={AttackerEditorView} />
+          <Stack.Screen name="DefenderEditor" component={DefenderEditorView} />
+          <Stack.Screen name="Import" component={ImportView} />
+          <Stack.Screen name="Result" component={ResultView} />
+        </Stack.Navigator>
+      </SheetHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,56 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { Header } from "../../components/Header";
+import { Page, Screen } from "../../components/Page";
+import { layout } from "../../components/theme";
+import { kindOf } from "../../models/profile";
+import { succeeded } from "../../state/notice";
+import { duplicateProfile } from "../../state/profiles";
+import { selectProfile } from "../../state/selectors";
+import { chosen } from "../../state/simulation";
+import { useAppDispatch, useAppSelector } from "../../state/store";
+import { EDITOR_OF, type ViewProps } from "../routes";
+import { DeleteDialog } from "./DeleteDialog";
+import { ProfileStats } from "./ProfileStats";
+
+export function ProfileView({ route, navigation }: ViewProps<"Profile">): ReactNode {
+  const { id } = route.params;
+  const dispatch = useAppDispatch();
+  const profile = useAppSelector((state) => selectProfile(state, id));
+  const [deleting, setDeleting] = useState(false);
+
+  useEffect(() => {
+    if (!profile) navigation.goBack();
+  }, [profile, navigation]);
+  if (!profile) return null;
+  const kind = kindOf(profile);
+
+  const load = (): void => {
+    dispatch(chosen({ kind, ids: [id] }));
+    navigation.popTo("Home", { screen: "Simulate" });
+  };
+  const duplicate = async (): Promise<void> => {
+    const copyId = await dispatch(duplicateProfile(profile));
+    if (!copyId) return;
+    navigation.setParams({ id: copyId });
+    dispatch(succeeded("Duplicated. This is the copy."));
+  };
+
+  return (
+    <Screen
+      header={<Header title={profile.name} onBack={navigation.goBack} />}
+      footer={<Button kind="primary" icon="Dices" label={`Load as ${kind}`} onPress={load} />}
+    >
+      <Page>
+        <View style={layout.wrap}>
+          <Button grow label="Edit" onPress={() => navigation.navigate(EDITOR_OF[kind], { id })} />
+          <Button grow label="Duplicate" onPress={duplicate} />
+          <Button grow kind="danger" label="Delete" onPress={() => setDeleting(true)} />
+        </View>
+        <ProfileStats profile={profile} />
+      </Page>
+      {deleting && <DeleteDialog profile={profile} onClose={() => setDeleting(false)} />}
+    </Screen>
+  );
+}

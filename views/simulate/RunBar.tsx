@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { Warning } from "../../components/Message";
+import { Progress } from "../../components/Progress";
+import { layout } from "../../components/theme";
+import { LIMITS } from "../../models/limits";
+import { cancelRun, startRun } from "../../state/run";
+import { selectChosen, selectIsOutOfDate } from "../../state/selectors";
+import { useAppDispatch, useAppSelector } from "../../state/store";
+import { formatCount } from "../../utils/format";
+
+export function RunBar(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { running, progress } = useAppSelector((state) => state.run);
+  const { attackers, defenders } = useAppSelector(selectChosen);
+  const outOfDate = useAppSelector(selectIsOutOfDate);
+  const pairs = attackers.length * defenders.length;
+  const tooMany = pairs > LIMITS.pairs;
+
+  if (progress !== null) {
+    return (
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Progress label="Simulating" share={progress} />
+        </View>
+        <Button label="Cancel" onPress={() => dispatch(cancelRun())} />
+      </View>
+    );
+  }
+  return (
+    <>
+      {tooMany && (
+        <Warning
+          text={`That is ${formatCount(pairs)} pairs, and a run takes up to ${formatCount(LIMITS.pairs)}. Remove some profiles.`}
+        />
+      )}
+      {outOfDate && <Warning text="Out of date: the inputs have changed." />}
+      <Button
+        kind="primary"
+        icon="Play"
+        label="Run"
+        disabled={running || pairs === 0 || tooMany}
+        onPress={() => dispatch(startRun())}
+      />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Section } from "../../components/Group";
+import { Page } from "../../components/Page";
+import { layout } from "../../components/theme";
+import { situationChanged } from "../../state/game";
+import { selectDuel, selectSituation } from "../../state/selectors";
+import { useAppDispatch, useAppSelector } from "../../state/store";
+import { FURTHER_GROUPS, GLOBAL_TOGGLES, PHASES } from "../../utils/toggles";
+import { RulesetChoice } from "../RulesetChoice";
+import { WorthChip } from "./WorthChip";
+
+/** A sheet's content: every modifier with what it is worth. */
+export function Modifiers(): ReactNode {
+  const dispatch = useAppDispatch();
+  const situation = useAppSelector(selectSituation);
+  const hasDuel = useAppSelector((state) => selectDuel(state) !== null);
+  const groups = [
+    ...FURTHER_GROUPS,
+    { title: "Cover and command points", toggles: GLOBAL_TOGGLES },
+    ...(hasDuel ? [{ title: "Phase", toggles: PHASES }] : []),
+  ];
+  return (
+    <Page>
+      {groups.map(({ title, toggles }) => (
+        <Section key={title} title={title}>
+          <View style={layout.wrap}>
+            {toggles.map((toggle) => (
+              <WorthChip key={toggle.label} toggle={toggle} style={styles.half} />
+            ))}
+          </View>
+        </Section>
+      ))}
+      <RulesetChoice
+        value={situation.ruleset}
+        onChange={(ruleset) => dispatch(situationChanged({ ...situation, ruleset }))}
+      />
+    </Page>
+  );
+}
+
+// A fixed width, so that chips stay in place as their figures change.
+const styles = StyleSheet.create({ half: { width: "48%" } });
