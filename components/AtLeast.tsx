@@ -6,7 +6,7 @@ import { Text } from "./Text";
 import { RADIUS, SPACE, layout, useTheme } from "./theme";
 
 const MOST_TABLE_ROWS = 50;
-const BAR_SLOT = 42;
+const BAR_SLOT = 34;
 
 export function AtLeastTable({ chances }: { chances: number[] }): ReactNode {
   const thresholds = toThresholds(chances, MOST_TABLE_ROWS);

@@ -32,7 +32,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
     >
       <View style={[layout.fill, layout.centred, styles.scrim, { backgroundColor: theme.scrim }]}>
         <ScrollView
-          style={[styles.panel, { backgroundColor: theme.page }]}
+          style={[styles.panel, { backgroundColor: theme.page, borderColor: theme.line }]}
           contentContainerStyle={styles.content}
         >
           <Text role="heading" size="title" bold>
@@ -51,6 +51,12 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
 
 const styles = StyleSheet.create({
   scrim: { padding: SPACE.lg },
-  panel: { flexGrow: 0, width: "100%", maxWidth: 360, borderRadius: RADIUS.md },
+  panel: {
+    flexGrow: 0,
+    width: "100%",
+    maxWidth: 360,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: RADIUS.md,
+  },
   content: { padding: SPACE.lg, gap: SPACE.md },
 });

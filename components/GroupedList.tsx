@@ -31,7 +31,10 @@ export function GroupedList<T>(props: GroupedListProps<T>): ReactNode {
     ),
     [renderRow, count],
   );
+  const scrolledFor = useRef(scrollKey);
   useEffect(() => {
+    if (scrolledFor.current === scrollKey) return;
+    scrolledFor.current = scrollKey;
     list.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
   }, [scrollKey]);
 

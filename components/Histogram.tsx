@@ -41,7 +41,9 @@ export function Histogram({ subject, chances, mean }: HistogramProps): ReactNode
   const font = {
     fontSize: 12,
     fill: theme.muted,
-    fontFamily: Platform.select({ web: "system-ui, sans-serif" }),
+    fontFamily: Platform.select({
+      web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+    }),
   };
 
   const select = ({ nativeEvent }: GestureResponderEvent): void => {

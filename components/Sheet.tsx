@@ -52,7 +52,8 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 
 // The library's own background and handle announce themselves as sliders.
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={[style, styles.panel, { backgroundColor: useTheme().page }]} />;
+  const { page, line } = useTheme();
+  return <View style={[style, styles.panel, { backgroundColor: page, borderColor: line }]} />;
 }
 
 function Handle(): ReactNode {
@@ -118,6 +119,8 @@ export function Sheet({ open, onClose, title, height = 720, children }: SheetPro
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       animationConfigs={ANIMATION}
       detached={detached}
       bottomInset={bottomInset}
@@ -152,7 +155,12 @@ export function Sheet({ open, onClose, title, height = 720, children }: SheetPro
 const ANIMATION = { duration: 200 };
 
 const styles = StyleSheet.create({
-  panel: { borderRadius: 0, borderTopLeftRadius: SPACE.lg, borderTopRightRadius: SPACE.lg },
+  panel: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderRadius: 0,
+    borderTopLeftRadius: SPACE.lg,
+    borderTopRightRadius: SPACE.lg,
+  },
   handle: { height: 20 },
   grip: { width: 36, height: 4, borderRadius: 2 },
   title: { paddingRight: SPACE.xs, paddingBottom: SPACE.xs },

@@ -10,13 +10,15 @@ interface StepperProps {
   value: number;
   range: Range;
   onChange: (value: number) => void;
+  /** Steps past one end come round to the other. */
+  wraps?: boolean;
   format?: (value: number) => string;
   /** Takes the place of the label's text. */
   children?: ReactNode;
 }
 
 export function StepperRow(props: StepperProps): ReactNode {
-  const { label, value, range, onChange, format = String, children } = props;
+  const { label, value, range, onChange, wraps, format = String, children } = props;
   return (
     <View style={styles.row}>
       {children ?? (
@@ -27,8 +29,8 @@ export function StepperRow(props: StepperProps): ReactNode {
       <IconButton
         icon="Minus"
         label={`Decrease ${label}`}
-        disabled={value <= range.min}
-        onPress={() => onChange(value - 1)}
+        disabled={!wraps && value <= range.min}
+        onPress={() => onChange(value > range.min ? value - 1 : range.max)}
       />
       <Text size="large" bold centred aria-live="polite" style={styles.value}>
         {format(value)}
@@ -36,8 +38,8 @@ export function StepperRow(props: StepperProps): ReactNode {
       <IconButton
         icon="Plus"
         label={`Increase ${label}`}
-        disabled={value >= range.max}
-        onPress={() => onChange(value + 1)}
+        disabled={!wraps && value >= range.max}
+        onPress={() => onChange(value < range.max ? value + 1 : range.min)}
       />
     </View>
   );

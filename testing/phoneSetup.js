@@ -3,7 +3,10 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
-// FlashList's own jestSetup (2.0.2) sets FlashList to undefined, so this gives it sizes instead.
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-file-system", () => require("./fileSystem"));
+// Without sizes FlashList would draw no row.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
   return {
@@ -12,4 +15,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureFirstChildLayout: box(844),
     measureItemLayout: box(64),
   };
+});
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  require("./fileSystem").files.clear();
+  await require("expo-sqlite").disk.wipe();
 });

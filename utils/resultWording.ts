@@ -38,5 +38,5 @@ export function describeAdvice({ without, best, negligible }: RerollAdvice): str
   }
   const digits = without.meanDamage - outcome.meanDamage < 0.2 ? 2 : 1;
   const [from, to] = [without, outcome].map(({ meanDamage }) => formatMean(meanDamage, digits));
-  return `${subject} cuts the wounds dealt from ${from} to ${to}`;
+  return `${subject} cuts wounds dealt from ${from} to ${to}`;
 }

@@ -29,7 +29,7 @@ function perList<T>(derive: (profiles: readonly Profile[]) => T) {
 }
 
 const searchTexts = perList((profiles) =>
-  profiles.map((profile) => fold(`${profile.name}\n${profile.tags.join("\n")}`)),
+  profiles.map((profile) => fold(`${profile.name}\n${profile.tags.join("\n")}\n`)),
 );
 
 /** The labels in alphabetical order, each once in any letter case. */
@@ -42,7 +42,10 @@ export const tagsOf = perList((profiles) =>
   distinctLabels(profiles.flatMap((profile) => profile.tags)),
 );
 
-/** The profiles that have `tag` and hold every word of `query` in their name or tags. */
+/**
+ * The profiles that have `tag` and hold every word of `query` in their name or tags. Names that
+ * start with the query come first.
+ */
 export function findProfiles<T extends Profile>(
   profiles: readonly T[],
   query: string,
@@ -50,11 +53,13 @@ export function findProfiles<T extends Profile>(
 ): readonly T[] {
   const words = fold(query).split(/\s+/).filter(Boolean);
   if (words.length === 0 && tag === null) return profiles;
-  const texts = searchTexts(profiles);
-  const tagLine = tag === null ? null : `\n${fold(tag)}\n`;
-  return profiles.filter((_, index) => {
-    const text = texts[index];
-    if (tagLine !== null && !`${text}\n`.includes(tagLine)) return false;
-    return words.every((word) => text.includes(word));
+  const phrase = words.join(" ");
+  const needles = tag === null ? words : [`\n${fold(tag)}\n`, ...words];
+  const starting: T[] = [];
+  const others: T[] = [];
+  searchTexts(profiles).forEach((text, index) => {
+    if (!needles.every((needle) => text.includes(needle))) return;
+    (text.startsWith(phrase) ? starting : others).push(profiles[index]);
   });
+  return starting.concat(others);
 }

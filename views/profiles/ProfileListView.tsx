@@ -1,5 +1,6 @@
-import { type ReactNode, useCallback, useState } from "react";
-import { View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
+import { Activity, type ReactNode, useCallback, useState } from "react";
+import { Platform, View } from "react-native";
 import { IconButton } from "../../components/Button";
 import { GroupedList } from "../../components/GroupedList";
 import { Page, Screen } from "../../components/Page";
@@ -19,6 +20,8 @@ export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
   const [tag, setTag] = useState<string | null>(null);
   const [doomed, setDoomed] = useState<Profile | null>(null);
   const { all, found, tags, query, field } = useProfileSearch(kind, tag);
+  // A browser gives a covered screen no size, and FlashList would then draw every row to fill it.
+  const hidden = !useIsFocused() && Platform.OS === "web";
   const open = useCallback(
     ({ id }: Profile) => navigation.navigate("Profile", { id }),
     [navigation],
@@ -54,12 +57,14 @@ export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
             </View>
             <TagFilter tags={tags} chosen={tag} onChange={setTag} query={query} />
           </View>
-          <GroupedList
-            items={found}
-            renderRow={renderRow}
-            scrollKey={`${tag} ${query}`}
-            emptyText="Nothing matches. Try another search or tag."
-          />
+          <Activity mode={hidden ? "hidden" : "visible"}>
+            <GroupedList
+              items={found}
+              renderRow={renderRow}
+              scrollKey={`${tag} ${query}`}
+              emptyText="Nothing matches. Try another search or tag."
+            />
+          </Activity>
         </>
       )}
       {doomed && <DeleteDialog profile={doomed} onClose={() => setDoomed(null)} />}

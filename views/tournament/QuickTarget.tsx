@@ -42,6 +42,7 @@ export function QuickTarget({ onDone }: { onDone: () => void }): ReactNode {
     <StepperRow
       label={label}
       value={stats[key] ?? NO_SAVE}
+      wraps
       range={RANGES.save}
       format={(roll) => formatRoll(roll, suffix)}
       onChange={(roll) => change({ [key]: roll < NO_SAVE ? roll : null })}

@@ -1,0 +1,221 @@
+import fc from "fast-check";
+import JSZip from "jszip";
+import { readFileSync } from "node:fs";
+import expected from "../fixtures/import/expected.json";
+import { ImportRefused } from "./limits";
+import { readImport } from "./read";
+
+const fixture = (name) => readFileSync(`fixtures/import/${name}`);
+const json = (value) => Buffer.from(JSON.stringify(value));
+const undated = (profiles) => profiles.map(({ createdAt, updatedAt, ...rest }) => rest);
+const clean = JSON.parse(fixture("clean.json").toString());
+const [tank] = clean.defenders;
+const [scouts] = clean.attackers;
+const readWeapon = async (changes) => {
+  const weapons = [{ ...scouts.weapons[0], ...changes }];
+  const { attackers, invalid } = await readImport(json({ attackers: [{ ...scouts, weapons }] }));
+  return attackers[0]?.weapons[0] ?? invalid[0].reason;
+};
+
+function zipOf(files, compression = "DEFLATE") {
+  const zip = new JSZip();
+  for (const [name, content] of Object.entries(files)) zip.file(name, content);
+  return zip.generateAsync({ type: "uint8array", compression });
+}
+
+test.each(Object.entries(expected))("%s gives what expected.json says", async (name, wanted) => {
+  if (wanted.refused) return expect(readImport(fixture(name))).rejects.toThrow(wanted.mentions);
+  const reading = await readImport(fixture(name));
+  expect(reading.attackers).toHaveLength(wanted.attackers);
+  expect(reading.defenders).toHaveLength(wanted.defenders);
+  expect(reading.invalid).toHaveLength(wanted.invalid);
+  expect(JSON.stringify(reading)).toContain(wanted.mentions ?? "");
+  const twin = await readImport(fixture(wanted.sameAs ?? name));
+  expect(undated(reading.attackers)).toEqual(undated(twin.attackers));
+  expect(undated(reading.defenders)).toEqual(undated(twin.defenders));
+});
+
+test("the manual's example imports whole", async () => {
+  const [, example] = /```json\n(.*?)```/s.exec(readFileSync("docs/import-format.md", "utf8"));
+  const { attackers, defenders, invalid } = await readImport(Buffer.from(example));
+  expect([attackers.length, defenders.length, invalid]).toEqual([1, 1, []]);
+  expect(attackers[0].weapons[0]).toMatchObject({ attacks: "D6+1", skill: 3, ap: 2 });
+});
+
+describe("values", () => {
+  test.each([
+    [{ ap: "−2" }, { ap: 2 }],
+    [{ ap: "AP -1" }, { ap: 1 }],
+    [{ ap: "-" }, { ap: 0 }],
+    [{ attacks: " 2 d3 + 1" }, { attacks: "2D3+1" }],
+    [{ skill: "N/A", rules: { autoHits: true } }, { skill: null }],
+    [
+      { kind: "Melee", count: "2" },
+      { kind: "melee", count: 2 },
+    ],
+    [
+      { rules: { sustainedHits: "d3", rapidFire: 2 } },
+      { rules: { sustainedHits: "D3", rapidFire: "2" } },
+    ],
+    [{ rules: undefined }, { rules: { lethalHits: false, criticalHitOn: 6 } }],
+  ])("%j reads as %j", async (typed, stored) => {
+    expect(await readWeapon(typed)).toMatchObject(stored);
+  });
+
+  test.each(["", "0", "0D6", "D61", "D6 1", "1 2", "21D6", "201", "D4", "D6-1", 1.5, null, ["2"]])(
+    "damage %j is invalid",
+    async (damage) => expect(await readWeapon({ damage })).toMatch(/^weapons\[0\]\.damage: /),
+  );
+
+  test.each([
+    [{ skill: "N/A" }, "skill: Enter 2+ to 6+, or turn on Auto Hits"],
+    [{ ap: undefined }, "ap: Enter 0 to -6"],
+    [{ strength: "4+" }, "strength: Enter a whole number from 1 to 50"],
+    [{ rules: { blast: "no" } }, "rules.blast: Use true or false"],
+    [
+      { rules: { sustainedHits: true } },
+      "rules.sustainedHits: Enter a whole number from 0 to 3, or D3",
+    ],
+    [{ range: 24 }, 'Unknown key "range"'],
+    [JSON.parse('{"__proto__": {"blast": true}}'), 'Unknown key "__proto__"'],
+  ])("%j is invalid, and the reason names the field", async (typed, reason) => {
+    expect(await readWeapon(typed)).toContain(reason);
+  });
+
+  test("ids are dropped, and weapons follow their order field", async () => {
+    const weapons = ["Second", "First"].map((name, index) => ({
+      ...scouts.weapons[0],
+      id: name,
+      attackerId: 1,
+      name,
+      order: 5 - index,
+    }));
+    const { attackers } = await readImport(json({ attackers: [{ ...scouts, id: "x", weapons }] }));
+    expect(attackers[0].weapons.map(({ name }) => name)).toEqual(["First", "Second"]);
+    expect(JSON.stringify(attackers)).not.toMatch(/"(id|attackerId)"/);
+  });
+});
+
+describe("equal names in one import", () => {
+  test("an identical repeat is dropped; a different one takes the first free number", async () => {
+    const other = { ...tank, models: 2 };
+    const defenders = [
+      tank,
+      { ...tank, name: "BATTLE TANK" },
+      other,
+      other,
+      { ...tank, name: "Battle tank (2)" },
+    ];
+    const reading = await readImport(json({ defenders }));
+    expect(reading.defenders.map(({ name }) => name)).toEqual([
+      "Battle tank",
+      "Battle tank (3)",
+      "Battle tank (2)",
+    ]);
+    expect(reading.repeats).toBe(2);
+  });
+
+  test("a numbered name keeps within 60 characters", async () => {
+    const defenders = [1, 2].map((models) => ({ ...tank, name: "x".repeat(60), models }));
+    expect((await readImport(json({ defenders }))).renamed).toEqual([`${"x".repeat(56)} (2)`]);
+  });
+});
+
+describe("ZIP files", () => {
+  test("JSON in any folder and case is read; a bad entry is named and the rest import", async () => {
+    const reading = await readImport(
+      await zipOf({
+        "army/deep/SCOUTS.JSON": json({ version: 1, attackers: [scouts] }),
+        "broken.json": "{",
+        "tank.json": json({ version: 1, defenders: [tank] }),
+        "__MACOSX/army/._SCOUTS.JSON": "junk",
+        "readme.txt": "junk",
+      }),
+    );
+    expect([reading.attackers.length, reading.defenders.length]).toEqual([1, 1]);
+    expect(reading.invalid).toMatchObject([
+      { name: "broken.json", reason: expect.stringContaining("File could not be read") },
+    ]);
+  });
+
+  test("an entry whose bytes were changed is reported, not misread", async () => {
+    const zip = Buffer.from(await zipOf({ "tank.json": json({ defenders: [tank] }) }, "STORE"));
+    zip.write("250", zip.indexOf("150"));
+    const { defenders, invalid } = await readImport(zip);
+    expect(defenders).toEqual([]);
+    expect(invalid).toMatchObject([
+      { name: "tank.json", reason: expect.stringContaining("damaged") },
+    ]);
+  });
+
+  test("a large entry arrives whole across pauses", async () => {
+    const padded = JSON.stringify(clean) + " ".repeat(20 * 2 ** 20);
+    expect(
+      (await readImport(await zipOf({ "big.json": Buffer.from(padded) }))).defenders,
+    ).toHaveLength(1);
+  });
+
+  test("one that unpacks past 50 MB is refused", async () => {
+    const half = Buffer.alloc(26 * 2 ** 20, " ");
+    await expect(readImport(await zipOf({ "a.json": half, "b.json": half }))).rejects.toThrow(
+      "50 MB",
+    );
+  });
+
+  test("one with over 5,000 files, or no JSON, is refused", async () => {
+    const many = Object.fromEntries(Array.from({ length: 5_001 }, (_, n) => [`${n}.json`, ""]));
+    await expect(readImport(await zipOf(many, "STORE"))).rejects.toThrow("5,000 files");
+    await expect(readImport(await zipOf({ "a.txt": "" }))).rejects.toThrow("no .json");
+  });
+});
+
+test.each([
+  ["over 10 MB", Buffer.alloc(10 * 2 ** 20 + 1), "10 MB"],
+  ["empty", Buffer.alloc(0), "empty"],
+  ["a roster", json({ roster: { forces: [] } }), "not a profile file"],
+  ["a bare list", json([tank]), "not a profile file"],
+  ["with a misspelt list", json({ attackers: [], defender: [tank] }), '"defender"'],
+  ["a newer version of another shape", json({ version: 2, units: [] }), "version 2"],
+  ["Windows-1252", Buffer.from('{"defenders": [{"name": "Élite"}]}', "latin1"), "UTF-8"],
+  ["UTF-16", Buffer.from(`\ufeff${JSON.stringify(clean)}`, "utf16le"), "UTF-8"],
+])("a file that is %s is refused with the cause", async (_, bytes, cause) => {
+  await expect(readImport(bytes)).rejects.toThrow(cause);
+});
+
+describe("mangled input is read or refused, and never crashes the reader", () => {
+  const survives = async (bytes) => {
+    const outcome = await readImport(bytes).catch((error) => error);
+    expect(outcome instanceof ImportRefused || Array.isArray(outcome.invalid)).toBe(true);
+  };
+
+  test("changed and cut bytes", async () => {
+    const files = [fixture("clean.json"), await zipOf({ "a.json": fixture("clean.json") })];
+    const edits = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { maxLength: 3 });
+    const property = fc.asyncProperty(
+      fc.constantFrom(...files),
+      edits,
+      fc.option(fc.nat(1_200), { freq: 2 }),
+      (file, changes, length) => {
+        const bytes = Uint8Array.from(file);
+        for (const [at, byte] of changes) bytes[at % bytes.length] = byte;
+        return survives(bytes.subarray(0, length ?? undefined));
+      },
+    );
+    await fc.assert(property, { seed: 1, numRuns: 1_000 });
+  });
+
+  test("any value in any place", async () => {
+    const awkward = fc.constantFrom({ toString: 1, valueOf: 1 }, [], [[]], null);
+    const property = fc.asyncProperty(
+      fc.nat(60),
+      fc.oneof(fc.jsonValue(), awkward),
+      (place, value) => {
+        let seen = 0;
+        return survives(
+          Buffer.from(JSON.stringify(clean, (_, old) => (seen++ === place ? value : old))),
+        );
+      },
+    );
+    await fc.assert(property, { seed: 1, numRuns: 1_500 });
+  });
+});

@@ -1,0 +1,148 @@
+// The main flows through the real screens, as iOS and as Android.
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { requireNativeModule } from "expo-modules-core";
+import { shareAsync } from "expo-sharing";
+import { disk } from "expo-sqlite";
+import { readFileSync } from "node:fs";
+import { BackHandler, Platform } from "react-native";
+import App from "../App";
+import { sampleProfiles } from "../models/samples";
+import { picked } from "../state/game";
+import { offerFile } from "../testing/fileSystem";
+import { launch } from "../testing/store";
+import * as statLines from "../utils/statLines";
+
+const find = (role, name) => screen.findByRole(role, { name }, { timeout: 10_000 });
+const tap = async (name, role = "button") => {
+  const control = await find(role, name);
+  await act(async () => fireEvent.press(control));
+};
+const see = async (text) =>
+  expect((await screen.findAllByText(text, {}, { timeout: 10_000 }))[0]).toBeTruthy();
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const tab = (name) => tap(name, Platform.OS === "ios" ? "button" : "tab");
+
+async function startGame() {
+  const store = await launch(sampleProfiles());
+  const { attackers, defenders } = store.getState().library;
+  store.dispatch(
+    picked({ kind: "attacker", id: attackers.find(({ name }) => name === "Tank hunters").id }),
+  );
+  store.dispatch(picked({ kind: "defender", id: defenders[0].id }));
+  render(<App />);
+  await tap("Tournament Mode", "switch");
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test("create an attacker, with errors inline first", async () => {
+  render(<App />);
+  await see("No attackers yet");
+  await tap("Create");
+  type("Damage", "D7");
+  await tap("Save");
+  await see("Enter a name");
+  await see(/Enter a number or dice/);
+  type("Name", "Riflemen");
+  type("Models", "10");
+  type("Damage", "d6 + 1");
+  await tap("Save");
+  await see("10 models · 1 weapon");
+  expect((await launch()).getState().library.attackers[0].weapons[0].damage).toBe("D6+1");
+});
+
+test("import a file, load both sides, run and open the result", async () => {
+  render(<App />);
+  await tap("Import");
+  offerFile(readFileSync("fixtures/import/windows.json"));
+  await tap("Choose a file");
+  await tap("Confirm import");
+  await see("2 added");
+  await tap("Done");
+  await tap(/Éclaireurs d’élite/);
+  await tap("Load as attacker");
+  await tab("Defenders");
+  await tap(/Battle tank/);
+  await tap("Load as defender");
+  await tap("Run");
+  await tap(/Éclaireurs d’élite against Battle tank/);
+  await see(/^Usually deals \d+ to \d+ of 12 wounds/);
+  await see("Anti-Vehicle 4+: critical wounds on 4+");
+});
+
+test("the screen is kept awake exactly while Tournament Mode is on", async () => {
+  const native = requireNativeModule("ExpoKeepAwake");
+  await startGame();
+  expect(native.activate.mock.calls).toEqual([["tournament"]]);
+  type("Target keyword", "VEH");
+  await tap("Add VEHICLE");
+  await see("Sets off Anti-Vehicle 4+");
+  await tap(/to wipe/);
+  await see("Weapon by weapon");
+  await tap("Back");
+  expect(native.deactivate).not.toHaveBeenCalled();
+  await tap("Tournament Mode", "switch");
+  expect(native.deactivate.mock.calls).toEqual([["tournament"]]);
+});
+
+(Platform.OS === "android" ? test : test.skip)(
+  "back closes a sheet first, then leaves Tournament Mode",
+  async () => {
+    const handlers = [];
+    jest.spyOn(BackHandler, "addEventListener").mockImplementation((_, handler) => {
+      handlers.unshift(handler);
+      return {
+        remove: () => handlers.includes(handler) && handlers.splice(handlers.indexOf(handler), 1),
+      };
+    });
+    const back = () => act(async () => void handlers.some((handler) => handler()));
+    await startGame();
+    await tap("More modifiers");
+    await see("Hit roll");
+    expect(screen.queryByRole("switch", { name: "Tournament Mode" })).toBeNull();
+    await back();
+    await waitFor(() =>
+      expect(
+        screen.getByRole("switch", {
+          name: "Tournament Mode",
+          checked: true,
+          includeHiddenElements: true,
+        }),
+      ).toBeTruthy(),
+    );
+    await back();
+    expect(
+      screen.getByRole("switch", {
+        name: "Tournament Mode",
+        checked: false,
+        includeHiddenElements: true,
+      }),
+    ).toBeTruthy();
+  },
+);
+
+test("a database that fails to open is explained, and can be tried again", async () => {
+  await launch(sampleProfiles());
+  disk.beforeStatement = () => {
+    throw new Error("file is not a database");
+  };
+  render(<App />);
+  await see(/left as it was.*file is not a database/s);
+  disk.beforeStatement = () => {};
+  await tap("Try again");
+  await see("Battle tank");
+});
+
+test("the crash screen offers export and retry", async () => {
+  await launch(sampleProfiles());
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  const fault = jest.spyOn(statLines, "profileLine").mockImplementation(() => {
+    throw new Error("a fault");
+  });
+  render(<App />);
+  await tap("Export profiles");
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  fault.mockRestore();
+  await tap("Try again");
+  await see("Battle tank");
+});
