@@ -1,6 +1,15 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+} from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { GroupItem } from "./Group";
 import { KEYBOARD_AWARE } from "./Page";
 import { Text } from "./Text";
@@ -17,6 +26,18 @@ interface GroupedListProps<T> {
 
 // With it on, rows that a search brings back would appear above the visible part.
 const NO_ANCHORING = { disabled: true };
+
+const ListRef = createContext<RefObject<{ getLayout: (index: number) => unknown } | null>>({
+  current: null,
+});
+
+// A row's layout event can arrive after a search has removed the row, and FlashList then throws.
+function Cell({ index, onLayout, ...rest }: ViewProps & { index: number }): ReactNode {
+  const list = useContext(ListRef);
+  return (
+    <View {...rest} onLayout={(event) => list.current?.getLayout(index) && onLayout?.(event)} />
+  );
+}
 
 /** A group of any length; only the rows in view are drawn. */
 export function GroupedList<T>(props: GroupedListProps<T>): ReactNode {
@@ -40,20 +61,23 @@ export function GroupedList<T>(props: GroupedListProps<T>): ReactNode {
 
   return (
     <View style={styles.frame}>
-      <FlashList
-        {...KEYBOARD_AWARE}
-        ref={list}
-        data={items}
-        renderItem={renderItem}
-        maintainVisibleContentPosition={NO_ANCHORING}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <Text tone="muted" centred style={styles.empty}>
-            {emptyText}
-          </Text>
-        }
-      />
+      <ListRef value={list}>
+        <FlashList
+          CellRendererComponent={Cell}
+          {...KEYBOARD_AWARE}
+          ref={list}
+          data={items}
+          renderItem={renderItem}
+          maintainVisibleContentPosition={NO_ANCHORING}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <Text tone="muted" centred style={styles.empty}>
+              {emptyText}
+            </Text>
+          }
+        />
+      </ListRef>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
 import { disk } from "expo-sqlite";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { sampleProfiles } from "../models/samples";
 import { library } from "../testing/arbitraries";
 import { files, offerFile } from "../testing/fileSystem";

@@ -108,7 +108,7 @@ export function largestScenario(deadly: boolean): Scenario {
   const weapon = deadly
     ? { damage: "20D6+200", rules: { sustainedHits: "D3", devastatingWounds: true } }
     : { skill: 6, strength: 1 };
-  const weapons = new Array(30).fill({ attacks: "20D6+200", ...weapon });
+  const weapons = Array.from({ length: 30 }, () => ({ attacks: "20D6+200", ...weapon }));
   return makeScenario(
     [makeAttacker(weapons, { models: 100 })],
     [makeDefender({ woundsPerModel: 30, toughness: 14, save: 2, fnp: 2 })],

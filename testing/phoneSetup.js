@@ -4,6 +4,10 @@ jest.mock(
 );
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("../node_modules/expo-keep-awake/src/ExpoKeepAwake", () => ({
+  activate: jest.fn(),
+  deactivate: jest.fn(),
+}));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => require("./fileSystem"));
 // Without sizes FlashList would draw no row.

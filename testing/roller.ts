@@ -106,8 +106,8 @@ export function rollEveryDie(
       (weapon) => weapon.enabled !== false && (weapon.kind ?? "ranged") !== skipped,
     );
     const tally: Tally = {
-      damage: new Array(pool + 1).fill(0),
-      slain: new Array(models + 1).fill(0),
+      damage: new Array<number>(pool + 1).fill(0),
+      slain: new Array<number>(models + 1).fill(0),
       wipes: 0,
       stages: { attacks: 0, hits: 0, wounds: 0, unsaved: 0, damage: 0 },
     };

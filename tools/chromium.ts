@@ -4,10 +4,9 @@ import { delimiter, join } from "node:path";
 
 /** Uses CHROMIUM_PATH, else a Chromium on PATH, else Playwright's own download. */
 export function chromiumOptions(): LaunchOptions {
-  const path: string = process.env.PATH ?? "";
-  const onPath = path
-    .split(delimiter)
+  const { PATH = "", CHROMIUM_PATH } = process.env as Record<string, string | undefined>;
+  const onPath = PATH.split(delimiter)
     .flatMap((folder) => [join(folder, "chromium"), join(folder, "chromium-browser")])
     .find((file) => existsSync(file));
-  return { executablePath: process.env.CHROMIUM_PATH ?? onPath, args: ["--disable-quic"] };
+  return { executablePath: CHROMIUM_PATH ?? onPath, args: ["--disable-quic"] };
 }

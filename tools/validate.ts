@@ -13,7 +13,7 @@ async function main(): Promise<void> {
   });
   if (positionals.length !== 1) throw new Error("Usage: npm run validate -- FILE [--json]");
   // npm runs scripts from the project's root, not from where the command was typed.
-  const file = resolve(process.env.INIT_CWD ?? ".", positionals[0]);
+  const file = resolve(String(process.env.INIT_CWD ?? "."), positionals[0]);
   checkFileSize(statSync(file).size);
   const { attackers, defenders, invalid, repeats, renamed } = await readImport(readFileSync(file));
 

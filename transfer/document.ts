@@ -38,11 +38,15 @@ export function readDocument(bytes: Uint8Array): Records {
   const { version = FORMAT_VERSION, attackers, defenders, ...others } = isRecord(json) ? json : {};
   const [otherKey] = Object.keys(others);
   const holdsProfiles = attackers !== undefined || defenders !== undefined;
+  const number = typeof version === "string" ? Number(version) : version;
 
-  // A later format may have other keys, so its version is the better thing to report.
-  if (Number(version) > FORMAT_VERSION && (holdsProfiles || otherKey === undefined)) {
+  // A later format may have other keys, so its version is the first thing to report.
+  if (typeof number === "number" && number > FORMAT_VERSION) {
+    const cause = holdsProfiles
+      ? "Update the app"
+      : "It is from a newer app, or not a profile file";
     throw new ImportRefused(
-      `The file has format version ${Number(version)}, and this app reads version ${FORMAT_VERSION}. Update the app.`,
+      `The file has version ${number}, and this app reads version ${FORMAT_VERSION}. ${cause}.`,
     );
   }
   if (!holdsProfiles) {
@@ -50,7 +54,7 @@ export function readDocument(bytes: Uint8Array): Records {
       `This JSON is not a profile file: it has no "attackers" or "defenders". List builders’ rosters can’t be imported. Expected ${SHAPE}.`,
     );
   }
-  if (version !== FORMAT_VERSION && version !== `${FORMAT_VERSION}`) {
+  if (number !== FORMAT_VERSION) {
     throw new ImportRefused(`"version" must be ${FORMAT_VERSION}.`);
   }
   if (otherKey !== undefined) {

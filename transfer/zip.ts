@@ -1,3 +1,4 @@
+import { buf as crc32 } from "crc-32";
 import JSZip from "jszip";
 import { formatCount, messageOf } from "../utils/format";
 import { createPacer } from "../utils/pacing";
@@ -12,6 +13,8 @@ export interface Entry {
 // JSZip documents internalStream but leaves it out of its types.
 type Streamable = JSZip.JSZipObject & {
   internalStream(type: "uint8array"): JSZip.JSZipStreamHelper<Uint8Array>;
+  /** JSZip's own checksum option would unpack everything at once, past any limit. */
+  _data: { crc32?: number };
 };
 
 const MAC_METADATA = /(^|\/)(__MACOSX\/|\._)/;
@@ -45,6 +48,8 @@ export async function unpackJson(bytes: Uint8Array): Promise<Entry[]> {
     new Promise((resolve, reject) => {
       const chunks: Uint8Array[] = [];
       const stream = file.internalStream("uint8array");
+      const damaged = (): void => resolve(unreadable("it is damaged."));
+      let checksum = 0;
       let paused = false;
       stream
         .on("data", (chunk) => {
@@ -55,6 +60,7 @@ export async function unpackJson(bytes: Uint8Array): Promise<Entry[]> {
             return reject(new ImportRefused(`The ZIP unpacks to more than ${limit}.`));
           }
           chunks.push(chunk);
+          checksum = crc32(chunk, checksum);
           const pause = paused ? null : pace();
           if (!pause) return;
           paused = true;
@@ -64,8 +70,8 @@ export async function unpackJson(bytes: Uint8Array): Promise<Entry[]> {
             if (unpacked <= MAX_UNPACKED_BYTES) stream.resume();
           });
         })
-        .on("error", () => resolve(unreadable("it is damaged.")))
-        .on("end", () => resolve(join(chunks)))
+        .on("error", damaged)
+        .on("end", () => (checksum === (file._data.crc32 ?? 0) ? resolve(join(chunks)) : damaged()))
         .resume();
     });
 

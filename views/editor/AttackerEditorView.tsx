@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useRef, useState } from "react";
+import { type ReactNode, type Ref, useRef } from "react";
 import { useFieldArray, useFormState } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
@@ -30,7 +30,6 @@ function AttackerFields({ list, top }: { list: Ref<List>; top: Ref<View> }): Rea
   const { fields, append, move, remove } = useFieldArray({ name: "weapons" });
   const { weapons: problem } = useFormState().errors;
   const error = (problem?.root?.message ?? problem?.message) as string | undefined;
-  const [dragging, setDragging] = useState(false);
 
   const header = (
     <View ref={top} collapsable={false} style={[layout.gutter, styles.block]}>
@@ -63,14 +62,9 @@ function AttackerFields({ list, top }: { list: Ref<List>; top: Ref<View> }): Rea
       // Every weapon stays mounted, so that Save can scroll to any error.
       initialNumToRender={LIMITS.weapons}
       removeClippedSubviews={false}
-      // Until a handle is held, the list's own gesture must leave scrolling alone.
-      activationDistance={dragging ? 0 : 1_000}
-      onDragBegin={() => setDragging(true)}
-      onRelease={() => setDragging(false)}
-      onDragEnd={({ from, to }) => {
-        setDragging(false);
-        if (from !== to) move(from, to);
-      }}
+      // Past the platforms' scroll thresholds, so that scrolling wins unless a handle is held.
+      activationDistance={20}
+      onDragEnd={({ from, to }) => from !== to && move(from, to)}
       containerStyle={layout.fill}
       style={layout.fill}
       ListHeaderComponent={header}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import type { Kind } from "../../models/profile";
 import { profilesOf } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
@@ -7,14 +7,12 @@ import { findProfiles, tagsOf } from "../../utils/search";
 export function useProfileSearch(kind: Kind, tag: string | null) {
   const all = useAppSelector((state) => profilesOf(state.library, kind));
   const [query, setQuery] = useState("");
-  // The field shows each keystroke at once, and the list follows.
-  const settledQuery = useDeferredValue(query);
-  const found = useMemo(() => findProfiles(all, settledQuery, tag), [all, settledQuery, tag]);
+  const found = useMemo(() => findProfiles(all, query, tag), [all, query, tag]);
   const field = {
     label: `Search ${kind}s`,
     placeholder: "Name or tag",
     value: query,
     onChangeText: setQuery,
   };
-  return { all, found, tags: tagsOf(all), query: settledQuery, field };
+  return { all, found, tags: tagsOf(all), query, field };
 }

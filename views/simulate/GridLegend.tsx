@@ -23,7 +23,9 @@ export function GridLegend({ run, metric, onChange }: GridLegendProps): ReactNod
   const star = several ? " ★ marks each target’s best attacker." : "";
   return (
     <Section title="Results" note={`Shaded by the chosen figure.${star} Tap a cell for details.`}>
-      <Text tone="muted">{describeSituation(run.config)}</Text>
+      <Text tone="muted" testID="grid-legend">
+        {describeSituation(run.config)}
+      </Text>
       {several && <Text>{pool}</Text>}
       <Segmented label="Shade by" options={SHADINGS} value={metric} onChange={onChange} />
     </Section>

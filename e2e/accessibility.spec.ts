@@ -1,0 +1,108 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect } from "@playwright/test";
+import { test } from "../testing/browser";
+
+async function audit(page, screen) {
+  // Sheets slide and banners fade.
+  await page.waitForTimeout(400);
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
+    .analyze();
+  const found = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`),
+  );
+  const tooSmall = await page.evaluate(() =>
+    [
+      ...document.querySelectorAll(
+        "button, input, textarea, [role=button], [role=switch], [role=checkbox], [role=tab]",
+      ),
+    ]
+      .filter((control) => {
+        const { width, height } = control.getBoundingClientRect();
+        return width > 0 && Math.min(width, height) < 43.5;
+      })
+      .map((control) => `under 44 points: ${control.ariaLabel ?? control.textContent}`),
+  );
+  expect.soft([...found, ...tooSmall], screen).toEqual([]);
+  expect(await page.evaluate(() => document.documentElement.scrollWidth <= innerWidth)).toBe(true);
+}
+
+for (const [colorScheme, width, height] of [
+  ["light", 320, 568],
+  ["dark", 390, 844],
+]) {
+  test.describe(`${colorScheme}, ${width} wide`, () => {
+    test.use({ colorScheme, viewport: { width, height } });
+
+    test("profiles, import and settings", async ({ app, page }) => {
+      await audit(page, "empty list");
+      await app.tap("Import");
+      await app.pickFile("fixtures/import/200-valid-2-invalid.json");
+      await audit(page, "import preview");
+      await app.tap("Back");
+      await app.addSamples();
+      await audit(page, "list");
+      await app.tap(/^Battle tank/);
+      await audit(page, "profile");
+      await app.tap("Edit");
+      await app.tap(/^Cannon/);
+      await app.tap("Add Anti rule");
+      await app.tap("More rules");
+      await app.tap("Save");
+      await audit(page, "attacker editor");
+      await app.tap("Back");
+      await audit(page, "confirmation");
+      await app.tap("Discard");
+      await app.tap("Back");
+      await app.tab("Defenders");
+      await app.tap("New defender");
+      await audit(page, "defender editor");
+      await app.tap("Back");
+      await app.tab("Settings");
+      await audit(page, "settings");
+    });
+
+    test("Simulate and Result Detail", async ({ app, page }) => {
+      await app.addSamples();
+      await app.tab("Simulate");
+      await app.chooseTag("attacker", "Sample");
+      await app.choose("defender", ["Horde", "Elite guard"]);
+      await app.openChooser("attacker");
+      await audit(page, "chooser");
+      await app.tap("Order (8)");
+      await audit(page, "order");
+      await app.closeSheet();
+      await app.tap(/^More options/);
+      await audit(page, "options");
+      await app.closeSheet();
+      await app.run();
+      await audit(page, "grid");
+      await app.cells.first().click();
+      await audit(page, "result");
+    });
+
+    test("Tournament Mode", async ({ app, page }) => {
+      await app.toggleTournament();
+      await audit(page, "empty");
+      await app.addSamples();
+      await app.pick("attacker", "Rifle squad");
+      await app.pick("defender", "Elite guard");
+      await app.field("Target keyword").fill("VEH");
+      await audit(page, "card");
+      for (const opener of [
+        /^Attacker:/,
+        /^Attacker casualties/,
+        /^Target casualties/,
+        "More modifiers",
+        /re-roll cuts/,
+      ]) {
+        await app.tap(opener);
+        await audit(page, String(opener));
+        await app.closeSheet();
+      }
+      await app.openPicker("defender");
+      await app.tap("Set up a quick target");
+      await audit(page, "quick target");
+    });
+  });
+}

@@ -1,0 +1,35 @@
+// Every browser test also fails on a request to another host; see testing/browser.ts.
+import { expect } from "@playwright/test";
+import { existsSync } from "node:fs";
+import { test } from "../testing/browser";
+
+test("the app asks for nothing but its own files, and then works offline", async ({
+  app,
+  page,
+  context,
+  baseURL,
+}) => {
+  const requests = [];
+  context.on("request", (request) => requests.push(request.url()));
+  page.on("websocket", (socket) => requests.push(socket.url()));
+  await page.reload();
+  await expect(app.text("No attackers yet")).toBeVisible();
+  await context.setOffline(true);
+
+  await app.addSamples();
+  await app.import("fixtures/import/clean.json");
+  await app.tab("Simulate");
+  await app.chooseTag("attacker", "Sample");
+  await app.chooseTag("defender", "Sample");
+  await app.run();
+  await app.tab("Settings");
+  await Promise.all([page.waitForEvent("download"), app.tap("Export all profiles")]);
+  await app.toggleTournament();
+  await app.pick("attacker", "Lancers");
+  await app.pick("defender", "Horde");
+  await app.card.click();
+  await expect(app.text("Weapon by weapon")).toBeVisible();
+
+  expect(requests.length).toBeGreaterThan(0);
+  expect(requests.filter((url) => !existsSync(url.replace(baseURL, "dist")))).toEqual([]);
+});
