@@ -1,11 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactNode, useEffect, useState } from "react";
+import { useColorScheme } from "react-native";
 import ErrorBoundary from "react-native-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
-import { layout, useTheme } from "./components/theme";
+import { THEMES, ThemeContext, layout } from "./components/theme";
 import { createStore } from "./state/store";
 import { CrashView } from "./views/CrashView";
 import { Navigator } from "./views/Navigator";
@@ -14,21 +15,24 @@ import { StartUp } from "./views/StartUp";
 
 export default function App(): ReactNode {
   const [store] = useState(createStore);
-  const { page } = useTheme();
+  const theme = useColorScheme() === "dark" ? THEMES.dark : THEMES.light;
+  const { page } = theme;
   useEffect(() => void setBackgroundColorAsync(page), [page]);
 
   return (
     <GestureHandlerRootView style={[layout.fill, { backgroundColor: page }]}>
       <SafeAreaProvider>
-        <Provider store={store}>
-          <StatusBar style="auto" />
-          <ErrorBoundary FallbackComponent={CrashView}>
-            <StartUp>
-              <Navigator />
-            </StartUp>
-          </ErrorBoundary>
-          <NoticeBanner />
-        </Provider>
+        <ThemeContext value={theme}>
+          <Provider store={store}>
+            <StatusBar style="auto" />
+            <ErrorBoundary FallbackComponent={CrashView}>
+              <StartUp>
+                <Navigator />
+              </StartUp>
+            </ErrorBoundary>
+            <NoticeBanner />
+          </Provider>
+        </ThemeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -17,7 +17,6 @@ function onPhone(platform) {
       "^lucide-react-native/icons/(.*)$": `${modules}/lucide-react-native/dist/cjs/icons/$1.js`,
       // Load worklet libraries from src, as Metro does: their CommonJS builds workletize wrongly.
       "^(@gorhom/bottom-sheet|react-native-(?:draggable-flatlist|gesture-handler))$": `${modules}/$1/src`,
-      "^react-native-gesture-handler/ReanimatedSwipeable$": `${modules}/react-native-gesture-handler/src/components/ReanimatedSwipeable`,
     },
   };
 }

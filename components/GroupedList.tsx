@@ -13,7 +13,7 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 import { GroupItem } from "./Group";
 import { KEYBOARD_AWARE } from "./Page";
 import { Text } from "./Text";
-import { MAX_WIDTH, SPACE } from "./theme";
+import { MAX_WIDTH, ROW_HEIGHT, SPACE } from "./theme";
 
 interface GroupedListProps<T> {
   items: readonly T[];
@@ -67,6 +67,7 @@ export function GroupedList<T>(props: GroupedListProps<T>): ReactNode {
           {...KEYBOARD_AWARE}
           ref={list}
           data={items}
+          drawDistance={2 * ROW_HEIGHT}
           renderItem={renderItem}
           maintainVisibleContentPosition={NO_ANCHORING}
           contentContainerStyle={styles.content}

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeProps, StyleSheet } from "react-native";
-import { type Theme, useTheme } from "./theme";
+import { THEMES, type Theme, useTheme } from "./theme";
 
-export type Tone = keyof Pick<Theme, "text" | "muted" | "accentText" | "dangerText" | "onFill">;
+export type Tone = keyof typeof LIGHT_TONES;
 
 interface TextProps extends NativeProps {
   size?: keyof typeof sizes;
@@ -13,7 +13,7 @@ interface TextProps extends NativeProps {
 
 export function Text(props: TextProps): ReactNode {
   const { size = "body", tone = "text", bold, centred, style, ...rest } = props;
-  const color = useTheme()[tone];
+  const tones = useTheme() === THEMES.dark ? DARK_TONES : LIGHT_TONES;
   return (
     <NativeText
       maxFontSizeMultiplier={size === "figure" ? 1.2 : 2}
@@ -22,13 +22,27 @@ export function Text(props: TextProps): ReactNode {
         sizes[size],
         bold && styles.bold,
         centred && styles.centred,
-        { color },
+        tones[tone],
         style,
       ]}
       {...rest}
     />
   );
 }
+
+// Registered styles are cheaper to apply than a new object on each render.
+function tonesOf(theme: Theme) {
+  return StyleSheet.create({
+    text: { color: theme.text },
+    muted: { color: theme.muted },
+    accentText: { color: theme.accentText },
+    dangerText: { color: theme.dangerText },
+    onFill: { color: theme.onFill },
+  });
+}
+
+const LIGHT_TONES = tonesOf(THEMES.light);
+const DARK_TONES = tonesOf(THEMES.dark);
 
 const sizes = StyleSheet.create({
   caption: { fontSize: 12 },

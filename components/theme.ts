@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { createContext, useContext } from "react";
+import { StyleSheet } from "react-native";
 
 const LIGHT = {
   page: "#fafafa",
@@ -38,8 +39,13 @@ const DARK: Theme = {
   shades: ["#2e2e34", "#31354f", "#353e72", "#3a4796", "#4152ba"],
 };
 
+export const THEMES = { light: LIGHT, dark: DARK };
+
+/** One subscription to the system's scheme, at the root, in place of one for every line of text. */
+export const ThemeContext = createContext(LIGHT);
+
 export function useTheme(): Theme {
-  return useColorScheme() === "dark" ? DARK : LIGHT;
+  return useContext(ThemeContext);
 }
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16 } as const;

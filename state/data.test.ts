@@ -52,7 +52,7 @@ test("export, delete all and import restores every field and the weapon order", 
 test("a write that fails in the middle of an import leaves the database as it was", async () => {
   const store = await launch(sampleProfiles());
   const before = store.getState().library;
-  const names = ["Horde", ...Array.from({ length: 700 }, (_, n) => `Unit ${n}`)];
+  const names = ["Horde", ...Array.from({ length: 1_100 }, (_, n) => `Unit ${n}`)];
   const defenders = names.map((name) => makeDefender({ name }));
   failOn(/INTO profiles/, 2);
   expect(await store.dispatch(importProfiles({ attackers: [], defenders }, "replace"))).toBeNull();

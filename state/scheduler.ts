@@ -1,8 +1,8 @@
 // Runs engine tasks in slices. All tasks share one budget per turn of the event loop, so that
 // twenty of them block the UI no longer than one.
 import type { Task } from "../engine";
-import { SLICE_MS } from "../utils/pacing";
 
+const SLICE_MS = 20;
 let spentMs: number | null = null;
 
 export type Advance<T> = { done: true; value: T } | { done: false; progress: number };

@@ -10,7 +10,7 @@ import {
 import { migrate } from "./migrations";
 
 const FILE_NAME = "wargame-calculator.db";
-const ROWS_PER_INSERT = 300;
+const ROWS_PER_INSERT = 500;
 
 /** The app's one connection, opened on first use. */
 export class Database {

@@ -18,6 +18,8 @@ export async function migrate(database: SQLiteDatabase): Promise<void> {
   const row = await database.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
   const stored = row?.user_version ?? 0;
   if (stored > MIGRATIONS.length) throw new NewerDatabase(stored);
+  // Profiles are read and written in bulk, and larger pages need far fewer trips to storage.
+  if (stored === 0) await database.execAsync("PRAGMA page_size = 32768");
   for (let version = stored; version < MIGRATIONS.length; version++) {
     await database.withTransactionAsync(() =>
       database.execAsync(`${MIGRATIONS[version]} PRAGMA user_version = ${version + 1};`),

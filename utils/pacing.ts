@@ -1,5 +1,5 @@
-/** How long work may hold the UI before it has to pause. */
-export const SLICE_MS = 20;
+// Only a progress bar moves meanwhile, and each pause costs a frame.
+const SLICE_MS = 100;
 
 /** Gives a check to call in a long loop; it returns a pause to await once a slice is used up. */
 export function createPacer(): () => Promise<void> | null {

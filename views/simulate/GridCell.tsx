@@ -26,6 +26,7 @@ export const GridCell = memo(function GridCell(props: GridCellProps): ReactNode 
   const { shades } = useTheme();
   const { attackerId, defenderId } = result;
   const lines = METRICS.map(({ text, unit }) => `${text(result)} ${unit}`);
+  const chosen = METRICS.indexOf(metric);
   const backgroundColor = shades[Math.round(strength * (shades.length - 1))];
   return (
     <Touch
@@ -36,11 +37,13 @@ export const GridCell = memo(function GridCell(props: GridCellProps): ReactNode 
         { left, top, width: width - GAP, height: height - GAP, backgroundColor },
       ]}
     >
-      {METRICS.map((each, index) => (
-        <Text key={each.name} size="caption" bold={each === metric} numberOfLines={1}>
-          {lines[index]}
+      <Text size="caption" style={styles.figures}>
+        {lines.slice(0, chosen).map((line) => `${line}\n`)}
+        <Text size="caption" bold>
+          {lines[chosen]}
         </Text>
-      ))}
+        {lines.slice(chosen + 1).map((line) => `\n${line}`)}
+      </Text>
       {best && (
         <View style={styles.star}>
           <Icon name="Star" size={14} filled />
@@ -54,9 +57,9 @@ const styles = StyleSheet.create({
   cell: {
     position: "absolute",
     justifyContent: "center",
-    gap: 1,
     paddingLeft: 6,
     borderRadius: RADIUS.sm,
   },
+  figures: { lineHeight: 16 },
   star: { position: "absolute", right: SPACE.xs, top: "42%" },
 });

@@ -64,11 +64,12 @@ function PickRow({
 }
 
 export function Picks(handlers: PicksProps): ReactNode {
-  const game = useAppSelector((state) => state.game);
+  const units = useAppSelector((state) => state.game.units);
+  const targets = useAppSelector((state) => state.game.targets);
   const attacker = useAppSelector(selectPickedAttacker);
   const defender = useAppSelector(selectPickedDefender);
-  const attackers = attacker && fieldedAttacker(attacker, game.units[attacker.id]).models;
-  const left = defender && survivors(defender, woundsLostBy(defender, game));
+  const attackers = attacker && fieldedAttacker(attacker, units[attacker.id]).models;
+  const left = defender && survivors(defender, woundsLostBy(defender, { targets }));
   return (
     <Group>
       <PickRow
