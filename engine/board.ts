@@ -6,6 +6,7 @@
 //    dies. Only their total modulo the wounds per model matters for that: the lane's offset.
 //  - Whether the command-point re-roll is spent, which doubles the lanes; the spent ones come last.
 // Every change leads to the same or a higher index, so a downward pass can update in place.
+import { zeros } from "./chances";
 import type { Volley } from "./matchup";
 import type { DamageOdds } from "./rules/damage";
 import type { Chances } from "./types";
@@ -15,10 +16,23 @@ export interface Layout {
   offsets: number;
   defersMortals: boolean;
   perModel: number;
-  /** Wounds that the hurt model had lost at the start. */
-  hurt: number;
+  /** For each state, the most that one normal wound can deal. */
+  rooms: number[];
   /** The most wounds that can be dealt. */
   limit: number;
+}
+
+/** `hurt` is the wounds that the hurt model had lost at the start. */
+export function roomsFor({ lanes, offsets, perModel, limit }: Layout, hurt: number): number[] {
+  const rooms = zeros((limit + 1) * lanes);
+  for (let lane = 0; lane < lanes; lane++) {
+    const start = hurt + perModel - (lane % offsets);
+    for (let dealt = 0; dealt < limit; dealt++) {
+      const room = perModel - ((start + dealt) % perModel);
+      rooms[dealt * lanes + lane] = room < limit - dealt ? room : limit - dealt;
+    }
+  }
+  return rooms;
 }
 
 export interface Board {
@@ -89,30 +103,32 @@ export function strike(
   harmless: number,
 ): void {
   const { chances } = board;
-  const { lanes, offsets, perModel, hurt, limit } = layout;
+  const { lanes, offsets, perModel, rooms } = layout;
+  const { lowest, highest } = damage;
   const mortal = layout.defersMortals ? devastating : 0;
   const unsaveable = devastating - mortal;
-  const rerollLanes = save.rerollable ? offsets : 0;
+  const normal = failed + unsaveable;
+  const { rerollable } = save;
 
   for (let at = board.top; at >= 0; at--) {
     const chance = chances[at];
     if (chance === 0) continue;
     chances[at] = chance * harmless;
-    const lane = at % lanes;
-    const dealt = (at - lane) / lanes;
-    let room = perModel - ((hurt + dealt - (lane % offsets)) % perModel);
-    if (room > limit - dealt) room = limit - dealt;
+    const room = rooms[at];
 
-    if (lane < rerollLanes) {
+    if (rerollable && at % lanes < offsets) {
       chances[at + offsets] += chance * failed * (1 - save.fails);
       land(chances, at + offsets, lanes, room, chance * failed * save.fails, damage);
       if (unsaveable > 0) land(chances, at, lanes, room, chance * unsaveable, damage);
+    } else if (lowest === highest) {
+      // Most weapons have flat damage, and on an interpreter the call costs more than the work.
+      chances[at + (highest < room ? highest : room) * lanes] += chance * normal;
     } else {
-      land(chances, at, lanes, room, chance * (failed + unsaveable), damage);
+      land(chances, at, lanes, room, chance * normal, damage);
     }
     if (mortal > 0) landMortal(chances, at, layout, chance * mortal, damage);
   }
-  const lastLane = board.top - (board.top % lanes) + lanes - 1;
-  const step = mortal > 0 || damage.highest < perModel ? damage.highest : perModel;
-  board.top = Math.min(chances.length - 1, lastLane + step * lanes);
+  const step = mortal > 0 || highest < perModel ? highest : perModel;
+  const top = board.top - (board.top % lanes) + (step + 1) * lanes - 1;
+  board.top = top < chances.length ? top : chances.length - 1;
 }

@@ -1,5 +1,5 @@
 // The exact chances of each number of wounds that one attacker removes, one attack at a time.
-import { type Board, type Layout, addBoard, copyBoard, strike } from "./board";
+import { type Board, type Layout, addBoard, copyBoard, roomsFor, strike } from "./board";
 import { addCapped, diceChances, zeros } from "./chances";
 import type { Matchup, Volley } from "./matchup";
 import { blastGroups, fixedAttacks } from "./rules/attacks";
@@ -17,7 +17,7 @@ function layoutFor(matchup: Matchup, woundsLost: number): Layout {
     offsets,
     defersMortals,
     perModel,
-    hurt: woundsLost % perModel,
+    rooms: [],
     limit: Math.min(matchup.reach, matchup.pool - woundsLost),
   };
 }
@@ -69,7 +69,8 @@ function resolveVolley(board: Board, layout: Layout, volley: Volley, groups: num
   }
   if (d3s + d6s === 0) return board;
 
-  const rolled = addCapped(diceChances(d3s, 3), diceChances(d6s, 6), Infinity);
+  const sixes = diceChances(d6s, 6);
+  const rolled = d3s > 0 ? addCapped(diceChances(d3s, 3), sixes, Infinity) : sixes;
   const result: Board = { chances: zeros(board.chances.length), top: 0 };
   for (let attacks = 1; attacks < rolled.length; attacks++) {
     resolveAttack(board, layout, volley);
@@ -82,6 +83,7 @@ export function solveDamage(matchup: Matchup, woundsLost: number): Chances {
   const { volleys, stratagems } = matchup;
   const layout = layoutFor(matchup, woundsLost);
   const { lanes, limit } = layout;
+  layout.rooms = roomsFor(layout, woundsLost % layout.perModel);
   const groups = blastGroups(matchup.defender, woundsLost);
   let board: Board = { chances: zeros((limit + 1) * lanes), top: 0 };
   board.chances[0] = 1;

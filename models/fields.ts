@@ -98,9 +98,15 @@ export function freeText(maxLength: number): Reader<string> {
   };
 }
 
+/** Text copied from a web page often has no-break spaces, which would keep names from matching. */
+function tidyText(text: string): string {
+  return text.replace(/[\u00a0\u202f]/g, " ").trim();
+}
+
 export function requiredText(maxLength: number, missing: string): Reader<string> {
   const read = freeText(maxLength);
-  return (value) => read(typeof value === "string" ? value.trim() : value) || new Refusal(missing);
+  return (value) =>
+    read(typeof value === "string" ? tidyText(value) : value) || new Refusal(missing);
 }
 
 /** Tags or keywords: trimmed, without blanks, and each once in any letter case. */
@@ -111,7 +117,7 @@ export const labels: Reader<string[]> = (value) => {
   }
   const byKey = new Map<string, string>();
   for (const item of list as string[]) {
-    const label = item.trim();
+    const label = tidyText(item);
     if (label.length > LIMITS.labelLength) {
       return new Refusal(`Each can have ${LIMITS.labelLength} characters at most`);
     }

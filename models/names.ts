@@ -2,7 +2,7 @@ import { LIMITS } from "./limits";
 
 /** Names and keywords with equal keys count as the same. */
 export function nameKey(name: string): string {
-  return name.trim().normalize("NFC").toLowerCase();
+  return name.trim().normalize("NFKC").toLowerCase();
 }
 
 /** "Name (2)", shortened where the number would take it past the length limit. */

@@ -6,7 +6,7 @@ const optional = (arbitrary) => fc.option(arbitrary, { nil: null });
 const text = (maxLength) =>
   fc
     .string({ unit: "binary", minLength: 1, maxLength: maxLength / 2 })
-    .map((value) => value.trim() || "'); DROP TABLE profiles; --");
+    .map((value) => value.replace(/\s/g, " ").trim() || "'); DROP TABLE profiles; --");
 const labels = fc.uniqueArray(text(60), { maxLength: 3, selector: (label) => label.toLowerCase() });
 const flags = (...names) => Object.fromEntries(names.map((name) => [name, fc.boolean()]));
 const dice = fc.constantFrom("1", "200", "D3", "1D6", "2D6+3", "20D6+200");
@@ -69,6 +69,9 @@ const defender = record({
 });
 
 const named = (profile) =>
-  fc.uniqueArray(profile, { maxLength: 4, selector: ({ name }) => name.normalize().toLowerCase() });
+  fc.uniqueArray(profile, {
+    maxLength: 4,
+    selector: ({ name }) => name.normalize("NFKC").toLowerCase(),
+  });
 
 exports.library = record({ attackers: named(attacker), defenders: named(defender) });

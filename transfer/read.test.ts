@@ -46,6 +46,7 @@ describe("values", () => {
   test.each([
     [{ ap: "−2" }, { ap: 2 }],
     [{ ap: "AP -1" }, { ap: 1 }],
+    [{ name: "Heavy\u00a0gun\u00a0" }, { name: "Heavy gun" }],
     [{ ap: "-" }, { ap: 0 }],
     [{ attacks: " 2 d3 + 1" }, { attacks: "2D3+1" }],
     [{ skill: "N/A", rules: { autoHits: true } }, { skill: null }],

@@ -2,7 +2,8 @@ import type { SustainedHits } from "../../models/weapon";
 import type { Notes } from "../notes";
 import type { Chances, WeaponInput } from "../types";
 import { type Context, coverBypass } from "./context";
-import { capModifier, chanceOfAtLeast, lowestKept, lowestSuccess, strongerReroll } from "./roll";
+import { HIT_MODIFIERS, rollModifier } from "./modifiers";
+import { chanceOfAtLeast, lowestKept, lowestSuccess, strongerReroll } from "./roll";
 
 export interface HitOdds {
   /** The natural roll needed; null with Auto Hits. */
@@ -27,32 +28,6 @@ function strongerSustained(own: SustainedHits = 0, boost: SustainedHits = 0): Su
   return (boost === "D3" ? 2 : boost) > (own === "D3" ? 2 : own) ? boost : own;
 }
 
-function hitModifier(weapon: WeaponInput, context: Context, notes: Notes): number {
-  const { hitMod, heavy } = weapon.rules;
-  const boost = context.boosts.hitMod;
-  let total = 0;
-  if (hitMod) {
-    total += hitMod;
-    notes?.push({ rule: "hitMod", value: hitMod, skipped: null });
-  }
-  if (boost) {
-    total += boost;
-    notes?.push({ rule: "hitBoost", value: boost, skipped: null });
-  }
-  if (heavy) {
-    const { stationary } = context.situation;
-    if (stationary) total++;
-    notes?.push({ rule: "heavy", skipped: stationary ? null : "notStationary" });
-  }
-  if (context.defender.minusOneToHit) {
-    total--;
-    notes?.push({ rule: "minusOneToHit", skipped: null });
-  }
-  const capped = capModifier(total);
-  if (capped !== total) notes?.push({ rule: "hitCap", value: total, skipped: null });
-  return capped;
-}
-
 function skillAfterCover(weapon: WeaponInput, context: Context, notes: Notes): number {
   const skill = weapon.skill ?? 6;
   if (!context.situation.inCover || context.ruleset.coverAffects !== "skill") return skill;
@@ -66,7 +41,7 @@ export function hitOdds(weapon: WeaponInput, context: Context, notes: Notes): Hi
   const { boosts } = context;
   const firstNote = notes?.length;
   const skill = skillAfterCover(weapon, context, notes);
-  const modifier = hitModifier(weapon, context, notes);
+  const modifier = rollModifier(HIT_MODIFIERS, weapon, context, notes);
   const criticalOn = Math.min(rules.criticalHitOn ?? 6, boosts.criticalHitOn ?? 6);
   const reroll = strongerReroll(rules.rerollHits, boosts.rerollHits);
   const lethal = rules.lethalHits === true || boosts.lethalHits === true;

@@ -7,10 +7,6 @@ export function strongerReroll(own: Reroll = "none", other: Reroll = "none"): Re
   return own !== other && REROLL_RANK[other] > REROLL_RANK[own] ? other : own;
 }
 
-export function capModifier(total: number): number {
-  return total > 1 ? 1 : total < -1 ? -1 : total;
-}
-
 /** The lowest natural roll that succeeds: a 1 never does and a critical always does. */
 export function lowestSuccess(target: number, criticalOn: number): number {
   return target < 2 ? 2 : target > criticalOn ? criticalOn : target;

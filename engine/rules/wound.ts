@@ -2,7 +2,8 @@ import { nameKey } from "../../models/names";
 import type { Notes } from "../notes";
 import type { WeaponInput } from "../types";
 import type { Context } from "./context";
-import { capModifier, chanceOfAtLeast, lowestKept, lowestSuccess, strongerReroll } from "./roll";
+import { WOUND_MODIFIERS, rollModifier } from "./modifiers";
+import { chanceOfAtLeast, lowestKept, lowestSuccess, strongerReroll } from "./roll";
 
 export interface WoundOdds {
   /** The natural roll needed. */
@@ -16,32 +17,6 @@ function woundTarget(strength: number, toughness: number): number {
   if (strength > toughness) return strength >= 2 * toughness ? 2 : 3;
   if (strength < toughness) return 2 * strength <= toughness ? 6 : 5;
   return 4;
-}
-
-function woundModifier(weapon: WeaponInput, context: Context, notes: Notes): number {
-  const { woundMod, lance } = weapon.rules;
-  const boost = context.boosts.woundMod;
-  let total = 0;
-  if (woundMod) {
-    total += woundMod;
-    notes?.push({ rule: "woundMod", value: woundMod, skipped: null });
-  }
-  if (boost) {
-    total += boost;
-    notes?.push({ rule: "woundBoost", value: boost, skipped: null });
-  }
-  if (lance) {
-    const { charged } = context.situation;
-    if (charged) total++;
-    notes?.push({ rule: "lance", skipped: charged ? null : "notCharged" });
-  }
-  if (context.defender.minusOneToWound) {
-    total--;
-    notes?.push({ rule: "minusOneToWound", skipped: null });
-  }
-  const capped = capModifier(total);
-  if (capped !== total) notes?.push({ rule: "woundCap", value: total, skipped: null });
-  return capped;
 }
 
 function criticalWoundOn(weapon: WeaponInput, context: Context, notes: Notes): number {
@@ -69,7 +44,7 @@ export function woundOdds(weapon: WeaponInput, context: Context, notes: Notes): 
   const { rules } = weapon;
   const { boosts } = context;
   const target = woundTarget(weapon.strength, context.defender.toughness);
-  const modifier = woundModifier(weapon, context, notes);
+  const modifier = rollModifier(WOUND_MODIFIERS, weapon, context, notes);
   const criticalOn = criticalWoundOn(weapon, context, notes);
   const granted = strongerReroll(rules.rerollWounds, boosts.rerollWounds);
   const reroll = rules.twinLinked ? strongerReroll("failed", granted) : granted;
