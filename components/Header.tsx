@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./Button";
-import { Text } from "./Text";
+import { BAR_TEXT_SCALE, MaxTextScale, Text } from "./Text";
 import { SPACE, layout, useTheme } from "./theme";
 
 interface HeaderProps {
@@ -17,19 +17,21 @@ export function Header({ title, onBack, children }: HeaderProps): ReactNode {
   const backgroundColor = useTheme().page;
   return (
     <View style={{ paddingTop, backgroundColor }}>
-      <View style={[layout.gutter, layout.row, styles.bar]}>
-        {onBack && (
-          <View style={styles.back}>
-            <IconButton icon="ChevronLeft" label="Back" onPress={onBack} />
-          </View>
-        )}
-        {title && (
-          <Text role="heading" size="title" bold maxFontSizeMultiplier={1.3} style={layout.fill}>
-            {title}
-          </Text>
-        )}
-        {children}
-      </View>
+      <MaxTextScale value={BAR_TEXT_SCALE}>
+        <View style={[layout.gutter, layout.row, styles.bar]}>
+          {onBack && (
+            <View style={styles.back}>
+              <IconButton icon="ChevronLeft" label="Back" onPress={onBack} />
+            </View>
+          )}
+          {title && (
+            <Text role="heading" size="title" bold style={layout.fill}>
+              {title}
+            </Text>
+          )}
+          {children}
+        </View>
+      </MaxTextScale>
     </View>
   );
 }

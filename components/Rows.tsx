@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "./Icon";
-import { Text } from "./Text";
+import { BAR_TEXT_SCALE, Text } from "./Text";
 import { Touch } from "./Touch";
 import { ROW_HEIGHT, SPACE, layout } from "./theme";
 
@@ -48,6 +48,8 @@ interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, onPress, trailing, checked, expanded, onDelete, actions } = props;
   const leading = checked === undefined ? props.leading : checked ? "CircleCheck" : "Circle";
+  // Large text needs all the lines that it takes.
+  const lines = (most: number) => (PixelRatio.getFontScale() > BAR_TEXT_SCALE ? undefined : most);
   return (
     <View style={styles.line}>
       <Touch
@@ -62,11 +64,11 @@ export function ListRow(props: ListRowProps): ReactNode {
       >
         {leading && <Icon name={leading} tone={checked ? "accentText" : "muted"} />}
         <View style={[layout.fill, styles.text]}>
-          <Text size="large" bold numberOfLines={props.titleLines ?? 3}>
+          <Text size="large" bold numberOfLines={lines(props.titleLines ?? 4)}>
             {title}
           </Text>
           {subtitle && (
-            <Text tone="muted" numberOfLines={2}>
+            <Text tone="muted" numberOfLines={lines(2)}>
               {subtitle}
             </Text>
           )}

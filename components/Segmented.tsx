@@ -1,6 +1,7 @@
 import SegmentedControl from "@react-native-segmented-control/segmented-control";
 import type { ReactNode } from "react";
-import { View, useWindowDimensions } from "react-native";
+import { Platform, View, useWindowDimensions } from "react-native";
+import { BAR_TEXT_SCALE } from "./Text";
 import { TOUCH_SIZE, useTheme } from "./theme";
 
 export type Options<T> = readonly (readonly [value: T, label: string])[];
@@ -18,7 +19,10 @@ export function optionsOf<T extends string>(names: Record<T, string>): Options<T
 
 export function Segmented<T>({ label, options, value, onChange }: SegmentedProps<T>): ReactNode {
   const theme = useTheme();
-  const height = TOUCH_SIZE * Math.max(1, useWindowDimensions().fontScale);
+  const { fontScale } = useWindowDimensions();
+  // Segments can't grow. Outside iOS the library's text takes the system's scale, so that is undone.
+  const fontSize =
+    (14 * Math.min(fontScale, BAR_TEXT_SCALE)) / (Platform.OS === "ios" ? 1 : fontScale);
   const labels = options.map((option) => option[1]);
   const selected = options.findIndex((option) => option[0] === value);
   return (
@@ -32,10 +36,10 @@ export function Segmented<T>({ label, options, value, onChange }: SegmentedProps
         onChange={(event) => onChange(options[event.nativeEvent.selectedSegmentIndex][0])}
         backgroundColor={theme.surface}
         tintColor={theme.raised}
-        fontStyle={{ color: theme.text, fontSize: 14 }}
+        fontStyle={{ color: theme.text, fontSize }}
         sliderStyle={{ shadowOpacity: 0 }}
-        tabStyle={{ height }}
-        style={{ height }}
+        tabStyle={{ height: TOUCH_SIZE }}
+        style={{ height: TOUCH_SIZE }}
       />
     </View>
   );

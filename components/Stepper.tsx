@@ -48,5 +48,5 @@ export function StepperRow(props: StepperProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", minHeight: 52 },
   label: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
-  value: { minWidth: 44 },
+  value: { minWidth: 44, flexShrink: 0 },
 });

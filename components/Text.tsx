@@ -1,8 +1,12 @@
-import type { ReactNode } from "react";
+import { type ReactNode, createContext, useContext } from "react";
 import { Text as NativeText, type TextProps as NativeProps, StyleSheet } from "react-native";
 import { THEMES, type Theme, useTheme } from "./theme";
 
 export type Tone = keyof typeof LIGHT_TONES;
+
+/** How far the system's text size may enlarge text. Bars, which can't scroll, allow less. */
+export const MaxTextScale = createContext(2);
+export const BAR_TEXT_SCALE = 1.2;
 
 interface TextProps extends NativeProps {
   size?: keyof typeof sizes;
@@ -14,9 +18,10 @@ interface TextProps extends NativeProps {
 export function Text(props: TextProps): ReactNode {
   const { size = "body", tone = "text", bold, centred, style, ...rest } = props;
   const tones = useTheme() === THEMES.dark ? DARK_TONES : LIGHT_TONES;
+  const maxScale = useContext(MaxTextScale);
   return (
     <NativeText
-      maxFontSizeMultiplier={size === "figure" ? 1.2 : 2}
+      maxFontSizeMultiplier={size === "figure" ? BAR_TEXT_SCALE : maxScale}
       style={[
         styles.base,
         sizes[size],

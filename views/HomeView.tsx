@@ -5,7 +5,7 @@ import {
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "../components/Icon";
-import { Text, type Tone } from "../components/Text";
+import { BAR_TEXT_SCALE, Text, type Tone } from "../components/Text";
 import { useAppSelector } from "../state/store";
 import { SettingsView } from "./SettingsView";
 import { ProfileListView } from "./profiles/ProfileListView";
@@ -22,7 +22,12 @@ function tabOptions(name: string, icon: IconName): BottomTabNavigationOptions {
     tabBarAccessibilityLabel: name,
     tabBarIcon: ({ focused }) => <Icon name={icon} size={22} tone={tone(focused)} />,
     tabBarLabel: ({ focused }) => (
-      <Text size="caption" bold={focused} tone={tone(focused)} maxFontSizeMultiplier={1.2}>
+      <Text
+        size="caption"
+        bold={focused}
+        tone={tone(focused)}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+      >
         {name}
       </Text>
     ),

@@ -1,5 +1,5 @@
 import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from "react";
-import { Animated, type ScrollView, StyleSheet, View } from "react-native";
+import { Animated, Dimensions, type ScrollView, StyleSheet, View } from "react-native";
 import { Page } from "../../components/Page";
 import { SPACE } from "../../components/theme";
 import { useAppSelector } from "../../state/store";
@@ -24,7 +24,12 @@ export function ResultsPage({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => {
     if (!run) return undefined;
-    const timer = setTimeout(() => page.current?.scrollTo({ y: heights.current.setup }), LAYOUT_MS);
+    const timer = setTimeout(() => {
+      const { setup, legend } = heights.current;
+      // On a small screen the legend gives way to the cells.
+      const legendRoom = Dimensions.get("window").height * 0.25;
+      page.current?.scrollTo({ y: setup + Math.max(0, legend - legendRoom) });
+    }, LAYOUT_MS);
     return () => clearTimeout(timer);
   }, [run]);
 

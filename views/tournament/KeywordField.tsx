@@ -37,7 +37,7 @@ export function KeywordField({ onNeedTarget }: { onNeedTarget: () => void }): Re
       <View style={searching || added.length > 0 ? styles.narrow : layout.fill}>
         <Input
           label="Target keyword"
-          placeholder={added.length > 0 ? "Keyword" : "Add a keyword to the target"}
+          placeholder={added.length > 0 ? "Keyword" : "Add a target keyword"}
           value={query}
           onChangeText={setQuery}
           onSubmitEditing={() => add(suggestions[0])}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { Section } from "../../components/Group";
 import { Page } from "../../components/Page";
 import { layout } from "../../components/theme";
@@ -15,6 +15,7 @@ export function Modifiers(): ReactNode {
   const dispatch = useAppDispatch();
   const situation = useAppSelector(selectSituation);
   const hasDuel = useAppSelector((state) => selectDuel(state) !== null);
+  const { width, fontScale } = useWindowDimensions();
   const groups = [
     ...FURTHER_GROUPS,
     { title: "Cover and command points", toggles: GLOBAL_TOGGLES },
@@ -26,7 +27,11 @@ export function Modifiers(): ReactNode {
         <Section key={title} title={title}>
           <View style={layout.wrap}>
             {toggles.map((toggle) => (
-              <WorthChip key={toggle.label} toggle={toggle} style={styles.half} />
+              <WorthChip
+                key={toggle.label}
+                toggle={toggle}
+                style={width / fontScale < 300 ? styles.whole : styles.half}
+              />
             ))}
           </View>
         </Section>
@@ -40,4 +45,4 @@ export function Modifiers(): ReactNode {
 }
 
 // A fixed width, so that chips stay in place as their figures change.
-const styles = StyleSheet.create({ half: { width: "48%" } });
+const styles = StyleSheet.create({ half: { width: "48%" }, whole: { width: "100%" } });
