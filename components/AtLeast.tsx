@@ -3,7 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { toThresholds } from "../utils/distribution";
 import { formatChance } from "../utils/format";
 import { Text } from "./Text";
-import { RADIUS, SPACE, layout, useTheme } from "./theme";
+import { ACCENT, RADIUS, SPACE, layout } from "./theme";
 
 const MOST_TABLE_ROWS = 50;
 const BAR_SLOT = 34;
@@ -39,7 +39,6 @@ interface AtLeastBarsProps {
 
 /** A small chart that takes whatever height is left. */
 export function AtLeastBars({ chances, unit }: AtLeastBarsProps): ReactNode {
-  const backgroundColor = useTheme().accent;
   const { width, fontScale } = useWindowDimensions();
   const most = Math.min(10, Math.floor((width - 48) / (BAR_SLOT * Math.min(2, fontScale))));
   const thresholds = toThresholds(chances, most, 0.01);
@@ -49,9 +48,9 @@ export function AtLeastBars({ chances, unit }: AtLeastBarsProps): ReactNode {
       <View style={styles.bars}>
         {thresholds.map(({ amount, chance }) => (
           <View key={amount} style={styles.slot}>
-            <View style={{ flexGrow: 1 - Math.min(1, chance) }} />
+            {/* A flexGrow under 1 takes that share of the free height. */}
             <Text size="caption">{formatChance(chance)}</Text>
-            <View style={[styles.bar, { flexGrow: chance, backgroundColor }]} />
+            <View style={[styles.bar, { flexGrow: chance }]} />
             <Text size="caption" bold>{`${amount}`}</Text>
           </View>
         ))}
@@ -66,6 +65,6 @@ const styles = StyleSheet.create({
   cell: { paddingVertical: SPACE.xs },
   chart: { flexGrow: 1, gap: 2 },
   bars: { flexGrow: 1, flexDirection: "row", justifyContent: "center", minHeight: 60 },
-  slot: { flex: 1, maxWidth: 72, alignItems: "center", gap: 2 },
-  bar: { width: "70%", minHeight: 2, borderRadius: RADIUS.sm },
+  slot: { flex: 1, maxWidth: 72, alignItems: "center", justifyContent: "flex-end", gap: 2 },
+  bar: { width: "70%", minHeight: 2, backgroundColor: ACCENT, borderRadius: RADIUS.sm },
 });

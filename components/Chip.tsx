@@ -1,9 +1,9 @@
-import type { ReactNode } from "react";
+import { type ReactNode, memo } from "react";
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
-import { SPACE, TOUCH_SIZE, layout, useTheme } from "./theme";
+import { SPACE, TOUCH_SIZE, layout, themed } from "./theme";
 
 interface ChipProps {
   label: string;
@@ -17,24 +17,23 @@ interface ChipProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const Dot = memo(function Dot({ on }: { on?: boolean }): ReactNode {
+  const colours = useColours();
+  return <View style={[styles.dot, on ? colours.dotOn : colours.dotOff]} />;
+});
+
 export function Chip(props: ChipProps): ReactNode {
   const { label, onPress, on, icon, detail, spokenLabel, style } = props;
-  const theme = useTheme();
-  const fill = on
-    ? { backgroundColor: theme.accentWash, borderColor: theme.accent }
-    : { backgroundColor: theme.surface, borderColor: theme.surface };
-  const dot = on
-    ? { backgroundColor: theme.accent, borderColor: theme.accent }
-    : { borderColor: theme.muted };
+  const colours = useColours();
   return (
     <Touch
       role={on === undefined ? "button" : "switch"}
       aria-checked={on}
       aria-label={spokenLabel ?? (detail ? `${label}, ${detail}` : label)}
       onPress={onPress}
-      style={[styles.chip, fill, style]}
+      style={[styles.chip, on ? colours.on : colours.off, style]}
     >
-      {icon ? <Icon name={icon} size={14} /> : <View style={[styles.dot, dot]} />}
+      {icon ? <Icon name={icon} size={14} /> : <Dot on={on} />}
       <View style={layout.shrink}>
         <Text>{label}</Text>
         {detail !== undefined && (
@@ -61,6 +60,13 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
     </ScrollView>
   );
 }
+
+const useColours = themed((theme) => ({
+  on: { backgroundColor: theme.accentWash, borderColor: theme.accent },
+  off: { backgroundColor: theme.surface, borderColor: theme.surface },
+  dotOn: { backgroundColor: theme.accent, borderColor: theme.accent },
+  dotOff: { borderColor: theme.muted },
+}));
 
 const styles = StyleSheet.create({
   chip: {

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "./Text";
-import { RADIUS, SPACE, layout, useTheme } from "./theme";
+import { RADIUS, SPACE, layout, themed } from "./theme";
 
 interface GroupItemProps {
   index: number;
@@ -11,12 +11,12 @@ interface GroupItemProps {
 
 /** One row of a group, for lists that draw their rows one by one. */
 export function GroupItem({ index, count, children }: GroupItemProps): ReactNode {
-  const theme = useTheme();
+  const colours = useColours();
   const corners = [index === 0 && styles.first, index === count - 1 && styles.last];
   return (
-    <View style={[styles.item, corners, { backgroundColor: theme.surface }]}>
+    <View style={[styles.item, corners, colours.item]}>
       {children}
-      {index > 0 && <View style={[styles.hairline, { backgroundColor: theme.line }]} />}
+      {index > 0 && <View style={[styles.hairline, colours.hairline]} />}
     </View>
   );
 }
@@ -56,6 +56,11 @@ export function Section({ title, note, children }: SectionProps): ReactNode {
     </View>
   );
 }
+
+const useColours = themed((theme) => ({
+  item: { backgroundColor: theme.surface },
+  hairline: { backgroundColor: theme.line },
+}));
 
 const styles = StyleSheet.create({
   item: { overflow: "hidden" },

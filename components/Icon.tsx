@@ -28,7 +28,7 @@ import Swords from "lucide-react-native/icons/swords";
 import Trash from "lucide-react-native/icons/trash";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import { type ReactNode, memo } from "react";
 import { View } from "react-native";
 import type { Tone } from "./Text";
 import { useTheme } from "./theme";
@@ -74,7 +74,12 @@ interface IconProps {
   filled?: boolean;
 }
 
-export function Icon({ name, size = 20, tone = "text", filled }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = "text",
+  filled,
+}: IconProps): ReactNode {
   const Glyph = ICONS[name];
   const color = useTheme()[tone];
   return (
@@ -82,4 +87,4 @@ export function Icon({ name, size = 20, tone = "text", filled }: IconProps): Rea
       <Glyph size={size} color={color} fill={filled ? color : "none"} />
     </View>
   );
-}
+});

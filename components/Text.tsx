@@ -1,8 +1,8 @@
-import { type ReactNode, createContext, useContext } from "react";
+import { type ReactNode, memo, createContext, useContext } from "react";
 import { Text as NativeText, type TextProps as NativeProps, StyleSheet } from "react-native";
-import { THEMES, type Theme, useTheme } from "./theme";
+import { themed } from "./theme";
 
-export type Tone = keyof typeof LIGHT_TONES;
+export type Tone = keyof ReturnType<typeof useTones>;
 
 /** How far the system's text size may enlarge text. Bars, which can't scroll, allow less. */
 export const MaxTextScale = createContext(2);
@@ -15,9 +15,9 @@ interface TextProps extends NativeProps {
   centred?: boolean;
 }
 
-export function Text(props: TextProps): ReactNode {
+export const Text = memo(function Text(props: TextProps): ReactNode {
   const { size = "body", tone = "text", bold, centred, style, ...rest } = props;
-  const tones = useTheme() === THEMES.dark ? DARK_TONES : LIGHT_TONES;
+  const tones = useTones();
   const maxScale = useContext(MaxTextScale);
   return (
     <NativeText
@@ -33,21 +33,15 @@ export function Text(props: TextProps): ReactNode {
       {...rest}
     />
   );
-}
+});
 
-// Registered styles are cheaper to apply than a new object on each render.
-function tonesOf(theme: Theme) {
-  return StyleSheet.create({
-    text: { color: theme.text },
-    muted: { color: theme.muted },
-    accentText: { color: theme.accentText },
-    dangerText: { color: theme.dangerText },
-    onFill: { color: theme.onFill },
-  });
-}
-
-const LIGHT_TONES = tonesOf(THEMES.light);
-const DARK_TONES = tonesOf(THEMES.dark);
+const useTones = themed((theme) => ({
+  text: { color: theme.text },
+  muted: { color: theme.muted },
+  accentText: { color: theme.accentText },
+  dangerText: { color: theme.dangerText },
+  onFill: { color: theme.onFill },
+}));
 
 const sizes = StyleSheet.create({
   caption: { fontSize: 12 },

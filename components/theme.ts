@@ -1,6 +1,9 @@
 import { createContext, useContext } from "react";
 import { StyleSheet } from "react-native";
 
+/** For bars and dots, in both themes. */
+export const ACCENT = "#6b84f5";
+
 const LIGHT = {
   page: "#fafafa",
   surface: "#ededf0",
@@ -8,7 +11,7 @@ const LIGHT = {
   line: "#d4d4d8",
   text: "#18181b",
   muted: "#62626b",
-  accent: "#6b84f5",
+  accent: ACCENT,
   accentText: "#4559d0",
   accentFill: "#4559d0",
   accentWash: "#e6eaff",
@@ -68,3 +71,11 @@ export const layout = StyleSheet.create({
   padded: { padding: SPACE.md, gap: SPACE.xs },
   gutter: { width: "100%", maxWidth: MAX_WIDTH, alignSelf: "center", paddingHorizontal: SPACE.lg },
 });
+
+/** Makes a hook for styles with colours. Registered once, they are cheaper than objects made in a render. */
+export function themed<T extends StyleSheet.NamedStyles<T>>(make: (theme: Theme) => T): () => T {
+  const [light, dark] = [LIGHT, DARK].map((theme) => StyleSheet.create(make(theme)));
+  return function useThemedStyles() {
+    return useTheme() === DARK ? dark : light;
+  };
+}
