@@ -1,5 +1,4 @@
 // Every modifier that a chip can switch, for Simulate and Tournament Mode alike.
-import type { Attacker } from "../models/profile";
 import type { Boosts, Phase, Ruleset, Situation } from "../models/simulation";
 import { ruleTitle } from "./ruleWording";
 
@@ -132,9 +131,11 @@ export function describeSituation(situation: Situation): string {
   return [describeRules(situation), ...on.map((toggle) => toggle.label)].join(" · ");
 }
 
-/** Null unless the re-roll is held for a weapon of one of these attackers. */
-export function describeHold(situation: Situation, attackers: readonly Attacker[]): string | null {
-  const weapons = situation.rerollWeaponId ? attackers.flatMap((each) => each.weapons) : [];
+/** Null unless the re-roll is held for one of these weapons. */
+export function describeHold(
+  situation: Situation,
+  weapons: { id: string; name: string }[],
+): string | null {
   const weapon = weapons.find(({ id }) => id === situation.rerollWeaponId);
   return weapon ? `Re-roll held for ${weapon.name}` : null;
 }

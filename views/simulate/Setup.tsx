@@ -38,7 +38,10 @@ export function Setup(): ReactNode {
   const close = (): void => setSheet(null);
   const control = (name: typeof sheet): SheetControl => ({ open: sheet === name, onClose: close });
   const toggles = [...GLOBAL_TOGGLES, ...FURTHER_TOGGLES.filter((toggle) => toggle.isOn(config))];
-  const heldFor = describeHold(config, attackers);
+  const heldFor = describeHold(
+    config,
+    attackers.flatMap((attacker) => attacker.weapons),
+  );
 
   const side = (kind: Kind, profiles: readonly Profile[]): ReactNode => (
     <ListRow

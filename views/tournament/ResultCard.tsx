@@ -74,7 +74,10 @@ function Basis({ duel: { situation, attacker, defender } }: { duel: Duel }): Rea
   );
   const settings = [
     describeSituation({ ...situation, phase: "all" }),
-    describeHold(situation, [attacker]),
+    describeHold(
+      situation,
+      weapons.map(({ weapon }) => weapon),
+    ),
   ];
   return (
     <View style={styles.basis}>
