@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { IconButton } from "./Button";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -27,6 +27,8 @@ export function Input({ label, invalid, before, after, ...rest }: InputProps): R
         placeholderTextColor={theme.muted}
         style={[styles.input, rest.multiline && styles.multiline, { color: theme.text }]}
         {...rest}
+        // Android selects on the next layout, which can come after the first key and swallow it.
+        selectTextOnFocus={rest.selectTextOnFocus && Platform.OS !== "android"}
       />
       {after}
     </View>

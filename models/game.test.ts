@@ -8,9 +8,9 @@ test("casualties cut weapon counts only as far as the survivors require", () => 
   const squad = makeAttacker([{}, { count: 9 }, { count: 1 }, { count: 20 }]);
   expect(counts(squad, {})).toEqual([10, 9, 1, 20]);
   expect(counts(squad, { models: 3 })).toEqual([3, 3, 1, 6]);
-  expect(counts(squad, { models: 3, weapons: { [squad.weapons[1].id]: { count: 2 } } })).toEqual([
-    3, 2, 1, 6,
-  ]);
+  const corrected = (count, models) => ({ [squad.weapons[0].id]: { carried: { count, models } } });
+  expect(counts(squad, { models: 3, weapons: corrected(2, 3) })).toEqual([2, 3, 1, 6]);
+  expect(counts(squad, { models: 3, weapons: corrected(9, 10) })).toEqual([3, 3, 1, 6]);
 });
 
 test("only an attacker with both kinds of weapon starts on Shooting", () => {

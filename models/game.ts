@@ -1,12 +1,17 @@
 // Tournament Mode's state. It lies over the saved profiles and never changes them.
 import type { Attacker, Defender, Kind } from "./profile";
 import type { Phase, Ruleset, Situation } from "./simulation";
-import type { Weapon } from "./weapon";
+
+interface Carried {
+  count: number;
+  models: number;
+}
 
 export interface UnitChanges {
   models?: number;
   phase?: Phase;
-  weapons?: Record<string, { enabled?: boolean; count?: number }>;
+  /** `carried` is a corrected count, with the models that the unit had then. */
+  weapons?: Record<string, { enabled?: boolean; carried?: Carried }>;
 }
 
 export type QuickStats = Pick<
@@ -68,18 +73,19 @@ export function hasBothKinds({ weapons }: Attacker): boolean {
   return weapons.some((weapon) => weapon.kind !== weapons[0].kind);
 }
 
-/** A unit's survivors can carry no more of a weapon each than they did at full strength. */
-function countCarried({ count }: Weapon, models: number, modelsLeft: number): number {
-  return count === null ? modelsLeft : Math.min(count, Math.ceil(count / models) * modelsLeft);
+/** A unit's survivors can carry no more of a weapon each than its models did before. */
+function countLeft({ count, models }: Carried, modelsLeft: number): number {
+  return Math.min(count, Math.ceil(count / models) * modelsLeft);
 }
 
 export function fieldedAttacker(attacker: Attacker, changes: UnitChanges = {}) {
   const models = Math.min(changes.models ?? attacker.models, attacker.models);
-  const weapons = attacker.weapons.map((weapon) => ({
-    ...weapon,
-    count: countCarried(weapon, attacker.models, models),
-    ...changes.weapons?.[weapon.id],
-  }));
+  const weapons = attacker.weapons.map((weapon) => {
+    const atFullStrength = { count: weapon.count ?? attacker.models, models: attacker.models };
+    const { enabled = weapon.enabled, carried = atFullStrength } =
+      changes.weapons?.[weapon.id] ?? {};
+    return { ...weapon, enabled, count: countLeft(carried, models) };
+  });
   return { ...attacker, models, weapons };
 }
 

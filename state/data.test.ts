@@ -4,7 +4,7 @@ import { disk } from "expo-sqlite";
 import * as fc from "fast-check";
 import { sampleProfiles } from "../models/samples";
 import { library } from "../testing/arbitraries";
-import { files, offerFile } from "../testing/fileSystem";
+import { USERS_FILE, files, offerFile } from "../testing/fileSystem";
 import { makeDefender } from "../testing/profiles";
 import { launch } from "../testing/store";
 import { withoutIds } from "../transfer/records";
@@ -24,7 +24,9 @@ const failOn = (pattern, allowed = 0) => {
 
 async function importBytes(store, bytes) {
   offerFile(bytes);
-  await store.dispatch(importProfiles(await pickImport(() => {}), "skip"));
+  await store.dispatch(
+    importProfiles(await pickImport(store.getState().library, () => {}), "skip"),
+  );
 }
 
 test("export, delete all and import restores every field and the weapon order", async () => {
@@ -39,7 +41,7 @@ test("export, delete all and import restores every field and the weapon order", 
 
     await store.dispatch(deleteAllData());
     expect((await launch()).getState().library).toEqual({ attackers: [], defenders: [] });
-    expect(files.size).toBe(0);
+    expect([...files.keys()]).toEqual([USERS_FILE]);
 
     await importBytes(store, zip);
     const restored = (await launch()).getState().library;
@@ -112,10 +114,10 @@ test("failed saves are shown", async () => {
 
 test("cancelling the picker gives nothing; a file over 10 MB is refused and not kept", async () => {
   getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
-  expect(await pickImport(() => {})).toBeNull();
+  expect(await pickImport(undefined, () => {})).toBeNull();
   offerFile(new Uint8Array(10 * 2 ** 20 + 1));
-  await expect(pickImport(() => {})).rejects.toThrow("10 MB");
-  expect(files.size).toBe(0);
+  await expect(pickImport(undefined, () => {})).rejects.toThrow("10 MB");
+  expect([...files.keys()]).toEqual([USERS_FILE]);
 });
 
 test("a database from a newer app is refused and left untouched", async () => {
@@ -124,4 +126,18 @@ test("a database from a newer app is refused and left untouched", async () => {
   const before = disk.database.export();
   await expect(launch()).rejects.toThrow("newer version of the app");
   expect(disk.database.export()).toEqual(before);
+});
+
+test("a numbered name passes over the user's own, and a second import adds nothing", async () => {
+  const own = makeDefender({ name: "Guard (2)", models: 9 });
+  const store = await launch({ attackers: [], defenders: [withoutIds(own)] });
+  const defenders = [1, 2].map((models) => makeDefender({ name: "Guard", models }));
+  for (let time = 0; time < 2; time++) {
+    await importBytes(store, Buffer.from(JSON.stringify({ defenders })));
+    expect(store.getState().library.defenders.map(({ name, models }) => [name, models])).toEqual([
+      ["Guard", 1],
+      ["Guard (2)", 9],
+      ["Guard (3)", 2],
+    ]);
+  }
 });

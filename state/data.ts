@@ -1,4 +1,5 @@
 // The user's data as a whole: files in, files out, and deleting it all.
+import type { Library } from "../models/profile";
 import { deleteSharedZip, readPicked, shareZip } from "../storage/files";
 import { pickDocument } from "../storage/picker";
 import { checkFileSize } from "../transfer/limits";
@@ -17,12 +18,13 @@ export interface PickedImport extends Reading {
 
 /** Null when the user cancels the picker. Throws if the file is refused. */
 export async function pickImport(
+  library: Library,
   onProgress: (share: number) => void,
 ): Promise<PickedImport | null> {
   const asset = await pickDocument();
   if (!asset) return null;
   onProgress(0);
-  const reading = await readImport(await readPicked(asset, checkFileSize), onProgress);
+  const reading = await readImport(await readPicked(asset, checkFileSize), library, onProgress);
   return { ...reading, fileName: asset.name };
 }
 

@@ -1,19 +1,20 @@
 import type { DocumentPickerAsset } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 /** `checkSize` can throw to refuse the file before it is read. */
 export async function readPicked(
   asset: DocumentPickerAsset,
   checkSize: (bytes: number) => void,
 ): Promise<Uint8Array> {
-  // The picker hands over a copy in the app's cache, never the user's own file.
-  const copy = new File(asset.uri);
+  const file = new File(asset.uri);
   try {
-    checkSize(copy.size);
-    return await copy.bytes();
+    checkSize(asset.size ?? file.size);
+    return await file.bytes();
   } finally {
-    if (copy.exists) copy.delete();
+    // On iOS this is the picker's copy. On Android it is the user's own file.
+    if (Platform.OS === "ios" && file.exists) file.delete();
   }
 }
 

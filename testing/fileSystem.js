@@ -1,5 +1,6 @@
 // A stand-in for the part of expo-file-system that the app uses.
 const files = new Map();
+const USERS_FILE = "content://documents/units";
 
 class File {
   constructor(...parts) {
@@ -28,10 +29,12 @@ class File {
 
 /** Makes the next use of the picker give these bytes. */
 function offerFile(bytes) {
-  const uri = "file:///cache/DocumentPicker/copy";
-  files.set(uri, bytes);
   const { getDocumentAsync } = require("expo-document-picker");
-  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name: "units" }] });
+  getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory }) => {
+    const uri = copyToCacheDirectory ? "file:///cache/DocumentPicker/copy" : USERS_FILE;
+    files.set(USERS_FILE, bytes).set(uri, bytes);
+    return { canceled: false, assets: [{ uri, name: "units" }] };
+  });
 }
 
-module.exports = { File, Paths: { cache: "file:///cache" }, files, offerFile };
+module.exports = { File, Paths: { cache: "file:///cache" }, USERS_FILE, files, offerFile };

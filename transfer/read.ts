@@ -1,5 +1,11 @@
 import type { z } from "zod";
-import { type Draft, type Drafts, attackerSchema, defenderSchema } from "../models/profile";
+import {
+  type Draft,
+  type Drafts,
+  type Library,
+  attackerSchema,
+  defenderSchema,
+} from "../models/profile";
 import { messageOf } from "../utils/format";
 import { createPacer } from "../utils/pacing";
 import { readDocument } from "./document";
@@ -28,6 +34,7 @@ const MAX_INVALID = 50_000;
 /** Reads JSON or a ZIP of JSON. Throws `ImportRefused`, and nothing else, for a bad file. */
 export async function readImport(
   bytes: Uint8Array,
+  library?: Library,
   onProgress?: (share: number) => void,
 ): Promise<Reading> {
   checkFileSize(bytes.length);
@@ -81,8 +88,8 @@ export async function readImport(
     await check("defender", records.defenders, defenderSchema, found.defenders);
   }
 
-  const attackers = settleRepeats(found.attackers);
-  const defenders = settleRepeats(found.defenders);
+  const attackers = settleRepeats(found.attackers, library?.attackers);
+  const defenders = settleRepeats(found.defenders, library?.defenders);
   return {
     attackers: attackers.drafts,
     defenders: defenders.drafts,

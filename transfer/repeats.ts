@@ -1,5 +1,6 @@
 import { nameKey, numberedName } from "../models/names";
-import type { Draft } from "../models/profile";
+import type { Draft, Profile } from "../models/profile";
+import { withoutIds } from "./records";
 
 export interface Distinct<T> {
   drafts: T[];
@@ -13,8 +14,15 @@ function fingerprint({ name, createdAt, updatedAt, ...stats }: Draft): string {
   return JSON.stringify(stats);
 }
 
-/** Settles equal names within one import. The same file always gives the same names. */
-export function settleRepeats<T extends Draft>(drafts: T[]): Distinct<T> {
+/**
+ * Settles equal names within one import. A numbered name is a stored profile's only when their
+ * stats are the same too, so that it neither hides nor replaces an unrelated profile.
+ */
+export function settleRepeats<T extends Draft>(
+  drafts: T[],
+  stored: readonly Profile[] = [],
+): Distinct<T> {
+  const storedByName = new Map(stored.map((profile) => [nameKey(profile.name), profile]));
   const taken = new Set(drafts.map((draft) => nameKey(draft.name)));
   const byName = new Map<string, { first: T; seen?: Set<string>; number: number }>();
   const result: Distinct<T> = { drafts: [], repeats: 0, renamed: [] };
@@ -34,9 +42,13 @@ export function settleRepeats<T extends Draft>(drafts: T[]): Distinct<T> {
       continue;
     }
     group.seen.add(print);
+    const isFree = (key: string): boolean => {
+      const holder = storedByName.get(key);
+      return !taken.has(key) && (!holder || fingerprint(withoutIds(holder)) === print);
+    };
     let name: string;
     do name = numberedName(draft.name, ++group.number);
-    while (taken.has(nameKey(name)));
+    while (!isFree(nameKey(name)));
     taken.add(nameKey(name));
     result.drafts.push({ ...draft, name });
     result.renamed.push(name);

@@ -16,7 +16,9 @@ export function writeExport({ attackers, defenders }: Library): Promise<Uint8Arr
       attackers: records.filter(isAttacker),
       defenders: records.filter((record) => !isAttacker(record)),
     };
-    zip.file(part === 0 ? "profiles.json" : `profiles-${part + 1}.json`, JSON.stringify(document));
+    // JSZip encodes a string in chunks, and breaks an emoji that lies across two.
+    const bytes = new TextEncoder().encode(JSON.stringify(document));
+    zip.file(part === 0 ? "profiles.json" : `profiles-${part + 1}.json`, bytes);
   }
   return zip.generateAsync({ type: "uint8array", compression: "DEFLATE" });
 }

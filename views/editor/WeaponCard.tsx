@@ -45,10 +45,14 @@ export function WeaponCard({ index, count, onDrag, onMove, onRemove }: WeaponCar
           expanded={open}
           onPress={toggle}
           actions={
-            count > 1 && (
+            // An open card can be taller than the screen, so it moves by its arrows.
+            count > 1 &&
+            !open && (
               <Touch
                 aria-label={`Drag ${title} to reorder`}
-                onPressIn={onDrag}
+                // A drag that began on touch could be cancelled by a flick, and stay stuck.
+                onLongPress={onDrag}
+                delayLongPress={150}
                 style={[layout.centred, styles.grip]}
               >
                 <Icon name="GripVertical" tone="muted" />

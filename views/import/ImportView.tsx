@@ -50,7 +50,7 @@ export function ImportView({ navigation }: ViewProps<"Import">): ReactNode {
 
   const choose = async (): Promise<void> => {
     try {
-      const file = await pickImport((share) => setBusy({ label: "Reading", share }));
+      const file = await pickImport(library, (share) => setBusy({ label: "Reading", share }));
       if (!file) return;
       setOnDuplicate("skip");
       setStep({ name: "preview", file, matches: countMatches(file, library) });

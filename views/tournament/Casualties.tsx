@@ -78,7 +78,9 @@ export function AttackerCasualties({ attacker }: { attacker: Attacker }): ReactN
               label={name}
               value={count}
               range={RANGES.weaponCount}
-              onChange={(copies) => dispatch(weaponChanged({ id, weaponId, count: copies }))}
+              onChange={(copies) =>
+                dispatch(weaponChanged({ id, weaponId, carried: { count: copies, models } }))
+              }
             >
               <View style={layout.fill}>
                 <ListRow
