@@ -17,7 +17,7 @@ export function usualRange(chances: number[]): string {
 
 export function summarize(outcome: Outcome, left: { models: number; wounds: number }): string {
   const usually =
-    left.models > 1
+    left.models > 1 && quantile(outcome.slainChances, 0.75) > 0
       ? `slays ${usualRange(outcome.slainChances)} of ${counted(left.models, "model")}`
       : `deals ${usualRange(outcome.damageChances)} of ${counted(left.wounds, "wound")}`;
   return `Usually ${usually}; ${outcome.canWipe ? `${formatWipe(outcome)} to wipe` : "can’t wipe"}`;

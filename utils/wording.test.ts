@@ -66,13 +66,14 @@ test.each([
   expect(weapons[0].notes.map(describeNote)).toContain(note);
 });
 
-test("the summary speaks of models, or of wounds for a lone model", () => {
+test("the summary speaks of models, or of wounds where models say nothing", () => {
   const sentence = (models, woundsPerModel) =>
     summarize(solve({}, makeAttacker(), makeDefender({ models, woundsPerModel })), {
       models,
       wounds: models * woundsPerModel,
     });
   expect(sentence(10, 1)).toBe("Usually slays 2 to 4 of 10 models; <1% to wipe");
+  expect(sentence(3, 12)).toBe("Usually deals 2 to 4 of 36 wounds; can’t wipe");
   expect(sentence(1, 12)).toBe("Usually deals 2 to 4 of 12 wounds; can’t wipe");
 });
 

@@ -81,7 +81,7 @@ function Basis({ duel: { situation, attacker, defender } }: { duel: Duel }): Rea
   ];
   return (
     <View style={styles.basis}>
-      <Text size="caption" numberOfLines={2}>
+      <Text size="caption" numberOfLines={3}>
         <Text size="caption" bold>{`${PHASE_NAMES[situation.phase ?? "all"]}: `}</Text>
         {counted || "no weapon attacks"}
       </Text>
