@@ -9,7 +9,7 @@ import {
   useEffect,
   useRef,
 } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 import { GroupItem } from "./Group";
 import { KEYBOARD_AWARE } from "./Page";
 import { Text } from "./Text";
@@ -52,6 +52,12 @@ export function GroupedList<T>(props: GroupedListProps<T>): ReactNode {
     ),
     [renderRow, count],
   );
+  // A browser reports an offset of 0 while the list is hidden. This runs again when it shows.
+  useEffect(() => {
+    if (Platform.OS !== "web") return;
+    const scroller = list.current?.getScrollableNode() as Element | undefined;
+    scroller?.dispatchEvent(new Event("scroll"));
+  }, []);
   const scrolledFor = useRef(scrollKey);
   useEffect(() => {
     if (scrolledFor.current === scrollKey) return;

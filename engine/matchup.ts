@@ -44,7 +44,7 @@ export interface Matchup {
 
 const NO_BOOSTS: Boosts = {};
 
-export function attacksIn(weapon: WeaponInput, phase: Phase = "all"): boolean {
+function attacksIn(weapon: WeaponInput, phase: Phase = "all"): boolean {
   if (weapon.enabled === false) return false;
   return phase === "all" || (weapon.kind === "melee") === (phase === "melee");
 }

@@ -3,7 +3,7 @@ import type { Kind } from "../models/profile";
 import { DEFAULT_SETTINGS, type SimConfig } from "../models/simulation";
 import { loaded, profileDeleted, settingsChanged } from "./events";
 
-export const IDS_KEY = { attacker: "attackerIds", defender: "defenderIds" } as const;
+const IDS_KEY = { attacker: "attackerIds", defender: "defenderIds" } as const;
 
 type Choice = PayloadAction<{ kind: Kind; ids: string[] }>;
 

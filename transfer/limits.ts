@@ -1,7 +1,7 @@
 const MB = 1024 * 1024;
 
 export const FORMAT_VERSION = 1;
-export const MAX_FILE_BYTES = 10 * MB;
+const MAX_FILE_BYTES = 10 * MB;
 export const MAX_UNPACKED_BYTES = 50 * MB;
 export const MAX_ZIP_FILES = 5_000;
 
