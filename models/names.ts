@@ -5,6 +5,10 @@ export function nameKey(name: string): string {
   return name.trim().normalize("NFKC").toLowerCase();
 }
 
+export function byNameKey<T extends { name: string }>(profiles: readonly T[]): Map<string, T> {
+  return new Map(profiles.map((profile) => [nameKey(profile.name), profile]));
+}
+
 /** "Name (2)", shortened where the number would take it past the length limit. */
 export function numberedName(name: string, number: number): string {
   const suffix = ` (${number})`;

@@ -7,7 +7,7 @@ import {
   newGame,
 } from "../models/game";
 import type { Kind } from "../models/profile";
-import { DEFAULT_SETTINGS, type Ruleset, type Situation } from "../models/simulation";
+import { DEFAULT_SETTINGS, type Ruleset, type Situation, withChanges } from "../models/simulation";
 import { loaded, profileDeleted, settingsChanged } from "./events";
 
 const RECENT_PICKS = 5;
@@ -39,11 +39,11 @@ const slice = createSlice({
     armyChosen: (game, { payload }: PayloadAction<{ kind: Kind; tag: string | null }>) => {
       game.armyTag[payload.kind] = payload.tag;
     },
-    /** Takes the duel's whole situation. The phase is remembered for each attacker. */
+    /** Takes any part of the duel's situation. The phase is remembered for each attacker. */
     situationChanged: (game, { payload }: PayloadAction<Situation>) => {
       const { phase, woundsLost, ...shared } = payload;
       const { attacker } = game.picked;
-      game.situation = shared.cpSaveReroll ? shared : { ...shared, rerollWeaponId: null };
+      game.situation = withChanges(game.situation, shared);
       if (attacker && phase) (game.units[attacker] ??= {}).phase = phase;
     },
     unitChanged: (game, { payload: { id, ...changes } }: ForUnit<UnitChanges>) => {

@@ -1,6 +1,6 @@
 import { type PayloadAction, createSlice } from "@reduxjs/toolkit";
 import type { Kind } from "../models/profile";
-import { DEFAULT_SETTINGS, type SimConfig } from "../models/simulation";
+import { DEFAULT_SETTINGS, type SimConfig, withChanges } from "../models/simulation";
 import { loaded, profileDeleted, settingsChanged } from "./events";
 
 const IDS_KEY = { attacker: "attackerIds", defender: "defenderIds" } as const;
@@ -26,11 +26,8 @@ const slice = createSlice({
   name: "simulation",
   initialState,
   reducers: {
-    configChanged: (config, { payload }: PayloadAction<Partial<SimConfig>>) => {
-      // A weapon is held for only while the re-roll is on, so that no hidden choice lingers.
-      const next = { ...config, ...payload };
-      return next.cpSaveReroll ? next : { ...next, rerollWeaponId: null };
-    },
+    configChanged: (config, { payload }: PayloadAction<Partial<SimConfig>>) =>
+      withChanges<SimConfig>(config, payload),
     chosen: (config, { payload: { kind, ids } }: Choice) => {
       config[IDS_KEY[kind]] = [...new Set([...config[IDS_KEY[kind]], ...ids])];
     },

@@ -1,11 +1,11 @@
-import { nameKey } from "../models/names";
+import { byNameKey, nameKey } from "../models/names";
 import type { Draft, Drafts, Library, Profile } from "../models/profile";
 import { type Stamp, toAttacker, toDefender } from "../models/stamp";
 
 export type OnDuplicate = "skip" | "replace";
 
 function withMatches<D extends Draft, P extends Profile>(drafts: D[], stored: readonly P[]) {
-  const byName = new Map(stored.map((profile) => [nameKey(profile.name), profile]));
+  const byName = byNameKey(stored);
   return drafts.map((draft) => ({ draft, match: byName.get(nameKey(draft.name)) }));
 }
 

@@ -1,4 +1,4 @@
-import { nameKey, numberedName } from "../models/names";
+import { byNameKey, nameKey, numberedName } from "../models/names";
 import type { Draft, Profile } from "../models/profile";
 import { withoutIds } from "./records";
 
@@ -22,7 +22,7 @@ export function settleRepeats<T extends Draft>(
   drafts: T[],
   stored: readonly Profile[] = [],
 ): Distinct<T> {
-  const storedByName = new Map(stored.map((profile) => [nameKey(profile.name), profile]));
+  const storedByName = byNameKey(stored);
   const taken = new Set(drafts.map((draft) => nameKey(draft.name)));
   const byName = new Map<string, { first: T; seen?: Set<string>; number: number }>();
   const result: Distinct<T> = { drafts: [], repeats: 0, renamed: [] };

@@ -13,7 +13,7 @@ import { EDITOR_OF, useAppNavigation } from "../routes";
 import { DeleteDialog } from "./DeleteDialog";
 import { GetStarted } from "./GetStarted";
 import { ProfileRow } from "./ProfileRow";
-import { useProfileSearch } from "./useProfileSearch";
+import { NO_MATCH, useProfileSearch } from "./useProfileSearch";
 
 export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
   const navigation = useAppNavigation();
@@ -62,7 +62,7 @@ export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
               items={found}
               renderRow={renderRow}
               scrollKey={`${tag} ${query}`}
-              emptyText="Nothing matches. Try another search or tag."
+              emptyText={NO_MATCH}
             />
           </Activity>
         </>

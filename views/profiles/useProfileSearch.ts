@@ -4,6 +4,8 @@ import { profilesOf } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
 import { findProfiles, tagsOf } from "../../utils/search";
 
+export const NO_MATCH = "Nothing matches. Try another search or tag.";
+
 export function useProfileSearch(kind: Kind, tag: string | null) {
   const all = useAppSelector((state) => profilesOf(state.library, kind));
   const [query, setQuery] = useState("");

@@ -35,7 +35,7 @@ function DuelResult({ duel }: { duel: Duel }): ReactNode {
   return (
     <Breakdown
       detail={detailOfDuel(duel, solution)}
-      onReroll={(choice) => dispatch(situationChanged({ ...duel.situation, ...choice }))}
+      onReroll={(choice) => dispatch(situationChanged(choice))}
     />
   );
 }

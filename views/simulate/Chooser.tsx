@@ -14,7 +14,7 @@ import { chosen, unchosen } from "../../state/simulation";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { formatCount } from "../../utils/format";
 import { formatPoints, profileLine } from "../../utils/statLines";
-import { useProfileSearch } from "../profiles/useProfileSearch";
+import { NO_MATCH, useProfileSearch } from "../profiles/useProfileSearch";
 import { ChosenList } from "./ChosenList";
 
 /** A sheet's content: picks several profiles and puts them in order. */
@@ -68,7 +68,7 @@ export function Chooser({ kind, onDone }: { kind: Kind; onDone: () => void }): R
           items={found}
           renderRow={renderRow}
           scrollKey={`${tag} ${query}`}
-          emptyText="Nothing matches. Try another search or tag."
+          emptyText={NO_MATCH}
         />
       )}
       <View style={[layout.gutter, layout.wrap, layout.footer]}>

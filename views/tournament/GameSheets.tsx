@@ -25,10 +25,7 @@ function Advice(): ReactNode {
   return (
     <Page>
       {duel && (
-        <RerollPlans
-          duel={duel}
-          onChoose={(choice) => dispatch(situationChanged({ ...duel.situation, ...choice }))}
-        />
+        <RerollPlans duel={duel} onChoose={(choice) => dispatch(situationChanged(choice))} />
       )}
     </Page>
   );

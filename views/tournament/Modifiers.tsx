@@ -38,7 +38,7 @@ export function Modifiers(): ReactNode {
       ))}
       <RulesetChoice
         value={situation.ruleset}
-        onChange={(ruleset) => dispatch(situationChanged({ ...situation, ruleset }))}
+        onChange={(ruleset) => dispatch(situationChanged({ ruleset }))}
       />
     </Page>
   );

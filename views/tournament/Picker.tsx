@@ -16,7 +16,7 @@ import { useAppDispatch, useAppSelector } from "../../state/store";
 import { useSolution } from "../../state/useSolution";
 import { formatMean, formatWipe } from "../../utils/format";
 import { profileLine } from "../../utils/statLines";
-import { useProfileSearch } from "../profiles/useProfileSearch";
+import { NO_MATCH, useProfileSearch } from "../profiles/useProfileSearch";
 import { type DuelWith, useDuelWith, useRanking } from "./candidates";
 
 function Preview({ profile, duelWith }: { profile: Profile; duelWith: DuelWith }): ReactNode {
@@ -106,13 +106,7 @@ export function Picker({ kind, onDone, onQuickTarget }: PickerProps): ReactNode 
         items={items}
         renderRow={renderRow}
         scrollKey={`${sorted} ${tag} ${query}`}
-        emptyText={
-          all.length === 0
-            ? `No ${kind}s yet.`
-            : ranked
-              ? "Nothing matches. Try another search or tag."
-              : "Sorting…"
-        }
+        emptyText={all.length === 0 ? `No ${kind}s yet.` : ranked ? NO_MATCH : "Sorting…"}
       />
       {onQuickTarget && (
         <View style={[layout.gutter, layout.footer]}>
