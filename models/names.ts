@@ -1,26 +1,38 @@
 import { LIMITS } from "./limits";
 
+const NOT_ASCII = /[\u0080-\uffff]/;
+const NUMBERED = /^(.+) \(([1-9]\d{0,5})\)$/;
+
 /** Names and keywords with equal keys count as the same. */
 export function nameKey(name: string): string {
-  return name.trim().normalize("NFKC").toLowerCase();
+  const trimmed = name.trim();
+  // On Android, Hermes calls into Java to normalize, which changes nothing in ASCII.
+  return (NOT_ASCII.test(trimmed) ? trimmed.normalize("NFKC") : trimmed).toLowerCase();
 }
 
 export function byNameKey<T extends { name: string }>(profiles: readonly T[]): Map<string, T> {
   return new Map(profiles.map((profile) => [nameKey(profile.name), profile]));
 }
 
-/** "Name (2)", shortened where the number would take it past the length limit. */
-export function numberedName(name: string, number: number): string {
-  const suffix = ` (${number})`;
-  const stem = name.slice(0, LIMITS.nameLength - suffix.length).replace(/[\uD800-\uDBFF]$/, "");
-  return stem.trimEnd() + suffix;
+/** "Squad (3)" is number 3 of the stem "Squad", and "Squad" is its number 1. */
+export function splitNumber(name: string): { stem: string; number: number } {
+  const [, stem = name, number = 1] = NUMBERED.exec(name) ?? [];
+  return { stem, number: Number(number) };
 }
 
-/** The first of "Name", "Name (2)", "Name (3)"… whose key is not taken. */
+/** "Name (2)", shortened where the number would take it past the length limit. */
+export function numberedName(stem: string, number: number): string {
+  const suffix = ` (${number})`;
+  const kept = stem.slice(0, LIMITS.nameLength - suffix.length).replace(/[\uD800-\uDBFF]$/, "");
+  return kept.trimEnd() + suffix;
+}
+
+/** The first of "Name", "Name (2)", "Name (3)"… from `name` on whose key is not taken. */
 export function freeName(name: string, takenKeys: ReadonlySet<string>): string {
+  const { stem, number } = splitNumber(name);
   let candidate = name;
-  for (let number = 2; takenKeys.has(nameKey(candidate)); number++) {
-    candidate = numberedName(name, number);
+  for (let next = number + 1; takenKeys.has(nameKey(candidate)); next++) {
+    candidate = numberedName(stem, next);
   }
   return candidate;
 }

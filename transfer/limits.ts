@@ -4,6 +4,8 @@ export const FORMAT_VERSION = 1;
 const MAX_FILE_BYTES = 10 * MB;
 export const MAX_UNPACKED_BYTES = 50 * MB;
 export const MAX_ZIP_FILES = 5_000;
+/** The characters of records in each file of an export. */
+export const PART_LENGTH = 1_900_000;
 
 /** The whole file is turned down; the message says why. */
 export class ImportRefused extends Error {}

@@ -1,24 +1,71 @@
 import JSZip from "jszip";
-import { type Library, isAttacker } from "../models/profile";
-import { FORMAT_VERSION } from "./limits";
+import { type Library, type Profile, isAttacker } from "../models/profile";
+import { createPacer } from "../utils/pacing";
+import { FORMAT_VERSION, PART_LENGTH } from "./limits";
 import { withoutIds } from "./records";
+import { drain } from "./stream";
 
-// A library too large for one import can then still be unzipped and imported part by part.
-const PROFILES_PER_FILE = 5_000;
+export interface ExtraFile {
+  name: string;
+  text: string;
+}
 
-export function writeExport({ attackers, defenders }: Library): Promise<Uint8Array> {
-  const profiles = [...attackers, ...defenders].map(withoutIds);
-  const zip = new JSZip();
-  for (let part = 0; part === 0 || part * PROFILES_PER_FILE < profiles.length; part++) {
-    const records = profiles.slice(part * PROFILES_PER_FILE, (part + 1) * PROFILES_PER_FILE);
-    const document = {
-      version: FORMAT_VERSION,
-      attackers: records.filter(isAttacker),
-      defenders: records.filter((record) => !isAttacker(record)),
-    };
-    // JSZip encodes a string in chunks, and breaks an emoji that lies across two.
-    const bytes = new TextEncoder().encode(JSON.stringify(document));
-    zip.file(part === 0 ? "profiles.json" : `profiles-${part + 1}.json`, bytes);
+// How much of an export's time goes on making its JSON; the rest is compression.
+const JSON_SHARE = 0.2;
+
+/** The library as JSON documents, each of which is small enough to be imported by itself. */
+async function writeParts(
+  profiles: Profile[],
+  onPart: (text: string) => void,
+  onProgress: (share: number) => void,
+): Promise<void> {
+  const pace = createPacer();
+  const attackers: string[] = [];
+  const defenders: string[] = [];
+  const list = (records: string[]): string => `[${records.splice(0).join()}]`;
+  const closePart = (): void =>
+    onPart(
+      `{"version":${FORMAT_VERSION},"attackers":${list(attackers)},"defenders":${list(defenders)}}`,
+    );
+  let length = 0;
+  for (const [index, profile] of profiles.entries()) {
+    const record = JSON.stringify(withoutIds(profile));
+    if (length + record.length > PART_LENGTH) {
+      closePart();
+      length = 0;
+    }
+    (isAttacker(profile) ? attackers : defenders).push(record);
+    length += record.length + 1;
+    const pause = pace();
+    if (pause) {
+      onProgress(index / profiles.length);
+      await pause;
+    }
   }
-  return zip.generateAsync({ type: "uint8array", compression: "DEFLATE" });
+  closePart();
+}
+
+/** A ZIP of the library. `extraFiles` go in as they are; import reads only those named `.json`. */
+export async function writeExport(
+  { attackers, defenders }: Library,
+  onProgress?: (share: number) => void,
+  extraFiles: readonly ExtraFile[] = [],
+): Promise<Uint8Array> {
+  const zip = new JSZip();
+  // JSZip encodes a string in chunks, and breaks an emoji that lies across two.
+  const add = (name: string, text: string): void =>
+    void zip.file(name, new TextEncoder().encode(text));
+  let parts = 0;
+  await writeParts(
+    [...attackers, ...defenders],
+    (text) => add(++parts === 1 ? "profiles.json" : `profiles-${parts}.json`, text),
+    (share) => onProgress?.(share * JSON_SHARE),
+  );
+  for (const { name, text } of extraFiles) add(name, text);
+
+  // Without streamFiles, JSZip gives no chance to pause until a whole file is compressed.
+  return drain(
+    zip.generateInternalStream({ type: "uint8array", compression: "DEFLATE", streamFiles: true }),
+    (share) => onProgress?.(JSON_SHARE + share * (1 - JSON_SHARE)),
+  );
 }
