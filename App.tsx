@@ -10,7 +10,7 @@ import { THEMES, ThemeContext, layout } from "./components/theme";
 import { createStore } from "./state/store";
 import { CrashView } from "./views/CrashView";
 import { Navigator } from "./views/Navigator";
-import { NoticeBanner } from "./views/NoticeBanner";
+import { NoticeHost } from "./views/NoticeBanner";
 import { StartUp } from "./views/StartUp";
 
 export default function App(): ReactNode {
@@ -25,12 +25,13 @@ export default function App(): ReactNode {
         <ThemeContext value={theme}>
           <Provider store={store}>
             <StatusBar style="auto" />
-            <ErrorBoundary FallbackComponent={CrashView}>
-              <StartUp>
-                <Navigator />
-              </StartUp>
-            </ErrorBoundary>
-            <NoticeBanner />
+            <NoticeHost>
+              <ErrorBoundary FallbackComponent={CrashView}>
+                <StartUp>
+                  <Navigator />
+                </StartUp>
+              </ErrorBoundary>
+            </NoticeHost>
           </Provider>
         </ThemeContext>
       </SafeAreaProvider>

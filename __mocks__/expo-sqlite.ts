@@ -6,14 +6,37 @@ export const disk = {
   database: null,
   /** Called before each statement; it can throw. */
   beforeStatement: (_sql) => {},
-  async wipe() {
-    disk.database = new (await initSqlJs()).Database();
+  /** How many more statements can write before storage is full. */
+  room: Infinity,
+  /** Starts afresh, from the bytes of a database file if given. */
+  async wipe(bytes) {
+    disk.database = new (await initSqlJs()).Database(bytes);
+    disk.room = Infinity;
     disk.beforeStatement = () => {};
   },
 };
 
-async function query(sql, ...parameters) {
+function isInTransaction() {
+  try {
+    disk.database.exec("BEGIN; ROLLBACK");
+    return false;
+  } catch {
+    return true;
+  }
+}
+
+function begin(sql) {
   disk.beforeStatement(sql);
+  if (!/^(INSERT|UPDATE|DELETE|CREATE|PRAGMA user_version =)/.test(sql) || disk.room-- > 0) return;
+  // SQLite rolls the transaction back by itself, so a ROLLBACK that follows fails.
+  if (isInTransaction()) disk.database.exec("ROLLBACK");
+  throw new Error("Error code 13: database or disk is full");
+}
+
+export const deleteDatabaseAsync = () => disk.wipe();
+
+async function query(sql, ...parameters) {
+  begin(sql);
   const statement = disk.database.prepare(sql, parameters.flat());
   try {
     const rows = [];
@@ -25,7 +48,7 @@ async function query(sql, ...parameters) {
 }
 
 async function execAsync(sql) {
-  disk.beforeStatement(sql);
+  begin(sql);
   disk.database.exec(sql);
 }
 
@@ -35,16 +58,7 @@ export async function openDatabaseAsync() {
     runAsync: query,
     getAllAsync: query,
     getFirstAsync: async (...args) => (await query(...args))[0] ?? null,
-    async withTransactionAsync(task) {
-      try {
-        await execAsync("BEGIN");
-        await task();
-        await execAsync("COMMIT");
-      } catch (error) {
-        await execAsync("ROLLBACK");
-        throw error;
-      }
-    },
+    isInTransactionAsync: async () => isInTransaction(),
     closeAsync: async () => {},
   };
 }

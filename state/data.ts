@@ -6,11 +6,13 @@ import { checkFileSize } from "../transfer/limits";
 import { type Reading, readImport } from "../transfer/read";
 import { writeExport } from "../transfer/write";
 import { everythingDeleted } from "./events";
-import { failed, succeeded } from "./notice";
+import { failed, recovered, succeeded } from "./notice";
 import { cancelRun } from "./run";
+import { setAsideText } from "./setAside";
 import type { Thunk } from "./store";
 
 const EXPORT_NAME = "wargame-profiles.zip";
+const EXPORT_FAILED = "The export failed";
 
 export interface PickedImport extends Reading {
   fileName: string;
@@ -28,13 +30,19 @@ export async function pickImport(
   return { ...reading, fileName: asset.name };
 }
 
-/** Reads from the database, not the store, so that it also works after a crash. */
-export function exportProfiles(): Thunk<Promise<void>> {
+/** Reads from the database, not the store, so that it also works on the failure screens. */
+export function exportProfiles(onProgress?: (share: number) => void): Thunk<Promise<void>> {
   return async (dispatch, _, { database }) => {
+    dispatch(recovered(EXPORT_FAILED));
     try {
-      await shareZip(EXPORT_NAME, await writeExport(await database.readLibrary()));
+      const { library, setAside } = await database
+        .readProfiles()
+        .catch(() => database.rescueProfiles());
+      const extras =
+        setAside.length > 0 ? [{ name: "set-aside.txt", text: setAsideText(setAside) }] : [];
+      await shareZip(EXPORT_NAME, await writeExport(library, onProgress, extras));
     } catch (error) {
-      dispatch(failed("The export failed", error));
+      dispatch(failed(EXPORT_FAILED, error));
     }
   };
 }
@@ -43,13 +51,13 @@ export function deleteAllData(): Thunk<Promise<void>> {
   return async (dispatch, _, { database }) => {
     try {
       deleteSharedZip(EXPORT_NAME);
-      await database.deleteEverything();
+      await database.deleteEverything(() => {
+        dispatch(cancelRun());
+        dispatch(everythingDeleted());
+      });
+      dispatch(succeeded("All data deleted"));
     } catch (error) {
       dispatch(failed("Your data could not be deleted", error));
-      return;
     }
-    dispatch(cancelRun());
-    dispatch(everythingDeleted());
-    dispatch(succeeded("All data deleted"));
   };
 }

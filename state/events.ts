@@ -1,8 +1,9 @@
 // Actions that several slices answer.
 import { createAction } from "@reduxjs/toolkit";
 import type { Game } from "../models/game";
-import type { Library } from "../models/profile";
 import type { Settings, SimConfig } from "../models/simulation";
+import type { LibraryChange } from "../storage/database";
+import type { StoredProfiles } from "../storage/profiles";
 
 export interface Preferences {
   settings: Settings;
@@ -10,7 +11,9 @@ export interface Preferences {
   game: Game;
 }
 
-export const loaded = createAction<Partial<Preferences> & { library: Library }>("loaded");
+export const loaded = createAction<Partial<Preferences> & StoredProfiles>("loaded");
+export const libraryChanged = createAction<LibraryChange>("libraryChanged");
+/** Follows `libraryChanged`, once for each id. */
 export const profileDeleted = createAction<string>("profileDeleted");
 export const settingsChanged = createAction<Partial<Settings>>("settingsChanged");
 export const everythingDeleted = createAction("everythingDeleted");

@@ -1,17 +1,18 @@
-import { type Reducer, createAction } from "@reduxjs/toolkit";
+import type { Reducer } from "@reduxjs/toolkit";
 import { type Defender, type Library, type Profile, isAttacker } from "../models/profile";
 import { sortedBy } from "../utils/search";
-import { loaded, profileDeleted } from "./events";
-
-export const profilesWritten = createAction<Profile[]>("library/profilesWritten");
+import { libraryChanged, loaded } from "./events";
 
 const EMPTY: Library = { attackers: [], defenders: [] };
 
+function without<T extends Profile>(stored: readonly T[], ids: Set<string>): readonly T[] {
+  const kept = stored.filter(({ id }) => !ids.has(id));
+  return kept.length === stored.length ? stored : kept;
+}
+
 function merged<T extends Profile>(stored: readonly T[], written: readonly T[]): readonly T[] {
   if (written.length === 0) return stored;
-  const ids = new Set(written.map((profile) => profile.id));
-  const kept = stored.filter((profile) => !ids.has(profile.id));
-  return sortedBy([...kept, ...written], (profile) => profile.name);
+  return sortedBy([...stored, ...written], (profile) => profile.name);
 }
 
 // A plain reducer, because Immer would walk and freeze thousands of profiles on each change.
@@ -20,16 +21,14 @@ export const libraryReducer: Reducer<Library> = (library = EMPTY, action) => {
     const { attackers, defenders } = action.payload.library;
     return { attackers: merged([], attackers), defenders: merged([], defenders) };
   }
-  if (profilesWritten.match(action)) {
-    const defenders = action.payload.filter((profile): profile is Defender => !isAttacker(profile));
+  if (libraryChanged.match(action)) {
+    const { write = [], deleteIds = [] } = action.payload;
+    const gone = new Set([...deleteIds, ...write.map(({ id }) => id)]);
+    const defenders = write.filter((profile): profile is Defender => !isAttacker(profile));
     return {
-      attackers: merged(library.attackers, action.payload.filter(isAttacker)),
-      defenders: merged(library.defenders, defenders),
+      attackers: merged(without(library.attackers, gone), write.filter(isAttacker)),
+      defenders: merged(without(library.defenders, gone), defenders),
     };
-  }
-  if (profileDeleted.match(action)) {
-    const kept = (profile: Profile): boolean => profile.id !== action.payload;
-    return { attackers: library.attackers.filter(kept), defenders: library.defenders.filter(kept) };
   }
   return library;
 };

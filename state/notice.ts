@@ -1,29 +1,54 @@
-import { type PayloadAction, createSlice } from "@reduxjs/toolkit";
+import { type Reducer, type UnknownAction, createAction } from "@reduxjs/toolkit";
 import { messageOf } from "../utils/format";
+import type { Thunk } from "./store";
 
-export interface Notice {
-  tone: "success" | "error";
-  text: string;
+/** An action, or a callback, which may be a thunk. */
+export type Undo = UnknownAction | Thunk<unknown>;
+
+export type Notice =
+  | { tone: "success"; text: string }
+  | { tone: "undo"; text: string; undo: Undo }
+  | { tone: "error"; text: string; topic: string };
+
+// As SQLite, Android, iOS and browsers put it.
+const NO_ROOM = /disk is full|ENOSPC|no space left|enough space|out of space|quota/i;
+
+export function reasonOf(error: unknown): string {
+  const message = messageOf(error);
+  return NO_ROOM.test(message) ? "storage is full; free some space and try again" : message;
 }
 
-const slice = createSlice({
-  name: "notice",
-  initialState: null as Notice | null,
-  reducers: {
-    succeeded: (_, { payload }: PayloadAction<string>): Notice => ({
-      tone: "success",
-      text: payload,
-    }),
-    failed: {
-      prepare: (what: string, error: unknown) => ({ payload: `${what} (${messageOf(error)})` }),
-      reducer: (_, { payload }: PayloadAction<string>): Notice => ({
-        tone: "error",
-        text: payload,
-      }),
-    },
-    noticeDismissed: () => null,
-  },
-});
+const shown = createAction<Notice>("notice/shown");
+export const noticeDismissed = createAction("notice/dismissed");
+/** Takes down the failure with this topic, if it still shows. */
+export const recovered = createAction<string>("notice/recovered");
 
-export const noticeReducer = slice.reducer;
-export const { succeeded, failed, noticeDismissed } = slice.actions;
+export function succeeded(text: string): UnknownAction {
+  return shown({ tone: "success", text });
+}
+
+export function undoable(text: string, undo: Undo): UnknownAction {
+  return shown({ tone: "undo", text, undo });
+}
+
+export function failed(what: string, error: unknown, topic = what): UnknownAction {
+  return shown({ tone: "error", text: `${what} (${reasonOf(error)})`, topic });
+}
+
+export function undoLast(): Thunk {
+  return (dispatch, getState) => {
+    const { notice } = getState();
+    if (notice?.tone !== "undo") return;
+    dispatch(noticeDismissed());
+    dispatch(notice.undo);
+  };
+}
+
+// A plain reducer, because Immer would freeze whatever an undo holds.
+export const noticeReducer: Reducer<Notice | null> = (notice = null, action) => {
+  if (shown.match(action)) return action.payload;
+  if (recovered.match(action)) {
+    return notice?.tone === "error" && notice.topic === action.payload ? null : notice;
+  }
+  return noticeDismissed.match(action) ? null : notice;
+};

@@ -1,81 +1,116 @@
 // Changes to the library. Each reaches the database first, so a failed write changes nothing.
 import { randomUUID } from "expo-crypto";
-import { freeName } from "../models/names";
-import { type Draft, type Drafts, type Profile, kindOf } from "../models/profile";
+import { freeName, nameKey } from "../models/names";
+import { type Draft, type Drafts, type Library, type Profile, kindOf } from "../models/profile";
 import { sampleProfiles } from "../models/samples";
 import { type Stamp, toAttacker, toDefender } from "../models/stamp";
+import type { LibraryChange } from "../storage/database";
 import { type OnDuplicate, profilesToWrite } from "../transfer/merge";
 import { counted } from "../utils/format";
-import { profileDeleted } from "./events";
-import { profilesWritten } from "./library";
-import { failed, succeeded } from "./notice";
-import { selectAttackersById, selectDefendersById, takenNames } from "./selectors";
+import { libraryChanged, profileDeleted } from "./events";
+import { failed, recovered, succeeded } from "./notice";
+import { takenNames } from "./selectors";
 import type { Thunk } from "./store";
+
+const TOPIC = "library";
 
 function stampNow(): Stamp {
   return { newId: randomUUID, now: new Date().toISOString() };
 }
 
-function write(
-  profiles: Profile[],
-  failure: string,
+/**
+ * The one way to change the library. `plan` runs in the write's turn, so it sees every earlier
+ * change, and it can throw to refuse. Gives what it planned, or null after showing `failure`.
+ */
+export function changeLibrary<Change extends LibraryChange>(
+  plan: (library: Library) => Change,
+  failure = "The change could not be saved",
   onProgress?: (share: number) => void,
-): Thunk<Promise<boolean>> {
-  return async (dispatch, _, { database }) => {
+): Thunk<Promise<Change | null>> {
+  return async (dispatch, getState, { database }) => {
+    const apply = (change: Change): void => {
+      dispatch(libraryChanged(change));
+      for (const id of change.deleteIds ?? []) dispatch(profileDeleted(id));
+      dispatch(recovered(TOPIC));
+    };
     try {
-      await database.writeProfiles(profiles, onProgress);
+      return await database.changeProfiles(() => plan(getState().library), apply, onProgress);
     } catch (error) {
-      dispatch(failed(failure, error));
-      return false;
+      dispatch(failed(failure, error, TOPIC));
+      return null;
     }
-    dispatch(profilesWritten(profiles));
-    return true;
+  };
+}
+
+function stamped(edited: Draft, library: Library, replacedId?: string): Profile {
+  const draft = { ...edited, createdAt: undefined, updatedAt: undefined };
+  const isReplaced = ({ id }: Profile): boolean => id === replacedId;
+  return "weapons" in draft
+    ? toAttacker(draft, stampNow(), library.attackers.find(isReplaced))
+    : toDefender(draft, stampNow(), library.defenders.find(isReplaced));
+}
+
+function writeOne(
+  name: string,
+  make: (library: Library) => Profile,
+): Thunk<Promise<string | null>> {
+  return async (dispatch) => {
+    const change = await dispatch(
+      changeLibrary((library) => ({ write: [make(library)] }), `${name} could not be saved`),
+    );
+    return change?.write[0].id ?? null;
   };
 }
 
 /** Gives the profile's id, or null if it could not be saved. */
-export function saveProfile(edited: Draft, replacedId = ""): Thunk<Promise<string | null>> {
-  return async (dispatch, getState) => {
-    const draft = { ...edited, createdAt: undefined, updatedAt: undefined };
-    const profile =
-      "weapons" in draft
-        ? toAttacker(draft, stampNow(), selectAttackersById(getState()).get(replacedId))
-        : toDefender(draft, stampNow(), selectDefendersById(getState()).get(replacedId));
-    const saved = await dispatch(write([profile], `${profile.name} could not be saved`));
-    return saved ? profile.id : null;
-  };
+export function saveProfile(draft: Draft, replacedId?: string): Thunk<Promise<string | null>> {
+  return writeOne(draft.name, (library) => {
+    const kind = kindOf(draft);
+    // The form has checked the name, but an import may have finished since.
+    if (takenNames(library, kind, replacedId).has(nameKey(draft.name))) {
+      throw new Error(`another ${kind} has this name`);
+    }
+    return stamped(draft, library, replacedId);
+  });
 }
 
 export function duplicateProfile(profile: Profile): Thunk<Promise<string | null>> {
-  return (dispatch, getState) => {
-    const name = freeName(profile.name, takenNames(getState().library, kindOf(profile)));
-    return dispatch(saveProfile({ ...profile, name }));
+  return writeOne(`A copy of ${profile.name}`, (library) => {
+    const name = freeName(profile.name, takenNames(library, kindOf(profile)));
+    return stamped({ ...profile, name }, library);
+  });
+}
+
+/** Also discards a profile that was set aside. */
+export function deleteProfile({ id, name }: Pick<Profile, "id" | "name">): Thunk<Promise<boolean>> {
+  return async (dispatch) => {
+    const plan = (): LibraryChange => ({ deleteIds: [id] });
+    return (await dispatch(changeLibrary(plan, `${name} could not be deleted`))) !== null;
   };
 }
 
-export function deleteProfile({ id, name }: Profile): Thunk<Promise<boolean>> {
-  return async (dispatch, _, { database }) => {
-    try {
-      await database.deleteProfile(id);
-    } catch (error) {
-      dispatch(failed(`${name} could not be deleted`, error));
-      return false;
-    }
-    dispatch(profileDeleted(id));
-    return true;
-  };
-}
-
-/** Gives the number of profiles written, or null if the import failed. */
+/**
+ * Gives the number of profiles written, or null if the import failed. `shouldReport` is asked at
+ * the end, so that a screen that has gone can leave the report to the banner.
+ */
 export function importProfiles(
   drafts: Drafts,
   onDuplicate: OnDuplicate,
   onProgress?: (share: number) => void,
+  shouldReport?: () => boolean,
 ): Thunk<Promise<number | null>> {
-  return async (dispatch, getState) => {
-    const profiles = profilesToWrite(drafts, getState().library, onDuplicate, stampNow());
-    const failure = "The import failed, and nothing was changed";
-    return (await dispatch(write(profiles, failure, onProgress))) ? profiles.length : null;
+  return async (dispatch) => {
+    const change = await dispatch(
+      changeLibrary(
+        (library) => ({ write: profilesToWrite(drafts, library, onDuplicate, stampNow()) }),
+        "The import failed, and nothing was changed",
+        onProgress,
+      ),
+    );
+    if (!change) return null;
+    const written = change.write.length;
+    if (shouldReport?.()) dispatch(succeeded(`Imported ${counted(written, "profile")}`));
+    return written;
   };
 }
 

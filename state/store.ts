@@ -12,6 +12,7 @@ import { libraryReducer } from "./library";
 import { noticeReducer } from "./notice";
 import { savePreferences } from "./persistence";
 import { runReducer } from "./run";
+import { setAsideReducer } from "./setAside";
 import { settingsReducer } from "./settings";
 import { simulationReducer } from "./simulation";
 
@@ -22,6 +23,7 @@ export interface Services {
 
 const slices = combineReducers({
   library: libraryReducer,
+  setAside: setAsideReducer,
   settings: settingsReducer,
   simulation: simulationReducer,
   run: runReducer,

@@ -1,105 +1,115 @@
-import { type SQLiteDatabase, openDatabaseAsync } from "expo-sqlite";
-import {
-  type Attacker,
-  type Defender,
-  type Kind,
-  type Library,
-  type Profile,
-  kindOf,
-} from "../models/profile";
+import { type SQLiteDatabase, deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { type Profile, kindOf } from "../models/profile";
 import { migrate } from "./migrations";
+import { type StoredProfiles, readProfiles, rescueProfiles } from "./profiles";
+import { type ProfileRow, batchesOf, deleteRows, inTransaction, parsed, writeRows } from "./sql";
 
 const FILE_NAME = "wargame-calculator.db";
-const ROWS_PER_INSERT = 500;
+
+export interface LibraryChange {
+  /** Added, or put in the place of those with the same ids. */
+  write?: readonly Profile[];
+  deleteIds?: readonly string[];
+}
+
+function rowOf(profile: Profile): ProfileRow {
+  return { id: profile.id, kind: kindOf(profile), body: JSON.stringify(profile) };
+}
 
 /** The app's one connection, opened on first use. */
 export class Database {
   private connection: SQLiteDatabase | null = null;
+  private isMigrated = false;
   private queue: Promise<unknown> = Promise.resolve();
 
-  private async open(): Promise<SQLiteDatabase> {
-    const connection = await openDatabaseAsync(FILE_NAME);
-    try {
-      await migrate(connection);
-    } catch (error) {
-      await connection.closeAsync();
-      throw error;
-    }
+  private async asItIs(): Promise<SQLiteDatabase> {
+    return (this.connection ??= await openDatabaseAsync(FILE_NAME));
+  }
+
+  private async upToDate(): Promise<SQLiteDatabase> {
+    const connection = await this.asItIs();
+    if (!this.isMigrated) await migrate(connection);
+    this.isMigrated = true;
     return connection;
   }
 
   // expo-sqlite lets other statements into an open transaction, so all work takes its turn.
-  private inTurn<T>(work: (connection: SQLiteDatabase) => Promise<T>): Promise<T> {
-    const result = this.queue.then(async () => work((this.connection ??= await this.open())));
+  private inTurn<T>(work: () => Promise<T>): Promise<T> {
+    const result = this.queue.then(work);
     this.queue = result.catch(() => undefined);
     return result;
   }
 
-  private inTransaction(work: (connection: SQLiteDatabase) => Promise<unknown>): Promise<void> {
-    return this.inTurn((connection) =>
-      connection.withTransactionAsync(async () => void (await work(connection))),
-    );
+  readProfiles(): Promise<StoredProfiles> {
+    return this.inTurn(async () => readProfiles(await this.upToDate()));
   }
 
-  private readKind<T extends Profile>(kind: Kind): Promise<T[]> {
-    return this.inTurn(async (connection) => {
-      // One row of JSON crosses into JavaScript much faster than thousands of rows.
-      const row = await connection.getFirstAsync<{ bodies: string | null }>(
-        "SELECT group_concat(body) AS bodies FROM profiles WHERE kind = ?",
-        kind,
-      );
-      return JSON.parse(`[${row?.bodies ?? ""}]`) as T[];
+  /** For when `readProfiles` fails: whatever can be read, with nothing written. */
+  rescueProfiles(): Promise<StoredProfiles> {
+    return this.inTurn(async () => rescueProfiles(await this.asItIs()));
+  }
+
+  /** Makes all of a change or none. No other work comes between `plan` and `onDone`. */
+  changeProfiles<Change extends LibraryChange>(
+    plan: () => Change,
+    onDone: (change: Change) => void,
+    onProgress?: (share: number) => void,
+  ): Promise<Change> {
+    return this.inTurn(async () => {
+      const connection = await this.upToDate();
+      const change = plan();
+      const { write = [], deleteIds = [] } = change;
+      await inTransaction(connection, async () => {
+        await deleteRows(connection, deleteIds);
+        let written = 0;
+        for (const batch of batchesOf(write)) {
+          await writeRows(connection, batch.map(rowOf));
+          written += batch.length;
+          onProgress?.(written / write.length);
+        }
+      });
+      onDone(change);
+      return change;
     });
   }
 
-  async readLibrary(): Promise<Library> {
-    return {
-      attackers: await this.readKind<Attacker>("attacker"),
-      defenders: await this.readKind<Defender>("defender"),
-    };
-  }
-
-  /** Adds or replaces all of `profiles`, or none. */
-  writeProfiles(profiles: Profile[], onProgress?: (share: number) => void): Promise<void> {
-    return this.inTransaction(async (connection) => {
-      for (let start = 0; start < profiles.length; start += ROWS_PER_INSERT) {
-        const batch = profiles.slice(start, start + ROWS_PER_INSERT);
-        await connection.runAsync(
-          `INSERT OR REPLACE INTO profiles (id, kind, body) VALUES ${batch.map(() => "(?, ?, ?)").join()}`,
-          batch.flatMap((profile) => [profile.id, kindOf(profile), JSON.stringify(profile)]),
-        );
-        onProgress?.((start + batch.length) / profiles.length);
-      }
-    });
-  }
-
-  deleteProfile(id: string): Promise<void> {
-    return this.inTransaction((connection) =>
-      connection.runAsync("DELETE FROM profiles WHERE id = ?", id),
-    );
-  }
-
-  readPreferences(): Promise<Record<string, unknown>> {
-    return this.inTurn(async (connection) => {
+  /** Unchecked; a body that is not JSON gives undefined. */
+  readPreferences(): Promise<Map<string, unknown>> {
+    return this.inTurn(async () => {
+      const connection = await this.upToDate();
       const rows = await connection.getAllAsync<{ key: string; body: string }>(
         "SELECT key, body FROM preferences",
       );
-      return Object.fromEntries(rows.map(({ key, body }) => [key, JSON.parse(body) as unknown]));
+      return new Map(rows.map(({ key, body }) => [key, parsed(body)]));
     });
   }
 
-  writePreference(key: string, value: unknown): Promise<unknown> {
-    return this.inTurn((connection) =>
-      connection.runAsync("INSERT OR REPLACE INTO preferences (key, body) VALUES (?, ?)", [
+  /** `current` is read in the write's turn, so that nothing deleted meanwhile comes back. */
+  writePreference(key: string, current: () => unknown): Promise<void> {
+    return this.inTurn(async () => {
+      const connection = await this.upToDate();
+      await connection.runAsync("INSERT OR REPLACE INTO preferences (key, body) VALUES (?, ?)", [
         key,
-        JSON.stringify(value),
-      ]),
-    );
+        JSON.stringify(current()),
+      ]);
+    });
   }
 
-  deleteEverything(): Promise<void> {
-    return this.inTransaction((connection) =>
-      connection.execAsync("DELETE FROM profiles; DELETE FROM preferences;"),
-    );
+  deleteEverything(onDone: () => void): Promise<void> {
+    return this.inTurn(async () => {
+      try {
+        const connection = await this.upToDate();
+        await inTransaction(connection, () =>
+          connection.execAsync("DELETE FROM profiles; DELETE FROM preferences;"),
+        );
+      } catch {
+        // The file is damaged or too new, or storage has no room for a transaction.
+        await this.connection?.closeAsync();
+        this.connection = null;
+        this.isMigrated = false;
+        await deleteDatabaseAsync(FILE_NAME);
+      }
+      onDone();
+    });
   }
 }

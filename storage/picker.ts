@@ -1,22 +1,13 @@
 import { type DocumentPickerAsset, getDocumentAsync } from "expo-document-picker";
-import { Platform } from "react-native";
-
-// Android's file providers label JSON and ZIP files in all of these ways.
-const TYPES = [
-  "application/json",
-  "application/zip",
-  "application/x-zip-compressed",
-  "application/octet-stream",
-  "text/plain",
-];
 
 /** Null when the user cancels. */
 export async function pickDocument(): Promise<DocumentPickerAsset | null> {
-  // Expo Go on Android may not read the folder that the picker copies to, so it reads in place.
   const { assets } = await getDocumentAsync({
-    type: TYPES,
+    // The picker filters by MIME type, and rosters (.ros, .rosz) have none that systems agree on.
+    type: "*/*",
     base64: false,
-    copyToCacheDirectory: Platform.OS !== "android",
+    // iOS hands over a copy already, and Expo Go on Android may not read the cache's folder.
+    copyToCacheDirectory: false,
   });
   return assets?.[0] ?? null;
 }

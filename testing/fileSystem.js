@@ -28,12 +28,17 @@ class File {
 }
 
 /** Makes the next use of the picker give these bytes. */
-function offerFile(bytes) {
+function offerFile(bytes, name = "units") {
   const { getDocumentAsync } = require("expo-document-picker");
   getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory }) => {
-    const uri = copyToCacheDirectory ? "file:///cache/DocumentPicker/copy" : USERS_FILE;
-    files.set(USERS_FILE, bytes).set(uri, bytes);
-    return { canceled: false, assets: [{ uri, name: "units" }] };
+    // iOS opens its picker with `asCopy`, so the cache's copy is a second one.
+    const uris = [
+      USERS_FILE,
+      ...(require("react-native").Platform.OS === "ios" ? ["file:///tmp/Inbox/units"] : []),
+      ...(copyToCacheDirectory ? ["file:///cache/DocumentPicker/copy"] : []),
+    ];
+    for (const uri of uris) files.set(uri, bytes);
+    return { canceled: false, assets: [{ uri: uris.at(-1), name }] };
   });
 }
 

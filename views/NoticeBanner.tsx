@@ -1,56 +1,117 @@
-import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from "react";
+import {
+  AccessibilityInfo,
+  type GestureResponderEvent,
+  Keyboard,
+  StyleSheet,
+  View,
+  type ViewStyle,
+  useWindowDimensions,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/Icon";
-import { Text } from "../components/Text";
+import { BAR_TEXT_SCALE, MaxTextScale, Text } from "../components/Text";
 import { Touch } from "../components/Touch";
-import { SPACE, layout, useTheme } from "../components/theme";
-import { noticeDismissed } from "../state/notice";
+import { RADIUS, SPACE, TOUCH_SIZE, layout, useTheme } from "../components/theme";
+import { type Notice, noticeDismissed, undoLast } from "../state/notice";
 import { useAppDispatch, useAppSelector } from "../state/store";
 
-const SUCCESS_MS = 2_500;
+const SHOWN_MS = { success: 2_500, undo: 8_000, error: null };
+const HEADER_ROOM = 60;
+/** For a pinned button and the tab bar. */
+const FOOTER_ROOM = 128;
+/** A touch this far below the header would be under the banner, or too near it. */
+const REACH = 140;
 
-/** A success fades and lets taps through; an error stays until it is tapped. */
-export function NoticeBanner(): ReactNode {
+/** An error stays until it is tapped or put right; the others go by themselves. */
+function Banner({ notice }: { notice: Notice }): ReactNode {
   const dispatch = useAppDispatch();
-  const notice = useAppSelector((state) => state.notice);
-  const theme = useTheme();
-  const paddingTop = useSafeAreaInsets().top;
+  const { successFill, accentFill, dangerFill } = useTheme();
+  const { tone, text } = notice;
 
   useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice.text);
-    if (notice?.tone !== "success") return undefined;
-    const timer = setTimeout(() => dispatch(noticeDismissed()), SUCCESS_MS);
+    AccessibilityInfo.announceForAccessibility(notice.text);
+    const delay = SHOWN_MS[notice.tone];
+    if (delay === null) return undefined;
+    const timer = setTimeout(() => dispatch(noticeDismissed()), delay);
     return () => clearTimeout(timer);
   }, [notice, dispatch]);
 
-  if (!notice) return null;
-  const isError = notice.tone === "error";
-  const backgroundColor = isError ? theme.dangerFill : theme.successFill;
-  const Content = isError ? Touch : View;
+  const backgroundColor = { success: successFill, undo: accentFill, error: dangerFill }[tone];
+  const style = [layout.row, styles.banner, { backgroundColor }];
+  const label = (
+    <Text bold tone="onFill" numberOfLines={tone === "error" ? 6 : 2} style={styles.text}>
+      {text}
+    </Text>
+  );
+  if (tone === "error") {
+    const dismiss = (): unknown => dispatch(noticeDismissed());
+    return (
+      <Touch onPress={dismiss} accessibilityHint="Dismisses the message" style={style}>
+        {label}
+        <Icon name="X" tone="onFill" />
+      </Touch>
+    );
+  }
   return (
-    <View
-      role="alert"
-      style={[styles.banner, !isError && styles.passive, { paddingTop, backgroundColor }]}
-    >
-      <Content
-        {...(isError && {
-          onPress: () => dispatch(noticeDismissed()),
-          accessibilityHint: "Dismisses the message",
-        })}
-        style={[layout.gutter, layout.row, styles.content]}
-      >
-        <Text bold tone="onFill" style={layout.fill}>
-          {notice.text}
-        </Text>
-        <Icon name={isError ? "X" : "Check"} tone="onFill" />
-      </Content>
+    <View style={[style, tone === "undo" ? styles.frame : styles.passive]}>
+      {label}
+      {tone === "undo" ? (
+        <Touch onPress={() => dispatch(undoLast())} style={layout.row}>
+          <Icon name="RotateCcw" size={16} tone="onFill" />
+          <Text size="large" bold tone="onFill">
+            Undo
+          </Text>
+        </Touch>
+      ) : (
+        <Icon name="Check" tone="onFill" />
+      )}
     </View>
   );
 }
 
+/** Floats the banner over its children: under the header, or low down if the finger is up there. */
+export function NoticeHost({ children }: { children: ReactNode }): ReactNode {
+  const notice = useAppSelector((state) => state.notice);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const lastTouch = useRef(0);
+  const [place, setPlace] = useState<ViewStyle>();
+
+  useLayoutEffect(() => {
+    if (!notice) return;
+    const top = insets.top + HEADER_ROOM;
+    const isInTheWay = lastTouch.current > top && lastTouch.current < top + REACH;
+    const keyboardTop = Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined;
+    const bottom = keyboardTop ? height - keyboardTop + SPACE.sm : insets.bottom + FOOTER_ROOM;
+    setPlace(isInTheWay ? { bottom } : { top });
+  }, [notice, insets.top, insets.bottom, height]);
+
+  const noteTouch = ({ nativeEvent }: GestureResponderEvent): boolean => {
+    lastTouch.current = nativeEvent.pageY;
+    return false;
+  };
+
+  return (
+    <>
+      <View onStartShouldSetResponderCapture={noteTouch} style={layout.fill}>
+        {children}
+      </View>
+      {notice && (
+        <View role="alert" style={[layout.gutter, styles.floating, styles.frame, place]}>
+          <MaxTextScale value={BAR_TEXT_SCALE}>
+            <Banner notice={notice} />
+          </MaxTextScale>
+        </View>
+      )}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  banner: { position: "absolute", top: 0, left: 0, right: 0 },
+  floating: { position: "absolute" },
+  frame: { pointerEvents: "box-none" },
   passive: { pointerEvents: "none" },
-  content: { minHeight: 56, paddingVertical: SPACE.sm },
+  banner: { minHeight: TOUCH_SIZE, borderRadius: RADIUS.md, paddingHorizontal: SPACE.md },
+  text: { flex: 1, paddingVertical: SPACE.sm, pointerEvents: "none" },
 });

@@ -1,0 +1,26 @@
+import type { SQLiteDatabase } from "expo-sqlite";
+import { inTransaction } from "../sql";
+import { createTables } from "./1-tables";
+
+export type Step = (connection: SQLiteDatabase) => Promise<void>;
+
+// Step N takes a database to version N. Never edit a released one; add another.
+export const STEPS: readonly Step[] = [createTables];
+
+export async function migrate(connection: SQLiteDatabase, steps = STEPS): Promise<void> {
+  const row = await connection.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
+  const stored = row?.user_version ?? 0;
+  if (stored > steps.length) {
+    throw new Error(
+      `Your data was saved by a newer version of the app (data version ${stored}; this app reads up to ${steps.length}). Update the app to open it.`,
+    );
+  }
+  // Profiles are read and written in bulk, and larger pages need far fewer trips to storage.
+  if (stored === 0) await connection.execAsync("PRAGMA page_size = 32768");
+  for (let version = stored; version < steps.length; version++) {
+    await inTransaction(connection, async () => {
+      await steps[version](connection);
+      await connection.execAsync(`PRAGMA user_version = ${version + 1}`);
+    });
+  }
+}
