@@ -7,11 +7,23 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { THEMES, ThemeContext, layout } from "./components/theme";
-import { createStore } from "./state/store";
+import { createStore, useAppSelector } from "./state/store";
 import { CrashView } from "./views/CrashView";
 import { Navigator } from "./views/Navigator";
 import { NoticeHost } from "./views/NoticeBanner";
 import { StartUp } from "./views/StartUp";
+
+/** Mounted anew after Delete all data, so that no search, tag or failure screen outlives it. */
+function Screens(): ReactNode {
+  const deletions = useAppSelector((state) => state.deletions);
+  return (
+    <ErrorBoundary key={deletions} FallbackComponent={CrashView}>
+      <StartUp>
+        <Navigator />
+      </StartUp>
+    </ErrorBoundary>
+  );
+}
 
 export default function App(): ReactNode {
   const [store] = useState(createStore);
@@ -26,11 +38,7 @@ export default function App(): ReactNode {
           <Provider store={store}>
             <StatusBar style="auto" />
             <NoticeHost>
-              <ErrorBoundary FallbackComponent={CrashView}>
-                <StartUp>
-                  <Navigator />
-                </StartUp>
-              </ErrorBoundary>
+              <Screens />
             </NoticeHost>
           </Provider>
         </ThemeContext>

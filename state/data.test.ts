@@ -11,16 +11,19 @@ import { withoutIds } from "../transfer/records";
 import { deleteAllData, exportProfiles, pickImport } from "./data";
 import { settingsChanged } from "./events";
 import { picked, targetChanged } from "./game";
-import { deleteProfile, duplicateProfile, importProfiles, saveProfile } from "./profiles";
+import {
+  addSamples,
+  changeLibrary,
+  deleteProfile,
+  duplicateProfile,
+  importProfiles,
+  saveProfile,
+} from "./profiles";
 import { chosen } from "./simulation";
 
 const byName = (profiles) =>
   Object.fromEntries(profiles.map((each) => [`>${each.name}`, withoutIds(each)]));
-const failOn = (pattern, allowed = 0) => {
-  disk.beforeStatement = (sql) => {
-    if (pattern.test(sql) && allowed-- <= 0) throw new Error("disk full");
-  };
-};
+const FULL = "(storage is full; free some space and try again)";
 
 async function importBytes(store, bytes) {
   offerFile(bytes);
@@ -56,11 +59,9 @@ test("a write that fails in the middle of an import leaves the database as it wa
   const before = store.getState().library;
   const names = ["Horde", ...Array.from({ length: 1_100 }, (_, n) => `Unit ${n}`)];
   const defenders = names.map((name) => makeDefender({ name }));
-  failOn(/INTO profiles/, 2);
+  disk.room = 2;
   expect(await store.dispatch(importProfiles({ attackers: [], defenders }, "replace"))).toBeNull();
-  expect(store.getState().notice.text).toBe(
-    "The import failed, and nothing was changed (disk full)",
-  );
+  expect(store.getState().notice.text).toBe(`The import failed, and nothing was changed ${FULL}`);
   expect(store.getState().library).toBe(before);
   expect((await launch()).getState().library).toEqual(before);
 });
@@ -102,14 +103,90 @@ test("deleting a profile removes it from the simulation and the game", async () 
   }
 });
 
-test("failed saves are shown", async () => {
+test("a failed save is shown until a retry succeeds", async () => {
   const store = await launch();
-  failOn(/INSERT/);
+  disk.room = 0;
   expect(await store.dispatch(saveProfile(makeDefender()))).toBeNull();
-  expect(store.getState().notice.text).toBe("Horde could not be saved (disk full)");
-  store.dispatch(settingsChanged({ defaultIterations: 2_000 }));
+  expect(store.getState().notice.text).toBe(`Horde could not be saved ${FULL}`);
+  disk.room = Infinity;
+  await store.dispatch(saveProfile(makeDefender({ name: "Mob" })));
+  expect(store.getState().notice).toBeNull();
+});
+
+test("a preference that could not be saved is saved with the next change", async () => {
+  const store = await launch();
+  disk.room = 0;
+  store.dispatch(settingsChanged({ tournamentMode: true }));
   await launch();
-  expect(store.getState().notice.text).toContain("works now, but could not be saved");
+  expect(store.getState().notice.text).toContain(`works now, but could not be saved ${FULL}`);
+  disk.room = Infinity;
+  store.dispatch(chosen({ kind: "defender", ids: ["any"] }));
+  expect((await launch()).getState().settings.tournamentMode).toBe(true);
+  expect(store.getState().notice).toBeNull();
+});
+
+test("changes that wait behind an import see what it and the others wrote", async () => {
+  const store = await launch();
+  const defenders = Array.from({ length: 1_100 }, (_, n) => makeDefender({ name: `Unit ${n}` }));
+  const changes = [
+    importProfiles({ attackers: [], defenders }, "skip"),
+    addSamples(),
+    addSamples(),
+    duplicateProfile(defenders[0]),
+    duplicateProfile(defenders[0]),
+    saveProfile(defenders[1]),
+  ];
+  await Promise.all(changes.map(store.dispatch));
+  expect(store.getState().notice.text).toContain("another defender has this name");
+  const { library } = (await launch()).getState();
+  const names = [...library.attackers, ...library.defenders].map(({ name }) => name);
+  expect([names.length, new Set(names).size]).toEqual([1_118, 1_118]);
+});
+
+test("an import reports through the banner if that is wanted when it ends", async () => {
+  const store = await launch();
+  let isGone = false;
+  const done = store.dispatch(importProfiles(sampleProfiles(), "skip", undefined, () => isGone));
+  isGone = true;
+  await done;
+  expect(store.getState().notice.text).toBe("Imported 16 profiles");
+});
+
+test("a change writes and deletes together, or not at all", async () => {
+  const store = await launch(sampleProfiles());
+  const before = store.getState().library;
+  const change = changeLibrary(({ defenders: [first, second] }) => ({
+    write: [{ ...first, name: "A new name" }],
+    deleteIds: [second.id],
+  }));
+  disk.room = 1;
+  expect(await store.dispatch(change)).toBeNull();
+  expect((await launch()).getState().library).toEqual(before);
+  disk.room = Infinity;
+  await store.dispatch(change);
+  const { library } = store.getState();
+  expect([library.defenders[0].name, library.defenders.length]).toEqual(["A new name", 7]);
+  expect(library.attackers).toBe(before.attackers);
+  expect((await launch()).getState().library).toEqual(library);
+});
+
+test("Delete all data works with no room to write, and a late change brings nothing back", async () => {
+  const store = await launch(sampleProfiles());
+  disk.room = 0;
+  const deleted = store.dispatch(deleteAllData());
+  store.dispatch(settingsChanged({ tournamentMode: true }));
+  await deleted;
+  expect((await launch()).getState()).toMatchObject({
+    library: { attackers: [], defenders: [] },
+    settings: { tournamentMode: false },
+  });
+});
+
+test("the picker takes any file, as rosters have no MIME type, and leaves no copy", async () => {
+  const store = await launch();
+  await importBytes(store, Buffer.from(JSON.stringify({ defenders: [makeDefender()] })));
+  expect(getDocumentAsync.mock.lastCall[0].type).toBe("*/*");
+  expect([...files.keys()]).toEqual([USERS_FILE]);
 });
 
 test("cancelling the picker gives nothing; a file over 10 MB is refused and not kept", async () => {

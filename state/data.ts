@@ -8,8 +8,9 @@ import { writeExport } from "../transfer/write";
 import { everythingDeleted } from "./events";
 import { failed, recovered, succeeded } from "./notice";
 import { cancelRun } from "./run";
+import { selectIsEmpty } from "./selectors";
 import { setAsideText } from "./setAside";
-import type { Thunk } from "./store";
+import type { RootState, Thunk } from "./store";
 
 const EXPORT_NAME = "wargame-profiles.zip";
 const EXPORT_FAILED = "The export failed";
@@ -30,17 +31,24 @@ export async function pickImport(
   return { ...reading, fileName: asset.name };
 }
 
-/** Reads from the database, not the store, so that it also works on the failure screens. */
+export function hasLoadedProfiles(state: RootState): boolean {
+  return !selectIsEmpty(state) || state.setAside.length > 0;
+}
+
+/** Also works when the stored data would not open, with whatever can be read of it. */
 export function exportProfiles(onProgress?: (share: number) => void): Thunk<Promise<void>> {
-  return async (dispatch, _, { database }) => {
+  return async (dispatch, getState, { database }) => {
     dispatch(recovered(EXPORT_FAILED));
     try {
-      const { library, setAside } = await database
-        .readProfiles()
-        .catch(() => database.rescueProfiles());
+      const state = getState();
+      const { library, setAside } = hasLoadedProfiles(state)
+        ? state
+        : await database.rescueProfiles();
       const extras =
         setAside.length > 0 ? [{ name: "set-aside.txt", text: setAsideText(setAside) }] : [];
-      await shareZip(EXPORT_NAME, await writeExport(library, onProgress, extras));
+      const bytes = await writeExport(library, onProgress, extras);
+      onProgress?.(1);
+      await shareZip(EXPORT_NAME, bytes);
     } catch (error) {
       dispatch(failed(EXPORT_FAILED, error));
     }

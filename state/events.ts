@@ -16,4 +16,6 @@ export const libraryChanged = createAction<LibraryChange>("libraryChanged");
 /** Follows `libraryChanged`, once for each id. */
 export const profileDeleted = createAction<string>("profileDeleted");
 export const settingsChanged = createAction<Partial<Settings>>("settingsChanged");
+/** Settings, set-up and game go back to their defaults; the profiles stay. */
+export const preferencesReset = createAction("preferencesReset");
 export const everythingDeleted = createAction("everythingDeleted");

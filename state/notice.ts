@@ -8,7 +8,7 @@ export type Undo = UnknownAction | Thunk<unknown>;
 export type Notice =
   | { tone: "success"; text: string }
   | { tone: "undo"; text: string; undo: Undo }
-  | { tone: "error"; text: string; topic: string };
+  | { tone: "error"; text: string; topic?: string };
 
 // As SQLite, Android, iOS and browsers put it.
 const NO_ROOM = /disk is full|ENOSPC|no space left|enough space|out of space|quota/i;
@@ -33,6 +33,11 @@ export function undoable(text: string, undo: Undo): UnknownAction {
 
 export function failed(what: string, error: unknown, topic = what): UnknownAction {
   return shown({ tone: "error", text: `${what} (${reasonOf(error)})`, topic });
+}
+
+/** For a problem that no retry puts right. */
+export function warned(text: string): UnknownAction {
+  return shown({ tone: "error", text });
 }
 
 export function undoLast(): Thunk {

@@ -1,7 +1,9 @@
 import type { Middleware } from "@reduxjs/toolkit";
 import type { Database } from "../storage/database";
+import type { SetAside } from "../storage/profiles";
+import { counted } from "../utils/format";
 import { type Preferences, everythingDeleted, libraryChanged, loaded } from "./events";
-import { failed, recovered } from "./notice";
+import { failed, recovered, warned } from "./notice";
 import { PREFERENCES } from "./preferences";
 import type { Thunk } from "./store";
 
@@ -9,6 +11,17 @@ type Key = keyof Preferences;
 
 const KEYS = Object.keys(PREFERENCES) as Key[];
 const NOT_SAVED = "Your last change works now, but could not be saved";
+
+function damageReport([first, ...others]: SetAside[], reset: Key[]): string {
+  const more = others.length > 0 ? ` and ${counted(others.length, "other profile")}` : "";
+  const names = reset.map((key) => PREFERENCES[key].name).join(" and ");
+  return [
+    first && `Set aside as damaged: ${first.name}${more}. See Settings.`,
+    names && `Your ${names} could not be read and had to be reset.`,
+  ]
+    .filter(Boolean)
+    .join(" ");
+}
 
 /** A damaged preference gives way to its default, and a damaged profile is set aside. */
 export function loadStoredData(): Thunk<Promise<void>> {
@@ -21,10 +34,10 @@ export function loadStoredData(): Thunk<Promise<void>> {
       if (data) Object.assign(preferences, { [key]: data });
       else damaged.push(key);
     }
-    dispatch(loaded({ ...preferences, ...(await database.readProfiles()) }));
-    if (damaged.length === 0) return;
-    const names = damaged.map((key) => PREFERENCES[key].name).join(" and ");
-    dispatch(failed(`Your ${names} had to be reset`, "the saved copy was damaged"));
+    const profiles = await database.readProfiles();
+    dispatch(loaded({ ...preferences, ...profiles }));
+    const report = damageReport(profiles.setAside, damaged);
+    if (report) dispatch(warned(report));
     // If this fails too, the next launch only says so again.
     await Promise.allSettled(
       damaged.map((key) => database.writePreference(key, () => getState()[key])),

@@ -81,8 +81,7 @@ export function duplicateProfile(profile: Profile): Thunk<Promise<string | null>
   });
 }
 
-/** Also discards a profile that was set aside. */
-export function deleteProfile({ id, name }: Pick<Profile, "id" | "name">): Thunk<Promise<boolean>> {
+export function deleteProfile({ id, name }: Profile): Thunk<Promise<boolean>> {
   return async (dispatch) => {
     const plan = (): LibraryChange => ({ deleteIds: [id] });
     return (await dispatch(changeLibrary(plan, `${name} could not be deleted`))) !== null;
@@ -121,4 +120,8 @@ export function addSamples(): Thunk<Promise<void>> {
     const text = added ? `Added ${counted(added, "sample profile")}` : "You have all the samples";
     dispatch(succeeded(text));
   };
+}
+
+export function discardSetAside(deleteIds: string[]): Thunk<Promise<unknown>> {
+  return changeLibrary(() => ({ deleteIds }), "Nothing was discarded");
 }

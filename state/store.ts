@@ -6,7 +6,7 @@ import {
 } from "@reduxjs/toolkit";
 import { useDispatch, useSelector } from "react-redux";
 import { Database } from "../storage/database";
-import { everythingDeleted } from "./events";
+import { everythingDeleted, preferencesReset } from "./events";
 import { gameReducer } from "./game";
 import { libraryReducer } from "./library";
 import { noticeReducer } from "./notice";
@@ -29,16 +29,26 @@ const slices = combineReducers({
   run: runReducer,
   game: gameReducer,
   notice: noticeReducer,
+  /** Counts each Delete all data, so that the screens can start afresh with it. */
+  deletions: (count: number = 0, action: UnknownAction) =>
+    everythingDeleted.match(action) ? count + 1 : count,
 });
 
 export type RootState = ReturnType<typeof slices>;
 export type Thunk<T = void> = ThunkAction<T, RootState, Services, UnknownAction>;
 
+/** A slice that is left out starts again from its default. */
+function keptThrough(action: UnknownAction, state: RootState): Partial<RootState> {
+  const { library, setAside, deletions } = state;
+  if (everythingDeleted.match(action)) return { deletions };
+  return preferencesReset.match(action) ? { library, setAside, deletions } : state;
+}
+
 export function createStore() {
   const services: Services = { database: new Database() };
   return configureStore({
     reducer: (state: RootState | undefined, action: UnknownAction) =>
-      slices(everythingDeleted.match(action) ? undefined : state, action),
+      slices(state && keptThrough(action, state), action),
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: services },

@@ -12,7 +12,7 @@ import {
 import { soundnessCheck } from "./soundness";
 import { type ProfileRow, parsed } from "./sql";
 
-const ROWS_PER_RESCUE = 20;
+const ROWS_PER_RESCUE = 200;
 
 /** A row that can't be used. It stays in the database until the user discards it. */
 export interface SetAside extends ProfileRow {
@@ -48,19 +48,19 @@ function libraryOf(profiles: Profile[]): Library {
 }
 
 /** What is left of the name, also in a body that was cut short. A weapon's name doesn't count. */
-function nameIn({ kind, body }: ProfileRow): string {
+function nameIn(body: string): string | null {
   const [ownFields] = body.split('"weapons":', 1);
   const name = parsed(`"${/"name":"((?:[^"\\]|\\.){1,120})/.exec(ownFields)?.[1] ?? ""}"`);
-  return typeof name === "string" && name ? name : `Unnamed ${kind}`;
+  return typeof name === "string" && name ? name : null;
 }
 
 function sorted(rows: ProfileRow[], isProfile: IsProfile): StoredProfiles {
   const profiles: Profile[] = [];
   const setAside: SetAside[] = [];
-  for (const row of rows) {
-    const value = parsed(row.body);
-    if (isProfile(value) && value.id === row.id) profiles.push(value);
-    else setAside.push({ ...row, name: nameIn(row) });
+  for (const { id, kind, body } of rows) {
+    const value = parsed(body);
+    if (isProfile(value) && value.id === id) profiles.push(value);
+    else setAside.push({ id, kind, body, name: nameIn(body) ?? `Unnamed ${kind}` });
   }
   return { library: libraryOf(profiles), setAside };
 }
@@ -84,33 +84,57 @@ export async function readProfiles(connection: SQLiteDatabase): Promise<StoredPr
   return sorted(await connection.getAllAsync(`SELECT ${COLUMNS} FROM profiles`), isProfile);
 }
 
-/** Reads a file of any version from both ends, each as far as SQLite gets. */
-export async function rescueProfiles(connection: SQLiteDatabase): Promise<StoredProfiles> {
-  const rows = new Map<number, ProfileRow>();
-  const walks = [
-    { from: 0, next: "rowid > ? ORDER BY rowid" },
-    { from: Number.MAX_SAFE_INTEGER, next: "rowid < ? ORDER BY rowid DESC" },
-  ];
-  for (const { from, next } of walks) {
+type PlacedRow = ProfileRow & { place: number };
+
+const FORWARDS = { from: 0, next: "rowid > ? ORDER BY rowid" };
+const BACKWARDS = { from: Number.MAX_SAFE_INTEGER, next: "rowid < ? ORDER BY rowid DESC" };
+
+/** Reads to the end, or up to a row at which SQLite fails. */
+async function walk(
+  connection: SQLiteDatabase,
+  { from, next }: typeof FORWARDS,
+  onRows: (rows: PlacedRow[]) => void,
+): Promise<{ error: unknown } | null> {
+  const sql = `SELECT rowid AS place, ${COLUMNS} FROM profiles WHERE ${next} LIMIT ?`;
+  for (let last = from, limit = ROWS_PER_RESCUE; ;) {
     try {
-      for (let last: number | undefined = from; last !== undefined;) {
-        const batch: (ProfileRow & { place: number })[] = await connection.getAllAsync(
-          `SELECT rowid AS place, ${COLUMNS} FROM profiles WHERE ${next} LIMIT ${ROWS_PER_RESCUE}`,
-          last,
-        );
-        for (const { place, ...row } of batch) rows.set(place, row);
-        last = batch.at(-1)?.place;
-      }
-      break;
+      const rows = await connection.getAllAsync<PlacedRow>(sql, [last, limit]);
+      if (rows.length === 0) return null;
+      onRows(rows);
+      last = rows[rows.length - 1].place;
     } catch (error) {
-      if (from > 0 && rows.size === 0) throw error;
+      if (limit === 1) return { error };
+      limit = 1;
     }
   }
-  // A row that was never migrated lacks the newer fields, which an import fills in.
+}
+
+/** Reads a file of any version, and a broken one from both ends. Throws if nothing can be read. */
+export async function rescueProfiles(connection: SQLiteDatabase): Promise<StoredProfiles> {
   const isSound = soundProfileCheck();
+  // A row that was never migrated lacks the newer fields, which an import fills in.
   const canBeImported = (value: unknown): value is Profile =>
     isSound(value) ||
     (hasId(value) &&
       ("weapons" in value ? attackerSchema : defenderSchema).safeParse(value).success);
-  return sorted([...rows.values()], canBeImported);
+  const seen = new Set<number>();
+  const parts: StoredProfiles[] = [];
+  const keep = (rows: PlacedRow[]): void => {
+    parts.push(
+      sorted(
+        rows.filter(({ place }) => !seen.has(place)),
+        canBeImported,
+      ),
+    );
+    for (const { place } of rows) seen.add(place);
+  };
+  const failure = await walk(connection, FORWARDS, keep);
+  if (failure) await walk(connection, BACKWARDS, keep);
+  if (failure && seen.size === 0) throw failure.error;
+  return {
+    library: libraryOf(
+      parts.flatMap(({ library }) => [...library.attackers, ...library.defenders]),
+    ),
+    setAside: parts.flatMap(({ setAside }) => setAside),
+  };
 }

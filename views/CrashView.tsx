@@ -3,9 +3,11 @@ import { Button } from "../components/Button";
 import { Header } from "../components/Header";
 import { Message } from "../components/Message";
 import { Page, Screen } from "../components/Page";
-import { exportProfiles } from "../state/data";
+import { preferencesReset } from "../state/events";
 import { useAppDispatch } from "../state/store";
 import { messageOf } from "../utils/format";
+import { ConfirmedButton } from "./data/ConfirmedButton";
+import { DeleteAllButton, ExportButton } from "./data/DataButtons";
 
 export function CrashView({
   error,
@@ -15,6 +17,10 @@ export function CrashView({
   resetError: () => void;
 }): ReactNode {
   const dispatch = useAppDispatch();
+  const reset = (): void => {
+    dispatch(preferencesReset());
+    resetError();
+  };
   return (
     <Screen header={<Header />}>
       <Page>
@@ -24,7 +30,15 @@ export function CrashView({
           text={`Your saved profiles are safe.\n${messageOf(error)}`}
         >
           <Button kind="primary" label="Try again" onPress={resetError} />
-          <Button icon="Share" label="Export profiles" onPress={() => dispatch(exportProfiles())} />
+          <ExportButton label="Export profiles" />
+          <ConfirmedButton
+            icon="RotateCcw"
+            label="Reset game and settings"
+            message="This clears the current game, the simulation’s set-up and your settings. Your profiles stay."
+            confirmLabel="Reset"
+            onConfirm={reset}
+          />
+          <DeleteAllButton />
         </Message>
       </Page>
     </Screen>

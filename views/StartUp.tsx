@@ -5,9 +5,10 @@ import { Header } from "../components/Header";
 import { Message } from "../components/Message";
 import { Page, Screen } from "../components/Page";
 import { layout } from "../components/theme";
+import { reasonOf } from "../state/notice";
 import { loadStoredData } from "../state/persistence";
 import { useAppDispatch } from "../state/store";
-import { messageOf } from "../utils/format";
+import { DeleteAllButton, ExportButton } from "./data/DataButtons";
 
 const IN_BROWSER = Platform.OS === "web";
 const SECOND_TAB = "If the app is open in another tab, close that one and reload.\n";
@@ -21,7 +22,7 @@ export function StartUp({ children }: { children: ReactNode }): ReactNode {
     if (status !== "loading") return;
     dispatch(loadStoredData()).then(
       () => setStatus("ready"),
-      (error: unknown) => setStatus({ problem: messageOf(error) }),
+      (error: unknown) => setStatus({ problem: reasonOf(error) }),
     );
   }, [status, dispatch]);
 
@@ -40,6 +41,8 @@ export function StartUp({ children }: { children: ReactNode }): ReactNode {
             label={IN_BROWSER ? "Reload" : "Try again"}
             onPress={() => (IN_BROWSER ? location.reload() : setStatus("loading"))}
           />
+          <ExportButton label="Export profiles" />
+          <DeleteAllButton />
         </Message>
       </Page>
     </Screen>

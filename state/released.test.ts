@@ -1,0 +1,55 @@
+// What earlier releases stored must open whole.
+import { disk } from "expo-sqlite";
+import { readFileSync } from "node:fs";
+import { solve } from "../engine";
+import { offerFile } from "../testing/fileSystem";
+import { launch } from "../testing/store";
+import { withoutIds } from "../transfer/records";
+import { pickImport } from "./data";
+import { importProfiles } from "./profiles";
+import { selectChosen, selectDuel } from "./selectors";
+
+const read = (name) => readFileSync(`fixtures/released/v1/${name}`);
+const expected = JSON.parse(read("expected.json"));
+const bodies = (sql) => disk.database.exec(sql)[0].values.map(([body]) => JSON.parse(body));
+const preference = (key) => bodies(`SELECT body FROM preferences WHERE key = '${key}'`)[0];
+
+beforeEach(() => disk.wipe(read("database.sqlite")));
+
+test("the first release's profiles, settings and set-up open whole, at each launch", async () => {
+  const profiles = bodies("SELECT body FROM profiles");
+  const [settings, simulation] = ["settings", "simulation"].map(preference);
+  for (let time = 0; time < 2; time++) {
+    const state = (await launch()).getState();
+    const { attackers, defenders } = state.library;
+    expect(state).toMatchObject({ notice: null, setAside: [], settings, simulation });
+    expect([attackers.length, defenders.length]).toEqual([expected.attackers, expected.defenders]);
+    for (const old of profiles) {
+      expect([...attackers, ...defenders].find(({ id }) => id === old.id)).toMatchObject(old);
+    }
+    expect(selectChosen(state).attackers.map(({ id }) => id)).toEqual(simulation.attackerIds);
+  }
+});
+
+test("the first release's game shows the same card", async () => {
+  const { situation, attacker, defender } = selectDuel((await launch()).getState());
+  const { meanDamage, meanSlain, wipeChance } = expected.card;
+  expect([attacker.name, defender.name]).toEqual([expected.card.attacker, expected.card.target]);
+  expect(solve(situation, attacker, defender)).toMatchObject({
+    meanDamage: expect.closeTo(meanDamage, 9),
+    meanSlain: expect.closeTo(meanSlain, 9),
+    wipeChance: expect.closeTo(wipeChance, 9),
+  });
+});
+
+test("the first release's export imports as the same profiles", async () => {
+  const contents = ({ attackers, defenders }) => [...attackers, ...defenders].map(withoutIds);
+  const stored = (await launch()).getState().library;
+  await disk.wipe();
+  const store = await launch();
+  offerFile(read("export.zip"));
+  const file = await pickImport(store.getState().library, () => {});
+  expect(file.invalid).toEqual([]);
+  await store.dispatch(importProfiles(file, "skip"));
+  expect(contents((await launch()).getState().library)).toEqual(contents(stored));
+});

@@ -1,0 +1,133 @@
+// Damage, failures and undo through the real screens.
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { shareAsync } from "expo-sharing";
+import { disk } from "expo-sqlite";
+import { Platform, StyleSheet, View } from "react-native";
+import { Provider } from "react-redux";
+import App from "../App";
+import { sampleProfiles } from "../models/samples";
+import { settingsChanged } from "../state/events";
+import { undoable } from "../state/notice";
+import { launch } from "../testing/store";
+import * as statLines from "../utils/statLines";
+import { NoticeHost } from "./NoticeBanner";
+
+const PATIENT = { timeout: 10_000 };
+const tap = async (name, role = "button") => {
+  const control = await screen.findByRole(role, { name }, PATIENT);
+  await act(async () => fireEvent.press(control));
+};
+const see = async (text) => expect((await screen.findAllByText(text, {}, PATIENT))[0]).toBeTruthy();
+const tab = (name) => tap(name, Platform.OS === "ios" ? "button" : "tab");
+
+async function deleteAll() {
+  await tap("Delete all data");
+  await tap("Delete everything");
+  await see("No attackers yet");
+}
+
+function crash() {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  return jest.spyOn(statLines, "profileLine").mockImplementation(() => {
+    throw new Error("a fault");
+  });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test("a damaged profile is named in Settings and can be discarded", async () => {
+  await launch(sampleProfiles());
+  disk.database.exec("UPDATE profiles SET body = substr(body, 1, 120) WHERE body LIKE '%Horde%'");
+  render(<App />);
+  await tap(/Set aside as damaged: Horde/);
+  await tab("Settings");
+  await see("Horde");
+  await tap("Discard 1 damaged profile");
+  await tap(/^Discard$/);
+  await waitFor(() => expect(screen.queryByText("Set aside")).toBeNull());
+  expect(disk.database.exec("SELECT count(*) FROM profiles")[0].values).toEqual([[15]]);
+});
+
+test("data that won't open can be exported, with progress, and deleted", async () => {
+  await launch(sampleProfiles());
+  disk.database.exec("PRAGMA user_version = 99");
+  let closeShareSheet;
+  shareAsync.mockImplementationOnce(() => new Promise((resolve) => (closeShareSheet = resolve)));
+  render(<App />);
+  await tap("Export profiles");
+  await see("Exporting 100%");
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  await act(async () => closeShareSheet());
+  await deleteAll();
+});
+
+test("the crash screen can reset the settings and keep the profiles", async () => {
+  (await launch(sampleProfiles())).dispatch(settingsChanged({ defaultIterations: 2_000 }));
+  const fault = crash();
+  render(<App />);
+  await tap("Reset game and settings");
+  fault.mockRestore();
+  await tap(/^Reset$/);
+  await see("Battle tank");
+  expect((await launch()).getState().settings.defaultIterations).toBe(10_000);
+});
+
+test("the crash screen can delete all data", async () => {
+  await launch(sampleProfiles());
+  crash();
+  render(<App />);
+  await deleteAll();
+});
+
+test("a search doesn't outlive Delete all data", async () => {
+  await launch(sampleProfiles());
+  render(<App />);
+  fireEvent.changeText(await screen.findByLabelText("Search attackers", {}, PATIENT), "Lancers");
+  await tab("Settings");
+  await deleteAll();
+  await tap("Add sample profiles");
+  await see("Battle tank");
+});
+
+describe("the banner", () => {
+  let store;
+  const offer = (undo) => act(async () => void store.dispatch(undoable("Removed", undo)));
+  beforeEach(async () => {
+    store = await launch();
+    render(
+      <Provider store={store}>
+        <NoticeHost>
+          <View testID="page" />
+        </NoticeHost>
+      </Provider>,
+    );
+  });
+
+  test("undoes with an action or a callback, once", async () => {
+    await offer(settingsChanged({ tournamentMode: true }));
+    await tap("Undo");
+    expect(store.getState().settings.tournamentMode).toBe(true);
+    const undo = jest.fn();
+    await offer(undo);
+    await tap("Undo");
+    expect(undo).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText("Removed")).toBeNull();
+  });
+
+  test("keeps clear of the header and of the finger", async () => {
+    const placeAfterTouchAt = async (pageY) => {
+      const [host] = screen.UNSAFE_root.findAll(
+        (node) => node.props.onStartShouldSetResponderCapture,
+      );
+      host.props.onStartShouldSetResponderCapture({ nativeEvent: { pageY } });
+      await offer(() => {});
+      const { top, bottom } = StyleSheet.flatten(
+        screen.UNSAFE_getByProps({ role: "alert" }).props.style,
+      );
+      return { top, bottom };
+    };
+    expect(await placeAfterTouchAt(30)).toEqual({ top: 60 });
+    expect(await placeAfterTouchAt(90)).toEqual({ bottom: 128 });
+    expect(await placeAfterTouchAt(600)).toEqual({ top: 60 });
+  });
+});
