@@ -55,6 +55,10 @@ async function execAsync(sql) {
 export async function openDatabaseAsync() {
   return {
     execAsync,
+    prepareAsync: async (sql) => ({
+      executeAsync: (values) => query(sql, values),
+      finalizeAsync: async () => {},
+    }),
     runAsync: query,
     getAllAsync: query,
     getFirstAsync: async (...args) => (await query(...args))[0] ?? null,

@@ -7,9 +7,11 @@ import { files } from "../testing/fileSystem";
 import { makeDefender } from "../testing/profiles";
 import { launch } from "../testing/store";
 import { readImport } from "../transfer/read";
+import { FURTHER_TOGGLES, GLOBAL_TOGGLES } from "../utils/toggles";
 import { deleteAllData, exportProfiles } from "./data";
 import { PREFERENCES } from "./preferences";
 import { discardSetAside } from "./profiles";
+import { configChanged } from "./simulation";
 import { createStore } from "./store";
 
 const EMPTY = { attackers: [], defenders: [] };
@@ -85,6 +87,14 @@ test.each(Object.keys(PREFERENCES))("damaged %s falls back to its default, once"
     expect([state[key], size(state.library)]).toEqual([fresh, 16]);
     expect(state.notice.text).toContain(`Your ${PREFERENCES[key].name} could not be read`);
     expect((await launch()).getState().notice).toBeNull();
+  }
+});
+
+test("no modifier that a player can set is taken for damage", async () => {
+  const app = await launch();
+  for (const { tap } of [...GLOBAL_TOGGLES, ...FURTHER_TOGGLES]) {
+    app.dispatch(configChanged(tap(app.getState().simulation)));
+    expect((await launch()).getState().simulation).toEqual(app.getState().simulation);
   }
 });
 

@@ -10,12 +10,15 @@ export type Notice =
   | { tone: "undo"; text: string; undo: Undo }
   | { tone: "error"; text: string; topic?: string };
 
-// As SQLite, Android, iOS and browsers put it.
-const NO_ROOM = /disk is full|ENOSPC|no space left|enough space|out of space|quota/i;
+// As SQLite, Android and iOS put it.
+const NO_ROOM = /disk is full|ENOSPC|no space left|enough space|out of space/i;
+// All that SQLite says when a browser's quota is used up.
+const NOT_WRITTEN = /disk I\/O error/;
 
 export function reasonOf(error: unknown): string {
   const message = messageOf(error);
-  return NO_ROOM.test(message) ? "storage is full; free some space and try again" : message;
+  if (NO_ROOM.test(message)) return "storage is full; free some space and try again";
+  return NOT_WRITTEN.test(message) ? "storage is full or can’t be reached" : message;
 }
 
 const shown = createAction<Notice>("notice/shown");

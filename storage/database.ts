@@ -2,7 +2,15 @@ import { type SQLiteDatabase, deleteDatabaseAsync, openDatabaseAsync } from "exp
 import { type Profile, kindOf } from "../models/profile";
 import { migrate } from "./migrations";
 import { type StoredProfiles, readProfiles, rescueProfiles } from "./profiles";
-import { type ProfileRow, batchesOf, deleteRows, inTransaction, parsed, writeRows } from "./sql";
+import {
+  type ProfileRow,
+  batchesOf,
+  deleteRows,
+  inTransaction,
+  parsed,
+  run,
+  writeRows,
+} from "./sql";
 
 const FILE_NAME = "wargame-calculator.db";
 
@@ -88,7 +96,7 @@ export class Database {
   writePreference(key: string, current: () => unknown): Promise<void> {
     return this.inTurn(async () => {
       const connection = await this.upToDate();
-      await connection.runAsync("INSERT OR REPLACE INTO preferences (key, body) VALUES (?, ?)", [
+      await run(connection, "INSERT OR REPLACE INTO preferences (key, body) VALUES (?, ?)", [
         key,
         JSON.stringify(current()),
       ]);

@@ -27,6 +27,22 @@ export async function inTransaction(
   }
 }
 
+/** As `runAsync`, which in a browser hides a statement's error behind "Error finalizing statement". */
+export async function run(
+  connection: SQLiteDatabase,
+  sql: string,
+  values: string[],
+): Promise<void> {
+  const statement = await connection.prepareAsync(sql);
+  try {
+    await statement.executeAsync(values);
+  } catch (error) {
+    await statement.finalizeAsync().catch(() => undefined);
+    throw error;
+  }
+  await statement.finalizeAsync();
+}
+
 export function* batchesOf<T>(items: readonly T[]): Generator<T[]> {
   for (let start = 0; start < items.length; start += ROWS_PER_STATEMENT) {
     yield items.slice(start, start + ROWS_PER_STATEMENT);
@@ -35,7 +51,8 @@ export function* batchesOf<T>(items: readonly T[]): Generator<T[]> {
 
 /** Adds or replaces one batch of rows. */
 export async function writeRows(connection: SQLiteDatabase, rows: ProfileRow[]): Promise<void> {
-  await connection.runAsync(
+  await run(
+    connection,
     `INSERT OR REPLACE INTO profiles (id, kind, body) VALUES ${rows.map(() => "(?, ?, ?)").join()}`,
     rows.flatMap(({ id, kind, body }) => [id, kind, body]),
   );
@@ -47,7 +64,7 @@ export async function deleteRows(
 ): Promise<void> {
   for (const batch of batchesOf(ids)) {
     const marks = batch.map(() => "?").join();
-    await connection.runAsync(`DELETE FROM profiles WHERE id IN (${marks})`, batch);
+    await run(connection, `DELETE FROM profiles WHERE id IN (${marks})`, batch);
   }
 }
 

@@ -17,11 +17,9 @@ import { type Notice, noticeDismissed, undoLast } from "../state/notice";
 import { useAppDispatch, useAppSelector } from "../state/store";
 
 const SHOWN_MS = { success: 2_500, undo: 8_000, error: null };
-const HEADER_ROOM = 60;
+const HEADER_ROOM = 56;
 /** For a pinned button and the tab bar. */
 const FOOTER_ROOM = 128;
-/** A touch this far below the header would be under the banner, or too near it. */
-const REACH = 140;
 
 /** An error stays until it is tapped or put right; the others go by themselves. */
 function Banner({ notice }: { notice: Notice }): ReactNode {
@@ -70,7 +68,7 @@ function Banner({ notice }: { notice: Notice }): ReactNode {
   );
 }
 
-/** Floats the banner over its children: under the header, or low down if the finger is up there. */
+/** Floats the banner over its children: under the header or above the footer, away from the finger. */
 export function NoticeHost({ children }: { children: ReactNode }): ReactNode {
   const notice = useAppSelector((state) => state.notice);
   const insets = useSafeAreaInsets();
@@ -80,11 +78,12 @@ export function NoticeHost({ children }: { children: ReactNode }): ReactNode {
 
   useLayoutEffect(() => {
     if (!notice) return;
-    const top = insets.top + HEADER_ROOM;
-    const isInTheWay = lastTouch.current > top && lastTouch.current < top + REACH;
-    const keyboardTop = Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined;
-    const bottom = keyboardTop ? height - keyboardTop + SPACE.sm : insets.bottom + FOOTER_ROOM;
-    setPlace(isInTheWay ? { bottom } : { top });
+    const keyboard = Keyboard.isVisible() ? Keyboard.metrics() : undefined;
+    const seen = keyboard?.screenY ?? height;
+    const bottom = keyboard ? height - seen + SPACE.sm : insets.bottom + FOOTER_ROOM;
+    // A success is brief and takes no taps, so it can lie over the header.
+    const top = insets.top + (notice.tone === "success" ? SPACE.xs : HEADER_ROOM);
+    setPlace(notice.tone !== "success" && lastTouch.current < seen / 2 ? { bottom } : { top });
   }, [notice, insets.top, insets.bottom, height]);
 
   const noteTouch = ({ nativeEvent }: GestureResponderEvent): boolean => {

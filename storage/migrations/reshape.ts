@@ -3,7 +3,7 @@
 import type { SQLiteDatabase } from "expo-sqlite";
 import { isRecord } from "../../models/fields";
 import type { Kind } from "../../models/profile";
-import { type ProfileRow, batchesOf, writeRows } from "../sql";
+import { type ProfileRow, batchesOf, run, writeRows } from "../sql";
 
 /** A damaged body stays as it is, for the checks at start-up to find. */
 function reshaped<Old>(body: string, reshape: (old: Old) => object): string {
@@ -44,5 +44,5 @@ export async function reshapePreference<Old extends object>(
   );
   if (!row) return;
   const body = reshaped(row.body, reshape);
-  await connection.runAsync("UPDATE preferences SET body = ? WHERE key = ?", [body, key]);
+  await run(connection, "UPDATE preferences SET body = ? WHERE key = ?", [body, key]);
 }
