@@ -9,6 +9,7 @@ import { launch } from "../testing/store";
 import { readImport } from "../transfer/read";
 import { FURTHER_TOGGLES, GLOBAL_TOGGLES } from "../utils/toggles";
 import { deleteAllData, exportProfiles } from "./data";
+import { settingsChanged } from "./events";
 import { PREFERENCES } from "./preferences";
 import { discardSetAside } from "./profiles";
 import { configChanged } from "./simulation";
@@ -88,6 +89,19 @@ test.each(Object.keys(PREFERENCES))("damaged %s falls back to its default, once"
     expect(state.notice.text).toContain(`Your ${PREFERENCES[key].name} could not be read`);
     expect((await launch()).getState().notice).toBeNull();
   }
+});
+
+test("a game that starts again takes the default rule set, and the set-up stays", async () => {
+  const app = await launch();
+  app.dispatch(settingsChanged({ ruleset: "eleventh" }));
+  app.dispatch(configChanged({ ruleset: "classic", seed: 7 }));
+  await launch();
+  disk.database.exec("UPDATE preferences SET body = '{' WHERE key = 'game'");
+  await launch();
+  expect((await launch()).getState()).toMatchObject({
+    game: { situation: { ruleset: "eleventh" } },
+    simulation: { ruleset: "classic", seed: 7 },
+  });
 });
 
 test("no modifier that a player can set is taken for damage", async () => {

@@ -2,7 +2,13 @@ import type { Middleware } from "@reduxjs/toolkit";
 import type { Database } from "../storage/database";
 import type { SetAside } from "../storage/profiles";
 import { counted } from "../utils/format";
-import { type Preferences, everythingDeleted, libraryChanged, loaded } from "./events";
+import {
+  type Preferences,
+  everythingDeleted,
+  libraryChanged,
+  loaded,
+  settingsChanged,
+} from "./events";
 import { failed, recovered, warned } from "./notice";
 import { PREFERENCES } from "./preferences";
 import type { Thunk } from "./store";
@@ -35,6 +41,8 @@ export function loadStoredData(): Thunk<Promise<void>> {
       else damaged.push(key);
     }
     const profiles = await database.readProfiles();
+    // A game or set-up that starts again follows the user's default rule set.
+    if (damaged.length > 0 && preferences.settings) dispatch(settingsChanged(preferences.settings));
     dispatch(loaded({ ...preferences, ...profiles }));
     const report = damageReport(profiles.setAside, damaged);
     if (report) dispatch(warned(report));

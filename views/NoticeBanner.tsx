@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
   frame: { pointerEvents: "box-none" },
   passive: { pointerEvents: "none" },
   banner: { minHeight: TOUCH_SIZE, borderRadius: RADIUS.md, paddingHorizontal: SPACE.md },
-  text: { flex: 1, paddingVertical: SPACE.sm, pointerEvents: "none" },
+  text: { flex: 1, marginVertical: SPACE.sm, pointerEvents: "none" },
 });
