@@ -16,7 +16,7 @@ function onPhone(platform) {
     moduleNameMapper: {
       "^lucide-react-native/icons/(.*)$": `${modules}/lucide-react-native/dist/cjs/icons/$1.js`,
       // Load worklet libraries from src, as Metro does: their CommonJS builds workletize wrongly.
-      "^(@gorhom/bottom-sheet|react-native-(?:draggable-flatlist|gesture-handler))$": `${modules}/$1/src`,
+      "^(@gorhom/bottom-sheet|react-native-(?:reorderable-list|gesture-handler))$": `${modules}/$1/src`,
     },
   };
 }

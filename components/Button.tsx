@@ -54,10 +54,12 @@ interface IconButtonProps {
   onPress: () => void;
   kind?: "bare" | "plain" | "primary";
   disabled?: boolean;
+  /** Every tap counts, however quick, as on a stepper. */
+  repeats?: boolean;
 }
 
 export function IconButton(props: IconButtonProps): ReactNode {
-  const { icon, label, onPress, kind = "bare", disabled } = props;
+  const { icon, label, onPress, kind = "bare", disabled, repeats } = props;
   const theme = useTheme();
   const backgroundColor = { bare: undefined, plain: theme.surface, primary: theme.accentFill }[
     kind
@@ -65,6 +67,7 @@ export function IconButton(props: IconButtonProps): ReactNode {
   return (
     <Touch
       aria-label={label}
+      repeats={repeats ? label : undefined}
       onPress={onPress}
       disabled={disabled}
       style={[layout.centred, { borderRadius: RADIUS.md, backgroundColor }]}

@@ -30,6 +30,7 @@ export function Chip(props: ChipProps): ReactNode {
       role={on === undefined ? "button" : "switch"}
       aria-checked={on}
       aria-label={spokenLabel ?? (detail ? `${label}, ${detail}` : label)}
+      repeats={on === undefined ? undefined : label}
       onPress={onPress}
       style={[styles.chip, on ? colours.on : colours.off, style]}
     >

@@ -4,6 +4,7 @@ import Svg, { G, Line, Rect, Text as SvgText } from "react-native-svg";
 import { type Bin, toBins } from "../utils/distribution";
 import { formatChance, formatMean } from "../utils/format";
 import { usualRange } from "../utils/resultWording";
+import { LiveText } from "./LiveText";
 import { Text } from "./Text";
 import { layout, useTheme } from "./theme";
 
@@ -54,9 +55,9 @@ export function Histogram({ subject, chances, mean }: HistogramProps): ReactNode
   return (
     <View style={layout.padded}>
       <View style={layout.row}>
-        <Text bold aria-live="polite" style={layout.fill}>
+        <LiveText bold style={layout.fill}>
           {describeBin(selected)}
-        </Text>
+        </LiveText>
         <Text size="caption" tone="muted">
           Tap a bar
         </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "./Icon";
+import { LiveText } from "./LiveText";
 import { Text } from "./Text";
 import { RADIUS, SPACE, layout, useTheme } from "./theme";
 
@@ -20,9 +21,9 @@ export function Message({ icon, title, text, children }: MessageProps): ReactNod
       <Text role="heading" aria-level={2} size="title" bold centred>
         {title}
       </Text>
-      <Text tone="muted" centred aria-live="polite" style={styles.wide}>
+      <LiveText tone="muted" centred style={styles.wide}>
         {text}
-      </Text>
+      </LiveText>
       <View style={[layout.stack, styles.wide]}>{children}</View>
     </View>
   );

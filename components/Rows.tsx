@@ -59,6 +59,7 @@ export function ListRow(props: ListRowProps): ReactNode {
         aria-expanded={expanded}
         accessibilityActions={onDelete && [{ name: "delete", label: "Delete" }]}
         onAccessibilityAction={onDelete}
+        repeats={(checked ?? expanded) === undefined ? undefined : title}
         onPress={onPress}
         style={[layout.fill, layout.row, styles.row]}
       >

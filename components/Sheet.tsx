@@ -4,6 +4,7 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetModalProvider,
+  useBottomSheet,
 } from "@gorhom/bottom-sheet";
 import {
   type ReactNode,
@@ -18,6 +19,7 @@ import { Keyboard, StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./Button";
 import { Text } from "./Text";
+import { Touch } from "./Touch";
 import { MAX_WIDTH, SPACE, layout, useTheme } from "./theme";
 import { useBackButton } from "./useBackButton";
 
@@ -39,14 +41,21 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+// The library's own press would let a double tap close the sheet that it has just opened.
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const sheet = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      accessibilityLabel="Close sheet"
-    />
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <Touch aria-label="Close sheet" onPress={() => sheet.close()} style={layout.fill} />
+    </BottomSheetBackdrop>
   );
 }
 
@@ -73,7 +82,7 @@ interface SheetProps extends SheetControl {
   title: string;
   /** The height wanted, in points; the sheet never covers the status bar. */
   height?: number;
-  /** Mounted only while the sheet shows. Text fields belong at the top, clear of the keyboard. */
+  /** Mounted only while the sheet shows. It rises and shrinks to clear the keyboard. */
   children: ReactNode;
 }
 
@@ -123,7 +132,9 @@ export function Sheet({ open, onClose, title, height = 720, children }: SheetPro
       overDragResistanceFactor={0}
       animationConfigs={ANIMATION}
       detached={detached}
+      topInset={insets.top}
       bottomInset={bottomInset}
+      keyboardBlurBehavior="restore"
       style={detached && { marginHorizontal: (window.width - MAX_WIDTH) / 2 }}
       backdropComponent={Backdrop}
       backgroundComponent={Background}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Range } from "../models/limits";
 import { IconButton } from "./Button";
+import { LiveText } from "./LiveText";
 import { Text } from "./Text";
 import { SPACE, layout } from "./theme";
 
@@ -27,15 +28,23 @@ export function StepperRow(props: StepperProps): ReactNode {
         </Text>
       )}
       <IconButton
+        repeats
         icon="Minus"
         label={`Decrease ${label}`}
         disabled={!wraps && value <= range.min}
         onPress={() => onChange(value > range.min ? value - 1 : range.max)}
       />
-      <Text size="large" bold centred aria-live="polite" style={styles.value}>
+      <LiveText
+        size="large"
+        bold
+        centred
+        spoken={`${label}: ${format(value)}`}
+        style={styles.value}
+      >
         {format(value)}
-      </Text>
+      </LiveText>
       <IconButton
+        repeats
         icon="Plus"
         label={`Increase ${label}`}
         disabled={!wraps && value >= range.max}

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { Platform, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { StyleSheet, type TextInputProps, View } from "react-native";
 import { IconButton } from "./Button";
 import { Icon } from "./Icon";
+import { PlatformInput } from "./PlatformInput";
 import { Text } from "./Text";
 import { RADIUS, SPACE, TOUCH_SIZE, layout, useTheme } from "./theme";
 
@@ -18,7 +19,7 @@ export function Input({ label, invalid, before, after, ...rest }: InputProps): R
   return (
     <View style={[styles.box, { backgroundColor: theme.surface, borderColor }]}>
       {before && <View style={styles.before}>{before}</View>}
-      <TextInput
+      <PlatformInput
         aria-label={label}
         aria-invalid={invalid}
         autoCorrect={false}
@@ -27,8 +28,6 @@ export function Input({ label, invalid, before, after, ...rest }: InputProps): R
         placeholderTextColor={theme.muted}
         style={[styles.input, rest.multiline && styles.multiline, { color: theme.text }]}
         {...rest}
-        // Android selects on the next layout, which can come after the first key and swallow it.
-        selectTextOnFocus={rest.selectTextOnFocus && Platform.OS !== "android"}
       />
       {after}
     </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useId } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -6,18 +6,26 @@ import {
   StyleSheet,
   type ViewStyle,
 } from "react-native";
+import { admitPress } from "./secondTap";
 import { TOUCH_SIZE } from "./theme";
 
 interface TouchProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
+  /** Names what a tap does, where doing it twice in quick succession makes sense. */
+  repeats?: string;
 }
 
-/** The base of every control: large enough for a thumb, and fading when pressed or disabled. */
-export function Touch({ style, disabled, ...rest }: TouchProps): ReactNode {
+/**
+ * The base of every control: large enough for a thumb, fading when pressed or disabled, and deaf to
+ * the second half of a double tap.
+ */
+export function Touch({ style, disabled, repeats, onPress, ...rest }: TouchProps): ReactNode {
+  const id = useId();
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={(event) => admitPress(event, repeats && id + repeats) && onPress?.(event)}
       style={({ pressed }) => [
         styles.base,
         style,

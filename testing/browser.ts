@@ -1,5 +1,6 @@
 // Drives the web export as a player would. Shared by the browser tests, screenshots and benchmark.
 import { type Locator, type Page, test as base, expect } from "@playwright/test";
+import { SECOND_TAP } from "../components/secondTap";
 import type { Kind } from "../models/profile";
 
 type Name = string | RegExp;
@@ -137,9 +138,25 @@ export class App {
   }
 }
 
+/**
+ * The app ignores a second tap at the same place, and Playwright is quicker than any player. It waits
+ * for whatever covers its target, so this covers the place of each click for that moment.
+ */
+function coverEachClick({ ms, distance }: typeof SECOND_TAP): void {
+  const cover = ({ clientX, clientY }: MouseEvent): void => {
+    const patch = document.documentElement.appendChild(document.createElement("div"));
+    patch.style.cssText = `position: fixed; z-index: 99999; padding: ${distance}px;
+      left: ${clientX - distance}px; top: ${clientY - distance}px`;
+    setTimeout(() => patch.remove(), ms);
+  };
+  addEventListener("click", (event) => event.detail > 0 && cover(event), true);
+}
+
 /** Every test starts on a fresh install, and fails on a page error or a request to elsewhere. */
-export const test = base.extend<{ app: App }>({
-  app: async ({ page, context, baseURL }, provide) => {
+export const test = base.extend<{ app: App; doubleTaps: boolean }>({
+  doubleTaps: [false, { option: true }],
+  app: async ({ page, context, baseURL, doubleTaps }, provide) => {
+    if (!doubleTaps) await context.addInitScript(coverEachClick, SECOND_TAP);
     const problems: string[] = [];
     page.on("pageerror", (error) => problems.push(error.message));
     context.on("request", (request) => {

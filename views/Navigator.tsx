@@ -1,11 +1,11 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useKeepAwake } from "expo-keep-awake";
 import { type ReactNode, useMemo } from "react";
 import { SheetHost } from "../components/Sheet";
 import { useTheme } from "../components/theme";
 import { useAppSelector } from "../state/store";
 import { HomeView } from "./HomeView";
+import { StayAwake } from "./StayAwake";
 import { AttackerEditorView } from "./editor/AttackerEditorView";
 import { DefenderEditorView } from "./editor/DefenderEditorView";
 import { ImportView } from "./import/ImportView";
@@ -14,12 +14,6 @@ import { ResultView } from "./result/ResultView";
 import type { Routes } from "./routes";
 
 const Stack = createNativeStackNavigator<Routes>();
-
-function StayAwake(): null {
-  // Releasing fails harmlessly where a browser has refused the lock.
-  useKeepAwake("tournament", { suppressDeactivateWarnings: true });
-  return null;
-}
 
 export function Navigator(): ReactNode {
   const { page, line } = useTheme();

@@ -10,30 +10,36 @@ interface WholeNumberFieldProps {
   onChange: (value: number) => void;
 }
 
-/** A setting with no Save button: each valid number takes effect as it is typed. */
+/**
+ * A setting with no Save button. A valid number takes effect as it is typed, and a refused one puts
+ * back the value from before the typing, so that 60000 does not leave 6000 behind.
+ */
 export function WholeNumberField({
   label,
   value,
   range,
   onChange,
 }: WholeNumberFieldProps): ReactNode {
-  const [typed, setTyped] = useState({ text: `${value}`, over: value });
+  const untouched = { text: `${value}`, over: value, before: value };
+  const [typed, setTyped] = useState(untouched);
   // A value that was changed elsewhere replaces what was typed.
-  const text = typed.over === value ? typed.text : `${value}`;
+  const entry = typed.over === value ? typed : untouched;
   const read = whole(range);
-  const current = read(text);
+  const current = read(entry.text);
 
-  const type = (next: string): void => {
-    const number = read(next);
-    setTyped({ text: next, over: number instanceof Refusal ? value : number });
-    if (!(number instanceof Refusal)) onChange(number);
+  const type = (text: string): void => {
+    const number = read(text);
+    const over = number instanceof Refusal ? entry.before : number;
+    setTyped({ ...entry, text, over });
+    if (over !== value) onChange(over);
   };
 
   return (
     <TextField
       label={label}
-      value={text}
+      value={entry.text}
       onChangeText={type}
+      onBlur={() => setTyped({ ...entry, before: value })}
       inputMode="numeric"
       enterKeyHint="done"
       selectTextOnFocus

@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { shareAsync } from "expo-sharing";
 import { disk } from "expo-sqlite";
 import { readFileSync } from "node:fs";
-import { BackHandler, Platform } from "react-native";
+import { AppState, BackHandler, Platform } from "react-native";
 import App from "../App";
 import { sampleProfiles } from "../models/samples";
 import native from "../node_modules/expo-keep-awake/src/ExpoKeepAwake";
@@ -70,18 +70,50 @@ test("import a file, load both sides, run and open the result", async () => {
   await see("Anti-Vehicle 4+: critical wounds on 4+");
 });
 
-test("the screen is kept awake exactly while Tournament Mode is on", async () => {
+// As expo-keep-awake does on Android: the window is flagged only when the first tag is taken.
+function androidWindow() {
+  const window = { awake: false, tags: new Set() };
+  native.activate.mockImplementation((tag) => {
+    if (window.tags.size === 0) window.awake = true;
+    window.tags.add(tag);
+  });
+  native.deactivate.mockImplementation((tag) => {
+    if (window.tags.delete(tag) && window.tags.size === 0) window.awake = false;
+  });
+  return window;
+}
+
+test("the screen is kept awake again in a window that the system has recreated", async () => {
+  const window = androidWindow();
   await startGame();
-  expect(native.activate.mock.calls).toEqual([["tournament"]]);
+  window.awake = false;
+  await act(async () => {
+    for (const [type, listener] of AppState.addEventListener.mock.calls) {
+      if (type === "change") listener("active");
+    }
+  });
+  expect(window.awake).toBe(true);
+});
+
+test("a screen that can't be kept awake is reported", async () => {
+  native.activate.mockRejectedValueOnce(new Error("no activity"));
+  await startGame();
+  await see(/could not be kept awake.*no activity/);
+});
+
+test("the screen is kept awake exactly while Tournament Mode is on", async () => {
+  const window = androidWindow();
+  await startGame();
+  expect(window.awake).toBe(true);
   type("Target keyword", "VEH");
   await tap("Add VEHICLE");
   await see("Sets off Anti-Vehicle 4+");
   await tap(/to wipe/);
   await see("Weapon by weapon");
   await tap("Back");
-  expect(native.deactivate).not.toHaveBeenCalled();
+  expect(window.awake).toBe(true);
   await tap("Tournament Mode", "switch");
-  expect(native.deactivate.mock.calls).toEqual([["tournament"]]);
+  expect(window.awake).toBe(false);
 });
 
 (Platform.OS === "android" ? test : test.skip)(

@@ -1,11 +1,9 @@
-import { type ReactNode, type Ref, useRef } from "react";
-import { useFieldArray, useFormState } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
-import DraggableFlatList from "react-native-draggable-flatlist";
-import type { FlatList } from "react-native-gesture-handler";
+import { type ReactNode, type Ref, useRef, useState } from "react";
+import { useFieldArray, useFormContext, useFormState } from "react-hook-form";
+import { type FlatList, StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Section } from "../../components/Group";
-import { KEYBOARD_AWARE } from "../../components/Page";
+import { SortableList } from "../../components/SortableList";
 import { FieldError } from "../../components/TextField";
 import { SPACE, layout } from "../../components/theme";
 import { LIMITS } from "../../models/limits";
@@ -17,6 +15,7 @@ import { Editor } from "./Editor";
 import { ErrorAnchor } from "./ErrorAnchor";
 import { WeaponCard } from "./WeaponCard";
 import { FormLabels, FormText, UnitFields } from "./fields";
+import { useFormUndo } from "./useFormUndo";
 
 type List = FlatList<{ id: string }>;
 
@@ -27,9 +26,18 @@ function newWeapon(number: number): object {
 }
 
 function AttackerFields({ list, top }: { list: Ref<List>; top: Ref<View> }): ReactNode {
-  const { fields, append, move, remove } = useFieldArray({ name: "weapons" });
+  const { fields, append, insert, move, remove } = useFieldArray({ name: "weapons" });
+  const { getValues } = useFormContext();
+  const offerUndo = useFormUndo();
+  const [unfolded] = useState(() => new Map<string, boolean>());
   const { weapons: problem } = useFormState().errors;
   const error = (problem?.root?.message ?? problem?.message) as string | undefined;
+
+  const removeWeapon = (index: number, title: string): void => {
+    const weapon: unknown = getValues(`weapons.${index}`);
+    remove(index);
+    offerUndo(`Removed ${title}`, () => insert(index, weapon, { shouldFocus: false }));
+  };
 
   const header = (
     <View ref={top} collapsable={false} style={[layout.gutter, styles.block]}>
@@ -54,33 +62,22 @@ function AttackerFields({ list, top }: { list: Ref<List>; top: Ref<View> }): Rea
     </View>
   );
   return (
-    <DraggableFlatList
-      {...KEYBOARD_AWARE}
+    <SortableList
       ref={list}
-      data={fields}
-      keyExtractor={({ id }) => id}
-      // Every weapon stays mounted, so that Save can scroll to any error.
-      initialNumToRender={LIMITS.weapons}
-      removeClippedSubviews={false}
-      // Past the platforms' scroll thresholds, so that scrolling wins unless a handle is held.
-      activationDistance={20}
-      onDragEnd={({ from, to }) => from !== to && move(from, to)}
-      containerStyle={layout.fill}
-      style={layout.fill}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      renderItem={({ item, drag }) => {
-        const index = fields.findIndex(({ id }) => id === item.id);
-        return (
-          <WeaponCard
-            index={index}
-            count={fields.length}
-            onDrag={drag}
-            onMove={(to) => move(index, to)}
-            onRemove={() => remove(index)}
-          />
-        );
-      }}
+      items={fields}
+      onMove={move}
+      header={header}
+      footer={footer}
+      renderRow={({ id }, index) => (
+        <WeaponCard
+          index={index}
+          count={fields.length}
+          wasOpen={unfolded.get(id)}
+          onUnfolded={(open) => void unfolded.set(id, open)}
+          onMove={(to) => move(index, to)}
+          onRemove={(title) => removeWeapon(index, title)}
+        />
+      )}
     />
   );
 }

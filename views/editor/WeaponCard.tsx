@@ -1,12 +1,11 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { Button, IconButton } from "../../components/Button";
 import { Group } from "../../components/Group";
-import { Icon } from "../../components/Icon";
 import { ListRow } from "../../components/Rows";
 import { optionsOf } from "../../components/Segmented";
-import { Touch } from "../../components/Touch";
+import { DragHandle } from "../../components/SortableList";
 import { SPACE, layout } from "../../components/theme";
 import type { Weapon } from "../../models/weapon";
 import { weaponLine } from "../../utils/statLines";
@@ -20,15 +19,19 @@ const AUTOMATIC = { editable: false, value: "Auto" };
 interface WeaponCardProps {
   index: number;
   count: number;
-  onDrag: () => void;
+  /** How the card was left, since a drag mounts it anew. */
+  wasOpen?: boolean;
+  onUnfolded: (open: boolean) => void;
   onMove: (to: number) => void;
-  onRemove: () => void;
+  onRemove: (title: string) => void;
 }
 
-export function WeaponCard({ index, count, onDrag, onMove, onRemove }: WeaponCardProps): ReactNode {
+export function WeaponCard(props: WeaponCardProps): ReactNode {
+  const { index, count, wasOpen, onUnfolded, onMove, onRemove } = props;
   const name = `weapons.${index}`;
   const weapon = useWatch({ name }) as Weapon | undefined;
-  const [open, toggle] = useUnfolded([name], count === 1 || weapon?.id === undefined);
+  const [open, toggle] = useUnfolded([name], wasOpen ?? (count === 1 || weapon?.id === undefined));
+  useEffect(() => onUnfolded(open), [open, onUnfolded]);
   if (!weapon) return null;
   const title = weapon.name.trim() || `Weapon ${index + 1}`;
   const { autoHits } = weapon.rules;
@@ -46,18 +49,7 @@ export function WeaponCard({ index, count, onDrag, onMove, onRemove }: WeaponCar
           onPress={toggle}
           actions={
             // An open card can be taller than the screen, so it moves by its arrows.
-            count > 1 &&
-            !open && (
-              <Touch
-                aria-label={`Drag ${title} to reorder`}
-                // A drag that began on touch could be cancelled by a flick, and stay stuck.
-                onLongPress={onDrag}
-                delayLongPress={150}
-                style={[layout.centred, styles.grip]}
-              >
-                <Icon name="GripVertical" tone="muted" />
-              </Touch>
-            )
+            count > 1 && !open && <DragHandle label={`Drag ${title} to reorder`} />
           }
         />
       </Group>
@@ -102,7 +94,7 @@ export function WeaponCard({ index, count, onDrag, onMove, onRemove }: WeaponCar
               disabled={index === count - 1}
               onPress={() => onMove(index + 1)}
             />
-            <Button grow kind="danger" label="Remove" onPress={onRemove} />
+            <Button grow kind="danger" label="Remove" onPress={() => onRemove(title)} />
           </View>
         </>
       )}
@@ -112,6 +104,5 @@ export function WeaponCard({ index, count, onDrag, onMove, onRemove }: WeaponCar
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.md, paddingBottom: SPACE.sm },
-  grip: { alignSelf: "stretch" },
   actions: { paddingBottom: SPACE.lg },
 });

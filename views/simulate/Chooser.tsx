@@ -16,6 +16,7 @@ import { formatCount } from "../../utils/format";
 import { formatPoints, profileLine } from "../../utils/statLines";
 import { NO_MATCH, useProfileSearch } from "../profiles/useProfileSearch";
 import { ChosenList } from "./ChosenList";
+import { removePicks } from "./removePicks";
 
 /** A sheet's content: picks several profiles and puts them in order. */
 export function Chooser({ kind, onDone }: { kind: Kind; onDone: () => void }): ReactNode {
@@ -25,8 +26,9 @@ export function Chooser({ kind, onDone }: { kind: Kind; onDone: () => void }): R
   const [tag, setTag] = useState<string | null>(null);
   const { found, tags, query, field } = useProfileSearch(kind, tag);
   const picked = new Set(picks);
-  const missing = ordering ? [] : found.filter((profile) => !picked.has(profile));
-  const canAddAll = missing.length > 0 && (tag !== null || query.trim() !== "");
+  const narrowed = !ordering && (tag !== null || query.trim() !== "");
+  const missing = narrowed ? found.filter((profile) => !picked.has(profile)) : [];
+  const removable = narrowed ? found : picks;
   const choice = (profiles: readonly Profile[]) => ({ kind, ids: profiles.map(({ id }) => id) });
 
   const renderRow = (profile: Profile): ReactNode => (
@@ -72,7 +74,7 @@ export function Chooser({ kind, onDone }: { kind: Kind; onDone: () => void }): R
         />
       )}
       <View style={[layout.gutter, layout.wrap, layout.footer]}>
-        {canAddAll ? (
+        {missing.length > 0 ? (
           <Button
             grow
             label={`Add all ${formatCount(missing.length)}`}
@@ -81,9 +83,13 @@ export function Chooser({ kind, onDone }: { kind: Kind; onDone: () => void }): R
         ) : (
           <Button
             grow
-            label="Remove all"
-            disabled={picks.length === 0}
-            onPress={() => dispatch(unchosen(choice(picks)))}
+            label={
+              narrowed && found.length > 0
+                ? `Remove all ${formatCount(found.length)}`
+                : "Remove all"
+            }
+            disabled={removable.length === 0}
+            onPress={() => dispatch(removePicks(kind, removable))}
           />
         )}
         <Button grow kind="primary" label="Done" onPress={onDone} />

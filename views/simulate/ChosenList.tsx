@@ -5,8 +5,9 @@ import { GroupedList } from "../../components/GroupedList";
 import { Text } from "../../components/Text";
 import { ROW_HEIGHT, layout } from "../../components/theme";
 import type { Kind, Profile } from "../../models/profile";
-import { moved, unchosen } from "../../state/simulation";
+import { moved } from "../../state/simulation";
 import { useAppDispatch } from "../../state/store";
+import { removePicks } from "./removePicks";
 
 export function ChosenList({
   kind,
@@ -16,7 +17,7 @@ export function ChosenList({
   profiles: readonly Profile[];
 }): ReactNode {
   const dispatch = useAppDispatch();
-  const renderRow = ({ id, name }: Profile, from: number): ReactNode => (
+  const renderRow = ({ name }: Profile, from: number): ReactNode => (
     <View style={styles.row}>
       <Text bold style={[layout.fill, layout.padded]}>{`${from + 1}. ${name}`}</Text>
       <IconButton
@@ -34,7 +35,7 @@ export function ChosenList({
       <IconButton
         icon="X"
         label={`Remove ${name}`}
-        onPress={() => dispatch(unchosen({ kind, ids: [id] }))}
+        onPress={() => dispatch(removePicks(kind, [profiles[from]]))}
       />
     </View>
   );
