@@ -14,14 +14,14 @@ async function centreOf(control) {
 }
 
 /** Two clicks that the page sees as 150 ms apart, however slow the machine. */
-async function doubleTap(page, control) {
+async function doubleTap(page, control, shift = 0) {
   await pause(page);
-  const place = await centreOf(control);
+  const { x, y } = await centreOf(control);
   const input = await page.context().newCDPSession(page);
   const start = Date.now() / 1000;
   for (const timestamp of [start, start + 0.15]) {
     for (const type of ["mousePressed", "mouseReleased"]) {
-      const click = { type, ...place, timestamp, button: "left", clickCount: 1 };
+      const click = { type, x: x + shift, y, timestamp, button: "left", clickCount: 1 };
       await input.send("Input.dispatchMouseEvent", click);
     }
     await page.waitForTimeout(150);
@@ -127,6 +127,13 @@ test("a double tap makes one copy", async ({ app, page }) => {
   await doubleTap(page, app.button("Duplicate"));
   await app.tap("Back");
   await expect(app.button(/^Champion/)).toHaveCount(2);
+});
+
+test("a double tap does not reach the tab bar that appears under it", async ({ app, page }) => {
+  await app.addSamples();
+  await app.tap(/^Champion/);
+  await doubleTap(page, app.button("Load as attacker"), -50);
+  await expect(app.role("tab", "Simulate")).toHaveAttribute("aria-selected", "true");
 });
 
 test("double taps in the chooser count once, and removals can be undone", async ({ app, page }) => {

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactNode, useMemo } from "react";
 import { SheetHost } from "../components/Sheet";
+import { StrayTapShield } from "../components/StrayTapShield";
 import { useTheme } from "../components/theme";
 import { useAppSelector } from "../state/store";
 import { HomeView } from "./HomeView";
@@ -28,16 +29,18 @@ export function Navigator(): ReactNode {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       {tournamentMode && <StayAwake />}
-      <SheetHost>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Home" component={HomeView} />
-          <Stack.Screen name="Profile" component={ProfileView} />
-          <Stack.Screen name="AttackerEditor" component={AttackerEditorView} />
-          <Stack.Screen name="DefenderEditor" component={DefenderEditorView} />
-          <Stack.Screen name="Import" component={ImportView} />
-          <Stack.Screen name="Result" component={ResultView} />
-        </Stack.Navigator>
-      </SheetHost>
+      <StrayTapShield>
+        <SheetHost>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Home" component={HomeView} />
+            <Stack.Screen name="Profile" component={ProfileView} />
+            <Stack.Screen name="AttackerEditor" component={AttackerEditorView} />
+            <Stack.Screen name="DefenderEditor" component={DefenderEditorView} />
+            <Stack.Screen name="Import" component={ImportView} />
+            <Stack.Screen name="Result" component={ResultView} />
+          </Stack.Navigator>
+        </SheetHost>
+      </StrayTapShield>
     </NavigationContainer>
   );
 }
