@@ -61,7 +61,7 @@ export function compileMatchup(
   const context: Context = { situation, boosts: situation.boosts ?? NO_BOOSTS, ruleset, defender };
   const perModel = defender.woundsPerModel;
   const pool = defender.models * perModel;
-  const woundsLost = Math.min(pool, situation.woundsLost?.[defender.id] ?? 0);
+  const woundsLost = Math.min(pool, Number(situation.woundsLost?.[defender.id] ?? 0));
   const groups = blastGroups(defender, woundsLost);
   const held =
     !!rerollWeaponId &&

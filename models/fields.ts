@@ -19,10 +19,12 @@ export function field<T>(read: Reader<T>) {
   });
 }
 
-const BLANK = /^\s*(|[-–—]|n\/a|none)\s*$/i;
+const BLANK = /^(|[-–—]|n\/a|none)$/i;
 
 function isBlank(value: unknown): boolean {
-  return value === undefined || value === null || (typeof value === "string" && BLANK.test(value));
+  return typeof value === "string"
+    ? BLANK.test(value.trim())
+    : value === undefined || value === null;
 }
 
 export function orDefault<T, D>(read: Reader<T>, fallback: D): Reader<T | D> {
@@ -32,14 +34,17 @@ export function orDefault<T, D>(read: Reader<T>, fallback: D): Reader<T | D> {
 /** For a stat that must be given, but that datasheets print as a dash when there is none. */
 export function orDash<T>(read: Reader<T>, none: T): Reader<T> {
   return (value) =>
-    typeof value === "string" && value.trim() !== "" && BLANK.test(value) ? none : read(value);
+    typeof value === "string" && value.trim() !== "" && isBlank(value) ? none : read(value);
+}
+
+function readDigits(text: string, spelling: RegExp): number {
+  return Number(spelling.exec(text.trim().replace(/[−–]/, "-"))?.[1].replaceAll(",", ""));
 }
 
 function integer(range: Range, spelling: RegExp, message: string): Reader<number> {
   const refusal = new Refusal(message);
   return (value) => {
-    const number =
-      typeof value === "string" ? Number(spelling.exec(value.replace(/[−–]/, "-"))?.[1]) : value;
+    const number = typeof value === "string" ? readDigits(value, spelling) : value;
     const fits = typeof number === "number" && number >= range.min && number <= range.max;
     // Adding 0 turns -0 into 0.
     return fits && Number.isInteger(number) ? number + 0 : refusal;
@@ -48,18 +53,18 @@ function integer(range: Range, spelling: RegExp, message: string): Reader<number
 
 export function whole(range: Range): Reader<number> {
   const message = `Enter a whole number from ${range.min} to ${range.max}`;
-  return integer(range, /^\s*([+-]?\d+)\s*$/, message);
+  return integer(range, /^([+-]?\d+|[1-9]\d{0,2}(?:,\d{3})+)$/, message);
 }
 
 /** A number to roll: `3`, `3+`, `5++` or `6+++`. */
 export function rollTarget(range: Range, hint = ""): Reader<number> {
   const message = `Enter ${range.min}+ to ${range.max}+${hint}`;
-  return integer(range, /^\s*(\d+)\s*\+{0,3}\s*$/, message);
+  return integer(range, /^(\d+)\s*\+{0,3}$/, message);
 }
 
 /** Datasheets print AP as a negative number; it is stored without the sign. */
 export function armourPenetration(range: Range): Reader<number> {
-  const read = integer(range, /^\s*(?:AP\s*)?-?\s*(\d+)\s*$/i, `Enter 0 to -${range.max}`);
+  const read = integer(range, /^(?:AP\s*)?(?:-\s*)?(\d+)$/i, `Enter 0 to -${range.max}`);
   return (value) => read(typeof value === "number" ? Math.abs(value) : value);
 }
 
@@ -81,13 +86,13 @@ export function flag(fallback: boolean): Reader<boolean> {
   };
 }
 
-/** One of `options` in any letter case; the first when blank. */
-export function choice<const T extends string>(options: readonly T[]): Reader<T> {
+/** One of `options`, in any letter case. */
+export function oneOf<const T extends string>(options: readonly T[]): Reader<T> {
   const refusal = new Refusal(`Use one of: ${options.join(", ")}`);
-  return orDefault((value) => {
+  return (value) => {
     const typed = typeof value === "string" ? value.trim().toLowerCase() : null;
     return options.find((option) => option.toLowerCase() === typed) ?? refusal;
-  }, options[0]);
+  };
 }
 
 export function freeText(maxLength: number): Reader<string> {
@@ -109,23 +114,39 @@ export function requiredText(maxLength: number, missing: string): Reader<string>
     read(typeof value === "string" ? tidyText(value) : value) || new Refusal(missing);
 }
 
-/** Tags or keywords: trimmed, without blanks, and each once in any letter case. */
-export const labels: Reader<string[]> = (value) => {
-  const list = value ?? [];
-  if (!Array.isArray(list) || list.some((item) => typeof item !== "string")) {
-    return new Refusal('Must be a list of words, such as ["Elite"]');
-  }
-  const byKey = new Map<string, string>();
-  for (const item of list as string[]) {
-    const label = tidyText(item);
-    if (label.length > LIMITS.labelLength) {
-      return new Refusal(`Each can have ${LIMITS.labelLength} characters at most`);
+/** Null when left empty. */
+export function optionalText(maxLength: number): Reader<string | null> {
+  const read = freeText(maxLength);
+  return (value) => read(typeof value === "string" ? tidyText(value) : value) || null;
+}
+
+/** Trimmed, without blanks, and each once in any letter case. */
+export function textList(most: number, maxLength: number): Reader<string[]> {
+  return (value) => {
+    const list = value ?? [];
+    if (!Array.isArray(list) || list.some((item) => typeof item !== "string")) {
+      return new Refusal('Must be a list of words, such as ["Elite"]');
     }
-    if (label && !byKey.has(label.toLowerCase())) byKey.set(label.toLowerCase(), label);
-  }
-  if (byKey.size > LIMITS.labels) return new Refusal(`Use ${LIMITS.labels} at most`);
-  return [...byKey.values()];
-};
+    const byKey = new Map<string, string>();
+    for (const item of list as string[]) {
+      const label = tidyText(item);
+      if (label.length > maxLength) {
+        return new Refusal(`Each can have ${maxLength} characters at most`);
+      }
+      if (label && !byKey.has(label.toLowerCase())) byKey.set(label.toLowerCase(), label);
+    }
+    return byKey.size > most ? new Refusal(`Use ${most} at most`) : [...byKey.values()];
+  };
+}
+
+/** Tags or keywords. */
+export const labels = textList(LIMITS.labels, LIMITS.labelLength);
+
+/** A list that may be left out. Its length is checked before its items are. */
+export function listOf<T extends z.ZodType>(item: T, most: number) {
+  const list = z.array(z.unknown(), "Must be a list").max(most, `Use ${most} at most`);
+  return z.preprocess((value) => value ?? [], list.pipe(z.array(item)));
+}
 
 export const timestamp: Reader<string | undefined> = orDefault((value) => {
   const text = typeof value === "string" ? value.trim() : "";

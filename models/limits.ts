@@ -14,8 +14,15 @@ export const RANGES = {
   roll: { min: 2, max: 6 },
   save: { min: 2, max: 7 },
   modifier: { min: -1, max: 1 },
+  /** Changes to skill, AP, the save and toughness. */
+  smallChange: { min: -6, max: 6 },
+  /** Changes to attacks and strength. */
+  largeChange: { min: -20, max: 20 },
+  mortalDice: { min: 1, max: 100 },
+  /** On 1+, every die deals its mortal wounds. */
+  mortalRoll: { min: 1, max: 6 },
   sustainedHits: { min: 0, max: 3 },
-  melta: { min: 0, max: 6 },
+  extraDamage: { min: 0, max: 6 },
   blastAttacks: { min: 1, max: 6 },
   weaponCount: { min: 1, max: 100 },
   iterations: { min: 1_000, max: 50_000 },
@@ -29,6 +36,10 @@ export const LIMITS = {
   labels: 50,
   labelLength: 60,
   weapons: 30,
+  groups: 7,
+  abilities: 30,
+  abilityNameLength: 100,
+  abilityTextLength: 2_000,
   dice: 20,
   flat: 200,
   pairs: 25_000,

@@ -1,9 +1,12 @@
 import { z } from "zod";
+import { abilitySchema } from "./ability";
 import {
   field,
   flag,
   freeText,
   labels,
+  listOf,
+  optionalText,
   orDash,
   orDefault,
   requiredText,
@@ -13,25 +16,47 @@ import {
 } from "./fields";
 import { LIMITS, NO_SAVE, RANGES } from "./limits";
 import { nameKey } from "./names";
+import { shapeOf } from "./ruleShapes";
 import { type Weapon, weaponSchema } from "./weapon";
 
 const NOT_A_PROFILE = "Must be a profile with a name and stats";
 
-const commonFields = {
-  id: z.unknown().optional(),
+const bodyFields = {
   name: field(requiredText(LIMITS.nameLength, "Enter a name")),
   models: field(whole(RANGES.models)),
   toughness: field(whole(RANGES.toughness)),
   points: field(orDefault(whole(RANGES.points), null)),
+};
+
+const commonFields = {
+  id: z.unknown().optional(),
+  ...bodyFields,
   tags: field(labels),
+  army: field(optionalText(LIMITS.nameLength)),
+  leads: field(optionalText(LIMITS.nameLength)),
+  abilities: listOf(abilitySchema, LIMITS.abilities),
   createdAt: field(timestamp),
   updatedAt: field(timestamp),
 };
+
+const saveFields = {
+  save: field(orDash(rollTarget(RANGES.save, "; 7+ is no save"), NO_SAVE)),
+  invuln: field(orDefault(rollTarget(RANGES.roll, ", or leave it empty"), null)),
+  woundsPerModel: field(whole(RANGES.wounds)),
+  fnp: field(orDefault(rollTarget(RANGES.roll, ", or leave it empty"), null)),
+};
+
+/** A further stat line. Its `points` are its part of the unit's. */
+export const groupSchema = z.strictObject(
+  { ...bodyFields, ...saveFields, character: field(flag(false)) },
+  "Must be a stat line with a name and stats",
+);
 
 export const attackerSchema = z.strictObject(
   {
     ...commonFields,
     notes: field(freeText(LIMITS.notesLength)),
+    damagedAt: field(orDefault(whole(RANGES.wounds), null)),
     weapons: z
       .array(z.unknown(), "Add a list of weapons")
       .min(1, "Add at least 1 weapon")
@@ -41,21 +66,24 @@ export const attackerSchema = z.strictObject(
   NOT_A_PROFILE,
 );
 
-export const defenderSchema = z.strictObject(
-  {
-    ...commonFields,
-    save: field(orDash(rollTarget(RANGES.save, "; 7+ is no save"), NO_SAVE)),
-    invuln: field(orDefault(rollTarget(RANGES.roll, ", or leave it empty"), null)),
-    woundsPerModel: field(whole(RANGES.wounds)),
-    fnp: field(orDefault(rollTarget(RANGES.roll, ", or leave it empty"), null)),
-    keywords: field(labels),
-    minusOneDamage: field(flag(false)),
-    halfDamage: field(flag(false)),
-    minusOneToHit: field(flag(false)),
-    minusOneToWound: field(flag(false)),
-  },
-  NOT_A_PROFILE,
-);
+export const defenderSchema = z
+  .strictObject(
+    {
+      ...commonFields,
+      ...saveFields,
+      keywords: field(labels),
+      ...shapeOf("defender"),
+      groups: listOf(groupSchema, LIMITS.groups),
+    },
+    NOT_A_PROFILE,
+  )
+  .refine(
+    ({ points, groups }) =>
+      points === null || groups.reduce((sum, group) => sum + (group.points ?? 0), 0) <= points,
+    { path: ["points"], error: "Must be at least the points of its further stat lines" },
+  );
+
+export type Group = z.output<typeof groupSchema>;
 
 /** A checked profile that is not stored yet. */
 export type AttackerDraft = z.output<typeof attackerSchema>;
@@ -98,5 +126,7 @@ export function schemaWithFreeName(kind: Kind, takenKeys: ReadonlySet<string>): 
     (typed) => !takenKeys.has(nameKey(typed)),
     `Another ${kind} has this name`,
   );
-  return kind === "attacker" ? attackerSchema.extend({ name }) : defenderSchema.extend({ name });
+  return kind === "attacker"
+    ? attackerSchema.extend({ name })
+    : defenderSchema.safeExtend({ name });
 }

@@ -79,7 +79,7 @@ export function sampleProfiles(): Drafts {
         "Champion",
         [1, 5, 95],
         [
-          gun("Pistol", ["2", 3, 4, 0, "1"], { hitMod: 1 }),
+          gun("Pistol", ["2", 3, 4, 0, "1"], { hitMod: 1, precision: true, psychic: true }),
           blade("Relic blade", ["6", 2, 6, 2, "2"], {
             sustainedHits: "D3",
             criticalHitOn: 5,
@@ -91,7 +91,14 @@ export function sampleProfiles(): Drafts {
       attacker(
         "Siege mortar",
         [1, 9, 125],
-        [gun("Mortar", ["2D6", 3, 7, 1, "2"], { blast: true, blastAttacks: 2, hitMod: -1 })],
+        [
+          gun("Mortar", ["2D6", 3, 7, 1, "2"], {
+            blast: true,
+            blastAttacks: 2,
+            indirectFire: true,
+            hitMod: -1,
+          }),
+        ],
       ),
       attacker(
         "Battle tank",

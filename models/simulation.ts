@@ -1,20 +1,15 @@
-import type { Reroll, SustainedHits } from "./weapon";
+import type { Effects } from "./rules";
 
 export type Ruleset = "classic" | "eleventh";
 export type Phase = "all" | "shooting" | "melee";
 
-/** Rules granted to every weapon, as an aura or a stratagem would. */
-export interface Boosts {
-  hitMod?: number;
-  woundMod?: number;
-  apMod?: number;
-  rerollHits?: Reroll;
-  rerollWounds?: Reroll;
-  lethalHits?: boolean;
-  sustainedHits?: SustainedHits;
-  devastatingWounds?: boolean;
-  ignoresCover?: boolean;
-  criticalHitOn?: number;
+/** Effects on every weapon, as an aura or a stratagem would give. */
+export type Boosts = Omit<Effects, "mortalWounds">;
+
+/** The attacker's command point: one roll of one weapon. */
+export interface AttackReroll {
+  roll: "hit" | "wound" | "damage";
+  weaponId: string;
 }
 
 /** The circumstances of an attack. Whatever is absent is off, `classic` or `all`. */
@@ -24,14 +19,18 @@ export interface Situation {
   tankShock?: boolean;
   cpSaveReroll?: boolean;
   rerollWeaponId?: string | null;
+  cpAttackReroll?: AttackReroll | null;
   halfRange?: boolean;
   stationary?: boolean;
   charged?: boolean;
+  overwatch?: boolean;
+  indirect?: boolean;
+  sparePrecision?: boolean;
   phase?: Phase;
   ruleset?: Ruleset;
   boosts?: Boosts;
-  /** By defender id. */
-  woundsLost?: Record<string, number>;
+  /** By defender id: a total, or one number for each stat line with the defender's own first. */
+  woundsLost?: Record<string, number | number[]>;
 }
 
 /** A weapon is held for only while the re-roll is on, so that no hidden choice lingers. */

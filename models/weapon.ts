@@ -1,66 +1,26 @@
 import { z } from "zod";
 import {
-  type Reader,
-  Refusal,
   armourPenetration,
-  choice,
   dice,
   field,
   flag,
   isRecord,
+  oneOf,
+  optionalText,
   orDash,
   orDefault,
   requiredText,
   rollTarget,
   whole,
 } from "./fields";
+import { keywordTest } from "./keywordTest";
 import { LIMITS, RANGES } from "./limits";
+import { shapeOf } from "./ruleShapes";
 
-export const REROLLS = ["none", "ones", "failed", "nonCritical"] as const;
-export type Reroll = (typeof REROLLS)[number];
-export type SustainedHits = number | "D3";
+export const WEAPON_KINDS = ["ranged", "melee"] as const;
+export type WeaponKind = (typeof WEAPON_KINDS)[number];
 
-const sustainedCount = orDefault(whole(RANGES.sustainedHits), 0);
-const sustainedHits: Reader<SustainedHits> = (value) => {
-  if (dice(value) === "D3") return "D3";
-  const count = sustainedCount(value);
-  return count instanceof Refusal ? new Refusal(`${count.message}, or D3`) : count;
-};
-
-const antiSchema = z.strictObject(
-  {
-    keyword: field(requiredText(LIMITS.labelLength, "Enter a keyword")),
-    threshold: field(rollTarget(RANGES.roll)),
-  },
-  'Must look like {"keyword": "VEHICLE", "threshold": 4}',
-);
-
-export const rulesSchema = z.strictObject(
-  {
-    lethalHits: field(flag(false)),
-    sustainedHits: field(sustainedHits),
-    devastatingWounds: field(flag(false)),
-    hitMod: field(orDefault(whole(RANGES.modifier), 0)),
-    woundMod: field(orDefault(whole(RANGES.modifier), 0)),
-    rerollHits: field(choice(REROLLS)),
-    rerollWounds: field(choice(REROLLS)),
-    autoHits: field(flag(false)),
-    blast: field(flag(false)),
-    twinLinked: field(flag(false)),
-    ignoresCover: field(flag(false)),
-    anti: z.preprocess(
-      (value) => value ?? [],
-      z.array(antiSchema, "Must be a list").max(LIMITS.labels, `Use ${LIMITS.labels} at most`),
-    ),
-    rapidFire: field(orDefault(dice, null)),
-    melta: field(orDefault(whole(RANGES.melta), 0)),
-    heavy: field(flag(false)),
-    lance: field(flag(false)),
-    criticalHitOn: field(orDefault(rollTarget(RANGES.roll), 6)),
-    blastAttacks: field(orDefault(whole(RANGES.blastAttacks), 1)),
-  },
-  'Must look like {"lethalHits": true}',
-);
+export const rulesSchema = z.strictObject(shapeOf("weapon"), 'Must look like {"lethalHits": true}');
 
 // Stands in for the skill of a weapon with Auto Hits, so that a missing skill is reported along
 // with the other fields' errors and not only once they pass.
@@ -78,9 +38,11 @@ export const weaponSchema = z.preprocess(
       attackerId: z.unknown().optional(),
       order: field(orDefault(whole({ min: 0, max: 9_999 }), null)),
       name: field(requiredText(LIMITS.weaponNameLength, "Enter a name")),
-      kind: field(choice(["ranged", "melee"])),
+      kind: field(orDefault(oneOf(WEAPON_KINDS), "ranged" as const)),
       count: field(orDefault(whole(RANGES.weaponCount), null)),
       enabled: field(flag(true)),
+      choice: field(optionalText(LIMITS.weaponNameLength)),
+      against: field(orDefault(keywordTest, null)),
       attacks: field(dice),
       skill: field((value) => (value === SKILL_UNUSED ? null : skill(value))),
       strength: field(whole(RANGES.strength)),

@@ -1,7 +1,7 @@
 // What each saved preference must look like. Keys that a schema doesn't name are kept unchecked.
 import { z } from "zod";
 import { RANGES, type Range } from "../models/limits";
-import { REROLLS } from "../models/weapon";
+import { effectsSchema } from "../models/ruleShapes";
 import type { Preferences } from "./events";
 
 const within = ({ min, max }: Range) => z.int().min(min).max(max);
@@ -14,17 +14,7 @@ const texts = z.array(z.string());
 const ruleset = z.enum(["classic", "eleventh"]);
 const phase = z.enum(["all", "shooting", "melee"]);
 
-const boosts = z.looseObject({
-  hitMod: z.int(),
-  woundMod: z.int(),
-  apMod: z.int(),
-  rerollHits: z.enum(REROLLS),
-  rerollWounds: z.enum(REROLLS),
-  sustainedHits: z.union([count, z.literal("D3")]),
-  criticalHitOn: within(RANGES.roll),
-});
-
-const situation = z.looseObject({ ruleset, phase, boosts: boosts.partial() }).partial();
+const situation = z.looseObject({ ruleset, phase, boosts: effectsSchema }).partial();
 
 const settings = z.looseObject({
   defaultIterations: within(RANGES.iterations),

@@ -2,7 +2,7 @@ import { type Reducer, createAction } from "@reduxjs/toolkit";
 import { type SimResult, mulberry32, simulateInSteps } from "../engine";
 import type { Library } from "../models/profile";
 import type { SimConfig } from "../models/simulation";
-import { failed } from "./notice";
+import { failed, recovered } from "./notice";
 import { runInSlices } from "./scheduler";
 import { selectChosen } from "./selectors";
 import type { Thunk } from "./store";
@@ -20,6 +20,7 @@ export interface RunState {
   progress: number | null;
 }
 
+const FAILURE = "The simulation failed";
 const SHOW_PROGRESS_AFTER_MS = 300;
 const PROGRESS_EVERY_MS = 100;
 
@@ -44,6 +45,7 @@ export function startRun(): Thunk {
     const { attackers, defenders } = selectChosen(getState());
     let nextReport = Date.now() + SHOW_PROGRESS_AFTER_MS;
     services.stopRun?.();
+    dispatch(recovered(FAILURE));
     dispatch(runChanged({ running: true, progress: null }));
     const task = simulateInSteps(config, attackers, defenders, mulberry32(config.seed));
     services.stopRun = runInSlices(task, {
@@ -56,7 +58,7 @@ export function startRun(): Thunk {
         dispatch(runChanged({ ...IDLE, last: { config, attackers, defenders, results } })),
       onError: (error) => {
         dispatch(runChanged(IDLE));
-        dispatch(failed("The simulation failed", error));
+        dispatch(failed(FAILURE, error));
       },
     });
   };

@@ -1,7 +1,7 @@
 // Seeded random units for the property tests and the benchmark.
 import type { Attacker, Defender } from "../models/profile";
 import type { Situation } from "../models/simulation";
-import { REROLLS } from "../models/weapon";
+import { REROLLS } from "../models/ruleValues";
 import { type Scenario, makeAttacker, makeDefender, makeScenario } from "./profiles";
 
 export class Generator {

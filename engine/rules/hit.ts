@@ -1,4 +1,4 @@
-import type { SustainedHits } from "../../models/weapon";
+import type { SustainedHits } from "../../models/ruleValues";
 import type { Notes } from "../notes";
 import type { Chances, WeaponInput } from "../types";
 import { type Context, coverBypass } from "./context";

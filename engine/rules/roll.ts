@@ -1,5 +1,5 @@
 // What hit and wound rolls share. Every outcome is a threshold on the natural die.
-import type { Reroll } from "../../models/weapon";
+import type { Reroll } from "../../models/ruleValues";
 
 const REROLL_RANK: Record<Reroll, number> = { none: 0, ones: 1, failed: 2, nonCritical: 3 };
 

@@ -5,7 +5,7 @@ import { Button, IconButton } from "../../components/Button";
 import { type Options, optionsOf } from "../../components/Segmented";
 import { layout } from "../../components/theme";
 import { LIMITS } from "../../models/limits";
-import type { Reroll, SustainedHits } from "../../models/weapon";
+import type { Reroll, SustainedHits } from "../../models/ruleValues";
 import { FormChoice, FormFlag, FormText } from "./fields";
 import { useUnfolded } from "./useUnfolded";
 

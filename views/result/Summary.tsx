@@ -15,7 +15,7 @@ import type { Detail } from "./detail";
 export function Summary({ detail }: { detail: Detail }): ReactNode {
   const { situation, attacker, defender, outcome, attackersBefore, shares } = detail;
   const { iterations, wipeChance } = outcome;
-  const left = survivors(defender, situation.woundsLost?.[defender.id] ?? 0);
+  const left = survivors(defender, Number(situation.woundsLost?.[defender.id] ?? 0));
   // Rounded up, so that a margin never claims more precision than there is.
   const margin = (
     chances: number[],

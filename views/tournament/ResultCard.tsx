@@ -37,7 +37,7 @@ function Amount({
 }
 
 function Figures({ duel, solution }: { duel: Duel; solution?: Solution }): ReactNode {
-  const left = survivors(duel.defender, duel.situation.woundsLost?.[duel.defender.id] ?? 0);
+  const left = survivors(duel.defender, Number(duel.situation.woundsLost?.[duel.defender.id] ?? 0));
   const byModels = left.models > 1;
   return (
     <>

@@ -1,0 +1,76 @@
+// Reads weapon keywords as datasheets print them: "Blast, Anti-Vehicle 4+, [TORRENT]".
+import { type ActiveRule, isOn, titleOf } from "./activeRules";
+import { type RuleKey, keysOn, rowOf } from "./rules";
+
+export interface PrintedRule extends ActiveRule {
+  /** The keyword test of a conditional rule, as in "Lethal Hits: non-MONSTER/VEHICLE". */
+  against: string | null;
+}
+
+export interface Printed {
+  rules: PrintedRule[];
+  /** Keywords that say when a weapon may attack and change no roll, as named in `USAGE`. */
+  usage: Usage[];
+  unknown: string[];
+}
+
+const USAGE = [
+  "pistol",
+  "close quarters",
+  "assault",
+  "hazardous",
+  "one shot",
+  "extra attacks",
+] as const;
+export type Usage = (typeof USAGE)[number];
+
+const ANTI = /^anti[\s-]+(\S.*?) ?(\d ?\+?)$/i;
+
+function spelling(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/(?<=[a-z])-/g, " ")
+    .trim();
+}
+
+function checked(key: RuleKey, value: unknown): ActiveRule | undefined {
+  const { data, success } = rowOf(key).schema.safeParse(value);
+  if (!success) return undefined;
+  if (key === "blastAttacks" && !isOn(key, data)) return { key: "blast", value: true };
+  return isOn(key, data) ? { key, value: data } : undefined;
+}
+
+function readAs(key: RuleKey, text: string): ActiveRule | undefined {
+  const { name, printed = [spelling(name)], input, values } = rowOf(key);
+  const titled = values.find((value) => spelling(titleOf({ key, value })) === text);
+  if (titled !== undefined) return { key, value: titled };
+  const start = printed.find((each) => text.startsWith(each));
+  const rest = text.slice(start?.length).trim();
+  if (!start || (input === "flag") !== (rest === "")) return undefined;
+  return checked(key, rest || true);
+}
+
+function readRule(keyword: string): ActiveRule | undefined {
+  const anti = ANTI.exec(keyword);
+  if (anti) return checked("anti", [{ keyword: anti[1].toUpperCase(), threshold: anti[2] }]);
+  const text = spelling(keyword);
+  return keysOn("weapon").reduce<ActiveRule | undefined>(
+    (found, key) => found ?? readAs(key, text),
+    undefined,
+  );
+}
+
+export function readPrinted(line: string): Printed {
+  const printed: Printed = { rules: [], usage: [], unknown: [] };
+  for (const part of line.replace(/[‐‑–−]/g, "-").split(/[,;\n[\]]/)) {
+    const keyword = part.replace(/[*^]/g, "").replace(/\s+/g, " ").trim();
+    if (keyword === "" || keyword === "-") continue;
+    const [name, condition = ""] = keyword.split(":");
+    const rule = readRule(name.trim());
+    const usage = USAGE.find((each) => each === spelling(keyword));
+    if (rule) printed.rules.push({ ...rule, against: condition.trim() || null });
+    else if (usage) printed.usage.push(usage);
+    else printed.unknown.push(keyword);
+  }
+  return printed;
+}
