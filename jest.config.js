@@ -1,5 +1,5 @@
 const modules = "<rootDir>/node_modules";
-const untranspiled = "immer|@gorhom|@reduxjs/toolkit|react-redux|@shopify/flash-list";
+const untranspiled = "immer|@exodus/bytes|@gorhom|@reduxjs/toolkit|react-redux|@shopify/flash-list";
 
 function onPhone(platform) {
   const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
@@ -27,6 +27,7 @@ module.exports = {
     {
       displayName: "logic",
       testMatch: ["<rootDir>/{engine,models,tools,transfer,utils}/**/*.test.ts"],
+      transformIgnorePatterns: ["/node_modules/(?!@exodus/bytes/)"],
       // Looking these up through Jest's sandbox makes the dice-heavy tests several times slower.
       sandboxInjectedGlobals: ["Math"],
     },

@@ -10,8 +10,18 @@ export function nameKey(name: string): string {
   return (NOT_ASCII.test(trimmed) ? trimmed.normalize("NFKC") : trimmed).toLowerCase();
 }
 
-export function byNameKey<T extends { name: string }>(profiles: readonly T[]): Map<string, T> {
-  return new Map(profiles.map((profile) => [nameKey(profile.name), profile]));
+interface Named {
+  name: string;
+  army?: string | null;
+}
+
+/** Within a kind, profiles with equal keys count as the same: each army has its own names. */
+export function profileKey({ name, army }: Named): string {
+  return army ? `${nameKey(name)}\0${nameKey(army)}` : nameKey(name);
+}
+
+export function byProfileKey<T extends Named>(profiles: readonly T[]): Map<string, T> {
+  return new Map(profiles.map((profile) => [profileKey(profile), profile]));
 }
 
 /** "Squad (3)" is number 3 of the stem "Squad", and "Squad" is its number 1. */

@@ -1,6 +1,7 @@
+import { z } from "zod";
 import { isRecord } from "../models/fields";
-import { messageOf } from "../utils/format";
-import { FORMAT_VERSION, ImportRefused, unreadable } from "./limits";
+import { respell, spellingsOf } from "./keys";
+import { FORMAT_VERSION, ImportRefused } from "./limits";
 
 /** One JSON file's records, not yet checked. */
 export interface Records {
@@ -9,23 +10,9 @@ export interface Records {
 }
 
 const SHAPE = `{"version": ${FORMAT_VERSION}, "attackers": […], "defenders": […]}`;
-
-function decode(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-  } catch {
-    throw unreadable("it is not UTF-8 text. Save it as UTF-8 and try again.");
-  }
-}
-
-function parse(text: string): unknown {
-  if (!/\S/.test(text)) throw unreadable("it is empty.");
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    throw unreadable(`it is not valid JSON (${messageOf(error)}).`);
-  }
-}
+const TOP_KEYS = spellingsOf(
+  z.object({ version: z.unknown(), attackers: z.unknown(), defenders: z.unknown() }),
+);
 
 function list(value: unknown, key: string): unknown[] {
   const records = value ?? [];
@@ -33,9 +20,10 @@ function list(value: unknown, key: string): unknown[] {
   return records;
 }
 
-export function readDocument(bytes: Uint8Array): Records {
-  const json = parse(decode(bytes));
-  const { version = FORMAT_VERSION, attackers, defenders, ...others } = isRecord(json) ? json : {};
+/** The records of a file in the app's own format. */
+export function readDocument(json: unknown): Records {
+  const top = respell(json, TOP_KEYS);
+  const { version = FORMAT_VERSION, attackers, defenders, ...others } = isRecord(top) ? top : {};
   const [otherKey] = Object.keys(others);
   const holdsProfiles = attackers !== undefined || defenders !== undefined;
   const number = typeof version === "string" ? Number(version) : version;

@@ -1,22 +1,28 @@
-import { byNameKey, nameKey } from "../models/names";
+import { byProfileKey, profileKey } from "../models/names";
 import type { Draft, Drafts, Library, Profile } from "../models/profile";
 import { type Stamp, toAttacker, toDefender } from "../models/stamp";
 
 export type OnDuplicate = "skip" | "replace";
 
 function withMatches<D extends Draft, P extends Profile>(drafts: D[], stored: readonly P[]) {
-  const byName = byNameKey(stored);
-  return drafts.map((draft) => ({ draft, match: byName.get(nameKey(draft.name)) }));
+  const byKey = byProfileKey(stored);
+  return drafts.map((draft) => ({ draft, match: byKey.get(profileKey(draft)) }));
 }
 
-/** How many drafts have the name and kind of a stored profile, and how many are new. */
-export function countMatches(drafts: Drafts, library: Library): { fresh: number; stored: number } {
+export interface Matches {
+  /** How many drafts are new. */
+  fresh: number;
+  /** The stored profiles that have a draft's kind, army and name. */
+  stored: Profile[];
+}
+
+export function findMatches(drafts: Drafts, library: Library): Matches {
   const pairs = [
     ...withMatches(drafts.attackers, library.attackers),
     ...withMatches(drafts.defenders, library.defenders),
   ];
-  const stored = pairs.filter(({ match }) => match).length;
-  return { fresh: pairs.length - stored, stored };
+  const stored = pairs.flatMap(({ match }) => match ?? []);
+  return { fresh: pairs.length - stored.length, stored };
 }
 
 /** The profiles that an import writes. */

@@ -6,13 +6,14 @@ import {
   attackerSchema,
   defenderSchema,
 } from "../models/profile";
-import { messageOf } from "../utils/format";
+import { formatCount, messageOf } from "../utils/format";
 import { createPacer } from "../utils/pacing";
-import { readDocument } from "./document";
-import { ImportRefused, checkFileSize } from "./limits";
-import { describeIssues, nameOfRecord, withoutIds } from "./records";
+import { type Records, readDocument } from "./document";
+import { MAX_INVALID, MAX_PROFILES, TooLarge, checkFileSize } from "./limits";
+import { createChecker } from "./records";
 import { settleRepeats } from "./repeats";
-import { type Entry, isZip, unpackJson } from "./zip";
+import { decode, parseJson } from "./text";
+import { type Entry, isZip, listEntries } from "./zip";
 
 /** A record, or a file within a ZIP, that is passed over. */
 export interface Invalid {
@@ -22,14 +23,63 @@ export interface Invalid {
   reason: string;
 }
 
-export interface Reading extends Drafts {
+interface Found extends Drafts {
   invalid: Invalid[];
+}
+
+export interface Reading extends Found {
   repeats: number;
   renamed: string[];
 }
 
-// Junk records can be two bytes each; listing millions of them would help nobody.
-const MAX_INVALID = 50_000;
+/** The one place that tells from a file's content what it is. */
+async function readRecords(entry: Entry): Promise<Records> {
+  return readDocument(parseJson(decode(await entry.read())));
+}
+
+function checkCounts({ attackers, defenders, invalid }: Found): void {
+  if (invalid.length > MAX_INVALID) {
+    const { place, reason } = invalid[0];
+    const limit = formatCount(MAX_INVALID);
+    throw new TooLarge(`Over ${limit} records are invalid. First, ${place}: ${reason}`);
+  }
+  if (attackers.length + defenders.length > MAX_PROFILES) {
+    throw new TooLarge(`One import can hold ${formatCount(MAX_PROFILES)} profiles at most.`);
+  }
+}
+
+/** Adds one file's records to `found`. `onRecord` gives a pause to await, if one is due. */
+async function checkRecords(
+  file: string,
+  records: Records,
+  found: Found,
+  onRecord: (share: number) => Promise<void> | null,
+): Promise<void> {
+  const total = records.attackers.length + records.defenders.length;
+  let done = 0;
+  const checkAll = async <T extends Draft>(
+    kind: string,
+    list: unknown[],
+    schema: z.ZodType<T>,
+    drafts: T[],
+  ): Promise<void> => {
+    const check = createChecker(schema);
+    for (let index = 0; index < list.length; index++) {
+      const checked = check(list[index]);
+      if ("draft" in checked) drafts.push(checked.draft);
+      else {
+        const place = `${file && `${file}, `}${kind} ${index + 1}`;
+        const name = checked.name ?? `Unnamed ${kind}`;
+        found.invalid.push({ name, place, reason: checked.reason });
+      }
+      checkCounts(found);
+      const pause = onRecord(++done / total);
+      if (pause) await pause;
+    }
+  };
+  await checkAll("attacker", records.attackers, attackerSchema, found.attackers);
+  await checkAll("defender", records.defenders, defenderSchema, found.defenders);
+}
 
 /** Reads JSON or a ZIP of JSON. Throws `ImportRefused`, and nothing else, for a bad file. */
 export async function readImport(
@@ -39,61 +89,32 @@ export async function readImport(
 ): Promise<Reading> {
   checkFileSize(bytes.length);
   const zipped = isZip(bytes);
-  const entries: Entry[] = zipped ? await unpackJson(bytes) : [{ name: "", content: bytes }];
+  const entries = zipped
+    ? await listEntries(bytes)
+    : [{ name: "", read: () => Promise.resolve(bytes) }];
   const pace = createPacer();
-  const found: Drafts = { attackers: [], defenders: [] };
-  const invalid: Invalid[] = [];
+  const found: Found = { attackers: [], defenders: [], invalid: [] };
 
-  for (const [entryIndex, { name: file, content }] of entries.entries()) {
-    let records;
-    try {
-      if (content instanceof Error) throw content;
-      records = readDocument(content);
-    } catch (error) {
-      if (!zipped) throw error;
-      invalid.push({ name: file, place: "file in the ZIP", reason: messageOf(error) });
-      continue;
-    }
-
-    const total = records.attackers.length + records.defenders.length;
-    let checked = 0;
-    const check = async <T extends Draft>(
-      kind: string,
-      list: unknown[],
-      schema: z.ZodType<T>,
-      drafts: T[],
-    ): Promise<void> => {
-      for (let index = 0; index < list.length; index++, checked++) {
-        const parsed = schema.safeParse(list[index]);
-        if (parsed.success) drafts.push(withoutIds(parsed.data));
-        else {
-          invalid.push({
-            name: nameOfRecord(list[index]) ?? `Unnamed ${kind}`,
-            place: `${file && `${file}, `}${kind} ${index + 1}`,
-            reason: describeIssues(parsed.error),
-          });
-        }
-        if (invalid.length > MAX_INVALID) {
-          const { place, reason } = invalid[0];
-          throw new ImportRefused(`Over 50,000 records are invalid. First, ${place}: ${reason}`);
-        }
-        const pause = pace();
-        if (pause) {
-          onProgress?.((entryIndex + checked / total) / entries.length);
-          await pause;
-        }
-      }
+  for (const [index, entry] of entries.entries()) {
+    const advance = (share: number): Promise<void> | null => {
+      const pause = pace();
+      if (pause) onProgress?.((index + share) / entries.length);
+      return pause;
     };
-    await check("attacker", records.attackers, attackerSchema, found.attackers);
-    await check("defender", records.defenders, defenderSchema, found.defenders);
+    await advance(0);
+    const records = await readRecords(entry).catch((error: unknown) => {
+      if (!zipped || error instanceof TooLarge) throw error;
+      found.invalid.push({ name: entry.name, place: "file in the ZIP", reason: messageOf(error) });
+    });
+    if (records) await checkRecords(entry.name, records, found, advance);
   }
 
-  const attackers = settleRepeats(found.attackers, library?.attackers);
-  const defenders = settleRepeats(found.defenders, library?.defenders);
+  const attackers = await settleRepeats(found.attackers, library?.attackers);
+  const defenders = await settleRepeats(found.defenders, library?.defenders);
   return {
     attackers: attackers.drafts,
     defenders: defenders.drafts,
-    invalid,
+    invalid: found.invalid,
     repeats: attackers.repeats + defenders.repeats,
     renamed: [...attackers.renamed, ...defenders.renamed],
   };

@@ -1,31 +1,28 @@
 // Between a file's records and the app's profiles.
 import type { z } from "zod";
-import { isRecord } from "../models/fields";
 import type { Draft, Profile } from "../models/profile";
+import { type Spellings, respell, spellingsOf } from "./keys";
+import { describeIssues, nameOfRecord } from "./reasons";
 
-const MAX_REASONS = 5;
+export type Checked<T> = { draft: T } | { name: string | null; reason: string };
 
-function describeIssue(issue: z.core.$ZodIssue): string {
-  const path = issue.path.map((key) => (typeof key === "number" ? `[${key}]` : `.${String(key)}`));
-  const field = path.join("").slice(1);
-  const reason =
-    issue.code === "unrecognized_keys"
-      ? `Unknown key ${issue.keys.map((key) => `"${key}"`).join(", ")}`
-      : issue.message;
-  return field ? `${field}: ${reason}` : reason;
-}
-
-export function describeIssues({ issues }: z.ZodError): string {
-  // An unknown key is often the misspelling behind the other faults, so it leads.
-  const unknown = issues.filter((issue) => issue.code === "unrecognized_keys");
-  const reasons = [...new Set([...unknown, ...issues])].slice(0, MAX_REASONS).map(describeIssue);
-  if (issues.length > MAX_REASONS) reasons.push(`and ${issues.length - MAX_REASONS} more`);
-  return reasons.join("\n");
-}
-
-export function nameOfRecord(record: unknown): string | null {
-  const name = isRecord(record) && typeof record.name === "string" ? record.name.trim() : "";
-  return name.slice(0, 100) || null;
+/** Gives a check for one file's records of a kind. */
+export function createChecker<T extends Draft>(
+  schema: z.ZodType<T>,
+): (record: unknown) => Checked<T> {
+  // Respelling is slow, so it waits for the first unknown key. Most files have none.
+  let spellings: Spellings | undefined;
+  return function check(typed): Checked<T> {
+    const record = spellings ? respell(typed, spellings) : typed;
+    const parsed = schema.safeParse(record);
+    if (parsed.success) return { draft: withoutIds(parsed.data) };
+    const { issues } = parsed.error;
+    if (!spellings && issues.some(({ code }) => code === "unrecognized_keys")) {
+      spellings = spellingsOf(schema);
+      return check(typed);
+    }
+    return { name: nameOfRecord(record), reason: describeIssues(issues, record) };
+  };
 }
 
 /** A profile as files hold it: without ids, and with its weapons in their stated order. */

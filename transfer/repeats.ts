@@ -1,6 +1,7 @@
-import { byNameKey, nameKey, numberedName } from "../models/names";
+import { profileKey } from "../models/names";
 import type { Draft, Profile } from "../models/profile";
-import { withoutIds } from "./records";
+import { createPacer } from "../utils/pacing";
+import { createNumbering } from "./numbering";
 
 export interface Distinct<T> {
   drafts: T[];
@@ -10,48 +11,41 @@ export interface Distinct<T> {
   renamed: string[];
 }
 
-function fingerprint({ name, createdAt, updatedAt, ...stats }: Draft): string {
-  return JSON.stringify(stats);
+/** Equal for namesakes that differ only in their dates and the spelling of their names. */
+function fingerprint({ name, createdAt, updatedAt, ...rest }: Draft): string {
+  return JSON.stringify({ ...rest, army: undefined });
 }
 
-/**
- * Settles equal names within one import. A numbered name is a stored profile's only when their
- * stats are the same too, so that it neither hides nor replaces an unrelated profile.
- */
-export function settleRepeats<T extends Draft>(
+/** Settles equal names within one import: repeats are dropped, and the others are numbered. */
+export async function settleRepeats<T extends Draft>(
   drafts: T[],
   stored: readonly Profile[] = [],
-): Distinct<T> {
-  const storedByName = byNameKey(stored);
-  const taken = new Set(drafts.map((draft) => nameKey(draft.name)));
-  const byName = new Map<string, { first: T; seen?: Set<string>; number: number }>();
+): Promise<Distinct<T>> {
+  const pace = createPacer();
+  const keys = drafts.map(profileKey);
+  let numbered: ((draft: Draft) => string) | undefined;
+  const namesakes = new Map<string, { first: T; seen?: Set<string> }>();
   const result: Distinct<T> = { drafts: [], repeats: 0, renamed: [] };
 
-  for (const draft of drafts) {
-    const key = nameKey(draft.name);
-    const group = byName.get(key);
+  for (const [index, draft] of drafts.entries()) {
+    const group = namesakes.get(keys[index]);
     if (!group) {
-      byName.set(key, { first: draft, number: 1 });
+      namesakes.set(keys[index], { first: draft });
       result.drafts.push(draft);
       continue;
     }
     const print = fingerprint(draft);
     group.seen ??= new Set([fingerprint(group.first)]);
-    if (group.seen.has(print)) {
-      result.repeats++;
-      continue;
+    if (group.seen.has(print)) result.repeats++;
+    else {
+      group.seen.add(print);
+      numbered ??= createNumbering(keys, stored);
+      const name = numbered(draft);
+      result.drafts.push({ ...draft, name });
+      result.renamed.push(name);
     }
-    group.seen.add(print);
-    const isFree = (key: string): boolean => {
-      const holder = storedByName.get(key);
-      return !taken.has(key) && (!holder || fingerprint(withoutIds(holder)) === print);
-    };
-    let name: string;
-    do name = numberedName(draft.name, ++group.number);
-    while (!isFree(nameKey(name)));
-    taken.add(nameKey(name));
-    result.drafts.push({ ...draft, name });
-    result.renamed.push(name);
+    const pause = pace();
+    if (pause) await pause;
   }
   return result;
 }

@@ -1,6 +1,11 @@
 import type JSZip from "jszip";
 import { createPacer } from "../utils/pacing";
 
+interface Watchers {
+  onProgress?: (share: number) => void;
+  isWanted?: (chunk: Uint8Array) => boolean;
+}
+
 function join(chunks: Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
   chunks.reduce((offset, chunk) => (bytes.set(chunk, offset), offset + chunk.length), 0);
@@ -13,8 +18,7 @@ function join(chunks: Uint8Array[]): Uint8Array {
  */
 export function drain(
   stream: JSZip.JSZipStreamHelper<Uint8Array>,
-  onProgress: (share: number) => void,
-  isWanted: (chunk: Uint8Array) => boolean = () => true,
+  { onProgress, isWanted = () => true }: Watchers,
 ): Promise<Uint8Array> {
   const pace = createPacer();
   const chunks: Uint8Array[] = [];
@@ -33,7 +37,7 @@ export function drain(
         if (!pause) return;
         paused = true;
         stream.pause();
-        onProgress(percent / 100);
+        onProgress?.(percent / 100);
         void pause.then(() => {
           paused = false;
           if (!stopped) stream.resume();

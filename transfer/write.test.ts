@@ -1,3 +1,5 @@
+import JSZip from "jszip";
+import { readFileSync } from "node:fs";
 import { makeAttacker, makeDefender } from "../testing/profiles";
 import { readImport } from "./read";
 import { writeExport } from "./write";
@@ -17,8 +19,62 @@ test.each(["", " "])(
   },
 );
 
-test("an export of several files imports whole", async () => {
-  const defenders = Array.from({ length: 5_001 }, (_, n) => makeDefender({ name: `Unit ${n}` }));
-  const reading = await readImport(await writeExport({ attackers: [makeAttacker()], defenders }));
-  expect([reading.attackers.length, reading.defenders.length]).toEqual([1, 5_001]);
+const fiveWeapons = makeAttacker([{}, {}, {}, {}, {}]);
+const units = (count) =>
+  Array.from({ length: count }, (_, n) => ({ ...fiveWeapons, name: `Unit ${n}` }));
+
+test("a large export imports whole, and so does each of its files", async () => {
+  const bytes = await writeExport({ attackers: units(4_000), defenders: [makeDefender()] });
+  const { attackers, defenders, invalid } = await readImport(bytes);
+  expect([attackers.length, defenders.length, invalid]).toEqual([4_000, 1, []]);
+
+  const parts = Object.values((await JSZip.loadAsync(bytes)).files);
+  const counts = [];
+  for (const part of parts)
+    counts.push((await readImport(await part.async("uint8array"))).attackers.length);
+  expect(counts.length).toBeGreaterThan(1);
+  expect(counts.reduce((sum, count) => sum + count)).toBe(4_000);
+});
+
+test("25,000 five-weapon units import as version 1.0 exported them, in parts past 10 MB", async () => {
+  const released = await JSZip.loadAsync(readFileSync("fixtures/released/v1/export.zip"));
+  const [attacker] = JSON.parse(await released.file("profiles.json").async("string")).attackers;
+  const weapons = Array(5).fill(attacker.weapons[0]);
+  const zip = new JSZip();
+  for (let part = 0; part < 5; part++) {
+    const attackers = Array.from({ length: 5_000 }, (_, n) => ({
+      ...attacker,
+      weapons,
+      name: `${part}-${n}`,
+    }));
+    const bytes = Buffer.from(JSON.stringify({ version: 1, attackers, defenders: [] }));
+    expect(bytes.length).toBeGreaterThan(10 * 2 ** 20);
+    zip.file(`profiles-${part}.json`, bytes);
+  }
+  const reading = await readImport(
+    await zip.generateAsync({ type: "uint8array", compression: "DEFLATE" }),
+  );
+  expect([reading.attackers.length, reading.invalid]).toEqual([25_000, []]);
+});
+
+test("an export lets timers run and reports its progress, also while it compresses", async () => {
+  let now = 0;
+  const clock = jest.spyOn(Date, "now").mockImplementation(() => (now += 60));
+  const timer = jest.spyOn(globalThis, "setTimeout");
+  const shares = [];
+  await writeExport({ attackers: units(100), defenders: [] }, (share) => shares.push(share));
+  expect(timer).toHaveBeenCalledTimes(shares.length);
+  [clock, timer].forEach((spy) => spy.mockRestore());
+  expect(shares).toEqual([...shares].sort((a, b) => a - b));
+  expect(shares[0]).toBeLessThan(0.1);
+  expect(shares.at(-1)).toBeGreaterThan(0.5);
+});
+
+test("extra files are packed as they are, and import passes over them", async () => {
+  const extra = { name: "notes.txt", text: "Kept 🎲" };
+  const bytes = await writeExport({ attackers: [], defenders: [makeDefender()] }, undefined, [
+    extra,
+  ]);
+  expect(await (await JSZip.loadAsync(bytes)).file(extra.name).async("string")).toBe(extra.text);
+  expect(await readImport(bytes)).toMatchObject({ defenders: [{ name: "Horde" }], invalid: [] });
 });

@@ -66,6 +66,6 @@ export async function writeExport(
   // Without streamFiles, JSZip gives no chance to pause until a whole file is compressed.
   return drain(
     zip.generateInternalStream({ type: "uint8array", compression: "DEFLATE", streamFiles: true }),
-    (share) => onProgress?.(JSON_SHARE + share * (1 - JSON_SHARE)),
+    { onProgress: (share) => onProgress?.(JSON_SHARE + share * (1 - JSON_SHARE)) },
   );
 }

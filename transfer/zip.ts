@@ -1,83 +1,78 @@
 import { buf as crc32 } from "crc-32";
 import JSZip from "jszip";
 import { formatCount, messageOf } from "../utils/format";
-import { createPacer } from "../utils/pacing";
-import { ImportRefused, MAX_UNPACKED_BYTES, MAX_ZIP_FILES, megabytes, unreadable } from "./limits";
+import {
+  ImportRefused,
+  MAX_ENTRY_BYTES,
+  MAX_UNPACKED_BYTES,
+  MAX_ZIP_FILES,
+  TooLarge,
+  megabytes,
+  unreadable,
+} from "./limits";
+import { drain } from "./stream";
 
+/** A file to import. One in a ZIP is unpacked when it is read, so that only one is in memory. */
 export interface Entry {
   name: string;
-  /** An error where the entry is damaged. */
-  content: Uint8Array | Error;
+  read: () => Promise<Uint8Array>;
 }
 
 // JSZip documents internalStream but leaves it out of its types.
-type Streamable = JSZip.JSZipObject & {
+type Packed = JSZip.JSZipObject & {
   internalStream(type: "uint8array"): JSZip.JSZipStreamHelper<Uint8Array>;
   /** JSZip's own checksum option would unpack everything at once, past any limit. */
-  _data: { crc32?: number };
+  _data: { crc32?: number; uncompressedSize?: number };
 };
 
+const READABLE = /\.json$/i;
 const MAC_METADATA = /(^|\/)(__MACOSX\/|\._)/;
 
 export function isZip(bytes: Uint8Array): boolean {
   return bytes[0] === 0x50 && bytes[1] === 0x4b;
 }
 
-function join(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  chunks.reduce((offset, chunk) => (bytes.set(chunk, offset), offset + chunk.length), 0);
+function statedSize(file: Packed): number {
+  // JSZip reads the size as a signed number.
+  return (file._data.uncompressedSize ?? 0) >>> 0;
+}
+
+/** A stated size can lie, so unpacking stops where a file passes its own. */
+async function inflate(file: Packed): Promise<Uint8Array> {
+  let room = statedSize(file);
+  let checksum = 0;
+  const isWanted = (chunk: Uint8Array): boolean => {
+    checksum = crc32(chunk, checksum);
+    room -= chunk.length;
+    return room >= 0;
+  };
+  const bytes = await drain(file.internalStream("uint8array"), { isWanted }).catch(() => null);
+  if (!bytes || checksum !== (file._data.crc32 ?? 0)) throw unreadable("it is damaged.");
   return bytes;
 }
 
-/** The JSON files of a ZIP. Their stated sizes can lie, so the limit counts what comes out. */
-export async function unpackJson(bytes: Uint8Array): Promise<Entry[]> {
+function checkSizes(files: Packed[]): void {
+  const large = files.find((file) => statedSize(file) > MAX_ENTRY_BYTES);
+  if (large) {
+    throw new TooLarge(`${large.name} unpacks to more than ${megabytes(MAX_ENTRY_BYTES)}.`);
+  }
+  if (files.reduce((total, file) => total + statedSize(file), 0) > MAX_UNPACKED_BYTES) {
+    throw new TooLarge(`The ZIP unpacks to more than ${megabytes(MAX_UNPACKED_BYTES)}.`);
+  }
+}
+
+/** The files of a ZIP that may hold profiles. */
+export async function listEntries(bytes: Uint8Array): Promise<Entry[]> {
   const zip = await JSZip.loadAsync(bytes).catch((error: unknown) => {
     const locked = /encrypted/i.test(messageOf(error));
     throw unreadable(locked ? "the ZIP has a password." : "the ZIP is damaged or cut short.");
   });
-  const files = zip.filter((_, file) => !file.dir);
+  const files = zip.filter((_, file) => !file.dir) as Packed[];
   if (files.length > MAX_ZIP_FILES) {
-    throw new ImportRefused(`The ZIP holds more than ${formatCount(MAX_ZIP_FILES)} files.`);
+    throw new TooLarge(`The ZIP holds more than ${formatCount(MAX_ZIP_FILES)} files.`);
   }
-  const wanted = files.filter(({ name }) => /\.json$/i.test(name) && !MAC_METADATA.test(name));
+  const wanted = files.filter(({ name }) => READABLE.test(name) && !MAC_METADATA.test(name));
   if (wanted.length === 0) throw new ImportRefused("The ZIP holds no .json file.");
-
-  const pace = createPacer();
-  let unpacked = 0;
-  const inflate = (file: Streamable): Promise<Entry["content"]> =>
-    new Promise((resolve, reject) => {
-      const chunks: Uint8Array[] = [];
-      const stream = file.internalStream("uint8array");
-      const damaged = (): void => resolve(unreadable("it is damaged."));
-      let checksum = 0;
-      let paused = false;
-      stream
-        .on("data", (chunk) => {
-          unpacked += chunk.length;
-          if (unpacked > MAX_UNPACKED_BYTES) {
-            stream.pause();
-            const limit = megabytes(MAX_UNPACKED_BYTES);
-            return reject(new ImportRefused(`The ZIP unpacks to more than ${limit}.`));
-          }
-          chunks.push(chunk);
-          checksum = crc32(chunk, checksum);
-          const pause = paused ? null : pace();
-          if (!pause) return;
-          paused = true;
-          stream.pause();
-          void pause.then(() => {
-            paused = false;
-            if (unpacked <= MAX_UNPACKED_BYTES) stream.resume();
-          });
-        })
-        .on("error", damaged)
-        .on("end", () => (checksum === (file._data.crc32 ?? 0) ? resolve(join(chunks)) : damaged()))
-        .resume();
-    });
-
-  const entries: Entry[] = [];
-  for (const file of wanted) {
-    entries.push({ name: file.name, content: await inflate(file as Streamable) });
-  }
-  return entries;
+  checkSizes(wanted);
+  return wanted.map((file) => ({ name: file.name, read: () => inflate(file) }));
 }

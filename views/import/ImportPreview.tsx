@@ -2,23 +2,33 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Group, Section } from "../../components/Group";
 import { GroupedList } from "../../components/GroupedList";
+import { Warning } from "../../components/Message";
 import { StatRow } from "../../components/Rows";
 import { Segmented, optionsOf } from "../../components/Segmented";
 import { Text } from "../../components/Text";
 import { SPACE, layout } from "../../components/theme";
+import { type Drafts, type Profile, kindOf } from "../../models/profile";
 import type { PickedImport } from "../../state/data";
-import type { OnDuplicate } from "../../transfer/merge";
+import type { Matches, OnDuplicate } from "../../transfer/merge";
 import type { Invalid } from "../../transfer/read";
 import { formatCount } from "../../utils/format";
+import { NameList } from "./NameList";
 
 const CHOICES = optionsOf<OnDuplicate>({ skip: "Skip", replace: "Replace" });
-const MOST_RENAMES_SHOWN = 10;
 
 interface ImportPreviewProps {
   file: PickedImport;
-  matches: { fresh: number; stored: number };
+  matches: Matches;
   onDuplicate: OnDuplicate;
   onChoose: (choice: OnDuplicate) => void;
+}
+
+export function holdsProfiles({ attackers, defenders }: Drafts): boolean {
+  return attackers.length + defenders.length > 0;
+}
+
+function describeStored(profile: Profile): string {
+  return `${profile.name} (${kindOf(profile)})`;
 }
 
 function renderInvalid({ name, place, reason }: Invalid): ReactNode {
@@ -39,33 +49,42 @@ export function ImportPreview({
   onChoose,
 }: ImportPreviewProps): ReactNode {
   const { renamed, invalid } = file;
-  const unlisted = renamed.length - MOST_RENAMES_SHOWN;
   const header = (
     <View style={[layout.sections, styles.header]}>
       <Section title={file.fileName}>
         <Group>
           <StatRow label="New" value={formatCount(matches.fresh)} />
-          <StatRow label="Duplicates" value={formatCount(matches.stored + file.repeats)} />
+          <StatRow label="Duplicates" value={formatCount(matches.stored.length + file.repeats)} />
           <StatRow label="Invalid" value={formatCount(invalid.length)} />
         </Group>
       </Section>
-      {matches.stored > 0 && (
-        <Section
-          title="Profiles you already have"
-          note="A duplicate has the name and kind of one of yours."
-        >
+      {!holdsProfiles(file) && (
+        <Warning
+          text={
+            invalid.length > 0
+              ? "Nothing here can be imported. Correct the file, and choose it again."
+              : "This file holds no profiles."
+          }
+        />
+      )}
+      {matches.stored.length > 0 && (
+        <Section title="Profiles you already have">
           <Segmented label="Duplicates" options={CHOICES} value={onDuplicate} onChange={onChoose} />
+          <NameList
+            lead={onDuplicate === "skip" ? "Replace would overwrite" : "This will overwrite"}
+            items={matches.stored}
+            nameOf={describeStored}
+          />
         </Section>
       )}
       {renamed.length > 0 && (
         <Section title="Same name, different stats">
-          <Text tone="muted">
-            {`Kept as ${renamed.slice(0, MOST_RENAMES_SHOWN).join(", ")}`}
-            {unlisted > 0 && ` and ${formatCount(unlisted)} more`}
-          </Text>
+          <NameList lead="Kept as" items={renamed} nameOf={String} />
         </Section>
       )}
-      {invalid.length > 0 && <Section title="These will be skipped" />}
+      {invalid.length > 0 && (
+        <Section title={holdsProfiles(file) ? "These will be skipped" : "What to correct"} />
+      )}
     </View>
   );
   return <GroupedList items={invalid} renderRow={renderInvalid} header={header} />;

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { Header } from "../../components/Header";
@@ -9,12 +9,12 @@ import { layout } from "../../components/theme";
 import { type PickedImport, pickImport } from "../../state/data";
 import { importProfiles } from "../../state/profiles";
 import { useAppDispatch, useAppSelector } from "../../state/store";
-import { type OnDuplicate, countMatches } from "../../transfer/merge";
+import { type Matches, type OnDuplicate, findMatches } from "../../transfer/merge";
 import { counted, formatCount, messageOf } from "../../utils/format";
 import type { ViewProps } from "../routes";
-import { ImportPreview } from "./ImportPreview";
+import { ImportPreview, holdsProfiles } from "./ImportPreview";
 
-type Preview = { name: "preview"; file: PickedImport; matches: ReturnType<typeof countMatches> };
+type Preview = { name: "preview"; file: PickedImport; matches: Matches };
 type Step = Preview | { name: "start" | "refused" | "done"; text: string };
 
 const START: Step = {
@@ -29,10 +29,12 @@ const MESSAGES = {
 } as const;
 
 function report({ file, matches }: Preview, written: number): string {
-  const replaced = written - matches.fresh;
-  const skipped = matches.stored + file.repeats - replaced;
+  // An earlier write that was still under way may have taken some of the new names.
+  const added = Math.min(matches.fresh, written);
+  const replaced = written - added;
+  const skipped = matches.fresh + matches.stored.length + file.repeats - written;
   return [
-    `${formatCount(matches.fresh)} added`,
+    `${formatCount(added)} added`,
     replaced > 0 && `${formatCount(replaced)} replaced`,
     skipped > 0 && `${counted(skipped, "duplicate")} skipped`,
     file.invalid.length > 0 && `${formatCount(file.invalid.length)} invalid`,
@@ -47,13 +49,18 @@ export function ImportView({ navigation }: ViewProps<"Import">): ReactNode {
   const [step, setStep] = useState<Step>(START);
   const [onDuplicate, setOnDuplicate] = useState<OnDuplicate>("skip");
   const [busy, setBusy] = useState<{ label: string; share: number } | null>(null);
+  const hasLeft = useRef(false);
+  useEffect(() => {
+    hasLeft.current = false;
+    return () => void (hasLeft.current = true);
+  }, []);
 
   const choose = async (): Promise<void> => {
     try {
       const file = await pickImport(library, (share) => setBusy({ label: "Reading", share }));
       if (!file) return;
       setOnDuplicate("skip");
-      setStep({ name: "preview", file, matches: countMatches(file, library) });
+      setStep({ name: "preview", file, matches: findMatches(file, library) });
     } catch (error) {
       setStep({ name: "refused", text: messageOf(error) });
     } finally {
@@ -63,17 +70,20 @@ export function ImportView({ navigation }: ViewProps<"Import">): ReactNode {
   const confirm = async (preview: Preview): Promise<void> => {
     const showProgress = (share: number): void => setBusy({ label: "Saving", share });
     showProgress(0);
-    const written = await dispatch(importProfiles(preview.file, onDuplicate, showProgress));
+    const written = await dispatch(
+      importProfiles(preview.file, onDuplicate, showProgress, () => hasLeft.current),
+    );
     setBusy(null);
     if (written !== null) setStep({ name: "done", text: report(preview, written) });
   };
 
+  const canConfirm = step.name === "preview" && holdsProfiles(step.file);
   const footer = busy ? (
     <Progress {...busy} />
-  ) : step.name === "preview" || step.name === "done" ? (
+  ) : canConfirm || step.name === "done" ? (
     <View style={layout.wrap}>
       <Button grow label="Other file" onPress={choose} />
-      {step.name === "preview" ? (
+      {canConfirm ? (
         <Button grow kind="primary" label="Confirm import" onPress={() => confirm(step)} />
       ) : (
         <Button grow kind="primary" label="Done" onPress={navigation.goBack} />
