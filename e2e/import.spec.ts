@@ -32,9 +32,11 @@ test("the preview names every profile that Replace would overwrite", async ({ ap
   await app.import(jsonFile({ defenders: defenders(10) }));
   await app.tap("Import");
   await app.pickFile(jsonFile({ defenders: defenders(11) }));
-  await expect(app.text(/^Replace would overwrite.*Unit 1\b.* and 2 more$/)).toBeVisible();
-  await app.tap("Show more names");
-  await expect(app.text(/^Replace would overwrite.*Unit 10\b/)).not.toContainText("Unit 11");
+  await expect(app.text("Replace would overwrite:")).toBeVisible();
+  const named = app.text(/^Unit \d+ \(defender\)$/);
+  await expect(named).toHaveCount(5);
+  await app.tap("Show 5 more");
+  await expect(named).toHaveText(defenders(10).map(({ name }) => `${name} (defender)`));
 });
 
 test("a file with nothing valid names the weapon, and offers no Confirm", async ({ app }) => {

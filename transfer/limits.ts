@@ -7,7 +7,7 @@ export const MAX_ZIP_FILES = 5_000;
 export const MAX_ENTRY_BYTES = 100 * MB;
 export const MAX_UNPACKED_BYTES = 500 * MB;
 
-// What parsing takes in memory goes by a text's brackets and commas, not by its length.
+// In one file; see crowding.ts.
 export const MAX_BRACKETS = 2_000_000;
 export const MAX_COMMAS = 6_000_000;
 /** The characters of records in each file of an export: too few to pass any limit here. */

@@ -2,8 +2,11 @@ import * as fc from "fast-check";
 import JSZip from "jszip";
 import { readFileSync } from "node:fs";
 import expected from "../fixtures/import/expected.json";
+import { attackerSchema, defenderSchema } from "../models/profile";
+import { spellingsOf } from "./keys";
 import { ImportRefused } from "./limits";
 import { readImport } from "./read";
+import { writeExport } from "./write";
 
 const fixture = (name) => readFileSync(`fixtures/import/${name}`);
 const json = (value) => Buffer.from(JSON.stringify(value));
@@ -35,8 +38,43 @@ test.each(Object.entries(expected))("%s gives what expected.json says", async (n
   expect(undated(reading.defenders)).toEqual(undated(twin.defenders));
 });
 
+const manual = readFileSync("docs/import-format.md", "utf8");
+const examples = [...manual.matchAll(/```json\n(.*?)```/gs)].map(([, text]) => text);
+
+test("the manual names every field", () => {
+  const keysIn = (spellings) =>
+    [...spellings.values()].flatMap(({ key, inner }) => [key, ...keysIn(inner)]);
+  const keys = [attackerSchema, defenderSchema].map(spellingsOf).flatMap(keysIn);
+  expect(keys).toEqual(expect.arrayContaining(["threshold", "character", "mortalFnp", "each"]));
+  expect(keys.filter((key) => !new RegExp(`[\`"]${key}[\`"]`).test(manual))).toEqual([]);
+});
+
+test("the manual's army reads the same with keys in capitals, and after an export", async () => {
+  const reading = await readImport(Buffer.from(examples[1]));
+  expect(reading.invalid).toEqual([]);
+  expect(reading.attackers[0].abilities[0].effects).toEqual({ lethalHits: true });
+  const shouted = examples[1].replace(/"\w+":/g, (key) => key.toUpperCase());
+  expect(await readImport(Buffer.from(shouted))).toEqual(reading);
+  expect(await readImport(await writeExport(reading))).toEqual(reading);
+});
+
+test.each([
+  [{ abilities: [{ name: "Shroud", effects: { fnp: 9 } }] }, 'ability "Shroud", effects.fnp: '],
+  [{ groups: [{ name: "Driver" }] }, 'group "Driver", models: '],
+  [{ points: `${" ".repeat(200_000)}x` }, "points: Enter a whole number"],
+  [{ points: "25,000" }, "points: Enter a whole number from 0 to 9999"],
+])("a defender's fault is named (%#)", async (typed, reason) => {
+  const { invalid } = await readImport(json({ defenders: [{ ...tank, ...typed }] }));
+  expect(invalid[0].reason).toContain(reason);
+});
+
+test("a number may have a thousands separator", async () => {
+  const { defenders } = await readImport(json({ defenders: [{ ...tank, points: "2,500" }] }));
+  expect(defenders[0].points).toBe(2_500);
+});
+
 test("the manual's example imports whole", async () => {
-  const [, example] = /```json\n(.*?)```/s.exec(readFileSync("docs/import-format.md", "utf8"));
+  const [example] = examples;
   const { attackers, defenders, invalid } = await readImport(Buffer.from(example));
   expect([attackers.length, defenders.length, invalid]).toEqual([1, 1, []]);
   expect(attackers[0].weapons[0]).toMatchObject({ attacks: "D6+1", skill: 3, ap: 2 });
@@ -198,6 +236,7 @@ describe("ZIP files", () => {
 
 test.each([
   ["over 10 MB", Buffer.alloc(10 * 2 ** 20 + 1), "10 MB"],
+  ["crowded", Buffer.from(`{"attackers":[${"{},".repeat(3e6)}0]}`), "too many records"],
   ["empty", Buffer.alloc(0), "empty"],
   ["a roster", json({ roster: { forces: [] } }), "not a profile file"],
   ["a bare list", json([tank]), "not a profile file"],

@@ -8,6 +8,7 @@ import {
 } from "../models/profile";
 import { formatCount, messageOf } from "../utils/format";
 import { createPacer } from "../utils/pacing";
+import { createCrowdingCheck } from "./crowding";
 import { type Records, readDocument } from "./document";
 import { MAX_INVALID, MAX_PROFILES, TooLarge, checkFileSize } from "./limits";
 import { createChecker } from "./records";
@@ -89,6 +90,7 @@ export async function readImport(
 ): Promise<Reading> {
   checkFileSize(bytes.length);
   const zipped = isZip(bytes);
+  if (!zipped) createCrowdingCheck(bytes.length)(bytes);
   const entries = zipped
     ? await listEntries(bytes)
     : [{ name: "", read: () => Promise.resolve(bytes) }];

@@ -47,6 +47,19 @@ test("long names that are cut to one stem are numbered without trying a number t
   numbering.mockRestore();
 });
 
+test("names are compared and numbered within an army", async () => {
+  const units = [undefined, "Red", "Blue", "BLUE"].map((army, n) => unit("Squad", n + 1, { army }));
+  const stored = await added(json(units));
+  expect(stored.map(({ name, army }) => [name, army])).toEqual([
+    ["Squad", null],
+    ["Squad", "Red"],
+    ["Squad", "Blue"],
+    ["Squad (2)", "BLUE"],
+  ]);
+  const again = await added(json([...units, unit("Squad", 1, { army: "Green" })]), stored);
+  expect(again).toMatchObject([{ name: "Squad", army: "Green" }]);
+});
+
 describe.each([
   ["with dates", readFileSync("fixtures/import/same-name-twice.json")],
   ["without dates", json([unit("Veterans", 5), unit("veterans", 10)])],

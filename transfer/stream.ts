@@ -3,7 +3,8 @@ import { createPacer } from "../utils/pacing";
 
 interface Watchers {
   onProgress?: (share: number) => void;
-  isWanted?: (chunk: Uint8Array) => boolean;
+  /** Can throw to stop the stream. */
+  onChunk?: (chunk: Uint8Array) => void;
 }
 
 function join(chunks: Uint8Array[]): Uint8Array {
@@ -12,13 +13,10 @@ function join(chunks: Uint8Array[]): Uint8Array {
   return bytes;
 }
 
-/**
- * The bytes of a JSZip stream, with pauses for the UI, which JSZip itself never lets draw on a
- * phone. It fails at the first chunk that is not wanted.
- */
+/** The bytes of a JSZip stream, with pauses for the UI, which JSZip never lets draw on a phone. */
 export function drain(
   stream: JSZip.JSZipStreamHelper<Uint8Array>,
-  { onProgress, isWanted = () => true }: Watchers,
+  { onProgress, onChunk }: Watchers,
 ): Promise<Uint8Array> {
   const pace = createPacer();
   const chunks: Uint8Array[] = [];
@@ -27,10 +25,13 @@ export function drain(
   return new Promise((resolve, reject) => {
     stream
       .on("data", (chunk, { percent }) => {
-        if (stopped || !isWanted(chunk)) {
+        if (stopped) return;
+        try {
+          onChunk?.(chunk);
+        } catch (error) {
           stopped = true;
           stream.pause();
-          return reject(new Error("The stream was stopped."));
+          return reject(error instanceof Error ? error : new Error(String(error)));
         }
         chunks.push(chunk);
         const pause = paused ? null : pace();

@@ -1,7 +1,7 @@
 // From a file's bytes to text, and from text to JSON.
 import { TextDecoder, getBOMEncoding } from "@exodus/bytes/encoding-lite.js";
 import { messageOf } from "../utils/format";
-import { MAX_BRACKETS, MAX_COMMAS, TooLarge, unreadable } from "./limits";
+import { unreadable } from "./limits";
 
 const NOT_TEXT = "it is not UTF-8 text. Save it as UTF-8 and try again.";
 
@@ -14,22 +14,8 @@ export function decode(bytes: Uint8Array): string {
   }
 }
 
-function holdsMoreThan(limit: number, marks: string, text: string): boolean {
-  if (text.length <= limit) return false;
-  let count = 0;
-  for (const mark of marks) {
-    for (let at = text.indexOf(mark); at >= 0; at = text.indexOf(mark, at + 1)) {
-      if (++count > limit) return true;
-    }
-  }
-  return false;
-}
-
 export function parseJson(text: string): unknown {
   if (!/\S/.test(text)) throw unreadable("it is empty.");
-  if (holdsMoreThan(MAX_BRACKETS, "{[", text) || holdsMoreThan(MAX_COMMAS, ",", text)) {
-    throw new TooLarge("The JSON holds too many records to read. Split it into smaller files.");
-  }
   try {
     return JSON.parse(text);
   } catch (error) {

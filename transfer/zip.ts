@@ -1,6 +1,7 @@
 import { buf as crc32 } from "crc-32";
 import JSZip from "jszip";
 import { formatCount, messageOf } from "../utils/format";
+import { createCrowdingCheck } from "./crowding";
 import {
   ImportRefused,
   MAX_ENTRY_BYTES,
@@ -39,15 +40,22 @@ function statedSize(file: Packed): number {
 
 /** A stated size can lie, so unpacking stops where a file passes its own. */
 async function inflate(file: Packed): Promise<Uint8Array> {
+  const damaged = unreadable("it is damaged.");
+  const checkCrowding = createCrowdingCheck(statedSize(file));
   let room = statedSize(file);
   let checksum = 0;
-  const isWanted = (chunk: Uint8Array): boolean => {
-    checksum = crc32(chunk, checksum);
+  const onChunk = (chunk: Uint8Array): void => {
     room -= chunk.length;
-    return room >= 0;
+    if (room < 0) throw damaged;
+    checkCrowding(chunk);
+    checksum = crc32(chunk, checksum);
   };
-  const bytes = await drain(file.internalStream("uint8array"), { isWanted }).catch(() => null);
-  if (!bytes || checksum !== (file._data.crc32 ?? 0)) throw unreadable("it is damaged.");
+  const bytes = await drain(file.internalStream("uint8array"), { onChunk }).catch(
+    (error: unknown) => {
+      throw error instanceof TooLarge ? error : damaged;
+    },
+  );
+  if (checksum !== (file._data.crc32 ?? 0)) throw damaged;
   return bytes;
 }
 

@@ -27,8 +27,13 @@ export function holdsProfiles({ attackers, defenders }: Drafts): boolean {
   return attackers.length + defenders.length > 0;
 }
 
-function describeStored(profile: Profile): string {
-  return `${profile.name} (${kindOf(profile)})`;
+function renderStored(profile: Profile): ReactNode {
+  const details = [kindOf(profile), profile.army].filter(Boolean).join(", ");
+  return (
+    <>
+      {profile.name} <Text tone="muted">({details})</Text>
+    </>
+  );
 }
 
 function renderInvalid({ name, place, reason }: Invalid): ReactNode {
@@ -71,15 +76,15 @@ export function ImportPreview({
         <Section title="Profiles you already have">
           <Segmented label="Duplicates" options={CHOICES} value={onDuplicate} onChange={onChoose} />
           <NameList
-            lead={onDuplicate === "skip" ? "Replace would overwrite" : "This will overwrite"}
+            lead={onDuplicate === "skip" ? "Replace would overwrite:" : "Replace will overwrite:"}
             items={matches.stored}
-            nameOf={describeStored}
+            renderName={renderStored}
           />
         </Section>
       )}
       {renamed.length > 0 && (
         <Section title="Same name, different stats">
-          <NameList lead="Kept as" items={renamed} nameOf={String} />
+          <NameList lead="Kept as:" items={renamed} renderName={String} />
         </Section>
       )}
       {invalid.length > 0 && (

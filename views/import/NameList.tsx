@@ -1,30 +1,36 @@
 import { type ReactNode, useState } from "react";
 import { Button } from "../../components/Button";
+import { Group } from "../../components/Group";
 import { Text } from "../../components/Text";
+import { layout } from "../../components/theme";
 import { formatCount } from "../../utils/format";
 
-const SHOWN_AT_FIRST = 8;
-const SHOWN_BY_A_TAP = 200;
+const SHOWN_AT_FIRST = 5;
+const SHOWN_BY_A_TAP = 100;
 
 interface NameListProps<T> {
-  /** The words before the names. */
+  /** The words above the names. */
   lead: string;
   items: readonly T[];
-  nameOf: (item: T) => string;
+  renderName: (item: T) => ReactNode;
 }
 
-/** A sentence of names, which may be thousands. */
-export function NameList<T>({ lead, items, nameOf }: NameListProps<T>): ReactNode {
+/** The first few of what may be thousands of names, and more on request. */
+export function NameList<T>({ lead, items, renderName }: NameListProps<T>): ReactNode {
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const unlisted = items.length - shown;
+  const next = Math.min(items.length - shown, SHOWN_BY_A_TAP);
   return (
     <>
-      <Text tone="muted">
-        {`${lead} ${items.slice(0, shown).map(nameOf).join(", ")}`}
-        {unlisted > 0 && ` and ${formatCount(unlisted)} more`}
-      </Text>
-      {unlisted > 0 && (
-        <Button label="Show more names" onPress={() => setShown(shown + SHOWN_BY_A_TAP)} />
+      <Text tone="muted">{lead}</Text>
+      <Group>
+        {items.slice(0, shown).map((item, index) => (
+          <Text key={index} style={layout.padded}>
+            {renderName(item)}
+          </Text>
+        ))}
+      </Group>
+      {next > 0 && (
+        <Button label={`Show ${formatCount(next)} more`} onPress={() => setShown(shown + next)} />
       )}
     </>
   );
