@@ -8,6 +8,7 @@ class TextEncoder {
 }
 
 Object.assign(globalThis, { TextDecoder, TextEncoder });
+// eslint-disable-next-line no-extend-native -- Phones have it built in.
 Object.defineProperty(Array.prototype, "at", {
   value(this: unknown[], index: number): unknown {
     return this[index < 0 ? this.length + index : index];
