@@ -12,6 +12,8 @@ export interface ExtraFile {
 
 // How much of an export's time goes on making its JSON; the rest is compression.
 const JSON_SHARE = 0.2;
+// Twice as quick as the default in an interpreter, for a ZIP that is 40% larger.
+const COMPRESSION_LEVEL = 3;
 
 /** The library as JSON documents, each of which is small enough to be imported by itself. */
 async function writeParts(
@@ -65,7 +67,12 @@ export async function writeExport(
 
   // Without streamFiles, JSZip gives no chance to pause until a whole file is compressed.
   return drain(
-    zip.generateInternalStream({ type: "uint8array", compression: "DEFLATE", streamFiles: true }),
+    zip.generateInternalStream({
+      type: "uint8array",
+      compression: "DEFLATE",
+      compressionOptions: { level: COMPRESSION_LEVEL },
+      streamFiles: true,
+    }),
     { onProgress: (share) => onProgress?.(JSON_SHARE + share * (1 - JSON_SHARE)) },
   );
 }
