@@ -1,52 +1,190 @@
-import type { Situation } from "../models/simulation";
-import { ROUNDING } from "./figures";
-import { compileMatchup } from "./matchup";
-import { solveInSteps } from "./solve";
+// What each side's command-point re-roll is worth, and where to spend it.
+import type { AttackReroll, Situation } from "../models/simulation";
+import { arm, targetFor } from "./arm";
+import { ROUNDING } from "./chances";
+import { rulesetOf } from "./effects";
+import { ESTIMATE_ITERATIONS } from "./ending";
+import { canRerollSave, rerollableRolls } from "./rerolls";
+import { solveTogetherInSteps } from "./solve";
 import type { AttackerInput, DefenderInput, Solution, Task, WeaponInput } from "./types";
+import type { Volley } from "./volley";
+
+export type Measure = "wipe" | "wounds";
 
 export interface RerollPlan {
-  /** The weapon that the re-roll is held for; null spends it on the first failed save. */
+  /** Null spends the save re-roll on the first failed save. */
   weapon: WeaponInput | null;
+  roll: "save" | AttackReroll["roll"];
+  /** What to set in the situation to follow the plan. */
+  change: Situation;
   outcome: Solution;
 }
 
 export interface RerollAdvice {
+  side: "attacker" | "defender";
+  /** What to set in the situation to spend no command point, and the result of that. */
+  off: Situation;
   without: Solution;
-  /** Empty when no save can be rolled. */
+  /** Empty when there is no roll to spend it on. */
   plans: RerollPlan[];
-  /** The plan that loses the defender the fewest wounds; the earliest of equals. */
+  /** The figure that plans are judged by. */
+  measure: Measure;
+  /** The earliest plan that no other beats by more than the noise. */
   best: RerollPlan | null;
-  /** Whether even the best plan changes next to nothing. */
+  /** Whether `best` beats some other plan, and noise leaves no doubt that it is the best. */
+  decisive: boolean;
+  /** What `best` gains its side in the measure. */
+  gain: number;
+  /** Whether that is next to nothing, or less than the noise. */
   negligible: boolean;
+  /** False when any figure is an estimate. */
+  exact: boolean;
 }
 
-const NOTABLE_WOUNDS = 0.05;
-const NOTABLE_WIPE_CHANCE = 0.01;
+const NOTABLE: Record<Measure, number> = { wounds: 0.05, wipe: 0.01 };
+const WIPE_IN_PLAY = 0.1;
+// Many plans are compared at once, so the usual two deviations would be passed by luck too often.
+const DEVIATIONS = 3;
 
-/** What the command-point save re-roll is worth to the defender, and when to spend it. */
-export function* adviseReroll(
+/** The wipe chance says most where the unit could well die, and the wounds say most elsewhere. */
+export function measureFor({ wipeChance }: { wipeChance: number }): Measure {
+  return wipeChance >= WIPE_IN_PLAY ? "wipe" : "wounds";
+}
+
+export function figureIn(
+  measure: Measure,
+  figures: { wipeChance: number; meanDamage: number },
+): number {
+  return measure === "wipe" ? figures.wipeChance : figures.meanDamage;
+}
+
+function varianceOfEstimate(
+  measure: Measure,
+  { exact, wipeChance, meanDamage, damageChances }: Solution,
+): number {
+  if (exact) return 0;
+  const variance =
+    measure === "wipe"
+      ? wipeChance * (1 - wipeChance)
+      : damageChances.reduce((sum, chance, amount) => sum + chance * (amount - meanDamage) ** 2, 0);
+  return variance / ESTIMATE_ITERATIONS;
+}
+
+/** The difference between two results that sampling or rounding alone could make. */
+export function noiseBetween(measure: Measure, first: Solution, second: Solution): number {
+  return (
+    ROUNDING +
+    DEVIATIONS * Math.sqrt(varianceOfEstimate(measure, first) + varianceOfEstimate(measure, second))
+  );
+}
+
+type Verdict = Pick<RerollAdvice, "measure" | "best" | "decisive" | "gain" | "negligible">;
+
+function judgeBy(measure: Measure, sign: number, without: Solution, plans: RerollPlan[]): Verdict {
+  if (plans.length === 0)
+    return { measure, best: null, decisive: false, gain: 0, negligible: true };
+  const lead = (first: Solution, second: Solution): number =>
+    sign * (figureIn(measure, first) - figureIn(measure, second));
+  const top = plans.reduce((a, b) => (lead(b.outcome, a.outcome) > 0 ? b : a)).outcome;
+  const tied = plans.filter(
+    ({ outcome }) => lead(top, outcome) <= noiseBetween(measure, top, outcome),
+  );
+  const [best] = tied;
+  const gain = lead(best.outcome, without);
+  const negligible =
+    gain < Math.max(NOTABLE[measure], noiseBetween(measure, best.outcome, without));
+  const certain = tied.length === 1 || tied.every(({ outcome }) => outcome.exact);
+  return {
+    measure,
+    best,
+    decisive: certain && tied.length < plans.length && !negligible,
+    gain,
+    negligible,
+  };
+}
+
+interface Spender {
+  side: RerollAdvice["side"];
+  off: Situation;
+  options: (volleys: Volley[]) => Omit<RerollPlan, "outcome">[];
+}
+
+function* advise(
+  { side, off, options }: Spender,
   situation: Situation,
   attacker: AttackerInput,
   defender: DefenderInput,
+  team: readonly AttackerInput[],
 ): Task<RerollAdvice> {
-  const off = { ...situation, cpSaveReroll: false, rerollWeaponId: null };
-  const without = yield* solveInSteps(off, attacker, defender);
-  const saveable = compileMatchup(off, attacker, defender)
-    .volleys.filter(({ hit, wound, save }) => save.needs && (wound.saveable > 0 || hit.lethal))
-    .map((volley) => volley.weapon);
-  const choices = saveable.length > 1 ? [null, ...saveable] : saveable.map(() => null);
-
+  // Where there is only one such re-roll in all, the other attackers go without.
+  const forOthers = side === "attacker" || rulesetOf(situation).stratagemsOnce ? off : {};
+  const outcomeOf = (change: Situation): Task<Solution> => {
+    const changed = team.map((each) => ({
+      ...each,
+      situation: { ...each.situation, ...(each === attacker ? change : forOthers) },
+    }));
+    return solveTogetherInSteps(situation, changed, defender);
+  };
+  const without = yield* outcomeOf(off);
   const plans: RerollPlan[] = [];
-  let best: RerollPlan | null = null;
-  for (const weapon of choices) {
-    const on = { ...situation, cpSaveReroll: true, rerollWeaponId: weapon?.id ?? null };
-    const plan = { weapon, outcome: yield* solveInSteps(on, attacker, defender) };
-    plans.push(plan);
-    if (!best || plan.outcome.meanDamage < best.outcome.meanDamage - ROUNDING) best = plan;
+  for (const option of options(
+    arm(situation, attacker, targetFor(situation, team, defender)).volleys,
+  )) {
+    plans.push({ ...option, outcome: yield* outcomeOf(option.change) });
   }
-  const negligible =
-    !best ||
-    (without.meanDamage - best.outcome.meanDamage < NOTABLE_WOUNDS &&
-      without.wipeChance - best.outcome.wipeChance < NOTABLE_WIPE_CHANCE);
-  return { without, plans, best, negligible };
+
+  const outcomes = [without, ...plans.map(({ outcome }) => outcome)];
+  const sign = side === "attacker" ? 1 : -1;
+  const byWipe =
+    outcomes.some((outcome) => measureFor(outcome) === "wipe") &&
+    judgeBy("wipe", sign, without, plans);
+  const verdict = byWipe && !byWipe.negligible ? byWipe : judgeBy("wounds", sign, without, plans);
+  return { side, off, without, plans, ...verdict, exact: outcomes.every(({ exact }) => exact) };
+}
+
+const DEFENDER: Spender = {
+  side: "defender",
+  off: { cpSaveReroll: false, rerollWeaponId: null },
+  options: (volleys) => {
+    const saveable = volleys.filter(canRerollSave).map(({ weapon }) => weapon);
+    return (saveable.length > 1 ? [null, ...saveable] : saveable.map(() => null)).map((weapon) => ({
+      weapon,
+      roll: "save",
+      change: { cpSaveReroll: true, rerollWeaponId: weapon?.id ?? null },
+    }));
+  },
+};
+
+const ATTACKER: Spender = {
+  side: "attacker",
+  off: { cpAttackReroll: null },
+  options: (volleys) =>
+    volleys.flatMap((volley) => {
+      const { weapon } = volley;
+      return rerollableRolls(volley).map((roll) => ({
+        weapon,
+        roll,
+        change: { cpAttackReroll: { roll, weaponId: weapon.id } },
+      }));
+    }),
+};
+
+/** The defender's save re-roll against `attacker`. Outcomes are those of the `team` that it is in. */
+export function adviseReroll(
+  situation: Situation,
+  attacker: AttackerInput,
+  defender: DefenderInput,
+  team: readonly AttackerInput[] = [attacker],
+): Task<RerollAdvice> {
+  return advise(DEFENDER, situation, attacker, defender, team);
+}
+
+/** As `adviseReroll`, for the attacker's one re-roll. */
+export function adviseAttackReroll(
+  situation: Situation,
+  attacker: AttackerInput,
+  defender: DefenderInput,
+  team: readonly AttackerInput[] = [attacker],
+): Task<RerollAdvice> {
+  return advise(ATTACKER, situation, attacker, defender, team);
 }

@@ -1,5 +1,8 @@
 import type { Chances } from "./types";
 
+/** Differences smaller than this are rounding error. */
+export const ROUNDING = 1e-9;
+
 export function zeros(length: number): number[] {
   return new Array<number>(length).fill(0);
 }
@@ -36,22 +39,26 @@ export function thin(chances: Chances, keep: number): Chances {
   return result;
 }
 
-/** The chances of each number of successes among `count` dice. */
-export function successChances(count: number, success: number): Chances {
-  const certain = zeros(count + 1);
-  certain[count] = 1;
-  return thin(certain, success);
+/** The chances of the sum of two independent amounts. */
+export function convolve(first: Chances, second: Chances): Chances {
+  const result = zeros(first.length + second.length - 1);
+  addProduct(result, first, second);
+  return result;
 }
 
-/** The chances of the sum of two independent amounts, with all above `cap` counted as `cap`. */
-export function addCapped(first: Chances, second: Chances, cap: number): Chances {
-  const result = zeros(Math.min(cap, first.length + second.length - 2) + 1);
+/** Adds the chances of the sum of two independent amounts to `total`, which must have room. */
+export function addProduct(total: Chances, first: Chances, second: Chances): void {
+  const length = second.length;
   for (let a = 0; a < first.length; a++) {
     const chance = first[a];
     if (chance === 0) continue;
-    for (let b = 0; b < second.length; b++) result[a + b < cap ? a + b : cap] += chance * second[b];
+    for (let b = 0; b < length; b++) total[a + b] += chance * second[b];
   }
-  return result;
+}
+
+/** The mean of `base` raised to the amount. */
+export function meanPower(chances: Chances, base: number): number {
+  return chances.reduceRight((sum, chance) => sum * base + chance, 0);
 }
 
 /** The mean amount, with all above `cap` counted as `cap`. */

@@ -1,10 +1,16 @@
-import type { Situation } from "../models/simulation";
-import { meanOf } from "./chances";
-import { compileMatchup } from "./matchup";
+import { NO_SAVE } from "../models/limits";
+import type { Phase, Situation } from "../models/simulation";
+import { areAlternatives, arm, attacksIn, targetFor } from "./arm";
+import { causesOf, whatCounted } from "./causes";
+import { type Matchup, matchupOf, mayRerollSave, rerolledRoll } from "./matchup";
 import type { Note } from "./notes";
+import { reasonFor } from "./reasons";
+import { canRerollSave, rerollableRolls } from "./rerolls";
+import { blastGroups } from "./rules/attacks";
 import type { AttackerInput, DefenderInput, WeaponInput } from "./types";
+import { type Volley, openingOf } from "./volley";
 
-/** The `…On` fields are the natural rolls needed; null where no die is rolled. */
+/** The `…On` fields are the natural rolls needed as the attack starts; null where none is rolled. */
 export interface WeaponExplanation {
   weapon: WeaponInput;
   copies: number;
@@ -12,14 +18,70 @@ export interface WeaponExplanation {
   woundsOn: number;
   savesOn: number | null;
   invulnerable: boolean;
+  /** The either/or profiles that it did better than. */
+  chosenOver: WeaponInput[];
   notes: Note[];
 }
 
 export interface Explanation {
+  /** The phase that is played, which settles "stronger". */
+  phase: Phase;
   /** In the order of a result's `weaponStages`. */
   weapons: WeaponExplanation[];
-  /** Mean mortal wounds from Grenade and Tank Shock; null when neither is used. */
-  stratagemDamage: number | null;
+}
+
+function commandPointNotes(matchup: Matchup, volley: Volley): Note[] {
+  const notes: Note[] = [];
+  const roll = rerolledRoll(matchup, volley);
+  if (matchup.saveReroll) {
+    const skipped = !canRerollSave(volley)
+      ? "noSave"
+      : mayRerollSave(matchup, volley)
+        ? null
+        : "heldBack";
+    notes.push({ rule: "saveReroll", value: true, origin: "target", source: null, skipped });
+  }
+  if (roll) {
+    const skipped = rerollableRolls(volley).includes(roll) ? null : "nothingToReroll";
+    notes.push({ rule: "attackReroll", value: roll, origin: "modifier", source: null, skipped });
+  }
+  return notes;
+}
+
+function explainWeapon(matchup: Matchup, whole: Volley): WeaponExplanation {
+  const { scene, phase } = matchup;
+  const { weapon, rules } = whole;
+  const causes = causesOf(weapon, scene);
+  const { counted, volley } = whatCounted(causes, weapon, scene);
+  const opening = openingOf(volley, 0, 0, blastGroups(scene.target.aliveAt[0]));
+  const { saveOn, invulnerable } = volley.defences[opening.line];
+  const notes = causes.map((cause): Note => {
+    const { rule, value, origin, source } = cause;
+    const applied = {
+      skipped: null,
+      detail: rule === "cover" ? scene.ruleset.coverAffects : undefined,
+    };
+    return {
+      rule,
+      value,
+      origin,
+      source,
+      ...(counted.includes(cause) ? applied : reasonFor(cause, counted, rules, volley, opening)),
+    };
+  });
+  return {
+    weapon,
+    copies: whole.attacks.copies,
+    hitsOn: rules.autoHits ? null : volley.hit.needs,
+    woundsOn: opening.wound.needs,
+    savesOn: saveOn < NO_SAVE ? saveOn : null,
+    invulnerable,
+    chosenOver: scene.attacker.weapons.filter(
+      (other) =>
+        other !== weapon && areAlternatives(weapon, other) && attacksIn(other, phase, scene),
+    ),
+    notes: [...notes, ...commandPointNotes(matchup, whole)],
+  };
 }
 
 export function explain(
@@ -27,17 +89,10 @@ export function explain(
   attacker: AttackerInput,
   defender: DefenderInput,
 ): Explanation {
-  const { volleys, stratagems } = compileMatchup(situation, attacker, defender, true);
+  const armament = arm(situation, attacker, targetFor(situation, [attacker], defender));
+  const matchup = matchupOf(armament, armament.scene.situation);
   return {
-    weapons: volleys.map(({ weapon, attacks, hit, wound, save, notes = [] }) => ({
-      weapon,
-      copies: attacks.copies,
-      hitsOn: hit.needs,
-      woundsOn: wound.needs,
-      savesOn: save.needs,
-      invulnerable: save.invulnerable,
-      notes,
-    })),
-    stratagemDamage: stratagems && meanOf(stratagems),
+    phase: matchup.phase,
+    weapons: matchup.volleys.map((volley) => explainWeapon(matchup, volley)),
   };
 }

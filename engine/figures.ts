@@ -1,38 +1,166 @@
-import { zeros } from "./chances";
-import type { Chances, DefenderInput } from "./types";
+// Every result is built here, from the target's changes of state and the attackers' dice.
+import { ROUNDING, meanOf, zeros } from "./chances";
+import type { Matchup } from "./matchup";
+import { modelsAliveAt, woundsLeftIn, woundsLostAt } from "./states";
+import { type Tally, addStages, noStages } from "./tally";
+import type { Target } from "./target";
+import type { AttackerInput, Chances, Figures, GroupLosses, MortalDamage } from "./types";
 
-/** Differences smaller than this are rounding error. */
-export const ROUNDING = 1e-9;
+interface LineLosses {
+  slain: number;
+  wounds: number;
+  wipes: number;
+}
 
-/** Adds `byDamage` into `bySlain`, for a unit that had lost `woundsLost`. */
-export function addSlain(
-  bySlain: Chances,
-  byDamage: Chances,
-  woundsLost: number,
-  perModel: number,
+/** Chances, or counts of iterations. */
+export interface Losses {
+  target: Target;
+  damage: Chances;
+  slain: Chances;
+  wipes: number;
+  /** By line, where there are several. */
+  lines: LineLosses[] | null;
+}
+
+/** `most` is the wounds that the lists start with room for. */
+export function noLosses(target: Target, most: number): Losses {
+  const { aliveAt, lines } = target;
+  return {
+    target,
+    damage: zeros(most + 1),
+    slain: zeros(aliveAt[0] - aliveAt[most] + 1),
+    wipes: 0,
+    lines: lines.length > 1 ? lines.map(() => ({ slain: 0, wounds: 0, wipes: 0 })) : null,
+  };
+}
+
+function addLineLosses(
+  { target }: Losses,
+  lines: LineLosses[],
+  from: number,
+  to: number,
+  weight: number,
 ): void {
-  const hurt = woundsLost % perModel;
-  for (let dealt = 0; dealt < byDamage.length; dealt++) {
-    bySlain[((hurt + dealt) / perModel) | 0] += byDamage[dealt];
+  for (let at = 0; at < lines.length; at++) {
+    const line = target.lines[at];
+    const before = woundsLeftIn(target, from, line);
+    const after = woundsLeftIn(target, to, line);
+    if (after === before) continue;
+    lines[at].wounds += (before - after) * weight;
+    lines[at].slain +=
+      (Math.ceil(before / line.perModel) - Math.ceil(after / line.perModel)) * weight;
+    if (after === 0) lines[at].wipes += weight;
   }
 }
 
-export function slainFrom(byDamage: Chances, woundsLost: number, perModel: number): Chances {
-  const bySlain = zeros(Math.floor(((woundsLost % perModel) + byDamage.length - 1) / perModel) + 1);
-  addSlain(bySlain, byDamage, woundsLost, perModel);
-  return bySlain;
+export function addLoss(losses: Losses, from: number, to: number, weight: number): void {
+  const { target, damage, slain, lines } = losses;
+  const { split, aliveAt } = target;
+  const wounds = split ? woundsLostAt(target, to) - woundsLostAt(target, from) : to - from;
+  const models = split
+    ? modelsAliveAt(target, from) - modelsAliveAt(target, to)
+    : aliveAt[from] - aliveAt[to];
+  while (damage.length <= wounds) damage.push(0);
+  while (slain.length <= models) slain.push(0);
+  damage[wounds] += weight;
+  slain[models] += weight;
+  if (to === target.size - 1 && to > from) losses.wipes += weight;
+  if (lines) addLineLosses(losses, lines, from, to, weight);
 }
 
-/** The points' worth of `models` as a percentage of the attacker's points. */
-export function returnOn(
-  points: number | null,
-  models: number,
-  defender: DefenderInput,
-): number | null {
-  if (!points || typeof defender.points !== "number") return null;
-  return (100 * models * defender.points) / defender.models / points;
+/** The dice of one or more attackers, as means. */
+export type Dice = Pick<Figures, "phase" | "stageMeans" | "weaponStages" | "mortalDamage">;
+
+export function diceOf({ phase, mortals }: Matchup, tally: Tally): Dice {
+  const stageMeans = noStages();
+  for (let at = 0; at < tally.weapons.length; at++) addStages(stageMeans, tally.weapons[at], 1);
+  const mortalDamage = mortals.map(({ source, name }, at) => ({
+    source,
+    name,
+    mean: tally.mortals[at],
+  }));
+  for (let at = 0; at < mortals.length; at++) stageMeans.damage += tally.mortals[at];
+  return { phase, stageMeans, weaponStages: tally.weapons, mortalDamage };
 }
 
-export function wasted(damage: number, removed: number): number {
-  return damage - removed > ROUNDING ? damage - removed : 0;
+/** The dice of several attackers together. */
+export function sumOfDice(parts: Dice[]): Dice {
+  if (parts.length === 1) return parts[0];
+  const stageMeans = noStages();
+  const bySource = new Map<string, MortalDamage>();
+  for (const part of parts) {
+    addStages(stageMeans, part.stageMeans, 1);
+    for (const mortal of part.mortalDamage) {
+      const key = `${mortal.source} ${mortal.name}`;
+      bySource.set(key, { ...mortal, mean: mortal.mean + (bySource.get(key)?.mean ?? 0) });
+    }
+  }
+  return { phase: null, stageMeans, weaponStages: [], mortalDamage: [...bySource.values()] };
+}
+
+/** Null if any attacker has no points. */
+export function pointsOf(attackers: readonly AttackerInput[]): number | null {
+  let sum = 0;
+  for (let at = 0; at < attackers.length; at++) {
+    const { points } = attackers[at];
+    if (typeof points !== "number") return null;
+    sum += points;
+  }
+  return sum;
+}
+
+/** What a result is built from, besides the losses. */
+export interface Basis {
+  /** What the losses add up to: 1, or the iterations. */
+  whole: number;
+  dice: Dice;
+  points: number | null;
+  /** Whether some roll of the dice could leave the unit dead. */
+  reachesEnd: boolean;
+  /** The mean wounds removed with as little noise as the dice have, to tell overkill. */
+  removed?: number;
+}
+
+export function figuresOf(
+  losses: Losses,
+  { whole, dice, points, reachesEnd, removed }: Basis,
+): Figures {
+  const { target, wipes } = losses;
+  const wounds = meanOf(losses.damage);
+  const slain = meanOf(losses.slain);
+  const lines = losses.lines ?? [{ slain, wounds, wipes }];
+  const groups: GroupLosses[] | null =
+    target.woundsLost.length > 1
+      ? target.woundsLost.map(() => ({ meanSlain: 0, wipeChance: 0 }))
+      : null;
+  let slainPoints = 0;
+  let woundPoints = 0;
+  for (let at = 0; at < lines.length; at++) {
+    const { listed, pointsEach, perModel } = target.lines[at];
+    slainPoints += ((pointsEach ?? 0) * lines[at].slain) / whole;
+    woundPoints += ((pointsEach ?? 0) * lines[at].wounds) / whole / perModel;
+    if (groups)
+      groups[listed] = {
+        meanSlain: lines[at].slain / whole,
+        wipeChance: Math.min(1, lines[at].wipes / whole),
+      };
+  }
+  const priced = target.lines[0].pointsEach !== null;
+  const wasted = dice.stageMeans.damage - (removed ?? wounds / whole);
+  const figures: Figures = {
+    meanDamage: wounds / whole,
+    meanSlain: slain / whole,
+    wipeChance: wipes < whole ? wipes / whole : 1,
+    canWipe: wipes > 0 || (reachesEnd && target.pool > 0),
+    roi: priced && points ? (100 * slainPoints) / points : null,
+    woundRoi: priced && points ? (100 * woundPoints) / points : null,
+    woundPoints: priced ? woundPoints : null,
+    phase: dice.phase,
+    stageMeans: dice.stageMeans,
+    weaponStages: dice.weaponStages,
+    mortalDamage: dice.mortalDamage,
+    wastedDamage: wasted > ROUNDING ? wasted : 0,
+  };
+  if (groups) figures.groups = groups;
+  return figures;
 }

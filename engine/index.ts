@@ -1,9 +1,40 @@
-export { adviseReroll, type RerollAdvice, type RerollPlan } from "./advice";
-
+export {
+  type Measure,
+  type RerollAdvice,
+  type RerollPlan,
+  adviseAttackReroll,
+  adviseReroll,
+  figureIn,
+  measureFor,
+  noiseBetween,
+} from "./advice";
+export { strongerPhase } from "./arm";
+export { ESTIMATE_ITERATIONS } from "./ending";
 export { explain, type Explanation, type WeaponExplanation } from "./explain";
-export type { Note, RuleName, SkipReason } from "./notes";
+export { fightBack, type Reply } from "./fightBack";
+export type { Circumstance, Note, RuleName, SkipReason } from "./notes";
 export { mulberry32 } from "./random";
+export { allowsStratagem } from "./rules/mortals";
+export { RULESETS } from "./rulesets";
 export { simulate, simulateInSteps } from "./simulate";
-export { ESTIMATE_ITERATIONS, solve, solveInSteps } from "./solve";
+export {
+  estimate,
+  solve,
+  solveInSteps,
+  solveRunning,
+  solveTogether,
+  solveTogetherInSteps,
+} from "./solve";
 export { finish } from "./task";
-export type { Figures, SimResult, Solution, StageMeans, Task } from "./types";
+export type {
+  AttackerInput,
+  DefenderInput,
+  Figures,
+  GroupLosses,
+  MortalDamage,
+  SimResult,
+  Solution,
+  StageMeans,
+  Task,
+  WeaponInput,
+} from "./types";

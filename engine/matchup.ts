@@ -1,107 +1,132 @@
-// Compiles attacker × defender × situation into odds. The solver, the sampler, the stage means and
-// the explanation all read these odds, and none of them knows a rule by name.
-import type { Boosts, Phase, Situation } from "../models/simulation";
-import type { Notes } from "./notes";
-import { type AttackOdds, attackOdds, blastGroups, fixedAttacks } from "./rules/attacks";
-import type { Context } from "./rules/context";
-import { type DamageOdds, damageOdds } from "./rules/damage";
-import { type HitOdds, hitOdds } from "./rules/hit";
-import { type SaveOdds, saveOdds } from "./rules/save";
-import { stratagemOdds } from "./rules/stratagems";
-import { type WoundOdds, woundOdds } from "./rules/wound";
-import { RULESETS } from "./rulesets";
-import type { AttackerInput, Chances, DefenderInput, WeaponInput } from "./types";
+// One attacker against one target: what happens, and in what order.
+import type { AttackReroll, Phase, Situation } from "../models/simulation";
+import type { Scene } from "./effects";
+import { blastGroups } from "./rules/attacks";
+import { amountOf } from "./rules/dice";
+import { type Mortals, type Stratagem, mortalsIn } from "./rules/mortals";
+import { type Volley, mostHits } from "./volley";
 
-/** One weapon's attack. */
-export interface Volley {
-  weapon: WeaponInput;
-  attacks: AttackOdds;
-  hit: HitOdds;
-  wound: WoundOdds;
-  save: SaveOdds;
-  damage: DamageOdds;
-  mostAttacks: number;
-  notes: Notes;
+/** The weapons that attack, once the phase and every either/or choice are settled. */
+export interface Armament {
+  scene: Scene;
+  phase: Phase;
+  volleys: Volley[];
 }
 
-export interface Matchup {
-  defender: DefenderInput;
+/** Mortal wounds, then weapons that share one count of the models for Blast. */
+export interface Wave {
+  mortals: Mortals[];
   volleys: Volley[];
-  stratagems: Chances | null;
-  /** Wounds that the defender had lost before any attacker. */
-  woundsLost: number;
-  /** The wounds of the defender at full strength. */
-  pool: number;
-  /** No outcome removes more wounds than this. */
-  reach: number;
+}
+
+export type Spending = Pick<
+  Situation,
+  Stratagem | "cpSaveReroll" | "rerollWeaponId" | "cpAttackReroll"
+>;
+
+export interface Matchup extends Armament {
+  waves: Wave[];
+  mortals: Mortals[];
+  saveReroll: boolean;
+  heldFor: Volley | null;
+  attackReroll: { roll: AttackReroll["roll"]; volley: Volley } | null;
   hasBlast: boolean;
-  hasReroll: boolean;
   /** Whether damage can be lost on a slain model while others stand. */
   overflows: boolean;
   /** Whether Devastating Wounds must wait and carry over. False where that changes nothing. */
   defersMortals: boolean;
 }
 
-const NO_BOOSTS: Boosts = {};
-
-function attacksIn(weapon: WeaponInput, phase: Phase = "all"): boolean {
-  if (weapon.enabled === false) return false;
-  return phase === "all" || (weapon.kind === "melee") === (phase === "melee");
+export function volleyOf({ volleys }: Armament, weaponId?: string | null): Volley | null {
+  return (weaponId && volleys.find(({ weapon }) => weapon.id === weaponId)) || null;
 }
 
-export function compileMatchup(
-  situation: Situation,
-  attacker: AttackerInput,
-  defender: DefenderInput,
-  withNotes = false,
-): Matchup {
-  const { phase, rerollWeaponId } = situation;
-  const { weapons } = attacker;
-  const ruleset = RULESETS[situation.ruleset ?? "classic"];
-  const context: Context = { situation, boosts: situation.boosts ?? NO_BOOSTS, ruleset, defender };
-  const perModel = defender.woundsPerModel;
-  const pool = defender.models * perModel;
-  const woundsLost = Math.min(pool, Number(situation.woundsLost?.[defender.id] ?? 0));
-  const groups = blastGroups(defender, woundsLost);
-  const held =
-    !!rerollWeaponId &&
-    weapons.some((weapon) => weapon.id === rerollWeaponId && attacksIn(weapon, phase));
-  const stratagems = stratagemOdds(attacker.toughness, context);
-
-  const matchup: Matchup = {
-    defender,
-    volleys: [],
-    stratagems,
-    woundsLost,
-    pool,
-    reach: stratagems ? stratagems.length - 1 : 0,
-    hasBlast: false,
-    hasReroll: false,
-    overflows: false,
-    defersMortals: false,
-  };
-  let hasMortals = false;
-
-  for (let index = 0; index < weapons.length; index++) {
-    const weapon = weapons[index];
-    if (!attacksIn(weapon, phase)) continue;
-    const notes: Notes = withNotes ? [] : undefined;
-    const attacks = attackOdds(weapon, attacker.models, groups, context, notes);
-    const hit = hitOdds(weapon, context, notes);
-    const wound = woundOdds(weapon, context, notes);
-    const save = saveOdds(weapon, held && weapon.id !== rerollWeaponId, context, notes);
-    const damage = damageOdds(weapon, context, notes);
-    const mostAttacks = fixedAttacks(attacks, groups) + 3 * attacks.d3s + 6 * attacks.d6s;
-    matchup.volleys.push({ weapon, attacks, hit, wound, save, damage, mostAttacks, notes });
-
-    const mortal = wound.devastating > 0 && ruleset.devastatingCarriesOver;
-    const mostPerWound = mortal || damage.highest < perModel ? damage.highest : perModel;
-    matchup.reach += mostAttacks * (hit.extraHits?.length ?? 1) * mostPerWound;
-    if (mortal) hasMortals = true;
-    if (attacks.perBlastGroup > 0) matchup.hasBlast = true;
-    if (save.rerollable) matchup.hasReroll = true;
-    if (damage.highest > 1 && defender.models > 1) matchup.overflows = true;
+function wavesOf({ scene, volleys }: Armament, mortals: Mortals[]): Wave[] {
+  if (!scene.ruleset.ordersByPhase) {
+    const weapons = { mortals: [], volleys };
+    return mortals.length === 0 ? [weapons] : [weapons, { mortals, volleys: [] }];
   }
-  matchup.defersMortals = hasMortals && matchup.overflows;
-  return matchup;
+  return [false, true].map((melee) => ({
+    mortals: mortals.filter((each) => each.melee === melee),
+    volleys: volleys.filter(({ weapon }) => (weapon.kind === "melee") === melee),
+  }));
+}
+
+export function matchupOf(
+  armament: Armament,
+  spending: Spending,
+  mortals = mortalsIn(armament.scene, armament.phase, spending),
+): Matchup {
+  const { scene, phase, volleys } = armament;
+  const { target, ruleset } = scene;
+  const { cpSaveReroll = false, cpAttackReroll } = spending;
+  const rerolled = volleyOf(armament, cpAttackReroll?.weaponId);
+  let hasBlast = false;
+  let hasDevastating = false;
+  let overflows = false;
+  for (let at = 0; at < volleys.length; at++) {
+    const { attacks, rules, defences } = volleys[at];
+    if (attacks.perBlastGroup > 0) hasBlast = true;
+    if (rules.devastatingWounds) hasDevastating = true;
+    if (defences[0].damage.highest > 1 && target.aliveAt[0] > 1) overflows = true;
+  }
+  return {
+    scene,
+    phase,
+    volleys,
+    waves: wavesOf(armament, mortals),
+    mortals,
+    saveReroll: cpSaveReroll,
+    heldFor: volleyOf(armament, spending.rerollWeaponId),
+    attackReroll:
+      rerolled && cpAttackReroll ? { roll: cpAttackReroll.roll, volley: rerolled } : null,
+    hasBlast,
+    overflows,
+    defersMortals:
+      hasDevastating && ruleset.devastatingCarriesOver && (overflows || target.lines.length > 1),
+  };
+}
+
+export function mayRerollSave({ saveReroll, heldFor }: Matchup, volley: Volley): boolean {
+  return saveReroll && (heldFor === null || heldFor === volley);
+}
+
+export function rerolledRoll(
+  { attackReroll }: Matchup,
+  volley: Volley,
+): AttackReroll["roll"] | null {
+  return attackReroll?.volley === volley ? attackReroll.roll : null;
+}
+
+/** No roll of the dice leaves a unit that had lost `lost` wounds with more lost than this. */
+export function mostLost(
+  { scene: { target }, waves, defersMortals }: Matchup,
+  lost: number,
+): number {
+  const {
+    pool,
+    split,
+    order: { roomAt },
+  } = target;
+  const groups = blastGroups(target.aliveAt[0]);
+  let most = lost;
+  for (let wave = 0; wave < waves.length; wave++) {
+    const { mortals, volleys } = waves[wave];
+    for (let at = 0; at < mortals.length; at++) {
+      const { least, chances } = amountOf(mortals[at].each);
+      most += Math.min(mortals[at].most, mortals[at].dice * (least + chances.length - 1));
+    }
+    let carried = 0;
+    for (let at = 0; at < volleys.length; at++) {
+      const volley = volleys[at];
+      const { highest } = volley.defences[0].damage;
+      let hits = mostHits(volley, groups);
+      if (split || (defersMortals && volley.rules.devastatingWounds)) carried += hits * highest;
+      else
+        for (; hits > 0 && most < pool; hits--)
+          most += highest < roomAt[most] ? highest : roomAt[most];
+    }
+    most += carried;
+  }
+  return most < pool ? most : pool;
 }

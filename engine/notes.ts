@@ -1,65 +1,41 @@
-export type RuleName =
-  | "blast"
-  | "rapidFire"
-  | "autoHits"
-  | "hitMod"
-  | "hitBoost"
-  | "heavy"
-  | "minusOneToHit"
-  | "hitCap"
-  | "criticalHitOn"
-  | "rerollHits"
-  | "lethalHits"
-  | "sustainedHits"
-  | "woundMod"
-  | "woundBoost"
-  | "lance"
-  | "minusOneToWound"
-  | "woundCap"
-  | "anti"
-  | "twinLinked"
-  | "rerollWounds"
-  | "devastatingMortal"
-  | "devastatingSingle"
-  | "apBoost"
-  | "coverSkill"
-  | "coverSave"
-  | "ignoresCover"
-  | "invuln"
-  | "saveReroll"
-  | "melta"
-  | "halfDamage"
-  | "minusOneDamage"
-  | "fnp";
+import type { Condition } from "../models/ability";
+import type { RuleKey } from "../models/rules";
+import type { Origin } from "./effects";
 
+/** What a note can be about besides the rules of the table. */
+export type Circumstance = "overwatch" | "indirect" | "saveReroll" | "attackReroll";
+export type RuleName = RuleKey | Circumstance;
+
+/** A condition stands for its not being met. */
 export type SkipReason =
+  | Condition
+  | "failsTest"
   | "smallUnit"
-  | "notHalfRange"
-  | "notStationary"
-  | "notCharged"
   | "noHitRoll"
-  | "lacksKeyword"
-  | "betterAnti"
-  | "strongerReroll"
+  | "alreadyGiven"
   | "notInCover"
   | "meleeWeapon"
   | "coverIgnored"
   | "goodArmour"
-  | "worstSkill"
   | "invulnAsGood"
   | "armourAsGood"
   | "noSave"
   | "heldBack"
   | "damageIsOne"
-  | "apIsZero";
+  | "bestRoll"
+  | "declined"
+  | "noCharacter"
+  | "nothingToReroll"
+  | "unchanged";
 
-/** What a rule did to one weapon's attack. `skipped` says why it did nothing. */
+/** What a rule did to one weapon's attack. It applied only if it changed a roll. */
 export interface Note {
   rule: RuleName;
+  value: unknown;
+  origin: Origin;
+  /** The ability that gave it, or the stat lines that have it where others don't. */
+  source: string | null;
   skipped: SkipReason | null;
-  value?: number | string;
-  keyword?: string;
+  /** The keyword test that failed, the save that cover left alone, or what cover affects. */
+  detail?: string | number;
 }
-
-/** Absent unless an explanation is wanted, so that solving pays nothing for notes. */
-export type Notes = Note[] | undefined;

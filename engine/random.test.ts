@@ -1,4 +1,4 @@
-import { successChances } from "./chances";
+import { thin, zeros } from "./chances";
 import { drawBinomial, mulberry32 } from "./random";
 
 test("mulberry32 gives the published sequence", () => {
@@ -21,7 +21,7 @@ test.each([
   const rng = mulberry32(trials);
   const seen = new Array(trials + 1).fill(0);
   for (let draw = 0; draw < draws; draw++) seen[drawBinomial(trials, chance, rng)]++;
-  const terms = successChances(trials, chance).flatMap((mass, successes) =>
+  const terms = thin([...zeros(trials), 1], chance).flatMap((mass, successes) =>
     mass * draws < 10 ? [] : (seen[successes] - mass * draws) ** 2 / (mass * draws),
   );
   const chiSquared = terms.reduce((total, term) => total + term, 0);

@@ -67,20 +67,20 @@ function logFactorial(n: number): number {
   return (n + 0.5) * Math.log(n) - n + HALF_LOG_TWO_PI + (1 / 12 - 1 / (360 * n * n)) / n;
 }
 
-/** The total of `count` dice, by drawing how many show each face. */
-export function drawDiceTotal(count: number, sides: number, rng: Rng): number {
+/** The total of `count` independent amounts, by drawing how many there are of each. */
+export function drawTotal(chances: Chances, count: number, rng: Rng): number {
+  const counts = drawCounts(chances, count, Infinity, rng);
   let total = 0;
-  for (let face = sides, unread = count; unread > 0; face--) {
-    const showing = drawBinomial(unread, 1 / face, rng);
-    total += showing * face;
-    unread -= showing;
-  }
+  for (let amount = 1; amount < counts.length; amount++) total += amount * counts[amount];
   return total;
 }
 
-export function drawAmount(chances: Chances, rng: Rng): number {
-  let amount = chances.length - 1;
-  for (let rest = rng() - chances[amount]; rest >= 0 && amount > 0;) rest -= chances[--amount];
+/** `whole` is what the chances add up to. */
+export function drawAmount(chances: Chances, rng: Rng, whole = 1): number {
+  let amount = 0;
+  const last = chances.length - 1;
+  for (let rest = rng() * whole - chances[0]; rest >= 0 && amount < last;)
+    rest -= chances[++amount];
   return amount;
 }
 

@@ -1,119 +1,117 @@
 // One attacker's turn in every iteration at once. Iterations in the same state are alike, so the
-// unit is held as a crowd: the number of iterations at each count of wounds lost.
-import { meanOf, zeros } from "./chances";
-import { addSlain, returnOn, wasted } from "./figures";
-import type { Matchup } from "./matchup";
+// unit is held as a crowd: the number of iterations in each state.
+import { boardAt } from "./exact/board";
+import { startKey, stepExactly } from "./exact/step";
+import { WORK_LIMIT, workDone } from "./exact/work";
+import { type Dice, type Losses, addLoss, diceOf, noLosses, sumOfDice } from "./figures";
+import { type Matchup, mostLost } from "./matchup";
 import { drawCounts } from "./random";
-import { blastGroups } from "./rules/attacks";
-import { sampleDamage } from "./sampler";
-import { isSolvable, solveDamage, startKey } from "./solver";
-import { addStages, noStages, totalStages, weaponStages } from "./stages";
-import type { AttackerInput, Chances, Rng, SimResult, StageMeans, Task } from "./types";
+import { sampleAttack } from "./sampler";
+import { meanWoundsLost, woundsLostAt } from "./states";
+import { type Tally, addTally, noTally } from "./tally";
+import type { Chances, Rng, Task } from "./types";
+
+// Past this much solving in one round, playing its other iterations out is quicker.
+const ROUND_WORK_LIMIT = 8 * WORK_LIMIT;
 
 export interface Crowd {
   iterations: number;
-  counts: number[];
+  counts: Map<number, number>;
   /** No iteration could have lost more wounds than this. */
-  reach: number;
+  mostLost: number;
 }
 
 export interface Round {
-  result: SimResult;
   after: Crowd;
+  losses: Losses;
+  dice: Dice;
+  /** The mean wounds removed, exact for the iterations that were solved. */
+  removed: number;
 }
 
-export function freshCrowd({ pool, woundsLost }: Matchup, iterations: number): Crowd {
-  const counts = zeros(pool + 1);
-  counts[woundsLost] = iterations;
-  return { iterations, counts, reach: woundsLost };
+interface Solved {
+  /** By state, counted from the starting one. */
+  chances: Chances;
+  tally: Tally;
 }
 
-function crowdStages(matchup: Matchup, { counts, iterations }: Crowd): StageMeans[] {
-  if (!matchup.hasBlast) return weaponStages(matchup, 0);
-  const byGroups = zeros(blastGroups(matchup.defender, 0) + 1);
-  counts.forEach((count, lost) => (byGroups[blastGroups(matchup.defender, lost)] += count));
-  const totals = matchup.volleys.map(noStages);
-  byGroups.forEach((count, groups) => {
-    if (count === 0) return;
-    weaponStages(matchup, groups).forEach((stages, index) =>
-      addStages(totals[index], stages, count / iterations),
-    );
-  });
-  return totals;
+export function freshCrowd(iterations: number): Crowd {
+  return { iterations, counts: new Map<number, number>().set(0, iterations), mostLost: 0 };
 }
 
-/** `share` is this round's part of the whole task, for progress. */
+function solveFrom(matchup: Matchup, state: number): Solved | null {
+  const step = stepExactly(matchup, boardAt(state, matchup.scene.target));
+  if (!step) return null;
+  const { chances } = step.board;
+  let { high } = step.board;
+  while (chances[high] === 0) high--;
+  return { chances: chances.slice(state, high + 1), tally: step.tally };
+}
+
+/** `share` is this round's part of the whole task, for progress. With `samples`, it never solves. */
 export function* playRound(
   matchup: Matchup,
-  attacker: AttackerInput,
   before: Crowd,
   rng: Rng,
   share: number,
+  samples = false,
 ): Task<Round> {
-  const { defender, pool, woundsLost } = matchup;
+  const { target } = matchup.scene;
   const { iterations } = before;
-  const perModel = defender.woundsPerModel;
-  const limit = Math.min(matchup.reach, pool - woundsLost);
-  const solvable = isSolvable(matchup);
-  const solved = new Map<number, Chances>();
-  const counts = zeros(pool + 1);
-  const damageHistogram = zeros(limit + 1);
-  const slainHistogram = zeros(Math.ceil(limit / perModel) + 1);
-  let expectedRemoved = 0;
+  const after: Crowd = {
+    iterations,
+    counts: new Map(),
+    mostLost: mostLost(matchup, before.mostLost),
+  };
+  const losses = noLosses(target, before.mostLost === 0 ? after.mostLost : 0);
+  const tally = noTally(matchup);
+  const solved = new Map<number, Solved>();
+  let workLeft = samples ? 0 : ROUND_WORK_LIMIT;
+  let removed = 0;
+  const move = (from: number, to: number, count: number): void => {
+    addLoss(losses, from, to, count);
+    after.counts.set(to, (after.counts.get(to) ?? 0) + count);
+  };
 
   // Upwards, so that chances solved for one state have room enough for later ones with its key.
-  for (let lost = woundsLost; lost <= before.reach; lost++) {
-    const count = before.counts[lost];
-    if (count === 0) continue;
-    let dealt: number[];
-    if (lost === pool) {
-      dealt = [count];
-      yield (share * count) / iterations;
-    } else if (solvable) {
-      const key = startKey(matchup, lost);
-      const chances = solved.get(key) ?? solveDamage(matchup, lost);
-      solved.set(key, chances);
-      dealt = drawCounts(chances, count, pool - lost, rng);
-      expectedRemoved += count * meanOf(chances, pool - lost);
-      yield (share * count) / iterations;
-    } else {
-      dealt = zeros(Math.min(limit, pool - lost) + 1);
-      for (let left = count; left > 0; left--) {
-        dealt[sampleDamage(matchup, lost, rng)]++;
-        yield share / iterations;
-      }
-      expectedRemoved += meanOf(dealt);
+  for (const state of Array.from(before.counts.keys()).sort((a, b) => a - b)) {
+    const count = before.counts.get(state) ?? 0;
+    const key = startKey(matchup, state);
+    let known = solved.get(key) ?? null;
+    if (!known && workLeft > 0) {
+      known = solveFrom(matchup, state);
+      workLeft = known ? workLeft - workDone() : 0;
+      if (known) solved.set(key, known);
     }
-    for (let amount = 0; amount < dealt.length; amount++) {
-      damageHistogram[amount] += dealt[amount];
-      counts[lost + amount] += dealt[amount];
+    if (known) {
+      const counts = drawCounts(known.chances, count, target.size - 1 - state, rng);
+      for (let step = 0; step < counts.length; step++)
+        if (counts[step] > 0) move(state, state + step, counts[step]);
+      addTally(tally, known.tally, count / iterations);
+      removed += count * meanWoundsLost(target, known.chances, state);
+      yield (share * count) / iterations;
+      continue;
     }
-    addSlain(slainHistogram, dealt, lost, perModel);
+    const sampled = noTally(matchup);
+    for (let left = count; left > 0; left--) {
+      const end = sampleAttack(matchup, state, sampled, rng);
+      move(state, end, 1);
+      removed += woundsLostAt(target, end) - woundsLostAt(target, state);
+      yield share / iterations;
+    }
+    addTally(tally, sampled, 1 / iterations);
   }
+  return { after, losses, dice: diceOf(matchup, tally), removed: removed / iterations };
+}
 
-  const reach = before.reach + matchup.reach;
-  const perWeapon = crowdStages(matchup, before);
-  const stageMeans = totalStages(matchup, perWeapon);
-  const meanDamage = meanOf(damageHistogram) / iterations;
-  const meanSlain = meanOf(slainHistogram) / iterations;
-  const canWaste =
-    solvable || reach > pool || matchup.volleys.some(({ damage }) => damage.highest > 1);
-  return {
-    after: { iterations, counts, reach: Math.min(pool, reach) },
-    result: {
-      attackerId: attacker.id,
-      defenderId: defender.id,
-      meanDamage,
-      meanSlain,
-      wipeChance: (counts[pool] - before.counts[pool]) / iterations,
-      canWipe: limit > 0 && reach >= pool,
-      roi: returnOn(attacker.points, meanSlain, defender),
-      woundRoi: returnOn(attacker.points, meanDamage / perModel, defender),
-      damageHistogram,
-      slainHistogram,
-      stageMeans,
-      weaponStages: perWeapon,
-      wastedDamage: canWaste ? wasted(stageMeans.damage, expectedRemoved / iterations) : 0,
-    },
-  };
+/** Rounds that were played one after another, as one. */
+export function joinRounds(rounds: Round[]): Round {
+  const {
+    after,
+    losses: { target },
+  } = rounds[rounds.length - 1];
+  const losses = noLosses(target, after.mostLost);
+  after.counts.forEach((count, state) => addLoss(losses, 0, state, count));
+  const removed = rounds.reduce((sum, round) => sum + round.removed, 0);
+  return { after, losses, dice: sumOfDice(rounds.map(({ dice }) => dice)), removed };
 }

@@ -1,56 +1,200 @@
 // One random play-through of an attacker, for matchups too large to solve.
-import type { Matchup, Volley } from "./matchup";
-import { drawAmount, drawBinomial, drawCounts, drawDiceTotal } from "./random";
-import { blastGroups, fixedAttacks } from "./rules/attacks";
-import type { Rng } from "./types";
+import { NO_SAVE } from "../models/limits";
+import { type Matchup, mayRerollSave, rerolledRoll } from "./matchup";
+import { drawAmount, drawBinomial, drawCounts, drawTotal } from "./random";
+import { blastGroups } from "./rules/attacks";
+import type { DamageOdds } from "./rules/damage";
+import { amountOf } from "./rules/dice";
+import { type Mortals, mortalsPast } from "./rules/mortals";
+import { chanceToFail } from "./rules/save";
+import { drawWounds } from "./sampleRolls";
+import { lineAt, modelsAliveAt, positionAt, strideOf } from "./states";
+import type { Tally } from "./tally";
+import { NO_PICK, type Target } from "./target";
+import type { Rng, StageMeans } from "./types";
+import { type Volley, deferredOf, openingOf } from "./volley";
 
-interface Unsaved {
-  failed: number;
-  devastating: number;
+const FACES = [0, 1 / 6, 1 / 6, 1 / 6, 1 / 6, 1 / 6, 1 / 6];
+
+interface Play {
+  target: Target;
+  rng: Rng;
+  state: number;
+  pick: number;
+  saveReroll: boolean;
+  damageReroll: boolean;
 }
 
-function drawUnsaved({ attacks, hit, wound, save }: Volley, groups: number, rng: Rng): Unsaved {
-  const made =
-    fixedAttacks(attacks, groups) +
-    drawDiceTotal(attacks.d3s, 3, rng) +
-    drawDiceTotal(attacks.d6s, 6, rng);
-  const criticals = drawBinomial(made, hit.critical, rng);
-  const lethal = hit.lethal ? criticals : 0;
-  let rolling = criticals - lethal;
-  rolling += drawBinomial(made - criticals, hit.plain / (1 - hit.critical), rng);
-  if (hit.extraHits) {
-    const counts = drawCounts(hit.extraHits, criticals, Infinity, rng);
-    for (let extra = 1; extra < counts.length; extra++) rolling += extra * counts[extra];
-  }
-  const devastating = drawBinomial(rolling, wound.devastating, rng);
-  const saveable =
-    lethal + drawBinomial(rolling - devastating, wound.saveable / (1 - wound.devastating), rng);
-  return { failed: drawBinomial(saveable, save.fails, rng), devastating };
+function isDead({ state, target }: Play): boolean {
+  return state === target.size - 1;
 }
 
-/** The wounds removed from a unit that has lost `woundsLost`. */
-export function sampleDamage(matchup: Matchup, woundsLost: number, rng: Rng): number {
-  const { volleys, stratagems, pool, defersMortals } = matchup;
-  const perModel = matchup.defender.woundsPerModel;
-  const groups = blastGroups(matchup.defender, woundsLost);
-  let lost = woundsLost;
-  let mortals = stratagems ? drawAmount(stratagems, rng) : 0;
-  let rerollUnspent = true;
+function drawDamage(play: Play, damage: DamageOdds): number {
+  if (!play.damageReroll) return drawAmount(damage.chances, play.rng);
+  if (play.rng() >= damage.lowRoll)
+    return drawAmount(damage.kept.chances, play.rng, 1 - damage.lowRoll);
+  play.damageReroll = false;
+  return drawAmount(damage.chances, play.rng);
+}
 
-  for (let index = 0; index < volleys.length && lost + mortals < pool; index++) {
-    const { save, damage } = volleys[index];
-    const { failed, devastating } = drawUnsaved(volleys[index], groups, rng);
-    let normal = defersMortals ? failed : failed + devastating;
-    if (rerollUnspent && save.rerollable && failed > 0) {
-      rerollUnspent = false;
-      if (rng() >= save.fails) normal--;
+/** Deals up to `count` unsaved wounds while one line stays current. Gives how many it dealt. */
+function hurtLine(
+  play: Play,
+  count: number,
+  line: number,
+  damage: DamageOdds,
+  stages: StageMeans,
+): number {
+  const { target, pick } = play;
+  const { lineAt: lines, roomAt } = target.order;
+  const stride = strideOf(target, line);
+  let dealt = 0;
+  for (; dealt < count; dealt++) {
+    const position = positionAt(target, play.state, pick);
+    if (lines[position] !== line) break;
+    if (roomAt[position] === 0 && !play.damageReroll) {
+      stages.damage += (count - dealt) * damage.mean;
+      dealt = count;
+      break;
     }
-    for (; normal > 0 && lost + mortals < pool; normal--) {
-      lost += Math.min(drawAmount(damage.chances, rng), perModel - (lost % perModel));
-    }
-    for (let left = defersMortals ? devastating : 0; left > 0 && lost + mortals < pool; left--) {
-      mortals += drawAmount(damage.chances, rng);
+    const amount = drawDamage(play, damage);
+    stages.damage += amount;
+    play.state += (amount < roomAt[position] ? amount : roomAt[position]) * stride;
+  }
+  stages.unsaved += dealt;
+  return dealt;
+}
+
+/** Mortal wounds carry over. Gives how many got past Feel No Pain. */
+function dealMortals(play: Play, count: number, past: number[]): number {
+  const { target, rng } = play;
+  let dealt = 0;
+  for (let left = count; left > 0;) {
+    const position = positionAt(target, play.state, NO_PICK);
+    const line = target.order.lineAt[position];
+    const dead = isDead(play);
+    // This many can't get beyond the line.
+    const batch = dead ? left : Math.min(left, target.lines[line].end - position);
+    const through = drawBinomial(batch, past[line], rng);
+    if (!dead) play.state += through * strideOf(target, line);
+    dealt += through;
+    left -= batch;
+  }
+  return dealt;
+}
+
+function rollLowestFirst(
+  play: Play,
+  dice: number,
+  { defences }: Volley,
+  rerolls: boolean,
+  stages: StageMeans,
+): void {
+  const { target, pick, rng } = play;
+  const showing = drawCounts(FACES, dice, Infinity, rng);
+  const lowest = showing.findIndex((count) => count > 0);
+  const needs = defences[lineAt(target, play.state, pick)].saveOn;
+  if (rerolls && lowest > 0 && lowest < needs && needs < NO_SAVE) {
+    const face = drawAmount(FACES, rng);
+    showing[lowest]--;
+    showing[face] = (showing[face] ?? 0) + 1;
+    play.saveReroll = false;
+  }
+  for (let face = 1; face < showing.length; face++) {
+    for (let left = showing[face] ?? 0; left > 0;) {
+      const line = lineAt(target, play.state, pick);
+      if (face >= defences[line].saveOn) return;
+      left -= hurtLine(play, left, line, defences[line].damage, stages);
     }
   }
-  return Math.min(pool, lost + mortals) - woundsLost;
+}
+
+function rollOneAtATime(
+  play: Play,
+  dice: number,
+  { defences }: Volley,
+  rerolls: boolean,
+  stages: StageMeans,
+): void {
+  const { target, pick, rng } = play;
+  for (let left = dice; left > 0; left--) {
+    const line = lineAt(target, play.state, pick);
+    const { saveOn, damage } = defences[line];
+    const fails = chanceToFail(saveOn);
+    const mayReroll = rerolls && play.saveReroll && saveOn < NO_SAVE;
+    if (!mayReroll && (isDead(play) || (line === defences.length - 1 && pick === NO_PICK))) {
+      hurtLine(play, drawBinomial(left, fails, rng), line, damage, stages);
+      return;
+    }
+    if (rng() >= fails) continue;
+    if (mayReroll) play.saveReroll = false;
+    if (!mayReroll || rng() < fails) hurtLine(play, 1, line, damage, stages);
+  }
+}
+
+function drawMortals({ dice, on, each, most }: Mortals, rng: Rng): number {
+  const { least, chances } = amountOf(each);
+  const successes = drawBinomial(dice, (7 - on) / 6, rng);
+  return Math.min(most, successes * least + drawTotal(chances, successes, rng));
+}
+
+/** Gives what deals the weapon's Devastating damage, if that must wait. */
+function playVolley(
+  play: Play,
+  matchup: Matchup,
+  volley: Volley,
+  metAt: number,
+  stages: StageMeans,
+): (() => void) | null {
+  const { target, rng } = play;
+  const opening = openingOf(volley, play.state, metAt, blastGroups(modelsAliveAt(target, metAt)));
+  const roll = rerolledRoll(matchup, volley);
+  const { saveable, devastating } = drawWounds(volley, opening, roll, stages, rng);
+  play.pick = opening.pick;
+  play.damageReroll = roll === "damage" && volley.defences[0].damage.lowRoll > 0;
+  const rollSaves = volley.scene.ruleset.sortsSaves ? rollLowestFirst : rollOneAtATime;
+  rollSaves(play, saveable, volley, play.saveReroll && mayRerollSave(matchup, volley), stages);
+
+  if (!matchup.defersMortals || devastating === 0) {
+    for (let left = devastating; left > 0;) {
+      const line = lineAt(target, play.state, play.pick);
+      left -= hurtLine(play, left, line, volley.defences[line].devastating, stages);
+    }
+    return null;
+  }
+  const { damage, past } = deferredOf(volley);
+  let left = devastating;
+  let waiting = 0;
+  for (; left > 0 && play.damageReroll; left--) waiting += drawDamage(play, damage);
+  waiting += drawTotal(damage.chances, left, rng);
+  stages.unsaved += devastating;
+  return () => (stages.damage += dealMortals(play, waiting, past));
+}
+
+/** Gives the state that the attack leaves, and adds its dice to `tally`. */
+export function sampleAttack(matchup: Matchup, state: number, tally: Tally, rng: Rng): number {
+  const { scene, waves, saveReroll } = matchup;
+  const play: Play = {
+    target: scene.target,
+    rng,
+    state,
+    pick: NO_PICK,
+    saveReroll,
+    damageReroll: false,
+  };
+  for (const { mortals, volleys } of waves) {
+    for (const each of mortals) {
+      tally.mortals[matchup.mortals.indexOf(each)] += dealMortals(
+        play,
+        drawMortals(each, rng),
+        mortalsPast(scene),
+      );
+    }
+    const metAt = play.state;
+    const waiting = volleys.map((volley) =>
+      playVolley(play, matchup, volley, metAt, tally.weapons[matchup.volleys.indexOf(volley)]),
+    );
+    for (const deal of waiting) deal?.();
+  }
+  return play.state;
 }

@@ -1,55 +1,38 @@
 import { RANGES } from "../models/limits";
 import type { SimConfig } from "../models/simulation";
+import { arm, targetFor } from "./arm";
 import { meanOf } from "./chances";
-import { returnOn, slainFrom } from "./figures";
-import { compileMatchup } from "./matchup";
-import { type Crowd, freshCrowd, playRound } from "./round";
-import { addStages, noStages } from "./stages";
+import { figuresOf, pointsOf } from "./figures";
+import { matchupOf } from "./matchup";
+import { sharePool } from "./pool";
+import { type Round, freshCrowd, joinRounds, playRound } from "./round";
 import { finish } from "./task";
 import type { AttackerInput, DefenderInput, Rng, SimResult, Task } from "./types";
 
 function pick<T extends { id: string }>(ids: string[], profiles: readonly T[]): T[] {
+  const byId = new Map<string, T>();
+  for (let at = profiles.length - 1; at >= 0; at--) byId.set(profiles[at].id, profiles[at]);
   return ids.map((id) => {
-    const profile = profiles.find((candidate) => candidate.id === id);
+    const profile = byId.get(id);
     if (!profile) throw new Error(`No profile has the id "${id}"`);
     return profile;
   });
 }
 
-function combine(
+function resultOf(
+  { after, losses, dice, removed }: Round,
   attackers: AttackerInput[],
-  defender: DefenderInput,
-  parts: SimResult[],
-  start: Crowd,
-  end: Crowd,
+  attackerId: string | null,
 ): SimResult {
-  const perModel = defender.woundsPerModel;
-  const damageHistogram = end.counts.slice(start.reach, end.reach + 1);
-  const slainHistogram = slainFrom(damageHistogram, start.reach, perModel);
-  const meanDamage = meanOf(damageHistogram) / end.iterations;
-  const meanSlain = meanOf(slainHistogram) / end.iterations;
-  const points = attackers.every((attacker) => typeof attacker.points === "number")
-    ? attackers.reduce((sum, attacker) => sum + (attacker.points ?? 0), 0)
-    : null;
-  const pool = end.counts.length - 1;
-  const stageMeans = noStages();
-  for (const part of parts) addStages(stageMeans, part.stageMeans, 1);
-  return {
-    attackerId: null,
+  const { defender, pool } = losses.target;
+  const reachesEnd = after.mostLost >= pool && dice.stageMeans.damage > 0;
+  const basis = { whole: after.iterations, dice, points: pointsOf(attackers), reachesEnd, removed };
+  return Object.assign(figuresOf(losses, basis), {
+    attackerId,
     defenderId: defender.id,
-    meanDamage,
-    meanSlain,
-    wipeChance: (end.counts[pool] - start.counts[pool]) / end.iterations,
-    canWipe: parts.some((part) => part.canWipe),
-    roi: returnOn(points, meanSlain, defender),
-    woundRoi: returnOn(points, meanDamage / perModel, defender),
-    damageHistogram,
-    slainHistogram,
-    stageMeans,
-    weaponStages: [],
-    wastedDamage: parts.reduce((sum, part) => sum + part.wastedDamage, 0),
-    shares: parts.map((part) => part.meanDamage),
-  };
+    damageHistogram: losses.damage,
+    slainHistogram: losses.slain,
+  });
 }
 
 /** `simulate` as a task. Pausing draws no numbers, so it can't change the results. */
@@ -68,24 +51,33 @@ export function* simulateInSteps(
   const targets = pick(config.defenderIds, defenders);
   const results: SimResult[] = [];
   if (team.length === 0) return results;
-  const share = 1 / (targets.length * (sharedPool ? team.length : 2 * team.length - 1));
+  const share =
+    1 / (targets.length * (sharedPool ? team.length : 2 * team.length - (team.length > 1 ? 0 : 1)));
+  const fresh = freshCrowd(iterations);
 
   for (const defender of targets) {
-    const parts: SimResult[] = [];
-    let start: Crowd | undefined;
-    let crowd: Crowd | undefined;
+    const target = targetFor(config, team, defender);
+    const inPool = sharePool(config, team, target);
+    const rounds: Round[] = [];
+    let crowd = fresh;
     for (const attacker of team) {
-      const matchup = compileMatchup(config, attacker, defender);
-      start ??= freshCrowd(matchup, iterations);
-      const shared = yield* playRound(matchup, attacker, crowd ?? start, rng, share);
-      const shown =
-        sharedPool || !crowd ? shared : yield* playRound(matchup, attacker, start, rng, share);
+      const armament = arm(config, attacker, target);
+      const matchup = inPool(armament);
+      const shared = yield* playRound(matchup, crowd, rng, share);
+      let shown = shared;
+      if (!sharedPool && team.length > 1) {
+        const alone = matchupOf(armament, armament.scene.situation);
+        // The first attacker meets a fresh unit anyway, unless the save re-roll is held for another.
+        if (crowd === fresh && alone.saveReroll === matchup.saveReroll) yield share;
+        else shown = yield* playRound(alone, fresh, rng, share);
+      }
       crowd = shared.after;
-      parts.push(shared.result);
-      results.push(shown.result);
+      rounds.push(shared);
+      results.push(resultOf(shown, [attacker], attacker.id));
     }
-    if (start && crowd && team.length > 1) {
-      results.push(combine(team, defender, parts, start, crowd));
+    if (team.length > 1) {
+      const shares = rounds.map(({ losses }) => meanOf(losses.damage) / iterations);
+      results.push({ ...resultOf(joinRounds(rounds), team, null), shares });
     }
   }
   return results;

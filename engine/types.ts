@@ -1,14 +1,32 @@
-import type { Attacker, Defender } from "../models/profile";
+import type { Ability } from "../models/ability";
+import type { Attacker, Defender, Group } from "../models/profile";
+import type { Phase, Situation } from "../models/simulation";
 import type { Weapon, WeaponRules } from "../models/weapon";
 
-type WithOptional<T, K extends keyof T> = Omit<T, K> & Partial<Pick<T, K>>;
+type Needing<T, K extends keyof T> = Pick<T, K> & Partial<T>;
 
 // The engine takes stored profiles as they are, and plainer objects without the optional fields.
-export type WeaponInput = WithOptional<Omit<Weapon, "rules">, "kind" | "count" | "enabled"> & {
-  rules: Partial<WeaponRules>;
+export type WeaponInput = Needing<
+  Omit<Weapon, "rules">,
+  "id" | "name" | "attacks" | "skill" | "strength" | "ap" | "damage"
+> & { rules: Partial<WeaponRules> };
+
+export type AbilityInput = Needing<Ability, "name">;
+
+type Body = "name" | "models" | "toughness";
+export type GroupInput = Needing<Group, Body | "save" | "woundsPerModel">;
+
+export type AttackerInput = Needing<Omit<Attacker, "weapons" | "abilities">, "id" | Body> & {
+  weapons: WeaponInput[];
+  abilities?: AbilityInput[];
+  /** This attacker's own circumstances, laid key by key over those that all attackers share. */
+  situation?: Situation;
 };
-export type AttackerInput = Omit<Attacker, "weapons"> & { weapons: WeaponInput[] };
-export type DefenderInput = WithOptional<Defender, "minusOneToHit" | "minusOneToWound">;
+
+export type DefenderInput = Needing<
+  Omit<Defender, "groups" | "abilities">,
+  "id" | Body | "save" | "woundsPerModel"
+> & { groups?: GroupInput[]; abilities?: AbilityInput[] };
 
 /** Chances, or counts of iterations, indexed by amount. */
 export type Chances = number[];
@@ -26,6 +44,19 @@ export interface StageMeans {
   damage: number;
 }
 
+/** Mortal wounds that come from no weapon: their mean after Feel No Pain, before overkill. */
+export interface MortalDamage {
+  source: "grenade" | "tankShock" | "ability";
+  /** The ability's name, or the stratagem's in this rule set. */
+  name: string;
+  mean: number;
+}
+
+export interface GroupLosses {
+  meanSlain: number;
+  wipeChance: number;
+}
+
 export interface Figures {
   meanDamage: number;
   meanSlain: number;
@@ -33,11 +64,18 @@ export interface Figures {
   /** False only when no roll of the dice could wipe the unit. */
   canWipe: boolean;
   roi: number | null;
-  /** As `roi`, counting each wound as its share of the unit's points. */
+  /** As `roi`, counting each wound as its share of its model's points. */
   woundRoi: number | null;
+  /** The points removed, counting wounds; null when the defender has no points. */
+  woundPoints: number | null;
+  /** For a mixed unit: each stat line's losses, the defender's own first. */
+  groups?: GroupLosses[];
+  /** The phase that was played, which settles "stronger". Null for several attackers. */
+  phase: Phase | null;
   stageMeans: StageMeans;
-  /** The stages of each attacking weapon, in order. Empty in a combined result. */
+  /** The stages of each attacking weapon, in order. Empty for several attackers. */
   weaponStages: StageMeans[];
+  mortalDamage: MortalDamage[];
   /** Mean damage lost to overkill. */
   wastedDamage: number;
 }

@@ -1,7 +1,8 @@
 import type { Effects } from "./rules";
 
 export type Ruleset = "classic" | "eleventh";
-export type Phase = "all" | "shooting" | "melee";
+/** "stronger" plays whichever of shooting and melee removes more wounds from the target. */
+export type Phase = "all" | "shooting" | "melee" | "stronger";
 
 /** Effects on every weapon, as an aura or a stratagem would give. */
 export type Boosts = Omit<Effects, "mortalWounds">;

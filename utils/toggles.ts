@@ -38,6 +38,7 @@ export const PHASE_NAMES: Record<Phase, string> = {
   shooting: "Shooting",
   melee: "Melee",
   all: "All weapons",
+  stronger: "Stronger phase",
 };
 
 export const RULESET_NAMES: Record<Ruleset, string> = {

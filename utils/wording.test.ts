@@ -2,8 +2,9 @@ import { adviseReroll, explain, finish, solve } from "../engine";
 import { sampleProfiles } from "../models/samples";
 import { rulesSchema } from "../models/weapon";
 import { makeAttacker, makeDefender } from "../testing/profiles";
+import { describeAdvice, weaponLabel } from "./adviceWording";
 import { formatChance, formatChange, formatMean, formatRoi } from "./format";
-import { describeAdvice, summarize } from "./resultWording";
+import { summarize } from "./resultWording";
 import { describeNote } from "./ruleWording";
 import { DEFENCES, defenderLine, ruleTitles, weaponLine } from "./statLines";
 
@@ -40,7 +41,13 @@ test("stats read as players write them", () => {
 const anti = { anti: [{ keyword: "vehicle", threshold: 4 }] };
 test.each([
   [{ rules: anti }, {}, {}, "Anti-Vehicle 4+: target lacks VEHICLE"],
-  [{ rules: anti }, { keywords: ["Vehicle"] }, {}, "Anti-Vehicle 4+: critical wounds on 4+"],
+  [
+    { strength: 3, rules: anti },
+    { keywords: ["Vehicle"] },
+    {},
+    "Anti-Vehicle 4+: critical wounds on 4+",
+  ],
+  [{ rules: anti }, { keywords: ["Vehicle"] }, {}, "Anti-Vehicle 4+: changes no roll here"],
   [{}, { save: 3 }, { inCover: true }, "Cover: no effect on 3+ against AP 0"],
   [{}, { save: 4 }, { inCover: true }, "Cover: +1 to the armour save"],
   [{}, { save: 4 }, { inCover: true, ruleset: "eleventh" }, "Cover: skill worsens by 1"],
@@ -57,7 +64,46 @@ test.each([
     { rules: { hitMod: 1, heavy: true } },
     {},
     { stationary: true },
-    "Hit modifiers: +2 is capped at ±1",
+    "+1 to hit: the roll is already 2+",
+  ],
+  [{ rules: { blast: true } }, { models: 6 }, {}, "Blast: +1 attack for every 5 models"],
+  [{ skill: 2 }, {}, { boosts: { hitMod: 1 } }, "+1 to hit: the roll is already 2+"],
+  [
+    { ap: 2 },
+    { save: 3, invuln: 4 },
+    { boosts: { apMod: 1 } },
+    "Better AP: the invulnerable save is as good",
+  ],
+  [{}, { save: 5, invuln: 4 }, { inCover: true }, "Invulnerable 4++: better than the armour save"],
+  [{}, { save: 5, invuln: 4 }, { inCover: true }, "Cover: the invulnerable save is as good"],
+  [
+    { rules: { ignoresCover: true } },
+    { save: 5 },
+    { inCover: true },
+    "Ignores Cover: the target gets no cover",
+  ],
+  [
+    {},
+    { abilities: [{ name: "Warlord's aura", effects: { woundMod: 1 } }] },
+    {},
+    "+1 to wound: from Warlord's aura",
+  ],
+  [
+    {},
+    {
+      keywords: ["Vehicle"],
+      abilities: [
+        { name: "Hunter", against: "non-Monster/Vehicle", effects: { lethalHits: true } },
+      ],
+    },
+    {},
+    "Lethal Hits (Hunter): target is MONSTER or VEHICLE",
+  ],
+  [
+    { rules: { lethalHits: true } },
+    {},
+    { boosts: { lethalHits: true } },
+    "Lethal Hits: one as good applies already",
   ],
   [{ rules: { melta: 2 } }, {}, {}, "Melta 2: not at half range"],
   [{}, {}, { cpSaveReroll: true }, "Save re-roll: no save is possible"],
@@ -86,6 +132,16 @@ test.each([
   expect(describeAdvice(finish(adviseReroll({}, makeAttacker(), makeDefender(defender))))).toBe(
     sentence,
   );
+});
+
+test("weapons with one name are told apart", () => {
+  const labels = (...weapons) => {
+    const all = makeAttacker(weapons).weapons;
+    return all.map((weapon) => weaponLabel(weapon, all));
+  };
+  expect(labels({}, { name: "Knife" })).toEqual(["Rifle", "Knife"]);
+  expect(labels({}, { skill: 2 })).toEqual(["Rifle (3+)", "Rifle (2+)"]);
+  expect(labels({}, {})).toEqual(["Rifle (no. 1)", "Rifle (no. 2)"]);
 });
 
 test("the samples between them show every rule", () => {

@@ -1,56 +1,41 @@
-import type { Notes } from "../notes";
+import type { Rules } from "../../models/rules";
+import { convolve } from "../chances";
+import type { Scene } from "../effects";
 import type { WeaponInput } from "../types";
-import { type Context, diceOf } from "./context";
+import { type Amount, amount, amountOf } from "./dice";
 
-/** The attacks of all copies of a weapon together. */
 export interface AttackOdds {
   copies: number;
-  fixed: number;
-  d3s: number;
-  d6s: number;
+  /** The attacks of one copy. */
+  each: Amount;
+  /** What all copies together add for each Blast group. */
   perBlastGroup: number;
 }
 
 /** Blast adds attacks for each full group of five models. */
-export function blastGroups(defender: Context["defender"], woundsLost: number): number {
-  return Math.floor((defender.models - Math.floor(woundsLost / defender.woundsPerModel)) / 5);
+export function blastGroups(models: number): number {
+  return Math.floor(models / 5);
 }
 
-function addDice(odds: AttackOdds, text: string): void {
-  const dice = diceOf(text);
-  odds.fixed += odds.copies * dice.flat;
-  if (dice.sides === 3) odds.d3s += odds.copies * dice.count;
-  else odds.d6s += odds.copies * dice.count;
+function changed({ least, chances }: Amount, change: number): Amount {
+  const belowOne = Math.min(1 - least - change, chances.length - 1);
+  if (belowOne < 0) return amount(least + change, chances);
+  const one = chances.slice(0, belowOne + 1).reduce((sum, chance) => sum + chance);
+  return amount(1, [one, ...chances.slice(belowOne + 1)]);
 }
 
-export function attackOdds(
-  weapon: WeaponInput,
-  models: number,
-  groups: number,
-  context: Context,
-  notes: Notes,
-): AttackOdds {
-  const { blast, blastAttacks = 1, rapidFire } = weapon.rules;
-  const copies = weapon.count ?? models;
-  const odds = { copies, fixed: 0, d3s: 0, d6s: 0, perBlastGroup: 0 };
-  addDice(odds, weapon.attacks);
-  if (blast) {
-    odds.perBlastGroup = copies * blastAttacks;
-    notes?.push({ rule: "blast", value: blastAttacks, skipped: groups ? null : "smallUnit" });
+export function attackOdds(weapon: WeaponInput, rules: Rules, scene: Scene): AttackOdds {
+  const copies = weapon.count ?? scene.attacker.models;
+  let each = amountOf(weapon.attacks);
+  if (rules.attacksMod !== 0) each = changed(each, rules.attacksMod);
+  if (rules.rapidFire && scene.situation.halfRange) {
+    const extra = amountOf(rules.rapidFire);
+    each = amount(each.least + extra.least, convolve(each.chances, extra.chances));
   }
-  if (rapidFire) {
-    const { halfRange } = context.situation;
-    if (halfRange) addDice(odds, rapidFire);
-    notes?.push({
-      rule: "rapidFire",
-      value: rapidFire,
-      skipped: halfRange ? null : "notHalfRange",
-    });
-  }
-  return odds;
+  return { copies, each, perBlastGroup: rules.blast ? copies * rules.blastAttacks : 0 };
 }
 
 /** The attacks that are made whatever the dice show. */
-export function fixedAttacks(odds: AttackOdds, groups: number): number {
-  return odds.fixed + odds.perBlastGroup * groups;
+export function fixedAttacks({ copies, each, perBlastGroup }: AttackOdds, groups: number): number {
+  return copies * each.least + perBlastGroup * groups;
 }

@@ -1,53 +1,102 @@
-import { atLeast, diceChances, meanOf, thin, zeros } from "../chances";
-import type { Notes } from "../notes";
+import { RULES, type Rules } from "../../models/rules";
+import { atLeast, meanOf, thin, zeros } from "../chances";
+import type { Scene } from "../effects";
+import type { Line } from "../target";
 import type { Chances, WeaponInput } from "../types";
-import { type Context, chancePastFnp, diceOf } from "./context";
+import { amountOf, remember } from "./dice";
 
-/** The damage of one unsaved wound, after reductions and Feel No Pain. */
-export interface DamageOdds {
+/** What one die does to the model that takes it. The chances can add up to less than 1. */
+export interface Harm {
   chances: Chances;
   atLeast: Chances;
   lowest: number;
   highest: number;
   mean: number;
+  /** The chance that the die counts as an unsaved wound. */
+  unsaved: number;
 }
 
-function reduce(rolled: number, melta: number, { defender, ruleset }: Context): number {
-  let damage = rolled + melta;
-  if (defender.halfDamage) {
-    damage = ruleset.halvesMelta ? Math.ceil(damage / 2) : Math.ceil(rolled / 2) + melta;
-  }
-  return defender.minusOneDamage && damage > 1 ? damage - 1 : damage;
+/** The damage of one unsaved wound, after reductions and Feel No Pain. */
+export interface DamageOdds extends Harm {
+  /** The chance of a roll that a command point would re-roll, and the part of the harm without. */
+  lowRoll: number;
+  kept: Harm;
 }
 
-export function damageOdds(weapon: WeaponInput, context: Context, notes: Notes): DamageOdds {
-  const { fnp, halfDamage, minusOneDamage } = context.defender;
-  const { halfRange } = context.situation;
-  const melta = halfRange ? (weapon.rules.melta ?? 0) : 0;
-  const { count, sides, flat } = diceOf(weapon.damage);
-  const rolls = diceChances(count, sides);
-  const bestRoll = rolls.length - 1 + flat;
-  const highest = reduce(bestRoll, melta, context);
-
-  let chances = zeros(highest + 1);
-  for (let roll = count; roll < rolls.length; roll++) {
-    chances[reduce(roll + flat, melta, context)] += rolls[roll];
-  }
-  if (fnp) chances = thin(chances, chancePastFnp(fnp));
-
-  if (notes) {
-    const skipped = bestRoll + melta === 1 ? "damageIsOne" : null;
-    const value = weapon.rules.melta;
-    if (value) notes.push({ rule: "melta", value, skipped: halfRange ? null : "notHalfRange" });
-    if (halfDamage) notes.push({ rule: "halfDamage", skipped });
-    if (minusOneDamage) notes.push({ rule: "minusOneDamage", skipped });
-    if (fnp) notes.push({ rule: "fnp", value: fnp, skipped: null });
-  }
+export function harmOf(chances: Chances, unsaved: number): Harm {
+  const lowest = Math.max(
+    0,
+    chances.findIndex((chance) => chance > 0),
+  );
   return {
     chances,
     atLeast: atLeast(chances),
-    lowest: fnp ? 0 : reduce(count + flat, melta, context),
-    highest,
+    lowest,
+    highest: chances.length - 1,
     mean: meanOf(chances),
+    unsaved,
   };
+}
+
+/** The chance that a wound gets past Feel No Pain. */
+export function chancePastFnp(rules: Rules, line: Line, mortal: boolean): number {
+  if (line.fnp === null && rules.fnp === null && rules.mortalFnp === null) return 1;
+  const ordinary = RULES.fnp.combine(line.fnp, rules.fnp);
+  const fnp = mortal ? RULES.fnp.combine(ordinary, rules.mortalFnp) : ordinary;
+  return fnp === null ? 1 : (fnp - 1) / 6;
+}
+
+function reduce(rolled: number, extra: number, rules: Rules, { ruleset }: Scene): number {
+  let damage = rolled + extra;
+  if (rules.halfDamage)
+    damage = ruleset.halvesMelta ? Math.ceil(damage / 2) : Math.ceil(rolled / 2) + extra;
+  return rules.minusOneDamage && damage > 1 ? damage - 1 : damage;
+}
+
+function workOut(
+  weapon: WeaponInput,
+  extra: number,
+  past: number,
+  rules: Rules,
+  scene: Scene,
+): DamageOdds {
+  const { least, chances: rolls } = amountOf(weapon.damage);
+  const harmFrom = (weights: Chances, unsaved: number): Harm => {
+    const chances = zeros(reduce(least + rolls.length - 1, extra, rules, scene) + 1);
+    weights.forEach(
+      (weight, roll) => (chances[reduce(least + roll, extra, rules, scene)] += weight),
+    );
+    return harmOf(past < 1 ? thin(chances, past) : chances, unsaved);
+  };
+  // Dice totals are symmetrical, so the mean is the middle one.
+  const high = rolls.map((chance, roll) => (2 * roll < rolls.length - 1 ? 0 : chance));
+  const lowRoll = rolls.reduce((sum, chance, roll) => sum + chance - high[roll], 0);
+  if (!rules.rerollDamage)
+    return { ...harmFrom(rolls, 1), lowRoll, kept: harmFrom(high, 1 - lowRoll) };
+  const rerolled = harmFrom(
+    rolls.map((chance, roll) => high[roll] + lowRoll * chance),
+    1,
+  );
+  return { ...rerolled, lowRoll: 0, kept: rerolled };
+}
+
+const KNOWN = new Map<string, DamageOdds>();
+
+/** Equal odds are the same object. `past` is the chance that a wound gets past Feel No Pain. */
+export function damageOdds(
+  weapon: WeaponInput,
+  rules: Rules,
+  past: number,
+  scene: Scene,
+): DamageOdds {
+  const extra = rules.damageMod + (scene.situation.halfRange ? rules.melta : 0);
+  const halving = rules.halfDamage ? (scene.ruleset.halvesMelta ? 1 : 2) : 0;
+  const changes =
+    extra * 128 +
+    Math.round(6 - 6 * past) * 16 +
+    halving * 4 +
+    +rules.minusOneDamage * 2 +
+    +rules.rerollDamage;
+  const key = changes === 0 ? weapon.damage : `${weapon.damage} ${changes}`;
+  return KNOWN.get(key) ?? remember(KNOWN, key, workOut(weapon, extra, past, rules, scene));
 }

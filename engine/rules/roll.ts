@@ -1,13 +1,22 @@
 // What hit and wound rolls share. Every outcome is a threshold on the natural die.
 import type { Reroll } from "../../models/ruleValues";
 
-const REROLL_RANK: Record<Reroll, number> = { none: 0, ones: 1, failed: 2, nonCritical: 3 };
-
-export function strongerReroll(own: Reroll = "none", other: Reroll = "none"): Reroll {
-  return own !== other && REROLL_RANK[other] > REROLL_RANK[own] ? other : own;
+export interface RollOdds {
+  /** The lowest natural roll that succeeds, and the lowest that is critical. */
+  needs: number;
+  criticalOn: number;
+  /** The chances, with any re-roll, of a success that is not critical and of one that is. */
+  plain: number;
+  critical: number;
+  /** The chance of a failure that no rule re-rolls, so that a command point could. */
+  spare: number;
 }
 
-/** The lowest natural roll that succeeds: a 1 never does and a critical always does. */
+export function capModifier(total: number): number {
+  return total > 1 ? 1 : total < -1 ? -1 : total;
+}
+
+/** A 1 never succeeds and a critical always does. */
 export function lowestSuccess(target: number, criticalOn: number): number {
   return target < 2 ? 2 : target > criticalOn ? criticalOn : target;
 }
@@ -18,7 +27,17 @@ export function lowestKept(reroll: Reroll, failsBelow: number, criticalOn: numbe
   return reroll === "ones" ? 2 : reroll === "failed" ? failsBelow : criticalOn;
 }
 
-/** The chance that the die shows `face` or more once any re-roll is made. */
-export function chanceOfAtLeast(face: number, kept: number): number {
+function chanceOfAtLeast(face: number, kept: number): number {
   return (6 * (7 - (face > kept ? face : kept)) + (kept - 1) * (7 - face)) / 36;
+}
+
+export function rollOdds(needs: number, criticalOn: number, kept: number): RollOdds {
+  const critical = chanceOfAtLeast(criticalOn, kept);
+  const plain = chanceOfAtLeast(needs, kept) - critical;
+  return { needs, criticalOn, plain, critical, spare: needs > kept ? (needs - kept) / 6 : 0 };
+}
+
+/** The die that a command point rolls, which can't be rolled a third time. */
+export function secondRoll({ needs, criticalOn }: RollOdds): RollOdds {
+  return rollOdds(needs, criticalOn, 1);
 }

@@ -1,64 +1,30 @@
 import { NO_SAVE } from "../../models/limits";
-import type { Notes } from "../notes";
+import { RULES, type Rules } from "../../models/rules";
+import type { Scene } from "../effects";
+import type { Line } from "../target";
 import type { WeaponInput } from "../types";
-import { type Context, coverBypass } from "./context";
 
-export interface SaveOdds {
-  /** The natural roll needed; null when no save can pass. */
-  needs: number | null;
-  invulnerable: boolean;
-  fails: number;
-  /** Whether the command point, if still unspent, re-rolls this weapon's first failed save. */
-  rerollable: boolean;
-}
-
-function armourSave(weapon: WeaponInput, context: Context, notes: Notes): number {
-  const { save, invuln } = context.defender;
-  const { apMod = 0 } = context.boosts;
-  const ap = weapon.ap + apMod > 0 ? weapon.ap + apMod : 0;
-  const armour = save + ap;
-  if (apMod) {
-    notes?.push({ rule: "apBoost", value: apMod, skipped: ap === weapon.ap ? "apIsZero" : null });
-  }
-  if (!context.situation.inCover || context.ruleset.coverAffects !== "save") return armour;
-
-  const skipped = coverBypass(weapon, context) ?? (save <= 3 && ap === 0 ? "goodArmour" : null);
-  const outdone = invuln && invuln < armour ? "invulnAsGood" : armour > NO_SAVE ? "noSave" : null;
-  notes?.push({ rule: "coverSave", value: save, skipped: skipped ?? outdone });
-  return skipped ? armour : armour - 1;
-}
-
-/** `heldBack` is set when the command-point re-roll waits for another weapon. */
-export function saveOdds(
+/** The natural roll that the armour save needs, which can be past `NO_SAVE`. */
+export function armourRoll(
   weapon: WeaponInput,
-  heldBack: boolean,
-  context: Context,
-  notes: Notes,
-): SaveOdds {
-  const { invuln } = context.defender;
-  const { cpSaveReroll = false } = context.situation;
-  const armour = armourSave(weapon, context, notes);
-  const invulnerable = !!invuln && invuln < armour;
-  const best = invulnerable ? invuln : armour;
-  const possible = best < NO_SAVE;
+  rules: Rules,
+  inCover: boolean,
+  line: Line,
+  { ruleset }: Scene,
+): number {
+  const changed = line.save - rules.saveMod;
+  const save = changed < 2 ? 2 : changed > NO_SAVE ? NO_SAVE : changed;
+  const ap = weapon.ap + rules.apMod > 0 ? weapon.ap + rules.apMod : 0;
+  const covered = inCover && ruleset.coverAffects === "save" && (save > 3 || ap > 0);
+  return covered ? save + ap - 1 : save + ap;
+}
 
-  if (notes) {
-    if (weapon.rules.ignoresCover || context.boosts.ignoresCover) {
-      const bypass = coverBypass(weapon, context);
-      notes.push({ rule: "ignoresCover", skipped: bypass === "coverIgnored" ? null : bypass });
-    }
-    if (invuln) {
-      notes.push({ rule: "invuln", value: invuln, skipped: invulnerable ? null : "armourAsGood" });
-    }
-    if (cpSaveReroll) {
-      const skipped = !possible ? "noSave" : heldBack ? "heldBack" : null;
-      notes.push({ rule: "saveReroll", skipped });
-    }
-  }
-  return {
-    needs: possible ? best : null,
-    invulnerable,
-    fails: possible ? (best - 1) / 6 : 1,
-    rerollable: cpSaveReroll && possible && !heldBack,
-  };
+/** The natural roll that the better save needs; `NO_SAVE` when none can pass. */
+export function saveRoll(armour: number, rules: Rules, line: Line): number {
+  const invuln = RULES.invuln.combine(line.invuln, rules.invuln) ?? NO_SAVE;
+  return armour < invuln ? armour : invuln;
+}
+
+export function chanceToFail(saveOn: number): number {
+  return (saveOn - 1) / 6;
 }

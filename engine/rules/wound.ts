@@ -1,17 +1,10 @@
-import { nameKey } from "../../models/names";
-import type { Notes } from "../notes";
+import { passesTest } from "../../models/keywordTest";
+import { RULES, type Rules } from "../../models/rules";
+import { ROUNDING } from "../chances";
+import type { Scene } from "../effects";
+import { keywordKeys } from "../target";
 import type { WeaponInput } from "../types";
-import type { Context } from "./context";
-import { WOUND_MODIFIERS, rollModifier } from "./modifiers";
-import { chanceOfAtLeast, lowestKept, lowestSuccess, strongerReroll } from "./roll";
-
-export interface WoundOdds {
-  /** The natural roll needed. */
-  needs: number;
-  /** The chance of a wound that may be saved. */
-  saveable: number;
-  devastating: number;
-}
+import { type RollOdds, capModifier, lowestKept, lowestSuccess, rollOdds } from "./roll";
 
 function woundTarget(strength: number, toughness: number): number {
   if (strength > toughness) return strength >= 2 * toughness ? 2 : 3;
@@ -19,54 +12,54 @@ function woundTarget(strength: number, toughness: number): number {
   return 4;
 }
 
-function criticalWoundOn(weapon: WeaponInput, context: Context, notes: Notes): number {
-  const { anti } = weapon.rules;
-  if (!anti?.length) return 6;
-  const keywords = context.defender.keywords.map(nameKey);
-  const matching = anti.filter((rule) => keywords.includes(nameKey(rule.keyword)));
-  const lowest = Math.min(6, ...matching.map((rule) => rule.threshold));
-  notes?.push(
-    ...anti.map((rule) => ({
-      rule: "anti" as const,
-      keyword: rule.keyword,
-      value: rule.threshold,
-      skipped: !matching.includes(rule)
-        ? ("lacksKeyword" as const)
-        : rule.threshold > lowest
-          ? ("betterAnti" as const)
-          : null,
-    })),
-  );
+function criticalWoundOn({ anti, criticalWoundOn: granted }: Rules, { target }: Scene): number {
+  let lowest = granted;
+  for (let at = 0; at < anti.length; at++) {
+    const { keyword, threshold } = anti[at];
+    if (threshold < lowest && passesTest(keyword, keywordKeys(target))) lowest = threshold;
+  }
   return lowest;
 }
 
-export function woundOdds(weapon: WeaponInput, context: Context, notes: Notes): WoundOdds {
-  const { rules } = weapon;
-  const { boosts } = context;
-  const target = woundTarget(weapon.strength, context.defender.toughness);
-  const modifier = rollModifier(WOUND_MODIFIERS, weapon, context, notes);
-  const criticalOn = criticalWoundOn(weapon, context, notes);
-  const granted = strongerReroll(rules.rerollWounds, boosts.rerollWounds);
-  const reroll = rules.twinLinked ? strongerReroll("failed", granted) : granted;
-  const isDevastating = rules.devastatingWounds || boosts.devastatingWounds;
+export function woundOdds(
+  weapon: WeaponInput,
+  rules: Rules,
+  unitToughness: number,
+  scene: Scene,
+): RollOdds {
+  const strength = Math.max(1, weapon.strength + rules.strengthMod);
+  const toughness = Math.max(1, unitToughness + rules.toughnessMod);
+  let modifier = rules.woundMod;
+  if (rules.lance && scene.situation.charged) modifier++;
+  if (rules.minusOneToWound) modifier--;
+  if (rules.minusOneToWoundIfStronger && strength > toughness) modifier--;
 
-  if (notes) {
-    if (rules.twinLinked) {
-      notes.push({ rule: "twinLinked", skipped: reroll === "failed" ? null : "strongerReroll" });
-    }
-    if (granted !== "none") {
-      const skipped = reroll === granted ? null : "strongerReroll";
-      notes.push({ rule: "rerollWounds", value: granted, skipped });
-    }
-    if (isDevastating) {
-      const { devastatingCarriesOver } = context.ruleset;
-      const rule = devastatingCarriesOver ? "devastatingMortal" : "devastatingSingle";
-      notes.push({ rule, skipped: null });
-    }
-  }
+  const criticalOn = criticalWoundOn(rules, scene);
+  const needs = lowestSuccess(woundTarget(strength, toughness) - capModifier(modifier), criticalOn);
+  const reroll = rules.twinLinked
+    ? RULES.rerollWounds.combine(rules.rerollWounds, "failed")
+    : rules.rerollWounds;
+  return rollOdds(needs, criticalOn, lowestKept(reroll, needs, criticalOn));
+}
 
-  const needs = lowestSuccess(target - modifier, criticalOn);
-  const kept = lowestKept(reroll, needs, criticalOn);
-  const devastating = isDevastating ? chanceOfAtLeast(criticalOn, kept) : 0;
-  return { needs, saveable: chanceOfAtLeast(needs, kept) - devastating, devastating };
+/** The chance that a wound roll gives a wound that skips the save. */
+export function devastatingChance(wound: RollOdds, rules: Rules): number {
+  return rules.devastatingWounds ? wound.critical : 0;
+}
+
+/** The chance that a wound roll gives a wound that may be saved. */
+export function saveableChance(wound: RollOdds, rules: Rules): number {
+  return rules.devastatingWounds ? wound.plain : wound.plain + wound.critical;
+}
+
+/** Whether critical hits wound without a roll, against a save that fails with chance `fails`. */
+export function takesLethal(
+  rules: Rules,
+  wound: RollOdds,
+  fails: number,
+  { ruleset }: Scene,
+): boolean {
+  if (!rules.lethalHits || rules.autoHits) return false;
+  const byRolling = saveableChance(wound, rules) * fails + devastatingChance(wound, rules);
+  return !ruleset.lethalIsOptional || byRolling <= fails + ROUNDING;
 }

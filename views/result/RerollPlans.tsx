@@ -8,8 +8,8 @@ import { type RerollAdvice, type Solution, adviseReroll } from "../../engine";
 import type { Duel } from "../../models/game";
 import type { Situation } from "../../models/simulation";
 import { useTask } from "../../state/useTask";
+import { describeAdvice, planName } from "../../utils/adviceWording";
 import { formatMean, formatWipe } from "../../utils/format";
-import { describeAdvice, planName } from "../../utils/resultWording";
 
 export type RerollChoice = Required<Pick<Situation, "cpSaveReroll" | "rerollWeaponId">>;
 
@@ -32,7 +32,7 @@ interface RerollPlansProps {
 export function RerollPlans({ duel, onChoose }: RerollPlansProps): ReactNode {
   const advice = useAdvice(duel);
   if (!advice) return <Text tone="muted">Working it out…</Text>;
-  const { without, plans, best, negligible } = advice;
+  const { without, plans, best, decisive, measure, exact } = advice;
   const { cpSaveReroll, rerollWeaponId } = duel.situation;
   const inUse = cpSaveReroll
     ? (plans.find((plan) => plan.weapon?.id === rerollWeaponId) ?? plans[0])
@@ -53,14 +53,14 @@ export function RerollPlans({ duel, onChoose }: RerollPlansProps): ReactNode {
             {plans.map((plan) => (
               <ListRow
                 key={plan.weapon?.id ?? "first"}
-                title={planName(plan)}
+                title={planName(plan, advice)}
                 subtitle={figures(plan.outcome)}
                 checked={plan === inUse}
                 onPress={() =>
                   onChoose({ cpSaveReroll: true, rerollWeaponId: plan.weapon?.id ?? null })
                 }
               >
-                {plan === best && plans.length > 1 && !negligible && (
+                {plan === best && decisive && (
                   <Text bold tone="accentText">
                     Best
                   </Text>
@@ -69,7 +69,7 @@ export function RerollPlans({ duel, onChoose }: RerollPlansProps): ReactNode {
             ))}
           </Group>
           <Text size="caption" tone="muted">
-            {`Tap a line to use it.${plans.length > 1 ? " The best loses the defender the fewest wounds." : ""}${without.exact ? "" : " These are estimates."}`}
+            {`Tap a line to use it.${plans.length > 1 ? ` The best is judged by ${measure === "wipe" ? "the wipe chance" : "wounds"}.` : ""}${exact ? "" : " These are estimates."}`}
           </Text>
         </>
       )}

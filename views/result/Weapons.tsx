@@ -46,7 +46,8 @@ interface WeaponPartProps {
 }
 
 function WeaponPart({ explanation, stages }: WeaponPartProps): ReactNode {
-  const { weapon, copies, hitsOn, woundsOn, savesOn, invulnerable, notes } = explanation;
+  const { weapon, copies, hitsOn, woundsOn, savesOn, invulnerable, chosenOver, notes } =
+    explanation;
   const chain = [
     `${formatMean(stages.attacks)} attacks`,
     `${formatMean(stages.hits)} hits`,
@@ -59,6 +60,12 @@ function WeaponPart({ explanation, stages }: WeaponPartProps): ReactNode {
       <Text size="caption" tone="muted">
         {weaponLine(weapon)}
       </Text>
+      {chosenOver.length > 0 && (
+        <Text
+          size="caption"
+          tone="muted"
+        >{`Chosen over ${chosenOver.map(({ name }) => name).join(", ")}`}</Text>
+      )}
       <FigureRow
         figures={[
           ["To hit", hitsOn === null ? "Auto" : formatRoll(hitsOn)],
@@ -78,7 +85,7 @@ function WeaponPart({ explanation, stages }: WeaponPartProps): ReactNode {
 }
 
 export function Weapons({ duel, outcome }: { duel: Duel; outcome: Figures }): ReactNode {
-  const { weapons, stratagemDamage } = explain(duel.situation, duel.attacker, duel.defender);
+  const { weapons } = explain(duel.situation, duel.attacker, duel.defender);
   const note =
     weapons.length > 0
       ? "Rolls are what the die must show, modifiers included. Damage is the mean before overkill."
@@ -93,9 +100,9 @@ export function Weapons({ duel, outcome }: { duel: Duel; outcome: Figures }): Re
             stages={outcome.weaponStages[index]}
           />
         ))}
-        {stratagemDamage !== null && (
-          <StatRow label="Stratagems" value={`${formatMean(stratagemDamage, 2)} mortal wounds`} />
-        )}
+        {outcome.mortalDamage.map(({ name, mean }, index) => (
+          <StatRow key={index} label={name} value={`${formatMean(mean, 2)} mortal wounds`} />
+        ))}
       </Group>
     </Section>
   );

@@ -1,0 +1,128 @@
+// Gathers what reaches each weapon, and fills in every default. Past this point no rule is absent.
+import type { Condition } from "../models/ability";
+import { passesTest } from "../models/keywordTest";
+import { nameKey } from "../models/names";
+import { NO_RULES, type RuleKey, type Rules, keysOn, rowOf } from "../models/rules";
+import type { Situation } from "../models/simulation";
+import { type Differences, RULESETS } from "./rulesets";
+import { type Target, keywordKeys } from "./target";
+import type { AbilityInput, AttackerInput, WeaponInput } from "./types";
+
+export type Origin = "weapon" | "modifier" | "ability" | "target";
+
+/** One effect from outside the weapon. */
+export interface Grant {
+  key: RuleKey;
+  value: unknown;
+  origin: Origin;
+  ability: AbilityInput | null;
+  /** The condition of its ability that does not hold. */
+  unmet: Condition | "against" | null;
+}
+
+/** What every rule may consult besides the weapon. */
+export interface Scene {
+  situation: Situation;
+  ruleset: Differences;
+  attacker: AttackerInput;
+  target: Target;
+  grants: Grant[];
+}
+
+const DEFENCES = keysOn("defender");
+
+function unmetBy({ when, against }: AbilityInput, { situation, target }: Scene): Grant["unmet"] {
+  // The resolver clears "leading" where it holds.
+  if (when && (when === "leading" || !situation[when])) return when;
+  return against && !passesTest(against, keywordKeys(target)) ? "against" : null;
+}
+
+function grant(
+  scene: Scene,
+  effects: Partial<Rules>,
+  origin: Origin,
+  ability: AbilityInput | null,
+): void {
+  const unmet = ability && unmetBy(ability, scene);
+  for (const key of Object.keys(effects) as RuleKey[]) {
+    const value = effects[key];
+    if (value && value !== NO_RULES[key]) scene.grants.push({ key, value, origin, ability, unmet });
+  }
+}
+
+function grantAbilities(scene: Scene, abilities: AbilityInput[] | undefined): void {
+  for (let at = 0; abilities && at < abilities.length; at++) {
+    const ability = abilities[at];
+    if (ability.enabled !== false && ability.effects)
+      grant(scene, ability.effects, "ability", ability);
+  }
+}
+
+export function situationOf(shared: Situation, { situation }: AttackerInput): Situation {
+  return situation ? { ...shared, ...situation } : shared;
+}
+
+export function rulesetOf({ ruleset = "classic" }: Situation): Differences {
+  return RULESETS[ruleset];
+}
+
+export function setScene(situation: Situation, attacker: AttackerInput, target: Target): Scene {
+  const { defender } = target;
+  const scene: Scene = { situation, ruleset: rulesetOf(situation), attacker, target, grants: [] };
+  if (situation.boosts) grant(scene, situation.boosts, "modifier", null);
+  grantAbilities(scene, attacker.abilities);
+  grantAbilities(scene, defender.abilities);
+  for (let at = 0; at < DEFENCES.length; at++) {
+    if (defender[DEFENCES[at]]) grant(scene, { [DEFENCES[at]]: true }, "target", null);
+  }
+  if (situation.inCover) grant(scene, { cover: true }, "target", null);
+  return scene;
+}
+
+/** Whether the grant is meant for this weapon, or with null for mortal wounds from no weapon. */
+export function isMeantFor({ ability }: Grant, weapon: WeaponInput | null): boolean {
+  if (!ability) return true;
+  const { kind, weapons } = ability;
+  if (!weapon) return !kind && !weapons?.length;
+  if (kind && kind !== (weapon.kind ?? "ranged")) return false;
+  if (!weapons?.length) return true;
+  const key = nameKey(weapon.name);
+  return weapons.some((name) => nameKey(name) === key);
+}
+
+function isHitPenalty(key: string, value: unknown): boolean {
+  return key === "minusOneToHit" || ((key === "hitMod" || key === "skillMod") && Number(value) < 0);
+}
+
+export function rulesFor(weapon: WeaponInput | null, { grants, ruleset }: Scene): Rules {
+  // Inheriting the defaults is far quicker than copying them.
+  const rules = Object.create(NO_RULES) as Record<string, unknown>;
+  const own: Record<string, unknown> | undefined = weapon?.rules;
+  const shrugs = own?.psychic === true && ruleset.psychicIgnoresPenalties;
+  for (const key in own) {
+    const value = own[key];
+    if (value && !(shrugs && isHitPenalty(key, value))) rules[key] = value;
+  }
+  for (let at = 0; at < grants.length; at++) {
+    const { key, value, unmet } = grants[at];
+    if (unmet || !isMeantFor(grants[at], weapon) || (shrugs && isHitPenalty(key, value))) continue;
+    rules[key] = rowOf(key).combine(rules[key], value);
+  }
+  return rules as Rules;
+}
+
+/** Whether any weapon could have Precision; it may say yes needlessly. */
+export function mayHavePrecision(
+  shared: Situation,
+  attacker: AttackerInput,
+  others: AbilityInput[] = [],
+): boolean {
+  const { sparePrecision, boosts } = situationOf(shared, attacker);
+  const grants = ({ effects }: AbilityInput): boolean => effects?.precision === true;
+  if (sparePrecision) return false;
+  return (
+    boosts?.precision === true ||
+    attacker.weapons.some(({ rules }) => rules.precision) ||
+    others.concat(attacker.abilities ?? []).some(grants)
+  );
+}

@@ -1,0 +1,105 @@
+// The chance of every state that the target can be in, part-way through one attacker.
+//
+// Row N of a board holds the states with N points of Devastating damage still to be dealt; most
+// boards have one row. Damage only ever raises a state, so a downward pass can work in place.
+import { zeros } from "../chances";
+import type { Target } from "../target";
+import type { Chances } from "../types";
+import { spend } from "./work";
+
+export interface Board {
+  chances: Chances;
+  /** The length of a row. */
+  size: number;
+  /** Nothing lies outside these indexes. The board is empty when `low` is above `high`. */
+  low: number;
+  high: number;
+  /** The mean unsaved wounds and damage so far, weighted as the chances are. */
+  unsaved: number;
+  damage: number;
+  /** While a command point is held for a damage roll: the part that has not spent it. */
+  holding: Board | null;
+}
+
+// Larger targets are sampled, before a board for them is made.
+export const MOST_STATES = 30_000;
+
+export function emptyBoard(size: number): Board {
+  return { chances: [], size, low: Infinity, high: -1, unsaved: 0, damage: 0, holding: null };
+}
+
+export function boardAt(state: number, { size }: Target): Board {
+  const board = emptyBoard(size);
+  if (size <= MOST_STATES) addChance(board, state, 1);
+  return board;
+}
+
+export function isEmpty(board: Board): boolean {
+  return board.low > board.high;
+}
+
+/** Makes room for whole rows up to the one that holds `index`. */
+export function reach(board: Board, index: number): void {
+  const { chances, size } = board;
+  if (index < chances.length) return;
+  const added = zeros(index - (index % size) + size - chances.length);
+  board.chances = chances.length === 0 ? added : chances.concat(added);
+}
+
+export function addChance(board: Board, index: number, chance: number): void {
+  reach(board, index);
+  board.chances[index] += chance;
+  if (index < board.low) board.low = index;
+  if (index > board.high) board.high = index;
+}
+
+export function copyBoard({ chances, size, low, high, unsaved, damage, holding }: Board): Board {
+  spend(chances.length >> 4);
+  return {
+    chances: chances.slice(),
+    size,
+    low,
+    high,
+    unsaved,
+    damage,
+    holding: holding && copyBoard(holding),
+  };
+}
+
+/** A copy for a branch of the board. The totals so far stay with the original, to count once. */
+export function branchOf(board: Board): Board {
+  const branch = copyBoard(board);
+  for (let part: Board | null = branch; part; part = part.holding) part.unsaved = part.damage = 0;
+  return branch;
+}
+
+export function addBoard(total: Board, part: Board, weight: number): void {
+  if (part.holding) addBoard((total.holding ??= emptyBoard(total.size)), part.holding, weight);
+  total.unsaved += part.unsaved * weight;
+  total.damage += part.damage * weight;
+  const { low, high, chances: from } = part;
+  if (low > high) return;
+  if (high >= total.chances.length) reach(total, high);
+  spend(high - low + 4);
+  const into = total.chances;
+  for (let at = low; at <= high; at++) {
+    const chance = from[at];
+    if (chance !== 0) into[at] += chance * weight;
+  }
+  if (low < total.low) total.low = low;
+  if (high > total.high) total.high = high;
+}
+
+export function scaleBoard(board: Board, factor: number): void {
+  if (board.holding) scaleBoard(board.holding, factor);
+  board.unsaved *= factor;
+  board.damage *= factor;
+  const { chances, low, high } = board;
+  for (let at = low; at <= high; at++) chances[at] *= factor;
+}
+
+export function scaledBoard(board: Board, factor: number): Board {
+  const copy = copyBoard(board);
+  scaleBoard(copy, factor);
+  return copy;
+}

@@ -1,0 +1,101 @@
+// How many of a weapon's dice get through: failed saves, and apart from them Devastating wounds.
+import type { AttackReroll } from "../../models/simulation";
+import { zeros } from "../chances";
+import { fixedAttacks } from "../rules/attacks";
+import { amountOf } from "../rules/dice";
+import type { Mortals } from "../rules/mortals";
+import { type RollOdds, secondRoll } from "../rules/roll";
+import { devastatingChance, saveableChance } from "../rules/wound";
+import type { Chances } from "../types";
+import type { Opening, Volley } from "../volley";
+import { type Counts, addCounts, divided, repeated, repeatedAtRandom, together } from "./counts";
+
+// `left out` parts of a die's chances make the counts cover only the rolls without such a die.
+
+function perHit(
+  { rules }: Volley,
+  wound: RollOdds,
+  fails: number,
+  apart: boolean,
+  leftOut: number,
+): Counts {
+  const failed = saveableChance(wound, rules) * fails;
+  const devastating = devastatingChance(wound, rules);
+  const nothing = Math.max(0, 1 - failed - devastating - leftOut);
+  return apart ? [[nothing, failed], [devastating]] : [[nothing, failed + devastating]];
+}
+
+function perAttack(
+  { extraHits }: Volley,
+  hit: RollOdds,
+  onHit: Counts,
+  onCritical: Counts,
+  leftOut: number,
+): Counts {
+  const critical = extraHits
+    ? together(onCritical, repeatedAtRandom(onHit, extraHits))
+    : onCritical;
+  const miss = [[1 - hit.plain - hit.critical - leftOut]];
+  return addCounts(addCounts(miss, onHit, hit.plain), critical, hit.critical);
+}
+
+function overAttacks({ attacks }: Volley, groups: number, one: Counts): Counts {
+  const fixed = repeated(one, fixedAttacks(attacks, groups));
+  if (attacks.each.chances.length === 1) return fixed;
+  return together(fixed, repeated(repeatedAtRandom(one, attacks.each.chances), attacks.copies));
+}
+
+/**
+ * Against a save that fails with chance `fails`. Devastating wounds are the second count if they
+ * are kept `apart`, and otherwise count as failed saves.
+ */
+export function countUnsaved(
+  volley: Volley,
+  opening: Opening,
+  fails: number,
+  apart: boolean,
+  reroll: AttackReroll["roll"] | null,
+): Counts {
+  const { hit, rules } = volley;
+  const { wound, lethal, blastGroups } = opening;
+  if (apart && !lethal) {
+    // Every die that gets through is then Devastating with one chance, which is far less work.
+    const devastating = devastatingChance(wound, rules);
+    const share = devastating / (devastating + saveableChance(wound, rules) * fails);
+    return divided(countUnsaved(volley, opening, fails, false, reroll)[0], share);
+  }
+
+  const automatic = lethal ? [[1 - fails, fails]] : null;
+  const onHit = perHit(volley, wound, fails, apart, 0);
+  const all = overAttacks(
+    volley,
+    blastGroups,
+    perAttack(volley, hit, onHit, automatic ?? onHit, 0),
+  );
+  if (reroll !== "hit" && reroll !== "wound") return all;
+
+  // The command point adds one die to the rolls that hold a spare failure.
+  const cleanHit = reroll === "hit" ? onHit : perHit(volley, wound, fails, apart, wound.spare);
+  const cleanAttack = perAttack(
+    volley,
+    hit,
+    cleanHit,
+    automatic ?? cleanHit,
+    reroll === "hit" ? hit.spare : 0,
+  );
+  const clean = overAttacks(volley, blastGroups, cleanAttack);
+  const added =
+    reroll === "hit"
+      ? perAttack(volley, secondRoll(hit), onHit, automatic ?? onHit, 0)
+      : perHit(volley, secondRoll(wound), fails, apart, 0);
+  return addCounts(together(addCounts(all, clean, -1), added), clean, 1);
+}
+
+export function countMortals({ dice, on, each, most }: Mortals): Chances {
+  const { least, chances } = amountOf(each);
+  const success = (7 - on) / 6;
+  const perDie = [1 - success, ...zeros(least - 1), ...chances.map((chance) => chance * success)];
+  const [total] = repeated([perDie], dice);
+  while (total.length > most + 1) total[most] += total.pop() ?? 0;
+  return total;
+}

@@ -1,0 +1,56 @@
+// What the target's survivors do back in melee, over every state that the attack can leave.
+import type { Situation } from "../models/simulation";
+import { targetFor } from "./arm";
+import { endingsOf } from "./ending";
+import { type Dice, addLoss, noLosses } from "./figures";
+import { solutionFrom } from "./solve";
+import { woundsLostByLine } from "./states";
+import { addStages, noStages } from "./tally";
+import type { AttackerInput, DefenderInput, Solution, Task } from "./types";
+
+export interface Reply {
+  /** The circumstances of the fight back, with the victim's casualties. The phase is melee. */
+  situation: Situation;
+  /** The target as an attacker, from the wounds that each of its stat lines has lost. */
+  survivors: (woundsLost: number[]) => AttackerInput | null;
+  /** The attacker as a defender. */
+  victim: DefenderInput;
+}
+
+/** A wipe is the loss of the victim. The result has no ROI, and no stages by weapon. */
+export function* fightBack(
+  situation: Situation,
+  attackers: readonly AttackerInput[],
+  defender: DefenderInput,
+  reply: Reply,
+): Task<Solution> {
+  const [attack] = (yield* endingsOf(situation, attackers, defender)).slice(-1);
+  const fighters = new Map<string, { attacker: AttackerInput | null; chance: number }>();
+  attack.states.forEach((state, at) => {
+    const dead = state === attack.target.size - 1;
+    const attacker = dead ? null : reply.survivors(woundsLostByLine(attack.target, state));
+    // Many states leave the same models standing.
+    const key = JSON.stringify(attacker);
+    fighters.set(key, { attacker, chance: attack.chances[at] + (fighters.get(key)?.chance ?? 0) });
+  });
+
+  const melee: Situation = { ...reply.situation, phase: "melee" };
+  const losses = noLosses(targetFor(melee, [], reply.victim), 0);
+  const dice: Dice = { phase: "melee", stageMeans: noStages(), weaponStages: [], mortalDamage: [] };
+  let { exact } = attack;
+  let reachesEnd = false;
+  for (const { attacker, chance } of fighters.values()) {
+    if (!attacker) {
+      addLoss(losses, 0, 0, chance);
+      continue;
+    }
+    const [ending] = yield* endingsOf(melee, [attacker], reply.victim);
+    // The same stat lines, but Precision can number their states differently.
+    losses.target = ending.target;
+    ending.states.forEach((state, at) => addLoss(losses, 0, state, chance * ending.chances[at]));
+    addStages(dice.stageMeans, ending.dice.stageMeans, chance);
+    exact &&= ending.exact;
+    reachesEnd ||= ending.mostLost >= ending.target.pool;
+  }
+  return solutionFrom(losses, { whole: 1, dice, points: null, reachesEnd }, exact);
+}

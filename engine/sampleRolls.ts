@@ -1,0 +1,48 @@
+// A weapon's attack, hit and wound rolls, drawn by the handful.
+import type { AttackReroll } from "../models/simulation";
+import { drawBinomial, drawTotal } from "./random";
+import { fixedAttacks } from "./rules/attacks";
+import { type RollOdds, secondRoll } from "./rules/roll";
+import type { Rng, StageMeans } from "./types";
+import type { Opening, Volley } from "./volley";
+
+interface Successes {
+  plain: number;
+  critical: number;
+}
+
+function drawSuccesses(dice: number, odds: RollOdds, commandPoint: boolean, rng: Rng): Successes {
+  const critical = drawBinomial(dice, odds.critical, rng);
+  const plain = drawBinomial(dice - critical, odds.plain / (1 - odds.critical), rng);
+  const failures = dice - critical - plain;
+  if (
+    !commandPoint ||
+    drawBinomial(failures, odds.spare / (1 - odds.plain - odds.critical), rng) === 0
+  ) {
+    return { plain, critical };
+  }
+  const again = drawSuccesses(1, secondRoll(odds), false, rng);
+  return { plain: plain + again.plain, critical: critical + again.critical };
+}
+
+/** Adds the dice to `stages`. */
+export function drawWounds(
+  { attacks, hit, extraHits, rules }: Volley,
+  { blastGroups, wound, lethal }: Opening,
+  reroll: AttackReroll["roll"] | null,
+  stages: StageMeans,
+  rng: Rng,
+): { saveable: number; devastating: number } {
+  const made =
+    fixedAttacks(attacks, blastGroups) + drawTotal(attacks.each.chances, attacks.copies, rng);
+  const { plain, critical } = drawSuccesses(made, hit, reroll === "hit", rng);
+  const hits = plain + critical + (extraHits ? drawTotal(extraHits, critical, rng) : 0);
+  const automatic = lethal ? critical : 0;
+  const rolled = drawSuccesses(hits - automatic, wound, reroll === "wound", rng);
+  const wounds = automatic + rolled.plain + rolled.critical;
+  const devastating = rules.devastatingWounds ? rolled.critical : 0;
+  stages.attacks += made;
+  stages.hits += hits;
+  stages.wounds += wounds;
+  return { saveable: wounds - devastating, devastating };
+}
