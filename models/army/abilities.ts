@@ -1,0 +1,109 @@
+// Which of its parts' abilities a unit has, and what each of them does there.
+import { type Ability, isCounted } from "../ability";
+import { nameKey } from "../names";
+import type { Kind } from "../profile";
+import type { Effects } from "../rules";
+import { livingParts } from "./casualties";
+import type { Part } from "./parts";
+import type { Overlay, Unit } from "./unit";
+
+/** Why something does less than it says. */
+export type Reason = "noEffects" | "notLeading" | "leadersOwn" | "notEveryPart";
+
+export interface UnitAbility {
+  /** For `Overlay.switches`. It outlives a rename of the unit and a re-import. */
+  key: string;
+  ability: Ability;
+  /** The living parts that have it. The same ability on several counts once. */
+  bearers: Part[];
+  on: boolean;
+  /** Those of its effects that apply while it is on. */
+  effects: Effects;
+  /** Whether any do. */
+  counted: boolean;
+  reason: Reason | null;
+}
+
+type Held = Pick<UnitAbility, "key" | "ability" | "bearers" | "on">;
+
+function signature({ name, effects, kind, weapons, against, when }: Ability): string {
+  const sorted = Object.entries(effects).sort(([a], [b]) => (a < b ? -1 : 1));
+  return nameKey(JSON.stringify([name, sorted, kind, weapons, against, when]));
+}
+
+function heldBy({ parts }: Unit, kind: Kind, { switches }: Overlay, living: Part[]): Held[] {
+  const copies = new Map<string, { key: string; ability: Ability; part: Part }[]>();
+  for (const part of parts) {
+    const profile = part[kind];
+    const seen = new Map<string, number>();
+    profile?.abilities.forEach((ability) => {
+      const name = nameKey(ability.name);
+      const number = (seen.get(name) ?? 0) + 1;
+      seen.set(name, number);
+      const key = `${profile.id}/${number}/${name}`;
+      const same = parts.length > 1 ? signature(ability) : key;
+      copies.set(same, [...(copies.get(same) ?? []), { key, ability, part }]);
+    });
+  }
+  return [...copies.values()].flatMap((all) => {
+    const alive = all.filter(({ part }) => living.includes(part));
+    if (alive.length === 0) return [];
+    const switched = all.map(({ key }) => switches?.[key]).find((on) => on !== undefined);
+    const on = switched ?? alive.some(({ ability }) => ability.enabled);
+    const bearers = alive.map(({ part }) => part);
+    return { key: all[0].key, ability: alive[0].ability, bearers, on };
+  });
+}
+
+function withoutOwnDefences(effects: Effects): Effects {
+  const { minusOneDamage, halfDamage, minusOneToWoundIfStronger, ...shared } = effects;
+  if ((shared.hitMod ?? 0) < 0) delete shared.hitMod;
+  if ((shared.woundMod ?? 0) < 0) delete shared.woundMod;
+  return shared;
+}
+
+/** The abilities of a unit's living parts in one role. */
+export function abilitiesOf(unit: Unit, kind: Kind, overlay: Overlay = {}): UnitAbility[] {
+  const living = livingParts(unit, overlay);
+  const held = heldBy(unit, kind, overlay, living);
+  const [bodyguard] = unit.parts;
+  const defending = living.filter((part) => part.defender);
+  const isIdle = ({ ability, bearers }: Held): boolean =>
+    ability.when === "leading" &&
+    !(living.includes(bodyguard) && bearers.some((part) => part !== bodyguard));
+  const stealthy = held
+    .filter((each) => each.on && each.ability.effects.stealth && !isIdle(each))
+    .flatMap(({ ability, bearers }) => (ability.when === "leading" ? living : bearers));
+
+  function settle(each: Held): [Effects, Reason | null] {
+    const { ability, bearers } = each;
+    const { effects } = ability;
+    if (!isCounted(ability)) return [effects, "noEffects"];
+    if (isIdle(each)) return [{}, "notLeading"];
+    if (kind === "attacker" || ability.when === "leading") return [effects, null];
+    const shared = bearers.includes(defending[0]) ? effects : withoutOwnDefences(effects);
+    const { stealth, ...rest } = shared;
+    if (stealth && !defending.every((part) => bearers.includes(part) || stealthy.includes(part))) {
+      return [rest, "notEveryPart"];
+    }
+    const isWhole = Object.keys(shared).length === Object.keys(effects).length;
+    return [shared, isWhole ? null : "leadersOwn"];
+  }
+
+  return held.map((each) => {
+    const [effects, reason] = settle(each);
+    return { ...each, effects, counted: Object.keys(effects).length > 0, reason };
+  });
+}
+
+/** As the engine takes it: with "leading" settled. */
+export function settledAbility({ ability, effects, on }: UnitAbility): Ability {
+  const when = ability.when === "leading" ? null : ability.when;
+  return { ...ability, effects, when, enabled: on };
+}
+
+/** An ability that is always on, such as a modifier. */
+export function plainAbility(name: string, effects: Effects): Ability {
+  const always = { enabled: true, kind: null, weapons: [], against: null, when: null };
+  return { name, effects, ...always, text: "" };
+}

@@ -1,0 +1,67 @@
+// From a unit to the attacker that the engine takes.
+import type { Ability } from "../ability";
+import type { Attacker } from "../profile";
+import { abilitiesOf, plainAbility, settledAbility } from "./abilities";
+import { attackingModels, linesLeft, livingParts, whatIsLeft, withCasualties } from "./casualties";
+import type { Part } from "./parts";
+import { type Overlay, type Unit, distinct, isPlain, mainProfile, sum } from "./unit";
+import { namesInUnit, weaponsLeft } from "./weapons";
+
+function isDamaged(part: Part, overlay: Overlay): boolean {
+  const threshold = part.attacker?.damagedAt;
+  if (!threshold || !part.defender) return false;
+  const lines = linesLeft(part, overlay);
+  const isHurt = lines.some(({ woundsLost }) => woundsLost > 0);
+  return isHurt && sum(lines.map(({ woundsLeft }) => woundsLeft)) <= threshold;
+}
+
+/** Null if no living part has the role. */
+export function resolveAttacker(unit: Unit, overlay: Overlay = {}): Attacker | null {
+  const main = mainProfile(unit, "attacker");
+  if (!main || isPlain(unit, overlay)) return main ?? null;
+  const living = livingParts(unit, overlay).filter((part) => part.attacker);
+  if (living.length === 0) return null;
+
+  const weapons = weaponsLeft(unit, overlay);
+  const aimed = (ability: Ability, bearers: readonly Part[]): Ability => ({
+    ...ability,
+    weapons: distinct(namesInUnit(ability.weapons, bearers, weapons)),
+  });
+  const own = abilitiesOf(unit, "attacker", overlay)
+    .filter(({ counted }) => counted)
+    .map((each) => aimed(settledAbility(each), each.bearers));
+  const damaged = living
+    .filter((part) => isDamaged(part, overlay))
+    .map((part) => {
+      const its = weapons.filter((each) => each.part === part).map(({ weapon }) => weapon.name);
+      return { ...plainAbility("Damaged", { hitMod: -1 }), weapons: living.length > 1 ? its : [] };
+    });
+  const modifiers = (overlay.modifiers?.attacker ?? []).map((each) => aimed(each, unit.parts));
+
+  return {
+    ...main,
+    ...(unit.parts.length > 1 && { name: unit.name, points: unit.points, tags: unit.tags }),
+    leads: null,
+    damagedAt: null,
+    models: sum(living.map((part) => attackingModels(part, overlay))),
+    // The player picks the model that rams.
+    toughness: Math.max(...living.map(({ attacker }) => attacker?.toughness ?? 0)),
+    weapons: weapons
+      .filter(({ weapon }) => weapon.count > 0)
+      .map(({ weapon }, order) => ({ ...weapon, attackerId: main.id, order })),
+    abilities: [...own, ...damaged, ...modifiers],
+  };
+}
+
+/** What fights back once the resolved defender's stat lines have lost `woundsLost` in all. */
+export function survivingAttacker(
+  unit: Unit,
+  overlay: Overlay,
+  woundsLost: readonly number[],
+): Attacker | null {
+  let next = 0;
+  const byLine = whatIsLeft(unit, overlay).lines.map((line) =>
+    line.part.defender ? woundsLost[next++] : line.woundsLost,
+  );
+  return resolveAttacker(unit, withCasualties(unit, overlay, byLine));
+}

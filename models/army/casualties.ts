@@ -1,0 +1,75 @@
+// What is left of a unit. One count of casualties serves both of its roles.
+import type { Part } from "./parts";
+import { type Overlay, type Unit, sum } from "./unit";
+
+export interface LineLeft {
+  part: Part;
+  name: string;
+  /** At full strength. */
+  models: number;
+  /** 1 for a part without a defender, whose casualties are models. */
+  woundsPerModel: number;
+  woundsLost: number;
+  modelsLeft: number;
+  woundsLeft: number;
+}
+
+export interface UnitLeft {
+  lines: LineLeft[];
+  modelsLeft: number;
+  woundsLeft: number;
+  destroyed: boolean;
+}
+
+export function linesLeft(part: Part, { casualties }: Overlay): LineLeft[] {
+  const { attacker, defender } = part;
+  const lines = defender
+    ? [defender, ...defender.groups]
+    : [{ name: part.name, models: attacker?.models ?? 0, woundsPerModel: 1 }];
+  return lines.map(({ name, models, woundsPerModel }, at) => {
+    const wounds = models * woundsPerModel;
+    const woundsLost = Math.max(0, Math.min(casualties?.[part.id]?.[at] ?? 0, wounds));
+    const woundsLeft = wounds - woundsLost;
+    const modelsLeft = Math.ceil(woundsLeft / woundsPerModel);
+    return { part, name, models, woundsPerModel, woundsLost, modelsLeft, woundsLeft };
+  });
+}
+
+export function whatIsLeft({ parts }: Unit, overlay: Overlay = {}): UnitLeft {
+  const lines = parts.flatMap((part) => linesLeft(part, overlay));
+  const woundsLeft = sum(lines.map((line) => line.woundsLeft));
+  const modelsLeft = sum(lines.map((line) => line.modelsLeft));
+  return { lines, modelsLeft, woundsLeft, destroyed: woundsLeft === 0 };
+}
+
+export function livingParts({ parts }: Unit, overlay: Overlay): Part[] {
+  return parts.filter((part) => linesLeft(part, overlay).some(({ woundsLeft }) => woundsLeft > 0));
+}
+
+/** Where the two roles differ in size, the attacker keeps the defender's share of its models. */
+export function attackingModels(part: Part, overlay: Overlay): number {
+  const lines = linesLeft(part, overlay);
+  const left = sum(lines.map((line) => line.modelsLeft));
+  return Math.ceil(((part.attacker?.models ?? 0) * left) / sum(lines.map((line) => line.models)));
+}
+
+/** Sets the wounds lost on each of `whatIsLeft`'s lines. Models that come back undo corrections. */
+export function withCasualties<T extends Overlay>(
+  { parts }: Unit,
+  overlay: T,
+  woundsLost: readonly number[],
+): T {
+  const casualties = { ...overlay.casualties };
+  const corrections = { ...overlay.corrections };
+  let next = 0;
+  for (const part of parts) {
+    casualties[part.id] = linesLeft(part, overlay).map(
+      (line) => woundsLost[next++] ?? line.woundsLost,
+    );
+    const models = attackingModels(part, { casualties });
+    for (const { id } of part.attacker?.weapons ?? []) {
+      if (id in corrections && corrections[id].models < models) delete corrections[id];
+    }
+  }
+  return { ...overlay, casualties, corrections };
+}

@@ -1,0 +1,69 @@
+// Pairs each attacker with the defender of the same name and army.
+import { nameKey, profileKey } from "../names";
+import { type Attacker, type Defender, type Library, type Profile, isAttacker } from "../profile";
+
+/** One datasheet: a squad or a leader, in one role or both. */
+export interface Part {
+  /** Its defender's id, or else its attacker's. */
+  id: string;
+  name: string;
+  army: string | null;
+  attacker?: Attacker;
+  defender?: Defender;
+}
+
+export interface Parts {
+  /** By `profileKey`. */
+  byKey: ReadonlyMap<string, Part>;
+  /** By the profile id of either role. */
+  byId: ReadonlyMap<string, Part>;
+}
+
+export function armyKey(army: string | null): string {
+  return army === null ? "" : nameKey(army);
+}
+
+export function partOf(profile: Profile): Part {
+  const { id, name, army } = profile;
+  return isAttacker(profile)
+    ? { id, name, army, attacker: profile }
+    : { id, name, army, defender: profile };
+}
+
+export function rolesOf({ attacker, defender }: Part): Profile[] {
+  return [attacker, defender].filter((role) => role !== undefined);
+}
+
+export function pointsOf({ attacker, defender }: Part): number | null {
+  return attacker?.points ?? defender?.points ?? null;
+}
+
+function pairUp({ attackers, defenders }: Library): Parts {
+  const byKey = new Map<string, Part>();
+  const byId = new Map<string, Part>();
+  const add = (profile: Profile): void => {
+    const key = profileKey(profile);
+    let part = byKey.get(key);
+    if (part && !part.defender && !isAttacker(profile)) {
+      part.defender = profile;
+      part.id = profile.id;
+    } else {
+      // A namesake in the same role stays a part of its own.
+      const freeKey = part ? profile.id : key;
+      part = partOf(profile);
+      byKey.set(freeKey, part);
+    }
+    byId.set(profile.id, part);
+  };
+  attackers.forEach(add);
+  defenders.forEach(add);
+  return { byKey, byId };
+}
+
+const cache = new WeakMap<Library, Parts>();
+
+export function partsOf(library: Library): Parts {
+  const parts = cache.get(library) ?? pairUp(library);
+  cache.set(library, parts);
+  return parts;
+}

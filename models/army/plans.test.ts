@@ -1,0 +1,110 @@
+import {
+  plainAbility,
+  planAttach,
+  planCopyAbility,
+  planDelete,
+  planDeleteArmy,
+  planMove,
+  planRenameArmy,
+  planSave,
+  unitsOf,
+} from ".";
+import { makeLeader, makeLibrary, makePart } from "../../testing/army";
+
+const NOW = "2027-02-01T00:00:00.000Z";
+const [squad, captain, guns] = [makePart("Squad"), makeLeader("Captain"), makePart("Guns")];
+const blue = makePart("Squad", { army: "Blue" });
+const library = makeLibrary(squad, captain, guns, blue);
+const ids = (profiles) => profiles.map(({ id }) => id);
+
+function after({ write, deleteIds }, before = library) {
+  const gone = [...ids(write), ...deleteIds];
+  const kept = [...before.attackers, ...before.defenders].filter(({ id }) => !gone.includes(id));
+  return makeLibrary(kept, write);
+}
+
+function listed(plan, before) {
+  const { attackers, defenders } = unitsOf(after(plan, before));
+  return [attackers, defenders].map((list) =>
+    list
+      .filter(({ army }) => army !== "Blue")
+      .map(({ name }) => name)
+      .sort()
+      .join(", "),
+  );
+}
+const inBoth = (text) => [text, text];
+
+test("a rename reaches both roles and the leaders of that army", () => {
+  const plan = planMove(library, squad[1].id, { name: "Guard" }, NOW);
+  expect(listed(plan)).toEqual(inBoth("Guard + Captain, Guns"));
+  expect(plan.write.map(({ updatedAt }) => updatedAt)).toEqual(Array(4).fill(NOW));
+  expect(listed(planMove(library, captain[0].id, { name: "Major" }, NOW))).toEqual(
+    inBoth("Guns, Squad + Major"),
+  );
+});
+
+test("a move to another army ends its attachments", () => {
+  const moved = planMove(library, captain[0].id, { army: "Blue" }, NOW);
+  expect(moved.write).toMatchObject(Array(2).fill({ army: "Blue", leads: null }));
+  const left = planMove(library, squad[0].id, { army: null }, NOW);
+  expect(left.write.map(({ leads }) => leads)).toEqual([null, null, null, null]);
+});
+
+test("a clash in either role is refused", () => {
+  expect(() => planMove(library, squad[0].id, { army: "blue" }, NOW)).toThrow(
+    "another attacker in blue has this name",
+  );
+  const wall = makeLibrary(squad, makePart("Wall")[1]);
+  expect(() => planSave(wall, { ...squad[0], name: "wall" }, NOW)).toThrow("another defender");
+});
+
+test("saving keeps both roles' attachment in step", () => {
+  const leads = (before, profile) => planSave(before, profile, NOW).write.map((each) => each.leads);
+  expect(leads(library, { ...captain[1], leads: null })).toEqual([null, null]);
+  expect(leads(library, { ...captain[1], points: 5 })).toEqual(["Squad"]);
+  expect(leads(makeLibrary(squad, captain[0]), { ...captain[1], leads: null })).toEqual(["Squad"]);
+  expect(() => leads(library, { ...squad[0], leads: "Captain" })).toThrow("leading itself");
+});
+
+test("attaching and detaching write both roles", () => {
+  expect(listed(planAttach(library, captain[0].id, guns[1].id, NOW))).toEqual(
+    inBoth("Guns + Captain, Squad"),
+  );
+  expect(listed(planAttach(library, captain[1].id, null, NOW))).toEqual(
+    inBoth("Captain, Guns, Squad"),
+  );
+  expect(() => planAttach(library, squad[0].id, captain[0].id, NOW)).toThrow("already attached");
+  expect(() => planAttach(library, "gone", null, NOW)).toThrow("deleted");
+});
+
+test("an attachment ends with the last role of either part", () => {
+  expect(planDelete(library, [squad[0].id], NOW).write).toEqual([]);
+  expect(planDelete(library, ids(squad), NOW).write).toMatchObject(
+    captain.map(({ id }) => ({ id, leads: null })),
+  );
+  const aide = makePart("Aide", { attack: { leads: "Squad" } });
+  const before = makeLibrary(squad, aide);
+  expect(listed(planDelete(before, [aide[0].id], NOW), before)).toEqual(inBoth("Squad + Aide"));
+});
+
+test("an army is renamed or deleted whole", () => {
+  const renamed = after(planRenameArmy(library, "red", "Green", NOW));
+  expect(unitsOf(renamed).armies.map(({ name }) => name)).toEqual(["Blue", "Green"]);
+  expect(planRenameArmy(library, "Red", "RED", NOW).write).toHaveLength(6);
+  expect(() => planRenameArmy(library, "Red", "blue", NOW)).toThrow("another army has this name");
+  expect(planDeleteArmy(library, "Blue").deleteIds).toEqual(ids(blue));
+  expect(planDeleteArmy(makeLibrary(makePart("Own", { army: null })), "").deleteIds).toEqual([]);
+});
+
+test("an ability is copied to the army once, within the limit", () => {
+  const copy = (to, apMod) =>
+    planCopyAbility(to, "Red", "attacker", plainAbility("Doctrine", { apMod }), NOW);
+  expect(copy(after(copy(library, 1)), 2).write).toMatchObject(
+    Array(3).fill({ army: "Red", abilities: [{ effects: { apMod: 2 } }] }),
+  );
+  const abilities = Array.from({ length: 30 }, (_, n) => ({ name: `Rule ${n}` }));
+  expect(() => copy(makeLibrary(makePart("Sage", { abilities })), 1)).toThrow(
+    "Sage already has 30 abilities",
+  );
+});

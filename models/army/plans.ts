@@ -1,0 +1,162 @@
+// Edits that reach more than one profile, for `changeLibrary`. Each throws to refuse.
+import type { Ability } from "../ability";
+import { LIMITS } from "../limits";
+import { nameKey, profileKey } from "../names";
+import { type Kind, type Library, type Profile, isAttacker, kindOf } from "../profile";
+import { storedHost } from "./attachments";
+import { type Part, armyKey, partsOf, rolesOf } from "./parts";
+import { unitsOf } from "./units";
+
+export interface Plan {
+  write: Profile[];
+  deleteIds: string[];
+}
+
+type Fields = Partial<Pick<Profile, "name" | "army" | "leads" | "abilities">>;
+
+/** Those of the profiles that `fields` changes, changed. */
+function changed(profiles: readonly Profile[], fields: Fields, now: string): Profile[] {
+  const keys = Object.keys(fields) as (keyof Fields)[];
+  return profiles
+    .filter((profile) => keys.some((key) => profile[key] !== fields[key]))
+    .map((profile) => ({ ...profile, ...fields, updatedAt: now }));
+}
+
+function inArmy({ attackers, defenders }: Library, army: string): Profile[] {
+  const key = armyKey(army);
+  return [...attackers, ...defenders].filter((each) => each.army && armyKey(each.army) === key);
+}
+
+function leaderProfiles({ attackers, defenders }: Library, hosts: readonly Part[]): Profile[] {
+  const keys = new Set(hosts.map(profileKey));
+  return [...attackers, ...defenders].filter(
+    ({ leads, army }) => leads !== null && keys.has(profileKey({ name: leads, army })),
+  );
+}
+
+function existingPart(library: Library, id: string): Part {
+  const part = partsOf(library).byId.get(id);
+  if (!part) throw new Error("the unit has been deleted");
+  return part;
+}
+
+function refuseLoop(library: Library, write: Profile[], id: string): void {
+  const ids = new Set(write.map((profile) => profile.id));
+  const kept = [...library.attackers, ...library.defenders].filter((each) => !ids.has(each.id));
+  const all = [...kept, ...write];
+  const defenders = all.filter((each) => "save" in each);
+  const after = { attackers: all.filter(isAttacker), defenders };
+  const parts = partsOf(after);
+  const start = existingPart(after, id);
+  const passed = new Set<Part>();
+  for (let at = storedHost(start, parts); at && !passed.has(at); at = storedHost(at, parts)) {
+    if (at === start) throw new Error(`${start.name} would end up leading itself`);
+    passed.add(at);
+  }
+}
+
+/**
+ * Writes a new or edited profile, first in the plan. Its other role follows its name, army and
+ * attachment, and its leaders follow a new name. Moving to another army ends its attachments.
+ */
+export function planSave(library: Library, profile: Profile, now: string): Plan {
+  const { id, name, army } = profile;
+  const { byId, byKey } = partsOf(library);
+  const before = byId.get(id);
+  const roles = before ? rolesOf(before) : [];
+  const namesake = byKey.get(profileKey(profile));
+  const met = namesake && namesake !== before ? rolesOf(namesake) : [];
+  const clash = met.find((other) => [profile, ...roles].map(kindOf).includes(kindOf(other)));
+  if (clash) {
+    throw new Error(`another ${kindOf(clash)}${army === null ? "" : ` in ${army}`} has this name`);
+  }
+
+  const moved = before !== undefined && armyKey(before.army) !== armyKey(army);
+  const partners = [...roles.filter((role) => role.id !== id), ...met];
+  const setsLeads = profile.leads !== (before?.[kindOf(profile)]?.leads ?? null);
+  const inherited = (moved ? met : [profile, ...partners]).find((role) => role.leads)?.leads;
+  const leads = setsLeads ? profile.leads : (inherited ?? null);
+  const leaders = before
+    ? leaderProfiles(library, [before]).filter((each) => !roles.includes(each))
+    : [];
+  const write = [
+    { ...profile, leads },
+    ...changed(partners, { name, army, leads }, now),
+    ...changed(
+      leaders.filter((each) => !met.includes(each)),
+      { leads: moved ? null : name },
+      now,
+    ),
+  ];
+  if (leads !== null) refuseLoop(library, write, id);
+  return { write, deleteIds: [] };
+}
+
+/** Renames a part or moves it to another army. The names must have passed the profile's schema. */
+export function planMove(
+  library: Library,
+  id: string,
+  to: Pick<Fields, "name" | "army">,
+  now: string,
+): Plan {
+  const [profile] = rolesOf(existingPart(library, id));
+  return planSave(library, { ...profile, ...to, updatedAt: now }, now);
+}
+
+/** A null `hostId` detaches. */
+export function planAttach(library: Library, id: string, hostId: string | null, now: string): Plan {
+  const refusal = hostId === null ? null : unitsOf(library).refusalToAttach(id, hostId);
+  if (refusal !== null) throw new Error(refusal);
+  const leads = hostId === null ? null : existingPart(library, hostId).name;
+  return { write: changed(rolesOf(existingPart(library, id)), { leads }, now), deleteIds: [] };
+}
+
+/** A part's attachments last while either of its roles does. */
+export function planDelete(library: Library, ids: readonly string[], now: string): Plan {
+  const parts = partsOf(library);
+  const deleted = new Set(ids);
+  const stays = ({ id }: Profile): boolean => !deleted.has(id);
+  const touched = [...new Set(ids.flatMap((id) => parts.byId.get(id) ?? []))];
+  const gone = touched.filter((part) => !rolesOf(part).some(stays));
+  const freed = changed(leaderProfiles(library, gone).filter(stays), { leads: null }, now);
+  const heirs = touched.flatMap((part) => {
+    const host = storedHost(part, parts);
+    if (!host || gone.includes(host)) return [];
+    const unaware = rolesOf(part).filter((role) => stays(role) && role.leads === null);
+    return changed(unaware, { leads: host.name }, now);
+  });
+  return { write: [...freed, ...heirs], deleteIds: [...deleted] };
+}
+
+export function planRenameArmy(library: Library, army: string, to: string, now: string): Plan {
+  if (armyKey(to) === "") throw new Error("an army needs a name");
+  if (armyKey(to) !== armyKey(army) && inArmy(library, to).length > 0) {
+    throw new Error("another army has this name");
+  }
+  return { write: changed(inArmy(library, army), { army: to }, now), deleteIds: [] };
+}
+
+export function planDeleteArmy(library: Library, army: string): Plan {
+  return { write: [], deleteIds: inArmy(library, army).map(({ id }) => id) };
+}
+
+/** Gives it to each of the army's profiles of one kind, in place of an ability of its name. */
+export function planCopyAbility(
+  library: Library,
+  army: string,
+  kind: Kind,
+  ability: Ability,
+  now: string,
+): Plan {
+  const write = inArmy(library, army).flatMap((profile) => {
+    if (kindOf(profile) !== kind || profile.abilities.includes(ability)) return [];
+    const abilities = [...profile.abilities];
+    const at = abilities.findIndex(({ name }) => nameKey(name) === nameKey(ability.name));
+    abilities[at < 0 ? abilities.length : at] = ability;
+    if (abilities.length > LIMITS.abilities) {
+      throw new Error(`${profile.name} already has ${LIMITS.abilities} abilities`);
+    }
+    return changed([profile], { abilities }, now);
+  });
+  return { write, deleteIds: [] };
+}

@@ -1,0 +1,76 @@
+import type { Ability } from "../ability";
+import { nameKey } from "../names";
+import type { Kind, Profile } from "../profile";
+import { type Part, partOf, pointsOf, rolesOf } from "./parts";
+
+/** What stands on the table as one: a part and those attached to it. */
+export interface Unit {
+  /** "Squad + Leader". */
+  name: string;
+  army: string | null;
+  /** Null unless every part has points. */
+  points: number | null;
+  tags: string[];
+  /** The bodyguard first. */
+  parts: readonly Part[];
+}
+
+/** A weapon's count as the player gave it, with the models that its part had then. */
+export interface Correction {
+  count: number;
+  models: number;
+}
+
+/**
+ * What a game or a simulation lays over a unit. Its records are keyed by part, weapon or ability,
+ * so they outlive attaching and detaching, and one set can serve a whole side.
+ */
+export interface Overlay {
+  /** By part id: the wounds lost on each stat line, or models if it has no defender. */
+  casualties?: Readonly<Record<string, readonly number[]>>;
+  /** On or off, by weapon id or by an ability's key. */
+  switches?: Readonly<Record<string, boolean>>;
+  /** By weapon id. */
+  corrections?: Readonly<Record<string, Correction>>;
+  keywords?: readonly string[];
+  /** Further abilities for each role. */
+  modifiers?: Partial<Record<Kind, readonly Ability[]>>;
+}
+
+export function distinct(labels: readonly string[]): string[] {
+  const keys = labels.map(nameKey);
+  return labels.filter((_, at) => keys.indexOf(keys[at]) === at);
+}
+
+export function sum(numbers: readonly number[]): number {
+  return numbers.reduce((total, number) => total + number, 0);
+}
+
+export function totalPoints(points: readonly (number | null)[]): number | null {
+  return points.every((each) => each !== null) ? sum(points) : null;
+}
+
+export function unitFrom(parts: readonly Part[]): Unit {
+  return {
+    name: parts.map(({ name }) => name).join(" + "),
+    army: parts[0].army,
+    points: totalPoints(parts.map(pointsOf)),
+    tags: distinct(parts.flatMap(rolesOf).flatMap(({ tags }) => tags)),
+    parts,
+  };
+}
+
+/** The unit of a profile that is in no library, such as a quick target. */
+export function loneUnit(profile: Profile): Unit {
+  return unitFrom([partOf(profile)]);
+}
+
+/** The profile whose id the unit has in a role: that of its first part with the role. */
+export function mainProfile<K extends Kind>({ parts }: Unit, kind: K): Part[K] {
+  return parts.find((part) => part[kind])?.[kind];
+}
+
+/** Whether its profiles already are what the engine should get. */
+export function isPlain({ parts }: Unit, overlay: Overlay): boolean {
+  return parts.length === 1 && Object.keys(overlay).length === 0;
+}

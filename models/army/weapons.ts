@@ -1,0 +1,64 @@
+// A unit's weapons as they stand.
+import { nameKey } from "../names";
+import type { Weapon } from "../weapon";
+import { countsLeft } from "./carried";
+import { attackingModels } from "./casualties";
+import type { Part } from "./parts";
+import type { Overlay, Unit } from "./unit";
+
+export interface WeaponLeft {
+  part: Part;
+  /** Its name in the part's profile. */
+  ownName: string;
+  /** The count at full strength. */
+  most: number;
+  /** Its part's models left, which a correction records. */
+  models: number;
+  /** The count can be 0. */
+  weapon: Weapon & { count: number };
+}
+
+/** A name or an either/or label that an earlier part has gets its own part's name added. */
+function toldApart(label: string, part: Part, owners: Map<string, Part>): string {
+  const owner = owners.get(nameKey(label)) ?? part;
+  owners.set(nameKey(label), owner);
+  return owner === part ? label : toldApart(`${label} (${part.name})`, part, owners);
+}
+
+export function weaponsLeft({ parts }: Unit, overlay: Overlay = {}): WeaponLeft[] {
+  const names = new Map<string, Part>();
+  const choices = new Map<string, Part>();
+  return parts.flatMap((part) => {
+    const { attacker } = part;
+    if (!attacker) return [];
+    const models = attackingModels(part, overlay);
+    const counts = countsLeft(attacker, models, overlay);
+    return attacker.weapons.map((weapon, at) => ({
+      part,
+      ownName: weapon.name,
+      most: weapon.count ?? attacker.models,
+      models,
+      weapon: {
+        ...weapon,
+        name: toldApart(weapon.name, part, names),
+        choice: weapon.choice && toldApart(weapon.choice, part, choices),
+        count: counts[at],
+        enabled: overlay.switches?.[weapon.id] ?? weapon.enabled,
+      },
+    }));
+  });
+}
+
+/** The unit's names for the weapons so named: the bearers' own, or anyone's if they have none. */
+export function namesInUnit(
+  names: readonly string[],
+  bearers: readonly Part[],
+  weapons: readonly WeaponLeft[],
+): string[] {
+  return names.flatMap((name) => {
+    const named = weapons.filter(({ ownName }) => nameKey(ownName) === nameKey(name));
+    if (named.length === 0) return name;
+    const own = named.filter(({ part }) => bearers.includes(part));
+    return (own.length > 0 ? own : named).map(({ weapon }) => weapon.name);
+  });
+}
