@@ -69,7 +69,7 @@ for (const [colorScheme, width, height] of [
       await app.choose("defender", ["Horde", "Elite guard"]);
       await app.openChooser("attacker");
       await audit(page, "chooser");
-      await app.tap("Order (8)");
+      await app.tap("Order (17)");
       await audit(page, "order");
       await app.closeSheet();
       await app.tap(/^More options/);

@@ -14,6 +14,7 @@ async function drag(page, from, [dx, dy]) {
 
 async function edit(app, name) {
   await app.addSamples();
+  await app.field("Search attackers").fill(name);
   await app.tap(new RegExp(`^${name}`));
   await app.tap("Edit");
 }
@@ -135,7 +136,7 @@ test("an export imports whole after Delete all data", async ({ app, page }) => {
   await expect(app.text(/^File could not be read/)).toBeVisible();
   await app.pickFile(zip);
   await app.tap("Confirm import");
-  await expect(app.text("16 added")).toBeVisible();
+  await expect(app.text("34 added")).toBeVisible();
 });
 
 test("the defaults reach Simulate and survive a restart", async ({ app, page }) => {

@@ -39,12 +39,12 @@ async function exported(app) {
 }
 
 test("a profile cut short anywhere is set aside, and the rest opens", async () => {
-  const [tank] = (await launch(sampleProfiles())).getState().library.attackers;
+  const [, tank] = (await launch(sampleProfiles())).getState().library.attackers;
   const whole = JSON.stringify(tank);
   for (let length = 0; length < whole.length; length += 97) {
     store(tank.id, whole.slice(0, length));
     const { library, setAside } = (await launch()).getState();
-    expect([size(library), setAside.map(({ id }) => id)]).toEqual([15, [tank.id]]);
+    expect([size(library), setAside.map(({ id }) => id)]).toEqual([33, [tank.id]]);
   }
 });
 
@@ -65,14 +65,14 @@ test.each([
 });
 
 test("a profile that was set aside is named, exported and kept until it is discarded", async () => {
-  const [tank] = (await launch(sampleProfiles())).getState().library.attackers;
+  const [, tank] = (await launch(sampleProfiles())).getState().library.attackers;
   const rest = JSON.stringify(tank).slice(0, -40);
   store(tank.id, rest);
   await launch();
   const app = await launch();
   expect(app.getState().notice.text).toBe("Set aside as damaged: Battle tank. See Settings.");
   const file = await exported(app);
-  expect([size(file), file.invalid]).toEqual([15, []]);
+  expect([size(file), file.invalid]).toEqual([33, []]);
   expect(file.text).toContain(`Battle tank (attacker)\n${rest}`);
   await app.dispatch(discardSetAside([tank.id]));
   expect(app.getState().setAside).toEqual([]);
@@ -85,7 +85,7 @@ test.each(Object.keys(PREFERENCES))("damaged %s falls back to its default, once"
   for (const body of [JSON.stringify(fresh).slice(0, -5), "{}", "null", "[]", ""]) {
     disk.database.run("INSERT OR REPLACE INTO preferences VALUES (?, ?)", [key, body]);
     const state = (await launch()).getState();
-    expect([state[key], size(state.library)]).toEqual([fresh, 16]);
+    expect([state[key], size(state.library)]).toEqual([fresh, 34]);
     expect(state.notice.text).toContain(`Your ${PREFERENCES[key].name} could not be read`);
     expect((await launch()).getState().notice).toBeNull();
   }
@@ -144,5 +144,5 @@ test("a file that is no database says so on export, and can be reset", async () 
   await app.dispatch(exportProfiles());
   expect(app.getState().notice.text).toBe("The export failed (file is not a database)");
   await app.dispatch(deleteAllData());
-  expect(size((await launch(sampleProfiles())).getState().library)).toBe(16);
+  expect(size((await launch(sampleProfiles())).getState().library)).toBe(34);
 });

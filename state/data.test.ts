@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
 import { disk } from "expo-sqlite";
 import * as fc from "fast-check";
+import { kindOf } from "../models/profile";
 import { sampleProfiles } from "../models/samples";
 import { library } from "../testing/arbitraries";
 import { USERS_FILE, files, offerFile } from "../testing/fileSystem";
@@ -72,16 +73,16 @@ test("replacing keeps the ids of the profile and its weapons, so it stays select
   const attackers = [{ ...withoutIds(old), name: old.name.toUpperCase(), points: 1 }];
   await store.dispatch(importProfiles({ attackers, defenders: [] }, "replace"));
   const stored = (await launch()).getState().library.attackers;
-  expect(stored).toHaveLength(8);
+  expect(stored).toHaveLength(17);
   expect(stored[0]).toMatchObject({ id: old.id, points: 1, weapons: old.weapons });
 });
 
 test("a duplicate gets a free name and ids of its own", async () => {
   const store = await launch(sampleProfiles());
-  const [tank] = store.getState().library.attackers;
+  const [, tank] = store.getState().library.attackers;
   await store.dispatch(duplicateProfile(tank));
   await store.dispatch(duplicateProfile(tank));
-  const copies = store.getState().library.attackers.slice(0, 3);
+  const copies = store.getState().library.attackers.slice(1, 4);
   expect(copies.map(({ name }) => name)).toEqual([
     "Battle tank",
     "Battle tank (2)",
@@ -139,8 +140,8 @@ test("changes that wait behind an import see what it and the others wrote", asyn
   await Promise.all(changes.map(store.dispatch));
   expect(store.getState().notice.text).toContain("another defender has this name");
   const { library } = (await launch()).getState();
-  const names = [...library.attackers, ...library.defenders].map(({ name }) => name);
-  expect([names.length, new Set(names).size]).toEqual([1_118, 1_118]);
+  const names = [...library.attackers, ...library.defenders].map((it) => kindOf(it) + it.name);
+  expect([names.length, new Set(names).size]).toEqual([1_136, 1_136]);
 });
 
 test("an import reports through the banner if that is wanted when it ends", async () => {
@@ -149,7 +150,7 @@ test("an import reports through the banner if that is wanted when it ends", asyn
   const done = store.dispatch(importProfiles(sampleProfiles(), "skip", undefined, () => isGone));
   isGone = true;
   await done;
-  expect(store.getState().notice.text).toBe("Imported 16 profiles");
+  expect(store.getState().notice.text).toBe("Imported 34 profiles");
 });
 
 test("a change writes and deletes together, or not at all", async () => {
@@ -165,7 +166,7 @@ test("a change writes and deletes together, or not at all", async () => {
   disk.room = Infinity;
   await store.dispatch(change);
   const { library } = store.getState();
-  expect([library.defenders[0].name, library.defenders.length]).toEqual(["A new name", 7]);
+  expect([library.defenders[0].name, library.defenders.length]).toEqual(["A new name", 16]);
   expect(library.attackers).toBe(before.attackers);
   expect((await launch()).getState().library).toEqual(library);
 });

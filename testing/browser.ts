@@ -66,7 +66,7 @@ export class App {
 
   async addSamples(): Promise<void> {
     await this.tap("Add sample profiles");
-    await expect(this.text("Added 16 sample profiles")).toBeVisible();
+    await expect(this.text("Added 34 sample profiles")).toBeVisible();
   }
 
   /** From the Import screen to its preview. */

@@ -37,7 +37,9 @@ afterEach(() => jest.restoreAllMocks());
 
 test("a damaged profile is named in Settings and can be discarded", async () => {
   await launch(sampleProfiles());
-  disk.database.exec("UPDATE profiles SET body = substr(body, 1, 120) WHERE body LIKE '%Horde%'");
+  disk.database.exec(
+    "UPDATE profiles SET body = substr(body, 1, 120) WHERE kind = 'defender' AND body LIKE '%Horde%'",
+  );
   render(<App />);
   await tap(/Set aside as damaged: Horde/);
   await tab("Settings");
@@ -45,7 +47,7 @@ test("a damaged profile is named in Settings and can be discarded", async () => 
   await tap("Discard 1 damaged profile");
   await tap(/^Discard$/);
   await waitFor(() => expect(screen.queryByText("Set aside")).toBeNull());
-  expect(disk.database.exec("SELECT count(*) FROM profiles")[0].values).toEqual([[15]]);
+  expect(disk.database.exec("SELECT count(*) FROM profiles")[0].values).toEqual([[33]]);
 });
 
 test("data that won't open can be exported, with progress, and deleted", async () => {
