@@ -68,6 +68,10 @@ test("an ability keeps only the effects that are on, and refuses misspelt ones",
   expect(read({ damageMod: -1 }).error.issues[0].message).toBe("Enter a whole number from 0 to 6");
 });
 
+test("a name pasted with a tab or a line break reads as one line", () => {
+  expect(abilitySchema.parse({ name: "Battle\tcry\r\nof old" }).name).toBe("Battle cry of old");
+});
+
 test("whole numbers take thousands separators, but no decimal comma", () => {
   expect(whole(RANGES.iterations)(" 25,000 ")).toBe(25_000);
   expect(whole(RANGES.points)("2,5")).toHaveProperty("message");
