@@ -12,11 +12,20 @@ export interface Cell {
   defenderId: string;
 }
 
+export interface EditorParams {
+  /** Of the profile to edit; absent for a new one. */
+  id?: string;
+  /** The id of the unit's other role, which a new profile is filled in from. */
+  otherRoleOf?: string;
+  /** Opens on the effects of the ability at this index. */
+  ability?: number;
+}
+
 export type Routes = {
   Home: NavigatorScreenParams<Tabs> | undefined;
   Profile: { id: string };
-  AttackerEditor: { id?: string };
-  DefenderEditor: { id?: string };
+  AttackerEditor: EditorParams;
+  DefenderEditor: EditorParams;
   Import: undefined;
   /** Without a cell, it shows Tournament Mode's result. */
   Result: { cell?: Cell };
