@@ -1,0 +1,58 @@
+// Phrases that say when an effect holds, and against what.
+import { type Meaning, type Phrase, phrase } from "./phrase";
+
+// A closed list: in "a marked unit" or "a shaken unit" the word is a state, not a keyword.
+const KEYWORD =
+  "(?:infantry|monster|vehicle|character|psyker|fly|titanic|towering|mounted|beast|swarm|walker" +
+  "|aircraft|fortification|transport|battleline|epic hero|daemon|chaos|imperium)";
+const anyOf = (joiner: string): string => `${KEYWORD}s?(?:(?:,|,? ${joiner}) ${KEYWORD}s?){0,4}`;
+const EITHER = anyOf("or");
+const EXCLUDED = `\\(excluding (?:attacks that target )?(${anyOf("(?:and|or)")})(?: units)?\\)`;
+const TARGETS =
+  "(?:that targets|against|if (?:that attack targets|(?:the|that) target(?: of that attack)? is))";
+const A_UNIT = "an? (?:enemy )?unit";
+
+const KEYWORDS = new RegExp(KEYWORD, "g");
+
+function having(words: string): Meaning {
+  return { against: (words.match(KEYWORDS) ?? []).join("/").toUpperCase() };
+}
+
+function lacking(words: string): Meaning {
+  return { against: `non-${having(words).against}` };
+}
+
+const SELF = "(?:(?:this model's|the bearer's|this|its) unit|this model|the bearer|it)";
+const THIS_TURN = "until the (?:end of the turn|start of your next movement phase)";
+const CHARGES = "(?:makes|ends) a charge move";
+
+export const CONDITIONS: Phrase[] = [
+  phrase(`${TARGETS} an? (?:enemy )?(${EITHER})(?: unit|(?=,))`, having),
+  phrase(`${TARGETS} ${A_UNIT} ${EXCLUDED}`, lacking),
+  phrase(`${TARGETS} ${A_UNIT} that can (fly)`, having),
+  phrase(`${TARGETS} ${A_UNIT} that cannot (fly)`, lacking),
+  phrase(`${TARGETS} ${A_UNIT} (?:with|that has) the (${EITHER}) keywords?`, having),
+  phrase(`${TARGETS} ${A_UNIT} that does not have the (${EITHER}) keywords?`, lacking),
+  phrase(`${TARGETS} ${A_UNIT} within half range`, { when: "halfRange" }),
+  phrase(`that targets ${A_UNIT}`, {}),
+  phrase(`(?<=attack )${EXCLUDED}`, lacking),
+
+  phrase(`if (?:${SELF}|that unit) made a charge move this turn`, { when: "charged" }),
+  phrase(`each time (?:${SELF}|that unit) ${CHARGES}, ${THIS_TURN}`, { when: "charged" }),
+  phrase(`each time [^,]{1,60}? ${CHARGES}`, { when: "charged", unsure: true }),
+  phrase(`(?:if|provided) (?:${SELF}|that unit) remained stationary this turn`, {
+    when: "stationary",
+  }),
+  phrase(`(?:in your movement phase, if|each time) ${SELF} remains stationary, ${THIS_TURN}`, {
+    when: "stationary",
+  }),
+
+  phrase("instead", { instead: true }),
+  phrase("as well|in addition|then", {}),
+  phrase(
+    "on a critical (?:hit|wound)|critical (?:hit|wound) is scored(?=,)|scores a critical \\w{3,5}(?=,)" +
+      "|psychic (?:attack|weapon)s?|overwatch|with an? (?:unmodified )?damage characteristic" +
+      "|after (?:this model|this unit|the bearer) has shot, select one enemy(?=[^]{0,200}friendly)",
+    { blocks: true, unsure: true },
+  ),
+];

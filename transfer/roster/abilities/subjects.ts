@@ -1,0 +1,78 @@
+// Phrases that say whose attacks, weapons or defence a text is about.
+import { type Meaning, type Phrase, type Role, type Subject, type Who, phrase } from "./phrase";
+
+const BEARER = "this model|the bearer";
+const UNIT = "(?:this|that|that enemy|the bearer's|this model's) unit";
+export const HOLDER = `(?:(?:a model|models) in ${UNIT}|${UNIT}|${BEARER})`;
+const KIND = "(?:ranged |melee )?";
+export const WEAPONS =
+  `(?:(?:all )?${KIND}weapons (?:equipped by ${HOLDER}|(?:it|${BEARER}) is equipped with)` +
+  `|(?:its|${HOLDER}'s) ${KIND}weapons)`;
+/** Weapons that only some models have, which the player has to judge. */
+export const SOME_WEAPONS = `${KIND}weapons equipped by [^,]{1,50}? (?:from your army|in ${UNIT})`;
+const NAME = "[a-z][a-z' -]{2,50}?";
+const GAINS = "(?= (?:have|has|gains?) )";
+
+function whoIs(words: string): Who {
+  if (/enemy/.test(words)) return "enemy";
+  if (/disembarked|other friendly|^that (?!unit)/.test(words)) return "others";
+  if (/that unit|^its /.test(words)) return "that";
+  if (/friendly|your army/.test(words)) return "some";
+  if (/(?:this|'s) unit/.test(words)) return "unit";
+  return /this model|the bearer|it is equipped/.test(words) ? "bearer" : "some";
+}
+
+export function kindIn(words: string): Subject["kind"] {
+  if (words.includes("ranged ")) return "ranged";
+  return words.includes("melee ") ? "melee" : null;
+}
+
+export function subjectOf(role: Role, words: string, attack = words): Subject {
+  return { role, who: whoIs(words), kind: kindIn(attack) };
+}
+
+function attacking(who: string, attack: string, weapon = ""): Meaning {
+  const subject = subjectOf("attacker", who, `${attack} ${weapon}`);
+  const isNamed = weapon !== "" && !/^(?:ranged|melee) weapon$/.test(weapon);
+  return { subject: isNamed ? { ...subject, weapon } : subject };
+}
+
+const ATTACK = `an? ${KIND}attack`;
+const WITH = `(?: with (?:its|an?|their) (${NAME})(?=,| that | against ))?`;
+const STRIKES = "(?:targets|is made against|is allocated to)";
+
+export const SUBJECTS: Phrase[] = [
+  phrase(`each time (${HOLDER}) makes (${ATTACK})${WITH}`, attacking),
+  phrase(`each time (${HOLDER}) targets an enemy unit with (${ATTACK})`, attacking),
+  phrase(`each time (${ATTACK}) is made by (${HOLDER})`, (attack, who) => attacking(who, attack)),
+  phrase(`each time (${ATTACK}) ${STRIKES} (${HOLDER})`, (attack, who) => ({
+    subject: subjectOf("defender", who, attack),
+  })),
+  phrase(
+    `each time an? (?:enemy )?model makes (${ATTACK}) that targets (${HOLDER})`,
+    (attack, who) => ({ subject: subjectOf("defender", who, attack) }),
+  ),
+  phrase(`each time ([^,]{1,80}?) makes (${ATTACK})${WITH}`, (who, attack, weapon) => ({
+    ...attacking(who, attack, weapon),
+    unsure: true,
+  })),
+  phrase(`(${WEAPONS})${GAINS}`, (words) => ({ subject: subjectOf("attacker", words) })),
+  phrase(`(${SOME_WEAPONS})${GAINS}`, (words) => ({
+    subject: subjectOf("attacker", words),
+    unsure: true,
+  })),
+  phrase(`(${HOLDER})${GAINS}`, (words) => ({ subject: subjectOf("defender", words) })),
+  phrase(`(?:its|(?:${BEARER})'s) (${NAME})(?= (?:has|have) the \\[)`, (weapon) =>
+    attacking("this model", "", weapon),
+  ),
+  phrase(`(?:that attack|those weapons|such weapons)(?: also)?${GAINS}`, {}),
+  phrase(`that (?:[a-z]{1,20} ){0,3}model(?= has (?:the feel|a \\d))`, {
+    subject: { role: "defender", who: "others", kind: null },
+    unsure: true,
+  }),
+
+  phrase(`while (?:${BEARER}|this unit) is leading a unit`, { when: "leading", names: "led" }),
+  phrase(`while an? friendly [^,]{1,120}? within \\d{1,2}"`, { names: "some", unsure: true }),
+  phrase("(?:one|an)(?: ?other)? friendly", { names: "others", unsure: true }),
+  phrase("(?:select one|while an|each time an) enemy", { names: "enemy", unsure: true }),
+];
