@@ -28,6 +28,7 @@ const CHARGES = "(?:makes|ends) a charge move";
 
 export const CONDITIONS: Phrase[] = [
   phrase(`${TARGETS} an? (?:enemy )?(${EITHER})(?: unit|(?=,))`, having),
+  phrase(`if (?:the|that) target is (${EITHER})(?=,)`, having),
   phrase(`${TARGETS} ${A_UNIT} ${EXCLUDED}`, lacking),
   phrase(`${TARGETS} ${A_UNIT} that can (fly)`, having),
   phrase(`${TARGETS} ${A_UNIT} that cannot (fly)`, lacking),

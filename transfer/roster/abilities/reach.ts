@@ -16,10 +16,9 @@ interface Reach {
 }
 
 function helps(role: Role, effects: Effects): boolean {
-  return Object.entries(effects).every(([key, value]) => {
-    const isDefence = (rowOf(key as RuleKey).favours === "defender") !== Number(value) < 0;
-    return isDefence === (role === "defender");
-  });
+  return Object.entries(effects).every(
+    ([key, value]) => rowOf(key as RuleKey).favours(value) === role,
+  );
 }
 
 /** A weapon's name without its mode or its carrier. */
@@ -51,7 +50,18 @@ function offenceReach({ subject }: Clause, source: AbilitySource): Reach | null 
   return fits && weapons.length > 0 ? { weapons, exact } : null;
 }
 
-function defenceReach({ subject, effects, tests }: Clause, source: AbilitySource): Reach | null {
+/** Defences that a joined unit keeps from spreading from a leader to its squad. */
+const LEADERS_OWN = new Set<string>([
+  "stealth",
+  "hitMod",
+  "woundMod",
+  "minusOneToWoundIfStronger",
+  "minusOneDamage",
+  "halfDamage",
+] satisfies RuleKey[]);
+
+function defenceReach(clause: Clause, source: AbilitySource): Reach | null {
+  const { subject, effects, conditions, tests } = clause;
   // A keyword test reads the target, and here the text means the attacker.
   if (tests.length > 0 || subject.weapon) return null;
   if (subject.who !== "bearer") {
@@ -59,8 +69,9 @@ function defenceReach({ subject, effects, tests }: Clause, source: AbilitySource
     return { weapons: [], exact: !(isOwnSave && (effects.invuln ?? effects.fnp)) };
   }
   if (source.bearerModels < source.unitModels) return null;
-  // A joined unit has Stealth only if every part has it, so a leader's can't spread.
-  const spreads = source.isLeader && !effects.stealth;
+  const staysOwn =
+    !conditions.includes("leading") && Object.keys(effects).every((key) => LEADERS_OWN.has(key));
+  const spreads = source.isLeader && !staysOwn;
   return { weapons: [], exact: isSharedByAll(source) && !spreads };
 }
 
