@@ -1,12 +1,22 @@
+// Reads a list builder's roster as one army. Both readers throw `ImportRefused`.
+import { isRecord } from "../../models/fields";
+import { readArmy } from "./army";
+import { editionOf } from "./edition";
 import { refused } from "./refusals";
+import { readTree, textOf } from "./tree";
 import type { Roster } from "./types";
+import { parseRosterXml } from "./xml";
 
 export type { Roster };
 
-export function readRosterJson(_json: unknown): Roster {
-  throw refused("This roster has no units.");
+/** `json` is the parsed file, whose top key is `roster`. */
+export function readRosterJson(json: unknown): Roster {
+  const roster = isRecord(json) ? json.roster : undefined;
+  if (!isRecord(roster)) throw refused("This file holds no roster that a list builder wrote.");
+  const edition = editionOf(textOf(roster.gameSystemId), textOf(roster.gameSystemName));
+  return readArmy(readTree(roster), edition);
 }
 
-export function readRosterXml(_text: string): Roster {
-  throw refused("This roster has no units.");
+export function readRosterXml(text: string): Roster {
+  return readRosterJson(parseRosterXml(text));
 }

@@ -1,0 +1,45 @@
+// A weapon keyword that holds only against some targets becomes an ability.
+import { type Ability, abilitySchema } from "../../models/ability";
+import { titleOf } from "../../models/activeRules";
+import type { PrintedRule } from "../../models/printedRules";
+import { type Effects, rowOf } from "../../models/rules";
+import type { Row } from "./weapons";
+import type { Remark } from "./wording";
+
+function effectsOf({ key, value }: PrintedRule): Effects {
+  if (key === "twinLinked") return { rerollWounds: "failed" };
+  return rowOf(key).holders.includes("effect") ? { [key]: value } : {};
+}
+
+export function conditionalAbilities(rows: Row[], remark: Remark): Ability[] {
+  const found = new Map<string, { name: string; rule: PrintedRule; rows: Row[] }>();
+  for (const row of rows) {
+    for (const rule of row.profile.conditional) {
+      const name = `${titleOf(rule)}: ${rule.against}`;
+      const key = `${row.weapon.kind} ${name.toLowerCase()}`;
+      found.set(key, { name, rule, rows: [...(found.get(key)?.rows ?? []), row] });
+    }
+  }
+  return [...found.values()].flatMap(({ name, rule, rows: having }) => {
+    const { kind } = having[0].weapon;
+    const lacking = rows.filter((row) => row.weapon.kind === kind && !having.includes(row));
+    // An ability finds its weapons by name, so a namesake without the keyword must differ.
+    for (const { weapon, carriers } of having) {
+      if (lacking.some((row) => row.weapon.name.toLowerCase() === weapon.name.toLowerCase())) {
+        weapon.name = `${weapon.name} (${[...carriers][0].name})`;
+      }
+    }
+    const weapons = having.map(({ weapon }) => weapon.name);
+    const effects = effectsOf(rule);
+    const { data } = abilitySchema.safeParse({
+      name,
+      effects,
+      kind,
+      weapons,
+      against: rule.against,
+    });
+    if (!data || Object.keys(effects).length === 0)
+      remark(`${weapons[0]}: ${name} is not counted.`);
+    return data ?? [];
+  });
+}

@@ -1,0 +1,54 @@
+// A unit's stat lines and keywords.
+import { LIMITS } from "../../models/limits";
+import type { Settled } from "./defences";
+import { type Squad, hasKeyword } from "./models";
+import { clipped } from "./wording";
+
+/** As printed; the defender's schema reads and checks it. */
+export interface StatLine {
+  name: string;
+  models: number;
+  toughness: string;
+  save: string;
+  woundsPerModel: string;
+  invuln: number | null;
+  fnp: number | null;
+  character: boolean;
+}
+
+const CHARACTER = /^character$/i;
+/** Categories that only the list builder needs. */
+const BOOKKEEPING = /^(configuration|uncategori[sz]ed|warlord|allied units?|non-.*|.* weapons?|)$/i;
+
+/** Models with equal stats share a line. The rank and file come first, and characters last. */
+export function statLinesOf({ models }: Squad, defences: Settled): StatLine[] {
+  const isMixed = !models.every((model) => hasKeyword(model, CHARACTER));
+  const lines = new Map<string, StatLine>();
+  for (const model of [...models].sort((a, b) => b.count - a.count)) {
+    const stat = (key: string): string => (model.line.stats.get(key) ?? "").replace(/\*+$/, "");
+    const stats = {
+      toughness: stat("t"),
+      save: stat("sv"),
+      woundsPerModel: stat("w"),
+      ...defences.of(model),
+      character: isMixed && hasKeyword(model, CHARACTER),
+    };
+    const key = JSON.stringify(stats);
+    const line = lines.get(key) ?? {
+      name: clipped(model.name || "Model", LIMITS.nameLength),
+      models: 0,
+      ...stats,
+    };
+    line.models += model.count;
+    lines.set(key, line);
+  }
+  return [...lines.values()].sort((a, b) => +a.character - +b.character || b.models - a.models);
+}
+
+export function keywordsOf({ models }: Squad): string[] {
+  const keywords = models
+    .flatMap(({ categories }) => categories)
+    .filter((category) => !BOOKKEEPING.test(category))
+    .map((category) => clipped(category.replace(/^faction: */i, ""), LIMITS.labelLength));
+  return [...new Set(keywords)].slice(0, LIMITS.labels);
+}

@@ -1,0 +1,110 @@
+// One of a roster's units, in both roles.
+import { RANGES } from "../../models/limits";
+import {
+  type AttackerDraft,
+  type DefenderDraft,
+  attackerSchema,
+  defenderSchema,
+} from "../../models/profile";
+import { createChecker } from "../records";
+import { settleDefences } from "./defences";
+import { readLoadouts } from "./loadouts";
+import { readSquad } from "./models";
+import { collectSources } from "./sources";
+import { type StatLine, keywordsOf, statLinesOf } from "./statLines";
+import { type Entry, type Selection, descendants } from "./tree";
+import type { Edition } from "./types";
+import { abilitiesOf, damagedAt } from "./unitAbilities";
+import { weaponRows } from "./weapons";
+import { FaultyUnit, type Remark } from "./wording";
+
+export interface Setting {
+  name: string;
+  army: string;
+  edition: Edition;
+  armyRules: Entry[];
+}
+
+/** It has at least one role. `fault` says why the other could not be read. */
+export interface ReadUnit {
+  attacker?: AttackerDraft;
+  defender?: DefenderDraft;
+  fault?: string;
+}
+
+const MAX_SOURCES = 300;
+const checkAttacker = createChecker(attackerSchema);
+const checkDefender = createChecker(defenderSchema);
+
+/** Null if the file prices none of it. */
+export function pointsOf(unit: Selection): number | null {
+  const costs = descendants(unit).flatMap(({ points }) => points ?? []);
+  return costs.length > 0 ? Math.round(costs.reduce((sum, cost) => sum + cost)) : null;
+}
+
+function usablePoints(unit: Selection, remark: Remark): number | null {
+  const points = pointsOf(unit);
+  if (points === null || (points >= RANGES.points.min && points <= RANGES.points.max))
+    return points;
+  remark(`Its cost of ${points} points is left out.`);
+  return null;
+}
+
+/** An attacker's toughness serves only Tank Shock, where the player picks the model that rams. */
+function rammingToughness(lines: StatLine[], remark: Remark): number {
+  const highest = Math.max(...lines.map(({ toughness }) => Number(toughness)));
+  if (highest > RANGES.toughness.max)
+    remark(`For Tank Shock, its Toughness of ${highest} is counted as ${RANGES.toughness.max}.`);
+  return Math.min(highest, RANGES.toughness.max);
+}
+
+/** Throws `FaultyUnit` if neither role can be read. */
+export function readUnit(
+  unit: Selection,
+  { name, army, edition, armyRules }: Setting,
+  remark: Remark,
+): ReadUnit {
+  const squad = readSquad(unit, remark);
+  const rows = weaponRows(readLoadouts(squad, remark), remark);
+  const sources = collectSources(squad, armyRules);
+  if (sources.length > MAX_SOURCES)
+    throw new FaultyUnit(`It lists more than ${MAX_SOURCES} abilities.`);
+  const defences = settleDefences(squad, sources, edition, remark);
+  const abilities = abilitiesOf(squad, rows, defences, remark);
+  const lines = statLinesOf(squad, defences);
+  const [{ character, ...ownLine }, ...groups] = lines;
+  const common = { name, army, points: usablePoints(unit, remark) };
+
+  const defender = checkDefender({
+    ...ownLine,
+    ...common,
+    groups,
+    keywords: keywordsOf(squad),
+    abilities: abilities.defender,
+  });
+  const printed = lines
+    .map((line) => `T ${line.toughness}, Sv ${line.save}, W ${line.woundsPerModel}`)
+    .join("; ");
+  const statsFault =
+    "reason" in defender ? `Its stats (${printed}) can't be used. ${defender.reason}` : "";
+  if (rows.length === 0) {
+    if ("reason" in defender) throw new FaultyUnit(statsFault);
+    remark("It has no weapons, so it is a defender only.");
+    return { defender: defender.draft };
+  }
+  const attacker = checkAttacker({
+    ...common,
+    models: squad.size,
+    toughness: rammingToughness(lines, remark),
+    damagedAt: damagedAt(sources, remark),
+    weapons: rows.map(({ weapon }) => weapon),
+    abilities: abilities.attacker,
+  });
+  if ("reason" in attacker) {
+    if ("reason" in defender) throw new FaultyUnit(statsFault);
+    return { defender: defender.draft, fault: `It arrives as a defender only. ${attacker.reason}` };
+  }
+  if ("reason" in defender)
+    return { attacker: attacker.draft, fault: `It arrives as an attacker only. ${statsFault}` };
+  return { attacker: attacker.draft, defender: defender.draft };
+}
