@@ -26,9 +26,8 @@ export function diceChances(count: number, sides: number): Chances {
 }
 
 /** The chances of what is left when each unit of the amount survives with chance `keep`. */
-export function thin(chances: Chances, keep: number): Chances {
+export function thin(chances: Chances, keep: number, lose = 1 - keep): Chances {
   const last = chances.length - 1;
-  const lose = 1 - keep;
   const result = zeros(last + 1);
   for (let amount = last; amount >= 0; amount--) {
     for (let kept = last - amount; kept > 0; kept--) {

@@ -95,8 +95,7 @@ function isHitPenalty(key: string, value: unknown): boolean {
 }
 
 export function rulesFor(weapon: WeaponInput | null, { grants, ruleset }: Scene): Rules {
-  // Inheriting the defaults is far quicker than copying them.
-  const rules = Object.create(NO_RULES) as Record<string, unknown>;
+  const rules: Record<string, unknown> = { ...NO_RULES };
   const own: Record<string, unknown> | undefined = weapon?.rules;
   const shrugs = own?.psychic === true && ruleset.psychicIgnoresPenalties;
   for (const key in own) {

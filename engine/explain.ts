@@ -6,7 +6,6 @@ import { type Matchup, matchupOf, mayRerollSave, rerolledRoll } from "./matchup"
 import type { Note } from "./notes";
 import { reasonFor } from "./reasons";
 import { canRerollSave, rerollableRolls } from "./rerolls";
-import { blastGroups } from "./rules/attacks";
 import type { AttackerInput, DefenderInput, WeaponInput } from "./types";
 import { type Volley, openingOf } from "./volley";
 
@@ -53,7 +52,7 @@ function explainWeapon(matchup: Matchup, whole: Volley): WeaponExplanation {
   const { weapon, rules } = whole;
   const causes = causesOf(weapon, scene);
   const { counted, volley } = whatCounted(causes, weapon, scene);
-  const opening = openingOf(volley, 0, 0, blastGroups(scene.target.aliveAt[0]));
+  const opening = openingOf(volley, 0, 0);
   const { saveOn, invulnerable } = volley.defences[opening.line];
   const notes = causes.map((cause): Note => {
     const { rule, value, origin, source } = cause;

@@ -1,5 +1,6 @@
 // Every result is built here, from the target's changes of state and the attackers' dice.
 import { ROUNDING, meanOf, zeros } from "./chances";
+import type { Board } from "./exact/board";
 import type { Matchup } from "./matchup";
 import { modelsAliveAt, woundsLeftIn, woundsLostAt } from "./states";
 import { type Tally, addStages, noStages } from "./tally";
@@ -66,6 +67,22 @@ export function addLoss(losses: Losses, from: number, to: number, weight: number
   slain[models] += weight;
   if (to === target.size - 1 && to > from) losses.wipes += weight;
   if (lines) addLineLosses(losses, lines, from, to, weight);
+}
+
+/** The losses from the first state to those on a board, whose chances it takes over. */
+export function lossesOn(target: Target, { chances, low, high }: Board): Losses {
+  if (target.lines.length > 1) {
+    const losses = noLosses(target, 0);
+    for (let state = low; state <= high; state++)
+      if (chances[state] > 0) addLoss(losses, 0, state, chances[state]);
+    return losses;
+  }
+  const { aliveAt, pool } = target;
+  const models = aliveAt[0];
+  const slain = zeros(models - aliveAt[high] + 1);
+  for (let state = low; state <= high; state++) slain[models - aliveAt[state]] += chances[state];
+  const damage = high === pool ? chances : chances.slice(0, high + 1);
+  return { target, damage, slain, wipes: pool > 0 ? chances[pool] : 0, lines: null };
 }
 
 /** The dice of one or more attackers, as means. */

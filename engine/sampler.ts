@@ -2,13 +2,12 @@
 import { NO_SAVE } from "../models/limits";
 import { type Matchup, mayRerollSave, rerolledRoll } from "./matchup";
 import { drawAmount, drawBinomial, drawCounts, drawTotal } from "./random";
-import { blastGroups } from "./rules/attacks";
 import type { DamageOdds } from "./rules/damage";
 import { amountOf } from "./rules/dice";
 import { type Mortals, mortalsPast } from "./rules/mortals";
 import { chanceToFail } from "./rules/save";
 import { drawWounds } from "./sampleRolls";
-import { lineAt, modelsAliveAt, positionAt, strideOf } from "./states";
+import { lineAt, positionAt, strideOf } from "./states";
 import type { Tally } from "./tally";
 import { NO_PICK, type Target } from "./target";
 import type { Rng, StageMeans } from "./types";
@@ -147,7 +146,7 @@ function playVolley(
   stages: StageMeans,
 ): (() => void) | null {
   const { target, rng } = play;
-  const opening = openingOf(volley, play.state, metAt, blastGroups(modelsAliveAt(target, metAt)));
+  const opening = openingOf(volley, play.state, metAt);
   const roll = rerolledRoll(matchup, volley);
   const { saveable, devastating } = drawWounds(volley, opening, roll, stages, rng);
   play.pick = opening.pick;

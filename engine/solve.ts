@@ -1,15 +1,28 @@
 import type { Situation } from "../models/simulation";
+import { arm, targetFor } from "./arm";
 import { type Ending, endingsOf } from "./ending";
-import { type Basis, type Losses, addLoss, figuresOf, noLosses, pointsOf } from "./figures";
+import { boardAt } from "./exact/board";
+import { stepExactly } from "./exact/step";
+import {
+  type Basis,
+  type Losses,
+  addLoss,
+  diceOf,
+  figuresOf,
+  lossesOn,
+  noLosses,
+  pointsOf,
+} from "./figures";
+import { matchupOf, mostLost } from "./matchup";
 import { finish } from "./task";
 import type { AttackerInput, DefenderInput, Solution, Task } from "./types";
 
 export function solutionFrom(losses: Losses, basis: Basis, exact: boolean): Solution {
-  return Object.assign(figuresOf(losses, basis), {
-    exact,
-    damageChances: losses.damage,
-    slainChances: losses.slain,
-  });
+  const solution = figuresOf(losses, basis) as Solution;
+  solution.exact = exact;
+  solution.damageChances = losses.damage;
+  solution.slainChances = losses.slain;
+  return solution;
 }
 
 function solutionOf(
@@ -22,6 +35,26 @@ function solutionOf(
     losses,
     { whole: 1, dice, points, reachesEnd: mostLost >= target.pool },
     exact,
+  );
+}
+
+/** One pair, which most questions are, needs no list of endings. Null when it is too large. */
+function solveAtOnce(
+  situation: Situation,
+  attacker: AttackerInput,
+  defender: DefenderInput,
+): Solution | null {
+  const target = targetFor(situation, [attacker], defender);
+  const armament = arm(situation, attacker, target);
+  const matchup = matchupOf(armament, armament.scene.situation);
+  const step = stepExactly(matchup, boardAt(0, target));
+  if (!step) return null;
+  const losses = lossesOn(target, step.board);
+  const reachesEnd = losses.wipes > 0 || mostLost(matchup, 0) >= target.pool;
+  return solutionFrom(
+    losses,
+    { whole: 1, dice: diceOf(matchup, step.tally), points: attacker.points ?? null, reachesEnd },
+    true,
   );
 }
 
@@ -43,7 +76,9 @@ export function solve(
   attacker: AttackerInput,
   defender: DefenderInput,
 ): Solution {
-  return solveTogether(situation, [attacker], defender);
+  return (
+    solveAtOnce(situation, attacker, defender) ?? finish(estimate(situation, [attacker], defender))
+  );
 }
 
 /** `solveTogether` as a task. */
@@ -56,12 +91,15 @@ export function* solveTogetherInSteps(
 }
 
 /** `solve` as a task. */
-export function solveInSteps(
+export function* solveInSteps(
   situation: Situation,
   attacker: AttackerInput,
   defender: DefenderInput,
 ): Task<Solution> {
-  return solveTogetherInSteps(situation, [attacker], defender);
+  yield 0;
+  return (
+    solveAtOnce(situation, attacker, defender) ?? (yield* estimate(situation, [attacker], defender))
+  );
 }
 
 /** The combined result so far after each attacker, for the cost of the last alone. */

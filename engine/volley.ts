@@ -2,14 +2,14 @@
 // these odds, and none of them works out a rule again.
 import type { Rules } from "../models/rules";
 import { type Scene, rulesFor } from "./effects";
-import { type AttackOdds, attackOdds, fixedAttacks } from "./rules/attacks";
+import { type AttackOdds, attackOdds, blastGroups, fixedAttacks } from "./rules/attacks";
 import { isInCover } from "./rules/cover";
 import { type DamageOdds, chancePastFnp, damageOdds } from "./rules/damage";
 import { extraHits, hitOdds } from "./rules/hit";
 import type { RollOdds } from "./rules/roll";
 import { armourRoll, chanceToFail, saveRoll } from "./rules/save";
 import { takesLethal, woundOdds } from "./rules/wound";
-import { lineAt, pickAt } from "./states";
+import { lineAt, modelsAliveAt, pickAt } from "./states";
 import { NO_PICK } from "./target";
 import type { Chances, WeaponInput } from "./types";
 
@@ -73,20 +73,24 @@ export function compileVolley(weapon: WeaponInput, scene: Scene): Volley {
 }
 
 /** `metAt` is the state in which the attacker, or this phase of it, started. */
-export function openingOf(
-  volley: Volley,
-  state: number,
-  metAt: number,
-  blastGroups: number,
-): Opening {
-  const { weapon, rules, scene } = volley;
-  const { target, ruleset } = scene;
+export function openingOf(volley: Volley, state: number, metAt: number): Opening {
+  const { weapon, rules, scene, defences } = volley;
+  const { target } = scene;
   const pick = volley.precision ? pickAt(target, state) : NO_PICK;
-  const line = lineAt(target, state, pick);
-  const toughest = lineAt(target, ruleset.toughnessPerWeapon ? state : metAt, NO_PICK);
+  const mixed = defences.length > 1;
+  const line = mixed ? lineAt(target, state, pick) : 0;
+  const toughest = mixed
+    ? lineAt(target, scene.ruleset.toughnessPerWeapon ? state : metAt, NO_PICK)
+    : 0;
   const wound = woundOdds(weapon, rules, target.lines[toughest].toughness, scene);
-  const lethal = takesLethal(rules, wound, chanceToFail(volley.defences[line].saveOn), scene);
-  return { blastGroups, pick, line, wound, lethal };
+  return {
+    blastGroups: rules.blast ? blastGroups(modelsAliveAt(target, metAt)) : 0,
+    pick,
+    line,
+    wound,
+    lethal:
+      rules.lethalHits && takesLethal(rules, wound, chanceToFail(defences[line].saveOn), scene),
+  };
 }
 
 export function mostHits({ attacks, extraHits: extra }: Volley, blastGroups: number): number {

@@ -21,17 +21,20 @@ export interface Board {
   holding: Board | null;
 }
 
+/** Above every index, and a small integer as they are. */
+export const NOWHERE = 2 ** 29;
+
 // Larger targets are sampled, before a board for them is made.
 export const MOST_STATES = 30_000;
 
 export function emptyBoard(size: number): Board {
-  return { chances: [], size, low: Infinity, high: -1, unsaved: 0, damage: 0, holding: null };
+  return { chances: [], size, low: NOWHERE, high: -1, unsaved: 0, damage: 0, holding: null };
 }
 
 export function boardAt(state: number, { size }: Target): Board {
-  const board = emptyBoard(size);
-  if (size <= MOST_STATES) addChance(board, state, 1);
-  return board;
+  const chances = size <= MOST_STATES ? zeros(size) : [];
+  chances[state] = 1;
+  return { chances, size, low: state, high: state, unsaved: 0, damage: 0, holding: null };
 }
 
 export function isEmpty(board: Board): boolean {

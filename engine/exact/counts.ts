@@ -1,6 +1,6 @@
 // The joint chances of two counts, as `counts[second][first]`, and sums of independent ones.
 // Most need only the first count, and have one row.
-import { addProduct, zeros } from "../chances";
+import { addProduct, thin, zeros } from "../chances";
 import type { Chances } from "../types";
 import { spend } from "./work";
 
@@ -52,6 +52,10 @@ export function together(first: Counts, second: Counts): Counts {
   return trimmed(result);
 }
 
+function isOneDie(counts: Counts): boolean {
+  return counts.length === 1 && counts[0].length === 2;
+}
+
 /** Null where the first term is too small for a number to hold. */
 function binomial(none: number, one: number, times: number): Chances | null {
   let chance = none ** times;
@@ -71,7 +75,7 @@ function binomial(none: number, one: number, times: number): Chances | null {
 export function repeated(one: Counts, times: number): Counts {
   if (times === 1) return one;
   if (times === 0) return [[1]];
-  const simple = one.length === 1 && one[0].length === 2 && binomial(one[0][0], one[0][1], times);
+  const simple = isOneDie(one) && binomial(one[0][0], one[0][1], times);
   if (simple) return [simple];
   const half = repeated(one, times >> 1);
   const even = together(half, half);
@@ -80,6 +84,7 @@ export function repeated(one: Counts, times: number): Counts {
 
 /** As `repeated`, for a number of times that has these chances. */
 export function repeatedAtRandom(one: Counts, times: Chances): Counts {
+  if (isOneDie(one)) return [thin(times, one[0][1], one[0][0])];
   let result: Counts = [[times[times.length - 1]]];
   for (let count = times.length - 2; count >= 0; count--) {
     result = together(one, result);

@@ -15,7 +15,8 @@ export function playByKey(
   keyOf: (state: number) => number,
   play: (part: Lanes, state: number) => Lanes,
 ): Lanes {
-  const { size } = lanes.spent;
+  const { size, low, high } = lanes.spent;
+  if (low === high && !lanes.ready) return play(lanes, low % size);
   const parts: (Lanes & { key: number; state: number })[] = [];
   let part: (typeof parts)[number] | undefined;
   const share = (board: Board, ready: boolean): void => {

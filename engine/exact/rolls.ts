@@ -32,6 +32,12 @@ function perAttack(
   onCritical: Counts,
   leftOut: number,
 ): Counts {
+  if (!extraHits && onHit.length === 1) {
+    // Most attacks get one die through or none.
+    const through = hit.plain * onHit[0][1] + hit.critical * onCritical[0][1];
+    const stopped = hit.plain * onHit[0][0] + hit.critical * onCritical[0][0];
+    return [[Math.max(0, 1 - hit.plain - hit.critical - leftOut + stopped), through]];
+  }
   const critical = extraHits
     ? together(onCritical, repeatedAtRandom(onHit, extraHits))
     : onCritical;

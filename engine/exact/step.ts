@@ -61,7 +61,46 @@ function releaseAll(lanes: Lanes, { scene }: Matchup, waiting: Waiting[]): Lanes
   return after;
 }
 
-/** `metAt` stands for the states on the boards. */
+/** What holds for all of a wave's weapons. */
+interface Engagement {
+  matchup: Matchup;
+  /** A state that stands for those in which the wave's weapons started. */
+  metAt: number;
+  waiting: Waiting[];
+}
+
+function playFrom(
+  lanes: Lanes,
+  state: number,
+  volley: Volley,
+  stages: StageMeans,
+  { matchup, metAt, waiting }: Engagement,
+): Lanes {
+  const opening = openingOf(volley, state, metAt);
+  const criticals = addRolls(stages, matchup, volley, opening, lanes.chance);
+  if (matchup.defersMortals && volley.rules.devastatingWounds) {
+    const { damage, past } = deferredOf(volley);
+    waiting.push({ stages, past, mean: criticals * damage.mean });
+  }
+  return playWeapon(lanes, matchup, volley, opening, state);
+}
+
+/** States in which different lines are current open differently. */
+function playByLine(
+  lanes: Lanes,
+  volley: Volley,
+  stages: StageMeans,
+  engagement: Engagement,
+): Lanes {
+  const { target } = volley.scene;
+  const { lineAt: lines } = trackOf(target, NO_PICK);
+  return playByKey(
+    lanes,
+    (state) => (target.split ? pickAt(target, state) * target.lines.length : 0) + lines[state],
+    (part, state) => playFrom(part, state, volley, stages, engagement),
+  );
+}
+
 function playVolleys(
   start: Lanes,
   matchup: Matchup,
@@ -69,47 +108,43 @@ function playVolleys(
   metAt: number,
   tally: Tally,
 ): Lanes {
-  const { target } = matchup.scene;
-  const groups = blastGroups(modelsAliveAt(target, metAt));
-  const waiting: Waiting[] = [];
+  const engagement: Engagement = { matchup, metAt, waiting: [] };
   let lanes = start;
   for (let at = 0; at < volleys.length; at++) {
     const volley = volleys[at];
-    const stages = tally.weapons[matchup.volleys.indexOf(volley)];
-    const play = (part: Lanes, state: number): Lanes => {
-      const opening = openingOf(volley, state, metAt, groups);
-      const criticals = addRolls(stages, matchup, volley, opening, part.chance);
-      if (matchup.defersMortals && volley.rules.devastatingWounds) {
-        const { damage, past } = deferredOf(volley);
-        waiting.push({ stages, past, mean: criticals * damage.mean });
-      }
-      return playWeapon(part, matchup, volley, opening, state);
-    };
+    const stages =
+      tally.weapons[volleys === matchup.volleys ? at : matchup.volleys.indexOf(volley)];
     lanes =
-      target.lines.length === 1
-        ? play(lanes, metAt)
-        : playByKey(
-            lanes,
-            (state) =>
-              (target.split ? pickAt(target, state) * target.lines.length : 0) +
-              lineAt(target, state, NO_PICK),
-            play,
-          );
+      volley.defences.length === 1
+        ? playFrom(lanes, metAt, volley, stages, engagement)
+        : playByLine(lanes, volley, stages, engagement);
     collect(lanes, stages);
   }
-  return waiting.length > 0 ? releaseAll(lanes, matchup, waiting) : lanes;
+  return engagement.waiting.length > 0 ? releaseAll(lanes, matchup, engagement.waiting) : lanes;
+}
+
+/** States that set another Blast count or toughness for the whole wave are played apart. */
+function playByStart(lanes: Lanes, matchup: Matchup, volleys: Volley[], tally: Tally): Lanes {
+  const { target, ruleset } = matchup.scene;
+  const keyOf = (state: number): number => {
+    const groups = matchup.hasBlast ? blastGroups(modelsAliveAt(target, state)) : 0;
+    const toughness = ruleset.toughnessPerWeapon
+      ? 0
+      : target.lines[lineAt(target, state, NO_PICK)].toughness;
+    return groups + toughness * target.size;
+  };
+  return playByKey(lanes, keyOf, (part, state) =>
+    playVolleys(part, matchup, volleys, state, tally),
+  );
 }
 
 function step(matchup: Matchup, start: Board): Step {
-  const {
-    scene: { target, ruleset },
-    waves,
-    hasBlast,
-  } = matchup;
+  const { scene, waves } = matchup;
   const tally = noTally(matchup);
-  const setsToughness = target.lines.length > 1 && !ruleset.toughnessPerWeapon;
+  const startMatters =
+    matchup.hasBlast || (scene.target.lines.length > 1 && !scene.ruleset.toughnessPerWeapon);
   let lanes: Lanes = matchup.saveReroll
-    ? { spent: emptyBoard(target.size), ready: start, chance: 1 }
+    ? { spent: emptyBoard(start.size), ready: start, chance: 1 }
     : { spent: start, ready: null, chance: 1 };
 
   for (let wave = 0; wave < waves.length; wave++) {
@@ -117,16 +152,9 @@ function step(matchup: Matchup, start: Board): Step {
     for (let at = 0; at < mortals.length; at++)
       lanes = playMortals(lanes, matchup, mortals[at], tally);
     if (volleys.length === 0) continue;
-    lanes =
-      hasBlast || setsToughness
-        ? playByKey(
-            lanes,
-            (state) =>
-              (hasBlast ? blastGroups(modelsAliveAt(target, state)) * target.lines.length : 0) +
-              (setsToughness ? lineAt(target, state, NO_PICK) : 0),
-            (part, state) => playVolleys(part, matchup, volleys, state, tally),
-          )
-        : playVolleys(lanes, matchup, volleys, 0, tally);
+    lanes = startMatters
+      ? playByStart(lanes, matchup, volleys, tally)
+      : playVolleys(lanes, matchup, volleys, 0, tally);
   }
   if (lanes.ready) addBoard(lanes.spent, lanes.ready, 1);
   return { board: lanes.spent, tally };

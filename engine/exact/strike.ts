@@ -1,8 +1,9 @@
 // One die's damage on every state of a board.
+import { zeros } from "../chances";
 import { type Harm, harmOf } from "../rules/damage";
 import type { Track } from "../target";
 import type { Chances } from "../types";
-import { type Board, emptyBoard, isEmpty, reach } from "./board";
+import { type Board, NOWHERE, emptyBoard, isEmpty, reach } from "./board";
 import { NEGLIGIBLE } from "./counts";
 import { spend } from "./work";
 
@@ -23,7 +24,7 @@ export function strike(board: Board, track: Track, harms: Harm[], run?: Run): vo
   const { lineAt, roomAt, strides } = track;
   const ended = run?.ended;
   const crosses = ended !== undefined && harms.length > 1;
-  let newLow = Infinity;
+  let newLow = NOWHERE;
   let newHigh = -1;
   let at = high;
   let row = high < size ? 0 : high - (high % size);
@@ -79,9 +80,43 @@ export function strike(board: Board, track: Track, harms: Harm[], run?: Run): vo
   board.high = newHigh;
 }
 
+/** With flat damage on one line, each state has one path to follow. Most weapons come here. */
+function strikeFlat(board: Board, { roomAt }: Track, { highest }: Harm, length: Chances): Board {
+  const { chances: from, size, low, high } = board;
+  const into = zeros(size);
+  const last = length.length - 1;
+  let whole = 0;
+  let top = high;
+  spend((high - low + 1) * (last < size ? last : size));
+  for (let start = low; start <= high; start++) {
+    const chance = from[start];
+    if (chance === 0) continue;
+    whole += chance;
+    let state = start;
+    let dice = 0;
+    for (let room = roomAt[state]; dice < last && room > 0; room = roomAt[state]) {
+      into[state] += chance * (length[dice] - length[++dice]);
+      state += highest < room ? highest : room;
+    }
+    into[state] += chance * length[dice];
+    if (state > top) top = state;
+  }
+  let mean = 0;
+  for (let dice = 1; dice <= last; dice++) mean += length[dice];
+  board.chances = into;
+  board.high = top;
+  board.unsaved += whole * mean;
+  board.damage += whole * mean * highest;
+  return board;
+}
+
 /** Strikes a random number of dice. It uses up `board`. */
 export function strikeRun(board: Board, track: Track, harms: Harm[], lengths: Chances[]): Board {
   if (isEmpty(board)) return board;
+  const { lowest, highest } = harms[0];
+  if (harms.length === 1 && lowest === highest && board.high < board.size) {
+    return strikeFlat(board, track, harms[0], lengths[0]);
+  }
   const result = emptyBoard(board.size);
   reach(result, board.high);
   result.low = board.low;

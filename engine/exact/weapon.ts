@@ -1,7 +1,9 @@
 // One weapon's attack on states that share its opening.
 import { NO_SAVE } from "../../models/limits";
+import type { AttackReroll } from "../../models/simulation";
 import { atLeast } from "../chances";
 import { type Matchup, mayRerollSave, rerolledRoll } from "../matchup";
+import type { Harm } from "../rules/damage";
 import { chanceToFail } from "../rules/save";
 import { linesAhead, trackOf } from "../states";
 import type { Chances } from "../types";
@@ -15,12 +17,13 @@ import { countUnsaved } from "./rolls";
 import { type Saves, lowestFirst, oneAtATime } from "./saves";
 import { chancy, strike, strikeRun } from "./strike";
 
+type Roll = AttackReroll["roll"] | null;
+
 const ONE_LINE = [0];
 
 /** The lines that the weapon can get to, in order. */
 function linesInPlay(lanes: Lanes, volley: Volley, opening: Opening, state: number): number[] {
   const { target } = volley.scene;
-  if (target.lines.length === 1) return ONE_LINE;
   const ahead = linesAhead(target, state, opening.pick);
   const top = Math.max(lanes.spent.high, lanes.ready?.high ?? 0);
   if (target.split || top >= target.size) return ahead;
@@ -56,57 +59,86 @@ function finish(afterSaves: Board[], counts: Counts, devastate: Blow | null): Bo
   return result;
 }
 
-/** `state` stands for those on the boards, which are used up. */
-export function playWeapon(
+/** How the lines in play differ against the weapon. */
+interface Spread {
+  lines: number[];
+  best: number;
+  worst: number;
+  /** Whether a line has a worse save than one before it. */
+  worsens: boolean;
+  /** Whether a Devastating wound does other damage than a failed save. */
+  differs: boolean;
+}
+
+function spreadOf(lines: number[], { defences }: Volley): Spread {
+  const first = defences[lines[0]].saveOn;
+  const spread = { lines, best: first, worst: first, worsens: false, differs: false };
+  for (let at = 0; at < lines.length; at++) {
+    const { saveOn, damage, devastating } = defences[lines[at]];
+    if (saveOn > spread.best) spread.worsens = true;
+    if (saveOn < spread.best) spread.best = saveOn;
+    if (saveOn > spread.worst) spread.worst = saveOn;
+    if (devastating !== damage) spread.differs = true;
+  }
+  return spread;
+}
+
+/** Dice that all do the same when they get through are one run. Sorted ones stop at a pass. */
+function playRun(
+  lanes: Lanes,
+  volley: Volley,
+  opening: Opening,
+  { lines, worst }: Spread,
+  counts: Chances,
+  roll: Roll,
+): Lanes {
+  const { defences, scene } = volley;
+  const track = trackOf(scene.target, opening.pick);
+  const longest = atLeast(counts);
+  const lengths: Chances[] = [];
+  const harms: Harm[] = [];
+  for (let line = 0; line < defences.length; line++) {
+    const { damage, saveOn } = defences[line];
+    lengths[line] = longest;
+    harms[line] = damage;
+    if (saveOn >= worst || !lines.includes(line)) continue;
+    const fails = (saveOn - 1) / (worst - 1);
+    if (!scene.ruleset.sortsSaves) harms[line] = chancy(damage, fails, 1 - fails);
+    else
+      lengths[line] = atLeast(countUnsaved(volley, opening, chanceToFail(saveOn), false, roll)[0]);
+  }
+  const { spent, ready, chance } = lanes;
+  return {
+    spent: strikeRun(spent, track, harms, lengths),
+    ready: ready && strikeRun(ready, track, harms, lengths),
+    chance,
+  };
+}
+
+interface Complications {
+  sorts: boolean;
+  rerolls: boolean;
+  holds: boolean;
+  apart: boolean;
+}
+
+function playInFull(
   lanes: Lanes,
   matchup: Matchup,
   volley: Volley,
   opening: Opening,
-  state: number,
+  { lines }: Spread,
+  counts: Counts,
+  { sorts, rerolls, holds, apart }: Complications,
 ): Lanes {
-  const { defences, rules, scene } = volley;
-  const track = trackOf(scene.target, opening.pick);
-  const lines = linesInPlay(lanes, volley, opening, state);
-  const current = defences[opening.line].saveOn;
-  let best = current;
-  let worst = current;
-  let worsens = false;
-  let differs = matchup.defersMortals;
-  for (let at = 0; at < lines.length; at++) {
-    const { saveOn, damage, devastating } = defences[lines[at]];
-    if (saveOn > best) worsens = true;
-    if (saveOn < best) best = saveOn;
-    if (saveOn > worst) worst = saveOn;
-    if (devastating !== damage) differs = true;
-  }
-
-  const sorts = scene.ruleset.sortsSaves && best < worst;
-  const rerolls =
-    lanes.ready !== null && mayRerollSave(matchup, volley) && (sorts ? current : best) < NO_SAVE;
-  const roll = rerolledRoll(matchup, volley);
-  const holds = roll === "damage" && defences[0].damage.lowRoll > 0;
-  const apart = rules.devastatingWounds && (differs || rerolls || best < worst);
-  const counts = countUnsaved(volley, opening, chanceToFail(worst), apart, roll);
-
-  if (!apart && !rerolls && !holds && !(sorts && worsens)) {
-    // Every die that gets through is alike, so they are one run. Sorted dice stop at the first pass.
-    const longest = atLeast(counts[0]);
-    const lengths: Chances[] = [];
-    const harms = defences.map(({ damage, saveOn }, line) => {
-      const better = saveOn < worst && best < worst && lines.includes(line);
-      lengths[line] =
-        better && sorts
-          ? atLeast(countUnsaved(volley, opening, chanceToFail(saveOn), false, roll)[0])
-          : longest;
-      const fails = better && !sorts ? (saveOn - 1) / (worst - 1) : 1;
-      return chancy(damage, fails, 1 - fails);
-    });
-    return inEachLane(lanes, (board) => strikeRun(board, track, harms, lengths));
-  }
-
-  const needs = [...new Set(lines.map((line) => defences[line].saveOn))].sort();
-  const most = counts.reduce((length, row) => Math.max(length, row.length), 0) - 1;
-  const saves: Saves = { track, defences, needs, current, most };
+  const { defences, scene } = volley;
+  const saves: Saves = {
+    track: trackOf(scene.target, opening.pick),
+    defences,
+    needs: [...new Set(lines.map((line) => defences[line].saveOn))].sort(),
+    current: defences[opening.line].saveOn,
+    most: counts.reduce((length, row) => Math.max(length, row.length), 0) - 1,
+  };
   const resolve = sorts ? lowestFirst : oneAtATime;
   const devastate = apart ? devastatingBlow(matchup, volley, saves) : null;
   const start = holds
@@ -122,4 +154,34 @@ export function playWeapon(
     ready: ready.length > 0 ? finish(ready, counts, devastate) : null,
     chance: lanes.chance,
   };
+}
+
+/** `state` stands for those on the boards, which are used up. */
+export function playWeapon(
+  lanes: Lanes,
+  matchup: Matchup,
+  volley: Volley,
+  opening: Opening,
+  state: number,
+): Lanes {
+  const { defences } = volley;
+  const spread = spreadOf(
+    defences.length === 1 ? ONE_LINE : linesInPlay(lanes, volley, opening, state),
+    volley,
+  );
+  const { best, worst } = spread;
+  const sorts = best < worst && volley.scene.ruleset.sortsSaves;
+  const rerolls =
+    lanes.ready !== null &&
+    mayRerollSave(matchup, volley) &&
+    (sorts ? defences[opening.line].saveOn : best) < NO_SAVE;
+  const roll = matchup.attackReroll && rerolledRoll(matchup, volley);
+  const holds = roll === "damage" && defences[0].damage.lowRoll > 0;
+  const apart =
+    volley.rules.devastatingWounds &&
+    (matchup.defersMortals || spread.differs || rerolls || best < worst);
+  const counts = countUnsaved(volley, opening, chanceToFail(worst), apart, roll);
+  return apart || rerolls || holds || (sorts && spread.worsens)
+    ? playInFull(lanes, matchup, volley, opening, spread, counts, { sorts, rerolls, holds, apart })
+    : playRun(lanes, volley, opening, spread, counts[0], roll);
 }
