@@ -15,13 +15,13 @@ test("casualties cut weapon counts only as far as the survivors require", () => 
 
 test("only an attacker with both kinds of weapon starts on Shooting", () => {
   const phaseOf = (weapons) =>
-    duelOf(newGame("classic"), makeAttacker(weapons), makeDefender()).situation.phase;
+    duelOf(newGame(), makeAttacker(weapons), makeDefender()).situation.phase;
   expect(phaseOf([{ kind: "melee" }, {}])).toBe("shooting");
   expect(phaseOf([{ kind: "melee" }])).toBe("all");
 });
 
 test("a target edited to be smaller than its casualties keeps one wound", () => {
   const defender = makeDefender({ models: 3 });
-  const game = { ...newGame("classic"), targets: { [defender.id]: { woundsLost: 8 } } };
+  const game = { ...newGame(), targets: { [defender.id]: { woundsLost: 8 } } };
   expect(duelOf(game, makeAttacker(), defender).situation.woundsLost).toEqual({ [defender.id]: 2 });
 });

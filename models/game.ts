@@ -1,6 +1,6 @@
 // Tournament Mode's state. It lies over the saved profiles and never changes them.
 import type { Attacker, Defender, Kind } from "./profile";
-import type { Phase, Ruleset, Situation } from "./simulation";
+import type { Phase, Situation } from "./simulation";
 
 interface Carried {
   count: number;
@@ -40,12 +40,12 @@ export interface Duel {
 
 export const QUICK_TARGET_ID = "quick-target";
 
-export function newGame(ruleset: Ruleset): Game {
+export function newGame(): Game {
   return {
     picked: { attacker: null, defender: null },
     recent: { attacker: [], defender: [] },
     armyTag: { attacker: null, defender: null },
-    situation: { ruleset },
+    situation: {},
     units: {},
     targets: {},
     quickStats: { toughness: 4, save: 3, invuln: null, woundsPerModel: 2, models: 5, fnp: null },

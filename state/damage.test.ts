@@ -91,16 +91,16 @@ test.each(Object.keys(PREFERENCES))("damaged %s falls back to its default, once"
   }
 });
 
-test("a game that starts again takes the default rule set, and the set-up stays", async () => {
+test("a game that starts again leaves the rule set and the set-up alone", async () => {
   const app = await launch();
   app.dispatch(settingsChanged({ ruleset: "eleventh" }));
-  app.dispatch(configChanged({ ruleset: "classic", seed: 7 }));
+  app.dispatch(configChanged({ seed: 7 }));
   await launch();
   disk.database.exec("UPDATE preferences SET body = '{' WHERE key = 'game'");
   await launch();
   expect((await launch()).getState()).toMatchObject({
-    game: { situation: { ruleset: "eleventh" } },
-    simulation: { ruleset: "classic", seed: 7 },
+    settings: { ruleset: "eleventh" },
+    simulation: { seed: 7 },
   });
 });
 

@@ -7,8 +7,8 @@ import {
   newGame,
 } from "../models/game";
 import type { Kind } from "../models/profile";
-import { DEFAULT_SETTINGS, type Ruleset, type Situation, withChanges } from "../models/simulation";
-import { loaded, profileDeleted, settingsChanged } from "./events";
+import { type Situation, withChanges } from "../models/simulation";
+import { loaded, profileDeleted } from "./events";
 
 const RECENT_PICKS = 5;
 
@@ -32,16 +32,16 @@ function forget(game: Game, id: string): void {
 
 const slice = createSlice({
   name: "game",
-  initialState: newGame(DEFAULT_SETTINGS.ruleset),
+  initialState: newGame(),
   reducers: {
-    gameStarted: (_, { payload }: PayloadAction<Ruleset>) => newGame(payload),
+    gameStarted: () => newGame(),
     picked: (game, { payload }: ForUnit<{ kind: Kind }>) => pick(game, payload.kind, payload.id),
     armyChosen: (game, { payload }: PayloadAction<{ kind: Kind; tag: string | null }>) => {
       game.armyTag[payload.kind] = payload.tag;
     },
-    /** Takes any part of the duel's situation. The phase is remembered for each attacker. */
+    /** Takes any part of the duel's situation. The phase is remembered for each attacker; the rule set is a setting. */
     situationChanged: (game, { payload }: PayloadAction<Situation>) => {
-      const { phase, woundsLost, ...shared } = payload;
+      const { phase, woundsLost, ruleset, ...shared } = payload;
       const { attacker } = game.picked;
       game.situation = withChanges(game.situation, shared);
       if (attacker && phase) (game.units[attacker] ??= {}).phase = phase;
@@ -73,10 +73,7 @@ const slice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(loaded, (game, { payload }) => payload.game ?? game)
-      .addCase(profileDeleted, (game, { payload }) => forget(game, payload))
-      .addCase(settingsChanged, (game, { payload }) => {
-        if (payload.ruleset) game.situation.ruleset = payload.ruleset;
-      }),
+      .addCase(profileDeleted, (game, { payload }) => forget(game, payload)),
 });
 
 export const gameReducer = slice.reducer;

@@ -41,7 +41,7 @@ export function loadStoredData(): Thunk<Promise<void>> {
       else damaged.push(key);
     }
     const profiles = await database.readProfiles();
-    // A game or set-up that starts again follows the user's default rule set.
+    // A set-up that starts again takes the user's default iterations.
     if (damaged.length > 0 && preferences.settings) dispatch(settingsChanged(preferences.settings));
     dispatch(loaded({ ...preferences, ...profiles }));
     const report = damageReport(profiles.setAside, damaged);

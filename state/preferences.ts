@@ -11,14 +11,13 @@ const byId = <T extends z.ZodRawShape>(shape: T) =>
 
 const count = z.int().min(0);
 const texts = z.array(z.string());
-const ruleset = z.enum(["classic", "eleventh"]);
 const phase = z.enum(["all", "shooting", "melee"]);
 
-const situation = z.looseObject({ ruleset, phase, boosts: effectsSchema }).partial();
+const situation = z.looseObject({ phase, boosts: effectsSchema }).partial();
 
 const settings = z.looseObject({
   defaultIterations: within(RANGES.iterations),
-  ruleset,
+  ruleset: z.enum(["classic", "eleventh"]),
   tournamentMode: z.boolean(),
 });
 

@@ -6,8 +6,9 @@ import { offerFile } from "../testing/fileSystem";
 import { launch } from "../testing/store";
 import { withoutIds } from "../transfer/records";
 import { pickImport } from "./data";
+import { gameStarted, situationChanged } from "./game";
 import { importProfiles } from "./profiles";
-import { selectChosen, selectDuel } from "./selectors";
+import { selectChosen, selectConfig, selectDuel, selectSituation } from "./selectors";
 
 const read = (name) => readFileSync(`fixtures/released/v1/${name}`);
 const expected = JSON.parse(read("expected.json"));
@@ -18,7 +19,8 @@ beforeEach(() => disk.wipe(read("database.sqlite")));
 
 test("the first release's profiles, settings and set-up open whole, at each launch", async () => {
   const profiles = bodies("SELECT body FROM profiles");
-  const [settings, simulation] = ["settings", "simulation"].map(preference);
+  const { ruleset, ...simulation } = preference("simulation");
+  const settings = { ...preference("settings"), ruleset: preference("game").situation.ruleset };
   for (let time = 0; time < 2; time++) {
     const state = (await launch()).getState();
     const { attackers, defenders } = state.library;
@@ -39,6 +41,38 @@ test("the first release's game shows the same card", async () => {
     meanDamage: expect.closeTo(meanDamage, 9),
     meanSlain: expect.closeTo(meanSlain, 9),
     wipeChance: expect.closeTo(wipeChance, 9),
+  });
+});
+
+describe("the first release's three rule sets become one", () => {
+  const store = (key, body) =>
+    disk.database.run("INSERT OR REPLACE INTO preferences VALUES (?, ?)", [
+      key,
+      JSON.stringify(body),
+    ]);
+  const NO_PICKS = { attacker: null, defender: null };
+
+  test.each([
+    ["a game with a card", { ofGame: "eleventh" }],
+    ["a game with a card, never having saved a setting", { ofGame: "eleventh", unsaved: true }],
+    ["Tournament Mode", { ofGame: "eleventh", picked: NO_PICKS, tournamentMode: true }],
+    ["the simulation", { ofSimulation: "eleventh", picked: NO_PICKS }],
+  ])("that of %s", async (_, { ofGame = "classic", ofSimulation = "classic", ...old }) => {
+    const game = preference("game");
+    const { picked = game.picked, tournamentMode = false } = old;
+    store("game", { ...game, picked, situation: { ruleset: ofGame } });
+    store("simulation", { ...preference("simulation"), ruleset: ofSimulation });
+    store("settings", { ...preference("settings"), ruleset: "classic", tournamentMode });
+    if (old.unsaved) disk.database.run("DELETE FROM preferences WHERE key = 'settings'");
+    const app = await launch();
+    expect(app.getState().notice).toBeNull();
+    app.dispatch(gameStarted());
+    app.dispatch(situationChanged({ ...selectSituation(app.getState()), inCover: true }));
+    const state = (await launch()).getState();
+    expect([state.settings, selectConfig(state), selectSituation(state)]).toMatchObject(
+      Array(3).fill({ ruleset: "eleventh" }),
+    );
+    expect(JSON.stringify(["game", "simulation"].map(preference))).not.toContain("ruleset");
   });
 });
 

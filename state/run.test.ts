@@ -3,9 +3,10 @@ import { sampleProfiles } from "../models/samples";
 import { largestScenario } from "../testing/generators";
 import { launch } from "../testing/store";
 import { COVER, PLUS_TO_HIT } from "../utils/toggles";
+import { settingsChanged } from "./events";
 import { saveProfile } from "./profiles";
 import { cancelRun, startRun } from "./run";
-import { selectIsOutOfDate } from "./selectors";
+import { selectIsOutOfDate, selectRuleset } from "./selectors";
 import { chosen, configChanged, moved } from "./simulation";
 
 const until = (store, holds) =>
@@ -36,7 +37,11 @@ test("results are out of date exactly while an input differs", async () => {
   const store = await afterOneRun();
   const tap = (toggle) => () => configChanged(toggle.tap(store.getState().simulation));
   const swap = () => moved({ kind: "attacker", from: 0, to: 1 });
-  for (const change of [tap(COVER), tap(PLUS_TO_HIT), swap]) {
+  const otherRules = () =>
+    settingsChanged({
+      ruleset: selectRuleset(store.getState()) === "classic" ? "eleventh" : "classic",
+    });
+  for (const change of [tap(COVER), tap(PLUS_TO_HIT), swap, otherRules]) {
     store.dispatch(change());
     expect(selectIsOutOfDate(store.getState())).toBe(true);
     store.dispatch(change());

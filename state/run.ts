@@ -4,7 +4,7 @@ import type { Library } from "../models/profile";
 import type { SimConfig } from "../models/simulation";
 import { failed, recovered } from "./notice";
 import { runInSlices } from "./scheduler";
-import { selectChosen } from "./selectors";
+import { selectChosen, selectConfig } from "./selectors";
 import type { Thunk } from "./store";
 
 /** Results with the inputs that gave them. The profiles are in the config's order. */
@@ -41,7 +41,7 @@ export function cancelRun(): Thunk {
 
 export function startRun(): Thunk {
   return (dispatch, getState, services) => {
-    const config = getState().simulation;
+    const config = selectConfig(getState());
     const { attackers, defenders } = selectChosen(getState());
     let nextReport = Date.now() + SHOW_PROGRESS_AFTER_MS;
     services.stopRun?.();

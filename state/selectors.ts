@@ -1,9 +1,9 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
-import { QUICK_TARGET_ID, duelOf, quickTarget } from "../models/game";
+import { type Game, QUICK_TARGET_ID, duelOf, quickTarget } from "../models/game";
 import { nameKey } from "../models/names";
 import type { Kind, Library, Profile } from "../models/profile";
-import type { SimConfig, Situation } from "../models/simulation";
+import type { Ruleset, SimConfig, Situation } from "../models/simulation";
 import { knownKeywords } from "../utils/keywords";
 import type { RootState } from "./store";
 
@@ -47,6 +47,16 @@ export const selectKeywords = derive([(state) => state.library], (library) =>
   knownKeywords(library),
 );
 
+export function selectRuleset(state: RootState): Ruleset {
+  return state.settings.ruleset;
+}
+
+/** The simulation's set-up as the engine takes it. */
+export const selectConfig = derive(
+  [(state) => state.simulation, selectRuleset],
+  (simulation, ruleset): SimConfig => ({ ...simulation, ruleset }),
+);
+
 export const selectChosen = derive(
   [
     (state) => state.simulation.attackerIds,
@@ -66,7 +76,7 @@ function settingsOf({ attackerIds, defenderIds, boosts, ...rest }: SimConfig): o
 }
 
 export const selectIsOutOfDate = derive(
-  [(state) => state.run.last, (state) => state.simulation, selectChosen],
+  [(state) => state.run.last, selectConfig, selectChosen],
   (run, config, { attackers, defenders }) =>
     run !== null &&
     !(
@@ -87,11 +97,17 @@ export function selectPickedDefender(state: RootState) {
   return id === QUICK_TARGET_ID ? selectQuickTarget(state) : selectDefendersById(state).get(id);
 }
 
+/** The game under the app's rule set. */
+export const selectGame = derive([(state) => state.game, selectRuleset], (game, ruleset): Game => ({
+  ...game,
+  situation: { ...game.situation, ruleset },
+}));
+
 export const selectDuel = derive(
-  [(state) => state.game, selectPickedAttacker, selectPickedDefender],
+  [selectGame, selectPickedAttacker, selectPickedDefender],
   (game, attacker, defender) => (attacker && defender ? duelOf(game, attacker, defender) : null),
 );
 
 export function selectSituation(state: RootState): Situation {
-  return selectDuel(state)?.situation ?? state.game.situation;
+  return selectDuel(state)?.situation ?? selectGame(state).situation;
 }

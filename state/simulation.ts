@@ -11,7 +11,6 @@ const initialState: SimConfig = {
   attackerIds: [],
   defenderIds: [],
   iterations: DEFAULT_SETTINGS.defaultIterations,
-  ruleset: DEFAULT_SETTINGS.ruleset,
   seed: 1,
   sharedPool: true,
   phase: "all",
@@ -26,8 +25,11 @@ const slice = createSlice({
   name: "simulation",
   initialState,
   reducers: {
-    configChanged: (config, { payload }: PayloadAction<Partial<SimConfig>>) =>
-      withChanges<SimConfig>(config, payload),
+    /** Takes any part of the config but the rule set, which is a setting. */
+    configChanged: (
+      config,
+      { payload: { ruleset, ...changes } }: PayloadAction<Partial<SimConfig>>,
+    ) => withChanges<SimConfig>(config, changes),
     chosen: (config, { payload: { kind, ids } }: Choice) => {
       config[IDS_KEY[kind]] = [...new Set([...config[IDS_KEY[kind]], ...ids])];
     },
@@ -54,7 +56,6 @@ const slice = createSlice({
       })
       .addCase(settingsChanged, (config, { payload }) => {
         config.iterations = payload.defaultIterations ?? config.iterations;
-        config.ruleset = payload.ruleset ?? config.ruleset;
       }),
 });
 

@@ -1,29 +1,27 @@
 import type { ReactNode } from "react";
 import { Section } from "../components/Group";
 import { Segmented, optionsOf } from "../components/Segmented";
-import type { Ruleset } from "../models/simulation";
+import { settingsChanged } from "../state/events";
+import { selectRuleset } from "../state/selectors";
+import { useAppDispatch, useAppSelector } from "../state/store";
 import { RULESET_NAMES } from "../utils/toggles";
 
+const TITLE = "Rule set";
 const MEANINGS = [
+  "One setting for the whole app.",
   "Classic: cover improves the save, and Devastating Wounds carry over.",
   "11th edition: cover worsens the attacker’s skill, and Devastating Wounds harm one model.",
 ].join("\n");
 
-interface RulesetChoiceProps {
-  title?: string;
-  value?: Ruleset;
-  onChange: (ruleset: Ruleset) => void;
-}
-
-export function RulesetChoice(props: RulesetChoiceProps): ReactNode {
-  const { title = "Rule set", value = "classic", onChange } = props;
+export function RulesetChoice(): ReactNode {
+  const dispatch = useAppDispatch();
   return (
-    <Section title={title} note={MEANINGS}>
+    <Section title={TITLE} note={MEANINGS}>
       <Segmented
-        label={title}
+        label={TITLE}
         options={optionsOf(RULESET_NAMES)}
-        value={value}
-        onChange={onChange}
+        value={useAppSelector(selectRuleset)}
+        onChange={(ruleset) => dispatch(settingsChanged({ ruleset }))}
       />
     </Section>
   );

@@ -31,11 +31,7 @@ export function SettingsView(): ReactNode {
             onChange={(defaultIterations) => dispatch(settingsChanged({ defaultIterations }))}
           />
         </Section>
-        <RulesetChoice
-          title="Default rule set"
-          value={settings.ruleset}
-          onChange={(ruleset) => dispatch(settingsChanged({ ruleset }))}
-        />
+        <RulesetChoice />
         <Section
           title="Your data"
           note="The app has no account, collects nothing and never uses the network. Export to keep a backup."

@@ -49,7 +49,7 @@ export function Options(): ReactNode {
           />
         </View>
       </View>
-      <RulesetChoice value={config.ruleset} onChange={(ruleset) => change({ ruleset })} />
+      <RulesetChoice />
       {[{ title: "Phase", toggles: PHASES }, ...FURTHER_GROUPS].map(({ title, toggles }) => (
         <Section key={title} title={title}>
           <View style={layout.wrap}>

@@ -7,7 +7,7 @@ import { Sheet, type SheetControl } from "../../components/Sheet";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import type { Kind, Profile } from "../../models/profile";
-import { selectChosen } from "../../state/selectors";
+import { selectChosen, selectConfig } from "../../state/selectors";
 import { configChanged } from "../../state/simulation";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { counted, formatCount } from "../../utils/format";
@@ -32,7 +32,7 @@ function names(profiles: readonly Profile[]): string {
 
 export function Setup(): ReactNode {
   const dispatch = useAppDispatch();
-  const config = useAppSelector((state) => state.simulation);
+  const config = useAppSelector(selectConfig);
   const { attackers, defenders } = useAppSelector(selectChosen);
   const [sheet, setSheet] = useState<Kind | "options" | null>(null);
   const close = (): void => setSheet(null);

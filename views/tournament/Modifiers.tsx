@@ -3,17 +3,14 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { Section } from "../../components/Group";
 import { Page } from "../../components/Page";
 import { layout } from "../../components/theme";
-import { situationChanged } from "../../state/game";
-import { selectDuel, selectSituation } from "../../state/selectors";
-import { useAppDispatch, useAppSelector } from "../../state/store";
+import { selectDuel } from "../../state/selectors";
+import { useAppSelector } from "../../state/store";
 import { FURTHER_GROUPS, GLOBAL_TOGGLES, PHASES } from "../../utils/toggles";
 import { RulesetChoice } from "../RulesetChoice";
 import { WorthChip } from "./WorthChip";
 
 /** A sheet's content: every modifier with what it is worth. */
 export function Modifiers(): ReactNode {
-  const dispatch = useAppDispatch();
-  const situation = useAppSelector(selectSituation);
   const hasDuel = useAppSelector((state) => selectDuel(state) !== null);
   const { width, fontScale } = useWindowDimensions();
   const groups = [
@@ -36,10 +33,7 @@ export function Modifiers(): ReactNode {
           </View>
         </Section>
       ))}
-      <RulesetChoice
-        value={situation.ruleset}
-        onChange={(ruleset) => dispatch(situationChanged({ ruleset }))}
-      />
+      <RulesetChoice />
     </Page>
   );
 }

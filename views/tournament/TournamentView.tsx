@@ -35,7 +35,6 @@ function Answer({ onAdvice }: { onAdvice: () => void }): ReactNode {
 
 export function TournamentView(): ReactNode {
   const dispatch = useAppDispatch();
-  const ruleset = useAppSelector((state) => state.settings.ruleset);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [confirming, setConfirming] = useState(false);
   useBackButton(useIsFocused() && !sheet, () =>
@@ -66,7 +65,7 @@ export function TournamentView(): ReactNode {
           title="Start a new game?"
           message="This clears the picks, modifiers, casualties and added keywords. Your profiles stay."
           confirmLabel="Clear and start"
-          onConfirm={() => dispatch(gameStarted(ruleset))}
+          onConfirm={() => dispatch(gameStarted())}
           onClose={() => setConfirming(false)}
         />
       )}

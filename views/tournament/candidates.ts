@@ -2,7 +2,7 @@ import { useCallback, useMemo } from "react";
 import { type Task, solveInSteps } from "../../engine";
 import { type Duel, duelOf } from "../../models/game";
 import type { Attacker, Defender, Kind, Profile } from "../../models/profile";
-import { selectPickedAttacker, selectPickedDefender } from "../../state/selectors";
+import { selectGame, selectPickedAttacker, selectPickedDefender } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
 import { useTask } from "../../state/useTask";
 
@@ -10,7 +10,7 @@ export type DuelWith = (candidate: Profile) => Duel;
 
 /** Pairs a candidate with the other side's pick; null until there is one. */
 export function useDuelWith(kind: Kind): DuelWith | null {
-  const game = useAppSelector((state) => state.game);
+  const game = useAppSelector(selectGame);
   const attacker = useAppSelector(selectPickedAttacker);
   const defender = useAppSelector(selectPickedDefender);
   return useMemo(() => {
