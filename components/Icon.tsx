@@ -11,7 +11,9 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import Clock from "lucide-react-native/icons/clock";
 import Dices from "lucide-react-native/icons/dices";
 import Download from "lucide-react-native/icons/download";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
+import Link from "lucide-react-native/icons/link";
 import Minus from "lucide-react-native/icons/minus";
 import Pencil from "lucide-react-native/icons/pencil";
 import Play from "lucide-react-native/icons/play";
@@ -46,7 +48,9 @@ const ICONS = {
   Clock,
   Dices,
   Download,
+  Ellipsis,
   GripVertical,
+  Link,
   Minus,
   Pencil,
   Play,

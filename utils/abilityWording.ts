@@ -1,0 +1,33 @@
+// An ability in one line, the same on every screen.
+import { type Ability, type Condition, isCounted } from "../models/ability";
+import { isNegated, keywordsIn } from "../models/keywordTest";
+import { ruleTitles } from "./statLines";
+
+export const NOT_COUNTED = "Not counted";
+
+export const CONDITION_NAMES: Record<Condition, string> = {
+  charged: "after a charge",
+  stationary: "while stationary",
+  halfRange: "at half range",
+  leading: "while leading",
+};
+
+/** "against MONSTER or VEHICLE", "not against FLY". */
+export function describeAgainst(test: string): string {
+  return `${isNegated(test) ? "not " : ""}against ${keywordsIn(test).join(" or ").toUpperCase()}`;
+}
+
+/** Its effects and conditions: "+1 to wound · melee · after a charge". */
+export function describeAbility(ability: Ability): string {
+  if (!isCounted(ability)) return NOT_COUNTED;
+  const { effects, kind, weapons, against, when } = ability;
+  return [
+    ruleTitles(effects).join(", "),
+    kind,
+    weapons.join(", "),
+    against && describeAgainst(against),
+    when && CONDITION_NAMES[when],
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
