@@ -42,6 +42,22 @@ function change(effects: Effects | null, stats: string, owner: string): Meaning 
   };
 }
 
+const SHORT_NAMES: Record<string, string> = {
+  a: "attacks",
+  s: "strength",
+  ap: "armour penetration",
+  d: "damage",
+  bs: "ballistic skill",
+  ws: "weapon skill",
+  t: "toughness",
+};
+
+/** "+1 S and AP", as the 11th edition prints it. */
+function shortChange(sign: string, by: string, letters: string): Meaning | null {
+  const stats = letters.replace(/[a-z]+/g, (word) => (word === "and" ? word : SHORT_NAMES[word]));
+  return change(changed(sign === "+" ? "improve" : "worsen", by, stats), stats, "those weapons");
+}
+
 const ADD = "(add|subtract) ([1-6]) (?:to|from)";
 const IMPROVE = "(improve|worsen|increase|reduce)";
 
@@ -66,6 +82,7 @@ export const CHARACTERISTICS = [
   phrase(`${IMPROVE} (that attack)'s (${STATS}) by ([1-6])`, (verb, owner, stats, by) =>
     change(changed(verb, by, stats), stats, owner),
   ),
+  phrase(`(?:ha(?:ve|s) )?([+-])([1-6]) (${listOf("(?:ap|bs|ws|[asdt])")})`, shortChange),
   phrase(
     "halve (?:the damage characteristic of that attack|that attack's damage characteristic)",
     gives({ halfDamage: true }),

@@ -27,12 +27,14 @@ interface Reading {
   named: Who | null;
   /** Once set it stays, since "Once per battle…" or "Select one…" governs all that follows. */
   doubt: boolean;
+  hasAttacked: boolean;
   passage: number;
 }
 
 const NEW_RULE = /^(?:in addition|each time|once per|while|if|at the|in your)\b/;
 const TAKES_BACK = /\b(?:cannot|only|loses?|lost|not?|this ability|first time|unless|except)\b/;
 const ADDITIVE = ["attacksMod", "strengthMod", "apMod", "damageMod", "skillMod"] as const;
+const THRESHOLDS = ["invuln", "fnp", "mortalFnp", "criticalHitOn", "criticalWoundOn"] as const;
 
 function limited<T extends Frame>(frame: T, { when, against }: Limits): T {
   const { conditions, tests } = frame;
@@ -43,14 +45,32 @@ function limited<T extends Frame>(frame: T, { when, against }: Limits): T {
   };
 }
 
-function withSubject(reading: Reading, frame: Frame, subject: Subject): Frame {
+function resolved(reading: Reading, subject: Subject): Subject {
   if (subject.who === "that" && !reading.named) reading.doubt = true;
   const who = subject.who === "that" ? (reading.named ?? "some") : subject.who;
   // What hinders an enemy's attacks is this unit's defence, and the other way round.
   const opposite = subject.role === "attacker" ? "defender" : "attacker";
   const role = who === "enemy" ? opposite : subject.role;
-  const next = { ...frame, subject: { ...subject, who, role } };
-  return who === "led" ? limited(next, { when: "leading" }) : next;
+  const isSpent = reading.hasAttacked && role === "attacker" && subject.kind !== "melee";
+  return { ...subject, role, who: isSpent ? "others" : who };
+}
+
+function withSubject(reading: Reading, frame: Frame, stated: Subject, isFirst: boolean): Frame {
+  const subject = resolved(reading, stated);
+  const outer = frame.subject;
+  let next: Frame = { ...frame, subject };
+  if (outer?.isTrigger && !subject.isTrigger) {
+    const kind = subject.kind ?? outer.kind;
+    const isSame = subject.who === outer.who && subject.role === outer.role;
+    if (!isFirst || !isSame || kind !== (outer.kind ?? kind)) reading.doubt = true;
+    next = { ...frame, subject: { ...outer, ...subject, kind } };
+  } else if (outer) {
+    // The conditions so far may belong to the first subject alone.
+    const isNarrowed = frame.conditions.some((when) => when !== "leading");
+    if (isFirst || isNarrowed || (frame.tests.length > 0 && !outer.isTrigger)) reading.doubt = true;
+    next.tests = [];
+  }
+  return subject.who === "led" ? limited(next, { when: "leading" }) : next;
 }
 
 function clauseOf(frame: Frame, subject: Subject, gift: Gift, passage: number): Clause {
@@ -97,9 +117,10 @@ function readParts(reading: Reading, parts: Part[]): Clause[] {
   for (const { meaning, afterAnd } of parts) {
     if (!meaning || meaning.unsure) reading.doubt = true;
     if (!meaning) reading.passage++;
-    if (afterAnd) followsEffect = false;
+    if (afterAnd || !meaning) followsEffect = false;
     if (!meaning) continue;
     isBlocked ||= meaning.blocks === true;
+    reading.hasAttacked ||= meaning.hasAttacked === true;
     reading.named = meaning.names ?? reading.named;
     if (isLimit(meaning) && followsEffect && clauses.length > 0) {
       // A condition at the end may govern one effect or all of them.
@@ -109,14 +130,7 @@ function readParts(reading: Reading, parts: Part[]): Clause[] {
     }
     frame = limited(frame, meaning);
     if (meaning.subject) {
-      if (frame.subject) {
-        const isNarrowed = frame.conditions.some((when) => when !== "leading");
-        if (isNarrowed || (frame.tests.length > 0 && meaning.gifts)) reading.doubt = true;
-        if (!meaning.gifts && !afterAnd) reading.doubt = true;
-        if (afterAnd) frame = { ...frame, tests: [] };
-        else if (frame.subject.kind !== meaning.subject.kind) reading.doubt = true;
-      }
-      frame = withSubject(reading, frame, meaning.subject);
+      frame = withSubject(reading, frame, meaning.subject, isNewSubject);
       isNewSubject = true;
     }
     if (!meaning.gifts) continue;
@@ -138,20 +152,31 @@ function replace(earlier: Clause[], replacements: Clause[]): void {
     const effects = { ...clause.effects };
     for (const key of ADDITIVE) if (effects[key]) effects[key] -= held[key] ?? 0;
     clause.effects = effects;
-    if (Object.keys(effects).every((key) => key in held)) continue;
+    const isWorse = THRESHOLDS.some((key) => (effects[key] ?? 0) > (held[key] ?? Infinity));
+    if (!isWorse && Object.keys(effects).every((key) => key in held)) continue;
     for (const each of [...earlier, clause]) each.sure = false;
   }
 }
 
 export function clausesOf(sentences: string[]): Clause[] {
   const base = { subject: null, conditions: [], tests: [] };
-  const reading: Reading = { clauses: [], base, named: null, doubt: false, passage: 0 };
+  const reading: Reading = {
+    clauses: [],
+    base,
+    named: null,
+    doubt: false,
+    hasAttacked: false,
+    passage: 0,
+  };
   for (const sentence of sentences) {
     const parts = scan(sentence);
     const clauses = readParts(reading, parts);
     const replaces = parts.some(({ meaning }) => meaning?.instead);
-    if (replaces && reading.clauses.length === 0) reading.doubt = true;
-    if (replaces) replace(reading.clauses, clauses);
+    if (replaces && reading.clauses.length > 0) replace(reading.clauses, clauses);
+    else if (replaces) {
+      reading.doubt = true;
+      replace(clauses.slice(0, -1), clauses.slice(-1));
+    }
     if (reading.doubt) {
       const mayUndo =
         !NEW_RULE.test(sentence) || TAKES_BACK.test(sentence) || (replaces && !clauses.length);

@@ -5,11 +5,11 @@ import { type Meaning, type Phrase, phrase } from "./phrase";
 const KEYWORD =
   "(?:infantry|monster|vehicle|character|psyker|fly|titanic|towering|mounted|beast|swarm|walker" +
   "|aircraft|fortification|transport|battleline|epic hero|daemon|chaos|imperium)";
-const anyOf = (joiner: string): string => `${KEYWORD}s?(?:(?:,|,? ${joiner}) ${KEYWORD}s?){0,4}`;
+const anyOf = (joiner: string): string => `${KEYWORD}s?(?:(?:/|, |,? ${joiner} )${KEYWORD}s?){0,4}`;
 const EITHER = anyOf("or");
 const EXCLUDED = `\\(excluding (?:attacks that target )?(${anyOf("(?:and|or)")})(?: units)?\\)`;
 const TARGETS =
-  "(?:that targets|against|if (?:that attack targets|(?:the|that) target(?: of that attack)? is))";
+  "(?:that targets?|against|if (?:that attack targets|(?:the|that) target(?: of that attack)? is))";
 const A_UNIT = "an? (?:enemy )?unit";
 
 const KEYWORDS = new RegExp(KEYWORD, "g");
@@ -25,10 +25,13 @@ function lacking(words: string): Meaning {
 const SELF = "(?:(?:this model's|the bearer's|this|its) unit|this model|the bearer|it)";
 const THIS_TURN = "until the (?:end of the turn|start of your next movement phase)";
 const CHARGES = "(?:makes|ends) a charge move";
+const BLOCKS: Meaning = { blocks: true, unsure: true };
 
 export const CONDITIONS: Phrase[] = [
   phrase(`${TARGETS} an? (?:enemy )?(${EITHER})(?: unit|(?=,))`, having),
   phrase(`if (?:the|that) target is (${EITHER})(?=,)`, having),
+  phrase(`if the target(?: of that attack)? does not have the (${EITHER}) keywords?`, lacking),
+  phrase(`${TARGETS} an? (?:enemy )?non-(${EITHER}) unit`, lacking),
   phrase(`${TARGETS} ${A_UNIT} ${EXCLUDED}`, lacking),
   phrase(`${TARGETS} ${A_UNIT} that can (fly)`, having),
   phrase(`${TARGETS} ${A_UNIT} that cannot (fly)`, lacking),
@@ -48,12 +51,16 @@ export const CONDITIONS: Phrase[] = [
     when: "stationary",
   }),
 
+  phrase(`(?:if|while|unless) ${SELF} has [^,]{1,80}`, { unsure: true }),
+  phrase(`after ${SELF} has shot`, { hasAttacked: true, unsure: true }),
   phrase("instead", { instead: true }),
   phrase("as well|in addition|then", {}),
   phrase(
-    "on a critical (?:hit|wound)|critical (?:hit|wound) is scored(?=,)|scores a critical \\w{3,5}(?=,)" +
-      "|psychic (?:attack|weapon)s?|overwatch|with an? (?:unmodified )?damage characteristic" +
-      "|after (?:this model|this unit|the bearer) has shot, select one enemy(?=[^]{0,200}friendly)",
-    { blocks: true, unsure: true },
+    "(?:on a|scores a) critical (?:hit|wound)(?=,)|critical (?:hit|wound) is scored(?=,)",
+    BLOCKS,
+  ),
+  phrase(
+    "psychic (?:attack|weapon)s?|overwatch|with an? (?:unmodified )?damage characteristic",
+    BLOCKS,
   ),
 ];

@@ -36,14 +36,20 @@ const HAS = "(?:have|has|gains?|and)";
 const AGAINST = "(?: against ([^,]{1,60}))?";
 
 export const GRANTED = [
-  phrase(`${HAS} the (${listOf("\\[[^\\]]{1,60}\\]")})(?: abilit(?:y|ies))?`, weaponRules),
+  phrase(`${HAS} (?:the )?(${listOf("\\[[^\\]]{1,60}\\]")})(?: abilit(?:y|ies))?`, weaponRules),
   phrase(`${HAS} (?:the )?feel no pain ([2-6])\\+(?: ability)?${AGAINST}`, (roll, against) =>
     protection("fnp", roll, against),
   ),
-  ...["([2-6])\\+ invulnerable save", "invulnerable save of ([2-6])\\+"].map((save) =>
-    phrase(`${HAS} an? ${save}${AGAINST}`, (roll, against) => protection("invuln", roll, against)),
+  ...["([2-6])\\+ (?:invulnerable save|insv)", "invulnerable save of ([2-6])\\+"].map((save) =>
+    phrase(`${HAS} (?:an? )?${save}${AGAINST}`, (roll, against) =>
+      protection("invuln", roll, against),
+    ),
   ),
-  phrase(`${HAS} the stealth ability`, gives({ stealth: true })),
+  phrase(
+    "(?:the target )?(?:cannot|does not) have the benefit of cover(?: against that attack)?",
+    gives({ ignoresCover: true }),
+  ),
+  phrase(`${HAS} (?:the stealth ability|stealth)`, gives({ stealth: true })),
   phrase(
     `${HAS} the benefit of cover(?: against (?:that attack|ranged attacks))?`,
     gives({ cover: true }),
@@ -54,5 +60,8 @@ export const GRANTED = [
 export const IDLE = [
   phrase(`you can re-roll ${listOf("(?:advance|charge)")} rolls made for (?:${HOLDER}|it)`, {}),
   phrase(`${HAS} an? (?:move|objective control) characteristic of \\d{1,2}"?`, {}),
-  phrase(`${HAS} the (?:fights first|deep strike|infiltrators|scouts \\d{1,2}") ability`, {}),
+  phrase(
+    `${HAS} (?:the )?(?:fights first|deep strike|infiltrators|scouts \\d{1,2}")(?: ability)?`,
+    {},
+  ),
 ];

@@ -76,8 +76,11 @@ export function readAbility(source: AbilitySource): ByRole<Ability> {
   const title = withoutMarkup(source.name).replace(/\s+/g, " ") || "Ability";
   const name = cut(title, LIMITS.abilityNameLength - NUMBER_LENGTH);
   const { attacker, defender } = settingsFor(source, plain(name), plain(text));
-  // An army's rule does not say which units have it, and a cut text was not read whole.
-  const mayStartOn = source.origin !== "army" && text === fullText;
+  // Neither an army's rule nor wargear that is listed on a whole squad says who really has it.
+  const isUnclaimed =
+    source.origin === "army" ||
+    (source.origin === "unit" && source.unitModels > 1 && /\bbearer/i.test(text));
+  const mayStartOn = !isUnclaimed && text === fullText;
   const toAbility = (settings: Settings, at: number): Ability => ({
     ...settings,
     name: at === 0 ? name : `${name} (${at + 1})`,

@@ -16,6 +16,8 @@ export interface Subject {
   kind: Ability["kind"];
   /** A weapon that the text names. */
   weapon?: string;
+  /** It opens with "each time", so that it governs the subjects that follow. */
+  isTrigger?: boolean;
 }
 
 export interface Limits {
@@ -39,6 +41,8 @@ export interface Meaning extends Limits {
   unsure?: boolean;
   /** No effect can express the rest of the sentence. */
   blocks?: boolean;
+  /** The unit has attacked already, so any offence from here on is other units'. */
+  hasAttacked?: boolean;
   /** The sentence's effects replace the earlier ones. */
   instead?: boolean;
 }

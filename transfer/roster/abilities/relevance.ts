@@ -4,15 +4,16 @@ import type { Role } from "./phrase";
 
 const OFFENCE = new RegExp(
   "(?:hit|wound|damage) rolls?|critical (?:hit|wound)|suffers? [^.]{1,20} mortal wound" +
+    "|[+-]\\d (?:ap|bs|ws|[asd])\\b" +
     "|(?:attacks|strength|damage|penetration|skill) characteristic|cannot have the benefit of cover" +
     "|\\[(?:lethal|sustained|devastating|precision|ignores|twin|lance|anti|heavy|blast|rapid|melta|torrent)",
 );
 const DEFENCE = new RegExp(
-  "invulnerable sav|feel no pain|stealth|saving throw|(?:toughness|save) characteristic" +
+  "invulnerable sav|insv|[+-]\\d (?:t|sv)\\b|feel no pain|(?:the|has|have|and) stealth|saving throw|(?:toughness|save) characteristic" +
     "|(?<!cannot )ha(?:s|ve) the benefit of cover",
 );
 const UNDER_ATTACK =
-  /attack (?:is allocated|is made against|targets (?:this|the bearer))|subtract 1 from the (?:hit|wound)/;
+  /attacks? (?:is allocated|is made against|(?:that )?targets? (?:this|the bearer))|subtract 1 from the (?:hit|wound)/;
 const OWN_HARM = /(?:this|'s) (?:unit|model) suffers [^.]{1,20} mortal wound/g;
 
 /** Rules that the stat lines and weapon rows hold, or that change no roll. */

@@ -19,7 +19,7 @@ const END = "(?![a-z0-9'])";
 const MATCHERS = PHRASES.map(({ pattern }) => new RegExp(`(?:${pattern})${END}`, "y"));
 // One search finds the next phrase, so that an interpreter does not try each at every word.
 const ANY = PHRASES.map(({ pattern }) => pattern.replace(/(?<!\\)\((?!\?)/g, "(?:")).join("|");
-const NEXT = new RegExp(`(?<![a-z0-9'-])(?=[a-z(])(?:${ANY})${END}`, "g");
+const NEXT = new RegExp(`(?<![a-z0-9'-])(?=[a-z(+-])(?:${ANY})${END}`, "g");
 const GLUE = /^[ ,]*(?:and[ ,]*)?$/;
 
 function meaningAt(sentence: string, index: number): Meaning | null {

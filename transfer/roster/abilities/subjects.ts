@@ -32,9 +32,13 @@ export function subjectOf(role: Role, words: string, attack = words): Subject {
 }
 
 function attacking(who: string, attack: string, weapon = ""): Meaning {
-  const subject = subjectOf("attacker", who, `${attack} ${weapon}`);
+  const subject = { ...subjectOf("attacker", who, `${attack} ${weapon}`), isTrigger: true };
   const isNamed = weapon !== "" && !/^(?:ranged|melee) weapon$/.test(weapon);
   return { subject: isNamed ? { ...subject, weapon } : subject };
+}
+
+function defending(attack: string, who: string): Meaning {
+  return { subject: { ...subjectOf("defender", who, attack), isTrigger: true } };
 }
 
 const ATTACK = `an? ${KIND}attack`;
@@ -45,25 +49,25 @@ export const SUBJECTS: Phrase[] = [
   phrase(`each time (${HOLDER}) makes (${ATTACK})${WITH}`, attacking),
   phrase(`each time (${HOLDER}) targets an enemy unit with (${ATTACK})`, attacking),
   phrase(`each time (${ATTACK}) is made by (${HOLDER})`, (attack, who) => attacking(who, attack)),
-  phrase(`each time (${ATTACK}) ${STRIKES} (${HOLDER})`, (attack, who) => ({
-    subject: subjectOf("defender", who, attack),
-  })),
-  phrase(
-    `each time an? (?:enemy )?model makes (${ATTACK}) that targets (${HOLDER})`,
-    (attack, who) => ({ subject: subjectOf("defender", who, attack) }),
-  ),
+  phrase(`each time (${ATTACK}) ${STRIKES} (${HOLDER})`, defending),
+  phrase(`each time an? (?:enemy )?model makes (${ATTACK}) that targets (${HOLDER})`, defending),
   phrase(`each time ([^,]{1,80}?) makes (${ATTACK})${WITH}`, (who, attack, weapon) => ({
     ...attacking(who, attack, weapon),
     unsure: true,
   })),
+  phrase(`(${HOLDER})'s (${KIND}attacks)`, attacking),
+  phrase(`(${KIND}attacks) that target (${HOLDER})`, defending),
   phrase(`(${WEAPONS})${GAINS}`, (words) => ({ subject: subjectOf("attacker", words) })),
   phrase(`(${SOME_WEAPONS})${GAINS}`, (words) => ({
     subject: subjectOf("attacker", words),
     unsure: true,
   })),
   phrase(`(${HOLDER})${GAINS}`, (words) => ({ subject: subjectOf("defender", words) })),
-  phrase(`(?:its|(?:${BEARER})'s) (${NAME})(?= (?:has|have) the \\[)`, (weapon) =>
-    attacking("this model", "", weapon),
+  phrase(`(?:its|(?:${BEARER})'s) (${NAME})(?= (?:has|have) the \\[)`, (weapon) => ({
+    subject: { role: "attacker", who: "bearer", kind: null, weapon },
+  })),
+  phrase(`that [a-z' /]{1,40} unit's (${KIND}attacks)`, (attacks) =>
+    attacking("that unit", attacks),
   ),
   phrase(`(?:that attack|those weapons|such weapons)(?: also)?${GAINS}`, {}),
   phrase(`that (?:[a-z]{1,20} ){0,3}model(?= has (?:the feel|a \\d))`, {

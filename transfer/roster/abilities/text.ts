@@ -21,12 +21,17 @@ export function plain(text: string): string {
 
 const NOTE = /designer'?s'? note/;
 /** Says who may take an enhancement, which the roster has settled. */
-const ELIGIBILITY = /^[^,]{1,90} models? only(?: \([^)]{1,80}\))?$/;
+const ELIGIBILITY = /^[^,]{1,90} (?:models?|units?) only(?: \([^)]{1,80}\))?$/;
+
+const LIST_START = /(?<=have|has|can|attacks): [-▪] /g;
+const LIST_ITEM = /\.? [-▪] (?=[[+]|re-roll |can |have )/g;
 
 export function sentencesOf(plainText: string): string[] {
   return plainText
     .split(NOTE, 1)[0]
-    .split(/[.■•]/)
-    .map((sentence) => sentence.trim())
+    .replace(LIST_START, " ")
+    .replace(LIST_ITEM, " and ")
+    .split(/[.■•▪]/)
+    .map((sentence) => sentence.trim().replace(/^- /, ""))
     .filter((sentence, at) => sentence !== "" && !(at === 0 && ELIGIBILITY.test(sentence)));
 }
