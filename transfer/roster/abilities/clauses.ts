@@ -147,7 +147,8 @@ function readParts(reading: Reading, parts: Part[]): Clause[] {
 
 /** Abilities add up, so a replacement gives only what the earlier clauses lack. */
 function replace(earlier: Clause[], replacements: Clause[]): void {
-  const held: Effects = Object.assign({}, ...earlier.map(({ effects }) => effects));
+  const held: Effects = {};
+  for (const { effects } of earlier) Object.assign(held, effects);
   for (const clause of replacements) {
     const effects = { ...clause.effects };
     for (const key of ADDITIVE) if (effects[key]) effects[key] -= held[key] ?? 0;
