@@ -72,13 +72,28 @@ export class App {
   /** From the Import screen to its preview. */
   async pickFile(file: Upload): Promise<void> {
     const chooser = this.page.waitForEvent("filechooser");
-    await this.tap(/^(Choose a file|Other file)$/);
+    await this.tap(/^(Choose a file|Other file|Next roster)$/);
     await (await chooser).setFiles(file);
   }
 
   async import(file: Upload): Promise<void> {
     await this.tap("Import");
     await this.pickFile(file);
+    await this.tap("Confirm import");
+    await this.tap("Done");
+  }
+
+  /** From a list to the preview, through the picker that Import opens. */
+  async previewRoster(file: Upload): Promise<void> {
+    const chooser = this.page.waitForEvent("filechooser");
+    await this.tap("Import");
+    await (await chooser).setFiles(file);
+  }
+
+  /** From a list and back to it, under the roster's own title unless `army` is given. */
+  async importRoster(file: Upload, army?: string): Promise<void> {
+    await this.previewRoster(file);
+    if (army) await this.fill({ "Army name": army });
     await this.tap("Confirm import");
     await this.tap("Done");
   }

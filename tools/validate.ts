@@ -2,6 +2,7 @@
 import { readFileSync, statSync } from "node:fs";
 import { resolve } from "node:path";
 import { parseArgs } from "node:util";
+import { named, suggestChoices } from "../transfer/armies/choices";
 import { checkFileSize } from "../transfer/limits";
 import { readImport } from "../transfer/read";
 import { counted, messageOf } from "../utils/format";
@@ -15,13 +16,28 @@ async function main(): Promise<void> {
   // npm runs scripts from the project's root, not from where the command was typed.
   const file = resolve(String(process.env.INIT_CWD ?? "."), positionals[0]);
   checkFileSize(statSync(file).size);
-  const { attackers, defenders, invalid, repeats, renamed } = await readImport(readFileSync(file));
+  const reading = await readImport(readFileSync(file));
+  const { repeats, renamed } = reading;
+  const choices = suggestChoices(reading, { attackers: [], defenders: [] });
+  const rosters = reading.rosters.map((roster, index) => named(roster, choices[index].name));
+  const attackers = [reading, ...rosters].flatMap((each) => each.attackers);
+  const defenders = [reading, ...rosters].flatMap((each) => each.defenders);
+  const invalid = [
+    ...reading.invalid,
+    ...rosters.flatMap((roster) =>
+      roster.invalid.map(({ name, reason }) => ({ name, place: `unit of ${roster.name}`, reason })),
+    ),
+  ];
 
   if (values.json) return console.log(JSON.stringify({ attackers, defenders, invalid }, null, 2));
   console.log(
     `${counted(attackers.length, "attacker")}, ${counted(defenders.length, "defender")},`,
     `${counted(repeats, "duplicate")}, ${invalid.length} invalid`,
   );
+  for (const { name, edition, points, remarks } of rosters) {
+    console.log(`Army "${name}": ${edition}th edition, ${points ?? "no"} points`);
+    for (const { unit, text } of remarks) console.log(`  ${unit}: ${text}`);
+  }
   for (const name of renamed) console.log(`Name used twice; kept as "${name}"`);
   for (const { name, place, reason } of invalid) {
     console.log(`${name} (${place})\n${reason.replace(/^/gm, "  ")}`);

@@ -24,7 +24,10 @@ function list(value: unknown, key: string): unknown[] {
 export function readDocument(json: unknown): Records {
   const top = respell(json, TOP_KEYS);
   const { version = FORMAT_VERSION, attackers, defenders, ...others } = isRecord(top) ? top : {};
-  const [otherKey] = Object.keys(others);
+  // The validator's output lists what it passed over, and can itself be imported.
+  const otherKey = Object.keys(others).find(
+    (key) => key !== "invalid" || !Array.isArray(others.invalid),
+  );
   const holdsProfiles = attackers !== undefined || defenders !== undefined;
   const number = typeof version === "string" ? Number(version) : version;
 
@@ -39,7 +42,7 @@ export function readDocument(json: unknown): Records {
   }
   if (!holdsProfiles) {
     throw new ImportRefused(
-      `This JSON is not a profile file: it has no "attackers" or "defenders". List builders’ rosters can’t be imported. Expected ${SHAPE}.`,
+      `This JSON is not a profile file or a roster: it has no "attackers", "defenders" or "roster". Expected ${SHAPE}, or New Recruit’s JSON export.`,
     );
   }
   if (number !== FORMAT_VERSION) {

@@ -1,7 +1,7 @@
 const MB = 1024 * 1024;
 
 export const FORMAT_VERSION = 1;
-const MAX_FILE_BYTES = 10 * MB;
+export const MAX_FILE_BYTES = 10 * MB;
 export const MAX_ZIP_FILES = 5_000;
 /** Version 1.0 of the app exported 5,000 profiles to a file, however large they were. */
 export const MAX_ENTRY_BYTES = 100 * MB;
@@ -13,6 +13,7 @@ export const MAX_COMMAS = 6_000_000;
 /** The characters of records in each file of an export: too few to pass any limit here. */
 export const PART_LENGTH = 1_900_000;
 
+export const MAX_ROSTERS = 100;
 export const MAX_PROFILES = 250_000;
 /** Junk records can be two bytes each; listing millions of them would help nobody. */
 export const MAX_INVALID = 50_000;
@@ -31,6 +32,13 @@ export function checkFileSize(bytes: number): void {
   if (bytes > MAX_FILE_BYTES) {
     const limit = megabytes(MAX_FILE_BYTES);
     throw new TooLarge(`The file is larger than ${limit}. Split its contents into smaller files.`);
+  }
+}
+
+/** A roster is parsed whole, so zipping it wins it no more room. */
+export function checkRosterSize(bytes: number): void {
+  if (bytes > MAX_FILE_BYTES) {
+    throw new TooLarge(`A roster unpacks to more than ${megabytes(MAX_FILE_BYTES)}.`);
   }
 }
 

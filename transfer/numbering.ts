@@ -1,8 +1,7 @@
 // Names for an import's namesakes. Importing the same file again gives each the same name.
-import { isRecord } from "../models/fields";
 import { byProfileKey, numberedName, profileKey, splitNumber } from "../models/names";
 import type { Draft, Profile } from "../models/profile";
-import { withoutIds } from "./records";
+import { canonical, withoutIds } from "./records";
 
 const NOT_STATS = new Set(["name", "army", "tags", "notes", "createdAt", "updatedAt"]);
 const LONGEST_NUMBER = 999_999;
@@ -11,16 +10,10 @@ function numberedKey(profile: Draft, number: number): string {
   return profileKey({ ...profile, name: numberedName(splitNumber(profile.name).stem, number) });
 }
 
-// A migrated profile's keys may be in another order than a draft's.
-function sortKeys(_: string, value: unknown): unknown {
-  if (!isRecord(value)) return value;
-  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
-}
-
 /** Equal for "Name" and "Name (2)" when their stats are equal. */
 function signature(draft: Draft): string {
   const stats = Object.fromEntries(Object.entries(draft).filter(([key]) => !NOT_STATS.has(key)));
-  return numberedKey(draft, LONGEST_NUMBER) + JSON.stringify(stats, sortKeys);
+  return numberedKey(draft, LONGEST_NUMBER) + canonical(stats);
 }
 
 /** Gives a test for whether a stored, numbered profile was made by an earlier import of a draft. */

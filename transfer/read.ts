@@ -8,13 +8,14 @@ import {
 } from "../models/profile";
 import { formatCount, messageOf } from "../utils/format";
 import { createPacer } from "../utils/pacing";
-import { createCrowdingCheck } from "./crowding";
-import { type Records, readDocument } from "./document";
-import { MAX_INVALID, MAX_PROFILES, TooLarge, checkFileSize } from "./limits";
+import type { Records } from "./document";
+import { stepsOf } from "./files";
+import { ImportRefused, MAX_INVALID, MAX_PROFILES, MAX_ROSTERS, TooLarge } from "./limits";
 import { createChecker } from "./records";
 import { settleRepeats } from "./repeats";
-import { decode, parseJson } from "./text";
-import { type Entry, isZip, listEntries } from "./zip";
+import type { Roster } from "./roster/types";
+
+const MAX_CAUSES = 5;
 
 /** A record, or a file within a ZIP, that is passed over. */
 export interface Invalid {
@@ -26,6 +27,8 @@ export interface Invalid {
 
 interface Found extends Drafts {
   invalid: Invalid[];
+  /** Their units are not among the drafts, as each army has yet to be given its name. */
+  rosters: Roster[];
 }
 
 export interface Reading extends Found {
@@ -33,12 +36,10 @@ export interface Reading extends Found {
   renamed: string[];
 }
 
-/** The one place that tells from a file's content what it is. */
-async function readRecords(entry: Entry): Promise<Records> {
-  return readDocument(parseJson(decode(await entry.read())));
-}
-
-function checkCounts({ attackers, defenders, invalid }: Found): void {
+function checkCounts({ attackers, defenders, invalid, rosters }: Found): void {
+  if (rosters.length > MAX_ROSTERS) {
+    throw new TooLarge(`One import can hold ${MAX_ROSTERS} rosters at most.`);
+  }
   if (invalid.length > MAX_INVALID) {
     const { place, reason } = invalid[0];
     const limit = formatCount(MAX_INVALID);
@@ -82,34 +83,45 @@ async function checkRecords(
   await checkAll("defender", records.defenders, defenderSchema, found.defenders);
 }
 
-/** Reads JSON or a ZIP of JSON. Throws `ImportRefused`, and nothing else, for a bad file. */
+/** For a ZIP with no profile file and no roster that can be read, such as another game's `.rosz`. */
+function refusalOf(failures: Invalid[]): ImportRefused {
+  if (failures.length === 0) return new ImportRefused("The ZIP holds no .json file and no roster.");
+  if (failures.length === 1) return new ImportRefused(failures[0].reason);
+  const causes = failures.slice(0, MAX_CAUSES).map(({ name, reason }) => `${name}: ${reason}`);
+  return new ImportRefused(["No roster in the ZIP can be imported.", ...causes].join("\n\n"));
+}
+
+/** Reads profiles and rosters, alone or in a ZIP. Throws only `ImportRefused` for a bad file. */
 export async function readImport(
   bytes: Uint8Array,
   library?: Library,
   onProgress?: (share: number) => void,
 ): Promise<Reading> {
-  checkFileSize(bytes.length);
-  const zipped = isZip(bytes);
-  if (!zipped) createCrowdingCheck(bytes.length)(bytes);
-  const entries = zipped
-    ? await listEntries(bytes)
-    : [{ name: "", read: () => Promise.resolve(bytes) }];
+  const steps = await stepsOf(bytes);
   const pace = createPacer();
-  const found: Found = { attackers: [], defenders: [], invalid: [] };
+  const found: Found = { attackers: [], defenders: [], invalid: [], rosters: [] };
+  let metProfileFile = false;
 
-  for (const [index, entry] of entries.entries()) {
+  for (const [index, step] of steps.entries()) {
     const advance = (share: number): Promise<void> | null => {
       const pause = pace();
-      if (pause) onProgress?.((index + share) / entries.length);
+      if (pause) onProgress?.((index + share) / steps.length);
       return pause;
     };
     await advance(0);
-    const records = await readRecords(entry).catch((error: unknown) => {
-      if (!zipped || error instanceof TooLarge) throw error;
-      found.invalid.push({ name: entry.name, place: "file in the ZIP", reason: messageOf(error) });
-    });
-    if (records) await checkRecords(entry.name, records, found, advance);
+    for (const file of await step()) {
+      if ("roster" in file) found.rosters.push(file.roster);
+      else if ("records" in file) {
+        metProfileFile = true;
+        await checkRecords(file.name, file.records, found, advance);
+      } else {
+        metProfileFile ||= !file.ofRoster;
+        found.invalid.push({ name: file.name, place: "file in the ZIP", reason: file.reason });
+      }
+      checkCounts(found);
+    }
   }
+  if (!metProfileFile && found.rosters.length === 0) throw refusalOf(found.invalid);
 
   const attackers = await settleRepeats(found.attackers, library?.attackers);
   const defenders = await settleRepeats(found.defenders, library?.defenders);
@@ -117,6 +129,7 @@ export async function readImport(
     attackers: attackers.drafts,
     defenders: defenders.drafts,
     invalid: found.invalid,
+    rosters: found.rosters,
     repeats: attackers.repeats + defenders.repeats,
     renamed: [...attackers.renamed, ...defenders.renamed],
   };

@@ -1,5 +1,6 @@
 // Between a file's records and the app's profiles.
 import type { z } from "zod";
+import { isRecord } from "../models/fields";
 import type { Draft, Profile } from "../models/profile";
 import { type Spellings, respell, spellingsOf } from "./keys";
 import { describeIssues, nameOfRecord } from "./reasons";
@@ -34,4 +35,14 @@ export function withoutIds<T extends Draft | Profile>(profile: T): T {
     .sort((a, b) => a.order - b.order)
     .map((weapon, order) => ({ ...weapon, order }));
   return { ...rest, weapons } as T;
+}
+
+function sortKeys(_: string, value: unknown): unknown {
+  if (!isRecord(value)) return value;
+  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
+}
+
+/** Equal for equal values, though a migrated profile's keys are in another order than a draft's. */
+export function canonical(value: unknown): string {
+  return JSON.stringify(value, sortKeys);
 }

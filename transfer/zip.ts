@@ -3,8 +3,8 @@ import JSZip from "jszip";
 import { formatCount, messageOf } from "../utils/format";
 import { createCrowdingCheck } from "./crowding";
 import {
-  ImportRefused,
   MAX_ENTRY_BYTES,
+  MAX_FILE_BYTES,
   MAX_UNPACKED_BYTES,
   MAX_ZIP_FILES,
   TooLarge,
@@ -16,7 +16,15 @@ import { drain } from "./stream";
 /** A file to import. One in a ZIP is unpacked when it is read, so that only one is in memory. */
 export interface Entry {
   name: string;
+  /** What its name promises. Its content decides, but only a broken promise is reported. */
+  expected: "json" | "roster" | null;
   read: () => Promise<Uint8Array>;
+}
+
+/** What is left of the limits, which a ZIP shares with the ZIPs inside it. */
+export interface Allowance {
+  files: number;
+  bytes: number;
 }
 
 // JSZip documents internalStream but leaves it out of its types.
@@ -26,11 +34,19 @@ type Packed = JSZip.JSZipObject & {
   _data: { crc32?: number; uncompressedSize?: number };
 };
 
-const READABLE = /\.json$/i;
 const MAC_METADATA = /(^|\/)(__MACOSX\/|\._)/;
 
 export function isZip(bytes: Uint8Array): boolean {
   return bytes[0] === 0x50 && bytes[1] === 0x4b;
+}
+
+export function fullAllowance(): Allowance {
+  return { files: MAX_ZIP_FILES, bytes: MAX_UNPACKED_BYTES };
+}
+
+function expectedOf({ name }: Packed): Entry["expected"] {
+  if (/\.json$/i.test(name)) return "json";
+  return /\.rosz?$/i.test(name) ? "roster" : null;
 }
 
 function statedSize(file: Packed): number {
@@ -59,28 +75,36 @@ async function inflate(file: Packed): Promise<Uint8Array> {
   return bytes;
 }
 
-function checkSizes(files: Packed[]): void {
+function checkSizes(files: Packed[], allowance: Allowance): void {
   const large = files.find((file) => statedSize(file) > MAX_ENTRY_BYTES);
   if (large) {
     throw new TooLarge(`${large.name} unpacks to more than ${megabytes(MAX_ENTRY_BYTES)}.`);
   }
-  if (files.reduce((total, file) => total + statedSize(file), 0) > MAX_UNPACKED_BYTES) {
+  allowance.bytes -= files.reduce((total, file) => total + statedSize(file), 0);
+  if (allowance.bytes < 0) {
     throw new TooLarge(`The ZIP unpacks to more than ${megabytes(MAX_UNPACKED_BYTES)}.`);
   }
 }
 
-/** The files of a ZIP that may hold profiles. */
-export async function listEntries(bytes: Uint8Array): Promise<Entry[]> {
+/** The files of a ZIP that may hold profiles or a roster. */
+export async function listEntries(bytes: Uint8Array, allowance: Allowance): Promise<Entry[]> {
   const zip = await JSZip.loadAsync(bytes).catch((error: unknown) => {
     const locked = /encrypted/i.test(messageOf(error));
     throw unreadable(locked ? "the ZIP has a password." : "the ZIP is damaged or cut short.");
   });
   const files = zip.filter((_, file) => !file.dir) as Packed[];
-  if (files.length > MAX_ZIP_FILES) {
+  allowance.files -= files.length;
+  if (allowance.files < 0) {
     throw new TooLarge(`The ZIP holds more than ${formatCount(MAX_ZIP_FILES)} files.`);
   }
-  const wanted = files.filter(({ name }) => READABLE.test(name) && !MAC_METADATA.test(name));
-  if (wanted.length === 0) throw new ImportRefused("The ZIP holds no .json file.");
-  checkSizes(wanted);
-  return wanted.map((file) => ({ name: file.name, read: () => inflate(file) }));
+  const wanted = files.filter(
+    (file) =>
+      !MAC_METADATA.test(file.name) && (expectedOf(file) || statedSize(file) <= MAX_FILE_BYTES),
+  );
+  checkSizes(wanted, allowance);
+  return wanted.map((file) => ({
+    name: file.name,
+    expected: expectedOf(file),
+    read: () => inflate(file),
+  }));
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Group, Section } from "../../components/Group";
 import { GroupedList } from "../../components/GroupedList";
 import { Warning } from "../../components/Message";
+import { Page } from "../../components/Page";
 import { StatRow } from "../../components/Rows";
 import { Segmented, optionsOf } from "../../components/Segmented";
 import { Text } from "../../components/Text";
@@ -12,6 +13,7 @@ import type { PickedImport } from "../../state/data";
 import type { Matches, OnDuplicate } from "../../transfer/merge";
 import type { Invalid } from "../../transfer/read";
 import { formatCount } from "../../utils/format";
+import { InvalidRow } from "./InvalidRow";
 import { NameList } from "./NameList";
 
 const CHOICES = optionsOf<OnDuplicate>({ skip: "Skip", replace: "Replace" });
@@ -21,6 +23,8 @@ interface ImportPreviewProps {
   matches: Matches;
   onDuplicate: OnDuplicate;
   onChoose: (choice: OnDuplicate) => void;
+  /** The previews of its rosters. */
+  children: ReactNode;
 }
 
 export function holdsProfiles({ attackers, defenders }: Drafts): boolean {
@@ -36,15 +40,8 @@ function renderStored(profile: Profile): ReactNode {
   );
 }
 
-function renderInvalid({ name, place, reason }: Invalid): ReactNode {
-  return (
-    <View accessible style={layout.padded}>
-      <Text bold>
-        {name} <Text tone="muted">({place})</Text>
-      </Text>
-      <Text tone="dangerText">{reason}</Text>
-    </View>
-  );
+function renderInvalid(invalid: Invalid): ReactNode {
+  return <InvalidRow {...invalid} />;
 }
 
 export function ImportPreview({
@@ -52,18 +49,23 @@ export function ImportPreview({
   matches,
   onDuplicate,
   onChoose,
+  children,
 }: ImportPreviewProps): ReactNode {
   const { renamed, invalid } = file;
+  const hasRosters = file.rosters.length > 0;
+  const hasAny = hasRosters || holdsProfiles(file);
+  if (hasRosters && !holdsProfiles(file) && invalid.length === 0) return <Page>{children}</Page>;
   const header = (
     <View style={[layout.sections, styles.header]}>
-      <Section title={file.fileName}>
+      {children}
+      {(!hasRosters || holdsProfiles(file)) && <Section title={hasRosters ? "Other profiles" : file.fileName}>
         <Group>
           <StatRow label="New" value={formatCount(matches.fresh)} />
           <StatRow label="Duplicates" value={formatCount(matches.stored.length + file.repeats)} />
           <StatRow label="Invalid" value={formatCount(invalid.length)} />
         </Group>
-      </Section>
-      {!holdsProfiles(file) && (
+      </Section>}
+      {!hasAny && (
         <Warning
           text={
             invalid.length > 0
@@ -88,7 +90,7 @@ export function ImportPreview({
         </Section>
       )}
       {invalid.length > 0 && (
-        <Section title={holdsProfiles(file) ? "These will be skipped" : "What to correct"} />
+        <Section title={hasAny ? "These will be skipped" : "What to correct"} />
       )}
     </View>
   );

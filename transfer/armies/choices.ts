@@ -1,0 +1,117 @@
+// Which army each roster becomes: a new one, or a stored one that it updates.
+import { armyKey, unitsOf } from "../../models/army";
+import { Refusal, requiredText } from "../../models/fields";
+import { LIMITS } from "../../models/limits";
+import { freeName, nameKey, splitNumber } from "../../models/names";
+import type { Draft, Drafts, Library } from "../../models/profile";
+import type { Roster } from "../roster/types";
+import { byUnit } from "./units";
+import { updateOf } from "./update";
+
+export interface ArmyChoice {
+  name: string;
+  /** Whether it is meant to take the place of the stored army of that name. */
+  updates: boolean;
+}
+
+export interface Suggestion extends ArmyChoice {
+  /** The stored army that it may be a version of. */
+  likeArmy: string | null;
+}
+
+/** The rosters of an import, and its other profiles, which can name armies too. */
+export type Arrivals = Drafts & { rosters: Roster[] };
+
+/** Titles that list builders give, which say nothing of whose list it is. */
+const STOCK_TITLE = /^((new|my|unnamed|untitled|imported) ?)?(roster|list|army|army list)?$/;
+/** The share of units that two versions of one list have in common. */
+const SAME_LIST = 0.75;
+const readName = requiredText(LIMITS.nameLength, "Enter a name");
+
+export function named(roster: Roster, typed: string): Roster {
+  const read = readName(typed);
+  const name = read instanceof Refusal ? typed : read;
+  const move = <D extends Draft>(draft: D): D => ({ ...draft, army: name });
+  const { attackers, defenders } = roster;
+  return { ...roster, name, attackers: attackers.map(move), defenders: defenders.map(move) };
+}
+
+export function storedArmy(library: Library, typed: string): string | null {
+  const read = readName(typed);
+  if (read instanceof Refusal) return null;
+  return unitsOf(library).armies.find(({ name }) => armyKey(name) === armyKey(read))?.name ?? null;
+}
+
+function armyKeys({ attackers, defenders }: Drafts): Set<string> {
+  return new Set([...attackers, ...defenders].flatMap(({ army }) => (army ? nameKey(army) : [])));
+}
+
+/** The roster's title, numbered if a stored army, a profile file or one of `others` has it. */
+export function unusedName(title: string, others: string[], file: Drafts, library: Library): string {
+  const stored = unitsOf(library).armies.map(({ name }) => name);
+  return freeName(title, new Set([...armyKeys(file), ...[...stored, ...others].map(nameKey)]));
+}
+
+/** The stored army with its title, or a numbered copy of that, or else with much the same units. */
+function likestArmy(roster: Roster, library: Library) {
+  const units = byUnit(roster);
+  const titleOf = (name: string): string => nameKey(splitNumber(name).stem);
+  const likes = unitsOf(library).armies.map(({ name, parts, points }) => {
+    const shared = parts.filter((part) => units.has(nameKey(part.name))).length;
+    const share = shared / Math.max(parts.length, units.size);
+    const sameTitle = titleOf(name) === titleOf(roster.name);
+    const isExact = nameKey(name) === nameKey(roster.name);
+    const tieBreak = (isExact ? 0.002 : 0) + (points === roster.points ? 0.004 : 0);
+    // "List (2)" may be the player's own variant of "List", so only the bare title claims copies.
+    const claims = isExact || titleOf(name) === nameKey(roster.name);
+    return { name, share, sameTitle, claims, rank: share + (sameTitle ? 0.25 : 0) + tieBreak };
+  });
+  return likes
+    .filter(({ share, sameTitle }) => sameTitle || share >= SAME_LIST)
+    .sort((a, b) => b.rank - a.rank)
+    .at(0);
+}
+
+function isPlainlySame(roster: Roster, army: string, share: number, library: Library): boolean {
+  if (!STOCK_TITLE.test(nameKey(splitNumber(roster.name).stem))) return share >= SAME_LIST;
+  // An opponent with the same faction has this title too, and many of the same units.
+  const { added, changed, gone } = updateOf(named(roster, army), library);
+  return added.length + changed.length + gone.length === 0;
+}
+
+/** A roster updates an army by default only where it is plainly the same list. */
+export function suggestChoices(file: Arrivals, library: Library): Suggestion[] {
+  const likes = file.rosters.map((roster) => likestArmy(roster, library));
+  const inFiles = armyKeys(file);
+  const claims = file.rosters.map((roster, index) => {
+    const like = likes[index];
+    if (!like?.claims || inFiles.has(nameKey(like.name))) return null;
+    return isPlainlySame(roster, like.name, like.share, library) ? like.name : null;
+  });
+  const taken: string[] = [];
+  return file.rosters.map((roster, index) => {
+    const claim = claims[index];
+    const likeArmy = likes[index]?.name ?? null;
+    // Of two rosters that could each be the update, neither is plainly so.
+    const updates = claim !== null && claims.indexOf(claim) === claims.lastIndexOf(claim);
+    const name = updates ? claim : unusedName(roster.name, taken, file, library);
+    taken.push(name);
+    return { name, updates, likeArmy };
+  });
+}
+
+/** For each choice, why its name can't be used, if it can't. */
+export function nameErrors(choices: ArmyChoice[], file: Drafts, library: Library): (string | undefined)[] {
+  const names = choices.map(({ name }) => readName(name));
+  const keys = names.map((name) => (name instanceof Refusal ? null : nameKey(name)));
+  const inFiles = choices.length > 0 ? armyKeys(file) : new Set();
+  return names.map((name, index) => {
+    if (name instanceof Refusal) return name.message;
+    const key = nameKey(name);
+    if (inFiles.has(key) || keys.indexOf(key) !== keys.lastIndexOf(key)) {
+      return "Another army in this file has this name";
+    }
+    const isTaken = !choices[index].updates && storedArmy(library, name) !== null;
+    return isTaken ? "You have an army of this name. Update it, or choose another name" : undefined;
+  });
+}

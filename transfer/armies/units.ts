@@ -1,0 +1,43 @@
+// A roster's units, and a stored army's, by name.
+import { armyKey } from "../../models/army";
+import { nameKey } from "../../models/names";
+import type { AttackerDraft, DefenderDraft, Draft, Library } from "../../models/profile";
+
+export interface Roles<A extends Draft = AttackerDraft, D extends Draft = DefenderDraft> {
+  name: string;
+  attacker?: A;
+  defender?: D;
+  /** Those of the two that it has. */
+  roles: (A | D)[];
+}
+
+export function byUnit<A extends Draft, D extends Draft>(list: {
+  attackers: readonly A[];
+  defenders: readonly D[];
+}): Map<string, Roles<A, D>> {
+  const units = new Map<string, Roles<A, D>>();
+  const add = (role: A | D): Roles<A, D> => {
+    const unit = units.get(nameKey(role.name)) ?? { name: role.name, roles: [] };
+    unit.roles.push(role);
+    units.set(nameKey(role.name), unit);
+    return unit;
+  };
+  for (const attacker of list.attackers) add(attacker).attacker = attacker;
+  for (const defender of list.defenders) add(defender).defender = defender;
+  return units;
+}
+
+export function leadsOf({ attacker, defender }: Roles): string | null {
+  return attacker?.leads ?? defender?.leads ?? null;
+}
+
+export function profilesIn({ attackers, defenders }: Library, army: string): Library {
+  const key = armyKey(army);
+  const belongs = (profile: Draft): boolean => profile.army !== null && armyKey(profile.army) === key;
+  return { attackers: attackers.filter(belongs), defenders: defenders.filter(belongs) };
+}
+
+/** An import leaves `updatedAt` alone, so it tells whether the player has touched a profile. */
+export function isEdited({ createdAt, updatedAt }: Draft): boolean {
+  return createdAt !== updatedAt;
+}

@@ -1,0 +1,88 @@
+import { type ReactNode, useMemo, useState } from "react";
+import { Button } from "../../components/Button";
+import { Group, Section } from "../../components/Group";
+import { Warning } from "../../components/Message";
+import { ListRow } from "../../components/Rows";
+import { TextField } from "../../components/TextField";
+import { useAppSelector } from "../../state/store";
+import { type Suggestion, named, storedArmy } from "../../transfer/armies/choices";
+import { byUnit } from "../../transfer/armies/units";
+import { describeUpdate, updateOf } from "../../transfer/armies/update";
+import type { Roster } from "../../transfer/roster/types";
+import { counted, formatCount } from "../../utils/format";
+import { InvalidRow } from "./InvalidRow";
+import { RosterUnits } from "./RosterUnits";
+
+const NO_PROFILES = { attackers: [], defenders: [] };
+
+interface RosterPreviewProps {
+  roster: Roster;
+  choice: Suggestion;
+  error?: string;
+  /** Of several rosters, each starts with its units folded away. */
+  position: number | null;
+  onChange: (choice: Suggestion) => void;
+  /** Asks for a name that no other army has. */
+  onKeepBoth: () => void;
+  /** Options that stand above the units. */
+  children?: ReactNode;
+}
+
+export function RosterPreview(props: RosterPreviewProps): ReactNode {
+  const { roster, choice, error, position, onChange, onKeepBoth, children } = props;
+  const library = useAppSelector((state) => state.library);
+  const [unfolded, setUnfolded] = useState(position === null);
+  const offered = storedArmy(library, choice.name) ?? choice.likeArmy;
+  const asNew = useMemo(() => updateOf(roster, NO_PROFILES), [roster]);
+  const asUpdate = useMemo(
+    () => (offered === null ? null : updateOf(named(roster, offered), library)),
+    [roster, offered, library],
+  );
+  const update = (choice.updates && asUpdate) || asNew;
+  const units = counted(byUnit(roster).size, "unit");
+  const points = roster.points !== null && `${formatCount(roster.points)} pts`;
+
+  return (
+    <Section title={[points, units, `${roster.edition}th edition`].filter(Boolean).join(" · ")}>
+      <TextField
+        label={position === null ? "Army name" : `Name of army ${position}`}
+        value={choice.name}
+        error={error}
+        // A player who types a name means a new army, and must not overwrite one unawares.
+        onChangeText={(name) => onChange({ ...choice, name, updates: false })}
+      />
+      {offered !== null && asUpdate && (
+        <Group>
+          <ListRow
+            title="Add as a new army"
+            subtitle={`${offered} stays as it is`}
+            checked={!choice.updates}
+            onPress={() => storedArmy(library, choice.name) !== null && onKeepBoth()}
+          />
+          <ListRow
+            title={`Update ${offered}`}
+            subtitle={`Units: ${describeUpdate(asUpdate)}. Your leaders and ability choices stay.`}
+            checked={choice.updates}
+            onPress={() => onChange({ name: offered, updates: true, likeArmy: offered })}
+          />
+        </Group>
+      )}
+      {children}
+      {update.gone.length > 0 && (
+        <Warning text={`Gone from the list, and will be deleted: ${update.gone.join(", ")}`} />
+      )}
+      {roster.invalid.length > 0 && (
+        <Group>
+          {roster.invalid.map((unit, index) => (
+            <InvalidRow key={index} {...unit} place="left out" />
+          ))}
+        </Group>
+      )}
+      {unfolded ? (
+        <RosterUnits roster={roster} update={update} updates={choice.updates} />
+      ) : (
+        <Button label={`Show ${units}`} onPress={() => setUnfolded(true)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Group } from "../../components/Group";
+import { Text } from "../../components/Text";
+import { layout } from "../../components/theme";
+import { nameKey } from "../../models/names";
+import { type Roles, byUnit, leadsOf } from "../../transfer/armies/units";
+import type { ArmyUpdate } from "../../transfer/armies/update";
+import type { Roster } from "../../transfer/roster/types";
+import { counted, formatCount } from "../../utils/format";
+
+function describe(unit: Roles): string {
+  const { attacker, defender } = unit;
+  const models = defender?.groups.reduce((sum, group) => sum + group.models, defender.models);
+  const leads = leadsOf(unit);
+  return [
+    counted(models ?? attacker?.models ?? 0, "model"),
+    counted(attacker?.weapons.length ?? 0, "weapon"),
+    leads && `Leads ${leads}`,
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+interface UnitRowProps {
+  unit: Roles;
+  /** What an update does to it. */
+  change?: string;
+  remarks: string[];
+}
+
+function UnitRow({ unit, change, remarks }: UnitRowProps): ReactNode {
+  const { points } = unit.roles[0];
+  return (
+    <View accessible style={layout.padded}>
+      <View style={layout.columns}>
+        <Text bold style={layout.fill}>
+          {unit.name}
+        </Text>
+        {points !== null && <Text tone="muted">{formatCount(points)} pts</Text>}
+      </View>
+      <Text tone="muted">{describe(unit)}</Text>
+      {change && <Text tone="accentText">{change}</Text>}
+      {remarks.map((text) => (
+        <Text key={text} size="caption">
+          {text}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+interface RosterUnitsProps {
+  roster: Roster;
+  update: ArmyUpdate;
+  updates: boolean;
+}
+
+/** The army as it will be. What an update touches comes first. */
+export function RosterUnits({ roster, update, updates }: RosterUnitsProps): ReactNode {
+  const units = byUnit(update);
+  const changes = new Map([
+    ...(updates ? update.added : []).map((name) => [name, "New"] as const),
+    ...update.changed.map(({ name, what }) => [name, `Changed: ${what.join(", ")}`] as const),
+  ]);
+  const remarks = [...roster.remarks, ...update.remarks];
+  const remarksOn = (name: string): string[] => [
+    ...new Set(remarks.flatMap(({ unit, text }) => (nameKey(unit) === nameKey(name) ? text : []))),
+  ];
+  const touched = ({ name }: Roles): number => Number(changes.has(name));
+  return (
+    <Group>
+      {[...units.values()]
+        .sort((a, b) => touched(b) - touched(a))
+        .map((unit) => (
+          <UnitRow key={unit.name} unit={unit} change={changes.get(unit.name)} remarks={remarksOn(unit.name)} />
+        ))}
+      {remarks
+        .filter(({ unit }) => !units.has(nameKey(unit)))
+        .map(({ unit, text }, index) => (
+          <View key={index} accessible style={layout.padded}>
+            <Text bold>{unit}</Text>
+            <Text size="caption">{text}</Text>
+          </View>
+        ))}
+    </Group>
+  );
+}

@@ -1,0 +1,96 @@
+import { useEffect, useRef, useState } from "react";
+import { type PickedImport, pickImport } from "../../state/data";
+import { importProfiles } from "../../state/profiles";
+import { importRosters } from "../../state/rosters";
+import { useAppDispatch, useAppSelector } from "../../state/store";
+import { suggestChoices } from "../../transfer/armies/choices";
+import { type Matches, type OnDuplicate, findMatches } from "../../transfer/merge";
+import { counted, formatCount, messageOf } from "../../utils/format";
+import { holdsProfiles } from "./ImportPreview";
+import type { RosterChoices } from "./RosterPreviews";
+
+export interface Preview extends RosterChoices {
+  name: "preview";
+  file: PickedImport;
+  matches: Matches;
+  onDuplicate: OnDuplicate;
+}
+type Step = Preview | { name: "start" | "refused" | "done"; text: string; ofRosters?: boolean };
+
+const START: Step = {
+  name: "start",
+  text: "Choose a roster from New Recruit or BattleScribe (JSON, .ros or .rosz), a JSON file of profiles, or a ZIP of them, of up to 10 MB. You see what it holds before anything is added.",
+};
+
+function report({ file, matches }: Preview, written: number): string {
+  // An earlier write that was still under way may have taken some of the new names.
+  const added = Math.min(matches.fresh, written);
+  const replaced = written - added;
+  const skipped = matches.fresh + matches.stored.length + file.repeats - written;
+  return [
+    (holdsProfiles(file) || file.rosters.length === 0) && `${formatCount(added)} added`,
+    replaced > 0 && `${formatCount(replaced)} replaced`,
+    skipped > 0 && `${counted(skipped, "duplicate")} skipped`,
+    file.invalid.length > 0 && `${formatCount(file.invalid.length)} invalid`,
+  ]
+    .filter(Boolean)
+    .join(", ");
+}
+
+/** The steps of an import, from the picker, which opens at once, to the report. */
+export function useImport() {
+  const dispatch = useAppDispatch();
+  const library = useAppSelector((state) => state.library);
+  const [step, setStep] = useState<Step>(START);
+  const [busy, setBusy] = useState<{ label: string; share: number } | null>(null);
+  const hasLeft = useRef(false);
+  useEffect(() => {
+    hasLeft.current = false;
+    return () => void (hasLeft.current = true);
+  }, []);
+
+  const choose = async (): Promise<void> => {
+    try {
+      const file = await pickImport(library, (share) => setBusy({ label: "Reading", share }));
+      if (!file) return;
+      setStep({
+        name: "preview",
+        file,
+        matches: findMatches(file, library),
+        onDuplicate: "skip",
+        armies: file.rosters.length > 0 ? suggestChoices(file, library) : [],
+        useEleventh: file.rosters.some(({ edition }) => edition === 11),
+      });
+    } catch (error) {
+      setStep({ name: "refused", text: messageOf(error) });
+    }
+    setBusy(null);
+  };
+  const hasOpened = useRef(false);
+  useEffect(() => {
+    if (!hasOpened.current) void choose();
+    hasOpened.current = true;
+  });
+
+  const save = async (preview: Preview): Promise<string | null> => {
+    const { file, onDuplicate } = preview;
+    const showProgress = (share: number): void => setBusy({ label: "Saving", share });
+    const isGone = (): boolean => hasLeft.current;
+    showProgress(0);
+    if (file.rosters.length === 0) {
+      const written = await dispatch(importProfiles(file, onDuplicate, showProgress, isGone));
+      return written === null ? null : report(preview, written);
+    }
+    const plan = await dispatch(importRosters(file, preview, showProgress, isGone));
+    return plan && [...plan.reports, report(preview, plan.fromFiles)].join("\n").trim();
+  };
+  const confirm = async (preview: Preview): Promise<void> => {
+    const text = await save(preview);
+    setBusy(null);
+    if (text !== null) setStep({ name: "done", text, ofRosters: preview.armies.length > 0 });
+  };
+  const change = (choices: Partial<Preview>): void =>
+    setStep((last) => (last.name === "preview" ? { ...last, ...choices } : last));
+
+  return { step, busy, choose, change, confirm };
+}
