@@ -238,7 +238,7 @@ test.each([
   ["over 10 MB", Buffer.alloc(10 * 2 ** 20 + 1), "10 MB"],
   ["crowded", Buffer.from(`{"attackers":[${"{},".repeat(3e6)}0]}`), "too many records"],
   ["empty", Buffer.alloc(0), "empty"],
-  ["a roster", json({ roster: { forces: [] } }), "not a profile file"],
+  ["another shape", json({ units: [] }), "not a profile file or a roster"],
   ["a bare list", json([tank]), "not a profile file"],
   ["with a misspelt list", json({ attackers: [], defender: [tank] }), '"defender"'],
   ["a newer version of another shape", json({ version: 2, units: [] }), "version 2"],

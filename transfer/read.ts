@@ -6,7 +6,7 @@ import {
   attackerSchema,
   defenderSchema,
 } from "../models/profile";
-import { formatCount, messageOf } from "../utils/format";
+import { formatCount } from "../utils/format";
 import { createPacer } from "../utils/pacing";
 import type { Records } from "./document";
 import { stepsOf } from "./files";

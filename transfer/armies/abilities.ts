@@ -38,25 +38,29 @@ interface Update {
 }
 
 export function mergeAbilities(listed: Ability[], stored: Draft, update: Update): Ability[] {
-  if (!isEdited(stored)) return withCopies(listed, update.copies);
   const unclaimed = new Set(stored.abilities);
   const merged = listed.map((ability) => {
     // One printed ability can be several here, each with its own condition.
     const old = namesake([...unclaimed], ability);
     if (!old) return ability;
     unclaimed.delete(old);
-    if (old.text === ability.text) return old;
-    if (!isCounted(old)) return ability;
+    if (!isCounted(old) && !isEdited(stored)) return ability;
+    if (old.text === ability.text) {
+      // Which weapons a printed ability reaches goes with the loadout.
+      return ability.weapons.length > 0 ? { ...old, weapons: ability.weapons } : old;
+    }
+    if (!isCounted(old) || !isEdited(stored)) return ability;
     update.note(`${ability.name} has new wording and keeps its effects. Check them.`);
     return { ...old, text: ability.text };
   });
 
-  // The player's own ability looks like an enhancement that the list has dropped. Neither is lost,
-  // but one with printed text stops counting when the unit has changed.
+  // On an edited profile, the player's own ability looks like an enhancement that the list has
+  // dropped. Neither is lost, but one with text stops counting when the unit has changed.
   const hasChanged = update.refitted || listed.some((each) => !namesake(stored.abilities, each));
-  const others = [...unclaimed].map((old) => {
-    const mayBeDropped = hasChanged && old.text !== "" && !namesake(update.copies, old);
-    if (!mayBeDropped || !old.enabled || !isCounted(old)) return old;
+  const others = [...unclaimed].flatMap((old) => {
+    const isPrinted = old.text !== "" && !namesake(update.copies, old);
+    if (isPrinted && !isEdited(stored)) return [];
+    if (!isPrinted || !hasChanged || !old.enabled || !isCounted(old)) return old;
     update.note(`${old.name} is not in this list, so it is switched off.`);
     return { ...old, enabled: false };
   });

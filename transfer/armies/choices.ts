@@ -47,7 +47,12 @@ function armyKeys({ attackers, defenders }: Drafts): Set<string> {
 }
 
 /** The roster's title, numbered if a stored army, a profile file or one of `others` has it. */
-export function unusedName(title: string, others: string[], file: Drafts, library: Library): string {
+export function unusedName(
+  title: string,
+  others: string[],
+  file: Drafts,
+  library: Library,
+): string {
   const stored = unitsOf(library).armies.map(({ name }) => name);
   return freeName(title, new Set([...armyKeys(file), ...[...stored, ...others].map(nameKey)]));
 }
@@ -101,7 +106,11 @@ export function suggestChoices(file: Arrivals, library: Library): Suggestion[] {
 }
 
 /** For each choice, why its name can't be used, if it can't. */
-export function nameErrors(choices: ArmyChoice[], file: Drafts, library: Library): (string | undefined)[] {
+export function nameErrors(
+  choices: ArmyChoice[],
+  file: Drafts,
+  library: Library,
+): (string | undefined)[] {
   const names = choices.map(({ name }) => readName(name));
   const keys = names.map((name) => (name instanceof Refusal ? null : nameKey(name)));
   const inFiles = choices.length > 0 ? armyKeys(file) : new Set();

@@ -1,10 +1,10 @@
 import type { Library, Profile } from "../../models/profile";
 import type { Stamp } from "../../models/stamp";
+import { counted } from "../../utils/format";
 import { type OnDuplicate, profilesToWrite } from "../merge";
 import { type ArmyChoice, type Arrivals, nameErrors, named } from "./choices";
 import { byUnit } from "./units";
 import { describeUpdate, updateOf } from "./update";
-import { counted } from "../../utils/format";
 
 export interface ImportPlan {
   write: Profile[];

@@ -33,7 +33,8 @@ export function leadsOf({ attacker, defender }: Roles): string | null {
 
 export function profilesIn({ attackers, defenders }: Library, army: string): Library {
   const key = armyKey(army);
-  const belongs = (profile: Draft): boolean => profile.army !== null && armyKey(profile.army) === key;
+  const belongs = (profile: Draft): boolean =>
+    profile.army !== null && armyKey(profile.army) === key;
   return { attackers: attackers.filter(belongs), defenders: defenders.filter(belongs) };
 }
 

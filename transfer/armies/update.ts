@@ -70,7 +70,10 @@ export function updateOf(roster: Roster, library: Library): ArmyUpdate {
   for (const [key, unit] of listed) {
     const offered = leadsOf(unit);
     if (offered !== null && stored.has(key) && nameKey(offered) !== nameKey(hosts.get(key) ?? "")) {
-      remarks.push({ unit: unit.name, text: `Stays as you have it. In the list it leads ${offered}.` });
+      remarks.push({
+        unit: unit.name,
+        text: `Stays as you have it. In the list it leads ${offered}.`,
+      });
     }
   }
   const changed = [...byUnit({ attackers, defenders })].flatMap(([key, unit]) => {

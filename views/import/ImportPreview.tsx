@@ -58,13 +58,15 @@ export function ImportPreview({
   const header = (
     <View style={[layout.sections, styles.header]}>
       {children}
-      {(!hasRosters || holdsProfiles(file)) && <Section title={hasRosters ? "Other profiles" : file.fileName}>
-        <Group>
-          <StatRow label="New" value={formatCount(matches.fresh)} />
-          <StatRow label="Duplicates" value={formatCount(matches.stored.length + file.repeats)} />
-          <StatRow label="Invalid" value={formatCount(invalid.length)} />
-        </Group>
-      </Section>}
+      {(!hasRosters || holdsProfiles(file)) && (
+        <Section title={hasRosters ? "Other profiles" : file.fileName}>
+          <Group>
+            <StatRow label="New" value={formatCount(matches.fresh)} />
+            <StatRow label="Duplicates" value={formatCount(matches.stored.length + file.repeats)} />
+            <StatRow label="Invalid" value={formatCount(invalid.length)} />
+          </Group>
+        </Section>
+      )}
       {!hasAny && (
         <Warning
           text={

@@ -31,7 +31,7 @@ interface RosterPreviewProps {
 export function RosterPreview(props: RosterPreviewProps): ReactNode {
   const { roster, choice, error, position, onChange, onKeepBoth, children } = props;
   const library = useAppSelector((state) => state.library);
-  const [unfolded, setUnfolded] = useState(position === null);
+  const [unfolded, setUnfolded] = useState(false);
   const offered = storedArmy(library, choice.name) ?? choice.likeArmy;
   const asNew = useMemo(() => updateOf(roster, NO_PROFILES), [roster]);
   const asUpdate = useMemo(
@@ -78,7 +78,7 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
           ))}
         </Group>
       )}
-      {unfolded ? (
+      {unfolded || position === null ? (
         <RosterUnits roster={roster} update={update} updates={choice.updates} />
       ) : (
         <Button label={`Show ${units}`} onPress={() => setUnfolded(true)} />

@@ -18,7 +18,12 @@ interface RosterPreviewsProps {
   onChange: (choices: Partial<RosterChoices>) => void;
 }
 
-export function RosterPreviews({ file, choices, errors, onChange }: RosterPreviewsProps): ReactNode {
+export function RosterPreviews({
+  file,
+  choices,
+  errors,
+  onChange,
+}: RosterPreviewsProps): ReactNode {
   const library = useAppSelector((state) => state.library);
   const ruleset = useAppSelector((state) => state.settings.ruleset);
   const { armies, useEleventh } = choices;

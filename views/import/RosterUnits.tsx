@@ -73,7 +73,12 @@ export function RosterUnits({ roster, update, updates }: RosterUnitsProps): Reac
       {[...units.values()]
         .sort((a, b) => touched(b) - touched(a))
         .map((unit) => (
-          <UnitRow key={unit.name} unit={unit} change={changes.get(unit.name)} remarks={remarksOn(unit.name)} />
+          <UnitRow
+            key={unit.name}
+            unit={unit}
+            change={changes.get(unit.name)}
+            remarks={remarksOn(unit.name)}
+          />
         ))}
       {remarks
         .filter(({ unit }) => !units.has(nameKey(unit)))
