@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
-import { StyleSheet, type TextInputProps, View } from "react-native";
+import type { ReactNode, Ref } from "react";
+import { StyleSheet, type TextInput, type TextInputProps, View } from "react-native";
 import { IconButton } from "./Button";
+import { FocusableInput } from "./FocusableInput";
 import { Icon } from "./Icon";
 import { PlatformInput } from "./PlatformInput";
 import { Text } from "./Text";
@@ -8,25 +9,35 @@ import { RADIUS, SPACE, TOUCH_SIZE, layout, useTheme } from "./theme";
 
 interface InputProps extends TextInputProps {
   label: string;
+  /** For moving the focus. Not for an input in a sheet. */
+  ref?: Ref<TextInput>;
+  /** Centred, in a column as narrow as a thumb. */
+  compact?: boolean;
   invalid?: boolean;
   before?: ReactNode;
   after?: ReactNode;
 }
 
-export function Input({ label, invalid, before, after, ...rest }: InputProps): ReactNode {
+export function Input({ label, compact, invalid, before, after, ...rest }: InputProps): ReactNode {
   const theme = useTheme();
+  const Native = rest.ref ? FocusableInput : PlatformInput;
   const borderColor = invalid ? theme.dangerText : theme.surface;
   return (
     <View style={[styles.box, { backgroundColor: theme.surface, borderColor }]}>
       {before && <View style={styles.before}>{before}</View>}
-      <PlatformInput
+      <Native
         aria-label={label}
         aria-invalid={invalid}
         autoCorrect={false}
         autoComplete="off"
         maxFontSizeMultiplier={2}
         placeholderTextColor={theme.muted}
-        style={[styles.input, rest.multiline && styles.multiline, { color: theme.text }]}
+        style={[
+          styles.input,
+          compact && styles.compact,
+          rest.multiline && styles.multiline,
+          { color: theme.text },
+        ]}
         {...rest}
       />
       {after}
@@ -99,6 +110,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     fontSize: 16,
   },
+  compact: { paddingHorizontal: 0, textAlign: "center" },
   multiline: { minHeight: 2 * TOUCH_SIZE, paddingVertical: SPACE.md, textAlignVertical: "top" },
   labelled: { gap: SPACE.xs },
 });

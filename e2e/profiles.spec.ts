@@ -50,12 +50,10 @@ test("weapons reorder by dragging and by buttons, and keep their stats", async (
 test("Save unfolds the first error and scrolls to it", async ({ app }) => {
   await edit(app, "Rifle squad");
   await app.tap(/^Bayonet/);
-  await app.tap("More rules");
-  await app.fill({ Melta: "9" });
-  await app.tap("Fewer rules");
+  await app.fill({ AP: "9" });
   await app.tap(/^Bayonet/);
   await app.tap("Save");
-  await expect(app.text("Enter a whole number from 0 to 6")).toBeInViewport();
+  await expect(app.text("AP: Enter 0 to -6")).toBeInViewport();
   await app.fill({ Name: "lancers" });
   await app.field("Notes").fill("At the far end");
   await app.tap("Save");
@@ -87,7 +85,9 @@ test("a defender is created, duplicated and deleted", async ({ app }) => {
     Keywords: "INFANTRY, FLY",
     Tags: "Mine",
   });
-  await app.chip("Half Damage").click();
+  await app.tap("Add defence");
+  await app.tap("Half Damage");
+  await app.sheetClosed();
   await app.tap("Save");
   await app.chip("Mine").click();
   await app.tap(/^Guard/);

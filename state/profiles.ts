@@ -1,6 +1,7 @@
 // Changes to the library. Each reaches the database first, so a failed write changes nothing.
 import { randomUUID } from "expo-crypto";
-import { freeName, nameKey } from "../models/names";
+import { type Plan, planSave } from "../models/army";
+import { freeName } from "../models/names";
 import { type Draft, type Drafts, type Library, type Profile, kindOf } from "../models/profile";
 import { sampleProfiles } from "../models/samples";
 import { type Stamp, toAttacker, toDefender } from "../models/stamp";
@@ -55,29 +56,24 @@ function writeOne(
   make: (library: Library) => Profile,
 ): Thunk<Promise<string | null>> {
   return async (dispatch) => {
-    const change = await dispatch(
-      changeLibrary((library) => ({ write: [make(library)] }), `${name} could not be saved`),
-    );
+    const plan = (library: Library): Plan => {
+      const profile = make(library);
+      return planSave(library, profile, profile.updatedAt);
+    };
+    const change = await dispatch(changeLibrary(plan, `${name} could not be saved`));
     return change?.write[0].id ?? null;
   };
 }
 
-/** Gives the profile's id, or null if it could not be saved. */
+/** Its other role and its leaders follow a new name or army. Gives its id, or null on failure. */
 export function saveProfile(draft: Draft, replacedId?: string): Thunk<Promise<string | null>> {
-  return writeOne(draft.name, (library) => {
-    const kind = kindOf(draft);
-    // The form has checked the name, but an import may have finished since.
-    if (takenNames(library, kind, replacedId).has(nameKey(draft.name))) {
-      throw new Error(`another ${kind} has this name`);
-    }
-    return stamped(draft, library, replacedId);
-  });
+  return writeOne(draft.name, (library) => stamped(draft, library, replacedId));
 }
 
 export function duplicateProfile(profile: Profile): Thunk<Promise<string | null>> {
   return writeOne(`A copy of ${profile.name}`, (library) => {
-    const name = freeName(profile.name, takenNames(library, kindOf(profile)));
-    return stamped({ ...profile, name }, library);
+    const name = freeName(profile.name, takenNames(library, kindOf(profile), profile.army));
+    return stamped({ ...profile, name, leads: null }, library);
   });
 }
 

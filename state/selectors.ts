@@ -1,5 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
+import { armyKey } from "../models/army";
 import { type Game, QUICK_TARGET_ID, duelOf, quickTarget } from "../models/game";
 import { nameKey } from "../models/names";
 import type { Kind, Library, Profile } from "../models/profile";
@@ -28,8 +29,17 @@ export function selectProfile(state: RootState, id: string): Profile | undefined
   return selectAttackersById(state).get(id) ?? selectDefendersById(state).get(id);
 }
 
-export function takenNames(library: Library, kind: Kind, exceptId?: string): Set<string> {
-  const others = profilesOf(library, kind).filter((profile) => profile.id !== exceptId);
+/** The keys of the names in use within one kind and army. */
+export function takenNames(
+  library: Library,
+  kind: Kind,
+  army: string | null = null,
+  exceptId?: string,
+): Set<string> {
+  const key = armyKey(army);
+  const others = profilesOf(library, kind).filter(
+    (each) => each.id !== exceptId && armyKey(each.army) === key,
+  );
   return new Set(others.map((profile) => nameKey(profile.name)));
 }
 

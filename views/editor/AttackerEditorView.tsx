@@ -1,5 +1,5 @@
-import { type ReactNode, type Ref, useRef, useState } from "react";
-import { useFieldArray, useFormContext, useFormState } from "react-hook-form";
+import { type ReactNode, type Ref, useRef } from "react";
+import { useFormState } from "react-hook-form";
 import { type FlatList, StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Section } from "../../components/Group";
@@ -7,41 +7,34 @@ import { SortableList } from "../../components/SortableList";
 import { FieldError } from "../../components/TextField";
 import { SPACE, layout } from "../../components/theme";
 import { LIMITS } from "../../models/limits";
-import { rulesSchema } from "../../models/weapon";
-import { selectAttackersById } from "../../state/selectors";
+import { selectAttackersById, selectProfile } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
 import type { ViewProps } from "../routes";
+import { Abilities } from "./Abilities";
 import { Editor } from "./Editor";
 import { ErrorAnchor } from "./ErrorAnchor";
+import { ArmyFold, DamagedFold, UnitFields } from "./UnitFields";
 import { WeaponCard } from "./WeaponCard";
-import { FormLabels, FormText, UnitFields } from "./fields";
-import { useFormUndo } from "./useFormUndo";
+import { FormLabels, FormText } from "./fields";
+import { attackerValues, newWeapon } from "./formValues";
+import { useCards } from "./useCards";
 
 type List = FlatList<{ id: string }>;
 
-function newWeapon(number: number): object {
-  const stats = { attacks: "1", skill: 3, strength: 4, ap: 0, damage: "1" };
-  const use = { kind: "ranged", count: null, enabled: true };
-  return { name: `Weapon ${number}`, ...use, ...stats, rules: rulesSchema.parse({}) };
+interface AttackerFieldsProps {
+  list: Ref<List>;
+  top: Ref<View>;
+  ability?: number;
 }
 
-function AttackerFields({ list, top }: { list: Ref<List>; top: Ref<View> }): ReactNode {
-  const { fields, append, insert, move, remove } = useFieldArray({ name: "weapons" });
-  const { getValues } = useFormContext();
-  const offerUndo = useFormUndo();
-  const [unfolded] = useState(() => new Map<string, boolean>());
+function AttackerFields({ list, top, ability }: AttackerFieldsProps): ReactNode {
+  const { items, cardAt, add, move } = useCards("weapons", (_, count) => count === 1);
   const { weapons: problem } = useFormState().errors;
   const error = (problem?.root?.message ?? problem?.message) as string | undefined;
 
-  const removeWeapon = (index: number, title: string): void => {
-    const weapon: unknown = getValues(`weapons.${index}`);
-    remove(index);
-    offerUndo(`Removed ${title}`, () => insert(index, weapon, { shouldFocus: false }));
-  };
-
   const header = (
     <View ref={top} collapsable={false} style={[layout.gutter, styles.block]}>
-      <UnitFields />
+      <UnitFields next="weapons.0.name" />
       <ErrorAnchor error={error}>
         <Section title="Weapons" note="They attack in this order.">
           <FieldError message={error} />
@@ -54,59 +47,45 @@ function AttackerFields({ list, top }: { list: Ref<List>; top: Ref<View> }): Rea
       <Button
         icon="Plus"
         label="Add weapon"
-        disabled={fields.length >= LIMITS.weapons}
-        onPress={() => append(newWeapon(fields.length + 1), { shouldFocus: false })}
+        disabled={items.length >= LIMITS.weapons}
+        onPress={() => add(newWeapon(items.length + 1))}
       />
-      <FormLabels name="tags" label="Tags" placeholder="Army, role…" />
+      <FormLabels name="tags" label="Tags" placeholder="Elite, anti-tank…" />
       <FormText name="notes" label="Notes" multiline autoCorrect />
+      <ArmyFold />
+      <DamagedFold />
+      <Abilities kind="attacker" wanted={ability} />
     </View>
   );
   return (
     <SortableList
       ref={list}
-      items={fields}
+      items={items}
       onMove={move}
       header={header}
       footer={footer}
       renderRow={({ id }, index) => (
-        <WeaponCard
-          index={index}
-          count={fields.length}
-          wasOpen={unfolded.get(id)}
-          onUnfolded={(open) => void unfolded.set(id, open)}
-          onMove={(to) => move(index, to)}
-          onRemove={(title) => removeWeapon(index, title)}
-        />
+        <WeaponCard {...cardAt(index, id)} count={items.length} onMove={(to) => move(index, to)} />
       )}
     />
   );
 }
 
 export function AttackerEditorView({ route }: ViewProps<"AttackerEditor">): ReactNode {
-  const { id } = route.params;
-  const attacker = useAppSelector((state) => selectAttackersById(state).get(id ?? ""));
+  const { id, otherRoleOf, ability } = route.params;
+  const stored = useAppSelector((state) => selectAttackersById(state).get(id ?? ""));
+  const other = useAppSelector((state) => selectProfile(state, otherRoleOf ?? ""));
   const list = useRef<List>(null);
   const top = useRef<View>(null);
-  const initialValues = attacker
-    ? { ...attacker, tags: [...attacker.tags, ""] }
-    : {
-        name: "",
-        models: 1,
-        toughness: 4,
-        points: null,
-        tags: [""],
-        notes: "",
-        weapons: [newWeapon(1)],
-      };
   return (
     <Editor
       kind="attacker"
-      id={id}
-      initialValues={initialValues}
+      params={route.params}
+      initialValues={() => attackerValues(stored, other)}
       contentTop={top}
       scrollTo={(offset) => list.current?.scrollToOffset({ offset })}
     >
-      <AttackerFields list={list} top={top} />
+      <AttackerFields list={list} top={top} ability={ability} />
     </Editor>
   );
 }

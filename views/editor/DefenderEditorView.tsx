@@ -1,67 +1,49 @@
 import { type ReactNode, useRef } from "react";
 import { type ScrollView, View } from "react-native";
-import { Section } from "../../components/Group";
 import { Page } from "../../components/Page";
 import { layout } from "../../components/theme";
-import { defenderSchema } from "../../models/profile";
-import { selectDefendersById } from "../../state/selectors";
+import { selectDefendersById, selectProfile } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
-import { ruleTitle } from "../../utils/ruleWording";
-import { DEFENCES } from "../../utils/statLines";
 import type { ViewProps } from "../routes";
+import { Abilities } from "./Abilities";
 import { Editor } from "./Editor";
-import { FormFlag, FormLabels, FormText, UnitFields } from "./fields";
-
-const STARTING_STATS = { name: "New", models: 1, toughness: 4, save: 3, woundsPerModel: 1 };
+import { StatFields } from "./StatFields";
+import { StatLines } from "./StatLines";
+import { ArmyFold, UnitFields } from "./UnitFields";
+import { FormLabels } from "./fields";
+import { defenderValues } from "./formValues";
+import { FormRules } from "./rules/FormRules";
+import { SAVE_STATS } from "./unitStats";
 
 export function DefenderEditorView({ route }: ViewProps<"DefenderEditor">): ReactNode {
-  const { id } = route.params;
+  const { id, otherRoleOf, ability } = route.params;
   const stored = useAppSelector((state) => selectDefendersById(state).get(id ?? ""));
-  const defender = stored ?? { ...defenderSchema.parse(STARTING_STATS), name: "" };
+  const other = useAppSelector((state) => selectProfile(state, otherRoleOf ?? ""));
   const page = useRef<ScrollView>(null);
   const top = useRef<View>(null);
   return (
     <Editor
       kind="defender"
-      id={id}
-      initialValues={{
-        ...defender,
-        tags: [...defender.tags, ""],
-        keywords: [...defender.keywords, ""],
-      }}
+      params={route.params}
+      initialValues={() => defenderValues(stored, other)}
       contentTop={top}
       scrollTo={(y) => page.current?.scrollTo({ y })}
     >
       <Page ref={page}>
         <View ref={top} collapsable={false} style={layout.sections}>
-          <UnitFields />
-          <View style={layout.wrap}>
-            <FormText name="woundsPerModel" label="Wounds per model" keyboard="number" />
-            <FormText name="save" label="Save (7 for none)" keyboard="number" />
-          </View>
-          <View style={layout.wrap}>
-            <FormText
-              name="invuln"
-              label="Invulnerable save"
-              keyboard="number"
-              placeholder="None"
-            />
-            <FormText name="fnp" label="Feel No Pain" keyboard="number" placeholder="None" />
-          </View>
-          <Section title="Defences">
-            <View style={layout.wrap}>
-              {DEFENCES.map((rule) => (
-                <FormFlag key={rule} name={rule} label={ruleTitle({ rule })} />
-              ))}
-            </View>
-          </Section>
+          <UnitFields next="save" />
+          <StatFields stats={SAVE_STATS} />
+          <FormRules name="defences" holder="defender" />
           <FormLabels
             name="keywords"
             label="Keywords"
             placeholder="INFANTRY, VEHICLE…"
             autoCapitalize="characters"
           />
-          <FormLabels name="tags" label="Tags" placeholder="Army, role…" />
+          <FormLabels name="tags" label="Tags" placeholder="Elite, screen…" />
+          <ArmyFold />
+          <StatLines />
+          <Abilities kind="defender" wanted={ability} />
         </View>
       </Page>
     </Editor>

@@ -36,3 +36,13 @@ export async function offsetOfFirst(anchors: Set<View>, contentTop: View): Promi
   const [origin, ...tops] = await Promise.all([contentTop, ...anchors].map(topOf));
   return tops.length === 0 ? 0 : Math.max(0, Math.min(...tops) - origin - SPACE.sm);
 }
+
+/** The first message in a field's errors, which nest as its value does. */
+export function firstMessage(errors: unknown): string | undefined {
+  if (typeof errors !== "object" || errors === null) return undefined;
+  if ("message" in errors && typeof errors.message === "string") return errors.message;
+  return Object.values(errors).map(firstMessage).find(Boolean);
+}
+
+/** Scrolls the form to a view inside it. */
+export const Reveal = createContext<(view: View) => void>(() => undefined);

@@ -1,108 +1,131 @@
-import { type ReactNode, useEffect } from "react";
-import { useWatch } from "react-hook-form";
+import type { ReactNode } from "react";
+import { get, useController, useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { Button, IconButton } from "../../components/Button";
-import { Group } from "../../components/Group";
-import { ListRow } from "../../components/Rows";
-import { optionsOf } from "../../components/Segmented";
+import { Chip } from "../../components/Chip";
 import { DragHandle } from "../../components/SortableList";
 import { SPACE, layout } from "../../components/theme";
-import type { Weapon } from "../../models/weapon";
-import { weaponLine } from "../../utils/statLines";
-import { RuleFields } from "./RuleFields";
-import { FormChoice, FormFlag, FormText } from "./fields";
-import { useUnfolded } from "./useUnfolded";
+import { type Weapon, weaponSchema } from "../../models/weapon";
+import { ruleTitles, weaponLine } from "../../utils/statLines";
+import { EitherOr } from "./EitherOr";
+import { Fold, NEEDS_CORRECTING } from "./Fold";
+import { type Stat, StatFields, asRoll } from "./StatFields";
+import { FormAgainst, FormFlag, FormText } from "./fields";
+import { FormRules } from "./rules/FormRules";
+import type { Card } from "./useCards";
+import { useOpenOnError, useUnfolded } from "./useUnfolded";
 
-const KINDS = optionsOf<Weapon["kind"]>({ ranged: "Ranged", melee: "Melee" });
-const AUTOMATIC = { editable: false, value: "Auto" };
+function statsOf({ kind, rules }: Weapon): Stat[] {
+  const automatic = rules.autoHits && { editable: false, value: "Auto" };
+  const short = kind === "melee" ? "WS" : "BS";
+  return [
+    { key: "attacks", label: "Attacks", short: "A", keyboard: "dice" },
+    { key: "skill", label: "Skill", short, print: asRoll, ...automatic },
+    { key: "strength", label: "Strength", short: "S" },
+    { key: "ap", label: "AP", print: (ap) => `${-ap || 0}` },
+    { key: "damage", label: "Damage", short: "D", keyboard: "dice" },
+  ];
+}
 
-interface WeaponCardProps {
-  index: number;
+/** What a folded card adds to its name, and its lines below: the weapon as it would be saved. */
+function folded(typed: Weapon): { marks: string; summary: string } {
+  const { data: weapon } = weaponSchema.safeParse(typed);
+  if (!weapon) return { marks: "", summary: NEEDS_CORRECTING };
+  const { count, kind, enabled, choice, against, rules } = weapon;
+  const marks = [count && `×${count}`, kind === "melee" && "melee", !enabled && "off"];
+  const rest = [choice && "Either/or", against && `Against ${against}`, ...ruleTitles(rules)];
+  return {
+    marks: marks.map((mark) => (mark ? ` · ${mark}` : "")).join(""),
+    summary: `${weaponLine(weapon)}\n${rest.filter(Boolean).join(", ")}`.trim(),
+  };
+}
+
+function MeleeChip({ name }: { name: string }): ReactNode {
+  const { field } = useController({ name });
+  const on = field.value === "melee";
+  return <Chip label="Melee" on={on} onPress={() => field.onChange(on ? "ranged" : "melee")} />;
+}
+
+interface WeaponCardProps extends Card {
   count: number;
-  /** How the card was left, since a drag mounts it anew. */
-  wasOpen?: boolean;
-  onUnfolded: (open: boolean) => void;
   onMove: (to: number) => void;
-  onRemove: (title: string) => void;
 }
 
 export function WeaponCard(props: WeaponCardProps): ReactNode {
-  const { index, count, wasOpen, onUnfolded, onMove, onRemove } = props;
-  const name = `weapons.${index}`;
+  const { name, index, count, open, onOpen, focus, onMove, onRemove } = props;
   const weapon = useWatch({ name }) as Weapon | undefined;
-  const [open, toggle] = useUnfolded([name], wasOpen ?? (count === 1 || weapon?.id === undefined));
-  useEffect(() => onUnfolded(open), [open, onUnfolded]);
+  const more = useUnfolded();
+  useOpenOnError(!!get(useFormState().errors, `${name}.against`), more);
   if (!weapon) return null;
   const title = weapon.name.trim() || `Weapon ${index + 1}`;
-  const { autoHits } = weapon.rules;
+  const { marks, summary } = folded(weapon);
+  const arrow = (icon: "ArrowUp" | "ArrowDown", way: string, to: number): ReactNode => (
+    <IconButton
+      kind="plain"
+      icon={icon}
+      label={`Move ${title} ${way}`}
+      disabled={to < 0 || to === count}
+      onPress={() => onMove(to)}
+    />
+  );
 
   return (
     <View role="group" aria-label={`Weapon ${index + 1}`} style={[layout.gutter, styles.card]}>
-      <Group>
-        <ListRow
-          title={title}
-          subtitle={
-            open ? undefined : weaponLine({ ...weapon, skill: autoHits ? null : weapon.skill })
-          }
-          leading={open ? "ChevronDown" : "ChevronRight"}
-          expanded={open}
-          onPress={toggle}
-          actions={
-            // An open card can be taller than the screen, so it moves by its arrows.
-            count > 1 && !open && <DragHandle label={`Drag ${title} to reorder`} />
-          }
-        />
-      </Group>
-      {open && (
-        <>
-          <FormText name={`${name}.name`} label="Weapon name" />
-          <FormChoice name={`${name}.kind`} label="Kind" options={KINDS} />
-          <View style={layout.wrap}>
-            <FormText name={`${name}.count`} label="How many" keyboard="number" placeholder="All" />
-            <FormText name={`${name}.attacks`} label="Attacks" keyboard="dice" />
+      <Fold
+        {...{ name, open, onOpen, summary }}
+        title={open && weapon.enabled ? title : title + marks}
+        actions={count > 1 && !open && <DragHandle label={`Drag ${title} to reorder`} />}
+      >
+        <View style={layout.columns}>
+          <View style={styles.name}>
             <FormText
-              name={`${name}.skill`}
-              label="Skill"
-              keyboard="number"
-              {...(autoHits && AUTOMATIC)}
+              name={`${name}.name`}
+              label="Weapon name"
+              next={`${name}.count`}
+              selectTextOnFocus
+              {...focus}
             />
           </View>
-          <View style={layout.wrap}>
-            <FormText name={`${name}.strength`} label="Strength" keyboard="number" />
+          <View style={layout.fill}>
             <FormText
-              name={`${name}.ap`}
-              label="AP"
+              name={`${name}.count`}
+              label="How many"
               keyboard="number"
-              prefix={Number(weapon.ap) > 0 ? "-" : undefined}
+              placeholder="All"
+              next={`${name}.attacks`}
             />
-            <FormText name={`${name}.damage`} label="Damage" keyboard="dice" />
           </View>
-          <RuleFields name={`${name}.rules`} />
-          <View style={[layout.wrap, styles.actions]}>
-            <FormFlag name={`${name}.enabled`} label="In use" />
-            <IconButton
-              kind="plain"
-              icon="ArrowUp"
-              label={`Move ${title} up`}
-              disabled={index === 0}
-              onPress={() => onMove(index - 1)}
-            />
-            <IconButton
-              kind="plain"
-              icon="ArrowDown"
-              label={`Move ${title} down`}
-              disabled={index === count - 1}
-              onPress={() => onMove(index + 1)}
-            />
-            <Button grow kind="danger" label="Remove" onPress={() => onRemove(title)} />
-          </View>
-        </>
-      )}
+        </View>
+        <StatFields at={`${name}.`} stats={statsOf(weapon)} />
+        <FormRules name={`${name}.rules`} holder="weapon">
+          <MeleeChip name={`${name}.kind`} />
+        </FormRules>
+        <View style={layout.wrap}>
+          <Button
+            grow
+            label={more.open ? "Less" : "More"}
+            onPress={() => more.onOpen(!more.open)}
+          />
+          {count > 1 && arrow("ArrowUp", "up", index - 1)}
+          {count > 1 && arrow("ArrowDown", "down", index + 1)}
+          <Button grow kind="danger" label="Remove" onPress={() => onRemove(title)} />
+        </View>
+        {more.open && (
+          <>
+            <View style={layout.wrap}>
+              <FormFlag name={`${name}.enabled`} label="In use" />
+            </View>
+            <EitherOr index={index} />
+            <FormAgainst name={`${name}.against`} />
+          </>
+        )}
+        <View style={styles.card} />
+      </Fold>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.md, paddingBottom: SPACE.sm },
-  actions: { paddingBottom: SPACE.lg },
+  card: { paddingBottom: SPACE.sm },
+  name: { flex: 3 },
 });

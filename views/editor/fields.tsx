@@ -1,11 +1,9 @@
 // Inputs bound to the surrounding form by name. The schema reads the typed text on Save.
 import type { ReactNode } from "react";
-import { useController } from "react-hook-form";
-import { StyleSheet, type TextInputProps, View, useWindowDimensions } from "react-native";
+import { useController, useFormContext } from "react-hook-form";
+import { type TextInputProps, View } from "react-native";
 import { IconButton } from "../../components/Button";
 import { Chip } from "../../components/Chip";
-import { type Options, Segmented } from "../../components/Segmented";
-import { Text } from "../../components/Text";
 import { Labelled, TextField } from "../../components/TextField";
 import { layout } from "../../components/theme";
 import { ErrorAnchor } from "./ErrorAnchor";
@@ -15,35 +13,56 @@ interface FieldProps {
   label: string;
 }
 
-const KEYBOARDS = {
+/** A form’s text fields: each holds its stored value until something is typed. */
+export type Typed = Record<string, string | number | null>;
+
+export const KEYBOARDS = {
   text: { autoCapitalize: "sentences" },
-  number: { inputMode: "numeric", selectTextOnFocus: true, enterKeyHint: "done" },
+  number: { inputMode: "numeric", selectTextOnFocus: true },
   dice: { autoCapitalize: "characters", selectTextOnFocus: true },
 } as const satisfies Record<string, TextInputProps>;
 
-interface FormTextProps extends FieldProps, TextInputProps {
-  keyboard?: keyof typeof KEYBOARDS;
-  /** Shown before the value, as the minus of AP. */
-  prefix?: string;
+/** Makes the return key move to the field named `next`. iOS adds one above its number pad. */
+export function nextKey(next: string | undefined, focus: (name: string) => void): TextInputProps {
+  if (!next) return { enterKeyHint: "done" };
+  return { enterKeyHint: "next", submitBehavior: "submit", onSubmitEditing: () => focus(next) };
 }
 
-export function FormText({ name, keyboard = "text", prefix, ...rest }: FormTextProps): ReactNode {
-  const { field, fieldState } = useController({ name });
-  const { fontScale } = useWindowDimensions();
+interface FormTextProps extends FieldProps, TextInputProps {
+  keyboard?: keyof typeof KEYBOARDS;
+  next?: string;
+}
+
+export function FormText({ name, keyboard = "text", next, ...rest }: FormTextProps): ReactNode {
+  const { field, fieldState } = useController<Typed>({ name });
+  const { ref, value, onChange } = field;
+  const { setFocus } = useFormContext();
   const error = fieldState.error?.message;
-  const inRow = keyboard !== "text" && [styles.stat, { flexBasis: 76 * fontScale }];
   return (
-    <ErrorAnchor error={error} style={inRow}>
+    <ErrorAnchor error={error}>
       <TextField
         {...KEYBOARDS[keyboard]}
-        value={`${field.value ?? ""}`}
-        onChangeText={field.onChange}
-        onBlur={field.onBlur}
+        {...(!rest.multiline && nextKey(next, setFocus))}
+        ref={ref}
+        value={`${value ?? ""}`}
+        onChangeText={onChange}
         error={error}
-        before={prefix && <Text size="large">{prefix}</Text>}
         {...rest}
       />
     </ErrorAnchor>
+  );
+}
+
+export function FormAgainst({
+  name,
+  label = "Only against",
+}: {
+  name: string;
+  label?: string;
+}): ReactNode {
+  const placeholder = "MONSTER/VEHICLE, or non-FLY";
+  return (
+    <FormText name={name} label={label} autoCapitalize="characters" placeholder={placeholder} />
   );
 }
 
@@ -54,20 +73,28 @@ export function FormFlag({ name, label }: FieldProps): ReactNode {
   );
 }
 
-export function FormChoice<T>({
+/** At most one of the options; with none, the value is null. */
+export function FormOption({
   name,
   label,
   options,
-}: FieldProps & { options: Options<T> }): ReactNode {
+}: FieldProps & { options: Record<string, string> }): ReactNode {
   const { field } = useController({ name });
   return (
     <Labelled label={label}>
-      <Segmented
-        label={label}
-        options={options}
-        value={field.value as T}
-        onChange={field.onChange}
-      />
+      <View style={layout.wrap}>
+        {Object.entries(options).map(([value, title]) => {
+          const on = field.value === value;
+          return (
+            <Chip
+              key={value}
+              label={title}
+              on={on}
+              onPress={() => field.onChange(on ? null : value)}
+            />
+          );
+        })}
+      </View>
     </Labelled>
   );
 }
@@ -75,7 +102,7 @@ export function FormChoice<T>({
 /** The value's last item is the text being typed, so Save keeps it without a tap on Add. */
 export function FormLabels({ name, label, ...rest }: FieldProps & TextInputProps): ReactNode {
   const { field, fieldState } = useController({ name });
-  const items = field.value as string[];
+  const items = (field.value ?? [""]) as string[];
   const added = items.slice(0, -1);
   const typed = items[items.length - 1];
   const error = fieldState.error?.message;
@@ -117,18 +144,3 @@ export function FormLabels({ name, label, ...rest }: FieldProps & TextInputProps
     </ErrorAnchor>
   );
 }
-
-export function UnitFields(): ReactNode {
-  return (
-    <>
-      <FormText name="name" label="Name" />
-      <View style={layout.wrap}>
-        <FormText name="models" label="Models" keyboard="number" />
-        <FormText name="toughness" label="Toughness" keyboard="number" />
-        <FormText name="points" label="Points" keyboard="number" placeholder="None" />
-      </View>
-    </>
-  );
-}
-
-const styles = StyleSheet.create({ stat: { flexGrow: 1, flexShrink: 1 } });

@@ -1,10 +1,18 @@
-import { useState } from "react";
-import { get, useFormState } from "react-hook-form";
+import { useEffect, useState } from "react";
 
-/** Whether a fold is open. An error in one of the named fields opens it, and it then stays open. */
-export function useUnfolded(names: string[], initially: boolean): [boolean, () => void] {
-  const { errors } = useFormState();
-  const [open, setOpen] = useState(initially);
-  if (!open && names.some((name) => get(errors, name))) setOpen(true);
-  return [open, () => setOpen(!open)];
+export interface Unfolded {
+  open: boolean;
+  onOpen: (open: boolean) => void;
+}
+
+export function useUnfolded(): Unfolded {
+  const [open, onOpen] = useState(false);
+  return { open, onOpen };
+}
+
+/** An error opens the fold that holds it, which then stays open. */
+export function useOpenOnError(hasError: boolean, { open, onOpen }: Unfolded): void {
+  useEffect(() => {
+    if (hasError && !open) onOpen(true);
+  }, [hasError, open, onOpen]);
 }

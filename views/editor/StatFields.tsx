@@ -1,0 +1,92 @@
+// Stats in one row, as a datasheet prints them. Next moves along it, and errors go under it.
+import type { ReactNode } from "react";
+import { get, useController, useFormContext, useFormState } from "react-hook-form";
+import { StyleSheet, type TextInputProps, View, useWindowDimensions } from "react-native";
+import { Text } from "../../components/Text";
+import { FieldError, Input } from "../../components/TextField";
+import { SPACE } from "../../components/theme";
+import { ErrorAnchor, firstMessage } from "./ErrorAnchor";
+import { KEYBOARDS, type Typed, nextKey } from "./fields";
+
+export interface Stat extends Pick<TextInputProps, "placeholder" | "editable" | "value"> {
+  key: string;
+  label: string;
+  /** The column's heading, where `label` is too long for one. */
+  short?: string;
+  keyboard?: keyof typeof KEYBOARDS;
+  /** How a number reads once it is typed, such as "3+". */
+  print?: (value: number) => string;
+}
+
+export const asRoll = (roll: number): string => `${roll}+`;
+
+interface CellProps {
+  name: string;
+  next?: string;
+  stat: Stat;
+}
+
+function Cell({ name, next, stat }: CellProps): ReactNode {
+  const { key, label, short = label, keyboard = "number", print, ...rest } = stat;
+  const { field, fieldState } = useController<Typed>({ name });
+  const { ref, value, onChange } = field;
+  const { setFocus } = useFormContext();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View key={key} style={[styles.cell, { flexBasis: 50 * fontScale }]}>
+      <Text aria-hidden size="caption" tone="muted" bold centred>
+        {short}
+      </Text>
+      <Input
+        {...KEYBOARDS[keyboard]}
+        {...nextKey(next, setFocus)}
+        compact
+        ref={ref}
+        label={label}
+        invalid={fieldState.invalid}
+        value={print && typeof value === "number" ? print(value) : `${value ?? ""}`}
+        onChangeText={onChange}
+        onBlur={() => print && /^\d$/.test(`${value}`) && onChange(Number(value))}
+        {...rest}
+      />
+    </View>
+  );
+}
+
+interface StatFieldsProps {
+  /** The path of the stats' owner, with its dot. */
+  at?: string;
+  stats: Stat[];
+  /** The field that Next reaches from the last stat. */
+  next?: string;
+}
+
+export function StatFields({ at = "", stats, next }: StatFieldsProps): ReactNode {
+  const { errors } = useFormState();
+  const messages = stats.flatMap(({ key, label }) => {
+    const message = firstMessage(get(errors, at + key));
+    return message ? `${label}: ${message}` : [];
+  });
+  const after = (index: number): string | undefined => {
+    const following = stats.slice(index + 1).find(({ editable }) => editable !== false);
+    return following ? at + following.key : next;
+  };
+  return (
+    <ErrorAnchor error={messages[0]} style={styles.stack}>
+      <View style={styles.row}>
+        {stats.map((stat, index) => (
+          <Cell key={stat.key} name={at + stat.key} next={after(index)} stat={stat} />
+        ))}
+      </View>
+      {messages.map((message) => (
+        <FieldError key={message} message={message} />
+      ))}
+    </ErrorAnchor>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.xs },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", gap: SPACE.xs },
+  cell: { flexGrow: 1, gap: SPACE.xs },
+});

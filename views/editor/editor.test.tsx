@@ -1,0 +1,161 @@
+// The editors through the real screens, as iOS and as Android.
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { TextInput } from "react-native";
+import App from "../../App";
+import { titleOf } from "../../models/activeRules";
+import { attackerSchema, defenderSchema } from "../../models/profile";
+import { keysOn } from "../../models/rules";
+import { duplicateProfile, saveProfile } from "../../state/profiles";
+import { launch } from "../../testing/store";
+import { attackerValues, defenderValues, toSchemaInput } from "./formValues";
+import { offeredValues, readTyped } from "./rules/ruleEdits";
+
+const tap = async (name, role = "button") => {
+  const control = await screen.findByRole(role, { name }, { timeout: 10_000 });
+  await act(async () => fireEvent.press(control));
+};
+const see = (text) => screen.findAllByText(text, {}, { timeout: 10_000 });
+const type = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const stored = async () => (await launch()).getState().library;
+
+const STATS = { attacks: "1", skill: 3, strength: 4, ap: 0, damage: "1" };
+const BODY = { name: "Squad", army: "North", models: 5, toughness: 4 };
+const SAVES = { save: 3, woundsPerModel: 2 };
+const FOCUS = {
+  name: "Focus",
+  effects: { hitMod: 1, mortalWounds: { dice: 3, on: 4, each: "D3" } },
+  enabled: false,
+  kind: "ranged",
+  weapons: ["Rifle", "Lost gun"],
+  against: "non-FLY",
+  when: "stationary",
+  text: "Takes aim.",
+};
+const attacker = (fields) =>
+  attackerSchema.parse({
+    ...BODY,
+    damagedAt: 4,
+    abilities: [FOCUS],
+    weapons: [
+      { name: "Rifle", ...STATS, choice: "Gun", against: "VEHICLE", rules: { melta: 2 } },
+      { name: "Blade", ...STATS, choice: "Gun", kind: "melee", count: 2, enabled: false },
+    ],
+    ...fields,
+  });
+const defender = (fields) =>
+  defenderSchema.parse({
+    ...BODY,
+    ...SAVES,
+    halfDamage: true,
+    abilities: [FOCUS],
+    groups: [{ name: "Chief", models: 1, toughness: 5, ...SAVES, character: true }],
+    ...fields,
+  });
+
+async function editSquad() {
+  await launch({ attackers: [attacker()], defenders: [defender()] });
+  render(<App />);
+  await tap(/^Squad/);
+  await tap("Edit");
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test("every stored field survives the form", async () => {
+  await launch({ attackers: [attacker({ leads: "Host" })], defenders: [defender()] });
+  const { attackers, defenders } = await stored();
+  expect(attackerSchema.parse(toSchemaInput(attackerValues(attackers[0])))).toEqual(attackers[0]);
+  expect(defenderSchema.parse(toSchemaInput(defenderValues(defenders[0])))).toEqual(defenders[0]);
+});
+
+test.each(["weapon", "effect", "defender"])("a %s's rules can be typed as they read", (holder) => {
+  for (const rule of keysOn(holder).flatMap(offeredValues)) {
+    expect(readTyped(titleOf(rule), holder)).toMatchObject({ rules: [rule], report: "" });
+  }
+});
+
+test("Next moves along a weapon's row", async () => {
+  render(<App />);
+  await tap("Create");
+  const focused = [];
+  jest.spyOn(TextInput.prototype, "focus").mockImplementation(function () {
+    focused.push(this.props["aria-label"]);
+  });
+  const row = ["Points", "Weapon name", "How many", "Attacks", "Skill", "Strength", "AP", "Damage"];
+  for (const label of row.slice(0, -1)) fireEvent(screen.getByLabelText(label), "submitEditing");
+  await waitFor(() => expect(focused).toEqual(row.slice(1)));
+});
+
+test("Back asks on an edited form, but not once the old value is back", async () => {
+  await editSquad();
+  await type("Models", "6");
+  await tap("Back");
+  await tap("Keep editing");
+  expect(screen.getByLabelText("Models").props.value).toBe("6");
+  await type("Models", "5");
+  await tap("Back");
+  await waitFor(() => expect(screen.queryByText("Edit attacker")).toBeNull());
+});
+
+test("an edit moves both roles, and an ability follows its weapon's new name", async () => {
+  await editSquad();
+  await type("Name", "Guard");
+  await tap(/^Rifle/);
+  await type("Weapon name", "Long rifle");
+  await tap("More");
+  await tap("or Blade", "switch");
+  await tap(/^Army/);
+  await type("Army name", "South");
+  await tap(/^Focus/);
+  await tap("Starts on", "switch");
+  await tap("after a charge", "switch");
+  await tap("Save");
+  await waitFor(() => expect(screen.queryByText("Edit attacker")).toBeNull());
+  const { attackers, defenders } = await stored();
+  expect(defenders).toMatchObject([{ name: "Guard", army: "South" }]);
+  expect(attackers[0]).toMatchObject({
+    damagedAt: 4,
+    weapons: [{ choice: null, against: "VEHICLE" }, { choice: null }],
+    abilities: [{ ...FOCUS, enabled: true, when: "charged", weapons: ["Long rifle", "Lost gun"] }],
+  });
+});
+
+test("a new unit goes on to its defence, with a stat line and an ability", async () => {
+  render(<App />);
+  await tap("Create");
+  await type("Name", "Guard");
+  await type("Toughness", "6");
+  await tap("Save and add its defence");
+  await see("New defender");
+  await tap("Add stat line");
+  await type("Model name", "Chief");
+  await tap("Character", "switch");
+  await tap("Add ability");
+  await tap("Add effect");
+  await tap("Feel No Pain…");
+  await tap("Feel No Pain 5+");
+  await tap("Save");
+  await see("1 model · 1 weapon");
+  expect((await stored()).defenders).toMatchObject([
+    {
+      name: "Guard",
+      groups: [{ name: "Chief", toughness: 6, character: true }],
+      abilities: [{ effects: { fnp: 5 } }],
+    },
+  ]);
+});
+
+test("names are unique within an army, and a leader follows a rename", async () => {
+  const leader = attacker({ name: "Captain", leads: "Squad" });
+  const store = await launch({ attackers: [attacker(), leader], defenders: [] });
+  const named = (name) => store.getState().library.attackers.find((each) => each.name === name);
+  expect(await store.dispatch(saveProfile(attacker({ name: "squad" })))).toBeNull();
+  await store.dispatch(saveProfile(attacker({ name: "Guard" }), named("Squad").id));
+  expect(named("Captain").leads).toBe("Guard");
+  expect(
+    await store.dispatch(saveProfile(attacker({ name: "Guard", army: "South" }))),
+  ).not.toBeNull();
+  await store.dispatch(duplicateProfile(named("Captain")));
+  expect(named("Captain (2)")).toMatchObject({ army: "North", leads: null });
+});

@@ -1,0 +1,92 @@
+import { type ReactNode, useRef, useState } from "react";
+import { useController } from "react-hook-form";
+import { View } from "react-native";
+import { Chip } from "../../../components/Chip";
+import { Sheet } from "../../../components/Sheet";
+import { Text } from "../../../components/Text";
+import { FieldError } from "../../../components/TextField";
+import { layout } from "../../../components/theme";
+import { type ActiveRule, activeRules, rulesFrom, titleOf } from "../../../models/activeRules";
+import type { Holder, Rules } from "../../../models/rules";
+import { ErrorAnchor, firstMessage } from "../ErrorAnchor";
+import { RuleChooser } from "./RuleChooser";
+import { readTyped, slotOf, withRules, without } from "./ruleEdits";
+
+const ADD: Record<Holder, string> = {
+  weapon: "Add rule",
+  effect: "Add effect",
+  defender: "Add defence",
+};
+
+interface FormRulesProps {
+  /** The path of an object of rules. */
+  name: string;
+  holder: Holder;
+  /** Shown in the chooser. */
+  text?: string;
+  startsChoosing?: boolean;
+  onFirstRule?: () => void;
+  /** Chips that come first. */
+  children?: ReactNode;
+}
+
+/** The active rules as chips. One that is switched off stays in place, so a tap brings it back. */
+export function FormRules(props: FormRulesProps): ReactNode {
+  const { name, holder, text, startsChoosing = false, onFirstRule, children } = props;
+  const { field, fieldState } = useController({ name });
+  const [choosing, setChoosing] = useState(startsChoosing);
+  const [seen, setSeen] = useState<ActiveRule[]>([]);
+  const [report, setReport] = useState("");
+  const typed = useRef("");
+  const active = activeRules((field.value ?? {}) as Partial<Rules>);
+  const shown = withRules(seen, active);
+  const error = firstMessage(fieldState.error);
+
+  const add = (rules: ActiveRule[]): void => {
+    if (rules.length === 0) return;
+    field.onChange(rulesFrom(withRules(active, rules)));
+    if (shown.length === 0) onFirstRule?.();
+  };
+  const switchOff = (rule: ActiveRule): void => {
+    setSeen(shown);
+    field.onChange(rulesFrom(without(active, [rule])));
+  };
+  // However the sheet closes, what was typed in it is kept.
+  const finish = (picked?: ActiveRule): void => {
+    const read = readTyped(typed.current, holder);
+    typed.current = "";
+    add(picked ? [...read.rules, picked] : read.rules);
+    setReport(read.report);
+    setChoosing(false);
+  };
+
+  return (
+    <ErrorAnchor error={error} style={layout.stack}>
+      <View style={layout.wrap}>
+        {children}
+        {shown.map((rule) => {
+          const on = active.some((each) => slotOf(each) === slotOf(rule));
+          const toggle = (): void => (on ? switchOff(rule) : add([rule]));
+          return <Chip key={slotOf(rule)} label={titleOf(rule)} on={on} onPress={toggle} />;
+        })}
+        <Chip icon="Plus" label={ADD[holder]} onPress={() => setChoosing(true)} />
+      </View>
+      {report !== "" && <Text role="alert">{report}</Text>}
+      <FieldError message={error} />
+      <Sheet
+        open={choosing}
+        onClose={() => finish()}
+        title={ADD[holder]}
+        height={holder === "defender" ? 420 : undefined}
+      >
+        <RuleChooser
+          holder={holder}
+          active={active}
+          text={text}
+          onType={(next) => void (typed.current = next)}
+          onDone={finish}
+        />
+      </Sheet>
+    </ErrorAnchor>
+  );
+}

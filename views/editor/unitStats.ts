@@ -1,0 +1,26 @@
+import { NO_SAVE } from "../../models/limits";
+import { type Stat, asRoll } from "./StatFields";
+
+export const BODY_STATS: Stat[] = [
+  { key: "models", label: "Models" },
+  { key: "toughness", label: "Toughness" },
+  { key: "points", label: "Points", placeholder: "None" },
+];
+
+export const SAVE_STATS: Stat[] = [
+  {
+    key: "save",
+    label: `Save (${NO_SAVE} for none)`,
+    short: "Save",
+    print: (save) => (save === NO_SAVE ? "None" : asRoll(save)),
+  },
+  {
+    key: "invuln",
+    label: "Invulnerable save",
+    short: "Invuln",
+    placeholder: "None",
+    print: (roll) => `${roll}++`,
+  },
+  { key: "woundsPerModel", label: "Wounds per model", short: "Wounds" },
+  { key: "fnp", label: "Feel No Pain", short: "FNP", placeholder: "None", print: asRoll },
+];

@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { type FieldValues, useFieldArray, useFormContext } from "react-hook-form";
+import { useFormUndo } from "./useFormUndo";
+import type { Unfolded } from "./useUnfolded";
+
+export interface Card extends Unfolded {
+  /** The path of its values. */
+  name: string;
+  index: number;
+  /** For its first field, which takes the keyboard once when the card is added. */
+  focus: { autoFocus: boolean; onFocus: () => void };
+  onRemove: (title: string) => void;
+}
+
+interface Cards {
+  items: { id: string }[];
+  cardAt: (index: number, id: string) => Card;
+  /** Folds the others. */
+  add: (values: FieldValues) => void;
+  move: (from: number, to: number) => void;
+}
+
+/** A list of folding cards. Their state is kept here, since a drag mounts them anew. */
+export function useCards(
+  name: string,
+  startsOpen: (index: number, count: number) => boolean,
+): Cards {
+  const { fields, append, insert, move, remove } = useFieldArray({ name });
+  const { getValues } = useFormContext();
+  const offerUndo = useFormUndo();
+  const ids = fields.map(({ id }) => id);
+  const [folded, setFolded] = useState(() => ids.filter((_, at) => !startsOpen(at, ids.length)));
+  const [focusAt, setFocusAt] = useState<number>();
+
+  const cardAt = (index: number, id: string): Card => ({
+    name: `${name}.${index}`,
+    index,
+    open: !folded.includes(id),
+    onOpen: (open) => setFolded((was) => (open ? was.filter((each) => each !== id) : [...was, id])),
+    focus: { autoFocus: index === focusAt, onFocus: () => setFocusAt(undefined) },
+    onRemove: (title) => {
+      const values: unknown = getValues(`${name}.${index}`);
+      remove(index);
+      offerUndo(`Removed ${title}`, () => insert(index, values, { shouldFocus: false }));
+    },
+  });
+  const add = (values: FieldValues): void => {
+    setFolded(ids);
+    setFocusAt(ids.length);
+    append(values, { shouldFocus: false });
+  };
+  return { items: fields, cardAt, add, move };
+}
