@@ -80,7 +80,7 @@ test("a finger drags weapons, also after one was dropped back in place", async (
 test("a finger scrolls the editor, and drags below an open card", async ({ app, page }) => {
   await editWeapons(app, "ABCDEFGH");
   await app.tap(/^Gun B/);
-  for (let swipe = 0; swipe < 2; swipe++) await slide(page, { x: 8, y: 750 }, -500);
+  await slide(page, { x: 8, y: 750 }, -400);
   await expect(app.field("Name")).not.toBeInViewport();
   await dragWeapon(app, "D", 2);
   await expectWeapons(app, "ABCEFDGH");
@@ -94,7 +94,7 @@ test("a card stays open, with its typing, when another is dragged past", async (
   await app.tap(/^Gun B/);
   await app.fill({ Attacks: "2D6" });
   await app.field("Name").scrollIntoViewIfNeeded();
-  await dragWeapon(app, "A", 6);
+  await dragWeapon(app, "A", 4);
   await expectWeapons(app, "BAC");
   await expect(app.field("Attacks")).toHaveValue("2D6");
 });

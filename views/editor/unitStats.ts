@@ -11,7 +11,7 @@ export const SAVE_STATS: Stat[] = [
   {
     key: "save",
     label: `Save (${NO_SAVE} for none)`,
-    short: "Save",
+    short: `Save (${NO_SAVE}: none)`,
     print: (save) => (save === NO_SAVE ? "None" : asRoll(save)),
   },
   {
