@@ -5,7 +5,7 @@ import { type Meaning, type Phrase, phrase } from "./phrase";
 const KEYWORD =
   "(?:infantry|monster|vehicle|character|psyker|fly|titanic|towering|mounted|beast|swarm|walker" +
   "|aircraft|fortification|transport|battleline|epic hero|daemon|chaos|imperium)";
-const anyOf = (joiner: string): string => `${KEYWORD}s?(?:(?:/|, |,? ${joiner} )${KEYWORD}s?){0,4}`;
+const anyOf = (joiner: string): string => `${KEYWORD}s?(?:(?:/|, |,? ${joiner} )${KEYWORD}s?){0,3}`;
 const EITHER = anyOf("or");
 const EXCLUDED = `\\(excluding (?:attacks that target )?(${anyOf("(?:and|or)")})(?: units)?\\)`;
 const TARGETS =
@@ -22,6 +22,15 @@ function lacking(words: string): Meaning {
   return { against: `non-${having(words).against}` };
 }
 
+const PICKED = new RegExp(`one enemy (?:(${EITHER}) unit|unit ${EXCLUDED})`);
+
+/** The keyword test on an enemy unit that a text has the player pick. */
+export function pickedTarget(text: string): string | null {
+  const [, only, except] = PICKED.exec(text) ?? [];
+  if (!only && !except) return null;
+  return (only ? having(only) : lacking(except)).against ?? null;
+}
+
 const SELF = "(?:(?:this model's|the bearer's|this|its) unit|this model|the bearer|it)";
 const THIS_TURN = "until the (?:end of the turn|start of your next movement phase)";
 const CHARGES = "(?:makes|ends) a charge move";
@@ -32,6 +41,7 @@ export const CONDITIONS: Phrase[] = [
   phrase(`if (?:the|that) target is (${EITHER})(?=,)`, having),
   phrase(`if the target(?: of that attack)? does not have the (${EITHER}) keywords?`, lacking),
   phrase(`${TARGETS} an? (?:enemy )?non-(${EITHER}) unit`, lacking),
+  phrase(`while targeting (${EITHER}) units`, having),
   phrase(`${TARGETS} ${A_UNIT} ${EXCLUDED}`, lacking),
   phrase(`${TARGETS} ${A_UNIT} that can (fly)`, having),
   phrase(`${TARGETS} ${A_UNIT} that cannot (fly)`, lacking),

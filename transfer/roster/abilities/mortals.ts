@@ -1,5 +1,6 @@
 // Mortal wounds from one plain roll. They start off: the player knows when the roll is made.
 import { RANGES } from "../../../models/limits";
+import { pickedTarget } from "./conditions";
 import type { Settings } from "./reach";
 
 const COUNTS = ["one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten"];
@@ -24,7 +25,7 @@ export function mortalWoundsIn(text: string, unitModels: number): Settings | nul
     enabled: false,
     kind: when || before.includes("fight phase") ? "melee" : ranged,
     weapons: [],
-    against: null,
+    against: pickedTarget(before),
     when,
   };
 }

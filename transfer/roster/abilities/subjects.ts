@@ -8,8 +8,9 @@ const KIND = "(?:ranged |melee )?";
 export const WEAPONS =
   `(?:(?:all )?${KIND}weapons (?:equipped by ${HOLDER}|(?:it|${BEARER}) is equipped with)` +
   `|(?:its|${HOLDER}'s) ${KIND}weapons)`;
+const YOUR_ARMY = "from your army(?: with (?:this|the [^,]{1,30}?) ability)?";
 /** Weapons that only some models have, which the player has to judge. */
-export const SOME_WEAPONS = `${KIND}weapons equipped by [^,]{1,50}? (?:from your army|in ${UNIT})`;
+export const SOME_WEAPONS = `${KIND}weapons equipped by [^,]{1,50}? (?:${YOUR_ARMY}|in ${UNIT})`;
 const NAME = "[a-z][a-z' -]{2,50}?";
 const GAINS = "(?= (?:have|has|gains?) )";
 
@@ -62,6 +63,10 @@ export const SUBJECTS: Phrase[] = [
     subject: subjectOf("attacker", words),
     unsure: true,
   })),
+  phrase(`(models ${YOUR_ARMY})${GAINS}`, (words) => ({
+    subject: subjectOf("defender", words),
+    unsure: true,
+  })),
   phrase(`(${HOLDER})${GAINS}`, (words) => ({ subject: subjectOf("defender", words) })),
   phrase(`(?:its|(?:${BEARER})'s) (${NAME})(?= (?:has|have) the \\[)`, (weapon) => ({
     subject: { role: "attacker", who: "bearer", kind: null, weapon },
@@ -77,6 +82,7 @@ export const SUBJECTS: Phrase[] = [
 
   phrase(`while (?:${BEARER}|this unit) is leading a unit`, { when: "leading", names: "led" }),
   phrase(`while an? friendly [^,]{1,120}? within \\d{1,2}"`, { names: "some", unsure: true }),
+  phrase("select one unit from your army", { names: "some", unsure: true }),
   phrase("(?:one|an)(?: ?other)? friendly", { names: "others", unsure: true }),
   phrase("(?:select one|while an|each time an) enemy", { names: "enemy", unsure: true }),
 ];
