@@ -32,6 +32,12 @@ export interface Track {
   roomAt: number[];
   /** By line: how far one wound moves the state. */
   strides: number[];
+  /** What the state falls back by when a model dies. */
+  wrap: number;
+  /** In this state and those after it, the unit is dead. */
+  firstDead: number;
+  /** Where Devastating damage must wait: how far a point moves the state, and how many count. */
+  waiting: { stride: number; roomAt: number[] } | null;
 }
 
 export interface Target {
@@ -124,7 +130,14 @@ export function describeTarget(
     : [defender];
   const woundsLost = woundsLostBy(listed, situation.woundsLost?.[defender.id] ?? 0);
   const lines = linesOf(defender, listed, woundsLost);
-  const order: Track = { lineAt: [], roomAt: [], strides: [] };
+  const order: Track = {
+    lineAt: [],
+    roomAt: [],
+    strides: [],
+    wrap: 0,
+    firstDead: 0,
+    waiting: null,
+  };
   const { lineAt, roomAt } = order;
   const aliveAt: number[] = [];
   let alive = 0;
@@ -146,6 +159,7 @@ export function describeTarget(
     order.strides[at] = 1;
     if (!line.character) squadEnd = pool;
   }
+  order.firstDead = pool;
   lineAt[pool] = lines.length - 1;
   roomAt[pool] = aliveAt[pool] = 0;
 

@@ -1,10 +1,10 @@
 // The chance of every state that the target can be in, part-way through one attacker.
 //
-// Row N of a board holds the states with N points of Devastating damage still to be dealt; most
-// boards have one row. Damage only ever raises a state, so a downward pass can work in place.
+// Most boards have one row; deferred.ts adds more. Damage only ever raises a state, so a downward pass can work in place.
 import { zeros } from "../chances";
 import type { Target } from "../target";
 import type { Chances } from "../types";
+import { NEGLIGIBLE } from "./counts";
 import { spend } from "./work";
 
 export interface Board {
@@ -17,6 +17,8 @@ export interface Board {
   /** The mean unsaved wounds and damage so far, weighted as the chances are. */
   unsaved: number;
   damage: number;
+  /** Chances below this are dropped. It can be higher on a board that will count for little. */
+  floor: number;
   /** While a command point is held for a damage roll: the part that has not spent it. */
   holding: Board | null;
 }
@@ -28,13 +30,31 @@ export const NOWHERE = 2 ** 29;
 export const MOST_STATES = 30_000;
 
 export function emptyBoard(size: number): Board {
-  return { chances: [], size, low: NOWHERE, high: -1, unsaved: 0, damage: 0, holding: null };
+  return {
+    chances: [],
+    size,
+    low: NOWHERE,
+    high: -1,
+    unsaved: 0,
+    damage: 0,
+    floor: NEGLIGIBLE,
+    holding: null,
+  };
 }
 
 export function boardAt(state: number, { size }: Target): Board {
   const chances = size <= MOST_STATES ? zeros(size) : [];
   chances[state] = 1;
-  return { chances, size, low: state, high: state, unsaved: 0, damage: 0, holding: null };
+  return {
+    chances,
+    size,
+    low: state,
+    high: state,
+    unsaved: 0,
+    damage: 0,
+    floor: NEGLIGIBLE,
+    holding: null,
+  };
 }
 
 export function isEmpty(board: Board): boolean {
@@ -56,7 +76,16 @@ export function addChance(board: Board, index: number, chance: number): void {
   if (index > board.high) board.high = index;
 }
 
-export function copyBoard({ chances, size, low, high, unsaved, damage, holding }: Board): Board {
+export function copyBoard({
+  chances,
+  size,
+  low,
+  high,
+  unsaved,
+  damage,
+  floor,
+  holding,
+}: Board): Board {
   spend(chances.length >> 4);
   return {
     chances: chances.slice(),
@@ -65,8 +94,15 @@ export function copyBoard({ chances, size, low, high, unsaved, damage, holding }
     high,
     unsaved,
     damage,
+    floor,
     holding: holding && copyBoard(holding),
   };
+}
+
+export function chanceOn({ chances, low, high }: Board): number {
+  let sum = 0;
+  for (let at = low; at <= high; at++) sum += chances[at];
+  return sum;
 }
 
 /** A copy for a branch of the board. The totals so far stay with the original, to count once. */

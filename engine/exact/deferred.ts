@@ -1,71 +1,91 @@
 // Devastating Wounds that wait for the attacker's other damage, and then carry over.
-import type { Harm } from "../rules/damage";
+//
+// Against several stat lines, row N of a board holds the states with N points waiting. Against one,
+// they can count as dealt at once, as long as they don't move the place where the hurt model dies.
+// A state is then `wounds dealt × wounds per model + the hurt model's normal damage`.
 import { trackOf, woundsLostAt } from "../states";
-import { NO_PICK, type Target } from "../target";
-import { type Board, addChance, emptyBoard, reach } from "./board";
-import { NEGLIGIBLE } from "./counts";
+import { NO_PICK, type Target, type Track } from "../target";
+import { type Board, NOWHERE, addChance, emptyBoard } from "./board";
 import { mortalHarms, strike } from "./strike";
 import { spend } from "./work";
 
-/** Puts one wound's damage by. With `certain`, no Feel No Pain is left to roll against it. */
-export function defer(board: Board, target: Target, harm: Harm, certain: boolean): void {
-  const { chances: from, size, low, high } = board;
-  if (low > high) return;
-  const { chances: each, lowest, highest } = harm;
-  const { pool, lines } = target;
-  // With one stat line, whole models' worth can be dealt at once: the next model to die is as hurt.
-  const carry = lines.length === 1 ? lines[0].perModel : Infinity;
-  const result = emptyBoard(size);
-  const rows = Math.min(
-    carry,
-    certain ? pool + 1 : Infinity,
-    Math.floor(high / size) + highest + 1,
-  );
-  spend(rows * size);
-  reach(result, rows * size - 1);
-  const into = result.chances;
-  let struck = 0;
-  let work = 0;
-
-  for (let at = low; at <= high; at++) {
-    const chance = from[at];
-    if (chance < NEGLIGIBLE) continue;
-    struck += chance;
-    work += highest - lowest + 2;
-    const state = at % size;
-    const waiting = (at - state) / size;
-    const enough = certain ? pool - woundsLostAt(target, state) : Infinity;
-    for (let amount = lowest; amount <= highest; amount++) {
-      const total = waiting + amount;
-      if (total < enough) {
-        const rest = total % carry;
-        into[rest * size + state + total - rest] += chance * each[amount];
-        continue;
-      }
-      into[lines.length === 1 ? pool : enough * size + state] += chance * harm.atLeast[amount];
-      break;
-    }
-  }
-  spend(2 * work);
-  board.chances = into;
-  for (board.low = 0; into[board.low] === 0;) board.low++;
-  for (board.high = into.length - 1; into[board.high] === 0;) board.high--;
-  board.unsaved += struck * harm.unsaved;
-  board.damage += struck * harm.mean;
+export interface Deferral {
+  /** Lays a board out for waiting damage. */
+  begin: (board: Board) => Board;
+  trackOf: (pick: number) => Track;
+  /** Deals what waits. `unsaved` then counts points that met Feel No Pain, and `damage` the rest. */
+  release: (board: Board) => Board;
 }
 
-/** Deals what was put by. The result's `unsaved` counts its points, and `damage` those past `past`. */
-export function release(board: Board, target: Target, past: number[]): Board {
-  const { chances, size, high } = board;
+function moved(
+  { chances, low, high }: Board,
+  size: number,
+  place: (index: number) => number,
+): Board {
   const result = emptyBoard(size);
-  const harms = mortalHarms(past);
-  const track = trackOf(target, NO_PICK);
-  for (let row = high - (high % size); row >= 0 && high >= 0; row -= size) {
-    strike(result, track, harms);
-    spend(size);
-    for (let state = 0; state < size; state++) {
-      if (chances[row + state] > 0) addChance(result, state, chances[row + state]);
+  for (let at = low; at <= high; at++)
+    if (chances[at] > 0) addChance(result, place(at), chances[at]);
+  return result;
+}
+
+function forOneLine({ pool, lines: [{ perModel }], order }: Target): Deferral {
+  const size = (pool + perModel) * perModel;
+  spend(4 * size);
+  const track: Track = {
+    lineAt: [],
+    roomAt: [],
+    strides: [perModel + 1],
+    wrap: perModel,
+    firstDead: pool * perModel,
+    waiting: { stride: perModel, roomAt: [] },
+  };
+  const { lineAt, roomAt, waiting } = track;
+  for (let dealt = 0, at = 0; at < size; dealt++) {
+    for (let hurt = 0; hurt < perModel; hurt++, at++) {
+      lineAt[at] = 0;
+      roomAt[at] = dealt < pool ? perModel - hurt : 0;
+      if (waiting) waiting.roomAt[at] = pool - dealt;
     }
   }
-  return result;
+  return {
+    begin: (board) =>
+      moved(
+        board,
+        size,
+        (state) => state * perModel + ((perModel - order.roomAt[state]) % perModel),
+      ),
+    trackOf: () => track,
+    release: (board) => moved(board, pool + 1, (at) => Math.min(pool, Math.floor(at / perModel))),
+  };
+}
+
+function forSeveralLines(target: Target, past: number[]): Deferral {
+  // Where no Feel No Pain is left to roll, points beyond the wounds left need no rows of their own.
+  const certain = past.every((chance) => chance === 1);
+  const roomAt = Array.from({ length: target.size }, (_, state) =>
+    certain ? target.pool - woundsLostAt(target, state) : NOWHERE,
+  );
+  const waiting = { stride: target.size, roomAt };
+  const harms = mortalHarms(past);
+  const release = ({ chances, size, high }: Board): Board => {
+    const result = emptyBoard(size);
+    for (let row = high - (high % size); row >= 0 && high >= 0; row -= size) {
+      strike(result, trackOf(target, NO_PICK), harms);
+      spend(size);
+      for (let state = 0; state < size; state++) {
+        if (chances[row + state] > 0) addChance(result, state, chances[row + state]);
+      }
+    }
+    return result;
+  };
+  return {
+    begin: (board) => board,
+    trackOf: (pick) => ({ ...trackOf(target, pick), waiting }),
+    release,
+  };
+}
+
+/** `past` is by line: the chance that a point that waited gets past Feel No Pain. */
+export function deferralFor(target: Target, past: number[]): Deferral {
+  return target.lines.length === 1 ? forOneLine(target) : forSeveralLines(target, past);
 }

@@ -1,5 +1,13 @@
 // A board in two parts: the defender's save re-roll is spent, or still ready.
-import { type Board, addBoard, addChance, emptyBoard } from "./board";
+import {
+  type Board,
+  addBoard,
+  addChance,
+  chanceOn,
+  emptyBoard,
+  isEmpty,
+  scaleBoard,
+} from "./board";
 import { spend } from "./work";
 
 export interface Lanes {
@@ -53,6 +61,17 @@ export function inEachLane(
   change: (board: Board) => Board,
 ): Lanes {
   return { spent: change(spent), ready: ready && change(ready), chance };
+}
+
+/** Makes up for the faint chances that were dropped. */
+export function madeWhole(lanes: Lanes): Lanes {
+  const { spent, ready, chance } = lanes;
+  const kept = chanceOn(spent) + (ready ? chanceOn(ready) : 0);
+  if (kept === 0) return lanes;
+  scaleBoard(spent, chance / kept);
+  if (ready) scaleBoard(ready, chance / kept);
+  if (ready && isEmpty(ready) && ready.unsaved === 0) lanes.ready = null;
+  return lanes;
 }
 
 /** Takes the totals off the boards. */

@@ -51,6 +51,12 @@ function overAttacks({ attacks }: Volley, groups: number, one: Counts): Counts {
   return together(fixed, repeated(repeatedAtRandom(one, attacks.each.chances), attacks.copies));
 }
 
+/** The share of the wound rolls that get through which are Devastating. */
+export function devastatingShare({ rules }: Volley, { wound }: Opening, fails: number): number {
+  const devastating = devastatingChance(wound, rules);
+  return devastating / (devastating + saveableChance(wound, rules) * fails);
+}
+
 /**
  * Against a save that fails with chance `fails`. Devastating wounds are the second count if they
  * are kept `apart`, and otherwise count as failed saves.
@@ -62,13 +68,14 @@ export function countUnsaved(
   apart: boolean,
   reroll: AttackReroll["roll"] | null,
 ): Counts {
-  const { hit, rules } = volley;
+  const { hit } = volley;
   const { wound, lethal, blastGroups } = opening;
   if (apart && !lethal) {
     // Every die that gets through is then Devastating with one chance, which is far less work.
-    const devastating = devastatingChance(wound, rules);
-    const share = devastating / (devastating + saveableChance(wound, rules) * fails);
-    return divided(countUnsaved(volley, opening, fails, false, reroll)[0], share);
+    return divided(
+      countUnsaved(volley, opening, fails, false, reroll)[0],
+      devastatingShare(volley, opening, fails),
+    );
   }
 
   const automatic = lethal ? [[1 - fails, fails]] : null;

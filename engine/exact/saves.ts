@@ -1,7 +1,9 @@
 // The board after each number of dice that would fail the worst save in play.
 import { NO_SAVE } from "../../models/limits";
+import type { Harm } from "../rules/damage";
 import { chanceToFail } from "../rules/save";
 import type { Track } from "../target";
+import type { Chances } from "../types";
 import type { Defence } from "../volley";
 import { type Blow, type Outcome, blowOf } from "./blow";
 import {
@@ -13,7 +15,10 @@ import {
   scaleBoard,
   scaledBoard,
 } from "./board";
-import { strike } from "./strike";
+import { chancy, strike } from "./strike";
+
+// A state is dropped once its share of the result is below this. The rest is scaled up to match.
+const FAINT = 1e-13;
 
 export interface Saves {
   track: Track;
@@ -22,8 +27,12 @@ export interface Saves {
   needs: number[];
   /** The roll needed by the line that is current as the weapon starts. */
   current: number;
-  /** The most dice. */
-  most: number;
+  /** The chance of at least each number of dice. */
+  dice: Chances;
+  /** The share of the dice that are Devastating wounds, where their order changes nothing. */
+  devastating: number;
+  /** Their damage, if it must wait. */
+  deferred: Harm | null;
 }
 
 /** By number of dice. A list that ends early is empty from there on. */
@@ -33,12 +42,23 @@ export interface AfterSaves {
   ready: Board[];
 }
 
+/** `odds` are those of a die that is saved against; `devastates` adds the dice that are not. */
 function blowAgainst(
-  { track, defences }: Saves,
+  { track, defences, devastating, deferred }: Saves,
   odds: (saveOn: number) => [lands: number, misses: number],
+  devastates = true,
 ): Blow {
-  const outcomes = defences.map(({ damage, saveOn }): Outcome => [damage, ...odds(saveOn)]);
-  return blowOf(outcomes, (board, harms) => strike(board, track, harms));
+  const unsaveable = devastates ? devastating : 0;
+  const waiting = deferred && unsaveable > 0 ? chancy(deferred, unsaveable, 0) : null;
+  const outcomes = defences.map(({ damage, saveOn }): Outcome => {
+    const [lands, misses] = odds(saveOn);
+    return [
+      damage,
+      lands * (1 - devastating) + (waiting ? 0 : unsaveable),
+      misses * (1 - devastating),
+    ];
+  });
+  return blowOf(outcomes, (board, harms) => strike(board, track, harms, waiting));
 }
 
 function isBlank(board: Board | null): boolean {
@@ -52,10 +72,14 @@ export function oneAtATime(saves: Saves, spent: Board, ready: Board | null): Aft
   const plain = blowAgainst(saves, (saveOn) => [failing(saveOn), 1 - failing(saveOn)]);
   const after: AfterSaves = { spent: [], ready: [] };
   const rerolling = ready && {
-    spend: blowAgainst(saves, (saveOn) => {
-      const rerolled = saveOn < NO_SAVE ? failing(saveOn) : 0;
-      return [rerolled * chanceToFail(saveOn), rerolled * (1 - chanceToFail(saveOn))];
-    }),
+    spend: blowAgainst(
+      saves,
+      (saveOn) => {
+        const rerolled = saveOn < NO_SAVE ? failing(saveOn) : 0;
+        return [rerolled * chanceToFail(saveOn), rerolled * (1 - chanceToFail(saveOn))];
+      },
+      false,
+    ),
     keep: blowAgainst(saves, (saveOn) => [saveOn < NO_SAVE ? 0 : 1, 1 - failing(saveOn)]),
   };
 
@@ -63,7 +87,9 @@ export function oneAtATime(saves: Saves, spent: Board, ready: Board | null): Aft
     const holds = ready && rerolling && !isBlank(ready);
     after.spent.push(copyBoard(spent));
     if (holds) after.ready.push(copyBoard(ready));
-    if (dice === saves.most) return after;
+    if (dice === saves.dice.length - 1) return after;
+    spent.floor = FAINT / saves.dice[dice + 1];
+    if (holds) ready.floor = spent.floor;
     plain(spent);
     if (!holds) continue;
     const spending = branchOf(ready);
@@ -111,7 +137,8 @@ function inOrder(saves: Saves, board: Board, most: number, rerolled: number): Bo
 
 /** All dice are rolled together. `ready` can re-roll the lowest before they are sorted. */
 export function lowestFirst(saves: Saves, spent: Board, ready: Board | null): AfterSaves {
-  const { needs, current, most } = saves;
+  const { needs, current } = saves;
+  const most = saves.dice.length - 1;
   const after: AfterSaves = {
     spent: isBlank(spent)
       ? Array.from({ length: most + 1 }, () => emptyBoard(spent.size))

@@ -9,7 +9,7 @@ import { NO_PICK } from "../target";
 import type { StageMeans } from "../types";
 import { type Volley, deferredOf, openingOf } from "../volley";
 import { type Board, MOST_STATES, addBoard, emptyBoard } from "./board";
-import { release } from "./deferred";
+import { type Deferral, deferralFor } from "./deferred";
 import { type Lanes, collect, inEachLane, playByKey } from "./lanes";
 import { countMortals } from "./rolls";
 import { mortalHarms, strikeRun } from "./strike";
@@ -19,13 +19,6 @@ import { giveUp, withinLimit } from "./work";
 export interface Step {
   board: Board;
   tally: Tally;
-}
-
-/** A weapon's Devastating damage that waits, as its mean. */
-interface Waiting {
-  stages: StageMeans;
-  past: number[];
-  mean: number;
 }
 
 function playMortals(lanes: Lanes, matchup: Matchup, mortals: Mortals, tally: Tally): Lanes {
@@ -42,31 +35,15 @@ function playMortals(lanes: Lanes, matchup: Matchup, mortals: Mortals, tally: Ta
   return after;
 }
 
-function releaseAll(lanes: Lanes, { scene }: Matchup, waiting: Waiting[]): Lanes {
-  const { past } = waiting[0];
-  // Points that wait together must all meet the same Feel No Pain.
-  if (
-    waiting.some((other) =>
-      other.past.some((chance, line) => Math.abs(chance - past[line]) > ROUNDING),
-    )
-  )
-    giveUp();
-  const after = inEachLane(lanes, (board) => release(board, scene.target, past));
-  const totals = { unsaved: 0, damage: 0 };
-  collect(after, totals);
-  const whole = waiting.reduce((sum, { mean }) => sum + mean, 0);
-  if (whole === 0) return after;
-  for (const { stages, mean } of waiting)
-    stages.damage -= ((totals.unsaved - totals.damage) * mean) / whole;
-  return after;
-}
-
 /** What holds for all of a wave's weapons. */
 interface Engagement {
   matchup: Matchup;
+  tally: Tally;
   /** A state that stands for those in which the wave's weapons started. */
   metAt: number;
-  waiting: Waiting[];
+  deferral: Deferral | null;
+  /** The mean Devastating damage that waits, with the stages of the weapon that did it. */
+  waiting: { stages: StageMeans; mean: number }[];
 }
 
 function playFrom(
@@ -74,15 +51,16 @@ function playFrom(
   state: number,
   volley: Volley,
   stages: StageMeans,
-  { matchup, metAt, waiting }: Engagement,
+  { matchup, metAt, deferral, waiting }: Engagement,
 ): Lanes {
   const opening = openingOf(volley, state, metAt);
   const criticals = addRolls(stages, matchup, volley, opening, lanes.chance);
-  if (matchup.defersMortals && volley.rules.devastatingWounds) {
-    const { damage, past } = deferredOf(volley);
-    waiting.push({ stages, past, mean: criticals * damage.mean });
-  }
-  return playWeapon(lanes, matchup, volley, opening, state);
+  if (deferral && volley.rules.devastatingWounds)
+    waiting.push({ stages, mean: criticals * deferredOf(volley).damage.mean });
+  const track = deferral
+    ? deferral.trackOf(opening.pick)
+    : trackOf(volley.scene.target, opening.pick);
+  return playWeapon(lanes, matchup, volley, opening, state, track);
 }
 
 /** States in which different lines are current open differently. */
@@ -101,14 +79,8 @@ function playByLine(
   );
 }
 
-function playVolleys(
-  start: Lanes,
-  matchup: Matchup,
-  volleys: Volley[],
-  metAt: number,
-  tally: Tally,
-): Lanes {
-  const engagement: Engagement = { matchup, metAt, waiting: [] };
+function playInTurn(start: Lanes, volleys: Volley[], engagement: Engagement): Lanes {
+  const { matchup, tally, metAt } = engagement;
   let lanes = start;
   for (let at = 0; at < volleys.length; at++) {
     const volley = volleys[at];
@@ -120,7 +92,42 @@ function playVolleys(
         : playByLine(lanes, volley, stages, engagement);
     collect(lanes, stages);
   }
-  return engagement.waiting.length > 0 ? releaseAll(lanes, matchup, engagement.waiting) : lanes;
+  return lanes;
+}
+
+function playDeferring(start: Lanes, volleys: Volley[], engagement: Engagement): Lanes {
+  const [past, ...others] = volleys
+    .filter(({ rules }) => rules.devastatingWounds)
+    .map((volley) => deferredOf(volley).past);
+  // Points that wait together must all meet the same Feel No Pain.
+  if (
+    others.some((other) => other.some((chance, line) => Math.abs(chance - past[line]) > ROUNDING))
+  )
+    giveUp();
+  const deferral = (engagement.deferral = deferralFor(engagement.matchup.scene.target, past));
+  const after = inEachLane(
+    playInTurn(inEachLane(start, deferral.begin), volleys, engagement),
+    deferral.release,
+  );
+
+  const totals = { unsaved: 0, damage: 0 };
+  collect(after, totals);
+  const whole = engagement.waiting.reduce((sum, { mean }) => sum + mean, 0);
+  for (const { stages, mean } of engagement.waiting) {
+    if (mean > 0) stages.damage -= ((totals.unsaved - totals.damage) * mean) / whole;
+  }
+  return after;
+}
+
+function playVolleys(
+  lanes: Lanes,
+  matchup: Matchup,
+  volleys: Volley[],
+  metAt: number,
+  tally: Tally,
+): Lanes {
+  const engagement: Engagement = { matchup, tally, metAt, deferral: null, waiting: [] };
+  return (matchup.defersMortals ? playDeferring : playInTurn)(lanes, volleys, engagement);
 }
 
 /** States that set another Blast count or toughness for the whole wave are played apart. */

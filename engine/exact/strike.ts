@@ -4,7 +4,6 @@ import { type Harm, harmOf } from "../rules/damage";
 import type { Track } from "../target";
 import type { Chances } from "../types";
 import { type Board, NOWHERE, emptyBoard, isEmpty, reach } from "./board";
-import { NEGLIGIBLE } from "./counts";
 import { spend } from "./work";
 
 /** For a run of dice that can end before each of them. */
@@ -17,13 +16,21 @@ interface Run {
   ended: Chances;
 }
 
-/** `harms` are by line. */
-export function strike(board: Board, track: Track, harms: Harm[], run?: Run): void {
-  const { chances, size, low, high } = board;
+/** `harms` are by line. `deferred` is the part of the die whose damage must wait. */
+export function strike(
+  board: Board,
+  track: Track,
+  harms: Harm[],
+  deferred: Harm | null = null,
+  run: Run | null = null,
+): void {
+  const { size, low, high, floor } = board;
   if (low > high) return;
-  const { lineAt, roomAt, strides } = track;
-  const ended = run?.ended;
-  const crosses = ended !== undefined && harms.length > 1;
+  const { lineAt, roomAt, strides, wrap, waiting } = track;
+  if (deferred && waiting?.stride === size) reach(board, high + deferred.highest * size);
+  const { chances } = board;
+  const ended = run && run.ended;
+  const crosses = run !== null && harms.length > 1;
   let newLow = NOWHERE;
   let newHigh = -1;
   let at = high;
@@ -39,43 +46,59 @@ export function strike(board: Board, track: Track, harms: Harm[], run?: Run): vo
     const goesOn = run ? (run.lengths[line][run.struck + 1] ?? 0) : 1;
     const ends = run ? (run.lengths[line][run.struck] ?? 0) - goesOn : 0;
     const bottom = row > low ? row : low;
+    const top = at;
+    const rowsBelow = row / size;
     let struck = 0;
-    let work = at;
+    let live = 0;
 
     for (; at >= bottom && lineAt[at - row] === line; at--) {
       const chance = chances[at];
       if (chance === 0) continue;
       chances[at] = 0;
-      if (chance < NEGLIGIBLE) continue;
+      if (chance < floor) continue;
       struck += chance;
+      if (live++ === 0 && at > newHigh) newHigh = at;
+      newLow = at;
       if (ended) ended[at] += chance * ends;
       const room = roomAt[at - row];
       let last = highest;
       if (last >= room) {
-        const slain = at + room * stride;
+        const slain = room > 0 ? at + room * stride - wrap : at;
         const share = chance * atLeast[room];
         chances[slain] += share;
         if (slain > newHigh) newHigh = slain;
-        if (slain < newLow) newLow = slain;
-        if (crosses && run) {
+        if (crosses) {
           // The run also ends where this die would not have got through against the next line.
           const stopped = goesOn - (run.lengths[lineAt[slain - row]][run.struck + 1] ?? 0);
-          if (stopped > 0) ended[slain] += share * stopped;
+          if (stopped > 0) run.ended[slain] += share * stopped;
         }
         last = room - 1;
       }
-      if (lowest > last) continue;
       let to = at + lowest * stride;
-      if (to < newLow) newLow = to;
       for (let amount = lowest; amount <= last; amount++, to += stride)
         chances[to] += chance * each[amount];
-      if (to - stride > newHigh) newHigh = to - stride;
-      work += 2 * (last - lowest);
+      if (lowest <= last && to - stride > newHigh) newHigh = to - stride;
+      if (!deferred || !waiting) continue;
+
+      // Written out here, since on an interpreter a call would cost more than the work.
+      const waits = waiting.roomAt[at - row] - rowsBelow;
+      const most = waits > deferred.highest ? deferred.highest : waits > 0 ? waits : 0;
+      const step = waiting.stride;
+      for (let amount = deferred.lowest, put = deferred.chances; amount < most; amount++) {
+        chances[at + amount * step] += chance * put[amount];
+      }
+      chances[(to = at + most * step)] += chance * deferred.atLeast[most];
+      if (to > newHigh) newHigh = to;
     }
-    spend(2 * (work - at));
-    board.unsaved += struck * goesOn * harm.unsaved;
-    board.damage += struck * goesOn * harm.mean;
+    spend(
+      top -
+        at +
+        live * (4 + highest - lowest + (deferred ? 4 + deferred.highest - deferred.lowest : 0)),
+    );
+    board.unsaved += struck * goesOn * (harm.unsaved + (deferred ? deferred.unsaved : 0));
+    board.damage += struck * goesOn * (harm.mean + (deferred ? deferred.mean : 0));
   }
+  while (newLow < newHigh && chances[newLow] === 0) newLow++;
   board.low = newLow;
   board.high = newHigh;
 }
@@ -110,37 +133,45 @@ function strikeFlat(board: Board, { roomAt }: Track, { highest }: Harm, length: 
   return board;
 }
 
+/** The rest of a run's dice meet a dead unit, and are only counted. */
+function countRest(
+  board: Board,
+  { unsaved, mean }: Harm,
+  length: Chances,
+  { struck, ended }: Run,
+): void {
+  let rest = 0;
+  for (let dice = struck + 1; dice < length.length; dice++) rest += length[dice];
+  for (let at = board.low; at <= board.high; at++) {
+    const chance = board.chances[at];
+    ended[at] += chance * (length[struck] ?? 0);
+    board.unsaved += chance * rest * unsaved;
+    board.damage += chance * rest * mean;
+  }
+}
+
 /** Strikes a random number of dice. It uses up `board`. */
 export function strikeRun(board: Board, track: Track, harms: Harm[], lengths: Chances[]): Board {
   if (isEmpty(board)) return board;
   const { lowest, highest } = harms[0];
-  if (harms.length === 1 && lowest === highest && board.high < board.size) {
+  if (harms.length === 1 && lowest === highest && !track.waiting) {
     return strikeFlat(board, track, harms[0], lengths[0]);
   }
   const result = emptyBoard(board.size);
   reach(result, board.high);
   result.low = board.low;
   const run: Run = { lengths, struck: 0, ended: result.chances };
-  const dead = board.size - 1;
   let longest = 0;
   for (let line = 0; line < lengths.length; line++)
     longest = Math.max(longest, lengths[line].length);
 
-  for (; run.struck < longest && !(board.low === dead && board.high === dead); run.struck++) {
+  for (; run.struck < longest && !isEmpty(board); run.struck++) {
     if (board.high > result.high) result.high = board.high;
-    strike(board, track, harms, run);
-  }
-  if (run.struck < longest) {
-    // The rest of the dice meet a dead unit, and are only counted.
-    const chance = board.chances[dead];
-    const last = lengths[track.lineAt[dead]];
-    const { unsaved, mean } = harms[track.lineAt[dead]];
-    let rest = 0;
-    for (let count = run.struck + 1; count < last.length; count++) rest += last[count];
-    result.chances[dead] += chance * (last[run.struck] ?? 0);
-    result.high = Math.max(result.high, dead);
-    board.unsaved += chance * rest * unsaved;
-    board.damage += chance * rest * mean;
+    if (board.low >= track.firstDead && board.high < board.size) {
+      countRest(board, harms[harms.length - 1], lengths[lengths.length - 1], run);
+      break;
+    }
+    strike(board, track, harms, null, run);
   }
   result.unsaved = board.unsaved;
   result.damage = board.damage;

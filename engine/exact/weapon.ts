@@ -3,17 +3,17 @@ import { NO_SAVE } from "../../models/limits";
 import type { AttackReroll } from "../../models/simulation";
 import { atLeast } from "../chances";
 import { type Matchup, mayRerollSave, rerolledRoll } from "../matchup";
-import type { Harm } from "../rules/damage";
+import type { DamageOdds, Harm } from "../rules/damage";
 import { chanceToFail } from "../rules/save";
-import { linesAhead, trackOf } from "../states";
+import { linesAhead } from "../states";
+import type { Track } from "../target";
 import type { Chances } from "../types";
 import { type Opening, type Volley, deferredOf, mostHits } from "../volley";
 import { type Blow, type Outcome, blowOf } from "./blow";
 import { type Board, addBoard, emptyBoard } from "./board";
-import { type Counts, NEGLIGIBLE } from "./counts";
-import { defer } from "./deferred";
-import { type Lanes, inEachLane } from "./lanes";
-import { countUnsaved } from "./rolls";
+import { type Counts, NEGLIGIBLE, addCounts } from "./counts";
+import { type Lanes, inEachLane, madeWhole } from "./lanes";
+import { countUnsaved, devastatingShare } from "./rolls";
 import { type Saves, lowestFirst, oneAtATime } from "./saves";
 import { chancy, strike, strikeRun } from "./strike";
 
@@ -31,16 +31,13 @@ function linesInPlay(lanes: Lanes, volley: Volley, opening: Opening, state: numb
   return ahead.filter((line) => target.lines[line].end - target.lines[line].wounds <= most);
 }
 
-function devastatingBlow({ defersMortals }: Matchup, volley: Volley, saves: Saves): Blow {
-  if (!defersMortals) {
-    const outcomes = volley.defences.map(({ devastating }): Outcome => [devastating, 1, 0]);
-    return blowOf(outcomes, (board, harms) => strike(board, saves.track, harms));
+function devastatingBlow({ track, defences }: Saves, deferred: DamageOdds | null): Blow {
+  if (!deferred) {
+    const outcomes = defences.map(({ devastating }): Outcome => [devastating, 1, 0]);
+    return blowOf(outcomes, (board, harms) => strike(board, track, harms));
   }
-  const { damage, past } = deferredOf(volley);
-  const certain = past.every((chance) => chance === 1);
-  return blowOf([[damage, 1, 0]], (board, [harm]) =>
-    defer(board, volley.scene.target, harm, certain),
-  );
+  const nothing = defences.map(() => chancy(deferred, 0, 0));
+  return blowOf([[deferred, 1, 0]], (board, [harm]) => strike(board, track, nothing, harm));
 }
 
 /** Weighs the boards by their number of failed saves, and strikes the Devastating wounds. */
@@ -83,17 +80,22 @@ function spreadOf(lines: number[], { defences }: Volley): Spread {
   return spread;
 }
 
+/** One weapon from one opening. */
+interface Attack {
+  volley: Volley;
+  opening: Opening;
+  track: Track;
+  spread: Spread;
+  roll: Roll;
+}
+
 /** Dice that all do the same when they get through are one run. Sorted ones stop at a pass. */
 function playRun(
   lanes: Lanes,
-  volley: Volley,
-  opening: Opening,
-  { lines, worst }: Spread,
-  counts: Chances,
-  roll: Roll,
+  { volley, opening, track, spread: { lines, worst }, roll }: Attack,
 ): Lanes {
   const { defences, scene } = volley;
-  const track = trackOf(scene.target, opening.pick);
+  const [counts] = countUnsaved(volley, opening, chanceToFail(worst), false, roll);
   const longest = atLeast(counts);
   const lengths: Chances[] = [];
   const harms: Harm[] = [];
@@ -118,29 +120,35 @@ function playRun(
 interface Complications {
   sorts: boolean;
   rerolls: boolean;
+  /** Whether a command point is held for a damage roll. */
   holds: boolean;
-  apart: boolean;
+  /** The damage of a Devastating wound, if it must wait. */
+  deferred: DamageOdds | null;
 }
 
 function playInFull(
   lanes: Lanes,
-  matchup: Matchup,
-  volley: Volley,
-  opening: Opening,
-  { lines }: Spread,
-  counts: Counts,
-  { sorts, rerolls, holds, apart }: Complications,
+  { volley, opening, track, spread, roll }: Attack,
+  { sorts, rerolls, holds, deferred }: Complications,
 ): Lanes {
-  const { defences, scene } = volley;
+  const { defences, rules } = volley;
+  const { lines, best, worst, differs } = spread;
+  const orderMatters = deferred ? holds : differs || best < worst;
+  // Lethal Hits are never Devastating, so with them the dice are not all alike.
+  const apart =
+    rules.devastatingWounds && (orderMatters || (opening.lethal && (rerolls || deferred !== null)));
+  const counts = countUnsaved(volley, opening, chanceToFail(worst), apart, roll);
   const saves: Saves = {
-    track: trackOf(scene.target, opening.pick),
+    track,
     defences,
     needs: [...new Set(lines.map((line) => defences[line].saveOn))].sort(),
     current: defences[opening.line].saveOn,
-    most: counts.reduce((length, row) => Math.max(length, row.length), 0) - 1,
+    dice: atLeast(counts.reduce((total, row) => addCounts(total, [row], 1), [[0]])[0]),
+    devastating: apart ? 0 : devastatingShare(volley, opening, chanceToFail(worst)),
+    deferred,
   };
   const resolve = sorts ? lowestFirst : oneAtATime;
-  const devastate = apart ? devastatingBlow(matchup, volley, saves) : null;
+  const devastate = apart ? devastatingBlow(saves, deferred) : null;
   const start = holds
     ? inEachLane(lanes, (board) => ({ ...emptyBoard(board.size), holding: board }))
     : lanes;
@@ -163,6 +171,7 @@ export function playWeapon(
   volley: Volley,
   opening: Opening,
   state: number,
+  track: Track,
 ): Lanes {
   const { defences } = volley;
   const spread = spreadOf(
@@ -177,11 +186,11 @@ export function playWeapon(
     (sorts ? defences[opening.line].saveOn : best) < NO_SAVE;
   const roll = matchup.attackReroll && rerolledRoll(matchup, volley);
   const holds = roll === "damage" && defences[0].damage.lowRoll > 0;
-  const apart =
-    volley.rules.devastatingWounds &&
-    (matchup.defersMortals || spread.differs || rerolls || best < worst);
-  const counts = countUnsaved(volley, opening, chanceToFail(worst), apart, roll);
-  return apart || rerolls || holds || (sorts && spread.worsens)
-    ? playInFull(lanes, matchup, volley, opening, spread, counts, { sorts, rerolls, holds, apart })
-    : playRun(lanes, volley, opening, spread, counts[0], roll);
+  const attack = { volley, opening, track, spread, roll };
+  const { devastatingWounds } = volley.rules;
+  const deferred = devastatingWounds && matchup.defersMortals ? deferredOf(volley).damage : null;
+  const distinct = devastatingWounds && (deferred !== null || spread.differs || best < worst);
+  return distinct || rerolls || holds || (sorts && spread.worsens)
+    ? madeWhole(playInFull(lanes, attack, { sorts, rerolls, holds, deferred }))
+    : playRun(lanes, attack);
 }
