@@ -5,12 +5,11 @@ import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chip";
 import { Labelled } from "../../components/TextField";
 import { layout } from "../../components/theme";
-import type { Ability } from "../../models/ability";
+import { type Ability, isCounted } from "../../models/ability";
 import { nameKey } from "../../models/names";
 import type { Kind } from "../../models/profile";
 import type { WeaponKind } from "../../models/weapon";
-import { CONDITION_NAMES } from "../../utils/ruleWording";
-import { ruleTitles } from "../../utils/statLines";
+import { CONDITION_NAMES, describeAbility } from "../../utils/abilityWording";
 import { Reveal } from "./ErrorAnchor";
 import { Fold } from "./Fold";
 import { FormAgainst, FormFlag, FormLabels, FormOption, FormText } from "./fields";
@@ -52,14 +51,18 @@ interface AbilityCardProps extends Card {
 export function AbilityCard(props: AbilityCardProps): ReactNode {
   const { name, index, kind, open, onOpen, focus, onRemove } = props;
   const ability = useWatch({ name }) as Ability | undefined;
-  const { setValue } = useFormContext();
+  const { getValues, setValue } = useFormContext();
   const reveal = useContext(Reveal);
   const view = useRef<View>(null);
   const [arriving, setArriving] = useState(props.wanted);
   if (!ability) return null;
   const title = ability.name.trim() || `Ability ${index + 1}`;
-  const effects = ruleTitles(ability.effects).join(", ");
-  const summary = effects ? `${ability.enabled ? "" : "Off · "}${effects}` : "Not counted";
+  const weapons = (ability.weapons as (string | WeaponLink)[])
+    .map((each) =>
+      typeof each === "string" ? each : linkedName(each, getValues("weapons") as WeaponLink[]),
+    )
+    .filter(Boolean);
+  const summary = `${ability.enabled || !isCounted(ability) ? "" : "Off · "}${describeAbility({ ...ability, weapons })}`;
   const arrive = (): void => {
     if (arriving && view.current) reveal(view.current);
     setArriving(false);

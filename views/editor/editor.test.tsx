@@ -1,12 +1,18 @@
 // The editors through the real screens, as iOS and as Android.
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { TextInput } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
 import App from "../../App";
+import { SheetHost } from "../../components/Sheet";
 import { titleOf } from "../../models/activeRules";
 import { attackerSchema, defenderSchema } from "../../models/profile";
 import { keysOn } from "../../models/rules";
 import { duplicateProfile, saveProfile } from "../../state/profiles";
 import { launch } from "../../testing/store";
+import { AttackerEditorView } from "./AttackerEditorView";
 import { attackerValues, defenderValues, toSchemaInput } from "./formValues";
 import { offeredValues, readTyped } from "./rules/ruleEdits";
 
@@ -69,7 +75,7 @@ test("every stored field survives the form", async () => {
   expect(defenderSchema.parse(toSchemaInput(defenderValues(defenders[0])))).toEqual(defenders[0]);
 });
 
-test.each(["weapon", "effect", "defender"])("a %s's rules can be typed as they read", (holder) => {
+test.each(["weapon", "effect", "defender"])("%s rules can be typed as they read", (holder) => {
   for (const rule of keysOn(holder).flatMap(offeredValues)) {
     expect(readTyped(titleOf(rule), holder)).toMatchObject({ rules: [rule], report: "" });
   }
@@ -158,4 +164,34 @@ test("names are unique within an army, and a leader follows a rename", async () 
   ).not.toBeNull();
   await store.dispatch(duplicateProfile(named("Captain")));
   expect(named("Captain (2)")).toMatchObject({ army: "North", leads: null });
+});
+
+test("opened on an ability, it asks for its effects, and the first one switches it on", async () => {
+  const abilities = [FOCUS, { name: "Fury", enabled: false, text: "Hits harder." }];
+  const store = await launch({ attackers: [attacker({ abilities })], defenders: [] });
+  const [{ id }] = store.getState().library.attackers;
+  const Stack = createNativeStackNavigator();
+  const routes = [{ name: "Home" }, { name: "AttackerEditor", params: { id, ability: 1 } }];
+  render(
+    <Provider store={store}>
+      <SafeAreaProvider>
+        <NavigationContainer initialState={{ routes }}>
+          <SheetHost>
+            <Stack.Navigator>
+              <Stack.Screen name="Home">{() => null}</Stack.Screen>
+              <Stack.Screen name="AttackerEditor" component={AttackerEditorView} />
+            </Stack.Navigator>
+          </SheetHost>
+        </NavigationContainer>
+      </SafeAreaProvider>
+    </Provider>,
+  );
+  await tap("Lethal Hits");
+  await tap("Save");
+  await waitFor(() =>
+    expect(store.getState().library.attackers[0].abilities).toMatchObject([
+      FOCUS,
+      { enabled: true, effects: { lethalHits: true } },
+    ]),
+  );
 });
