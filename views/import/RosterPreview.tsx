@@ -4,6 +4,7 @@ import { Group, Section } from "../../components/Group";
 import { Warning } from "../../components/Message";
 import { ListRow } from "../../components/Rows";
 import { TextField } from "../../components/TextField";
+import { nameKey } from "../../models/names";
 import { useAppSelector } from "../../state/store";
 import { type Suggestion, named, storedArmy } from "../../transfer/armies/choices";
 import { byUnit } from "../../transfer/armies/units";
@@ -39,7 +40,8 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
     [roster, offered, library],
   );
   const update = (choice.updates && asUpdate) || asNew;
-  const units = counted(byUnit(roster).size, "unit");
+  const listed = byUnit(roster);
+  const units = counted(listed.size, "unit");
   const points = roster.points !== null && `${formatCount(roster.points)} pts`;
 
   return (
@@ -74,7 +76,11 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
       {roster.invalid.length > 0 && (
         <Group>
           {roster.invalid.map((unit, index) => (
-            <InvalidRow key={index} {...unit} place="left out" />
+            <InvalidRow
+              key={index}
+              {...unit}
+              place={listed.has(nameKey(unit.name)) ? "in part" : "left out"}
+            />
           ))}
         </Group>
       )}

@@ -1,0 +1,108 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect } from "@playwright/test";
+import JSZip from "jszip";
+import { readFileSync } from "node:fs";
+import { test } from "../testing/browser";
+import { rosterFile } from "../testing/rosterFile";
+
+const LONG = "The Most Honourable Night Watch of the Far Northern Marches";
+const UNITS = ["Wardens", { name: "Marshal", leads: "Wardens" }, "Scouts", "Walker"];
+
+async function zipOf(files) {
+  const zip = new JSZip();
+  for (const [name, content] of Object.entries(files)) zip.file(name, content);
+  const buffer = await zip.generateAsync({ type: "nodebuffer" });
+  return { name: "lists.zip", mimeType: "application/zip", buffer };
+}
+
+test("a fresh install reaches a card from two rosters in at most 16 taps", async ({
+  app,
+  page,
+}) => {
+  await page.evaluate(() =>
+    addEventListener("pointerdown", () => (window.taps = (window.taps ?? 0) + 1), true),
+  );
+  await app.previewRoster(rosterFile("New Roster", UNITS, 11));
+  await expect(app.role("checkbox", /^Use 11th-edition rules/)).toBeChecked();
+  await app.tap("Confirm import");
+  await expect(app.text("Added New Roster: 4 units")).toBeVisible();
+  await app.pickFile(rosterFile("New Roster", ["Brutes", "Hounds"], 11));
+  await expect(app.field("Army name")).toHaveValue("New Roster (2)");
+  await app.tap("Confirm import");
+  await app.tap("Done");
+  await app.toggleTournament();
+  for (const [kind, name] of [
+    ["attacker", /^Wardens \+ Marshal|^Scouts/],
+    ["defender", /^Brutes/],
+  ]) {
+    await app.openPicker(kind);
+    await page.getByRole("dialog").getByRole("button", { name }).first().click();
+    await app.sheetClosed();
+  }
+  await expect(app.card).toContainText(/\d\.\d/);
+  const tapsInThePicker = 2;
+  expect((await page.evaluate(() => window.taps)) + tapsInThePicker).toBeLessThanOrEqual(16);
+});
+
+test("an updated list says what changes, and one tap keeps both instead", async ({ app }) => {
+  await app.importRoster(rosterFile("Patrol", UNITS));
+  await app.previewRoster(
+    rosterFile("Patrol", [{ name: "Wardens", points: 120 }, UNITS[1], "Scouts", "Riders"]),
+  );
+  const update = app.role("checkbox", /^Update Patrol/);
+  await expect(update).toBeChecked();
+  await expect(app.text("Changed: 100 → 120 pts")).toBeVisible();
+  await expect(app.text(/will be deleted: Walker$/)).toBeVisible();
+  await app.role("checkbox", /^Add as a new army/).click();
+  await expect(app.field("Army name")).toHaveValue("Patrol (2)");
+  await expect(app.text(/will be deleted/)).toHaveCount(0);
+  await update.click();
+  await app.tap("Confirm import");
+  await expect(app.text("Updated Patrol: 1 new, 1 changed, 1 gone")).toBeVisible();
+  await app.tap("Done");
+  await expect(app.button(/^Riders/)).toBeVisible();
+  await expect(app.button(/^Walker/)).toHaveCount(0);
+});
+
+for (const [colorScheme, width, height] of [
+  ["light", 320, 568],
+  ["dark", 390, 844],
+]) {
+  test.describe(`${colorScheme}, ${width} wide`, () => {
+    test.use({ colorScheme, viewport: { width, height } });
+
+    test("a mixed ZIP's preview is accessible and fits", async ({ app, page }) => {
+      await app.importRoster(rosterFile(LONG, UNITS));
+      const updated = [...UNITS.slice(0, 3), LONG, { name: "Spectre", faulty: true }];
+      await app.previewRoster(
+        await zipOf({
+          "mine.json": rosterFile(LONG, updated, 11).buffer,
+          "theirs.rosz": (await zipOf({ "a.ros": rosterFile("Rival", ["Brutes"]).buffer })).buffer,
+          "profiles.json": readFileSync("fixtures/import/clean.json"),
+          "broken.ros": "<roster ",
+        }),
+      );
+      await app.tap("Show 4 units");
+      await expect(app.text(/^Spectre/).first()).toBeVisible();
+      await app.fill({ "Name of army 2": "" });
+      await expect(app.text("Enter a name")).toBeVisible();
+      await expect(app.button("Confirm import")).toBeDisabled();
+      const { violations } = await new AxeBuilder({ page })
+        .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
+        .analyze();
+      expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+      const cutOff = await page
+        .locator("[dir=auto], input")
+        .filter({ visible: true })
+        .evaluateAll((all) =>
+          all
+            .filter((el) => el.getBoundingClientRect().right > innerWidth)
+            .map((el) => el.textContent),
+        );
+      expect(cutOff).toEqual([]);
+      await app.fill({ "Name of army 2": "Rival" });
+      await app.tap("Confirm import");
+      await expect(app.text(/Added Rival: 1 unit\s+2 added, 1 invalid$/)).toBeVisible();
+    });
+  });
+}
