@@ -79,6 +79,7 @@ describe.each([
     ['While a friendly Strider unit is within 2" of this model, models in that unit have a 3+ invulnerable save.', guardOff({ invuln: 3 })],
     ['While an enemy unit is within 2" of this model, each time a model in that unit makes a melee attack, subtract 1 from the Wound roll.', guardOff({ woundMod: -1 }, "melee")],
     ["Select one enemy Swarm unit and roll two D6: for each 3+, that unit suffers D6 mortal wounds.", off({ mortalWounds: { dice: 2, on: 3, each: "D6" } }, "SWARM")],
+    [`${ATTACKS}, see below. Sunny: add 1 to the Hit roll.`, off({ hitMod: 1 })],
     ["In a storm, models from your army with this ability have a 2+ invulnerable save.", guardOff({ invuln: 2 })],
     ["In your Shooting phase, pick an enemy and roll seven D6: for each 5+, that unit suffers 2 mortal wounds.", off({ mortalWounds: { dice: 7, on: 5, each: "2" } }, "ranged")],
   ]],

@@ -142,6 +142,8 @@ function readParts(reading: Reading, parts: Part[]): Clause[] {
     else
       clauses.push(...meaning.gifts.map((gift) => clauseOf(frame, subject, gift, reading.passage)));
   }
+  // A subject without an effect introduces a list or a table.
+  if (isNewSubject) reading.base = frame;
   return clauses;
 }
 

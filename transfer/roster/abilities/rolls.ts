@@ -42,7 +42,7 @@ export const ROLLS = [
       return rolls(words, { hitMod: by }, { woundMod: by });
     },
   ),
-  phrase(`${NATURAL} hit roll of ([2-5])\\+ scores a critical hit`, criticalHits),
+  phrase(`${NATURAL} (?:hit|attack) roll of ([2-5])\\+ scores a critical hit`, criticalHits),
   phrase(`a critical hit is scored on ${NATURAL} hit roll of ([2-5])\\+`, criticalHits),
   phrase(`${NATURAL} wound roll of ([2-5])\\+ scores a critical wound`, criticalWounds),
   phrase(`a critical wound is scored on ${NATURAL} wound roll of ([2-5])\\+`, criticalWounds),

@@ -75,7 +75,7 @@ export const SUBJECTS: Phrase[] = [
     attacking("that unit", attacks),
   ),
   phrase(`(?:that attack|those weapons|such weapons)(?: also)?${GAINS}`, {}),
-  phrase(`that (?:[a-z]{1,20} ){0,3}model(?= has (?:the feel|a \\d))`, {
+  phrase(`that (?:[a-z]{1,20} ){0,3}(?:model|character)(?= has (?:the feel|a \\d))`, {
     subject: { role: "defender", who: "others", kind: null },
     unsure: true,
   }),
