@@ -10,6 +10,8 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => unknown;
+  /** A second way to go ahead. */
+  alternative?: { label: string; onConfirm: () => unknown };
   /** Called on cancelling, and before `onConfirm`. */
   onClose: () => void;
 }
@@ -18,9 +20,13 @@ interface ConfirmDialogProps {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { title, message, confirmLabel, cancelLabel = "Cancel", onConfirm, onClose } = props;
   const theme = useTheme();
-  const confirm = (): void => {
+  const ways = [
+    { label: confirmLabel, onConfirm },
+    ...(props.alternative ? [props.alternative] : []),
+  ];
+  const confirm = (way: (typeof ways)[number]): void => {
     onClose();
-    onConfirm();
+    way.onConfirm();
   };
   return (
     <Modal
@@ -41,7 +47,15 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
           <Text tone="muted">{message}</Text>
           <View style={layout.wrap}>
             <Button grow label={cancelLabel} onPress={onClose} />
-            <Button grow kind="danger" label={confirmLabel} onPress={confirm} />
+            {ways.map((way) => (
+              <Button
+                key={way.label}
+                grow
+                kind="danger"
+                label={way.label}
+                onPress={() => confirm(way)}
+              />
+            ))}
           </View>
         </ScrollView>
       </View>

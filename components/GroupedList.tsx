@@ -18,6 +18,8 @@ import { MAX_WIDTH, ROW_HEIGHT, SPACE } from "./theme";
 interface GroupedListProps<T> {
   items: readonly T[];
   renderRow: (item: T, index: number) => ReactNode;
+  /** A heading stands between groups, and is recycled only as another heading. */
+  isHeading?: (item: T) => boolean;
   emptyText?: string;
   header?: ReactElement;
   /** The list returns to its top when this changes. */
@@ -41,16 +43,22 @@ function Cell({ index, onLayout, ...rest }: ViewProps & { index: number }): Reac
 
 /** A group of any length; only the rows in view are drawn. */
 export function GroupedList<T>(props: GroupedListProps<T>): ReactNode {
-  const { items, renderRow, emptyText, header, scrollKey } = props;
+  const { items, renderRow, isHeading, emptyText, header, scrollKey } = props;
   const list = useRef<FlashListRef<T>>(null);
-  const count = items.length;
+  const typeOf = useCallback((item: T) => (isHeading?.(item) ? "heading" : "row"), [isHeading]);
   const renderItem = useCallback<ListRenderItem<T>>(
-    ({ item, index }) => (
-      <GroupItem index={index} count={count}>
-        {renderRow(item, index)}
-      </GroupItem>
-    ),
-    [renderRow, count],
+    ({ item, index }) => {
+      if (isHeading?.(item)) return <>{renderRow(item, index)}</>;
+      const isRow = (at: number): boolean =>
+        at >= 0 && at < items.length && !isHeading?.(items[at]);
+      const [before, after] = [Number(isRow(index - 1)), Number(isRow(index + 1))];
+      return (
+        <GroupItem index={before} count={before + 1 + after}>
+          {renderRow(item, index)}
+        </GroupItem>
+      );
+    },
+    [renderRow, isHeading, items],
   );
   // A browser reports an offset of 0 while the list is hidden. This runs again when it shows.
   useEffect(() => {
@@ -75,6 +83,7 @@ export function GroupedList<T>(props: GroupedListProps<T>): ReactNode {
           data={items}
           drawDistance={2 * ROW_HEIGHT}
           renderItem={renderItem}
+          getItemType={typeOf}
           maintainVisibleContentPosition={NO_ANCHORING}
           contentContainerStyle={styles.content}
           ListHeaderComponent={header}

@@ -30,6 +30,9 @@ interface ListRowProps {
   title: string;
   titleLines?: number;
   subtitle?: string;
+  subtitleLines?: number;
+  /** A third line, in the accent colour. */
+  note?: string;
   spokenLabel?: string;
   onPress: () => void;
   leading?: IconName;
@@ -69,8 +72,13 @@ export function ListRow(props: ListRowProps): ReactNode {
             {title}
           </Text>
           {subtitle && (
-            <Text tone="muted" numberOfLines={lines(2)}>
+            <Text tone="muted" numberOfLines={lines(props.subtitleLines ?? 2)}>
               {subtitle}
+            </Text>
+          )}
+          {props.note && (
+            <Text tone="accentText" numberOfLines={lines(2)}>
+              {props.note}
             </Text>
           )}
         </View>

@@ -21,11 +21,12 @@ async function edit(app, name) {
 
 test("a swipe asks, then deletes", async ({ app, page }) => {
   await app.addSamples();
+  await app.field("Search attackers").fill("Frontier");
   await drag(page, app.button(/^Champion/), [-150, 0]);
   await app.tap("Cancel");
   await expect.poll(async () => (await app.button(/^Champion/).boundingBox()).x).toBe(16);
   await drag(page, app.button(/^Champion/), [-150, 0]);
-  await app.tap("Delete");
+  await app.tap("Delete attacker");
   await expect(app.button(/^Champion/)).toHaveCount(0);
   await app.tap(/^Flame team/);
   await expect(app.button("Load as attacker")).toBeVisible();
@@ -40,10 +41,10 @@ test("weapons reorder by dragging and by buttons, and keep their stats", async (
   await expect(app.role("group", "Weapon 2")).toContainText("Knife");
   await app.fill({ Attacks: "d3 + 1" });
   await app.tap("Save");
-  await expect(app.text(/^A .* · S \d/)).toHaveText([
-    "A 3 · 4+ · S 7 · AP -1 · D 2",
-    "A D3+1 · 3+ · S 4 · AP 0 · D 1",
-    "A 2 · 3+ · S 4 · AP -1 · D 1",
+  await expect(page.getByTestId("weapon")).toContainText([
+    "AutocannonA3BS4+S7AP-1D2",
+    "CarbineA2BS3+S4AP-1D1",
+    "KnifeAD3+1WS3+S4AP0D1",
   ]);
 });
 

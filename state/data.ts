@@ -1,4 +1,5 @@
 // The user's data as a whole: files in, files out, and deleting it all.
+import type { Army } from "../models/army";
 import type { Library } from "../models/profile";
 import { deleteSharedZip, readPicked, shareZip } from "../storage/files";
 import { pickDocument } from "../storage/picker";
@@ -13,6 +14,7 @@ import { setAsideText } from "./setAside";
 import type { RootState, Thunk } from "./store";
 
 const EXPORT_NAME = "wargame-profiles.zip";
+const ARMY_EXPORT_NAME = "wargame-army.zip";
 const EXPORT_FAILED = "The export failed";
 
 export interface PickedImport extends Reading {
@@ -55,10 +57,24 @@ export function exportProfiles(onProgress?: (share: number) => void): Thunk<Prom
   };
 }
 
+export function exportArmy({ parts }: Army): Thunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(recovered(EXPORT_FAILED));
+    try {
+      const attackers = parts.flatMap(({ attacker }) => attacker ?? []);
+      const defenders = parts.flatMap(({ defender }) => defender ?? []);
+      await shareZip(ARMY_EXPORT_NAME, await writeExport({ attackers, defenders }));
+    } catch (error) {
+      dispatch(failed(EXPORT_FAILED, error));
+    }
+  };
+}
+
 export function deleteAllData(): Thunk<Promise<void>> {
   return async (dispatch, _, { database }) => {
     try {
       deleteSharedZip(EXPORT_NAME);
+      deleteSharedZip(ARMY_EXPORT_NAME);
       await database.deleteEverything(() => {
         dispatch(cancelRun());
         dispatch(everythingDeleted());

@@ -1,6 +1,6 @@
 // Changes to the library. Each reaches the database first, so a failed write changes nothing.
 import { randomUUID } from "expo-crypto";
-import { type Plan, planSave } from "../models/army";
+import { type Plan, planDelete, planSave } from "../models/army";
 import { freeName } from "../models/names";
 import { type Draft, type Drafts, type Library, type Profile, kindOf } from "../models/profile";
 import { sampleProfiles } from "../models/samples";
@@ -77,9 +77,10 @@ export function duplicateProfile(profile: Profile): Thunk<Promise<string | null>
   });
 }
 
-export function deleteProfile({ id, name }: Profile): Thunk<Promise<boolean>> {
+export function deleteProfile({ id, name }: Profile, otherRole?: Profile): Thunk<Promise<boolean>> {
   return async (dispatch) => {
-    const plan = (): LibraryChange => ({ deleteIds: [id] });
+    const ids = otherRole ? [id, otherRole.id] : [id];
+    const plan = (library: Library): LibraryChange => planDelete(library, ids, stampNow().now);
     return (await dispatch(changeLibrary(plan, `${name} could not be deleted`))) !== null;
   };
 }

@@ -1,10 +1,11 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
-import { armyKey } from "../models/army";
+import { armyKey, unitsOf } from "../models/army";
 import { type Game, QUICK_TARGET_ID, duelOf, quickTarget } from "../models/game";
 import { nameKey } from "../models/names";
-import type { Kind, Library, Profile } from "../models/profile";
+import { type Kind, type Library, type Profile, isAttacker } from "../models/profile";
 import type { Ruleset, SimConfig, Situation } from "../models/simulation";
+import { attachmentNotes } from "../utils/armyLists";
 import { knownKeywords } from "../utils/keywords";
 import type { RootState } from "./store";
 
@@ -42,6 +43,13 @@ export function takenNames(
   );
   return new Set(others.map((profile) => nameKey(profile.name)));
 }
+
+export function selectOtherRole({ library }: RootState, profile: Profile): Profile | undefined {
+  const part = unitsOf(library).partOf(profile.id);
+  return isAttacker(profile) ? part?.defender : part?.attacker;
+}
+
+export const selectAttachmentNotes = derive([(state) => state.library], attachmentNotes);
 
 export function selectIsEmpty({ library }: RootState): boolean {
   return library.attackers.length + library.defenders.length === 0;

@@ -29,7 +29,9 @@ function perList<T>(derive: (profiles: readonly Profile[]) => T) {
 }
 
 const searchTexts = perList((profiles) =>
-  profiles.map((profile) => fold(`${profile.name}\n${profile.tags.join("\n")}\n`)),
+  profiles.map((profile) =>
+    fold(`${profile.name}\n${profile.tags.join("\n")}\n${profile.army ?? ""}`),
+  ),
 );
 
 /** The labels in alphabetical order, each once in any letter case. */
@@ -43,8 +45,8 @@ export const tagsOf = perList((profiles) =>
 );
 
 /**
- * The profiles that have `tag` and hold every word of `query` in their name or tags. Names that
- * start with the query come first.
+ * The profiles that have `tag` and hold every word of `query` in their name, tags or army. Names
+ * that start with the query come first.
  */
 export function findProfiles<T extends Profile>(
   profiles: readonly T[],

@@ -36,9 +36,14 @@ function Banner({ notice }: { notice: Notice }): ReactNode {
   }, [notice, dispatch]);
 
   const backgroundColor = { success: successFill, undo: accentFill, error: dangerFill }[tone];
-  const style = [layout.row, styles.banner, { backgroundColor }];
+  const style = [
+    layout.row,
+    styles.banner,
+    tone !== "success" && styles.clearOfClose,
+    { backgroundColor },
+  ];
   const label = (
-    <Text bold tone="onFill" numberOfLines={tone === "error" ? 6 : 2} style={styles.text}>
+    <Text bold tone="onFill" numberOfLines={tone === "error" ? 6 : 3} style={styles.text}>
       {text}
     </Text>
   );
@@ -110,6 +115,8 @@ export function NoticeHost({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   floating: { position: "absolute" },
   frame: { pointerEvents: "box-none" },
+  // A sheet can have any height, so a banner that stays leaves the column of its Close free.
+  clearOfClose: { marginRight: TOUCH_SIZE + SPACE.xs - SPACE.lg },
   passive: { pointerEvents: "none" },
   banner: { minHeight: TOUCH_SIZE, borderRadius: RADIUS.md, paddingHorizontal: SPACE.md },
   text: { flex: 1, marginVertical: SPACE.sm, pointerEvents: "none" },

@@ -1,23 +1,30 @@
 import type { ReactNode } from "react";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
-import type { Profile } from "../../models/profile";
+import { type Profile, kindOf } from "../../models/profile";
 import { deleteProfile } from "../../state/profiles";
-import { useAppDispatch } from "../../state/store";
+import { selectOtherRole } from "../../state/selectors";
+import { useAppDispatch, useAppSelector } from "../../state/store";
 
-export function DeleteDialog({
-  profile,
-  onClose,
-}: {
+const CONSEQUENCE = "It also leaves the current simulation and game. This can’t be undone.";
+
+interface DeleteDialogProps {
   profile: Profile;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function DeleteDialog({ profile, onClose }: DeleteDialogProps): ReactNode {
   const dispatch = useAppDispatch();
+  const other = useAppSelector((state) => selectOtherRole(state, profile));
+  const stays = other ? ` The ${kindOf(other)} of this name stays, unless you delete both.` : "";
   return (
     <ConfirmDialog
       title={`Delete ${profile.name}?`}
-      message="It also leaves the current simulation and game. This can’t be undone."
-      confirmLabel="Delete"
+      message={CONSEQUENCE + stays}
+      confirmLabel={other ? `Delete ${kindOf(profile)}` : "Delete"}
       onConfirm={() => dispatch(deleteProfile(profile))}
+      alternative={
+        other && { label: "Delete both", onConfirm: () => dispatch(deleteProfile(profile, other)) }
+      }
       onClose={onClose}
     />
   );

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { Activity, type ReactNode, useCallback, useState } from "react";
+import { Activity, type ReactNode, useCallback, useMemo, useState } from "react";
 import { Platform, View } from "react-native";
 import { IconButton } from "../../components/Button";
 import { GroupedList } from "../../components/GroupedList";
@@ -7,9 +7,15 @@ import { Page, Screen } from "../../components/Page";
 import { TagFilter } from "../../components/TagFilter";
 import { SearchField } from "../../components/TextField";
 import { layout } from "../../components/theme";
+import { type Army, unitsOf } from "../../models/army";
 import type { Kind, Profile } from "../../models/profile";
+import { selectAttachmentNotes } from "../../state/selectors";
+import { useAppSelector } from "../../state/store";
+import { type ListEntry, groupByArmy, isHeading } from "../../utils/armyLists";
 import { HomeHeader } from "../HomeHeader";
 import { EDITOR_OF, useAppNavigation } from "../routes";
+import { ArmyRow } from "./ArmyRow";
+import { ArmySheet } from "./ArmySheet";
 import { DeleteDialog } from "./DeleteDialog";
 import { GetStarted } from "./GetStarted";
 import { ProfileRow } from "./ProfileRow";
@@ -20,6 +26,12 @@ export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
   const [tag, setTag] = useState<string | null>(null);
   const [doomed, setDoomed] = useState<Profile | null>(null);
   const { all, found, tags, query, field } = useProfileSearch(kind, tag);
+  const armies = useAppSelector((state) => unitsOf(state.library).armies);
+  const notes = useAppSelector(selectAttachmentNotes);
+  const entries = useMemo(() => groupByArmy(found, armies), [found, armies]);
+  // The army outlasts `open`, so that the sheet keeps its content while it slides away.
+  const [options, setOptions] = useState<{ army?: Army; open: boolean }>({ open: false });
+  const showOptions = useCallback((army: Army) => setOptions({ army, open: true }), []);
   // A browser gives a covered screen no size, and FlashList would then draw every row to fill it.
   const hidden = !useIsFocused() && Platform.OS === "web";
   const open = useCallback(
@@ -27,8 +39,13 @@ export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
     [navigation],
   );
   const renderRow = useCallback(
-    (profile: Profile) => <ProfileRow profile={profile} onOpen={open} onDelete={setDoomed} />,
-    [open],
+    (entry: ListEntry) =>
+      isHeading(entry) ? (
+        <ArmyRow army={entry.heads} onOptions={showOptions} />
+      ) : (
+        <ProfileRow profile={entry} note={notes.get(entry.id)} onOpen={open} onDelete={setDoomed} />
+      ),
+    [open, notes, showOptions],
   );
 
   return (
@@ -59,7 +76,8 @@ export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
           </View>
           <Activity mode={hidden ? "hidden" : "visible"}>
             <GroupedList
-              items={found}
+              items={entries}
+              isHeading={isHeading}
               renderRow={renderRow}
               scrollKey={`${tag} ${query}`}
               emptyText={NO_MATCH}
@@ -67,6 +85,7 @@ export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
           </Activity>
         </>
       )}
+      <ArmySheet {...options} onClose={() => setOptions({ ...options, open: false })} />
       {doomed && <DeleteDialog profile={doomed} onClose={() => setDoomed(null)} />}
     </Screen>
   );

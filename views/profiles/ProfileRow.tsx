@@ -7,12 +7,15 @@ import { formatPoints, profileLine } from "../../utils/statLines";
 
 interface ProfileRowProps {
   profile: Profile;
+  /** Whom it leads or is led by. */
+  note?: string;
   onOpen: (profile: Profile) => void;
   onDelete: (profile: Profile) => void;
 }
 
 export const ProfileRow = memo(function ProfileRow({
   profile,
+  note,
   onOpen,
   onDelete,
 }: ProfileRowProps): ReactNode {
@@ -23,6 +26,7 @@ export const ProfileRow = memo(function ProfileRow({
         <ListRow
           title={profile.name}
           subtitle={profileLine(profile)}
+          note={note}
           onPress={() => swiping || onOpen(profile)}
           onDelete={askToDelete}
         >

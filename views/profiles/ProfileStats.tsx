@@ -4,79 +4,85 @@ import { Group, Section } from "../../components/Group";
 import { StatRow } from "../../components/Rows";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
-import { type Attacker, type Defender, type Profile, isAttacker } from "../../models/profile";
-import type { Weapon } from "../../models/weapon";
+import { NO_SAVE } from "../../models/limits";
+import {
+  type Attacker,
+  type Defender,
+  type Group as Line,
+  type Profile,
+  isAttacker,
+} from "../../models/profile";
 import { MISSING } from "../../utils/format";
-import { ruleTitle } from "../../utils/ruleWording";
-import { DEFENCES, formatPoints, formatRoll, ruleTitles, weaponLine } from "../../utils/statLines";
+import { DEFENCES, formatPoints, ruleTitles } from "../../utils/statLines";
+import { type Stat, StatStrip } from "./StatStrip";
 
-const listed = (labels: string[]): string => labels.join(", ") || MISSING;
+const roll = (value: number | null, suffix = "+"): string =>
+  value === null || value >= NO_SAVE ? MISSING : `${value}${suffix}`;
 
-function defenderRows(defender: Defender): string[][] {
-  const defences = DEFENCES.filter((rule) => defender[rule]).map((rule) => ruleTitle({ rule }));
+function attackStats({ models, toughness, damagedAt }: Attacker): Stat[] {
+  const damaged: Stat[] = damagedAt === null ? [] : [["Damaged at", `${damagedAt} W`]];
+  return [["Models", models], ["Toughness", toughness], ...damaged];
+}
+
+function defenceStats(line: Defender | Line): Stat[] {
   return [
-    ["Wounds per model", `${defender.woundsPerModel}`],
-    ["Save", formatRoll(defender.save)],
-    ["Invulnerable save", formatRoll(defender.invuln, "++")],
-    ["Feel No Pain", formatRoll(defender.fnp)],
-    ["Rules", listed(defences)],
-    ["Keywords", listed(defender.keywords)],
+    ["Models", line.models],
+    ["T", line.toughness],
+    ["Sv", roll(line.save)],
+    ["Inv", roll(line.invuln, "++")],
+    ["W", line.woundsPerModel],
+    ["FNP", roll(line.fnp)],
   ];
 }
 
-function WeaponStats({ weapon }: { weapon: Weapon }): ReactNode {
-  const rules = ruleTitles(weapon.rules);
-  const kind = weapon.kind === "melee" ? "Melee" : "Ranged";
-  const count = weapon.count === null ? "one per model" : `${weapon.count} in the unit`;
+function StatLine({ title, stats }: { title?: string; stats: Stat[] }): ReactNode {
   return (
     <View accessible style={layout.padded}>
-      <Text size="large" bold>
-        {weapon.name}
-      </Text>
-      <Text>{weaponLine(weapon)}</Text>
-      {rules.length > 0 && <Text tone="accentText">{rules.join(", ")}</Text>}
-      <Text size="caption" tone="muted">
-        {`${kind} · ${count}${weapon.enabled ? "" : " · switched off"}`}
-      </Text>
+      {title && <Text bold>{title}</Text>}
+      <StatStrip stats={stats} />
     </View>
   );
 }
 
-function Armament({ attacker }: { attacker: Attacker }): ReactNode {
+export function StatLines({ profile }: { profile: Profile }): ReactNode {
+  if (isAttacker(profile)) {
+    return (
+      <Group>
+        <StatLine stats={attackStats(profile)} />
+      </Group>
+    );
+  }
+  const { name, groups, keywords } = profile;
+  const rules = ruleTitles(Object.fromEntries(DEFENCES.map((key) => [key, profile[key]])));
   return (
-    <>
-      <Section title="Weapons">
-        <Group>
-          {attacker.weapons.map((weapon) => (
-            <WeaponStats key={weapon.id} weapon={weapon} />
-          ))}
-        </Group>
-      </Section>
-      {attacker.notes !== "" && (
-        <Section title="Notes">
-          <Text selectable>{attacker.notes}</Text>
-        </Section>
-      )}
-    </>
+    <Group>
+      <StatLine title={groups.length > 0 ? name : undefined} stats={defenceStats(profile)} />
+      {groups.map((line, at) => (
+        <StatLine
+          key={at}
+          title={line.character ? `${line.name} · Character` : line.name}
+          stats={defenceStats(line)}
+        />
+      ))}
+      {rules.length > 0 && <StatRow label="Rules" value={rules.join(", ")} />}
+      <StatRow label="Keywords" value={keywords.join(", ") || MISSING} />
+    </Group>
   );
 }
 
-export function ProfileStats({ profile }: { profile: Profile }): ReactNode {
-  const rows = [
-    ["Models", `${profile.models}`],
-    ["Toughness", `${profile.toughness}`],
-    ...(isAttacker(profile) ? [] : defenderRows(profile)),
-    ["Points", formatPoints(profile.points) || MISSING],
-    ["Tags", listed(profile.tags)],
-  ];
+export function ProfileDetails({ profile }: { profile: Profile }): ReactNode {
   return (
     <>
       <Group>
-        {rows.map(([label, value]) => (
-          <StatRow key={label} label={label} value={value} />
-        ))}
+        {profile.army !== null && <StatRow label="Army" value={profile.army} />}
+        <StatRow label="Points" value={formatPoints(profile.points) || MISSING} />
+        <StatRow label="Tags" value={profile.tags.join(", ") || MISSING} />
       </Group>
-      {isAttacker(profile) && <Armament attacker={profile} />}
+      {isAttacker(profile) && profile.notes !== "" && (
+        <Section title="Notes">
+          <Text selectable>{profile.notes}</Text>
+        </Section>
+      )}
     </>
   );
 }

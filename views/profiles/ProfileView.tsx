@@ -4,15 +4,18 @@ import { Button } from "../../components/Button";
 import { Header } from "../../components/Header";
 import { Page, Screen } from "../../components/Page";
 import { layout } from "../../components/theme";
-import { kindOf } from "../../models/profile";
+import { isAttacker, kindOf } from "../../models/profile";
 import { succeeded } from "../../state/notice";
 import { duplicateProfile } from "../../state/profiles";
 import { selectProfile } from "../../state/selectors";
 import { chosen } from "../../state/simulation";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { EDITOR_OF, type ViewProps } from "../routes";
+import { AbilityList } from "./AbilityList";
 import { DeleteDialog } from "./DeleteDialog";
-import { ProfileStats } from "./ProfileStats";
+import { ProfileDetails, StatLines } from "./ProfileStats";
+import { UnitLinks } from "./UnitLinks";
+import { WeaponList } from "./WeaponList";
 
 export function ProfileView({ route, navigation }: ViewProps<"Profile">): ReactNode {
   const { id } = route.params;
@@ -40,15 +43,28 @@ export function ProfileView({ route, navigation }: ViewProps<"Profile">): ReactN
   return (
     <Screen
       header={<Header title={profile.name} onBack={navigation.goBack} />}
-      footer={<Button kind="primary" icon="Dices" label={`Load as ${kind}`} onPress={load} />}
-    >
-      <Page>
+      footer={
         <View style={layout.wrap}>
-          <Button grow label="Edit" onPress={() => navigation.navigate(EDITOR_OF[kind], { id })} />
+          <Button
+            icon="Pencil"
+            label="Edit"
+            onPress={() => navigation.navigate(EDITOR_OF[kind], { id })}
+          />
+          <Button grow kind="primary" icon="Dices" label={`Load as ${kind}`} onPress={load} />
+        </View>
+      }
+    >
+      {/* The key starts a copy or the other role at its top. */}
+      <Page key={id}>
+        <StatLines profile={profile} />
+        {isAttacker(profile) && <WeaponList attacker={profile} />}
+        <AbilityList profile={profile} />
+        <UnitLinks profile={profile} onShow={(shown) => navigation.setParams({ id: shown })} />
+        <ProfileDetails profile={profile} />
+        <View style={layout.wrap}>
           <Button grow label="Duplicate" onPress={duplicate} />
           <Button grow kind="danger" label="Delete" onPress={() => setDeleting(true)} />
         </View>
-        <ProfileStats profile={profile} />
       </Page>
       {deleting && <DeleteDialog profile={profile} onClose={() => setDeleting(false)} />}
     </Screen>

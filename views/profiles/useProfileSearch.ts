@@ -1,4 +1,5 @@
 import { useMemo, useState } from "react";
+import { unitsOf } from "../../models/army";
 import type { Kind } from "../../models/profile";
 import { profilesOf } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
@@ -8,11 +9,12 @@ export const NO_MATCH = "Nothing matches. Try another search or tag.";
 
 export function useProfileSearch(kind: Kind, tag: string | null) {
   const all = useAppSelector((state) => profilesOf(state.library, kind));
+  const hasArmies = useAppSelector((state) => unitsOf(state.library).armies.length > 0);
   const [query, setQuery] = useState("");
   const found = useMemo(() => findProfiles(all, query, tag), [all, query, tag]);
   const field = {
     label: `Search ${kind}s`,
-    placeholder: "Name or tag",
+    placeholder: hasArmies ? "Name, army or tag" : "Name or tag",
     value: query,
     onChangeText: setQuery,
   };

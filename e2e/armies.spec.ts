@@ -1,0 +1,98 @@
+import { expect } from "@playwright/test";
+import { audit } from "../testing/audit";
+import { jsonFile, test } from "../testing/browser";
+
+async function open(app, name) {
+  await app.field("Search attackers").fill(name);
+  await app.tap(new RegExp(`^${name}`));
+}
+
+test("a leader is attached in two taps, and both lists say so", async ({ app, page }) => {
+  await app.addSamples();
+  await open(app, "Champion");
+  await app.tap(/^Leads Veteran gunners/);
+  await app.tap(/^Rifle squad/);
+  await expect(app.button(/^Leads Rifle squad/)).toBeVisible();
+  await page.reload();
+  await app.tab("Defenders");
+  await app.field("Search defenders").fill("frontier rifle");
+  await expect(app.button(/^Rifle squad.*Led by Champion/)).toBeVisible();
+});
+
+test("an ability is copied to the whole army, and Undo takes it back", async ({ app }) => {
+  await app.addSamples();
+  await open(app, "Champion");
+  await app.tap(/^Fire discipline/);
+  await app.tap("Copy to the whole army");
+  await app.tap("Undo");
+  await app.tap("Copy to the whole army");
+  await expect(app.text(/^Copied to \d+ attackers/)).toBeVisible();
+  await app.tap("Back");
+  await open(app, "Lancers");
+  await expect(app.role("switch", "Fire discipline")).toBeChecked();
+});
+
+test("an army is exported alone, deleted whole and imported again", async ({ app, page }) => {
+  await app.addSamples();
+  await app.tap("Options for Ashen Host");
+  const download = page.waitForEvent("download");
+  await app.tap("Export army");
+  const file = await (await download).path();
+  await app.tap("Delete army");
+  await app.tap(/^Delete \d+ units/);
+  await expect(app.button("Options for Ashen Host")).toHaveCount(0);
+  await app.tap("Import");
+  await app.pickFile(file);
+  await expect(app.stat("Duplicates")).toHaveText("0");
+  await app.tap("Confirm import");
+  await app.tap("Done");
+  await expect(app.button("Options for Ashen Host")).toBeVisible();
+});
+
+test("deleting both roles frees their leader", async ({ app }) => {
+  await app.addSamples();
+  await open(app, "Veteran gunners");
+  await app.tap(/^Its defence/);
+  await expect(app.button("Load as defender")).toBeVisible();
+  await app.tap("Delete");
+  await app.tap("Delete both");
+  await expect(app.text(/^Nothing matches/)).toBeVisible();
+  await open(app, "Champion");
+  await expect(app.button(/^Leads…/)).toBeVisible();
+});
+
+test("without armies a list has no headings", async ({ app, page }) => {
+  const wall = { name: "Wall", models: 1, toughness: 9, save: 2, woundsPerModel: 9 };
+  await app.import(jsonFile({ defenders: [wall] }));
+  await app.tab("Defenders");
+  await expect(app.button(/^Wall/)).toBeVisible();
+  await expect(page.getByText("No army")).toHaveCount(0);
+  await app.tap(/^Wall/);
+  await expect(app.button("Add its weapons")).toBeVisible();
+});
+
+test.describe("320 wide", () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test("army screens pass the audit, and Undo leaves a sheet's Close free", async ({
+    app,
+    page,
+  }) => {
+    await app.addSamples();
+    await app.tap("Options for Ashen Host");
+    await audit(page, "army options");
+    await app.closeSheet();
+    await open(app, "Champion");
+    await app.tap(/^Fire discipline/);
+    await audit(page, "view page");
+    await app.tap(/^Leads Veteran gunners/);
+    await audit(page, "leads");
+    await app.tap("Detach from Veteran gunners");
+    await app.sheetClosed();
+    await app.tap(/^Leads…/);
+    const banner = await app.button("Undo").locator("..").boundingBox();
+    expect(banner.x + banner.width).toBeLessThanOrEqual(
+      (await app.button("Close").boundingBox()).x,
+    );
+  });
+});

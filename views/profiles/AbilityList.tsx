@@ -1,0 +1,91 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Chip } from "../../components/Chip";
+import { Group, Section } from "../../components/Group";
+import { ListRow } from "../../components/Rows";
+import { Text } from "../../components/Text";
+import { SPACE, layout } from "../../components/theme";
+import { isCounted } from "../../models/ability";
+import { type Profile, kindOf } from "../../models/profile";
+import { copyAbility, switchAbility } from "../../state/armies";
+import { useAppDispatch } from "../../state/store";
+import { describeAbility } from "../../utils/abilityWording";
+import { EDITOR_OF, useAppNavigation } from "../routes";
+
+function AbilityRow({ profile, index }: { profile: Profile; index: number }): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const [open, setOpen] = useState(false);
+  const { id, army } = profile;
+  const kind = kindOf(profile);
+  const ability = profile.abilities[index];
+  const { name, enabled, text } = ability;
+  const counts = isCounted(ability);
+  const edit = (): void => navigation.navigate(EDITOR_OF[kind], { id, ability: index });
+
+  const control = counts ? (
+    <Chip
+      label={enabled ? "On" : "Off"}
+      spokenLabel={name}
+      on={enabled}
+      onPress={() => void dispatch(switchAbility(id, index))}
+      style={[styles.control, styles.switch]}
+    />
+  ) : (
+    <Chip
+      icon="Plus"
+      label="Count"
+      spokenLabel={`Count ${name}`}
+      onPress={edit}
+      style={styles.control}
+    />
+  );
+  return (
+    <View>
+      <ListRow
+        title={name}
+        subtitle={describeAbility(ability)}
+        subtitleLines={8}
+        leading={open ? "ChevronUp" : "ChevronDown"}
+        expanded={open}
+        onPress={() => setOpen(!open)}
+        actions={control}
+      />
+      {open && (
+        <View style={[layout.padded, styles.unfolded]}>
+          {text !== "" && <Text selectable>{text}</Text>}
+          <View style={layout.wrap}>
+            <Chip icon="Pencil" label="Edit effects" onPress={edit} />
+            {counts && army !== null && (
+              <Chip
+                icon="Plus"
+                label="Copy to the whole army"
+                onPress={() => void dispatch(copyAbility(ability, army, kind))}
+              />
+            )}
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function AbilityList({ profile }: { profile: Profile }): ReactNode {
+  if (profile.abilities.length === 0) return null;
+  return (
+    <Section title="Abilities">
+      <Group>
+        {profile.abilities.map(({ name }, index) => (
+          <AbilityRow key={`${index} ${name}`} profile={profile} index={index} />
+        ))}
+      </Group>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { marginRight: SPACE.sm },
+  // The same width on and off, so that the text beside it stays in place.
+  switch: { minWidth: 66 },
+  unfolded: { paddingTop: 0 },
+});

@@ -1,0 +1,70 @@
+import { type ReactNode, useState } from "react";
+import { Button } from "../../components/Button";
+import { Page } from "../../components/Page";
+import { Sheet, type SheetControl } from "../../components/Sheet";
+import { TextField } from "../../components/TextField";
+import { type Army, armyKey, unitsOf } from "../../models/army";
+import { Refusal, requiredText } from "../../models/fields";
+import { LIMITS } from "../../models/limits";
+import { deleteArmy, renameArmy } from "../../state/armies";
+import { exportArmy } from "../../state/data";
+import { useAppDispatch, useAppSelector } from "../../state/store";
+import { counted } from "../../utils/format";
+import { ConfirmedButton } from "../data/ConfirmedButton";
+
+const readName = requiredText(LIMITS.nameLength, "Enter a name");
+
+function ArmyOptions({ army, onDone }: { army: Army; onDone: () => void }): ReactNode {
+  const dispatch = useAppDispatch();
+  const armies = useAppSelector((state) => unitsOf(state.library).armies);
+  const [typed, setTyped] = useState(army.name);
+  const [error, setError] = useState<string>();
+
+  const rename = async (): Promise<void> => {
+    const name = readName(typed);
+    if (name instanceof Refusal) return setError(name.message);
+    const key = armyKey(name);
+    if (key !== armyKey(army.name) && armies.some((other) => armyKey(other.name) === key)) {
+      return setError("Another army has this name");
+    }
+    if (await dispatch(renameArmy(army.name, name))) onDone();
+  };
+  const remove = (): void => {
+    onDone();
+    void dispatch(deleteArmy(army.name));
+  };
+
+  return (
+    <Page>
+      <TextField
+        label="Army name"
+        value={typed}
+        error={error}
+        enterKeyHint="done"
+        onSubmitEditing={() => void rename()}
+        onChangeText={(text) => {
+          setTyped(text);
+          setError(undefined);
+        }}
+      />
+      <Button kind="primary" label="Rename" disabled={typed === army.name} onPress={rename} />
+      <Button icon="Share" label="Export army" onPress={() => dispatch(exportArmy(army))} />
+      <ConfirmedButton
+        kind="danger"
+        icon="Trash"
+        label="Delete army"
+        message={`${army.name} and its ${counted(army.parts.length, "unit")} will leave Attackers, Defenders, the simulation and the game. This can’t be undone.`}
+        confirmLabel={`Delete ${counted(army.parts.length, "unit")}`}
+        onConfirm={remove}
+      />
+    </Page>
+  );
+}
+
+export function ArmySheet({ army, ...control }: SheetControl & { army?: Army }): ReactNode {
+  return (
+    <Sheet title={army?.name ?? ""} height={370} {...control}>
+      {army && <ArmyOptions key={army.name} army={army} onDone={control.onClose} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { type ReactNode, useState } from "react";
+import { Group } from "../../components/Group";
+import { ListRow } from "../../components/Rows";
+import { Sheet } from "../../components/Sheet";
+import { unitsOf } from "../../models/army";
+import { type Profile, isAttacker } from "../../models/profile";
+import { selectAttachmentNotes, selectOtherRole } from "../../state/selectors";
+import { useAppSelector } from "../../state/store";
+import { profileLine } from "../../utils/statLines";
+import { EDITOR_OF, useAppNavigation } from "../routes";
+import { HostPicker } from "./HostPicker";
+
+interface UnitLinksProps {
+  profile: Profile;
+  onShow: (id: string) => void;
+}
+
+/** The unit's other role, and whom it leads. */
+export function UnitLinks({ profile, onShow }: UnitLinksProps): ReactNode {
+  const navigation = useAppNavigation();
+  const other = useAppSelector((state) => selectOtherRole(state, profile));
+  const note = useAppSelector((state) => selectAttachmentNotes(state).get(profile.id));
+  const leads = useAppSelector((state) => !!note && !!unitsOf(state.library).hostOf(profile.id));
+  const [picking, setPicking] = useState(false);
+  const close = (): void => setPicking(false);
+  const [kind, role, icon] = isAttacker(profile)
+    ? (["defender", "defence", "Shield"] as const)
+    : (["attacker", "weapons", "Swords"] as const);
+  return (
+    <>
+      <Group>
+        <ListRow
+          leading={icon}
+          title={other ? `Its ${role}` : `Add its ${role}`}
+          subtitle={other && profileLine(other)}
+          trailing={other ? "ChevronRight" : "Plus"}
+          onPress={() =>
+            other
+              ? onShow(other.id)
+              : navigation.navigate(EDITOR_OF[kind], { otherRoleOf: profile.id })
+          }
+        />
+        <ListRow
+          leading="Link"
+          title={leads && note ? note : "Leads…"}
+          subtitle={leads ? "Change or detach" : (note ?? "Attach it to a unit")}
+          trailing="ChevronRight"
+          onPress={() => setPicking(true)}
+        />
+      </Group>
+      <Sheet title={`${profile.name} leads…`} open={picking} onClose={close}>
+        <HostPicker leader={profile} onDone={close} />
+      </Sheet>
+    </>
+  );
+}

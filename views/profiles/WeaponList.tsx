@@ -1,0 +1,98 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Group, Section } from "../../components/Group";
+import { Text } from "../../components/Text";
+import { ACCENT, SPACE, layout } from "../../components/theme";
+import { nameKey } from "../../models/names";
+import type { Attacker } from "../../models/profile";
+import { WEAPON_KINDS, type Weapon } from "../../models/weapon";
+import { describeAgainst } from "../../utils/abilityWording";
+import { ruleTitles } from "../../utils/statLines";
+import { StatStrip } from "./StatStrip";
+
+/** Weapons that share a choice stand together, where the first of them is. */
+function inSets(weapons: readonly Weapon[]): Weapon[][] {
+  const sets = new Map<string, Weapon[]>();
+  for (const weapon of weapons) {
+    const key = weapon.choice === null ? weapon.id : nameKey(weapon.choice);
+    sets.set(key, [...(sets.get(key) ?? []), weapon]);
+  }
+  return [...sets.values()];
+}
+
+function WeaponStats({ weapon, models }: { weapon: Weapon; models: number }): ReactNode {
+  const { name, count, enabled, kind, skill, against } = weapon;
+  const rules = [...ruleTitles(weapon.rules), ...(against ? [describeAgainst(against)] : [])];
+  const tone = enabled ? "text" : "muted";
+  return (
+    <View accessible testID="weapon" style={layout.padded}>
+      <View style={layout.row}>
+        <Text size="large" bold tone={tone} style={layout.fill}>
+          {`${count ?? models}× ${name}`}
+        </Text>
+        {!enabled && (
+          <Text size="caption" bold tone="dangerText">
+            Switched off
+          </Text>
+        )}
+      </View>
+      <StatStrip
+        tone={tone}
+        stats={[
+          ["A", weapon.attacks],
+          [kind === "melee" ? "WS" : "BS", skill === null ? "Auto" : `${skill}+`],
+          ["S", weapon.strength],
+          ["AP", -weapon.ap || 0],
+          ["D", weapon.damage],
+        ]}
+      />
+      {rules.length > 0 && <Text tone={enabled ? "accentText" : "muted"}>{rules.join(", ")}</Text>}
+    </View>
+  );
+}
+
+export function WeaponList({ attacker }: { attacker: Attacker }): ReactNode {
+  return WEAPON_KINDS.map((kind) => {
+    const sets = inSets(attacker.weapons.filter((weapon) => weapon.kind === kind));
+    if (sets.length === 0) return null;
+    return (
+      <Section key={kind} title={kind === "melee" ? "Melee weapons" : "Ranged weapons"}>
+        <Group>
+          {sets.map((set) => (
+            <View key={set[0].id}>
+              {set.map((weapon, at) => (
+                <View key={weapon.id}>
+                  {set.length > 1 && (
+                    <Text
+                      size="caption"
+                      bold
+                      tone="accentText"
+                      style={[styles.either, at === 0 && styles.first]}
+                    >
+                      {at === 0 ? "Either" : "or"}
+                    </Text>
+                  )}
+                  <WeaponStats weapon={weapon} models={attacker.models} />
+                </View>
+              ))}
+              {set.length > 1 && <View style={styles.bracket} />}
+            </View>
+          ))}
+        </Group>
+      </Section>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  either: { paddingHorizontal: SPACE.md, marginBottom: -SPACE.sm },
+  first: { paddingTop: SPACE.md },
+  bracket: {
+    position: "absolute",
+    left: 0,
+    top: SPACE.md,
+    bottom: SPACE.md,
+    width: 3,
+    backgroundColor: ACCENT,
+  },
+});

@@ -1,0 +1,53 @@
+// Armies through the real screens, as iOS and as Android.
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { shareAsync } from "expo-sharing";
+import App from "../../App";
+import { sampleProfiles } from "../../models/samples";
+import { launch } from "../../testing/store";
+
+const tap = async (name, role = "button") => {
+  const control = await screen.findByRole(role, { name }, { timeout: 10_000 });
+  await act(async () => fireEvent.press(control));
+};
+const see = (text) => screen.findAllByText(text, {}, { timeout: 10_000 });
+const saved = async () => {
+  const { attackers, defenders } = (await launch()).getState().library;
+  return [...attackers, ...defenders];
+};
+const champions = async () => (await saved()).filter(({ name }) => name === "Champion");
+
+beforeEach(async () => {
+  await launch(sampleProfiles());
+  render(<App />);
+  fireEvent.changeText(await screen.findByLabelText("Search attackers"), "champion");
+});
+
+test("an army is exported and renamed from its heading", async () => {
+  await see("Leads Veteran gunners");
+  await tap("Options for Frontier Company");
+  await tap("Export army");
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  fireEvent.changeText(screen.getByLabelText("Army name"), " ashen host");
+  await tap("Rename");
+  await see("Another army has this name");
+  fireEvent.changeText(screen.getByLabelText("Army name"), " Border Watch ");
+  await tap("Rename");
+  expect(new Set((await saved()).map(({ army }) => army))).toEqual(
+    new Set(["Ashen Host", "Border Watch"]),
+  );
+});
+
+test("a leader is detached and put back, and one role outlives the other", async () => {
+  await tap(/^Champion/);
+  await tap(/Change or detach/);
+  await tap("Detach from Veteran gunners");
+  await see("Leads…");
+  await tap("Undo");
+  await see("Change or detach");
+  await tap("Fire discipline", "switch");
+  await see("Off");
+  await tap("Delete");
+  await see(/The defender of this name stays/);
+  await tap("Delete attacker");
+  expect(await champions()).toMatchObject([{ save: expect.any(Number), leads: "Veteran gunners" }]);
+});
