@@ -2,6 +2,7 @@ import { unitsOf } from "../models/army";
 import { makeDefender } from "../testing/profiles";
 import { attachmentNotes, groupByArmy, isHeading } from "./armyLists";
 import { findProfiles } from "./search";
+import { profileLine } from "./statLines";
 
 const defenders = [
   { name: "Captain", army: "West", leads: "Squad" },
@@ -31,4 +32,9 @@ test("only the leader's own army's squad is led", () => {
     0: "Leads Squad",
     3: "Led by Captain",
   });
+});
+
+test("a row counts the models of every stat line", () => {
+  const mixed = { ...makeDefender({ models: 6 }), groups: [{ models: 4 }] };
+  expect(profileLine(mixed)).toMatch(/^10 models · .* · 2 stat lines$/);
 });

@@ -36,10 +36,13 @@ export function defenderLine(defender: Defender): string {
 }
 
 export function profileLine(profile: Profile): string {
-  const rest = isAttacker(profile)
-    ? counted(profile.weapons.length, "weapon")
-    : defenderLine(profile);
-  return `${counted(profile.models, "model")} · ${rest}`;
+  if (isAttacker(profile)) {
+    return `${counted(profile.models, "model")} · ${counted(profile.weapons.length, "weapon")}`;
+  }
+  const { groups } = profile;
+  const models = groups.reduce((sum, group) => sum + group.models, profile.models);
+  const mixed = groups.length > 0 ? ` · ${groups.length + 1} stat lines` : "";
+  return `${counted(models, "model")} · ${defenderLine(profile)}${mixed}`;
 }
 
 export function formatPoints(points: number | null): string {

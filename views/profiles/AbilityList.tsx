@@ -4,7 +4,7 @@ import { Chip } from "../../components/Chip";
 import { Group, Section } from "../../components/Group";
 import { ListRow } from "../../components/Rows";
 import { Text } from "../../components/Text";
-import { SPACE, layout } from "../../components/theme";
+import { SPACE, layout, useTheme } from "../../components/theme";
 import { isCounted } from "../../models/ability";
 import { type Profile, kindOf } from "../../models/profile";
 import { copyAbility, switchAbility } from "../../state/armies";
@@ -21,6 +21,8 @@ function AbilityRow({ profile, index }: { profile: Profile; index: number }): Re
   const ability = profile.abilities[index];
   const { name, enabled, text } = ability;
   const counts = isCounted(ability);
+  // A chip that is off has the colour of the group that it lies on.
+  const outline = { borderColor: useTheme().line };
   const edit = (): void => navigation.navigate(EDITOR_OF[kind], { id, ability: index });
 
   const control = counts ? (
@@ -29,7 +31,7 @@ function AbilityRow({ profile, index }: { profile: Profile; index: number }): Re
       spokenLabel={name}
       on={enabled}
       onPress={() => void dispatch(switchAbility(id, index))}
-      style={[styles.control, styles.switch]}
+      style={[styles.control, styles.switch, !enabled && outline]}
     />
   ) : (
     <Chip
@@ -37,7 +39,7 @@ function AbilityRow({ profile, index }: { profile: Profile; index: number }): Re
       label="Count"
       spokenLabel={`Count ${name}`}
       onPress={edit}
-      style={styles.control}
+      style={[styles.control, outline]}
     />
   );
   return (
@@ -55,11 +57,12 @@ function AbilityRow({ profile, index }: { profile: Profile; index: number }): Re
         <View style={[layout.padded, styles.unfolded]}>
           {text !== "" && <Text selectable>{text}</Text>}
           <View style={layout.wrap}>
-            <Chip icon="Pencil" label="Edit effects" onPress={edit} />
+            <Chip icon="Pencil" label="Edit effects" style={outline} onPress={edit} />
             {counts && army !== null && (
               <Chip
                 icon="Plus"
                 label="Copy to the whole army"
+                style={outline}
                 onPress={() => void dispatch(copyAbility(ability, army, kind))}
               />
             )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, type Tone } from "../../components/Text";
+import { SPACE } from "../../components/theme";
 
 export type Stat = readonly [label: string, value: string | number];
 
@@ -24,5 +25,5 @@ export function StatStrip({ stats, tone }: { stats: readonly Stat[]; tone?: Tone
 
 const styles = StyleSheet.create({
   strip: { flexDirection: "row", flexWrap: "wrap" },
-  stat: { minWidth: "16.6%", flexGrow: 1, paddingRight: 2 },
+  stat: { minWidth: "15%", flexGrow: 1, paddingRight: SPACE.sm },
 });
