@@ -146,6 +146,7 @@ test("check 9: a name opens its View, and Load as attacker opens Simulate with i
   app,
 }) => {
   await app.addSamples();
+  await app.field("Search attackers").fill("Flame team");
   await app.tap(/^Flame team/);
   await expect(app.text("Auto Hits, Ignores Cover")).toBeVisible();
   await app.tap("Load as attacker");

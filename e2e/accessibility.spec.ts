@@ -16,6 +16,7 @@ for (const [colorScheme, width, height] of [
       await app.tap("Back");
       await app.addSamples();
       await audit(page, "list");
+      await app.field("Search attackers").fill("Battle tank");
       await app.tap(/^Battle tank/);
       await audit(page, "profile");
       await app.tap("Edit");

@@ -29,7 +29,7 @@ test("a damaged profile is set aside, and the rest opens", async ({ app, page })
   await app.addSamples();
   await damage(page, '"halfDamage":true', '"halfDamage":tr"e');
   await app.tap(/^Set aside as damaged: Great beast/);
-  await expect(app.button(/^Battle tank/)).toBeVisible();
+  await expect(app.button(/^Armoured infantry/)).toBeVisible();
   await app.tab("Settings");
   await app.tap("Discard 1 damaged profile");
   await app.tap("Discard");
@@ -47,5 +47,5 @@ test("a file that is no database can be deleted, and the app works again", async
   await app.tap("Delete everything");
   await app.addSamples();
   await page.reload();
-  await expect(app.button(/^Battle tank/)).toBeVisible();
+  await expect(app.button(/^Armoured infantry/)).toBeVisible();
 });

@@ -123,6 +123,7 @@ test("Undo leaves with the editor", async ({ app }) => {
 
 test("a double tap makes one copy", async ({ app, page }) => {
   await app.addSamples();
+  await app.field("Search attackers").fill("Champion");
   await app.tap(/^Champion/);
   await doubleTap(page, app.button("Duplicate"));
   await app.tap("Back");
@@ -131,6 +132,7 @@ test("a double tap makes one copy", async ({ app, page }) => {
 
 test("a double tap does not reach the tab bar that appears under it", async ({ app, page }) => {
   await app.addSamples();
+  await app.field("Search attackers").fill("Champion");
   await app.tap(/^Champion/);
   await doubleTap(page, app.button("Load as attacker"), -50);
   await expect(app.role("tab", "Simulate")).toHaveAttribute("aria-selected", "true");

@@ -161,7 +161,7 @@ test("a database that fails to open is explained, and can be tried again", async
   await see(/left as it was.*file is not a database/s);
   disk.beforeStatement = () => {};
   await tap("Try again");
-  await see("Battle tank");
+  await see("Armoured infantry");
 });
 
 test("the crash screen offers export and retry", async () => {
@@ -175,5 +175,5 @@ test("the crash screen offers export and retry", async () => {
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   fault.mockRestore();
   await tap("Try again");
-  await see("Battle tank");
+  await see("Armoured infantry");
 });

@@ -70,7 +70,7 @@ test("the crash screen can reset the settings and keep the profiles", async () =
   await tap("Reset game and settings");
   fault.mockRestore();
   await tap(/^Reset$/);
-  await see("Battle tank");
+  await see("Armoured infantry");
   expect((await launch()).getState().settings.defaultIterations).toBe(10_000);
 });
 
@@ -88,7 +88,7 @@ test("a search doesn't outlive Delete all data", async () => {
   await tab("Settings");
   await deleteAll();
   await tap("Add sample profiles");
-  await see("Battle tank");
+  await see("Armoured infantry");
 });
 
 describe("the banner", () => {
