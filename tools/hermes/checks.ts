@@ -1,17 +1,22 @@
 // sort-imports-ignore
 // The rule cases and an import, as a script for Hermes. run.ts bundles and starts it.
 import "./globals";
+import JSZip from "jszip";
 import { mulberry32, simulate, solve } from "../../engine";
 import clean from "../../fixtures/import/clean.json";
 import ruleCases from "../../fixtures/rule-cases.json";
+import { type Library, isAttacker } from "../../models/profile";
 import { toAttacker, toDefender } from "../../models/stamp";
 import { type Scenario, stamp } from "../../testing/profiles";
+import { suggestChoices } from "../../transfer/armies/choices";
+import { type ImportPlan, planImport } from "../../transfer/armies/plan";
 import { type Reading, readImport } from "../../transfer/read";
 import { writeExport } from "../../transfer/write";
 import { messageOf } from "../../utils/format";
 
 declare const print: (line: string) => void;
 declare const RELEASED_EXPORT: number[];
+declare const ROSTERS: { name: string; bytes: number[]; wanted: Reading }[];
 
 type Expected = Record<"meanDamage" | "meanSlain" | "wipeChance" | "sdDamage" | "sdSlain", number>;
 type RuleCase = Scenario & { name: string; expected: Expected[] };
@@ -66,11 +71,30 @@ async function checkImport(): Promise<void> {
   await checkReadsAs("An export", await writeExport(library), wanted);
 }
 
+async function checkRosters(): Promise<void> {
+  for (const { name, bytes, wanted } of ROSTERS) {
+    await checkReadsAs(name, Uint8Array.from(bytes), wanted);
+    const zip = new JSZip().file("list", Uint8Array.from(bytes));
+    await checkReadsAs(`${name}, zipped,`, await zip.generateAsync({ type: "uint8array" }), wanted);
+
+    const importInto = (library: Library): ImportPlan => {
+      const armies = suggestChoices(wanted, library);
+      return planImport(wanted, { armies, onDuplicate: "skip" }, library, stamp);
+    };
+    const { write } = importInto({ attackers: [], defenders: [] });
+    const defenders = write.filter((profile) => "save" in profile);
+    const [report] = importInto({ attackers: write.filter(isAttacker), defenders }).reports;
+    check(`${name}, imported again, gives: ${report}`, report.endsWith("nothing changed"));
+  }
+}
+
 async function main(): Promise<void> {
   (ruleCases as unknown as RuleCase[]).forEach(checkRuleCase);
   print(`${ruleCases.length} rule cases passed`);
   await checkImport();
   print("Import and export passed");
+  await checkRosters();
+  print(`${ROSTERS.length} rosters passed`);
   print("All passed on Hermes");
 }
 

@@ -77,8 +77,14 @@ function likestArmy(roster: Roster, library: Library) {
     .at(0);
 }
 
+function hasStockTitle({ name, defenders }: Roster): boolean {
+  const title = nameKey(splitNumber(name).stem);
+  const isFaction = defenders.some(({ keywords }) => keywords.map(nameKey).includes(title));
+  return isFaction || STOCK_TITLE.test(title);
+}
+
 function isPlainlySame(roster: Roster, army: string, share: number, library: Library): boolean {
-  if (!STOCK_TITLE.test(nameKey(splitNumber(roster.name).stem))) return share >= SAME_LIST;
+  if (!hasStockTitle(roster)) return share >= SAME_LIST;
   // An opponent with the same faction has this title too, and many of the same units.
   const { added, changed, gone } = updateOf(named(roster, army), library);
   return added.length + changed.length + gone.length === 0;

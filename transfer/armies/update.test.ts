@@ -70,6 +70,13 @@ describe("which army a roster becomes", () => {
     expect(choice).toMatchObject({ name, updates, likeArmy: expect.any(String) });
   });
 
+  test("a faction's name is no sign of the same list", () => {
+    const list = roster("Raiders", plain("ABCE"));
+    list.defenders[0].keywords = ["RAIDERS"];
+    const library = imported(EMPTY, roster("Raiders", plain("ABCD")));
+    expect(suggestChoices(fileOf(list), library)[0].updates).toBe(false);
+  });
+
   test("namesakes in one ZIP are numbered, and each finds its own army again", () => {
     const file = fileOf(roster("New Roster", plain("AB")), roster("New Roster", plain("XY")));
     const armies = suggestChoices(file, EMPTY);

@@ -51,7 +51,11 @@ export function ImportView({ navigation }: ViewProps<"Import">): ReactNode {
   return (
     <Screen header={<Header title="Import" onBack={navigation.goBack} />} footer={footer}>
       {isPreview ? (
-        <ImportPreview {...step} onChoose={(onDuplicate) => change({ onDuplicate })}>
+        <ImportPreview
+          key={step.pick}
+          {...step}
+          onChoose={(onDuplicate) => change({ onDuplicate })}
+        >
           <RosterPreviews file={step.file} choices={step} errors={errors} onChange={change} />
         </ImportPreview>
       ) : (

@@ -11,6 +11,8 @@ import type { RosterChoices } from "./RosterPreviews";
 
 export interface Preview extends RosterChoices {
   name: "preview";
+  /** Counts the files picked, so that each preview starts at its top. */
+  pick: number;
   file: PickedImport;
   matches: Matches;
   onDuplicate: OnDuplicate;
@@ -43,6 +45,7 @@ export function useImport() {
   const library = useAppSelector((state) => state.library);
   const [step, setStep] = useState<Step>(START);
   const [busy, setBusy] = useState<{ label: string; share: number } | null>(null);
+  const picks = useRef(0);
   const hasLeft = useRef(false);
   useEffect(() => {
     hasLeft.current = false;
@@ -55,6 +58,7 @@ export function useImport() {
       if (!file) return;
       setStep({
         name: "preview",
+        pick: ++picks.current,
         file,
         matches: findMatches(file, library),
         onDuplicate: "skip",
