@@ -25,7 +25,7 @@ test("the reader is loaded only when a roster is met", async () => {
   await jest.isolateModulesAsync(async () => {
     const loaded = jest.fn(() => jest.requireActual("fast-xml-parser"));
     jest.doMock("fast-xml-parser", loaded);
-    const fresh = require("./read");
+    const fresh = jest.requireActual("./read");
     await fresh.readImport(clean);
     expect(loaded).not.toHaveBeenCalled();
     await fresh.readImport(list("A"));
