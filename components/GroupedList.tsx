@@ -45,7 +45,11 @@ function Cell({ index, onLayout, ...rest }: ViewProps & { index: number }): Reac
 export function GroupedList<T>(props: GroupedListProps<T>): ReactNode {
   const { items, renderRow, isHeading, emptyText, header, scrollKey } = props;
   const list = useRef<FlashListRef<T>>(null);
-  const typeOf = useCallback((item: T) => (isHeading?.(item) ? "heading" : "row"), [isHeading]);
+  // FlashList also asks about rows that have just left the list, and then has no item to give.
+  const typeOf = useCallback(
+    (item?: T) => (item !== undefined && isHeading?.(item) ? "heading" : "row"),
+    [isHeading],
+  );
   const renderItem = useCallback<ListRenderItem<T>>(
     ({ item, index }) => {
       if (isHeading?.(item)) return <>{renderRow(item, index)}</>;
