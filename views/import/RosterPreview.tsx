@@ -57,7 +57,7 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
         <Group>
           <ListRow
             title="Add as a new army"
-            subtitle={`${offered} stays as it is`}
+            subtitle="Your other armies stay as they are."
             checked={!choice.updates}
             onPress={() => storedArmy(library, choice.name) !== null && onKeepBoth()}
           />
@@ -69,10 +69,10 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
           />
         </Group>
       )}
-      {children}
       {update.gone.length > 0 && (
         <Warning text={`Gone from the list, and will be deleted: ${update.gone.join(", ")}`} />
       )}
+      {children}
       {roster.invalid.length > 0 && (
         <Group>
           {roster.invalid.map((unit, index) => (
