@@ -36,8 +36,8 @@ function* sampleEndings(matchups: Matchup[], samples: boolean): Task<Ending[]> {
     endings.push({
       target: matchup.scene.target,
       exact: false,
-      states: [...after.counts.keys()],
-      chances: [...after.counts.values()].map((count) => count / ESTIMATE_ITERATIONS),
+      states: after.states,
+      chances: after.states.map((state) => after.counts[state] / ESTIMATE_ITERATIONS),
       dice: before ? sumOfDice([before.dice, dice]) : dice,
       mostLost: after.mostLost,
     });

@@ -1,6 +1,5 @@
 // Every result is built here, from the target's changes of state and the attackers' dice.
 import { ROUNDING, meanOf, zeros } from "./chances";
-import type { Board } from "./exact/board";
 import type { Matchup } from "./matchup";
 import { modelsAliveAt, woundsLeftIn, woundsLostAt } from "./states";
 import { type Tally, addStages, noStages } from "./tally";
@@ -69,20 +68,24 @@ export function addLoss(losses: Losses, from: number, to: number, weight: number
   if (lines) addLineLosses(losses, lines, from, to, weight);
 }
 
-/** The losses from the first state to those on a board, whose chances it takes over. */
-export function lossesOn(target: Target, { chances, low, high }: Board): Losses {
-  if (target.lines.length > 1) {
-    const losses = noLosses(target, 0);
-    for (let state = low; state <= high; state++)
-      if (chances[state] > 0) addLoss(losses, 0, state, chances[state]);
-    return losses;
+/** Adds the moves from one state, with `weights` by how far each moves it. */
+export function addLosses(losses: Losses, from: number, weights: Chances, count: number): void {
+  const { target, damage, slain } = losses;
+  if (losses.lines) {
+    for (let step = 0; step < count; step++)
+      if (weights[step] > 0) addLoss(losses, from, from + step, weights[step]);
+    return;
   }
   const { aliveAt, pool } = target;
-  const models = aliveAt[0];
-  const slain = zeros(models - aliveAt[high] + 1);
-  for (let state = low; state <= high; state++) slain[models - aliveAt[state]] += chances[state];
-  const damage = high === pool ? chances : chances.slice(0, high + 1);
-  return { target, damage, slain, wipes: pool > 0 ? chances[pool] : 0, lines: null };
+  const alive = aliveAt[from];
+  while (damage.length < count) damage.push(0);
+  while (slain.length <= alive - aliveAt[from + count - 1]) slain.push(0);
+  for (let step = 0; step < count; step++) {
+    const weight = weights[step];
+    damage[step] += weight;
+    slain[alive - aliveAt[from + step]] += weight;
+  }
+  if (count > 1 && from + count > pool) losses.wipes += weights[count - 1];
 }
 
 /** The dice of one or more attackers, as means. */

@@ -38,6 +38,7 @@ export function sharePool(
     const cpSaveReroll = place++ === rerollPlace;
     const matchup = matchupOf(armament, { ...armament.scene.situation, ...spent, cpSaveReroll });
     for (const { source } of matchup.mortals) if (source !== "ability") spent[source] = false;
+    if (matchup.attackReroll) spent.cpAttackReroll = null;
     return matchup;
   };
 }

@@ -1,9 +1,10 @@
 // One attacker's turn in every iteration at once. Iterations in the same state are alike, so the
 // unit is held as a crowd: the number of iterations in each state.
-import { boardAt } from "./exact/board";
+import { zeros } from "./chances";
+import { MOST_STATES, boardAt } from "./exact/board";
 import { startKey, stepExactly } from "./exact/step";
 import { WORK_LIMIT, workDone } from "./exact/work";
-import { type Dice, type Losses, addLoss, diceOf, noLosses, sumOfDice } from "./figures";
+import { type Dice, type Losses, addLoss, addLosses, diceOf, noLosses, sumOfDice } from "./figures";
 import { type Matchup, mostLost } from "./matchup";
 import { drawCounts } from "./random";
 import { sampleAttack } from "./sampler";
@@ -16,7 +17,9 @@ const ROUND_WORK_LIMIT = 8 * WORK_LIMIT;
 
 export interface Crowd {
   iterations: number;
-  counts: Map<number, number>;
+  /** The states that hold any, lowest first, and their counts by state. */
+  states: number[];
+  counts: number[];
   /** No iteration could have lost more wounds than this. */
   mostLost: number;
 }
@@ -36,7 +39,13 @@ interface Solved {
 }
 
 export function freshCrowd(iterations: number): Crowd {
-  return { iterations, counts: new Map<number, number>().set(0, iterations), mostLost: 0 };
+  return { iterations, states: [0], counts: [iterations], mostLost: 0 };
+}
+
+function join({ states, counts }: Crowd, state: number, count: number): void {
+  const already = counts[state] ?? 0;
+  if (already === 0) states.push(state);
+  counts[state] = already + count;
 }
 
 function solveFrom(matchup: Matchup, state: number): Solved | null {
@@ -60,33 +69,32 @@ export function* playRound(
   const { iterations } = before;
   const after: Crowd = {
     iterations,
-    counts: new Map(),
+    states: [],
+    counts: zeros(Math.min(target.size, MOST_STATES)),
     mostLost: mostLost(matchup, before.mostLost),
   };
   const losses = noLosses(target, before.mostLost === 0 ? after.mostLost : 0);
   const tally = noTally(matchup);
-  const solved = new Map<number, Solved>();
+  const solved: Solved[] = [];
   let workLeft = samples ? 0 : ROUND_WORK_LIMIT;
   let removed = 0;
-  const move = (from: number, to: number, count: number): void => {
-    addLoss(losses, from, to, count);
-    after.counts.set(to, (after.counts.get(to) ?? 0) + count);
-  };
 
   // Upwards, so that chances solved for one state have room enough for later ones with its key.
-  for (const state of Array.from(before.counts.keys()).sort((a, b) => a - b)) {
-    const count = before.counts.get(state) ?? 0;
+  for (let at = 0; at < before.states.length; at++) {
+    const state = before.states[at];
+    const count = before.counts[state];
     const key = startKey(matchup, state);
-    let known = solved.get(key) ?? null;
+    let known: Solved | null = solved[key] ?? null;
     if (!known && workLeft > 0) {
       known = solveFrom(matchup, state);
       workLeft = known ? workLeft - workDone() : 0;
-      if (known) solved.set(key, known);
+      if (known) solved[key] = known;
     }
     if (known) {
       const counts = drawCounts(known.chances, count, target.size - 1 - state, rng);
+      addLosses(losses, state, counts, counts.length);
       for (let step = 0; step < counts.length; step++)
-        if (counts[step] > 0) move(state, state + step, counts[step]);
+        if (counts[step] > 0) join(after, state + step, counts[step]);
       addTally(tally, known.tally, count / iterations);
       removed += count * meanWoundsLost(target, known.chances, state);
       yield (share * count) / iterations;
@@ -95,12 +103,14 @@ export function* playRound(
     const sampled = noTally(matchup);
     for (let left = count; left > 0; left--) {
       const end = sampleAttack(matchup, state, sampled, rng);
-      move(state, end, 1);
+      addLoss(losses, state, end, 1);
+      join(after, end, 1);
       removed += woundsLostAt(target, end) - woundsLostAt(target, state);
       yield share / iterations;
     }
     addTally(tally, sampled, 1 / iterations);
   }
+  if (before.states.length > 1 || workLeft <= 0) after.states.sort((a, b) => a - b);
   return { after, losses, dice: diceOf(matchup, tally), removed: removed / iterations };
 }
 
@@ -111,7 +121,7 @@ export function joinRounds(rounds: Round[]): Round {
     losses: { target },
   } = rounds[rounds.length - 1];
   const losses = noLosses(target, after.mostLost);
-  after.counts.forEach((count, state) => addLoss(losses, 0, state, count));
+  for (const state of after.states) addLoss(losses, 0, state, after.counts[state]);
   const removed = rounds.reduce((sum, round) => sum + round.removed, 0);
   return { after, losses, dice: sumOfDice(rounds.map(({ dice }) => dice)), removed };
 }

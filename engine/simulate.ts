@@ -10,9 +10,11 @@ import { finish } from "./task";
 import type { AttackerInput, DefenderInput, Rng, SimResult, Task } from "./types";
 
 function pick<T extends { id: string }>(ids: string[], profiles: readonly T[]): T[] {
-  const byId = new Map<string, T>();
-  for (let at = profiles.length - 1; at >= 0; at--) byId.set(profiles[at].id, profiles[at]);
-  return ids.map((id) => {
+  let byId: Map<string, T> | undefined;
+  return ids.map((id, at) => {
+    // Callers mostly pass the profiles in this order already.
+    if (profiles[at]?.id === id) return profiles[at];
+    byId ??= new Map(profiles.map((profile) => [profile.id, profile]));
     const profile = byId.get(id);
     if (!profile) throw new Error(`No profile has the id "${id}"`);
     return profile;
@@ -27,12 +29,12 @@ function resultOf(
   const { defender, pool } = losses.target;
   const reachesEnd = after.mostLost >= pool && dice.stageMeans.damage > 0;
   const basis = { whole: after.iterations, dice, points: pointsOf(attackers), reachesEnd, removed };
-  return Object.assign(figuresOf(losses, basis), {
-    attackerId,
-    defenderId: defender.id,
-    damageHistogram: losses.damage,
-    slainHistogram: losses.slain,
-  });
+  const result = figuresOf(losses, basis) as SimResult;
+  result.attackerId = attackerId;
+  result.defenderId = defender.id;
+  result.damageHistogram = losses.damage;
+  result.slainHistogram = losses.slain;
+  return result;
 }
 
 /** `simulate` as a task. Pausing draws no numbers, so it can't change the results. */

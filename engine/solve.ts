@@ -9,11 +9,12 @@ import {
   addLoss,
   diceOf,
   figuresOf,
-  lossesOn,
+  addLosses,
   noLosses,
   pointsOf,
 } from "./figures";
 import { matchupOf, mostLost } from "./matchup";
+import { woundsLostAt } from "./states";
 import { finish } from "./task";
 import type { AttackerInput, DefenderInput, Solution, Task } from "./types";
 
@@ -49,7 +50,9 @@ function solveAtOnce(
   const matchup = matchupOf(armament, armament.scene.situation);
   const step = stepExactly(matchup, boardAt(0, target));
   if (!step) return null;
-  const losses = lossesOn(target, step.board);
+  const { chances, high } = step.board;
+  const losses = noLosses(target, woundsLostAt(target, high));
+  addLosses(losses, 0, chances, high + 1);
   const reachesEnd = losses.wipes > 0 || mostLost(matchup, 0) >= target.pool;
   return solutionFrom(
     losses,

@@ -5,6 +5,7 @@
 // a state is `others' wounds lost + characters' wounds lost × (squadEnd + 1)`.
 import { nameKey } from "../models/names";
 import type { Situation } from "../models/simulation";
+import { zeros } from "./chances";
 import type { DefenderInput, GroupInput } from "./types";
 
 /** The living models of one stat line. */
@@ -63,15 +64,20 @@ export interface Target {
 /** Stands for the line that Precision picks when it picks none. */
 export const NO_PICK = -1;
 
+function woundsOf({ models, woundsPerModel }: GroupInput): number {
+  return models * woundsPerModel;
+}
+
 function woundsLostBy(listed: GroupInput[], lost: number | number[]): number[] {
-  const whole = (group: GroupInput): number => group.models * group.woundsPerModel;
-  if (Array.isArray(lost)) return listed.map((group, at) => Math.min(lost[at] ?? 0, whole(group)));
-  const result = listed.map(() => 0);
+  if (Array.isArray(lost))
+    return listed.map((group, at) => Math.min(lost[at] ?? 0, woundsOf(group)));
+  const result = listed.length === 1 ? [0] : zeros(listed.length);
   let rest = lost;
   for (let characters = 0; characters < 2 && rest > 0; characters++) {
-    listed.forEach((group, at) => {
-      if (+!!group.character === characters) rest -= result[at] = Math.min(rest, whole(group));
-    });
+    for (let at = 0; at < listed.length; at++) {
+      if (+!!listed[at].character === characters)
+        rest -= result[at] = Math.min(rest, woundsOf(listed[at]));
+    }
   }
   return result;
 }
@@ -88,26 +94,25 @@ function spreadPoints({ points, models, groups = [] }: DefenderInput): number | 
   return rest > 0 ? rest / sharing : 0;
 }
 
-function linesOf(defender: DefenderInput, listed: GroupInput[], woundsLost: number[]): Line[] {
-  const spread = spreadPoints(defender);
-  const all = listed.map((group, at): Line => {
-    const ownPoints = at > 0 && spread !== null && group.points;
-    return {
-      listed: at,
-      name: group.name,
-      character: group.character === true,
-      toughness: group.toughness,
-      save: group.save,
-      invuln: group.invuln ?? null,
-      fnp: group.fnp ?? null,
-      perModel: group.woundsPerModel,
-      pointsEach: typeof ownPoints === "number" ? ownPoints / group.models : spread,
-      wounds: group.models * group.woundsPerModel - woundsLost[at],
-      end: 0,
-    };
-  });
-  if (all.length === 1) return all;
+function lineOf(group: GroupInput, listed: number, lost: number, spread: number | null): Line {
+  const ownPoints = listed > 0 && spread !== null && group.points;
+  return {
+    listed,
+    name: group.name,
+    character: listed > 0 && group.character === true,
+    toughness: group.toughness,
+    save: group.save,
+    invuln: group.invuln ?? null,
+    fnp: group.fnp ?? null,
+    perModel: group.woundsPerModel,
+    pointsEach: typeof ownPoints === "number" ? ownPoints / group.models : spread,
+    wounds: woundsOf(group) - lost,
+    end: 0,
+  };
+}
 
+/** The living lines in allocation order, each with the toughness that the unit has at it. */
+function allocated(all: Line[]): Line[] {
   const rank = (line: Line): number => 2 * +line.character + +(line.wounds % line.perModel === 0);
   all.sort((a, b) => rank(a) - rank(b) || a.listed - b.listed);
   const lines = all.filter((line) => line.wounds > 0);
@@ -129,7 +134,11 @@ export function describeTarget(
     ? [defender, ...defender.groups]
     : [defender];
   const woundsLost = woundsLostBy(listed, situation.woundsLost?.[defender.id] ?? 0);
-  const lines = linesOf(defender, listed, woundsLost);
+  const spread = spreadPoints(defender);
+  let lines = [lineOf(defender, 0, woundsLost[0], spread)];
+  for (let at = 1; at < listed.length; at++)
+    lines[at] = lineOf(listed[at], at, woundsLost[at], spread);
+  if (listed.length > 1) lines = allocated(lines);
   const order: Track = {
     lineAt: [],
     roomAt: [],

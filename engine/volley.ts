@@ -33,6 +33,8 @@ export interface Volley {
   precision: boolean;
   /** By line. */
   defences: Defence[];
+  /** The solver's last counts by save, since it meets the same opening from many states. */
+  counted: { opening: number; bySave: Chances[] } | null;
 }
 
 /** What is settled as the weapon starts. */
@@ -69,6 +71,7 @@ export function compileVolley(weapon: WeaponInput, scene: Scene): Volley {
     extraHits: extraHits(rules),
     precision: split && rules.precision && !scene.situation.sparePrecision,
     defences,
+    counted: null,
   };
 }
 

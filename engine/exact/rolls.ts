@@ -1,10 +1,11 @@
 // How many of a weapon's dice get through: failed saves, and apart from them Devastating wounds.
 import type { AttackReroll } from "../../models/simulation";
-import { zeros } from "../chances";
+import { atLeast, zeros } from "../chances";
 import { fixedAttacks } from "../rules/attacks";
 import { amountOf } from "../rules/dice";
 import type { Mortals } from "../rules/mortals";
 import { type RollOdds, secondRoll } from "../rules/roll";
+import { chanceToFail } from "../rules/save";
 import { devastatingChance, saveableChance } from "../rules/wound";
 import type { Chances } from "../types";
 import type { Opening, Volley } from "../volley";
@@ -102,6 +103,21 @@ export function countUnsaved(
       ? perAttack(volley, secondRoll(hit), onHit, automatic ?? onHit, 0)
       : perHit(volley, secondRoll(wound), fails, apart, 0);
   return addCounts(together(addCounts(all, clean, -1), added), clean, 1);
+}
+
+/** The chance that at least each number of dice get past a save of `saveOn`. */
+export function runLength(
+  volley: Volley,
+  opening: Opening,
+  saveOn: number,
+  reroll: AttackReroll["roll"] | null,
+): Chances {
+  if (reroll) return atLeast(countUnsaved(volley, opening, chanceToFail(saveOn), false, reroll)[0]);
+  const key = 16 * opening.blastGroups + 2 * opening.wound.needs + (opening.lethal ? 1 : 0);
+  if (volley.counted?.opening !== key) volley.counted = { opening: key, bySave: [] };
+  return (volley.counted.bySave[saveOn - 2] ??= atLeast(
+    countUnsaved(volley, opening, chanceToFail(saveOn), false, null)[0],
+  ));
 }
 
 export function countMortals({ dice, on, each, most }: Mortals): Chances {

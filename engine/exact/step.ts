@@ -180,5 +180,7 @@ export function startKey(
   const recounts = hasBlast && ruleset.ordersByPhase;
   if (target.lines.length > 1 || recounts) return state;
   const groups = hasBlast ? blastGroups(target.aliveAt[state]) : 0;
-  return groups * (target.lines[0].perModel + 1) + (overflows ? target.order.roomAt[state] : 0);
+  // A dead unit loses nothing more, so it can share the key of an unhurt model.
+  const { perModel } = target.lines[0];
+  return groups * perModel + (overflows ? target.order.roomAt[state] % perModel : 0);
 }

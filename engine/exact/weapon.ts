@@ -7,13 +7,12 @@ import type { DamageOdds, Harm } from "../rules/damage";
 import { chanceToFail } from "../rules/save";
 import { linesAhead } from "../states";
 import type { Track } from "../target";
-import type { Chances } from "../types";
 import { type Opening, type Volley, deferredOf, mostHits } from "../volley";
 import { type Blow, type Outcome, blowOf } from "./blow";
 import { type Board, addBoard, emptyBoard } from "./board";
 import { type Counts, NEGLIGIBLE, addCounts } from "./counts";
 import { type Lanes, inEachLane, madeWhole } from "./lanes";
-import { countUnsaved, devastatingShare } from "./rolls";
+import { countUnsaved, devastatingShare, runLength } from "./rolls";
 import { type Saves, lowestFirst, oneAtATime } from "./saves";
 import { chancy, strike, strikeRun } from "./strike";
 
@@ -95,19 +94,18 @@ function playRun(
   { volley, opening, track, spread: { lines, worst }, roll }: Attack,
 ): Lanes {
   const { defences, scene } = volley;
-  const [counts] = countUnsaved(volley, opening, chanceToFail(worst), false, roll);
-  const longest = atLeast(counts);
-  const lengths: Chances[] = [];
-  const harms: Harm[] = [];
-  for (let line = 0; line < defences.length; line++) {
+
+  const longest = runLength(volley, opening, worst, roll);
+  const lengths = [longest];
+  const harms: Harm[] = [defences[0].damage];
+  for (let line = 0; defences.length > 1 && line < defences.length; line++) {
     const { damage, saveOn } = defences[line];
     lengths[line] = longest;
     harms[line] = damage;
     if (saveOn >= worst || !lines.includes(line)) continue;
     const fails = (saveOn - 1) / (worst - 1);
     if (!scene.ruleset.sortsSaves) harms[line] = chancy(damage, fails, 1 - fails);
-    else
-      lengths[line] = atLeast(countUnsaved(volley, opening, chanceToFail(saveOn), false, roll)[0]);
+    else lengths[line] = runLength(volley, opening, saveOn, roll);
   }
   const { spent, ready, chance } = lanes;
   return {
