@@ -1,72 +1,134 @@
-import { mulberry32, simulate, solve } from ".";
-import { Generator } from "../testing/generators";
+import {
+  ESTIMATE_ITERATIONS,
+  estimate,
+  finish,
+  mulberry32,
+  simulate,
+  solve,
+  solveTogether,
+} from ".";
+import cases from "../fixtures/rule-cases.json";
+import { attackerSchema, defenderSchema } from "../models/profile";
+import { ArmyGenerator } from "../testing/armyGenerator";
 import { makeAttacker, makeDefender, makeScenario } from "../testing/profiles";
 import { rollEveryDie } from "../testing/roller";
-import { atLeast, zeros } from "./chances";
-import { compileMatchup } from "./matchup";
-import { sampleDamage } from "./sampler";
+import { disagreements } from "../testing/roller/compare";
 
-const ITERATIONS = 10_000;
-const seeds = (count) => Array.from({ length: count }, (_, seed) => seed);
-const scenarioFor = (seed, attackers) => new Generator(mulberry32(seed), 0.35).scenario(attackers);
-const shares = (histogram) => histogram.map((count) => count / ITERATIONS);
+// ROLLER_SCALE=20 tries twenty times as many fights.
+const SCALE = Number(process.env.ROLLER_SCALE ?? 1);
+const seeds = (first, count) => Array.from({ length: count * SCALE }, (_, n) => first * 1e6 + n);
+const generatorFor = (seed) => new ArmyGenerator(mulberry32(seed), 0.3);
 
-// A Kolmogorov–Smirnov bound that a correct engine passes all but once in 100,000 tries.
-function expectSameShape(first, second, samples) {
-  const [a, b] = [atLeast(first), atLeast(second)];
-  const gaps = seeds(Math.max(a.length, b.length)).map((n) => Math.abs((a[n] ?? 0) - (b[n] ?? 0)));
-  expect(Math.max(...gaps)).toBeLessThan(2.5 * Math.sqrt(samples / ITERATIONS));
+function costOf(attackers, defender) {
+  const points = [defender, ...attackers].map((profile) => profile.points);
+  return (!points.includes(null) && points.slice(1).reduce((a, b) => a + b)) || null;
 }
 
-function expectSameStages(stageMeans, tally) {
-  for (const [stage, total] of Object.entries(tally.stages)) {
-    const mean = stageMeans[stage];
-    expect(Math.abs(total / ITERATIONS - mean)).toBeLessThan(0.01 + 0.15 * Math.sqrt(mean));
+/** Each claim is of one `attacker`'s share, or without one of them all. */
+function expectRollerToAgree(config, attackers, defender, claims) {
+  let first;
+  for (const { shares, combined } of rollEveryDie(config, attackers, defender, mulberry32(1))) {
+    const found = claims.flatMap(({ from, attacker, samples = Infinity, ...claim }) => {
+      const tally = attacker ? shares[attackers.indexOf(attacker)] : combined;
+      const cost = costOf(attacker ? [attacker] : attackers, defender);
+      return disagreements(claim, tally, { samples, cost }).map((text) => `${from}, ${text}`);
+    });
+    if (found.length === 0) return;
+    first ??= found;
   }
+  expect(first).toEqual([]);
 }
 
-test.each(seeds(150))("solve and the sampler agree with rolling every die, seed %i", (seed) => {
-  const { config, attackers, defenders } = scenarioFor(seed, 1);
-  const [tally] = rollEveryDie(config, attackers, defenders[0], mulberry32(seed + 1));
-  const solution = solve(config, attackers[0], defenders[0]);
-  expectSameShape(solution.damageChances, shares(tally.damage), solution.exact ? 1 : 6);
-  expectSameShape(solution.slainChances, shares(tally.slain), solution.exact ? 1 : 6);
-  expectSameStages(solution.stageMeans, tally);
-  expect(Math.min(...solution.damageChances)).toBeGreaterThanOrEqual(0);
-
-  const matchup = compileMatchup(config, attackers[0], defenders[0]);
-  const sampled = zeros(matchup.pool + 1);
-  const rng = mulberry32(seed + 2);
-  for (let n = 0; n < ITERATIONS; n++) sampled[sampleDamage(matchup, matchup.woundsLost, rng)]++;
-  expectSameShape(shares(sampled), shares(tally.damage), 2);
+const solved = (from, solution) => ({
+  ...solution,
+  from,
+  samples: solution.exact ? Infinity : ESTIMATE_ITERATIONS,
+  damage: solution.damageChances,
+  slain: solution.slainChances,
 });
 
-test.each(seeds(60))("a shared pool agrees with rolling every die, seed %i", (seed) => {
-  const { config, attackers, defenders } = scenarioFor(1_000 + seed, 3);
-  const tallies = rollEveryDie(config, attackers, defenders[0], mulberry32(seed + 1));
-  const results = simulate(config, attackers, defenders, mulberry32(seed + 2));
-  tallies.forEach((tally, index) => {
-    expectSameShape(shares(results[index].damageHistogram), shares(tally.damage), 2);
-    expectSameShape(shares(results[index].slainHistogram), shares(tally.slain), 2);
-    expectSameStages(results[index].stageMeans, tally);
-    expect(Math.abs(results[index].wipeChance - tally.wipes / ITERATIONS)).toBeLessThan(0.03);
-    expect(results[index].canWipe || tally.wipes === 0).toBe(true);
-  });
+const simulated = (config, attackers, defender) =>
+  simulate(config, attackers, [defender], mulberry32(2)).map((result, index) => ({
+    ...result,
+    from: `simulate[${index}]`,
+    attacker: attackers[index],
+    samples: config.iterations,
+    damage: result.damageHistogram,
+    slain: result.slainHistogram,
+  }));
+
+function expectEngineToAgree({ attackers, defenders: [defender], ...scenario }) {
+  const config = { ...scenario.config, iterations: 4_000 };
+  const estimated = finish(estimate(config, attackers, defender));
+  const results = simulated(config, attackers, defender);
+  const isShared = attackers.length > 1;
+  expectRollerToAgree(config, attackers, defender, [
+    isShared
+      ? solved("solveTogether", solveTogether(config, attackers, defender))
+      : solved("solve", solve(config, attackers[0], defender)),
+    solved("estimate", estimated),
+    ...results,
+  ]);
+  expect(estimated.exact).toBe(false);
+  expect(results).toHaveLength(attackers.length + +isShared);
   for (const key of ["meanDamage", "meanSlain", "wipeChance"]) {
-    expect(results[0][key] + results[1][key] + results[2][key]).toBeCloseTo(results[3][key], 9);
+    const total = attackers.reduce((sum, _, index) => sum + results[index][key], 0);
+    expect(total).toBeCloseTo(results.at(-1)[key], 9);
+  }
+}
+
+test.each(cases.map((each) => [each.name, each]))("the roller plays case %s", (_, each) => {
+  const config = { ...each.config, iterations: 1_000 };
+  const attackers = each.attackers.map((attacker) => attackerSchema.parse(attacker));
+  for (const defender of each.defenders.map((record) => defenderSchema.parse(record))) {
+    const claims = each.expected
+      .filter(({ defenderId }) => defenderId === defender.id)
+      .map((claim) => ({
+        ...claim,
+        from: claim.attackerId ?? "combined",
+        attacker: attackers.find(({ id }) => id === claim.attackerId),
+      }));
+    if (config.sharedPool !== false) expectRollerToAgree(config, attackers, defender, claims);
+    else {
+      for (const claim of claims) {
+        const fighting = claim.attacker ? [claim.attacker] : attackers;
+        expectRollerToAgree(config, fighting, defender, [claim]);
+      }
+    }
   }
 });
 
-test("a matchup too large to solve is sampled, and still agrees", () => {
-  const rules = { devastatingWounds: true, sustainedHits: 1, blast: true };
-  const attacker = makeAttacker([{ attacks: "D6+3", damage: "D6", rules }]);
-  const defender = makeDefender({ models: 20, woundsPerModel: 12, save: 4, fnp: 6 });
-  const { config } = makeScenario([attacker], [defender], { cpSaveReroll: true });
-  const [tally] = rollEveryDie(config, [attacker], defender, mulberry32(1));
-  const [result] = simulate(config, [attacker], [defender], mulberry32(2));
-  const solution = solve(config, attacker, defender);
-  expect(solution.exact).toBe(false);
-  expectSameShape(shares(result.damageHistogram), shares(tally.damage), 2);
-  expectSameShape(solution.damageChances, shares(tally.damage), 6);
-  expectSameStages(result.stageMeans, tally);
+describe("the engine agrees with rolling every die", () => {
+  test.each(seeds(1, 30))("one stat line, seed %i", (seed) => {
+    expectEngineToAgree(generatorFor(seed).scenario(seed % 4 ? 1 : 3));
+  });
+
+  test.each(seeds(2, 110))("leaders and abilities, seed %i", (seed) => {
+    expectEngineToAgree(generatorFor(seed).armyScenario(1));
+  });
+
+  test.each(seeds(3, 30))("a shared pool, seed %i", (seed) => {
+    expectEngineToAgree(generatorFor(seed).armyScenario(2 + (seed % 2)));
+  });
+
+  test.each(seeds(4, 30))("each attacker in its own situation, seed %i", (seed) => {
+    const generator = generatorFor(seed);
+    const scenario = generator.armyScenario(2 + (seed % 2));
+    const attackers = scenario.attackers.map((attacker) => generator.situated(attacker));
+    expectEngineToAgree({ ...scenario, attackers });
+  });
+
+  test.each(["classic", "eleventh"])("a very large fight, %s", (ruleset) => {
+    const rules = { devastatingWounds: true, sustainedHits: 1, blast: true };
+    const attacker = makeAttacker([{ attacks: "D6+3", damage: "D6", rules }]);
+    const defender = makeDefender({ models: 20, woundsPerModel: 12, save: 4, fnp: 6 });
+    expectEngineToAgree(makeScenario([attacker], [defender], { ruleset, cpSaveReroll: true }));
+  });
+});
+
+test("a figure that is 5% off does not pass for sampling error", () => {
+  const { config, attackers, defenders } = makeScenario([makeAttacker()], [makeDefender()]);
+  const claim = (mean) => [{ meanDamage: mean, meanSlain: mean, wipeChance: 0, roi: null }];
+  expectRollerToAgree(config, attackers, defenders[0], claim(10 / 3));
+  expect(() => expectRollerToAgree(config, attackers, defenders[0], claim(3.5))).toThrow();
 });

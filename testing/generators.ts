@@ -1,13 +1,13 @@
 // Seeded random units for the property tests and the benchmark.
 import type { Attacker, Defender } from "../models/profile";
-import type { Situation } from "../models/simulation";
 import { REROLLS } from "../models/ruleValues";
+import type { Situation } from "../models/simulation";
 import { type Scenario, makeAttacker, makeDefender, makeScenario } from "./profiles";
 
 export class Generator {
   /** `ruleRate` is how often each special rule is on: about 0.06 in real armies. */
   constructor(
-    private readonly rng: () => number,
+    protected readonly rng: () => number,
     private readonly ruleRate: number,
   ) {}
 
@@ -15,15 +15,15 @@ export class Generator {
     return options[Math.floor(this.rng() * options.length)];
   }
 
-  private rule<T>(options: readonly T[]): T | undefined {
+  protected rule<T>(options: readonly T[]): T | undefined {
     return this.rng() < this.ruleRate ? this.pick(options) : undefined;
   }
 
-  private flags(...names: string[]): Record<string, true | undefined> {
+  protected flags(...names: string[]): Record<string, true | undefined> {
     return Object.fromEntries(names.map((name) => [name, this.rule([true as const])]));
   }
 
-  private grantableRules() {
+  protected grantableRules() {
     return {
       ...this.flags("lethalHits", "devastatingWounds", "ignoresCover"),
       sustainedHits: this.rule([1, 1, 2, 3, "D3"] as const),

@@ -1,0 +1,177 @@
+// Seeded random fights with leaders, abilities, either/or weapons and command points. They have a
+// stream of their own, so that the benchmark's units stay the same.
+import { CONDITIONS } from "../models/ability";
+import type { Attacker, Defender } from "../models/profile";
+import type { Effects } from "../models/rules";
+import type { Situation } from "../models/simulation";
+import { WEAPON_KINDS } from "../models/weapon";
+import { Generator } from "./generators";
+import { type Scenario, makeAttacker, makeDefender, makeScenario } from "./profiles";
+import type { SituatedAttacker } from "./roller";
+
+const KEYWORD_TESTS = ["infantry", "VEHICLE", "Monster/Vehicle", "non-MONSTER/VEHICLE", "Non-Fly"];
+const ON = [true] as const;
+
+// Every effect must be here, so a new one can't escape the property tests.
+const EFFECT_VALUES: { [K in keyof Effects]-?: readonly Effects[K][] } = {
+  attacksMod: [-2, -1, 1, 2],
+  hitMod: [-1, 1],
+  skillMod: [-2, -1, 1, 2],
+  rerollHits: ["ones", "failed", "nonCritical"],
+  stealth: ON,
+  criticalHitOn: [2, 4, 5],
+  lethalHits: ON,
+  sustainedHits: [1, 2, 3, "D3"],
+  woundMod: [-1, 1],
+  strengthMod: [-4, -1, 1, 2],
+  toughnessMod: [-3, -1, 1],
+  rerollWounds: ["ones", "failed", "nonCritical"],
+  criticalWoundOn: [2, 4, 5],
+  devastatingWounds: ON,
+  minusOneToWoundIfStronger: ON,
+  precision: ON,
+  apMod: [-2, -1, 1],
+  saveMod: [-1, 1, 2],
+  cover: ON,
+  ignoresCover: ON,
+  invuln: [3, 4, 6],
+  damageMod: [1, 2, 4],
+  rerollDamage: ON,
+  halfDamage: ON,
+  minusOneDamage: ON,
+  fnp: [4, 5, 6],
+  mortalFnp: [3, 4, 6],
+  mortalWounds: [
+    { dice: 1, on: 2, each: "D3" },
+    { dice: 1, on: 1, each: "2" },
+    { dice: 4, on: 4, each: "1" },
+    { dice: 2, on: 5, each: "D6+1" },
+  ],
+};
+const EFFECT_KEYS = Object.keys(EFFECT_VALUES) as (keyof Effects)[];
+
+export class ArmyGenerator extends Generator {
+  private several<T>(counts: number[], make: () => T): T[] {
+    return Array.from({ length: this.pick(counts) }, make);
+  }
+
+  private rare<T>(options: readonly T[]): T | undefined {
+    return this.pick([this.rule(options), undefined]);
+  }
+
+  private effects(keys: (keyof Effects)[]): Effects {
+    const entries = this.several([1, 2, 3], () => {
+      const key = this.pick(keys);
+      return [key, this.pick<unknown>(EFFECT_VALUES[key])] as const;
+    });
+    return Object.fromEntries(entries);
+  }
+
+  private abilities(keys: (keyof Effects)[]) {
+    return this.several([0, 1, 2, 3], () => ({
+      name: "Ability",
+      effects: this.effects(keys),
+      enabled: this.rare([true, false]),
+      kind: this.rule(WEAPON_KINDS),
+      weapons: this.rare([["Weapon 1"], ["Weapon 2", "Weapon 3"]]),
+      against: this.rare(KEYWORD_TESTS),
+      when: this.rare(CONDITIONS),
+    }));
+  }
+
+  private armyAttacker(): Attacker {
+    const { weapons, models, toughness } = this.attacker();
+    const hasChoice = this.rule(ON);
+    const armed = weapons.map(({ rules, ...weapon }) => ({
+      ...weapon,
+      kind: this.pick(["ranged", "ranged", "melee"]),
+      choice: hasChoice && this.pick(["Mode", "Mode", "Mode", "Grip", null]),
+      against: this.rare([null, ...KEYWORD_TESTS]),
+      rules: {
+        ...rules,
+        ...this.flags("precision", "psychic"),
+        indirectFire: this.pick([true, false]),
+        anti: rules.anti.map((anti) => ({ ...anti, keyword: this.pick(KEYWORD_TESTS) })),
+      },
+    }));
+    return makeAttacker(armed, {
+      models,
+      toughness,
+      points: this.pick([60, 100, 100, 150, 220, 0, null]),
+      abilities: this.abilities([...EFFECT_KEYS, "mortalWounds", "mortalWounds", "mortalWounds"]),
+    });
+  }
+
+  private armyDefender(): Defender {
+    const groups = this.several([0, 1, 1, 1, 2, 2, 3], () => ({
+      name: "Attached",
+      models: this.pick([1, 1, 1, 2, 3]),
+      toughness: this.pick([3, 4, 5, 6, 9]),
+      save: this.pick([2, 3, 4, 6, 7]),
+      invuln: this.pick([null, 4, 5]),
+      woundsPerModel: this.pick([1, 2, 3, 4, 6]),
+      fnp: this.rule([4, 5, 6]),
+      character: this.pick([true, true, false]),
+      points: this.pick([null, 20, 65]),
+    }));
+    const defender = this.defender();
+    return makeDefender({
+      ...defender,
+      // A small squad lets attacks reach the lines behind it.
+      models: Math.min(defender.models, this.pick([2, 5, 20])),
+      points: this.rare([null, 200]) === null ? null : 250,
+      keywords: this.pick([["Infantry"], ["INFANTRY", "Fly"], ["Vehicle"], ["MONSTER"]]),
+      abilities: this.abilities([...EFFECT_KEYS, "cover", "cover", "stealth"]),
+      groups,
+    });
+  }
+
+  private woundsLost(defender: Defender): number | number[] {
+    const byLine = [defender, ...defender.groups].map(({ models, woundsPerModel }) => {
+      const pool = models * woundsPerModel;
+      return this.pick([0, pool, ...this.several([3], () => Math.floor(this.rng() * pool))]);
+    });
+    return this.pick([byLine, byLine, byLine.reduce((total, lost) => total + lost)]);
+  }
+
+  /** What can differ from one attacker to the next. */
+  private circumstances(attackers: Attacker[]): Situation {
+    const weapons = attackers.flatMap((attacker) => attacker.weapons);
+    const { id: weaponId, damage } = this.pick(weapons);
+    const rolls = ["hit", "wound", "damage", "damage", "damage", "damage"] as const;
+    const roll = this.pick(rolls.filter((each) => each !== "damage" || damage.includes("D")));
+    return {
+      ...this.flags("inCover", "grenade", "tankShock", "cpSaveReroll"),
+      ...this.flags("halfRange", "stationary", "charged"),
+      overwatch: this.rare(ON),
+      indirect: this.rare(ON),
+      sparePrecision: this.rare(ON),
+      phase: this.rule(["all", "shooting", "shooting", "melee"] as const),
+      boosts: this.rule([this.effects(EFFECT_KEYS.filter((key) => key !== "mortalWounds"))]),
+      rerollWeaponId: this.rule(weapons)?.id,
+      cpAttackReroll: this.pick([undefined, { roll, weaponId }]),
+    };
+  }
+
+  armyScenario(attackerCount: number): Scenario {
+    const attackers = this.several([attackerCount], () => this.armyAttacker());
+    const defender = this.armyDefender();
+    return makeScenario(attackers, [defender], {
+      ...this.circumstances(attackers),
+      ruleset: this.pick(["classic", "eleventh"] as const),
+      woundsLost: this.rule([{ [defender.id]: this.woundsLost(defender) }]),
+    });
+  }
+
+  /** The attacker with a situation of its own, which turns some things on and some off. */
+  situated(attacker: Attacker): SituatedAttacker {
+    const off = { inCover: false, grenade: false, tankShock: false, cpSaveReroll: false };
+    // The attacker's command point is spent once, so only the shared situation names its weapon.
+    const { cpAttackReroll, ...own } = this.circumstances([attacker]);
+    const changes = [
+      ...Object.entries({ ...off, boosts: {}, cpAttackReroll: null }).filter(() => this.rule(ON)),
+      ...Object.entries(own).filter(([, value]) => value !== undefined),
+    ];
+    return { ...attacker, situation: Object.fromEntries(changes) };
+  }
+}
