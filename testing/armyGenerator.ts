@@ -166,8 +166,7 @@ export class ArmyGenerator extends Generator {
   /** The attacker with a situation of its own, which turns some things on and some off. */
   situated(attacker: Attacker): SituatedAttacker {
     const off = { inCover: false, grenade: false, tankShock: false, cpSaveReroll: false };
-    // The attacker's command point is spent once, so only the shared situation names its weapon.
-    const { cpAttackReroll, ...own } = this.circumstances([attacker]);
+    const own = this.circumstances([attacker]);
     const changes = [
       ...Object.entries({ ...off, boosts: {}, cpAttackReroll: null }).filter(() => this.rule(ON)),
       ...Object.entries(own).filter(([, value]) => value !== undefined),
