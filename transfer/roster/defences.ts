@@ -46,6 +46,7 @@ export function settleDefences(
   const { models, size } = squad;
   const held = new Map<Model, Defences>();
   const abilities: Ability[] = [];
+  const doubted: { bearers: Model[]; roll: number; name: string }[] = [];
   const of = (model: Model): Defences => held.get(model) ?? { invuln: null, fnp: null };
   function give(bearers: Model[], defence: Defence, roll: number): void {
     for (const model of bearers) {
@@ -75,9 +76,9 @@ export function settleDefences(
       return;
     }
     // 10th edition links the rule wherever an ability mentions it, and marks no condition.
-    const own = explaining.find(({ origin }) => origin === "unit" || origin === "model");
+    const [own] = explaining.filter(({ origin }) => origin !== "enhancement");
     if (edition === 11 || !own) give(bearers, "fnp", +roll);
-    else remark(`Feel No Pain ${roll}+ is taken to hold only as ${own.name} says.`);
+    else doubted.push({ bearers, roll: +roll, name: own.name });
   }
 
   /** Whether the source is spent. */
@@ -93,6 +94,12 @@ export function settleDefences(
       return true;
     }
     const [, subject, save, saveOf, fnp, tail, more] = GRANT.exec(sentence) ?? [];
+    const titled = isSave && !subject ? /([2-6])\+/.exec(name) : null;
+    // Its title gives the roll, and its text only a footnote.
+    if (titled && !CONDITION.test(sentence)) {
+      give(owners, "invuln", +titled[1]);
+      return true;
+    }
     if (!subject || CONDITION.test(subject)) return false;
     const isBearer = BEARER.test(subject);
     // Wargear that lies beside the models has one bearer, and the file does not say which.
@@ -146,6 +153,10 @@ export function settleDefences(
       else if (!isExplained) giveAtTimes(bearers, roll, condition);
     }
   });
+  for (const { bearers, roll, name } of doubted) {
+    if (bearers.every((model) => of(model).fnp !== roll))
+      remark(`Feel No Pain ${roll}+ is taken to hold only as ${name} says.`);
+  }
   for (const { name, bearers } of rest) {
     if (INVULN_NAME.test(name) && bearers.some((model) => of(model).invuln === null)) {
       remark(`${name} has a condition, so it is among the abilities and not in the stat line.`);

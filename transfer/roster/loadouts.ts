@@ -4,7 +4,7 @@ import { nameKey } from "../../models/names";
 import { type Model, type Squad, isWeapon } from "./models";
 import type { Selection, StatBlock } from "./tree";
 import { MODE_MARK, type WeaponProfile, readWeaponProfile } from "./weaponProfile";
-import { FaultyUnit, type Remark } from "./wording";
+import { type Remark } from "./wording";
 
 /** A weapon of one kind, with each of its modes. */
 export interface Arm {
@@ -25,7 +25,6 @@ export interface Loadouts {
   uncarried: Arm[];
 }
 
-const MAX_PROFILES = 300;
 const SUFFIX = /\s+[-–—]\s*\S.*$|\s*[-–—]\s+\S.*$|\s*\([^()]*\)$/;
 const QUANTITY = /^(\d{1,2}|two|three|four)x? /i;
 const NUMBER_WORDS = ["two", "three", "four"];
@@ -86,15 +85,8 @@ export function readLoadouts({ unit, models, shared }: Squad, remark: Remark): L
     .flatMap((model) =>
       Array.from({ length: model.count }, (): Loadout => ({ model, arms: new Map() })),
     );
-  let profilesSeen = 0;
-
-  function armsOn({ name, profiles }: Selection): Arm[] {
-    const weapons = profiles.filter(isWeapon);
-    profilesSeen += weapons.length;
-    if (profilesSeen > MAX_PROFILES)
-      throw new FaultyUnit(`It lists more than ${MAX_PROFILES} weapons.`);
-    return armsOf(weapons, name, remark);
-  }
+  const armsOn = ({ name, profiles }: Selection): Arm[] =>
+    armsOf(profiles.filter(isWeapon), name, remark);
 
   function hand(selection: Selection, carriers: Loadout[]): void {
     const arms = armsOn(selection);

@@ -3,7 +3,7 @@ import { isRecord } from "../../models/fields";
 import { TooLarge } from "../limits";
 
 export const MAX_DEPTH = 20;
-const MAX_ITEMS = 100_000;
+const MAX_ITEMS = 50_000;
 const MAX_TEXT = 5_000;
 
 export interface Entry {
@@ -61,8 +61,7 @@ export function readTree(roster: Raw): Selection {
     if (!found) return [];
     const all: unknown[] = Array.isArray(found) ? found : [found];
     items += all.length;
-    if (items > MAX_ITEMS)
-      throw new TooLarge("This roster is too large to read. Split it into smaller lists.");
+    if (items > MAX_ITEMS) throw tooLarge();
     return all.filter(
       (item): item is Raw => isRecord(item) && item.hidden !== true && item.hidden !== "true",
     );
@@ -104,6 +103,10 @@ export function readTree(roster: Raw): Selection {
   }
 
   return selection(roster, 0);
+}
+
+export function tooLarge(): TooLarge {
+  return new TooLarge("This roster is too large to read. Split it into smaller lists.");
 }
 
 export function nestedTooDeeply(): TooLarge {

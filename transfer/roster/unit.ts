@@ -32,7 +32,8 @@ export interface ReadUnit {
   fault?: string;
 }
 
-const MAX_SOURCES = 300;
+/** Selections, profiles and rules. A large squad has about 100. */
+const MAX_ENTRIES = 1_000;
 const checkAttacker = createChecker(attackerSchema);
 const checkDefender = createChecker(defenderSchema);
 
@@ -64,11 +65,14 @@ export function readUnit(
   { name, army, edition, armyRules }: Setting,
   remark: Remark,
 ): ReadUnit {
+  const entries = descendants(unit).reduce(
+    (sum, { profiles, rules }) => sum + 1 + profiles.length + rules.length,
+    armyRules.length,
+  );
+  if (entries > MAX_ENTRIES) throw new FaultyUnit(`It has more than ${MAX_ENTRIES} entries.`);
   const squad = readSquad(unit, remark);
   const rows = weaponRows(readLoadouts(squad, remark), remark);
   const sources = collectSources(squad, armyRules);
-  if (sources.length > MAX_SOURCES)
-    throw new FaultyUnit(`It lists more than ${MAX_SOURCES} abilities.`);
   const defences = settleDefences(squad, sources, edition, remark);
   const abilities = abilitiesOf(squad, rows, defences, remark);
   const lines = statLinesOf(squad, defences);

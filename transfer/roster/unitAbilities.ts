@@ -4,7 +4,7 @@ import { LIMITS, RANGES } from "../../models/limits";
 import type { Kind } from "../../models/profile";
 import { readAbility } from "./abilities";
 import { conditionalAbilities } from "./conditional";
-import type { Settled } from "./defences";
+import type { Defences, Settled } from "./defences";
 import { type Squad, modelsIn } from "./models";
 import type { Source } from "./sources";
 import type { Row } from "./weapons";
@@ -39,8 +39,16 @@ function isOnlyMentioned({ name, origin }: Source, sources: Source[]): boolean {
   );
 }
 
+/** The worst roll among the models, and null if one has none. */
+function commonTo(held: Defences[], defence: keyof Defences): number | null {
+  const rolls = held.flatMap((each) => each[defence] ?? []);
+  return rolls.length === held.length ? Math.max(...rolls) : null;
+}
+
 function withinLimit(abilities: Ability[], remark: Remark): Ability[] {
-  const distinct = [...new Map(abilities.map((each) => [JSON.stringify(each), each])).values()];
+  const distinct = [
+    ...new Map(abilities.map((each) => [JSON.stringify({ ...each, text: "" }), each])).values(),
+  ];
   const all = distinct.sort((a, b) => +isCounted(b) - +isCounted(a));
   const dropped = all.splice(LIMITS.abilities).map(({ name }) => name);
   if (dropped.length > 0) {
@@ -67,6 +75,7 @@ export function abilitiesOf(
   for (const source of defences.rest) {
     const { name, text, origin, bearers } = source;
     if (DAMAGED.test(plain(name)) || isOnlyMentioned(source, defences.rest)) continue;
+    const held = bearers.map((model) => defences.of(model));
     const read = readAbility({
       name,
       text,
@@ -79,7 +88,7 @@ export function abilitiesOf(
       ),
       unitWeapons,
       isLeader,
-      alreadyGives: defences.of(bearers[0]),
+      alreadyGives: { invuln: commonTo(held, "invuln"), fnp: commonTo(held, "fnp") },
     });
     const othersRows = rows.filter(({ carriers }) =>
       [...carriers].some((model) => !bearers.includes(model)),

@@ -48,6 +48,7 @@ export function readWeaponProfile(
     name,
     kind: type.startsWith("melee") || /^melee$/i.test(stat("range")) ? "melee" : "ranged",
     against: (HUNTER.exec(printedName) ?? HUNTER.exec(keywords))?.[1].replace(/[*^\]]/g, ""),
+    enabled: type.includes("weapon"),
     attacks: stat("a"),
     skill,
     strength: strengthOf(stat("s"), name, remark),
@@ -65,6 +66,7 @@ export function readWeaponProfile(
     );
     return null;
   }
+  if (!weapon.enabled) remark(`${name} is off: the file lists it among powers to choose from.`);
   if (unknown.length > 0) remark(`${name}: ${unknown.join(", ")} is not counted.`);
   const conditional = rules.filter(({ against }) => against !== null);
   const key = JSON.stringify([{ ...record, name: name.toLowerCase() }, usage, conditional]);

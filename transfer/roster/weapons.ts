@@ -37,7 +37,11 @@ function alternativesOf({ model, arms }: Loadout): Alternatives[] {
   const optionsOf = (arm: Arm, copies: number, isSpare = false): Alternatives["options"] =>
     arm.modes.map((profile) => {
       const isHolstered = !arm.isMelee && isPistol(profile) && guns.some((gun) => gun !== arm);
-      return { profile, copies, enabled: !isSpare && !isOneShot(profile) && !isHolstered };
+      return {
+        profile,
+        copies,
+        enabled: profile.weapon.enabled && !isSpare && !isOneShot(profile) && !isHolstered,
+      };
     });
 
   const sets: Alternatives[] = [];

@@ -1,12 +1,12 @@
 // From a .ros file's text to the objects that a JSON roster has.
 import { XMLParser } from "fast-xml-parser";
 import { messageOf } from "../../utils/format";
-import { TooLarge, unreadable } from "../limits";
+import { unreadable } from "../limits";
 import { refused } from "./refusals";
-import { MAX_DEPTH, nestedTooDeeply } from "./tree";
+import { MAX_DEPTH, nestedTooDeeply, tooLarge } from "./tree";
 
 /** A 2,000-point roster has about 3,000 tags and 300,000 characters. */
-const MAX_TAGS = 150_000;
+const MAX_TAGS = 50_000;
 const MAX_LENGTH = 10 * 1024 * 1024;
 const CUT_SHORT = "the roster is cut short. Export it again.";
 
@@ -18,9 +18,7 @@ function checkSize(text: string): void {
   let tags = 0;
   for (let at = text.indexOf("<"); at >= 0 && tags <= MAX_TAGS; at = text.indexOf("<", at + 1))
     tags++;
-  if (tags > MAX_TAGS || text.length > MAX_LENGTH) {
-    throw new TooLarge("This roster is too large to read. Split it into smaller lists.");
-  }
+  if (tags > MAX_TAGS || text.length > MAX_LENGTH) throw tooLarge();
 }
 
 function checkKind(text: string): void {
