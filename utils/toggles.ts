@@ -1,7 +1,45 @@
-// Every modifier that a chip can switch, for Simulate and Tournament Mode alike.
-import type { Boosts, Phase, Ruleset, Situation } from "../models/simulation";
-import { ruleTitle } from "./ruleWording";
+// The modifiers as chips, for Simulate and Tournament Mode alike: their groups, names and search.
+import { MODIFIERS, type Modifier } from "../models/modifiers";
+import type { Phase, Ruleset, Situation } from "../models/simulation";
+import { fold } from "./search";
 
+/** A rule set's `names`. */
+export type StratagemNames = Readonly<Record<"grenade" | "tankShock", string>>;
+
+/** A stratagem goes by its rule set's name. */
+export function labelOf({ flag, label }: Modifier, names: StratagemNames): string {
+  return flag === "grenade" || flag === "tankShock" ? names[flag] : label;
+}
+
+/** By the name shown, or by the classic one. */
+export function matchesQuery(modifier: Modifier, query: string, names: StratagemNames): boolean {
+  const text = fold(`${labelOf(modifier, names)} ${modifier.label}`);
+  return fold(query)
+    .split(/\s+/)
+    .every((word) => text.includes(word));
+}
+
+export const GROUP_TITLES: Record<Modifier["group"], string> = {
+  stratagem: "Stratagems",
+  position: "Position",
+  attacks: "Attacks",
+  hit: "Hit roll",
+  critical: "Critical hits",
+  wound: "Wound roll",
+  save: "Saves",
+  damage: "Damage",
+};
+
+/** In the order of an attack. A group with none of them is left out. */
+export function inGroups<T extends Modifier>(
+  modifiers: readonly T[],
+): { title: string; toggles: T[] }[] {
+  return Object.entries(GROUP_TITLES)
+    .map(([key, title]) => ({ title, toggles: modifiers.filter(({ group }) => group === key) }))
+    .filter(({ toggles }) => toggles.length > 0);
+}
+
+/** A chip over a plain situation, where effects are `boosts` and have no owner. */
 export interface Toggle {
   label: string;
   isOn: (situation: Situation) => boolean;
@@ -9,29 +47,32 @@ export interface Toggle {
   tap: <T extends Situation>(situation: T) => T;
 }
 
-type Flag = {
-  [K in keyof Situation]-?: Required<Situation>[K] extends boolean ? K : never;
-}[keyof Situation];
-
-function flag(label: string, key: Flag): Toggle {
+function toggleOf(modifier: Modifier): Modifier & Toggle {
+  const { flag, effects = {} } = modifier;
+  if (flag) {
+    return {
+      ...modifier,
+      isOn: (situation) => situation[flag] === true,
+      tap: (situation) => ({ ...situation, [flag]: !situation[flag] }),
+    };
+  }
+  const [[key, value]] = Object.entries(effects);
+  const isOn = ({ boosts = {} }: Situation): boolean => Reflect.get(boosts, key) === value;
   return {
-    label,
-    isOn: (situation) => situation[key] === true,
-    tap: (situation) => ({ ...situation, [key]: !situation[key] }),
-  };
-}
-
-/** Boosts of one key exclude each other. */
-function boost<K extends keyof Boosts>(label: string, key: K, value: Boosts[K]): Toggle {
-  const isOn = (situation: Situation): boolean => situation.boosts?.[key] === value;
-  return {
-    label,
+    ...modifier,
     isOn,
     tap: (situation) => ({
       ...situation,
       boosts: { ...situation.boosts, [key]: isOn(situation) ? undefined : value },
     }),
   };
+}
+
+// Mortal wounds can come from an ability, but not from a boost.
+const TOGGLES = MODIFIERS.filter(({ effects }) => !effects?.mortalWounds).map(toggleOf);
+
+function toggle(id: string): Modifier & Toggle {
+  return TOGGLES.filter((each) => each.id === id)[0];
 }
 
 export const PHASE_NAMES: Record<Phase, string> = {
@@ -54,68 +95,19 @@ function phase(value: Phase): Toggle {
   };
 }
 
-function rerolls(key: "rerollHits" | "rerollWounds"): Toggle[] {
-  return (["ones", "failed", "nonCritical"] as const).map((value) =>
-    boost(ruleTitle({ rule: key, value }), key, value),
-  );
-}
-
-export const COVER = flag("Cover", "inCover");
-export const SAVE_REROLL = flag("Save re-roll", "cpSaveReroll");
-export const GRENADE = flag("Grenade", "grenade");
-export const TANK_SHOCK = flag("Tank Shock", "tankShock");
-export const HALF_RANGE = flag("Half range", "halfRange");
-export const PLUS_TO_HIT = boost("+1 to hit", "hitMod", 1);
-export const PLUS_TO_WOUND = boost("+1 to wound", "woundMod", 1);
-export const LETHAL_HITS = boost("Lethal Hits", "lethalHits", true);
+export const COVER = toggle("inCover");
+export const SAVE_REROLL = toggle("cpSaveReroll");
+export const GRENADE = toggle("grenade");
+export const TANK_SHOCK = toggle("tankShock");
+export const HALF_RANGE = toggle("halfRange");
+export const PLUS_TO_HIT = toggle("hitMod:1");
+export const PLUS_TO_WOUND = toggle("woundMod:1");
+export const LETHAL_HITS = toggle("lethalHits:true");
 
 export const PHASES = [phase("shooting"), phase("melee"), phase("all")];
 export const GLOBAL_TOGGLES = [COVER, SAVE_REROLL, GRENADE, TANK_SHOCK];
-
-export interface ToggleGroup {
-  title: string;
-  toggles: Toggle[];
-}
-
-export const FURTHER_GROUPS: ToggleGroup[] = [
-  {
-    title: "Position",
-    toggles: [HALF_RANGE, flag("Stationary", "stationary"), flag("Charged", "charged")],
-  },
-  {
-    title: "Hit roll",
-    toggles: [PLUS_TO_HIT, boost("-1 to hit", "hitMod", -1), ...rerolls("rerollHits")],
-  },
-  {
-    title: "Critical hits",
-    toggles: [
-      LETHAL_HITS,
-      ...([1, 2, 3, "D3"] as const).map((hits) =>
-        boost(`Sustained ${hits}`, "sustainedHits", hits),
-      ),
-      ...[5, 4, 3, 2].map((roll) => boost(`Criticals on ${roll}+`, "criticalHitOn", roll)),
-    ],
-  },
-  {
-    title: "Wound roll",
-    toggles: [
-      PLUS_TO_WOUND,
-      boost("-1 to wound", "woundMod", -1),
-      ...rerolls("rerollWounds"),
-      boost("Devastating Wounds", "devastatingWounds", true),
-    ],
-  },
-  {
-    title: "Saves",
-    toggles: [
-      boost("Better AP", "apMod", 1),
-      boost("Worse AP", "apMod", -1),
-      boost("Ignores Cover", "ignoresCover", true),
-    ],
-  },
-];
-
-export const FURTHER_TOGGLES = FURTHER_GROUPS.flatMap((group) => group.toggles);
+export const FURTHER_TOGGLES = TOGGLES.filter((each) => !GLOBAL_TOGGLES.includes(each));
+export const FURTHER_GROUPS = inGroups(FURTHER_TOGGLES);
 
 export function poolName(shared: boolean): string {
   return shared ? "Together, in order" : "Each alone";

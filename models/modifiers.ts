@@ -1,0 +1,93 @@
+// Every modifier that a player can switch: the circumstances, and each effect in the rule table.
+import type { Ability } from "./ability";
+import { plainAbility } from "./army/abilities";
+import type { Step } from "./ruleRows";
+import { type Effects, keysOn, rowOf } from "./rules";
+import type { Situation } from "./simulation";
+
+/** Whom a modifier stays with when the player moves on to another pair. */
+export type Owner = "attacker" | "target" | "pair";
+
+export type Flag = {
+  [K in keyof Situation]-?: Required<Situation>[K] extends boolean ? K : never;
+}[keyof Situation];
+
+export interface Modifier {
+  /** What is stored: a circumstance's flag, or an effect with its value, such as "hitMod:1". */
+  id: string;
+  /** Modifiers of one slot exclude each other. */
+  slot: string;
+  label: string;
+  owner: Owner;
+  group: "stratagem" | "position" | Step;
+  /** It has one or the other. */
+  flag?: Flag;
+  effects?: Effects;
+}
+
+function circumstance(flag: Flag, label: string, owner: Owner, group: Modifier["group"]): Modifier {
+  return { id: flag, slot: flag, label, owner, group, flag };
+}
+
+const CIRCUMSTANCES = [
+  circumstance("inCover", "Cover", "target", "position"),
+  circumstance("cpSaveReroll", "Save re-roll", "pair", "stratagem"),
+  circumstance("grenade", "Grenade", "attacker", "stratagem"),
+  circumstance("tankShock", "Tank Shock", "attacker", "stratagem"),
+  circumstance("overwatch", "Overwatch", "pair", "stratagem"),
+  circumstance("halfRange", "Half range", "pair", "position"),
+  circumstance("stationary", "Stationary", "attacker", "position"),
+  circumstance("charged", "Charged", "attacker", "position"),
+  circumstance("indirect", "Indirect fire", "pair", "position"),
+  circumstance("sparePrecision", "Spare the leader", "pair", "save"),
+];
+
+const EFFECTS = keysOn("effect").flatMap((key) => {
+  const { values, title, step, favours } = rowOf(key);
+  return values.map((value): Modifier => {
+    const owner = favours(value) === "attacker" ? "attacker" : "target";
+    const parts = typeof value === "object" && value ? Object.values(value) : [value];
+    const id = [key, ...parts].join(":");
+    const effects = { [key]: value };
+    return { id, slot: `${key} ${owner}`, label: title(value), owner, group: step, effects };
+  });
+});
+
+/** An effect that a circumstance gives under the same name, as with Cover, is listed once. */
+export const MODIFIERS: readonly Modifier[] = [
+  ...CIRCUMSTANCES,
+  ...EFFECTS.filter(({ label }) => !CIRCUMSTANCES.some((each) => each.label === label)),
+];
+
+const BY_ID = new Map(MODIFIERS.map((modifier) => [modifier.id, modifier]));
+
+/** In the order given. An id that names nothing is left out. */
+export function modifiersIn(ids: readonly string[]): Modifier[] {
+  return ids.flatMap((id) => BY_ID.get(id) ?? []);
+}
+
+/** Without it, and without any other of its slot. */
+export function withoutSlot(ids: readonly string[], { slot }: Modifier): string[] {
+  return ids.filter((id) => BY_ID.get(id)?.slot !== slot);
+}
+
+/** The ids that are on after one tap. */
+export function afterTap(ids: readonly string[], modifier: Modifier): string[] {
+  const others = withoutSlot(ids, modifier);
+  return ids.includes(modifier.id) ? others : [...others, modifier.id];
+}
+
+/** The circumstances among them, as the engine takes them. */
+export function situationFrom(modifiers: readonly Modifier[]): Situation {
+  return Object.fromEntries(modifiers.flatMap(({ flag }) => (flag ? [[flag, true]] : [])));
+}
+
+/**
+ * One owner's effects, for `Overlay.modifiers`. Each is an ability of its own, so that +1 and -1
+ * to hit stay apart for Psychic and for the explanation.
+ */
+export function abilitiesFrom(modifiers: readonly Modifier[], owner: Owner): Ability[] {
+  return modifiers.flatMap((each) =>
+    each.effects && each.owner === owner ? plainAbility(each.label, each.effects) : [],
+  );
+}
