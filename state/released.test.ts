@@ -8,7 +8,8 @@ import { withoutIds } from "../transfer/records";
 import { pickImport } from "./data";
 import { gameStarted, situationChanged } from "./game";
 import { importProfiles } from "./profiles";
-import { selectChosen, selectConfig, selectDuel, selectSituation } from "./selectors";
+import { selectDuel, selectSituation } from "./selectors";
+import { selectChosen, selectConfig } from "./simulationSelectors";
 
 const read = (name) => readFileSync(`fixtures/released/v1/${name}`);
 const expected = JSON.parse(read("expected.json"));

@@ -6,8 +6,9 @@ import { COVER, PLUS_TO_HIT } from "../utils/toggles";
 import { settingsChanged } from "./events";
 import { saveProfile } from "./profiles";
 import { cancelRun, startRun } from "./run";
-import { selectIsOutOfDate, selectRuleset } from "./selectors";
+import { selectRuleset } from "./selectors";
 import { chosen, configChanged, moved } from "./simulation";
+import { selectIsOutOfDate } from "./simulationSelectors";
 
 const until = (store, holds) =>
   new Promise((resolve) => store.subscribe(() => holds(store.getState().run) && resolve()));

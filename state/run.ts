@@ -4,7 +4,7 @@ import type { Library } from "../models/profile";
 import type { SimConfig } from "../models/simulation";
 import { failed, recovered } from "./notice";
 import { runInSlices } from "./scheduler";
-import { selectChosen, selectConfig } from "./selectors";
+import { selectChosen, selectConfig } from "./simulationSelectors";
 import type { Thunk } from "./store";
 
 /** Results with the inputs that gave them. The profiles are in the config's order. */

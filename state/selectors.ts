@@ -1,10 +1,9 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { shallowEqual } from "react-redux";
 import { armyKey, unitsOf } from "../models/army";
 import { type Game, QUICK_TARGET_ID, duelOf, quickTarget } from "../models/game";
 import { nameKey } from "../models/names";
 import { type Kind, type Library, type Profile, isAttacker } from "../models/profile";
-import type { Ruleset, SimConfig, Situation } from "../models/simulation";
+import type { Ruleset, Situation } from "../models/simulation";
 import { attachmentNotes } from "../utils/armyLists";
 import { knownKeywords } from "../utils/keywords";
 import type { RootState } from "./store";
@@ -13,10 +12,6 @@ const derive = createSelector.withTypes<RootState>();
 
 function byId<T extends Profile>(profiles: readonly T[]): Map<string, T> {
   return new Map(profiles.map((profile) => [profile.id, profile]));
-}
-
-function inOrder<T>(ids: string[], profiles: Map<string, T>): T[] {
-  return ids.flatMap((id) => profiles.get(id) ?? []);
 }
 
 export const selectAttackersById = derive([(state) => state.library.attackers], byId);
@@ -68,41 +63,6 @@ export const selectKeywords = derive([(state) => state.library], (library) =>
 export function selectRuleset(state: RootState): Ruleset {
   return state.settings.ruleset;
 }
-
-/** The simulation's set-up as the engine takes it. */
-export const selectConfig = derive(
-  [(state) => state.simulation, selectRuleset],
-  (simulation, ruleset): SimConfig => ({ ...simulation, ruleset }),
-);
-
-export const selectChosen = derive(
-  [
-    (state) => state.simulation.attackerIds,
-    (state) => state.simulation.defenderIds,
-    selectAttackersById,
-    selectDefendersById,
-  ],
-  (attackerIds, defenderIds, attackers, defenders): Library => ({
-    attackers: inOrder(attackerIds, attackers),
-    defenders: inOrder(defenderIds, defenders),
-  }),
-);
-
-/** A modifier that was switched on and off again equals one that was never touched. */
-function settingsOf({ attackerIds, defenderIds, boosts, ...rest }: SimConfig): object {
-  return Object.fromEntries(Object.entries({ ...rest, ...boosts }).filter(([, value]) => value));
-}
-
-export const selectIsOutOfDate = derive(
-  [(state) => state.run.last, selectConfig, selectChosen],
-  (run, config, { attackers, defenders }) =>
-    run !== null &&
-    !(
-      shallowEqual(settingsOf(run.config), settingsOf(config)) &&
-      shallowEqual(run.attackers, attackers) &&
-      shallowEqual(run.defenders, defenders)
-    ),
-);
 
 export const selectQuickTarget = derive([(state) => state.game.quickStats], quickTarget);
 

@@ -6,7 +6,7 @@ import { Progress } from "../../components/Progress";
 import { layout } from "../../components/theme";
 import { LIMITS } from "../../models/limits";
 import { cancelRun, startRun } from "../../state/run";
-import { selectChosen, selectIsOutOfDate } from "../../state/selectors";
+import { selectChosen, selectIsOutOfDate } from "../../state/simulationSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { formatCount } from "../../utils/format";
 

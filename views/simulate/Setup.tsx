@@ -7,8 +7,8 @@ import { Sheet, type SheetControl } from "../../components/Sheet";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import type { Kind, Profile } from "../../models/profile";
-import { selectChosen, selectConfig } from "../../state/selectors";
 import { configChanged } from "../../state/simulation";
+import { selectChosen, selectConfig } from "../../state/simulationSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { counted, formatCount } from "../../utils/format";
 import {

@@ -1,7 +1,8 @@
 import type { Kind, Profile } from "../../models/profile";
 import { undoable } from "../../state/notice";
-import { profilesOf, selectChosen } from "../../state/selectors";
+import { profilesOf } from "../../state/selectors";
 import { chosen, unchosen } from "../../state/simulation";
+import { selectChosen } from "../../state/simulationSelectors";
 import type { Thunk } from "../../state/store";
 import { counted } from "../../utils/format";
 
