@@ -7,8 +7,8 @@ import { launch } from "../testing/store";
 import { withoutIds } from "../transfer/records";
 import { pickImport } from "./data";
 import { gameStarted, situationChanged } from "./game";
+import { selectDuel, selectSituation } from "./gameSelectors";
 import { importProfiles } from "./profiles";
-import { selectDuel, selectSituation } from "./selectors";
 import { selectChosen, selectConfig } from "./simulationSelectors";
 
 const read = (name) => readFileSync(`fixtures/released/v1/${name}`);

@@ -1,9 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { armyKey, unitsOf } from "../models/army";
-import { type Game, QUICK_TARGET_ID, duelOf, quickTarget } from "../models/game";
 import { nameKey } from "../models/names";
 import { type Kind, type Library, type Profile, isAttacker } from "../models/profile";
-import type { Ruleset, Situation } from "../models/simulation";
+import type { Ruleset } from "../models/simulation";
 import { attachmentNotes } from "../utils/armyLists";
 import { knownKeywords } from "../utils/keywords";
 import type { RootState } from "./store";
@@ -62,30 +61,4 @@ export const selectKeywords = derive([(state) => state.library], (library) =>
 
 export function selectRuleset(state: RootState): Ruleset {
   return state.settings.ruleset;
-}
-
-export const selectQuickTarget = derive([(state) => state.game.quickStats], quickTarget);
-
-export function selectPickedAttacker(state: RootState) {
-  return selectAttackersById(state).get(state.game.picked.attacker ?? "");
-}
-
-export function selectPickedDefender(state: RootState) {
-  const id = state.game.picked.defender ?? "";
-  return id === QUICK_TARGET_ID ? selectQuickTarget(state) : selectDefendersById(state).get(id);
-}
-
-/** The game under the app's rule set. */
-export const selectGame = derive([(state) => state.game, selectRuleset], (game, ruleset): Game => ({
-  ...game,
-  situation: { ...game.situation, ruleset },
-}));
-
-export const selectDuel = derive(
-  [selectGame, selectPickedAttacker, selectPickedDefender],
-  (game, attacker, defender) => (attacker && defender ? duelOf(game, attacker, defender) : null),
-);
-
-export function selectSituation(state: RootState): Situation {
-  return selectDuel(state)?.situation ?? selectGame(state).situation;
 }

@@ -3,7 +3,7 @@ import { Page } from "../../components/Page";
 import { Sheet, type SheetControl } from "../../components/Sheet";
 import type { Kind } from "../../models/profile";
 import { situationChanged } from "../../state/game";
-import { selectDuel, selectPickedAttacker, selectPickedDefender } from "../../state/selectors";
+import { selectDuel, selectPickedAttacker, selectPickedDefender } from "../../state/gameSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { RerollPlans } from "../result/RerollPlans";
 import { AttackerCasualties, DefenderCasualties } from "./Casualties";

@@ -6,7 +6,8 @@ import { Input } from "../../components/TextField";
 import { layout } from "../../components/theme";
 import { nameKey } from "../../models/names";
 import { targetChanged } from "../../state/game";
-import { selectKeywords, selectPickedDefender } from "../../state/selectors";
+import { selectPickedDefender } from "../../state/gameSelectors";
+import { selectKeywords } from "../../state/selectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { suggestKeywords } from "../../utils/keywords";
 

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { FigureRow } from "../../components/Figure";
 import { layout } from "../../components/theme";
 import type { Duel } from "../../models/game";
-import { selectDuel } from "../../state/selectors";
+import { selectDuel } from "../../state/gameSelectors";
 import { useAppSelector } from "../../state/store";
 import { useSolution } from "../../state/useSolution";
 import { formatMean, formatWipe } from "../../utils/format";

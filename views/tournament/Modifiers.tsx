@@ -3,7 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { Section } from "../../components/Group";
 import { Page } from "../../components/Page";
 import { layout } from "../../components/theme";
-import { selectDuel } from "../../state/selectors";
+import { selectDuel } from "../../state/gameSelectors";
 import { useAppSelector } from "../../state/store";
 import { FURTHER_GROUPS, GLOBAL_TOGGLES, PHASES } from "../../utils/toggles";
 import { RulesetChoice } from "../RulesetChoice";

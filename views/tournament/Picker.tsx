@@ -11,7 +11,7 @@ import { layout } from "../../components/theme";
 import { QUICK_TARGET_ID } from "../../models/game";
 import type { Kind, Profile } from "../../models/profile";
 import { armyChosen, picked } from "../../state/game";
-import { selectQuickTarget } from "../../state/selectors";
+import { selectQuickTarget } from "../../state/gameSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { useSolution } from "../../state/useSolution";
 import { formatMean, formatWipe } from "../../utils/format";

@@ -7,7 +7,7 @@ import { Touch } from "../../components/Touch";
 import { SPACE, layout, useTheme } from "../../components/theme";
 import { fieldedAttacker, survivors, woundsLostBy } from "../../models/game";
 import type { Kind, Profile } from "../../models/profile";
-import { selectPickedAttacker, selectPickedDefender } from "../../state/selectors";
+import { selectPickedAttacker, selectPickedDefender } from "../../state/gameSelectors";
 import { useAppSelector } from "../../state/store";
 import { defenderLine } from "../../utils/statLines";
 

@@ -3,7 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { Chip, ChipStrip } from "../../components/Chip";
 import { SPACE } from "../../components/theme";
 import { hasBothKinds } from "../../models/game";
-import { selectDuel, selectSituation } from "../../state/selectors";
+import { selectDuel, selectSituation } from "../../state/gameSelectors";
 import { useAppSelector } from "../../state/store";
 import {
   COVER,

@@ -4,7 +4,7 @@ import { Chip } from "../../components/Chip";
 import { type Task, solveInSteps } from "../../engine";
 import type { Duel } from "../../models/game";
 import { situationChanged } from "../../state/game";
-import { selectDuel, selectSituation } from "../../state/selectors";
+import { selectDuel, selectSituation } from "../../state/gameSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { useTask } from "../../state/useTask";
 import { formatChange } from "../../utils/format";

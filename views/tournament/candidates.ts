@@ -2,7 +2,7 @@ import { useCallback, useMemo } from "react";
 import { type Task, solveInSteps } from "../../engine";
 import { type Duel, duelOf } from "../../models/game";
 import type { Attacker, Defender, Kind, Profile } from "../../models/profile";
-import { selectGame, selectPickedAttacker, selectPickedDefender } from "../../state/selectors";
+import { selectGame, selectPickedAttacker, selectPickedDefender } from "../../state/gameSelectors";
 import { useAppSelector } from "../../state/store";
 import { useTask } from "../../state/useTask";
 
