@@ -32,6 +32,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   updates: { enabled: false },
+  experiments: { reactCompiler: true },
   plugins: [
     [
       "expo-splash-screen",

@@ -1,12 +1,17 @@
 const modules = "<rootDir>/node_modules";
 const untranspiled = "immer|@exodus/bytes|@gorhom|@reduxjs/toolkit|react-redux|@shopify/flash-list";
 
+const SCRIPTS = "\\.[jt]sx?$";
+
 function onPhone(platform) {
-  const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const caller = { ...transform[SCRIPTS][1].caller, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/{components,state,storage,views}/**/*.test.{ts,tsx}"],
+    // Components are tested as they ship, after React Compiler.
+    transform: { [SCRIPTS]: ["babel-jest", { caller }] },
     resolver: "react-native-worklets/jest/resolver.js",
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/testing/phoneSetup.js"],

@@ -4,7 +4,6 @@ import {
   type ReactNode,
   type RefObject,
   createContext,
-  useCallback,
   useContext,
   useEffect,
   useRef,
@@ -46,24 +45,18 @@ export function GroupedList<T>(props: GroupedListProps<T>): ReactNode {
   const { items, renderRow, isHeading, emptyText, header, scrollKey } = props;
   const list = useRef<FlashListRef<T>>(null);
   // FlashList also asks about rows that have just left the list, and then has no item to give.
-  const typeOf = useCallback(
-    (item?: T) => (item !== undefined && isHeading?.(item) ? "heading" : "row"),
-    [isHeading],
-  );
-  const renderItem = useCallback<ListRenderItem<T>>(
-    ({ item, index }) => {
-      if (isHeading?.(item)) return <>{renderRow(item, index)}</>;
-      const isRow = (at: number): boolean =>
-        at >= 0 && at < items.length && !isHeading?.(items[at]);
-      const [before, after] = [Number(isRow(index - 1)), Number(isRow(index + 1))];
-      return (
-        <GroupItem index={before} count={before + 1 + after}>
-          {renderRow(item, index)}
-        </GroupItem>
-      );
-    },
-    [renderRow, isHeading, items],
-  );
+  const typeOf = (item?: T): string =>
+    item !== undefined && isHeading?.(item) ? "heading" : "row";
+  const renderItem: ListRenderItem<T> = ({ item, index }) => {
+    if (isHeading?.(item)) return <>{renderRow(item, index)}</>;
+    const isRow = (at: number): boolean => at >= 0 && at < items.length && !isHeading?.(items[at]);
+    const [before, after] = [Number(isRow(index - 1)), Number(isRow(index + 1))];
+    return (
+      <GroupItem index={before} count={before + 1 + after}>
+        {renderRow(item, index)}
+      </GroupItem>
+    );
+  };
   // A browser reports an offset of 0 while the list is hidden. This runs again when it shows.
   useEffect(() => {
     if (Platform.OS !== "web") return;

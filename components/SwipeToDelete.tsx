@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -24,19 +24,15 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
   const [swiping, setSwiping] = useState(false);
   const offset = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const pan = useMemo(
-    () =>
-      Gesture.Pan()
-        .activeOffsetX(-16)
-        .failOffsetY([-12, 12])
-        .onStart(() => scheduleOnRN(setSwiping, true))
-        .onUpdate(({ translationX }) => offset.set(Math.max(-REVEAL, Math.min(0, translationX))))
-        .onEnd((_, completed) => {
-          if (completed && offset.get() <= -TRIGGER) scheduleOnRN(onDelete);
-          offset.set(withTiming(0, { duration: 150 }, () => scheduleOnRN(setSwiping, false)));
-        }),
-    [offset, onDelete],
-  );
+  const pan = Gesture.Pan()
+    .activeOffsetX(-16)
+    .failOffsetY([-12, 12])
+    .onStart(() => scheduleOnRN(setSwiping, true))
+    .onUpdate(({ translationX }) => offset.set(Math.max(-REVEAL, Math.min(0, translationX))))
+    .onEnd((_, completed) => {
+      if (completed && offset.get() <= -TRIGGER) scheduleOnRN(onDelete);
+      offset.set(withTiming(0, { duration: 150 }, () => scheduleOnRN(setSwiping, false)));
+    });
 
   return (
     <>

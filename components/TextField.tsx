@@ -1,7 +1,6 @@
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, type TextInput, type TextInputProps, View } from "react-native";
 import { IconButton } from "./Button";
-import { FocusableInput } from "./FocusableInput";
 import { Icon } from "./Icon";
 import { PlatformInput } from "./PlatformInput";
 import { Text } from "./Text";
@@ -9,7 +8,7 @@ import { RADIUS, SPACE, TOUCH_SIZE, layout, useTheme } from "./theme";
 
 interface InputProps extends TextInputProps {
   label: string;
-  /** For moving the focus. Not for an input in a sheet. */
+  /** For moving the focus.  */
   ref?: Ref<TextInput>;
   /** Centred, in a column as narrow as a thumb. */
   compact?: boolean;
@@ -20,12 +19,12 @@ interface InputProps extends TextInputProps {
 
 export function Input({ label, compact, invalid, before, after, ...rest }: InputProps): ReactNode {
   const theme = useTheme();
-  const Native = rest.ref ? FocusableInput : PlatformInput;
+
   const borderColor = invalid ? theme.dangerText : theme.surface;
   return (
     <View style={[styles.box, { backgroundColor: theme.surface, borderColor }]}>
       {before && <View style={styles.before}>{before}</View>}
-      <Native
+      <PlatformInput
         aria-label={label}
         aria-invalid={invalid}
         autoCorrect={false}

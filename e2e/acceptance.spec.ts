@@ -123,7 +123,7 @@ test("check 7: 200 valid and 2 invalid profiles preview as such, and 200 are add
   await app.tap("Import");
   await app.pickFile(BATCH);
   await expectPreview(app, { New: "200", Duplicates: "0", Invalid: "2" });
-  await expect(app.text(/^weapons\[0\]\.attacks: /)).toBeVisible();
+  await expect(app.text(/^weapon "Weapon", attacks: /)).toBeVisible();
   await app.tap("Confirm import");
   await expect(app.text("200 added, 2 invalid")).toBeVisible();
 });

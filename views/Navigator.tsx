@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { SheetHost } from "../components/Sheet";
 import { StrayTapShield } from "../components/StrayTapShield";
 import { useTheme } from "../components/theme";
@@ -19,13 +19,10 @@ const Stack = createNativeStackNavigator<Routes>();
 export function Navigator(): ReactNode {
   const { page, line } = useTheme();
   const tournamentMode = useAppSelector((state) => state.settings.tournamentMode);
-  const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      colors: { ...DefaultTheme.colors, background: page, card: page, border: line },
-    }),
-    [page, line],
-  );
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: page, card: page, border: line },
+  };
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       {tournamentMode && <StayAwake />}

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { Activity, type ReactNode, useCallback, useMemo, useState } from "react";
+import { Activity, type ReactNode, useState } from "react";
 import { Platform, View } from "react-native";
 import { IconButton } from "../../components/Button";
 import { GroupedList } from "../../components/GroupedList";
@@ -28,25 +28,19 @@ export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
   const { all, found, tags, query, field } = useProfileSearch(kind, tag);
   const armies = useAppSelector((state) => unitsOf(state.library).armies);
   const notes = useAppSelector(selectAttachmentNotes);
-  const entries = useMemo(() => groupByArmy(found, armies), [found, armies]);
+  const entries = groupByArmy(found, armies);
   // The army outlasts `open`, so that the sheet keeps its content while it slides away.
   const [options, setOptions] = useState<{ army?: Army; open: boolean }>({ open: false });
-  const showOptions = useCallback((army: Army) => setOptions({ army, open: true }), []);
+  const showOptions = (army: Army): void => setOptions({ army, open: true });
   // A browser gives a covered screen no size, and FlashList would then draw every row to fill it.
   const hidden = !useIsFocused() && Platform.OS === "web";
-  const open = useCallback(
-    ({ id }: Profile) => navigation.navigate("Profile", { id }),
-    [navigation],
-  );
-  const renderRow = useCallback(
-    (entry: ListEntry) =>
-      isHeading(entry) ? (
-        <ArmyRow army={entry.heads} onOptions={showOptions} />
-      ) : (
-        <ProfileRow profile={entry} note={notes.get(entry.id)} onOpen={open} onDelete={setDoomed} />
-      ),
-    [open, notes, showOptions],
-  );
+  const open = ({ id }: Profile): void => navigation.navigate("Profile", { id });
+  const renderRow = (entry: ListEntry): ReactNode =>
+    isHeading(entry) ? (
+      <ArmyRow army={entry.heads} onOptions={showOptions} />
+    ) : (
+      <ProfileRow profile={entry} note={notes.get(entry.id)} onOpen={open} onDelete={setDoomed} />
+    );
 
   return (
     <Screen inTab header={<HomeHeader title={kind === "attacker" ? "Attackers" : "Defenders"} />}>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { unitsOf } from "../../models/army";
 import type { Kind } from "../../models/profile";
 import { profilesOf } from "../../state/selectors";
@@ -11,7 +11,7 @@ export function useProfileSearch(kind: Kind, tag: string | null) {
   const all = useAppSelector((state) => profilesOf(state.library, kind));
   const hasArmies = useAppSelector((state) => unitsOf(state.library).armies.length > 0);
   const [query, setQuery] = useState("");
-  const found = useMemo(() => findProfiles(all, query, tag), [all, query, tag]);
+  const found = findProfiles(all, query, tag);
   const field = {
     label: `Search ${kind}s`,
     placeholder: hasArmies ? "Name, army or tag" : "Name or tag",
