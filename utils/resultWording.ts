@@ -1,6 +1,6 @@
 import type { Figures } from "../engine";
 import { quantile } from "./distribution";
-import { counted, formatWipe } from "./format";
+import { counted, formatMean, formatWipe } from "./format";
 
 /** A result of either entry point, as chances. `iterations` is null when it is exact. */
 export interface Outcome extends Figures {
@@ -21,4 +21,9 @@ export function summarize(outcome: Outcome, left: { models: number; wounds: numb
       ? `slays ${usualRange(outcome.slainChances)} of ${counted(left.models, "model")}`
       : `deals ${usualRange(outcome.damageChances)} of ${counted(left.wounds, "wound")}`;
   return `Usually ${usually}; ${outcome.canWipe ? `${formatWipe(outcome)} to wipe` : "can’t wipe"}`;
+}
+
+export function describeFightBack(reply: Figures): string {
+  if (reply.stageMeans.damage === 0) return "No survivor can fight back";
+  return `Survivors fight back: ${formatMean(reply.meanDamage)} wounds, ${formatMean(reply.meanSlain)} slain, ${formatWipe(reply)} to wipe`;
 }

@@ -1,11 +1,11 @@
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode } from "react";
 import { AtLeastTable } from "../../components/AtLeast";
 import { Group, Section } from "../../components/Group";
 import { Histogram } from "../../components/Histogram";
 import { StatRow } from "../../components/Rows";
 import type { StageMeans } from "../../engine";
 import { formatMean } from "../../utils/format";
-import { type RerollChoice, RerollPlans } from "./RerollPlans";
+import { RerollPlans } from "./RerollPlans";
 import { Summary } from "./Summary";
 import { Weapons } from "./Weapons";
 import type { Detail } from "./detail";
@@ -30,17 +30,9 @@ function Distribution(props: { subject: string; chances: number[]; mean: number 
   );
 }
 
-interface BreakdownProps {
-  detail: Detail;
-  onReroll: (choice: RerollChoice) => void;
-}
-
-export function Breakdown({ detail, onReroll }: BreakdownProps): ReactNode {
-  const { situation, attacker, defender, outcome, attackersBefore, shares } = detail;
-  const duel = useMemo(
-    () => attacker && { situation, attacker, defender },
-    [situation, attacker, defender],
-  );
+export function Breakdown({ detail }: { detail: Detail }): ReactNode {
+  const { situation, attackers, defender, outcome, before = [], shares = [] } = detail;
+  const duel = attackers.length === 1 && { situation, attacker: attackers[0], defender };
   return (
     <>
       <Summary detail={detail} />
@@ -71,12 +63,12 @@ export function Breakdown({ detail, onReroll }: BreakdownProps): ReactNode {
           <Section
             title="Command-point re-roll"
             note={
-              attackersBefore > 0
+              before.length > 0
                 ? "Worked out for this attacker alone, against a fresh unit."
                 : undefined
             }
           >
-            <RerollPlans duel={duel} onChoose={onReroll} />
+            <RerollPlans attack={detail} onApply={detail.applyPlan} />
           </Section>
         </>
       ) : (
@@ -85,8 +77,8 @@ export function Breakdown({ detail, onReroll }: BreakdownProps): ReactNode {
           note={shares.length > MOST_SHARES ? `The first ${MOST_SHARES}, in order.` : undefined}
         >
           <Group>
-            {shares.slice(0, MOST_SHARES).map(({ name, wounds }) => (
-              <StatRow key={name} label={name} value={formatMean(wounds, 2)} />
+            {shares.slice(0, MOST_SHARES).map((wounds, at) => (
+              <StatRow key={at} label={attackers[at].name} value={formatMean(wounds, 2)} />
             ))}
           </Group>
         </Section>

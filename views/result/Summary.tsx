@@ -13,7 +13,7 @@ import { describeSituation } from "../../utils/toggles";
 import type { Detail } from "./detail";
 
 export function Summary({ detail }: { detail: Detail }): ReactNode {
-  const { situation, attacker, defender, outcome, attackersBefore, shares } = detail;
+  const { situation, attackers, defender, outcome, before = [] } = detail;
   const { iterations, wipeChance } = outcome;
   const left = survivors(defender, Number(situation.woundsLost?.[defender.id] ?? 0));
   // Rounded up, so that a margin never claims more precision than there is.
@@ -37,7 +37,9 @@ export function Summary({ detail }: { detail: Detail }): ReactNode {
     <View style={layout.stack}>
       <Text size="large">
         <Text size="large" bold>
-          {attacker?.name ?? `All ${counted(shares.length, "attacker")}`}
+          {attackers.length === 1
+            ? attackers[0].name
+            : `All ${counted(attackers.length, "attacker")}`}
         </Text>
         {" against "}
         <Text size="large" bold>
@@ -51,9 +53,9 @@ export function Summary({ detail }: { detail: Detail }): ReactNode {
       <Text size="title" bold tone="accentText">
         {summarize(outcome, left)}
       </Text>
-      {attackersBefore > 0 && (
+      {before.length > 0 && (
         <Text tone="muted">
-          {`This is its share after ${counted(attackersBefore, "earlier attacker")}. A wipe means that it lands the last wound.`}
+          {`This is its share after ${counted(before.length, "earlier attacker")}. A wipe means that it lands the last wound.`}
         </Text>
       )}
       <Group>

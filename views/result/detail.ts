@@ -1,50 +1,59 @@
 // What Result Detail shows, from either of its sources.
-import { ESTIMATE_ITERATIONS, type Solution } from "../../engine";
-import type { Duel } from "../../models/game";
-import type { Attacker, Defender } from "../../models/profile";
-import type { Situation } from "../../models/simulation";
-import type { Run } from "../../state/run";
+import { ESTIMATE_ITERATIONS, type Reply, type SimResult, type Solution } from "../../engine";
+import { type Overlay, type Unit, resolveDefender, survivingAttacker } from "../../models/army";
+import type { LeftOut } from "../../models/army/leftOut";
+import type { Attack, Attacking } from "../../models/attack";
+import type { Ruleset, Situation } from "../../models/simulation";
 import { toChances } from "../../utils/distribution";
 import type { Outcome } from "../../utils/resultWording";
-import type { Cell } from "../routes";
 
-export interface Detail {
-  situation: Situation;
-  /** Null for a combined cell. */
-  attacker: Attacker | null;
-  defender: Defender;
+/**
+ * Lays `change` over the situation of this one of the attackers. It sets either `cpAttackReroll`,
+ * or `cpSaveReroll` with `rerollWeaponId`.
+ */
+export type ApplyPlan = (change: Situation, attacker: Attacking) => void;
+
+/** Long work starts again when a field has a new identity, so keep them while nothing changes. */
+export interface Detail extends Attack {
+  /** Of all of `attackers` together. */
   outcome: Outcome;
-  /** How many attackers have had their turn at the unit before this one. */
-  attackersBefore: number;
-  /** For a combined cell, each attacker's mean wounds. */
-  shares: { name: string; wounds: number }[];
+  /** Those that had their turn at the unit first, when the outcome is a share of one pool. */
+  before?: readonly Attacking[];
+  /** The mean wounds that each of several attackers removed. Worked out here if absent. */
+  shares?: readonly number[];
+  /** From `leftOutOf`, for the attackers and the target. */
+  leftOut?: readonly LeftOut[];
+  /** From `replyOf`. It is used only when an attacker fights in melee. */
+  reply?: Reply | null;
+  /** Absent when the source can't apply a plan, as when its results are out of date. */
+  applyPlan?: ApplyPlan;
 }
 
-export function detailOfCell(run: Run, { attackerId, defenderId }: Cell): Detail | null {
-  const { config, attackers } = run;
-  const result = run.results.find(
-    (each) => each.attackerId === attackerId && each.defenderId === defenderId,
-  );
-  const defender = run.defenders.find(({ id }) => id === defenderId);
-  if (!result || !defender) return null;
-  const position = attackers.findIndex(({ id }) => id === attackerId);
-  const { iterations } = config;
+export function outcomeOfSolution(solution: Solution): Outcome {
+  return { ...solution, iterations: solution.exact ? null : ESTIMATE_ITERATIONS };
+}
+
+export function outcomeOfResult(result: SimResult, iterations: number): Outcome {
   return {
-    situation: config,
-    attacker: attackers[position] ?? null,
-    defender,
-    outcome: {
-      ...result,
-      iterations,
-      damageChances: toChances(result.damageHistogram, iterations),
-      slainChances: toChances(result.slainHistogram, iterations),
-    },
-    attackersBefore: config.sharedPool === false ? 0 : Math.max(0, position),
-    shares: result.shares?.map((wounds, index) => ({ name: attackers[index].name, wounds })) ?? [],
+    ...result,
+    iterations,
+    damageChances: toChances(result.damageHistogram, iterations),
+    slainChances: toChances(result.slainHistogram, iterations),
   };
 }
 
-export function detailOfDuel(duel: Duel, solution: Solution): Detail {
-  const outcome = { ...solution, iterations: solution.exact ? null : ESTIMATE_ITERATIONS };
-  return { ...duel, outcome, attackersBefore: 0, shares: [] };
+export interface Fielded {
+  unit: Unit;
+  overlay?: Overlay;
+}
+
+/** Null unless the target can attack and the attacker can be attacked. */
+export function replyOf(attacker: Fielded, target: Fielded, ruleset?: Ruleset): Reply | null {
+  const victim = resolveDefender(attacker.unit, attacker.overlay);
+  if (!victim || !target.unit.parts.some((part) => part.attacker)) return null;
+  return {
+    situation: { ruleset, woundsLost: { [victim.defender.id]: victim.woundsLost } },
+    survivors: (woundsLost) => survivingAttacker(target.unit, target.overlay ?? {}, woundsLost),
+    victim: victim.defender,
+  };
 }

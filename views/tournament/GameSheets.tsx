@@ -2,15 +2,15 @@ import type { ReactNode } from "react";
 import { Page } from "../../components/Page";
 import { Sheet, type SheetControl } from "../../components/Sheet";
 import type { Kind } from "../../models/profile";
-import { situationChanged } from "../../state/game";
-import { selectDuel, selectPickedAttacker, selectPickedDefender } from "../../state/gameSelectors";
-import { useAppDispatch, useAppSelector } from "../../state/store";
+import { selectPickedAttacker, selectPickedDefender } from "../../state/gameSelectors";
+import { useAppSelector } from "../../state/store";
 import { RerollPlans } from "../result/RerollPlans";
 import { AttackerCasualties, DefenderCasualties } from "./Casualties";
 import { LiveFigures } from "./LiveFigures";
 import { Modifiers } from "./Modifiers";
 import { Picker } from "./Picker";
 import { QuickTarget } from "./QuickTarget";
+import { useGameDetail } from "./useGameDetail";
 
 export type SheetName = Kind | `${Kind} casualties` | "quick target" | "modifiers" | "advice";
 
@@ -20,15 +20,8 @@ interface GameSheetsProps {
 }
 
 function Advice(): ReactNode {
-  const dispatch = useAppDispatch();
-  const duel = useAppSelector(selectDuel);
-  return (
-    <Page>
-      {duel && (
-        <RerollPlans duel={duel} onChoose={(choice) => dispatch(situationChanged(choice))} />
-      )}
-    </Page>
-  );
+  const detail = useGameDetail();
+  return <Page>{detail && <RerollPlans attack={detail} onApply={detail.applyPlan} />}</Page>;
 }
 
 export function GameSheets({ shown, show }: GameSheetsProps): ReactNode {

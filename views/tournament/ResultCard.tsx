@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AtLeastBars } from "../../components/AtLeast";
 import { Icon } from "../../components/Icon";
@@ -12,7 +12,7 @@ import { describeAdvice } from "../../utils/adviceWording";
 import { formatCount, formatMean, formatWipe } from "../../utils/format";
 import { ruleTitle } from "../../utils/ruleWording";
 import { PHASE_NAMES, describeHold, describeSituation } from "../../utils/toggles";
-import { useAdvice } from "../result/RerollPlans";
+import { useAdvice } from "../result/useAdvice";
 import { useAppNavigation } from "../routes";
 
 const PENDING = "…";
@@ -103,7 +103,8 @@ export function ResultCard({ duel, onAdvice }: { duel: Duel; onAdvice: () => voi
   const navigation = useAppNavigation();
   const theme = useTheme();
   const solution = useSolution(duel);
-  const advice = useAdvice(duel);
+  const attack = useMemo(() => ({ ...duel, attackers: [duel.attacker] }), [duel]);
+  const advice = useAdvice(attack, "defender");
   return (
     <View style={[styles.grow, styles.card, { backgroundColor: theme.surface }]}>
       <Touch
