@@ -2,21 +2,18 @@
 import { passesTest } from "../models/keywordTest";
 import { nameKey } from "../models/names";
 import type { Phase, Situation } from "../models/simulation";
-import { ROUNDING } from "./chances";
+import { ROUNDING, meanOf } from "./chances";
 import { type Scene, mayHavePrecision, setScene, situationOf } from "./effects";
 import { boardAt } from "./exact/board";
 import { stepExactly } from "./exact/step";
+import { workLeft } from "./exact/work";
 import { type Armament, type Matchup, matchupOf } from "./matchup";
-import { mulberry32 } from "./random";
-import { sampleAttack } from "./sampler";
-import { meanWoundsLost, woundsLostAt } from "./states";
-import { noTally } from "./tally";
+import { chanceToFail } from "./rules/save";
+import { meanWoundsLost } from "./states";
+import { addRolls, noStages } from "./tally";
 import { type Target, describeTarget, keywordKeys } from "./target";
 import type { AttackerInput, DefenderInput, WeaponInput } from "./types";
-import { type Volley, compileVolley } from "./volley";
-
-// What is too large to solve rolls so many dice that a few tries tell.
-const TRIES = 16;
+import { type Volley, compileVolley, openingOf } from "./volley";
 
 export function targetFor(
   situation: Situation,
@@ -28,16 +25,29 @@ export function targetFor(
   );
 }
 
-function meanRemoved(matchup: Matchup): number {
-  const { target } = matchup.scene;
-  const step = stepExactly(matchup, boardAt(0, target));
-  if (step) return meanWoundsLost(target, step.board.chances, 0);
-  const rng = mulberry32(1);
+/** Mean damage as if every wound met a fresh model of the current line. */
+function roughlyRemoved(matchup: Matchup): number {
+  const { lines, pool } = matchup.scene.target;
   let total = 0;
-  for (let left = TRIES; left > 0; left--) {
-    total += woundsLostAt(target, sampleAttack(matchup, 0, noTally(matchup), rng));
+  for (const volley of matchup.volleys) {
+    const opening = openingOf(volley, 0, 0);
+    const { saveOn, damage } = volley.defences[opening.line];
+    const stages = noStages();
+    const criticals = addRolls(stages, matchup, volley, opening, 1);
+    const devastating = volley.rules.devastatingWounds ? criticals : 0;
+    const unsaved = devastating + (stages.wounds - devastating) * chanceToFail(saveOn);
+    total += unsaved * meanOf(damage.chances, lines[opening.line].perModel);
   }
-  return total / TRIES;
+  return Math.min(pool, total);
+}
+
+/** Choosing can't pause, so all of an attacker's trials share one limit of work. */
+function meanRemoved(matchup: Matchup): number {
+  const { scene } = matchup;
+  const step =
+    scene.trialWork > 0 && stepExactly(matchup, boardAt(0, scene.target), scene.trialWork);
+  scene.trialWork = step ? workLeft() : -1;
+  return step ? meanWoundsLost(scene.target, step.board.chances, 0) : roughlyRemoved(matchup);
 }
 
 /** The first of those that remove the most wounds. */

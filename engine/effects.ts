@@ -4,6 +4,7 @@ import { passesTest } from "../models/keywordTest";
 import { nameKey } from "../models/names";
 import { NO_RULES, type RuleKey, type Rules, keysOn, rowOf } from "../models/rules";
 import type { Situation } from "../models/simulation";
+import { WORK_LIMIT } from "./exact/work";
 import { type Differences, RULESETS } from "./rulesets";
 import { type Target, keywordKeys } from "./target";
 import type { AbilityInput, AttackerInput, WeaponInput } from "./types";
@@ -27,6 +28,8 @@ export interface Scene {
   attacker: AttackerInput;
   target: Target;
   grants: Grant[];
+  /** The solver's work that is left for comparing weapons and phases. Below 0, some were guessed. */
+  trialWork: number;
 }
 
 const DEFENCES = keysOn("defender");
@@ -68,7 +71,14 @@ export function rulesetOf({ ruleset = "classic" }: Situation): Differences {
 
 export function setScene(situation: Situation, attacker: AttackerInput, target: Target): Scene {
   const { defender } = target;
-  const scene: Scene = { situation, ruleset: rulesetOf(situation), attacker, target, grants: [] };
+  const scene: Scene = {
+    situation,
+    ruleset: rulesetOf(situation),
+    attacker,
+    target,
+    grants: [],
+    trialWork: WORK_LIMIT,
+  };
   if (situation.boosts) grant(scene, situation.boosts, "modifier", null);
   grantAbilities(scene, attacker.abilities);
   grantAbilities(scene, defender.abilities);
@@ -102,9 +112,10 @@ export function rulesFor(weapon: WeaponInput | null, { grants, ruleset }: Scene)
     const value = own[key];
     if (value && !(shrugs && isHitPenalty(key, value))) rules[key] = value;
   }
-  for (let at = 0; at < grants.length; at++) {
-    const { key, value, unmet } = grants[at];
-    if (unmet || !isMeantFor(grants[at], weapon) || (shrugs && isHitPenalty(key, value))) continue;
+  for (let at = 0, meant = true; at < grants.length; at++) {
+    const { key, value, ability, unmet } = grants[at];
+    if (at === 0 || ability !== grants[at - 1].ability) meant = isMeantFor(grants[at], weapon);
+    if (unmet || !meant || (shrugs && isHitPenalty(key, value))) continue;
     rules[key] = rowOf(key).combine(rules[key], value);
   }
   return rules as Rules;

@@ -3,7 +3,7 @@ import type { AttackReroll, Phase, Situation } from "../models/simulation";
 import type { Scene } from "./effects";
 import { blastGroups } from "./rules/attacks";
 import { amountOf } from "./rules/dice";
-import { type Mortals, type Stratagem, mortalsIn } from "./rules/mortals";
+import { type Mortals, type Stratagem, mortalsIn, mortalsPast } from "./rules/mortals";
 import { type Volley, mostHits } from "./volley";
 
 /** The weapons that attack, once the phase and every either/or choice are settled. */
@@ -27,6 +27,8 @@ export type Spending = Pick<
 export interface Matchup extends Armament {
   waves: Wave[];
   mortals: Mortals[];
+  /** By line: the chance that one of those wounds gets past Feel No Pain. */
+  mortalsPast: number[];
   saveReroll: boolean;
   heldFor: Volley | null;
   attackReroll: { roll: AttackReroll["roll"]; volley: Volley } | null;
@@ -76,6 +78,7 @@ export function matchupOf(
     volleys,
     waves: wavesOf(armament, mortals),
     mortals,
+    mortalsPast: mortals.length > 0 ? mortalsPast(scene) : [],
     saveReroll: cpSaveReroll,
     heldFor: volleyOf(armament, spending.rerollWeaponId),
     attackReroll:

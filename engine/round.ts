@@ -3,7 +3,7 @@
 import { zeros } from "./chances";
 import { MOST_STATES, boardAt } from "./exact/board";
 import { startKey, stepExactly } from "./exact/step";
-import { WORK_LIMIT, workDone } from "./exact/work";
+import { WORK_LIMIT, workLeft } from "./exact/work";
 import { type Dice, type Losses, addLoss, addLosses, diceOf, noLosses, sumOfDice } from "./figures";
 import { type Matchup, mostLost } from "./matchup";
 import { drawCounts } from "./random";
@@ -76,7 +76,7 @@ export function* playRound(
   const losses = noLosses(target, before.mostLost === 0 ? after.mostLost : 0);
   const tally = noTally(matchup);
   const solved: Solved[] = [];
-  let workLeft = samples ? 0 : ROUND_WORK_LIMIT;
+  let work = samples ? 0 : ROUND_WORK_LIMIT;
   let removed = 0;
 
   // Upwards, so that chances solved for one state have room enough for later ones with its key.
@@ -85,9 +85,9 @@ export function* playRound(
     const count = before.counts[state];
     const key = startKey(matchup, state);
     let known: Solved | null = solved[key] ?? null;
-    if (!known && workLeft > 0) {
+    if (!known && work > 0) {
       known = solveFrom(matchup, state);
-      workLeft = known ? workLeft - workDone() : 0;
+      work = known ? work - WORK_LIMIT + workLeft() : 0;
       if (known) solved[key] = known;
     }
     if (known) {
@@ -110,7 +110,7 @@ export function* playRound(
     }
     addTally(tally, sampled, 1 / iterations);
   }
-  if (before.states.length > 1 || workLeft <= 0) after.states.sort((a, b) => a - b);
+  if (before.states.length > 1 || work <= 0) after.states.sort((a, b) => a - b);
   return { after, losses, dice: diceOf(matchup, tally), removed: removed / iterations };
 }
 

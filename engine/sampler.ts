@@ -4,7 +4,7 @@ import { type Matchup, mayRerollSave, rerolledRoll } from "./matchup";
 import { drawAmount, drawBinomial, drawCounts, drawTotal } from "./random";
 import type { DamageOdds } from "./rules/damage";
 import { amountOf } from "./rules/dice";
-import { type Mortals, mortalsPast } from "./rules/mortals";
+import type { Mortals } from "./rules/mortals";
 import { chanceToFail } from "./rules/save";
 import { drawWounds } from "./sampleRolls";
 import { lineAt, positionAt, strideOf } from "./states";
@@ -28,12 +28,40 @@ function isDead({ state, target }: Play): boolean {
   return state === target.size - 1;
 }
 
-function drawDamage(play: Play, damage: DamageOdds): number {
-  if (!play.damageReroll) return drawAmount(damage.chances, play.rng);
+/** One damage roll while the command point is still held for it. */
+function drawHeld(play: Play, damage: DamageOdds): number {
   if (play.rng() >= damage.lowRoll)
     return drawAmount(damage.kept.chances, play.rng, 1 - damage.lowRoll);
   play.damageReroll = false;
   return drawAmount(damage.chances, play.rng);
+}
+
+/** Deals `count` wounds to the line at `position`, and gives the position after them. */
+function hurtModels(
+  { target, rng }: Play,
+  position: number,
+  count: number,
+  damage: DamageOdds,
+  stages: StageMeans,
+): number {
+  const { atLeast, highest } = damage;
+  const { roomAt } = target.order;
+  const harmful = drawBinomial(count, atLeast[1], rng);
+  if (highest === 1) {
+    stages.damage += harmful;
+    return position + harmful;
+  }
+  let at = position;
+  let total = 0;
+  for (let left = harmful; left > 0; left--) {
+    const drawn = rng() * atLeast[1];
+    let amount = damage.lowest || 1;
+    while (amount < highest && drawn < atLeast[amount + 1]) amount++;
+    total += amount;
+    at += amount < roomAt[at] ? amount : roomAt[at];
+  }
+  stages.damage += total;
+  return at;
 }
 
 /** Deals up to `count` unsaved wounds while one line stays current. Gives how many it dealt. */
@@ -46,22 +74,32 @@ function hurtLine(
 ): number {
   const { target, pick } = play;
   const { lineAt: lines, roomAt } = target.order;
+  const { end, perModel } = target.lines[line];
   const stride = strideOf(target, line);
-  let dealt = 0;
-  for (; dealt < count; dealt++) {
+  let left = count;
+  while (left > 0) {
     const position = positionAt(target, play.state, pick);
     if (lines[position] !== line) break;
-    if (roomAt[position] === 0 && !play.damageReroll) {
-      stages.damage += (count - dealt) * damage.mean;
-      dealt = count;
-      break;
+    if (play.damageReroll) {
+      const amount = drawHeld(play, damage);
+      stages.damage += amount;
+      play.state += Math.min(amount, roomAt[position]) * stride;
+      left--;
+    } else if (position === target.pool) {
+      stages.damage += left * damage.mean;
+      left = 0;
+    } else {
+      // The line can't die before the last of this many.
+      const batch = Math.min(
+        left,
+        Math.ceil((end - position) / Math.min(damage.highest, perModel)),
+      );
+      play.state += (hurtModels(play, position, batch, damage, stages) - position) * stride;
+      left -= batch;
     }
-    const amount = drawDamage(play, damage);
-    stages.damage += amount;
-    play.state += (amount < roomAt[position] ? amount : roomAt[position]) * stride;
   }
-  stages.unsaved += dealt;
-  return dealt;
+  stages.unsaved += count - left;
+  return count - left;
 }
 
 /** Mortal wounds carry over. Gives how many got past Feel No Pain. */
@@ -116,18 +154,22 @@ function rollOneAtATime(
   stages: StageMeans,
 ): void {
   const { target, pick, rng } = play;
-  for (let left = dice; left > 0; left--) {
-    const line = lineAt(target, play.state, pick);
+  for (let left = dice; left > 0;) {
+    const position = positionAt(target, play.state, pick);
+    const line = target.order.lineAt[position];
     const { saveOn, damage } = defences[line];
     const fails = chanceToFail(saveOn);
     const mayReroll = rerolls && play.saveReroll && saveOn < NO_SAVE;
-    if (!mayReroll && (isDead(play) || (line === defences.length - 1 && pick === NO_PICK))) {
-      hurtLine(play, drawBinomial(left, fails, rng), line, damage, stages);
-      return;
+    // These dice all meet this line, even if each fails.
+    const toKill = Math.ceil((target.lines[line].end - position) / damage.highest) || left;
+    const batch = mayReroll ? 1 : Math.min(left, toKill);
+    let failed = drawBinomial(batch, fails, rng);
+    if (mayReroll && failed > 0) {
+      play.saveReroll = false;
+      failed = drawBinomial(1, fails, rng);
     }
-    if (rng() >= fails) continue;
-    if (mayReroll) play.saveReroll = false;
-    if (!mayReroll || rng() < fails) hurtLine(play, 1, line, damage, stages);
+    hurtLine(play, failed, line, damage, stages);
+    left -= batch;
   }
 }
 
@@ -164,10 +206,14 @@ function playVolley(
   const { damage, past } = deferredOf(volley);
   let left = devastating;
   let waiting = 0;
-  for (; left > 0 && play.damageReroll; left--) waiting += drawDamage(play, damage);
-  waiting += drawTotal(damage.chances, left, rng);
+  for (; left > 0 && play.damageReroll; left--) waiting += drawHeld(play, damage);
   stages.unsaved += devastating;
-  return () => (stages.damage += dealMortals(play, waiting, past));
+  return () => {
+    waiting += isDead(play)
+      ? Math.floor(left * damage.mean + rng())
+      : drawTotal(damage.chances, left, rng);
+    stages.damage += dealMortals(play, waiting, past);
+  };
 }
 
 /** Gives the state that the attack leaves, and adds its dice to `tally`. */
@@ -181,12 +227,13 @@ export function sampleAttack(matchup: Matchup, state: number, tally: Tally, rng:
     saveReroll,
     damageReroll: false,
   };
+  const past = matchup.mortalsPast;
   for (const { mortals, volleys } of waves) {
     for (const each of mortals) {
       tally.mortals[matchup.mortals.indexOf(each)] += dealMortals(
         play,
         drawMortals(each, rng),
-        mortalsPast(scene),
+        past,
       );
     }
     const metAt = play.state;

@@ -2,7 +2,7 @@
 import { ROUNDING, atLeast } from "../chances";
 import type { Matchup } from "../matchup";
 import { blastGroups } from "../rules/attacks";
-import { type Mortals, mortalsPast } from "../rules/mortals";
+import type { Mortals } from "../rules/mortals";
 import { lineAt, modelsAliveAt, pickAt, trackOf } from "../states";
 import { type Tally, addRolls, noTally } from "../tally";
 import { NO_PICK } from "../target";
@@ -14,7 +14,7 @@ import { type Lanes, collect, inEachLane, playByKey } from "./lanes";
 import { countMortals } from "./rolls";
 import { mortalHarms, strikeRun } from "./strike";
 import { playWeapon } from "./weapon";
-import { giveUp, withinLimit } from "./work";
+import { WORK_LIMIT, giveUp, withinLimit } from "./work";
 
 export interface Step {
   board: Board;
@@ -23,7 +23,7 @@ export interface Step {
 
 function playMortals(lanes: Lanes, matchup: Matchup, mortals: Mortals, tally: Tally): Lanes {
   const { scene } = matchup;
-  const harms = mortalHarms(mortalsPast(scene));
+  const harms = mortalHarms(matchup.mortalsPast);
   const length = atLeast(countMortals(mortals));
   const lengths = harms.map(() => length);
   const after = inEachLane(lanes, (board) =>
@@ -168,8 +168,10 @@ function step(matchup: Matchup, start: Board): Step {
 }
 
 /** It uses up `start`. Null when it is too large to solve. */
-export function stepExactly(matchup: Matchup, start: Board): Step | null {
-  return start.size > MOST_STATES ? null : withinLimit(step, matchup, start);
+export function stepExactly(matchup: Matchup, start: Board, limit = WORK_LIMIT): Step | null {
+  // Weapons that were chosen by a guess would give no exact answer.
+  const hopeless = start.size > MOST_STATES || matchup.scene.trialWork < 0;
+  return hopeless ? null : withinLimit(limit, step, matchup, start);
 }
 
 /** From starting states with equal keys, the attacker removes as much, up to the wounds left. */

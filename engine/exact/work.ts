@@ -7,6 +7,7 @@ const TOO_LARGE = new Error("Too large to solve");
 let left = 0;
 
 export function giveUp(): never {
+  left = -1;
   throw TOO_LARGE;
 }
 
@@ -15,17 +16,19 @@ export function spend(work: number): void {
   if (left < 0) giveUp();
 }
 
-export function workDone(): number {
-  return WORK_LIMIT - left;
+/** Of the last limit; below 0 if the work passed it. */
+export function workLeft(): number {
+  return left;
 }
 
 /** Null if the work passes the limit. */
 export function withinLimit<A, B, T>(
+  limit: number,
   work: (first: A, second: B) => T,
   first: A,
   second: B,
 ): T | null {
-  left = WORK_LIMIT;
+  left = limit;
   try {
     return work(first, second);
   } catch (error) {
