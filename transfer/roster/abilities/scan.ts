@@ -15,32 +15,40 @@ export interface Part {
 
 // Where several phrases start at one word, the first wins.
 const PHRASES = [...ROLLS, ...CHARACTERISTICS, ...GRANTED, ...IDLE, ...SUBJECTS, ...CONDITIONS];
-const END = "(?![a-z0-9'])";
-const MATCHERS = PHRASES.map(({ pattern }) => new RegExp(`(?:${pattern})${END}`, "y"));
-// One search finds the next phrase, so that an interpreter does not try each at every word.
-const ANY = PHRASES.map(({ pattern }) => pattern.replace(/(?<!\\)\((?!\?)/g, "(?:")).join("|");
-const NEXT = new RegExp(`(?<![a-z0-9'-])(?=[a-z(+-])(?:${ANY})${END}`, "g");
+// One expression for them all would take a browser longer to compile than the rest of an import.
+const SEARCHES = PHRASES.map(({ pattern }) => new RegExp(`(?:${pattern})(?![a-z0-9'])`, "g"));
+const IN_WORD = /[a-z0-9'-]/;
+const OPENER = /[a-z(+-]/;
 const GLUE = /^[ ,]*(?:and[ ,]*)?$/;
 
-function meaningAt(sentence: string, index: number): Meaning | null {
-  for (let at = 0; at < MATCHERS.length; at++) {
-    MATCHERS[at].lastIndex = index;
-    const match = MATCHERS[at].exec(sentence);
-    if (match) return PHRASES[at].read(...match.slice(1).map((group = "") => group));
+/** The first match at or after `from` that starts a word. */
+function find(search: RegExp, sentence: string, from: number): RegExpExecArray | null {
+  search.lastIndex = from;
+  for (let match; (match = search.exec(sentence)); search.lastIndex = match.index + 1) {
+    const { index } = match;
+    if (!IN_WORD.test(sentence.charAt(index - 1)) && OPENER.test(sentence[index])) return match;
   }
   return null;
 }
 
 export function scan(sentence: string): Part[] {
   const parts: Part[] = [];
-  for (let from = 0; from < sentence.length; from = NEXT.lastIndex) {
-    NEXT.lastIndex = from;
-    const match = NEXT.exec(sentence);
-    const between = sentence.slice(from, match?.index);
+  const ahead = SEARCHES.map((search) => find(search, sentence, 0));
+  for (let from = 0; from < sentence.length;) {
+    let first = -1;
+    let next: RegExpExecArray | null = null;
+    for (let at = 0; at < ahead.length; at++) {
+      let match = ahead[at];
+      if (match && match.index < from) match = ahead[at] = find(SEARCHES[at], sentence, from);
+      if (match && (!next || match.index < next.index)) [first, next] = [at, match];
+    }
+    const between = sentence.slice(from, next?.index);
     const afterAnd = between.includes("and");
     if (!GLUE.test(between)) parts.push({ meaning: null, afterAnd });
-    if (!match) break;
-    parts.push({ meaning: meaningAt(sentence, match.index), afterAnd });
+    if (!next) break;
+    const groups = next.slice(1).map((group = "") => group);
+    parts.push({ meaning: PHRASES[first].read(...groups), afterAnd });
+    from = next.index + next[0].length;
   }
   return parts;
 }
