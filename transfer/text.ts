@@ -16,12 +16,12 @@ export function decode(bytes: Uint8Array): string {
 
 export function parseJson(text: string): unknown {
   if (!/\S/.test(text)) throw unreadable("it is empty.");
+  if (/^\s*```/.test(text)) throw unreadable("it is wrapped in ``` lines. Remove them.");
   try {
     return JSON.parse(text);
   } catch (error) {
     // No text has null characters, and the parser's own message would not show them.
-    throw unreadable(
-      text.includes("\0") ? NOT_TEXT : `it is not valid JSON (${messageOf(error)}).`,
-    );
+    if (text.includes("\0")) throw unreadable(NOT_TEXT);
+    throw unreadable(`it is not valid JSON (${messageOf(error).replace(/\s+/g, " ")}).`);
   }
 }

@@ -139,6 +139,7 @@ export function settleDefences(
     const rule = source.origin === "rule" ? FNP_RULE.exec(source.name) : null;
     if (rule) readFeelNoPain(source, rule[1], rule[2]);
     if (rule || source.origin === "army") return !rule;
+    if (source.optionOf !== undefined && !INVULN_NAME.test(source.name)) return true;
     const isSpent =
       /invulnerable|feel no pain/i.test(source.name + source.text) && readGrant(source);
     return !isSpent;

@@ -125,14 +125,14 @@ export function readLoadouts({ unit, models, shared }: Squad, remark: Remark): L
   for (const arm of shared.includes(unit) ? armsOn(unit) : []) {
     const alike = held.filter(({ isMelee }) => isMelee === arm.isMelee);
     if (alike.some(({ name }) => nameKey(name) === nameKey(arm.name))) continue;
-    if (alike.length > 0) {
-      uncarried.push(arm);
-      remark(`${arm.name} is off: the file lists it, but no model carries it.`);
-    } else {
+    if (alike.length > 0) uncarried.push(arm);
+    else {
       deal(arm, loadouts.length, loadouts);
       if (loadouts.length > 1)
         remark(`${arm.name} is given to every model: the file does not say who carries it.`);
     }
   }
+  if (uncarried.length > 0)
+    remark(`Carried by no model, so off: ${uncarried.map(({ name }) => name).join(", ")}.`);
   return { loadouts, uncarried };
 }

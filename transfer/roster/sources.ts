@@ -2,12 +2,17 @@
 import { readPrinted } from "../../models/printedRules";
 import type { AbilitySource } from "./abilities/source";
 import { type Model, type Squad, isStatLine, isWeapon } from "./models";
+import { findOptions } from "./options";
 import type { Entry, Selection } from "./tree";
 import { plain } from "./wording";
 
 export interface Source extends Entry {
   origin: AbilitySource["origin"];
   bearers: Model[];
+  /** The heading that the file puts it under, in lower case. */
+  section: string;
+  /** The ability that may have to pick it before it holds. */
+  optionOf?: string;
 }
 
 /** Those that explain a weapon's keyword, which the weapon has already. */
@@ -32,11 +37,12 @@ function gearOrigin({ group, categories, points }: Selection, { text }: Entry): 
 
 export function collectSources({ unit, models, shared }: Squad, armyRules: Entry[]): Source[] {
   const sources = new Map<string, Source>();
-  function add({ name, text }: Entry, origin: Source["origin"], bearers: Model[]): void {
+  function add(entry: Entry & { type?: string }, origin: Source["origin"], bearers: Model[]): void {
+    const { name, text, type: section = "" } = entry;
     const key = `${name}\0${text}`;
     const known = sources.get(key);
     if (known) known.bearers = [...new Set([...known.bearers, ...bearers])];
-    else sources.set(key, { name, text, origin, bearers });
+    else sources.set(key, { name, text, origin, bearers, section });
   }
   function collect(selection: Selection, bearers: Model[], origin?: "unit" | "model"): void {
     const abilities = abilitiesOn(selection);
@@ -59,5 +65,7 @@ export function collectSources({ unit, models, shared }: Squad, armyRules: Entry
     for (const gear of model.gear) collect(gear, [model]);
   }
   for (const rule of armyRules) add(rule, "army", models);
-  return [...sources.values()];
+  const all = [...sources.values()];
+  const options = findOptions(all);
+  return all.map((source) => ({ ...source, optionOf: options.get(source) }));
 }

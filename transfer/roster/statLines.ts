@@ -18,7 +18,8 @@ export interface StatLine {
 
 const CHARACTER = /^character$/i;
 /** Categories that only the list builder needs. */
-const BOOKKEEPING = /^(configuration|uncategori[sz]ed|warlord|allied units?|non-.*|.* weapons?|)$/i;
+const BOOKKEEPING =
+  /^(configuration|uncategori[sz]ed|warlord|allied units?|assigned .*|non-.*|.* weapons?|)$/i;
 
 /** Models with equal stats share a line. The rank and file come first, and characters last. */
 export function statLinesOf({ models }: Squad, defences: Settled): StatLine[] {

@@ -59,6 +59,15 @@ function withinLimit(abilities: Ability[], remark: Remark): Ability[] {
   return all;
 }
 
+/** A melee ability does not name its bearer's guns. */
+function reachedBy({ weapons, kind }: Ability, rows: Row[]): string[] {
+  const reached = weapons.filter((name) =>
+    rows.some(({ weapon }) => weapon.name === name && weapon.kind === kind),
+  );
+  // An empty list would mean every weapon.
+  return reached.length > 0 ? reached : weapons;
+}
+
 export function abilitiesOf(
   squad: Squad,
   rows: Row[],
@@ -73,7 +82,7 @@ export function abilitiesOf(
     unit.links.some(({ joins }) => joins) || defences.rest.some(({ name }) => LEADER.test(name));
 
   for (const source of defences.rest) {
-    const { name, text, origin, bearers } = source;
+    const { name, text, origin, bearers, optionOf } = source;
     if (DAMAGED.test(plain(name)) || isOnlyMentioned(source, defences.rest)) continue;
     const held = bearers.map((model) => defences.of(model));
     const read = readAbility({
@@ -100,11 +109,14 @@ export function abilitiesOf(
           ({ weapon }) =>
             ability.weapons.includes(weapon.name) && (ability.kind ?? weapon.kind) === weapon.kind,
         );
+        if (ability.enabled && optionOf !== undefined)
+          remark(`${name} is off, as ${optionOf} may have to pick it first.`);
         const { data } = abilitySchema.safeParse({
           ...ability,
           name: clipped(ability.name, LIMITS.abilityNameLength),
           text: clipped(ability.text, LIMITS.abilityTextLength),
-          enabled: ability.enabled && !reachesOthers,
+          enabled: ability.enabled && !reachesOthers && optionOf === undefined,
+          weapons: reachedBy(ability, rows),
         });
         if (data) found[role].push(data);
         else remark(`The ability ${name} could not be read and is left out.`);
