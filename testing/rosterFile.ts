@@ -6,6 +6,8 @@ interface ListedUnit {
   leads?: string;
   /** Leaves out its stat line. */
   faulty?: boolean;
+  /** Printed on its gun. */
+  keywords?: string;
 }
 
 function profile(name: string, typeName: string, stats: Record<string, string>): object {
@@ -13,8 +15,8 @@ function profile(name: string, typeName: string, stats: Record<string, string>):
   return { name, typeName, characteristics };
 }
 
-function selection({ name, points = 100, leads, faulty }: ListedUnit): object {
-  const gun = { Range: '24"', A: "2", BS: "3+", S: "4", AP: "0", D: "1", Keywords: "-" };
+function selection({ name, points = 100, leads, faulty, keywords = "-" }: ListedUnit): object {
+  const gun = { Range: '24"', A: "2", BS: "3+", S: "4", AP: "0", D: "1", Keywords: keywords };
   const profiles = [profile("Carbine", "Ranged Weapons", gun)];
   return {
     id: name,

@@ -1,12 +1,11 @@
 // Reads every roster in a folder, and compares it with the folder's facts.json if there is one.
 // Usage: npx tsx tools/checkRosters.ts FOLDER [--remarks]
-import JSZip from "jszip";
 import { existsSync, readFileSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 import { splitNumber } from "../models/names";
 import { ImportRefused } from "../transfer/limits";
-import { type Roster, readRosterJson, readRosterXml } from "../transfer/roster";
-import { decode } from "../transfer/text";
+import { readImport } from "../transfer/read";
+import type { Roster } from "../transfer/roster";
 
 interface UnitFacts {
   name: string;
@@ -29,13 +28,6 @@ type Facts = Record<
   string,
   { refuse?: string; edition?: number; points?: number; units?: UnitFacts[] } | undefined
 >;
-
-async function read(path: string): Promise<Roster> {
-  const bytes = readFileSync(path);
-  const [zipped] = path.endsWith(".rosz") ? (await JSZip.loadAsync(bytes)).file(/./) : [];
-  const text = decode(zipped ? await zipped.async("uint8array") : bytes);
-  return path.endsWith(".json") ? readRosterJson(JSON.parse(text)) : readRosterXml(text);
-}
 
 /** The total of each distinct row, however the rows are split or ordered. */
 function tally(rows: [count: number, ...stats: unknown[]][]): string {
@@ -119,7 +111,7 @@ async function main(folder: string, showRemarks: boolean): Promise<void> {
   )) {
     const known = facts[file];
     try {
-      const roster = await read(join(folder, file));
+      const [roster] = (await readImport(readFileSync(join(folder, file)))).rosters;
       const wrong = known ? differences(roster, known) : [];
       faults += wrong.length;
       console.log(`${file}: ${roster.defenders.length} units, ${roster.points} points`);

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { Button } from "../../components/Button";
 import { Group, Section } from "../../components/Group";
 import { Warning } from "../../components/Message";
@@ -34,14 +34,12 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
   const library = useAppSelector((state) => state.library);
   const [unfolded, setUnfolded] = useState(false);
   const offered = storedArmy(library, choice.name) ?? choice.likeArmy;
-  const asNew = useMemo(() => updateOf(roster, NO_PROFILES), [roster]);
-  const asUpdate = useMemo(
-    () => (offered === null ? null : updateOf(named(roster, offered), library)),
-    [roster, offered, library],
-  );
+  const asNew = updateOf(roster, NO_PROFILES);
+  const asUpdate = offered === null ? null : updateOf(named(roster, offered), library);
   const update = (choice.updates && asUpdate) || asNew;
   const listed = byUnit(roster);
   const units = counted(listed.size, "unit");
+  const noted = new Set(roster.remarks.map(({ unit }) => unit)).size;
   const points = roster.points !== null && `${formatCount(roster.points)} pts`;
 
   return (
@@ -57,7 +55,7 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
         <Group>
           <ListRow
             title="Add as a new army"
-            subtitle="Your other armies stay as they are."
+            subtitle={`Your ${offered} stays as it is.`}
             checked={!choice.updates}
             onPress={() => storedArmy(library, choice.name) !== null && onKeepBoth()}
           />
@@ -87,7 +85,10 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
       {unfolded || position === null ? (
         <RosterUnits roster={roster} update={update} updates={choice.updates} />
       ) : (
-        <Button label={`Show ${units}`} onPress={() => setUnfolded(true)} />
+        <Button
+          label={noted > 0 ? `Show ${units}, ${noted} with notes` : `Show ${units}`}
+          onPress={() => setUnfolded(true)}
+        />
       )}
     </Section>
   );

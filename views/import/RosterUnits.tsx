@@ -56,7 +56,7 @@ interface RosterUnitsProps {
   updates: boolean;
 }
 
-/** The army as it will be. What an update touches comes first. */
+/** The army as it will be. What an update touches comes first, then what was guessed. */
 export function RosterUnits({ roster, update, updates }: RosterUnitsProps): ReactNode {
   const units = byUnit(update);
   const changes = new Map([
@@ -64,20 +64,22 @@ export function RosterUnits({ roster, update, updates }: RosterUnitsProps): Reac
     ...update.changed.map(({ name, what }) => [name, `Changed: ${what.join(", ")}`] as const),
   ]);
   const remarks = [...roster.remarks, ...update.remarks];
-  const remarksOn = (name: string): string[] => [
-    ...new Set(remarks.flatMap(({ unit, text }) => (nameKey(unit) === nameKey(name) ? text : []))),
-  ];
-  const touched = ({ name }: Roles): number => Number(changes.has(name));
+  const noted = new Map<string, Set<string>>();
+  for (const { unit, text } of remarks) {
+    noted.set(nameKey(unit), new Set(noted.get(nameKey(unit))).add(text));
+  }
+  const rank = ({ name }: Roles): number =>
+    changes.has(name) ? 0 : noted.has(nameKey(name)) ? 1 : 2;
   return (
     <Group>
       {[...units.values()]
-        .sort((a, b) => touched(b) - touched(a))
+        .sort((a, b) => rank(a) - rank(b))
         .map((unit) => (
           <UnitRow
             key={unit.name}
             unit={unit}
             change={changes.get(unit.name)}
-            remarks={remarksOn(unit.name)}
+            remarks={[...(noted.get(nameKey(unit.name)) ?? [])]}
           />
         ))}
       {remarks

@@ -29,11 +29,13 @@ function report({ file, matches }: Preview, written: number): string {
   const added = Math.min(matches.fresh, written);
   const replaced = written - added;
   const skipped = matches.fresh + matches.stored.length + file.repeats - written;
+  const isRostersOnly = file.rosters.length > 0 && !holdsProfiles(file);
   return [
-    (holdsProfiles(file) || file.rosters.length === 0) && `${formatCount(added)} added`,
+    !isRostersOnly && `${formatCount(added)} added`,
     replaced > 0 && `${formatCount(replaced)} replaced`,
     skipped > 0 && `${counted(skipped, "duplicate")} skipped`,
-    file.invalid.length > 0 && `${formatCount(file.invalid.length)} invalid`,
+    file.invalid.length > 0 &&
+      `${formatCount(file.invalid.length)} ${isRostersOnly ? "could not be read" : "invalid"}`,
   ]
     .filter(Boolean)
     .join(", ");

@@ -1,8 +1,9 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { GroupedList } from "../../components/GroupedList";
 import { ListRow } from "../../components/Rows";
+import { Text } from "../../components/Text";
 import { SearchField } from "../../components/TextField";
 import { layout } from "../../components/theme";
 import { type Part, unitsOf } from "../../models/army";
@@ -11,7 +12,7 @@ import { attach } from "../../state/armies";
 import { selectAttachmentNotes } from "../../state/selectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { findProfiles, sortedBy } from "../../utils/search";
-import { profileLine } from "../../utils/statLines";
+import { formatPoints, profileLine } from "../../utils/statLines";
 
 const SEARCH_FROM = 12;
 
@@ -23,12 +24,10 @@ export function HostPicker({ leader, onDone }: { leader: Profile; onDone: () => 
   const [query, setQuery] = useState("");
   const units = unitsOf(library);
   const host = units.hostOf(leader.id);
-  const hosts = useMemo(() => {
-    const joinable = [...library.attackers, ...library.defenders].filter(
-      ({ id }) => units.partOf(id)?.id === id && units.refusalToAttach(leader.id, id) === null,
-    );
-    return sortedBy(joinable, ({ name, models }) => `${models > 1 ? 0 : 1}${name}`);
-  }, [library, units, leader.id]);
+  const joinable = [...library.attackers, ...library.defenders].filter(
+    ({ id }) => units.partOf(id)?.id === id && units.refusalToAttach(leader.id, id) === null,
+  );
+  const hosts = sortedBy(joinable, ({ name, models }) => `${models > 1 ? 0 : 1}${name}`);
   const choose = (part: Part | null): void => {
     onDone();
     if (part !== host) void dispatch(attach(leader, part));
@@ -62,7 +61,9 @@ export function HostPicker({ leader, onDone }: { leader: Profile; onDone: () => 
             note={notes.get(profile.id)}
             trailing={profile.id === host?.id ? "Check" : undefined}
             onPress={() => choose(units.partOf(profile.id) ?? null)}
-          />
+          >
+            <Text tone="muted">{formatPoints(profile.points)}</Text>
+          </ListRow>
         )}
       />
     </>

@@ -31,7 +31,7 @@ function WeaponStats({ weapon, models }: { weapon: Weapon; models: number }): Re
           {`${count ?? models}× ${name}`}
         </Text>
         {!enabled && (
-          <Text size="caption" bold tone="dangerText">
+          <Text size="caption" bold tone="muted">
             Switched off
           </Text>
         )}
