@@ -23,7 +23,7 @@ interface HistogramProps {
 
 function describeBin({ from, to, chance }: Bin): string {
   const amount = from === to ? `Exactly ${from}` : `${from} to ${to}`;
-  return `${amount}: ${chance === 1 ? "every time" : chance ? formatChance(chance) : "never seen"}`;
+  return `${amount}: ${formatChance(chance)}`;
 }
 
 export function Histogram({ subject, chances, mean }: HistogramProps): ReactNode {

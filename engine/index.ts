@@ -9,6 +9,7 @@ export {
   noiseBetween,
 } from "./advice";
 export { strongerPhase } from "./arm";
+export { type Copies, copiesToWipe } from "./copies";
 export { ESTIMATE_ITERATIONS } from "./ending";
 export { explain, type Explanation, type WeaponExplanation } from "./explain";
 export { fightBack, type Reply } from "./fightBack";

@@ -1,5 +1,6 @@
 // An attack as the resolver gives it, from a game or a simulation alike.
-import type { Attacker, Defender } from "./profile";
+import { sum } from "./army/unit";
+import type { Attacker, Defender, Group } from "./profile";
 import type { Situation } from "./simulation";
 
 /** Its own `situation` lies over the one that all attackers share. */
@@ -14,4 +15,31 @@ export interface Attack {
 
 export function situationFor(shared: Situation, { situation }: Attacking): Situation {
   return { ...shared, ...situation };
+}
+
+/** A stat line of the target as the attack starts. */
+export interface Standing {
+  line: Omit<Group, "character">;
+  models: number;
+  wounds: number;
+  woundsLost: number;
+}
+
+/** In the order of a result's `groups`, with the slain lines. */
+export function linesStanding({ situation, defender }: Omit<Attack, "attackers">): Standing[] {
+  const lost = [situation.woundsLost?.[defender.id] ?? 0].flat();
+  return [defender, ...defender.groups].map((line, at) => {
+    const whole = line.models * line.woundsPerModel;
+    const wounds = Math.max(0, whole - (lost[at] ?? 0));
+    const models = Math.ceil(wounds / line.woundsPerModel);
+    return { line, models, wounds, woundsLost: whole - wounds };
+  });
+}
+
+export function targetLeft(attack: Omit<Attack, "attackers">): { models: number; wounds: number } {
+  const lines = linesStanding(attack);
+  return {
+    models: sum(lines.map(({ models }) => models)),
+    wounds: sum(lines.map(({ wounds }) => wounds)),
+  };
 }

@@ -36,10 +36,39 @@ export interface Bin {
   chance: number;
 }
 
+// Wider bars are tried down to this many, and are taken only if they are clearly smoother.
+const FEWEST_BARS = 5;
+const CLEARLY_SMOOTHER = 1.5;
+
+/** How much a bar's height would jitter if it slid along the amounts one by one. */
+function jitter(chances: number[], width: number): number {
+  let total = 0;
+  for (let at = width; at < chances.length; at++)
+    total += Math.abs(chances[at] - chances[at - width]);
+  return total / width;
+}
+
+/**
+ * Damage comes in steps, such as threes or whole models. Bars that hold now one step and now two
+ * would show a sawtooth that the dice don't have, so a width that fits the steps is looked for.
+ */
+function barWidth(chances: number[], most: number): number {
+  const narrowest = Math.ceil(chances.length / most);
+  if (narrowest === 1) return 1;
+  // The last amount can be the wipe, which gathers all overkill and follows no step.
+  const body = chances.slice(0, -1);
+  const widest = Math.max(narrowest, Math.floor(chances.length / FEWEST_BARS));
+  const jitters = Array.from({ length: widest - narrowest + 1 }, (_, extra) =>
+    jitter(body, narrowest + extra),
+  );
+  const smooth = Math.min(...jitters) * CLEARLY_SMOOTHER;
+  return narrowest + jitters.findIndex((each) => each <= smooth);
+}
+
 /** At most `most` bars of equal width. */
 export function toBins(chances: number[], most: number): Bin[] {
   const [first, last] = shownRange(chances, TAIL, most);
-  const width = Math.ceil((last - first + 1) / most);
+  const width = barWidth(chances.slice(first, last + 1), most);
   const bins: Bin[] = [];
   for (let from = first; from <= last; from += width) {
     const to = Math.min(from + width, chances.length) - 1;

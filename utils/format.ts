@@ -46,3 +46,9 @@ export function formatChange(change: number): string | null {
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
+
+/** A longer list ends in a line that counts the rest. */
+export function firstLines(lines: readonly string[], most: number, all = lines.length): string[] {
+  const rest = all > most ? [`and ${formatCount(all - most)} more`] : [];
+  return [...lines.slice(0, most), ...rest];
+}

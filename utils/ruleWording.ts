@@ -1,6 +1,5 @@
 // Turns the engine's notes into words.
 import type { Circumstance, Note, SkipReason } from "../engine";
-import type { Condition } from "../models/ability";
 import { isNegated, keywordsIn } from "../models/keywordTest";
 import { RULES, type RuleKey, rowOf } from "../models/rules";
 
@@ -11,13 +10,6 @@ const CIRCUMSTANCES: Record<Circumstance, [title: string, meaning: Words]> = {
   indirect: ["Indirect fire", "low rolls fail, and the target has cover"],
   saveReroll: ["Save re-roll", "on the first failed save, if not yet spent"],
   attackReroll: ["Command re-roll", ({ value }) => `on one ${String(value)} roll`],
-};
-
-export const CONDITION_NAMES: Record<Condition, string> = {
-  charged: "after a charge",
-  stationary: "while stationary",
-  halfRange: "at half range",
-  leading: "while leading a unit",
 };
 
 function failedTest({ detail = "" }: Note): string {
@@ -62,8 +54,14 @@ export function ruleTitle({ rule, value }: { rule: Note["rule"]; value?: unknown
   return isRule(rule) ? rowOf(rule).title(value) : CIRCUMSTANCES[rule][0];
 }
 
+/** A modifier or a core ability is named for its one effect, which is not worth saying twice. */
+function sourceOf(note: Note): string | null {
+  return note.source === ruleTitle(note) ? null : note.source;
+}
+
 function meaningOf(note: Note): string {
-  const { rule, value, origin, source, detail } = note;
+  const { rule, value, origin, detail } = note;
+  const source = sourceOf(note);
   if (!isRule(rule)) return say(CIRCUMSTANCES[rule][1], note);
   if (source) return origin === "ability" ? `from ${source}` : `for ${source}`;
   if (rule === "cover") return detail === "skill" ? "skill worsens by 1" : "+1 to the armour save";
@@ -72,5 +70,6 @@ function meaningOf(note: Note): string {
 
 export function describeNote(note: Note): string {
   if (!note.skipped) return `${ruleTitle(note)}: ${meaningOf(note)}`;
-  return `${ruleTitle(note)}${note.source ? ` (${note.source})` : ""}: ${say(SKIPPED[note.skipped], note)}`;
+  const source = sourceOf(note);
+  return `${ruleTitle(note)}${source ? ` (${source})` : ""}: ${say(SKIPPED[note.skipped], note)}`;
 }

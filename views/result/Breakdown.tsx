@@ -1,88 +1,72 @@
-import { type ReactNode } from "react";
-import { AtLeastTable } from "../../components/AtLeast";
+import type { ReactNode } from "react";
 import { Group, Section } from "../../components/Group";
-import { Histogram } from "../../components/Histogram";
 import { StatRow } from "../../components/Rows";
-import type { StageMeans } from "../../engine";
-import { formatMean } from "../../utils/format";
+import { targetLeft } from "../../models/attack";
+import { rollsNoDice } from "../../utils/resultWording";
+import { Attackers } from "./Attackers";
+import { Charts } from "./Charts";
+import { Means } from "./Means";
+import { NotCounted } from "./NotCounted";
 import { RerollPlans } from "./RerollPlans";
 import { Summary } from "./Summary";
+import { Verdicts } from "./Verdicts";
 import { Weapons } from "./Weapons";
+import { groupLosses } from "./basis";
 import type { Detail } from "./detail";
+import type { FollowUps } from "./useFollowUps";
 
-const STAGES: [keyof StageMeans, string][] = [
-  ["attacks", "Attacks"],
-  ["hits", "Hits"],
-  ["wounds", "Wounds"],
-  ["unsaved", "Failed saves"],
-  ["damage", "Damage"],
-];
-const MOST_SHARES = 40;
+// Every plan of every attacker is solved with all the others, so the work grows as the square.
+const MOST_ADVISED = 8;
 
-function Distribution(props: { subject: string; chances: number[]; mean: number }): ReactNode {
+function GroupLosses({ detail }: { detail: Detail }): ReactNode {
+  const rows = groupLosses(detail);
+  if (rows.length === 0) return null;
   return (
-    <Section title={props.subject}>
+    <Section title="Losses by group">
       <Group>
-        <Histogram {...props} />
-        {props.mean > 0 && <AtLeastTable chances={props.chances} />}
+        {rows.map(([name, losses], at) => (
+          <StatRow key={at} label={name} value={losses} />
+        ))}
       </Group>
     </Section>
   );
 }
 
-export function Breakdown({ detail }: { detail: Detail }): ReactNode {
-  const { situation, attackers, defender, outcome, before = [], shares = [] } = detail;
-  const duel = attackers.length === 1 && { situation, attacker: attackers[0], defender };
+function CommandPoints({ detail }: { detail: Detail }): ReactNode {
+  const { attackers, before = [], applyPlan } = detail;
+  const advised = attackers.length <= MOST_ADVISED;
+  const note = !advised
+    ? `Worked out for up to ${MOST_ADVISED} attackers together, and for each one in its own result.`
+    : before.length > 0
+      ? "Worked out for this attacker alone, against a fresh unit."
+      : undefined;
+  return (
+    <Section title="Command-point re-roll" note={note}>
+      {advised && <RerollPlans attack={detail} onApply={applyPlan} />}
+    </Section>
+  );
+}
+
+/** The answer, then the weapons that give it, then the charts. */
+export function Breakdown(props: { detail: Detail; followUps: FollowUps }): ReactNode {
+  const { detail, followUps } = props;
+  const { attackers, outcome } = detail;
+  const { models } = targetLeft(detail);
+  const happens = models > 0 && !rollsNoDice(outcome);
   return (
     <>
       <Summary detail={detail} />
-      <Distribution
-        subject="Wounds dealt"
-        chances={outcome.damageChances}
-        mean={outcome.meanDamage}
-      />
-      <Distribution
-        subject="Models slain"
-        chances={outcome.slainChances}
-        mean={outcome.meanSlain}
-      />
-      <Section
-        title="Stage by stage"
-        note="Means of every die, also those rolled after the unit is dead. Failed saves include Devastating Wounds."
-      >
-        <Group>
-          {STAGES.map(([stage, label]) => (
-            <StatRow key={stage} label={label} value={formatMean(outcome.stageMeans[stage], 2)} />
-          ))}
-          <StatRow label="Wasted on overkill" value={formatMean(outcome.wastedDamage, 2)} />
-        </Group>
-      </Section>
-      {duel ? (
-        <>
-          <Weapons duel={duel} outcome={outcome} />
-          <Section
-            title="Command-point re-roll"
-            note={
-              before.length > 0
-                ? "Worked out for this attacker alone, against a fresh unit."
-                : undefined
-            }
-          >
-            <RerollPlans attack={detail} onApply={detail.applyPlan} />
-          </Section>
-        </>
+      <Means outcome={outcome} />
+      {happens && <Verdicts detail={detail} followUps={followUps} />}
+      {happens && <GroupLosses detail={detail} />}
+      {attackers.length === 1 ? (
+        <Weapons attack={detail} attacker={attackers[0]} figures={outcome} />
       ) : (
-        <Section
-          title="Wounds by attacker"
-          note={shares.length > MOST_SHARES ? `The first ${MOST_SHARES}, in order.` : undefined}
-        >
-          <Group>
-            {shares.slice(0, MOST_SHARES).map((wounds, at) => (
-              <StatRow key={at} label={attackers[at].name} value={formatMean(wounds, 2)} />
-            ))}
-          </Group>
-        </Section>
+        <Attackers detail={detail} shares={followUps.shares} />
       )}
+      {happens && <Charts outcome={outcome} models={models} />}
+      {happens && <CommandPoints detail={detail} />}
+      <NotCounted leftOut={detail.leftOut} />
     </>
   );
 }

@@ -1,29 +1,20 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { Chip } from "../../components/Chip";
 import { Group } from "../../components/Group";
-import { ListRow } from "../../components/Rows";
 import { Text } from "../../components/Text";
+import { Touch } from "../../components/Touch";
 import { layout } from "../../components/theme";
-import type { RerollPlan, Solution } from "../../engine";
-import { type Attack, situationFor } from "../../models/attack";
+import type { Attack } from "../../models/attack";
+import type { Situation } from "../../models/simulation";
+import { useLatest } from "../../state/useLatest";
 import { describeAdvice, planName } from "../../utils/adviceWording";
-import { formatMean, formatWipe } from "../../utils/format";
+import { PlanRow } from "./PlanRow";
 import type { ApplyPlan } from "./detail";
-import { type Advice, type Side, useAdvice } from "./useAdvice";
+import { changesFor, planInUse, ranked } from "./plans";
+import { type Advice, type Side, bestOf, useAdviceOnEach } from "./useAdvice";
 
-function figures(outcome: Solution): string {
-  return `${formatMean(outcome.meanDamage, 2)} wounds · ${formatMean(outcome.meanSlain, 2)} slain · ${formatWipe(outcome)} wipe`;
-}
-
-function planInUse({ situation }: Attack, { attacker, side, plans }: Advice): RerollPlan | null {
-  const { cpSaveReroll, rerollWeaponId, cpAttackReroll } = situationFor(situation, attacker);
-  if (side === "attacker") {
-    const { roll, weaponId } = cpAttackReroll ?? {};
-    return plans.find((plan) => plan.roll === roll && plan.weapon?.id === weaponId) ?? null;
-  }
-  if (!cpSaveReroll) return null;
-  return plans.find((plan) => plan.weapon?.id === rerollWeaponId) ?? plans[0];
-}
+const FIRST_SHOWN = 3;
 
 interface RerollPlansProps {
   attack: Attack;
@@ -31,38 +22,72 @@ interface RerollPlansProps {
   onApply?: ApplyPlan;
 }
 
-function SidePlans({ attack, onApply, side }: RerollPlansProps & { side: Side }): ReactNode {
-  const advice = useAdvice(attack, side);
-  if (!advice) return <Text tone="muted">Working it out…</Text>;
-  const { without, plans, best, decisive, attacker } = advice;
-  const inUse = planInUse(attack, advice);
+function Plans(props: RerollPlansProps & { all: Advice[]; place: number }): ReactNode {
+  const { attack, onApply, all, place } = props;
+  const advice = all[place];
+  const plans = ranked(advice);
+  const inUse = planInUse(attack.situation, attack.attackers[place], advice);
+  // A plan in use is never hidden, and a row never goes from under the finger.
+  const [unfolded, setUnfolded] = useState(false);
+  if (!unfolded && inUse && plans.indexOf(inUse) >= FIRST_SHOWN) setUnfolded(true);
+  const folded = !unfolded && plans.length > FIRST_SHOWN + 1;
+  const apply = (change: Situation) =>
+    onApply && (() => changesFor(attack, all, place, change).forEach((each) => onApply(...each)));
+
   return (
-    <View style={layout.stack}>
-      <Text size="large">{describeAdvice(advice, `The ${side}’s re-roll`)}</Text>
-      {best && (
-        <Group>
-          <ListRow
-            title="No re-roll"
-            subtitle={figures(without)}
-            checked={!inUse}
-            onPress={() => onApply?.(advice.off, attacker)}
-          />
-          {plans.map((plan) => (
-            <ListRow
-              key={`${plan.weapon?.id} ${plan.roll}`}
-              title={planName(plan, advice)}
-              subtitle={figures(plan.outcome)}
-              checked={plan === inUse}
-              onPress={() => onApply?.(plan.change, attacker)}
-            >
-              {plan === best && decisive && (
-                <Text bold tone="accentText">
-                  Best
-                </Text>
-              )}
-            </ListRow>
+    <Group>
+      <PlanRow
+        title="No re-roll"
+        outcome={advice.without}
+        inUse={!inUse}
+        onPress={apply(advice.off)}
+      />
+      {(folded ? plans.slice(0, FIRST_SHOWN) : plans).map((plan) => (
+        <PlanRow
+          key={`${plan.weapon?.id} ${plan.roll}`}
+          title={planName(plan, advice)}
+          outcome={plan.outcome}
+          inUse={plan === inUse}
+          best={plan === advice.best && advice.decisive}
+          onPress={apply(plan.change)}
+        />
+      ))}
+      {folded && (
+        <Touch onPress={() => setUnfolded(true)} style={layout.centred}>
+          <Text tone="accentText">{`Show ${plans.length - FIRST_SHOWN} more`}</Text>
+        </Touch>
+      )}
+    </Group>
+  );
+}
+
+function SidePlans({ attack, onApply, side }: RerollPlansProps & { side: Side }): ReactNode {
+  const fresh = useAdviceOnEach(attack, side);
+  const all = useLatest(fresh);
+  const [chosen, setChosen] = useState<number | null>(null);
+  if (all?.length !== attack.attackers.length) return <Text tone="muted">Working it out…</Text>;
+  const top = all.indexOf(bestOf(all));
+  const place = chosen !== null && chosen < all.length ? chosen : top;
+  const advice = all[place];
+  const subject = `The ${side}’s re-roll`;
+
+  return (
+    <View role="group" aria-label={subject} aria-busy={!fresh} style={layout.stack}>
+      <Text>{describeAdvice(advice, subject)}</Text>
+      {all.length > 1 && (
+        <View style={layout.wrap}>
+          {all.map(({ attacker }, at) => (
+            <Chip
+              key={at}
+              label={`${at + 1}. ${attacker.name}`}
+              on={at === place}
+              onPress={() => setChosen(at)}
+            />
           ))}
-        </Group>
+        </View>
+      )}
+      {advice.best && (
+        <Plans key={place} attack={attack} onApply={onApply} all={all} place={place} />
       )}
     </View>
   );
@@ -71,9 +96,14 @@ function SidePlans({ attack, onApply, side }: RerollPlansProps & { side: Side })
 /** The ways for each side to spend its command point. One tap applies any of them. */
 export function RerollPlans(props: RerollPlansProps): ReactNode {
   return (
-    <View style={layout.stack}>
+    <View style={layout.sections}>
       <SidePlans {...props} side="defender" />
       <SidePlans {...props} side="attacker" />
+      {!props.onApply && (
+        <Text size="caption" tone="muted">
+          A plan can be applied once the results are up to date.
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,37 +1,79 @@
 import type { ReactNode } from "react";
+import { IconButton } from "../../components/Button";
 import { Header } from "../../components/Header";
 import { Warning } from "../../components/Message";
 import { Page, Screen } from "../../components/Page";
 import { Text } from "../../components/Text";
+import { shareText } from "../../state/share";
 import { selectIsOutOfDate } from "../../state/simulationSelectors";
-import { useAppSelector } from "../../state/store";
-import type { Cell, ViewProps } from "../routes";
+import { useAppDispatch, useAppSelector } from "../../state/store";
+import { useLatest } from "../../state/useLatest";
+import { type Cell, type ViewProps, useAppNavigation } from "../routes";
 import { RunBar } from "../simulate/RunBar";
 import { useCellDetail } from "../simulate/useCellDetail";
 import { useGameDetail } from "../tournament/useGameDetail";
 import { Breakdown } from "./Breakdown";
+import type { Detail } from "./detail";
+import { resultText } from "./resultText";
+import { useFollowUps } from "./useFollowUps";
+
+// A plan that is applied adds lines further up, which must not move the plans under the finger.
+const KEEP_PLACE = { minIndexForVisible: 0 };
+
+interface FrameProps {
+  onShare?: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function Frame({ onShare, footer, children }: FrameProps): ReactNode {
+  const navigation = useAppNavigation();
+  const header = (
+    <Header title="Result" onBack={() => navigation.goBack()}>
+      {onShare && <IconButton icon="Share" label="Share result" onPress={onShare} />}
+    </Header>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <Page maintainVisibleContentPosition={KEEP_PLACE}>{children}</Page>
+    </Screen>
+  );
+}
+
+function Result({ detail, footer }: { detail: Detail; footer?: ReactNode }): ReactNode {
+  const dispatch = useAppDispatch();
+  const followUps = useFollowUps(detail);
+  return (
+    <Frame footer={footer} onShare={() => void dispatch(shareText(resultText(detail, followUps)))}>
+      <Breakdown detail={detail} followUps={followUps} />
+    </Frame>
+  );
+}
 
 function CellResult({ cell }: { cell: Cell }): ReactNode {
   const detail = useCellDetail(cell);
-  if (!detail) return <Warning text="This pair is no longer in the simulation." />;
-  return <Breakdown detail={detail} />;
+  const footer = useAppSelector(selectIsOutOfDate) && <RunBar />;
+  if (detail) return <Result detail={detail} footer={footer} />;
+  return (
+    <Frame footer={footer}>
+      <Warning text="This pair is no longer in the simulation." />
+    </Frame>
+  );
 }
 
 function GameResult(): ReactNode {
-  const detail = useGameDetail();
-  if (detail === undefined) return <Text tone="muted">Working it out…</Text>;
-  return detail && <Breakdown detail={detail} />;
+  const detail = useLatest(useGameDetail());
+  if (detail) return <Result detail={detail} />;
+  return (
+    <Frame>
+      <Text tone="muted">
+        {detail === null ? "Pick an attacker and a target." : "Working it out…"}
+      </Text>
+    </Frame>
+  );
 }
 
-export function ResultView({ route, navigation }: ViewProps<"Result">): ReactNode {
+export function ResultView({ route }: ViewProps<"Result">): ReactNode {
   const { cell } = route.params;
-  const outOfDate = useAppSelector(selectIsOutOfDate);
-  return (
-    <Screen
-      header={<Header title="Result" onBack={navigation.goBack} />}
-      footer={cell && outOfDate && <RunBar />}
-    >
-      <Page>{cell ? <CellResult cell={cell} /> : <GameResult />}</Page>
-    </Screen>
-  );
+  return cell ? <CellResult cell={cell} /> : <GameResult />;
 }

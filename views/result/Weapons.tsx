@@ -6,34 +6,24 @@ import { Icon } from "../../components/Icon";
 import { StatRow } from "../../components/Rows";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
-import {
-  type Figures,
-  type Note,
-  type StageMeans,
-  type WeaponExplanation,
-  explain,
-} from "../../engine";
-import type { Duel } from "../../models/game";
+import { type Figures, type StageMeans, type WeaponExplanation, explain } from "../../engine";
+import type { Attack, Attacking } from "../../models/attack";
 import { formatMean } from "../../utils/format";
+import { describeMortals } from "../../utils/resultWording";
 import { describeNote } from "../../utils/ruleWording";
 import { formatRoll, weaponLine } from "../../utils/statLines";
+import { idleWeapons, mortalsMissed } from "./basis";
 
-function NoteLine({ note }: { note: Note }): ReactNode {
-  const tone = note.skipped ? "muted" : "text";
-  const text = describeNote(note);
+function Tick({ applied, text }: { applied: boolean; text: string }): ReactNode {
   return (
     <View
       accessible
       role="note"
-      aria-label={`${note.skipped ? "Not applied" : "Applied"}. ${text}`}
+      aria-label={`${applied ? "Applied" : "Not applied"}. ${text}`}
       style={layout.row}
     >
-      <Icon
-        name={note.skipped ? "X" : "Check"}
-        size={14}
-        tone={note.skipped ? "muted" : "accentText"}
-      />
-      <Text tone={tone} style={layout.fill}>
+      <Icon name={applied ? "Check" : "X"} size={14} tone={applied ? "accentText" : "muted"} />
+      <Text tone={applied ? "text" : "muted"} style={layout.fill}>
         {text}
       </Text>
     </View>
@@ -60,12 +50,6 @@ function WeaponPart({ explanation, stages }: WeaponPartProps): ReactNode {
       <Text size="caption" tone="muted">
         {weaponLine(weapon)}
       </Text>
-      {chosenOver.length > 0 && (
-        <Text
-          size="caption"
-          tone="muted"
-        >{`Chosen over ${chosenOver.map(({ name }) => name).join(", ")}`}</Text>
-      )}
       <FigureRow
         figures={[
           ["To hit", hitsOn === null ? "Auto" : formatRoll(hitsOn)],
@@ -77,33 +61,59 @@ function WeaponPart({ explanation, stages }: WeaponPartProps): ReactNode {
       <Text size="caption" tone="muted">
         {chain.map((link) => link.replace(" ", "\u00a0")).join(" → ")}
       </Text>
+      {chosenOver.length > 0 && (
+        <Tick applied text={`Chosen over ${chosenOver.map(({ name }) => name).join(", ")}`} />
+      )}
       {notes.map((note, index) => (
-        <NoteLine key={index} note={note} />
+        <Tick key={index} applied={!note.skipped} text={describeNote(note)} />
       ))}
     </View>
   );
 }
 
-export function Weapons({ duel, outcome }: { duel: Duel; outcome: Figures }): ReactNode {
-  const { weapons } = explain(duel.situation, duel.attacker, duel.defender);
-  const note =
-    weapons.length > 0
-      ? "Rolls are what the die must show, modifiers included. Damage is the mean before overkill."
-      : "No weapon attacks: all are switched off or belong to another phase.";
+interface WeaponsProps {
+  attack: Attack;
+  attacker: Attacking;
+  /** Of this attacker. */
+  figures: Figures;
+}
+
+/** Each weapon, then each source of mortal wounds, then what does not attack. */
+export function WeaponRows({ attack, attacker, figures }: WeaponsProps): ReactNode {
+  const explanation = explain(attack.situation, attacker, attack.defender);
+  const idle = [
+    ...mortalsMissed(attack.situation, attacker, figures),
+    ...idleWeapons(attacker, explanation),
+  ];
+  const noted = idle.length + explanation.weapons.length > 0 ? idle : ["No weapon is switched on"];
   return (
-    <Section title="Weapon by weapon" note={note}>
-      <Group>
-        {weapons.map((explanation, index) => (
-          <WeaponPart
-            key={explanation.weapon.id}
-            explanation={explanation}
-            stages={outcome.weaponStages[index]}
-          />
-        ))}
-        {outcome.mortalDamage.map(({ name, mean }, index) => (
-          <StatRow key={index} label={name} value={`${formatMean(mean, 2)} mortal wounds`} />
-        ))}
-      </Group>
+    <Group>
+      {explanation.weapons.map((each, at) => (
+        <WeaponPart key={each.weapon.id} explanation={each} stages={figures.weaponStages[at]} />
+      ))}
+      {figures.mortalDamage.map((mortals, at) => (
+        <StatRow key={at} label={mortals.name} value={describeMortals(mortals)} />
+      ))}
+      {noted.length > 0 && (
+        <View style={layout.padded}>
+          {noted.map((text, at) => (
+            <Tick key={at} applied={false} text={text} />
+          ))}
+        </View>
+      )}
+    </Group>
+  );
+}
+
+export function Weapons(props: WeaponsProps): ReactNode {
+  const note =
+    "Rolls are what the die must show, modifiers included. Damage is the mean before overkill.";
+  return (
+    <Section
+      title="Weapon by weapon"
+      note={props.figures.stageMeans.attacks > 0 ? note : undefined}
+    >
+      <WeaponRows {...props} />
     </Section>
   );
 }

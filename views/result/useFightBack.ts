@@ -3,6 +3,7 @@ import { type Reply, type Solution, type Task, explain, fightBack } from "../../
 import type { Attack } from "../../models/attack";
 import { useLater } from "../../state/useLater";
 import { describeFightBack } from "../../utils/resultWording";
+import type { Detail } from "./detail";
 
 export interface FightBack {
   solution: Solution;
@@ -10,27 +11,33 @@ export interface FightBack {
   sentence: string;
 }
 
-function fightsInMelee({ situation, attackers, defender }: Attack): boolean {
-  return attackers.some((attacker) =>
-    explain(situation, attacker, defender).weapons.some(({ weapon }) => weapon.kind === "melee"),
-  );
+type Fight = Attack & Pick<Detail, "before">;
+
+function* fightsInMelee({ situation, attackers, defender }: Attack): Task<boolean> {
+  for (const attacker of attackers) {
+    const { weapons } = explain(situation, attacker, defender);
+    if (weapons.some(({ weapon }) => weapon.kind === "melee")) return true;
+    yield 0;
+  }
+  return false;
 }
 
-function* answer(attack: Attack, reply?: Reply | null): Task<FightBack | null> {
-  if (!reply || !fightsInMelee(attack)) return null;
-  const solution = yield* fightBack(attack.situation, attack.attackers, attack.defender, reply);
+function* answer(fight: Fight, reply?: Reply | null): Task<FightBack | null> {
+  if (!reply || !(yield* fightsInMelee(fight))) return null;
+  const { situation, attackers, defender, before = [] } = fight;
+  const solution = yield* fightBack(situation, [...before, ...attackers], defender, reply);
   return { solution, sentence: describeFightBack(solution) };
 }
 
 /** Null without a reply or a melee attack, and undefined while it is worked out. */
 export function useFightBack(
-  { situation, attackers, defender }: Attack,
+  { situation, attackers, defender, before }: Fight,
   reply?: Reply | null,
 ): FightBack | null | undefined {
   return useLater(
     useCallback(
-      () => answer({ situation, attackers, defender }, reply),
-      [situation, attackers, defender, reply],
+      () => answer({ situation, attackers, defender, before }, reply),
+      [situation, attackers, defender, before, reply],
     ),
   );
 }

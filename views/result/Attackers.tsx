@@ -1,0 +1,86 @@
+import { type ReactNode, useCallback, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Group, Section } from "../../components/Group";
+import { ListRow, StatRow } from "../../components/Rows";
+import { Text } from "../../components/Text";
+import { SPACE } from "../../components/theme";
+import { solveInSteps } from "../../engine";
+import type { Attack, Attacking } from "../../models/attack";
+import { useLater } from "../../state/useLater";
+import { useLatest } from "../../state/useLatest";
+import { formatMean } from "../../utils/format";
+import { describeMortals } from "../../utils/resultWording";
+import { WeaponRows } from "./Weapons";
+import { IN_ORDER, MOST_LISTED, assumedApart } from "./basis";
+import type { Detail } from "./detail";
+
+function Alone({ attack, attacker }: { attack: Attack; attacker: Attacking }): ReactNode {
+  const { situation, defender } = attack;
+  const solve = useCallback(
+    () => solveInSteps(situation, attacker, defender),
+    [situation, attacker, defender],
+  );
+  const solved = useLater(solve);
+  return (
+    <>
+      <Text size="caption" tone="muted" style={styles.alone}>
+        {solved
+          ? `Alone against the whole unit, it deals ${formatMean(solved.meanDamage, 2)} wounds.`
+          : "Working it out…"}
+      </Text>
+      {solved && <WeaponRows attack={attack} attacker={attacker} figures={solved} />}
+    </>
+  );
+}
+
+function AttackerRow(props: { detail: Detail; place: number; share?: number }): ReactNode {
+  const { detail, place, share } = props;
+  const [open, setOpen] = useState(false);
+  const attacker = detail.attackers[place];
+  return (
+    <View>
+      <ListRow
+        title={`${place + 1}. ${attacker.name}`}
+        subtitle={assumedApart(detail, attacker).join(" · ") || undefined}
+        subtitleLines={6}
+        trailing={open ? "ChevronUp" : "ChevronDown"}
+        expanded={open}
+        onPress={() => setOpen(!open)}
+      >
+        <Text>{share === undefined ? "…" : formatMean(share, 2)}</Text>
+      </ListRow>
+      {open && <Alone attack={detail} attacker={attacker} />}
+    </View>
+  );
+}
+
+/** Each of several attackers' share. A row opens on its weapons. */
+export function Attackers(props: { detail: Detail; shares?: readonly number[] | null }): ReactNode {
+  const { detail } = props;
+  const shares = useLatest(props.shares);
+  const { attackers, outcome } = detail;
+  const cut = attackers.length > MOST_LISTED ? ` These are the first ${MOST_LISTED}.` : "";
+  return (
+    <>
+      <Section title="Wounds by attacker">
+        <Text tone="muted">{IN_ORDER + cut}</Text>
+        <Group>
+          {attackers.slice(0, MOST_LISTED).map((_, place) => (
+            <AttackerRow key={place} detail={detail} place={place} share={shares?.[place]} />
+          ))}
+        </Group>
+      </Section>
+      {outcome.mortalDamage.length > 0 && (
+        <Section title="Mortal wounds" note="Part of the shares above. Means before overkill.">
+          <Group>
+            {outcome.mortalDamage.slice(0, MOST_LISTED).map((mortals, at) => (
+              <StatRow key={at} label={mortals.name} value={describeMortals(mortals)} />
+            ))}
+          </Group>
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ alone: { paddingHorizontal: SPACE.md } });

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Group, Section } from "../../components/Group";
+import { Text } from "../../components/Text";
+import { layout } from "../../components/theme";
+import type { LeftOut } from "../../models/army/leftOut";
+import { firstLines } from "../../utils/format";
+import { groupLeftOut } from "../../utils/leftOutWording";
+import { MOST_LISTED } from "./basis";
+
+export function NotCounted({ leftOut = [] }: { leftOut?: readonly LeftOut[] }): ReactNode {
+  if (leftOut.length === 0) return null;
+  return (
+    <Section title="Not counted">
+      <Group>
+        {groupLeftOut(leftOut).map(({ reason, lines }) => (
+          <View key={reason} accessible style={layout.padded}>
+            <Text bold>{reason}</Text>
+            <Text tone="muted">{firstLines(lines, MOST_LISTED).join("\n")}</Text>
+          </View>
+        ))}
+      </Group>
+    </Section>
+  );
+}

@@ -1,0 +1,133 @@
+// A result as text, with all that a reader needs to get the same figures.
+import { type WeaponExplanation, explain } from "../../engine";
+import { type Attacking, targetLeft } from "../../models/attack";
+import type { Profile } from "../../models/profile";
+import { RULES } from "../../models/rules";
+import { abilitiesOn } from "../../utils/assumptions";
+import { firstLines, formatMean, formatRoi } from "../../utils/format";
+import { groupLeftOut } from "../../utils/leftOutWording";
+import { describeMortals, describeSource, rollsNoDice, summarize } from "../../utils/resultWording";
+import { DEFENCES, formatPoints, ruleTitles, weaponLine } from "../../utils/statLines";
+import { verdictsOf } from "./Verdicts";
+import {
+  IN_ORDER,
+  MOST_LISTED,
+  assumedApart,
+  assumedFor,
+  assumedForAll,
+  attackersName,
+  describeShare,
+  groupLosses,
+  mortalsMissed,
+  targetLines,
+} from "./basis";
+import type { Detail } from "./detail";
+import type { FollowUps } from "./useFollowUps";
+
+function listed(label: string, items: readonly string[]): string[] {
+  return items.length > 0 ? [`${label}: ${items.join(", ")}`] : [];
+}
+
+function bullets(lines: readonly string[]): string[] {
+  return lines.map((line) => `• ${line}`);
+}
+
+function priced({ name, points }: Profile): string {
+  return points === null ? name : `${name} (${formatPoints(points)})`;
+}
+
+function answer(detail: Detail, followUps: FollowUps): string[] {
+  const { outcome, defender } = detail;
+  const { meanDamage, meanSlain, roi, woundRoi, mortalDamage } = outcome;
+  const head = [
+    `${attackersName(detail)} against ${defender.name}`,
+    summarize(outcome, targetLeft(detail)),
+  ];
+  if (rollsNoDice(outcome)) return head;
+  return [
+    ...head,
+    `On average ${formatMean(meanDamage, 2)} wounds dealt and ${formatMean(meanSlain, 2)} models slain`,
+    ...(roi === null ? [] : [`ROI ${formatRoi(roi)} by models, ${formatRoi(woundRoi)} by wounds`]),
+    ...bullets(groupLosses(detail).map((row) => row.join(": "))),
+    ...bullets(mortalDamage.map((each) => `${each.name}: ${describeMortals(each)}`)),
+    ...verdictsOf(detail, followUps).map(({ sentence }) => sentence),
+  ];
+}
+
+function weaponText({ weapon, copies, chosenOver }: WeaponExplanation): string {
+  const rivals = chosenOver.map(({ name }) => name);
+  return [
+    `${copies}× ${weapon.name}: ${weaponLine(weapon)}`,
+    ...ruleTitles(weapon.rules),
+    ...listed("chosen over", rivals),
+  ].join(" · ");
+}
+
+function armament({ situation, defender }: Detail, attacker: Attacking): string[] {
+  const { weapons } = explain(situation, attacker, defender);
+  return bullets([...weapons.map(weaponText), ...listed("On", abilitiesOn(attacker))]);
+}
+
+function attackerBlocks(detail: Detail, shares: FollowUps["shares"]): string[][] {
+  const { situation, attackers, outcome } = detail;
+  if (attackers.length === 1) {
+    const [attacker] = attackers;
+    const missed = bullets(mortalsMissed(situation, attacker, outcome));
+    return [[`Attacker: ${priced(attacker)}`, ...armament(detail, attacker), ...missed]];
+  }
+  const blocks = attackers
+    .slice(0, MOST_LISTED)
+    .map((attacker, place) =>
+      [
+        `${place + 1}. ${priced(attacker)}${shares ? `: ${formatMean(shares[place], 2)} wounds` : ""}`,
+        ...bullets(assumedApart(detail, attacker)),
+        ...armament(detail, attacker),
+      ].join("\n"),
+    );
+  return [[IN_ORDER, ...firstLines(blocks, MOST_LISTED, attackers.length)]];
+}
+
+function earlier(detail: Detail): string[] {
+  const { before = [] } = detail;
+  const share = describeShare(detail);
+  if (!share) return [];
+  const lines = before.slice(0, MOST_LISTED).map((attacker) => {
+    const [, ...assumed] = assumedFor(detail, attacker, null);
+    return `${attacker.name}: ${assumed.join(" · ")}`;
+  });
+  return [share, ...bullets(firstLines(lines, MOST_LISTED, before.length))];
+}
+
+function target(detail: Detail): string[] {
+  const { defender } = detail;
+  const defences = DEFENCES.filter((key) => defender[key]).map((key) => RULES[key].name);
+  return [
+    `Target: ${priced(defender)}`,
+    ...bullets([
+      ...targetLines(detail),
+      ...listed("Keywords", defender.keywords),
+      ...listed("On", [...defences, ...abilitiesOn(defender)]),
+    ]),
+  ];
+}
+
+function notCounted({ leftOut = [] }: Detail): string[] {
+  const reasons = groupLeftOut(leftOut).map(
+    ({ reason, lines }) => `${reason}. ${firstLines(lines, MOST_LISTED).join("; ")}`,
+  );
+  return reasons.length > 0 ? ["Not counted", ...bullets(reasons)] : [];
+}
+
+export function resultText(detail: Detail, followUps: FollowUps): string {
+  return [
+    answer(detail, followUps),
+    [[...assumedForAll(detail), describeSource(detail.outcome)].join(" · ")],
+    earlier(detail),
+    ...attackerBlocks(detail, followUps.shares),
+    target(detail),
+    notCounted(detail),
+  ]
+    .filter((lines) => lines.length > 0)
+    .map((lines) => lines.join("\n"))
+    .join("\n\n");
+}
