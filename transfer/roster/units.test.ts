@@ -178,3 +178,13 @@ test("attachments name the right namesake, and make no loop", () => {
   expect(attackers.map(({ leads }) => leads)).toEqual([null, "Hero", null, "Squad (2)"]);
   expect(remarks).toMatchObject([{ unit: "Hero" }]);
 });
+
+test("weapons that no model carries share one remark, and bookkeeping is no keyword", () => {
+  const unit = squad("Wisps", [armed("Wisp", 3)], {
+    profiles: [gun("Spark"), gun("Ember")],
+    ...keywords("Infantry", "Assigned Envoys - Retinue"),
+  });
+  const { remarks, defenders } = readRosterJson(roster([unit]));
+  expect(remarks).toEqual([{ unit: "Wisps", text: "Carried by no model, so off: Spark, Ember." }]);
+  expect(defenders[0].keywords).toEqual(["Infantry"]);
+});

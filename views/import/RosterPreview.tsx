@@ -55,7 +55,7 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
         <Group>
           <ListRow
             title="Add as a new army"
-            subtitle={`Your ${offered} stays as it is.`}
+            subtitle={`You already have ${offered}. It stays.`}
             checked={!choice.updates}
             onPress={() => storedArmy(library, choice.name) !== null && onKeepBoth()}
           />

@@ -55,7 +55,6 @@ function AbilityRow({ profile, index }: { profile: Profile; index: number }): Re
       />
       {open && (
         <View style={[layout.padded, styles.unfolded]}>
-          {text !== "" && <Text selectable>{text}</Text>}
           <View style={layout.wrap}>
             <Chip icon="Pencil" label="Edit effects" style={outline} onPress={edit} />
             {counts && army !== null && (
@@ -67,6 +66,8 @@ function AbilityRow({ profile, index }: { profile: Profile; index: number }): Re
               />
             )}
           </View>
+          {/* Last, as an army’s rule can be longer than the screen. */}
+          {text !== "" && <Text selectable>{text}</Text>}
         </View>
       )}
     </View>
