@@ -21,6 +21,10 @@ export function rollsNoDice({ stageMeans, mortalDamage }: Figures): boolean {
   return stageMeans.attacks === 0 && mortalDamage.length === 0;
 }
 
+function describeWipe(figures: Figures): string {
+  return figures.canWipe ? `${formatWipe(figures)} to wipe` : "can’t wipe";
+}
+
 export function summarize(outcome: Outcome, left: { models: number; wounds: number }): string {
   if (left.models === 0) return "The target is already destroyed";
   if (rollsNoDice(outcome)) {
@@ -31,7 +35,7 @@ export function summarize(outcome: Outcome, left: { models: number; wounds: numb
     left.models > 1 && quantile(outcome.slainChances, 0.75) > 0
       ? `slays ${usualRange(outcome.slainChances)} of ${counted(left.models, "model")}`
       : `deals ${usualRange(outcome.damageChances)} of ${counted(left.wounds, "wound")}`;
-  return `Usually ${usually}; ${outcome.canWipe ? `${formatWipe(outcome)} to wipe` : "can’t wipe"}`;
+  return `Usually ${usually}; ${describeWipe(outcome)}`;
 }
 
 export function describeSource({ iterations }: Outcome): string {
@@ -44,7 +48,7 @@ export function describeGroupLosses({ models }: Standing, losses: GroupLosses): 
   const chance = formatChance(losses.wipeChance);
   return models === 1
     ? `${chance} to be slain`
-    : `${formatMean(losses.meanSlain)} of ${models} slain · ${chance} all`;
+    : `${formatMean(losses.meanSlain)} of ${models} slain · ${chance} to wipe`;
 }
 
 export function describeMortals({ mean }: MortalDamage): string {
@@ -82,7 +86,7 @@ export function describeCopyChances(copies: Copies, points: number | null): stri
 
 export function describeFightBack(reply: Figures & { exact: boolean }): string {
   if (reply.stageMeans.damage === 0) return "No survivor can fight back";
-  return `Survivors fight back: ${formatMean(reply.meanDamage)} wounds, ${formatMean(reply.meanSlain)} slain, ${formatWipe(reply)} to wipe${estimated(reply.exact)}`;
+  return `Survivors fight back: ${formatMean(reply.meanDamage)} wounds, ${formatMean(reply.meanSlain)} slain, ${describeWipe(reply)}${estimated(reply.exact)}`;
 }
 
 /** The points that each side removes, counting wounds. Null unless both have points. */
@@ -91,5 +95,5 @@ export function describeTrade(attack: Figures, reply: Figures): string | null {
   const [won, lost] = [attack.woundPoints, reply.woundPoints].map((points) =>
     formatMean(points, 0),
   );
-  return `It removes ${won} pts and loses ${lost}`;
+  return `${won} pts removed for ${lost} lost`;
 }

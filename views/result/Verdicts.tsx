@@ -28,7 +28,7 @@ export function verdictsOf(detail: Detail, { copies, fightBack }: FollowUps): Ve
     const trade = attackers.length === 1 && describeTrade(outcome, fightBack.solution);
     verdicts.push({
       sentence: fightBack.sentence,
-      small: `In melee, against ${reply.victim.name}.${trade ? ` ${trade}.` : ""}`,
+      small: `In melee, against ${reply.victim.name}${trade ? ` · ${trade}` : ""}`,
     });
   }
   return verdicts;

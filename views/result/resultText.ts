@@ -50,7 +50,7 @@ function answer(detail: Detail, followUps: FollowUps): string[] {
     ...(roi === null ? [] : [`ROI ${formatRoi(roi)} by models, ${formatRoi(woundRoi)} by wounds`]),
     ...bullets(groupLosses(detail).map((row) => row.join(": "))),
     ...bullets(mortalDamage.map((each) => `${each.name}: ${describeMortals(each)}`)),
-    ...verdictsOf(detail, followUps).map(({ sentence }) => sentence),
+    ...verdictsOf(detail, followUps).map(({ sentence, small }) => `${sentence}. ${small}`),
   ];
 }
 
@@ -65,7 +65,7 @@ function weaponText({ weapon, copies, chosenOver }: WeaponExplanation): string {
 
 function armament({ situation, defender }: Detail, attacker: Attacking): string[] {
   const { weapons } = explain(situation, attacker, defender);
-  return bullets([...weapons.map(weaponText), ...listed("On", abilitiesOn(attacker))]);
+  return bullets([...weapons.map(weaponText), ...listed("Switched on", abilitiesOn(attacker))]);
 }
 
 function attackerBlocks(detail: Detail, shares: FollowUps["shares"]): string[][] {
@@ -106,7 +106,7 @@ function target(detail: Detail): string[] {
     ...bullets([
       ...targetLines(detail),
       ...listed("Keywords", defender.keywords),
-      ...listed("On", [...defences, ...abilitiesOn(defender)]),
+      ...listed("Switched on", [...defences, ...abilitiesOn(defender)]),
     ]),
   ];
 }
