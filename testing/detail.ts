@@ -1,4 +1,4 @@
-import { solveTogether } from "../engine";
+import { finish, solveRunning } from "../engine";
 import { type Unit, resolveAttacker, resolveDefender } from "../models/army";
 import { leftOutOf } from "../models/army/leftOut";
 import type { Situation } from "../models/simulation";
@@ -11,11 +11,13 @@ export function makeDetail(units: Unit[], target: Fielded, circumstances: Situat
   const { defender, woundsLost } = resolved;
   const attackers = units.flatMap((unit) => resolveAttacker(unit) ?? []);
   const situation = { ...circumstances, woundsLost: { [defender.id]: woundsLost } };
+  const running = finish(solveRunning(situation, attackers, defender));
   return {
     situation,
     attackers,
     defender,
-    outcome: outcomeOfSolution(solveTogether(situation, attackers, defender)),
+    outcome: outcomeOfSolution(running[running.length - 1]),
+    shares: running.map(({ meanDamage }, at) => meanDamage - (running[at - 1]?.meanDamage ?? 0)),
     leftOut: [
       ...units.flatMap((unit) => leftOutOf(unit, "attacker")),
       ...leftOutOf(target.unit, "defender", target.overlay),

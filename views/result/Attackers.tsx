@@ -7,7 +7,6 @@ import { SPACE } from "../../components/theme";
 import { solveInSteps } from "../../engine";
 import type { Attack, Attacking } from "../../models/attack";
 import { useLater } from "../../state/useLater";
-import { useLatest } from "../../state/useLatest";
 import { formatMean } from "../../utils/format";
 import { describeMortals } from "../../utils/resultWording";
 import { WeaponRows } from "./Weapons";
@@ -33,8 +32,7 @@ function Alone({ attack, attacker }: { attack: Attack; attacker: Attacking }): R
   );
 }
 
-function AttackerRow(props: { detail: Detail; place: number; share?: number }): ReactNode {
-  const { detail, place, share } = props;
+function AttackerRow({ detail, place }: { detail: Detail; place: number }): ReactNode {
   const [open, setOpen] = useState(false);
   const attacker = detail.attackers[place];
   return (
@@ -47,7 +45,7 @@ function AttackerRow(props: { detail: Detail; place: number; share?: number }): 
         expanded={open}
         onPress={() => setOpen(!open)}
       >
-        <Text>{share === undefined ? "…" : formatMean(share, 2)}</Text>
+        {detail.shares && <Text>{formatMean(detail.shares[place], 2)}</Text>}
       </ListRow>
       {open && <Alone attack={detail} attacker={attacker} />}
     </View>
@@ -55,9 +53,7 @@ function AttackerRow(props: { detail: Detail; place: number; share?: number }): 
 }
 
 /** Each of several attackers' share. A row opens on its weapons. */
-export function Attackers(props: { detail: Detail; shares?: readonly number[] | null }): ReactNode {
-  const { detail } = props;
-  const shares = useLatest(props.shares);
+export function Attackers({ detail }: { detail: Detail }): ReactNode {
   const { attackers, outcome } = detail;
   const cut = attackers.length > MOST_LISTED ? ` These are the first ${MOST_LISTED}.` : "";
   return (
@@ -66,7 +62,7 @@ export function Attackers(props: { detail: Detail; shares?: readonly number[] | 
         <Text tone="muted">{IN_ORDER + cut}</Text>
         <Group>
           {attackers.slice(0, MOST_LISTED).map((_, place) => (
-            <AttackerRow key={place} detail={detail} place={place} share={shares?.[place]} />
+            <AttackerRow key={place} detail={detail} place={place} />
           ))}
         </Group>
       </Section>

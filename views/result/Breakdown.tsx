@@ -62,7 +62,7 @@ export function Breakdown(props: { detail: Detail; followUps: FollowUps }): Reac
       {attackers.length === 1 ? (
         <Weapons attack={detail} attacker={attackers[0]} figures={outcome} />
       ) : (
-        <Attackers detail={detail} shares={followUps.shares} />
+        <Attackers detail={detail} />
       )}
       {happens && <Charts outcome={outcome} models={models} />}
       {happens && <CommandPoints detail={detail} />}

@@ -19,7 +19,7 @@ export interface Detail extends Attack {
   outcome: Outcome;
   /** Those that had their turn at the unit first, when the outcome is a share of one pool. */
   before?: readonly Attacking[];
-  /** The mean wounds that each of several attackers removed. Worked out here if absent. */
+  /** The mean wounds that each of several attackers removed. */
   shares?: readonly number[];
   /** From `leftOutOf`, for the attackers and the target. */
   leftOut?: readonly LeftOut[];

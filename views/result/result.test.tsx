@@ -43,7 +43,11 @@ async function shared() {
 }
 
 const plain = (weapons, defender, situation) =>
-  makeDetail([loneUnit(makeAttacker(weapons))], { unit: loneUnit(makeDefender(defender)) }, situation);
+  makeDetail(
+    [loneUnit(makeAttacker(weapons))],
+    { unit: loneUnit(makeDefender(defender)) },
+    situation,
+  );
 
 const KNIFE = { name: "Knife", kind: "melee" };
 const raiders = makeUnit(
@@ -53,7 +57,11 @@ const raiders = makeUnit(
     attack: {
       abilities: [
         { name: "Fury", effects: { woundMod: 1 }, kind: "melee" },
-        { name: "Impact", effects: { mortalWounds: { dice: 3, on: 4, each: "1" } }, when: "charged" },
+        {
+          name: "Impact",
+          effects: { mortalWounds: { dice: 3, on: 4, each: "1" } },
+          when: "charged",
+        },
         { name: "Scouts" },
       ],
     },
@@ -106,7 +114,9 @@ test("with no weapon in the phase there are no charts and no advice", async () =
 
 test("a fight with a led squad names its losses, its reply and all that is left out", async () => {
   const target = { unit: led, overlay: losing(led, [2], [1]) };
-  await show(makeDetail([raiders], target, { phase: "stronger", ruleset: "eleventh", grenade: true }));
+  await show(
+    makeDetail([raiders], target, { phase: "stronger", ruleset: "eleventh", grenade: true }),
+  );
   await see("11th edition rules · Melee, its stronger phase · Explosives");
   await see("+1 to wound: from Fury");
   await see("Captain: -1 Damage");

@@ -68,8 +68,8 @@ function armament({ situation, defender }: Detail, attacker: Attacking): string[
   return bullets([...weapons.map(weaponText), ...listed("Switched on", abilitiesOn(attacker))]);
 }
 
-function attackerBlocks(detail: Detail, shares: FollowUps["shares"]): string[][] {
-  const { situation, attackers, outcome } = detail;
+function attackerBlocks(detail: Detail): string[][] {
+  const { situation, attackers, outcome, shares } = detail;
   if (attackers.length === 1) {
     const [attacker] = attackers;
     const missed = bullets(mortalsMissed(situation, attacker, outcome));
@@ -123,7 +123,7 @@ export function resultText(detail: Detail, followUps: FollowUps): string {
     answer(detail, followUps),
     [[...assumedForAll(detail), describeSource(detail.outcome)].join(" · ")],
     earlier(detail),
-    ...attackerBlocks(detail, followUps.shares),
+    ...attackerBlocks(detail),
     target(detail),
     notCounted(detail),
   ]

@@ -1,5 +1,5 @@
 import { useCallback } from "react";
-import { type Copies, type Task, copiesToWipe, solveRunning } from "../../engine";
+import { type Copies, type Task, copiesToWipe } from "../../engine";
 import type { Attack } from "../../models/attack";
 import { useLater } from "../../state/useLater";
 import type { Detail } from "./detail";
@@ -9,35 +9,19 @@ import { type FightBack, useFightBack } from "./useFightBack";
 export interface FollowUps {
   copies?: Copies | null;
   fightBack?: FightBack | null;
-  shares?: readonly number[] | null;
 }
 
 function* copiesOf({ situation, attackers, defender }: Attack): Task<Copies | null> {
   return attackers.length > 1 ? null : yield* copiesToWipe(situation, attackers[0], defender);
 }
 
-function* sharesOf(attack: Attack, known?: readonly number[]): Task<readonly number[] | null> {
-  const { situation, attackers, defender } = attack;
-  if (known || attackers.length === 1) return known ?? null;
-  const running = yield* solveRunning(situation, attackers, defender);
-  return running.map(({ meanDamage }, at) =>
-    Math.max(0, meanDamage - (running[at - 1]?.meanDamage ?? 0)),
-  );
-}
-
 export function useFollowUps(detail: Detail): FollowUps {
-  const { situation, attackers, defender, shares: known } = detail;
-  const shares = useLater(
-    useCallback(
-      () => sharesOf({ situation, attackers, defender }, known),
-      [situation, attackers, defender, known],
-    ),
-  );
+  const { situation, attackers, defender } = detail;
   const copies = useLater(
     useCallback(
       () => copiesOf({ situation, attackers, defender }),
       [situation, attackers, defender],
     ),
   );
-  return { shares: known ?? shares, copies, fightBack: useFightBack(detail, detail.reply) };
+  return { copies, fightBack: useFightBack(detail, detail.reply) };
 }
