@@ -14,7 +14,8 @@ export const CONDITION_NAMES: Record<Condition, string> = {
 
 /** "against MONSTER or VEHICLE", "not against FLY". */
 export function describeAgainst(test: string): string {
-  return `${isNegated(test) ? "not " : ""}against ${keywordsIn(test).join(" or ").toUpperCase()}`;
+  const keywords = keywordsIn(test).map((keyword) => keyword.toUpperCase());
+  return `${isNegated(test) ? "not " : ""}against ${keywords.join(" or ")}`;
 }
 
 /** Its effects and conditions: "+1 to wound · melee · after a charge". */

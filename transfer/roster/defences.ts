@@ -19,18 +19,21 @@ export interface Settled {
 const INVULN_NAME = /^invulnerable save/i;
 const FNP_RULE = /^feel no pain\b ?(?:([2-6])\+(.*))?/i;
 const BARE_ROLL = /^([2-6])\+{1,2}(\*?)$/;
-const RESTRICTION = /^[^.]{0,80} only\. /i;
+/** Who may take it, or a starred roll that the sentence is a footnote to. */
+const PREAMBLE = /^[^.]{0,80} only\. |^(?:[2-6]\+\*? )?\* ?/i;
+const ROLL_FIRST = /\ban? ([2-6]\+) (feel no pain)/i;
 const GRANT =
   /^([^.,]{1,60}?) (?:has|have) (?:[^.,]{1,50} and )?(?:an? )?(?:([2-6])\+ invulnerable save|invulnerable save of ([2-6])\+|(?:the )?feel no pain ([2-6])\+(?: ability)?)([^.]*)\.?(.*)$/i;
 const CONDITION = /\b(against|while|when|until|if|each time|once|within|during|friendly|unless)\b/i;
 const WHOLE_UNIT = /^(?:all )?(?:models in )?(?:this|the bearer's) unit$/i;
 const BEARER = /^(?:this model|this fortification|the bearer)$/i;
+const EXCLUSION = / \(excluding ([^)]{1,40})\)$/i;
 const ONE_KIND = /\b(ranged|melee)\b/i;
 
 /** Those of the bearers that a label such as "Invulnerable Save [Captain]" singles out. */
 function named(label: string, { unit }: Squad, bearers: Model[]): Model[] {
   const words = wordsOf(label.replace(INVULN_NAME, "")).filter(
-    (word) => !/^\d|^(model|only|the|in|thi|unit)$/.test(word),
+    (word) => !/^\d|^(model|only|the|an?|in|thi|unit'?)$/.test(word),
   );
   const fits = (name: string): boolean => words.every((word) => wordsOf(name).includes(word));
   const some = bearers.filter(({ name, line }) => fits(name) || fits(line.name));
@@ -75,16 +78,21 @@ export function settleDefences(
         remark("Feel No Pain is left out: the file does not say when it holds or on what roll.");
       return;
     }
-    // 10th edition links the rule wherever an ability mentions it, and marks no condition.
-    const [own] = explaining.filter(({ origin }) => origin !== "enhancement");
-    if (edition === 11 || !own) give(bearers, "fnp", +roll);
-    else doubted.push({ bearers, roll: +roll, name: own.name });
+    // 10th edition links the rule wherever an ability mentions it, and marks no condition. 11th
+    // edition stars a conditional one, but often not one that holds only against some attacks.
+    const limited = new RegExp(`${mention.source}(?: ability)? against`, "i");
+    const own = explaining.find(
+      ({ origin, text }) =>
+        origin !== "enhancement" && (edition === 10 || limited.test(plain(text))),
+    );
+    if (own) doubted.push({ bearers, roll: +roll, name: own.name });
+    else give(bearers, "fnp", +roll);
   }
 
   /** Whether the source is spent. */
   function readGrant({ name, text, origin, bearers }: Source): boolean {
     const isSave = INVULN_NAME.test(name);
-    const sentence = plain(text).replace(RESTRICTION, "").replace(/^\* ?/, "");
+    const sentence = plain(text).replace(PREAMBLE, "").replace(ROLL_FIRST, "$2 $1");
     const labelled = isSave ? named(name, squad, bearers) : [];
     const owners = labelled.length > 0 ? labelled : bearers;
     const bare = isSave ? BARE_ROLL.exec(sentence || (/[2-6]\+\*?/.exec(name)?.[0] ?? "")) : null;
@@ -93,7 +101,8 @@ export function settleDefences(
       else give(owners, "invuln", +bare[1]);
       return true;
     }
-    const [, subject, save, saveOf, fnp, tail, more] = GRANT.exec(sentence) ?? [];
+    const [, stated = "", save, saveOf, fnp, tail, more] = GRANT.exec(sentence) ?? [];
+    const [subject, exception] = stated.split(EXCLUSION);
     const titled = isSave && !subject ? /([2-6])\+/.exec(name) : null;
     // Its title gives the roll, and its text only a footnote.
     if (titled && !CONDITION.test(sentence)) {
@@ -112,13 +121,15 @@ export function settleDefences(
     )
       return false;
     const isEveryone = WHOLE_UNIT.test(subject) && !isSave;
-    const who = isEveryone
+    const meant = isEveryone
       ? models
       : isBearer || WHOLE_UNIT.test(subject)
         ? owners
         : named(subject, squad, bearers);
     const roll = Number(save ?? saveOf ?? fnp);
-    if (who.length === 0) return false;
+    const excepted = exception ? named(exception, squad, meant) : [];
+    const who = meant.filter((model) => !excepted.includes(model));
+    if (who.length === 0 || (exception && excepted.length === 0)) return false;
     if (CONDITION.test(tail)) {
       if (fnp || !/^ against (ranged|melee) (attacks|weapons)( only)?$/i.test(tail) || more)
         return false;

@@ -92,7 +92,9 @@ function lineFor({ selection, gear, above }: Found, unit: Selection, remark: Rem
     lines.some(({ stats }) => stats.get(stat) !== line.stats.get(stat)),
   );
   const words = wordsOf(name);
-  if (!near || (differ && !wordsOf(line.name).every((word) => words.includes(word)))) {
+  const isNamed = line.name.split(",").some((each) => wordsOf(each).join() === words.join());
+  const fitsName = wordsOf(line.name).every((word) => words.includes(word));
+  if (!isNamed && (!near || (differ && !fitsName))) {
     remark(`${name} has no stat line of its own, so that of ${line.name} is used.`);
   }
   return line;

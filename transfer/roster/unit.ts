@@ -8,6 +8,7 @@ import {
 } from "../../models/profile";
 import { createChecker } from "../records";
 import { settleDefences } from "./defences";
+import { switchOffLent } from "./lentWeapons";
 import { readLoadouts } from "./loadouts";
 import { readSquad } from "./models";
 import { collectSources } from "./sources";
@@ -59,6 +60,18 @@ function rammingToughness(lines: StatLine[], remark: Remark): number {
   return Math.min(highest, RANGES.toughness.max);
 }
 
+function describeFault(lines: StatLine[], reason: string): string {
+  const { toughness, wounds } = RANGES;
+  const printed = lines
+    .map((line) => `T ${line.toughness}, Sv ${line.save || "missing"}, W ${line.woundsPerModel}`)
+    .join("; ");
+  const isTooLarge = lines.some(
+    (line) => +line.toughness > toughness.max || +line.woundsPerModel > wounds.max,
+  );
+  const limits = `A defender can have T ${toughness.max} and W ${wounds.max} at most.`;
+  return `Its stats (${printed}) can’t be used. ${isTooLarge ? limits : reason}`;
+}
+
 /** Throws `FaultyUnit` if neither role can be read. */
 export function readUnit(
   unit: Selection,
@@ -73,6 +86,7 @@ export function readUnit(
   const squad = readSquad(unit, remark);
   const rows = weaponRows(readLoadouts(squad, remark), remark);
   const sources = collectSources(squad, armyRules);
+  switchOffLent(rows, sources, remark);
   const defences = settleDefences(squad, sources, edition, remark);
   const abilities = abilitiesOf(squad, rows, defences, remark);
   const lines = statLinesOf(squad, defences);
@@ -86,11 +100,7 @@ export function readUnit(
     keywords: keywordsOf(squad),
     abilities: abilities.defender,
   });
-  const printed = lines
-    .map((line) => `T ${line.toughness}, Sv ${line.save}, W ${line.woundsPerModel}`)
-    .join("; ");
-  const statsFault =
-    "reason" in defender ? `Its stats (${printed}) can't be used. ${defender.reason}` : "";
+  const statsFault = "reason" in defender ? describeFault(lines, defender.reason) : "";
   if (rows.length === 0) {
     if ("reason" in defender) throw new FaultyUnit(statsFault);
     remark("It has no weapons, so it is a defender only.");

@@ -97,6 +97,10 @@ test.each([
   ["Invulnerable Save (4+*)", "You cannot re-roll it.", [4, 4]],
   ["Invulnerable Save [Boss]", "This model has a 4+ invulnerable save.", [null, 4]],
   ["Invulnerable Save", "Boss has a 4+ invulnerable save.", [null, 4]],
+  ["Invulnerable Save (Boss)", "A Boss has a 4+ Invulnerable save", [null, 4]],
+  ["Invulnerable Save", "This unit’s BOSS model has a 4+ invulnerable save", [null, 4]],
+  ["Invulnerable Save", "This unit (excluding the Boss) has a 4+ invulnerable save.", [4, null]],
+  ["Invulnerable Save", "This unit (excluding Beasts) has a 4+ invulnerable save.", [null]],
   [
     "Invulnerable Save",
     "Models in this unit have a 4+ invulnerable save against melee attacks.",
@@ -138,6 +142,44 @@ test("a conditional Feel No Pain stays out of the stat line", () => {
   expect(defender(armed("Seer", 1, { rules, profiles: [line("Seer"), ward] })).fnp).toBeNull();
   expect(defender(model("Seer", 1, [gear(1, ward)], { rules })).fnp).toBeNull();
   expect(defender(armed("Seer", 1, { rules: [{ name: "Feel No Pain 5+*" }] }), 11).fnp).toBeNull();
+});
+
+test("in 11th edition, an unstarred Feel No Pain holds unless its text says against what", () => {
+  const fnpWith = (text) => {
+    const profiles = [line("Hound"), ability("Collar", text)];
+    return defender(armed("Hound", 1, { rules: [{ name: "Feel No Pain 3+" }], profiles }), 11).fnp;
+  };
+  expect(fnpWith("It has the Feel No Pain 3+ ability against Psychic Attacks.")).toBeNull();
+  expect(fnpWith("While it is leading a unit, that unit has Feel No Pain 3+.")).toBe(3);
+});
+
+test("a defence is read with its roll first, and from a starred roll's footnote", () => {
+  const profiles = [
+    line("Duellist"),
+    ability("Numb", "This model has a 5+ Feel No Pain"),
+    ability(
+      "Invulnerable Save*",
+      "4+\n* This model has a 4+ invulnerable save against melee attacks.",
+    ),
+  ];
+  expect(defender(armed("Duellist", 1, { profiles }))).toMatchObject({
+    fnp: 5,
+    invuln: null,
+    abilities: [{ effects: { invuln: 4 }, kind: "melee", enabled: true }],
+  });
+});
+
+test("a weapon that an ability lends for a while starts off", () => {
+  const lends = "Until the end of the turn, this model is equipped with the rifle weapon.";
+  const unit = armed("Sapper", 1, { profiles: [line("Sapper"), ability("Dig in", lends)] });
+  const { attackers, remarks } = readRosterJson(roster([unit]));
+  expect(attackers[0].weapons).toMatchObject([{ name: "Rifle", enabled: false }]);
+  expect(remarks).toMatchObject([{ text: "Rifle is off: the unit has it only as Dig in says." }]);
+});
+
+test("a model that shares its namesake's stat line is no guess", () => {
+  const mob = squad("Mob", [armed("Thug", 2), armed("Thug", 1, { profiles: [] })]);
+  expect(readRosterJson(roster([mob]))).toMatchObject({ remarks: [], defenders: [{ models: 3 }] });
 });
 
 test("faulty units are listed with their reasons, and the rest arrive", () => {

@@ -173,3 +173,9 @@ test("an unknown word anywhere in a sentence keeps it from starting on", () => {
     expect(read(text).filter(([, state]) => state === "on")).toEqual([]);
   }
 });
+
+test("a limit that only the title prints keeps an ability off", () => {
+  const text = "This unit's attacks have +1 to hit rolls.";
+  expect(read(text)).toEqual([on({ hitMod: 1 })]);
+  expect(read(text, { name: "Knack (Once per battle, per unit)" })).toEqual([off({ hitMod: 1 })]);
+});

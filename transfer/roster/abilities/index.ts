@@ -2,6 +2,7 @@
 import type { Ability } from "../../../models/ability";
 import { LIMITS } from "../../../models/limits";
 import { effectsSchema } from "../../../models/ruleShapes";
+import { clipped } from "../wording";
 import { clausesOf } from "./clauses";
 import { mortalWoundsIn } from "./mortals";
 import type { Role } from "./phrase";
@@ -17,6 +18,8 @@ type ByRole<T> = Record<Role, T[]>;
 /** A text with more parts than this is a menu, which would crowd out the unit's other abilities. */
 const MOST_PARTS = 4;
 const NUMBER_LENGTH = ` (${MOST_PARTS})`.length;
+/** 11th edition prints this limit in the title, and not in the text. */
+const LIMITED_USE = /\b(?:once|twice) per\b/i;
 const NOT_COUNTED: Settings = {
   effects: {},
   enabled: false,
@@ -28,11 +31,6 @@ const NOT_COUNTED: Settings = {
 
 function hasEffects({ effects }: Settings): boolean {
   return Object.keys(effects).length > 0;
-}
-
-function cut(text: string, length: number): string {
-  if (text.length <= length) return text;
-  return `${text.slice(0, length - 1).replace(/[\uD800-\uDBFF]$/, "")}…`;
 }
 
 /** Clauses that hold together become one ability. Null if the stat lines say it all. */
@@ -72,15 +70,15 @@ function settingsFor(source: AbilitySource, name: string, text: string): ByRole<
 
 export function readAbility(source: AbilitySource): ByRole<Ability> {
   const fullText = withoutMarkup(source.text);
-  const text = cut(fullText, LIMITS.abilityTextLength);
+  const text = clipped(fullText, LIMITS.abilityTextLength);
   const title = withoutMarkup(source.name).replace(/\s+/g, " ") || "Ability";
-  const name = cut(title, LIMITS.abilityNameLength - NUMBER_LENGTH);
+  const name = clipped(title, LIMITS.abilityNameLength - NUMBER_LENGTH);
   const { attacker, defender } = settingsFor(source, plain(name), plain(text));
   // Neither an army's rule nor wargear that is listed on a whole squad says who really has it.
   const isUnclaimed =
     source.origin === "army" ||
     (source.origin === "unit" && source.unitModels > 1 && /\bbearer/i.test(text));
-  const mayStartOn = !isUnclaimed && text === fullText;
+  const mayStartOn = !isUnclaimed && !LIMITED_USE.test(title) && text === fullText;
   const toAbility = (settings: Settings, at: number): Ability => ({
     ...settings,
     name: at === 0 ? name : `${name} (${at + 1})`,
