@@ -174,6 +174,16 @@ test("an unknown word anywhere in a sentence keeps it from starting on", () => {
   }
 });
 
+test.each([
+  ["Attacks that target this unit have -1 **AP**.", guardOn({ apMod: -1 })],
+  ["If this unit is **roused**, this unit has +1 to **hit rolls**.", off({ hitMod: 1 })],
+  ["Friendly MIRE units' melee attacks have [LETHAL HITS].", off({ lethalHits: true }, "melee")],
+  [
+    "This unit's attacks have [LETHAL HITS: non-MONSTER/VEHICLE].",
+    on({ lethalHits: true }, "non-MONSTER/VEHICLE"),
+  ],
+])("11th-edition wording: %s", (text, wanted) => expect(read(text)).toEqual([wanted]));
+
 test("a limit that only the title prints keeps an ability off", () => {
   const text = "This unit's attacks have +1 to hit rolls.";
   expect(read(text)).toEqual([on({ hitMod: 1 })]);

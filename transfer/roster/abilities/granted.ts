@@ -6,7 +6,11 @@ import { type Gift, type Meaning, gives, listOf, phrase } from "./phrase";
 import { HOLDER, kindIn } from "./subjects";
 
 function giftOf({ key, value, against }: PrintedRule): Gift | null {
-  if (against) return null;
+  if (against) {
+    const gift = giftOf({ key, value, against: null });
+    const test = against.toUpperCase().replace(/^NON-/, "non-");
+    return gift && !gift.against ? { ...gift, against: test } : null;
+  }
   if (key === "twinLinked") return { effects: { rerollWounds: "failed" } };
   if (key === "lance") return { effects: { woundMod: 1 }, when: "charged", changesProfile: true };
   if (key === "heavy") return { effects: { hitMod: 1 }, when: "stationary", changesProfile: true };

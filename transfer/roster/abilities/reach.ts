@@ -76,8 +76,10 @@ function defenceReach(clause: Clause, source: AbilitySource): Reach | null {
 }
 
 function mayBeInStats(clause: Clause, { origin }: AbilitySource): boolean {
-  const { effects, conditions, tests, changesProfile } = clause;
+  const { subject, effects, conditions, tests, changesProfile } = clause;
   if (tests.length > 0 || conditions.some((when) => when !== "leading")) return false;
+  // What it does to an enemy's attacks is on no datasheet of its own.
+  if (subject.role === "defender" && subject.isTrigger) return false;
   const { attacksMod, strengthMod, apMod, damageMod, skillMod } = effects;
   const isBought = origin === "wargear" || origin === "enhancement";
   const isBonus = [attacksMod, strengthMod, apMod, damageMod, skillMod].some((by = 0) => by > 0);

@@ -57,6 +57,8 @@ export const SUBJECTS: Phrase[] = [
     unsure: true,
   })),
   phrase(`(${HOLDER})'s (${KIND}attacks)`, attacking),
+  phrase(`(friendly [^,]{1,60}?(?:units|models))' (${KIND}attacks)`, attacking),
+  phrase(`(${HOLDER})(?= ha(?:s|ve) \\+1 to )`, (who) => attacking(who, "")),
   phrase(`(${KIND}attacks) that target (${HOLDER})`, defending),
   phrase(`(${WEAPONS})${GAINS}`, (words) => ({ subject: subjectOf("attacker", words) })),
   phrase(`(${SOME_WEAPONS})${GAINS}`, (words) => ({
