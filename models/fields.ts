@@ -103,9 +103,9 @@ export function freeText(maxLength: number): Reader<string> {
   };
 }
 
-/** Copied text often has no-break spaces or control characters, which keep names from matching. */
+/** Copied text often has no-break spaces, tabs or line breaks, which keep names from matching. */
 function tidyText(text: string): string {
-  return text.replace(/\r\n|[^ -\uffff]|[\u00a0\u202f]/g, " ").trim();
+  return text.replace(/\r\n|[\t-\r\u00a0\u202f]/g, " ").trim();
 }
 
 export function requiredText(maxLength: number, missing: string): Reader<string> {
