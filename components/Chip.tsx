@@ -14,8 +14,12 @@ interface ChipProps {
   /** A second, smaller line. */
   detail?: string;
   spokenLabel?: string;
+  /** For a chip of a fixed size: a long label is set smaller, on two lines at most. */
+  fitted?: boolean;
   style?: StyleProp<ViewStyle>;
 }
+
+const SHORT_LABEL = 12;
 
 const Dot = memo(function Dot({ on }: { on?: boolean }): ReactNode {
   const colours = useColours();
@@ -23,7 +27,7 @@ const Dot = memo(function Dot({ on }: { on?: boolean }): ReactNode {
 });
 
 export function Chip(props: ChipProps): ReactNode {
-  const { label, onPress, on, icon, detail, spokenLabel, style } = props;
+  const { label, onPress, on, icon, detail, spokenLabel, fitted, style } = props;
   const colours = useColours();
   return (
     <Touch
@@ -36,9 +40,14 @@ export function Chip(props: ChipProps): ReactNode {
     >
       {icon ? <Icon name={icon} size={14} /> : <Dot on={on} />}
       <View style={layout.shrink}>
-        <Text>{label}</Text>
+        <Text
+          size={fitted && label.length > SHORT_LABEL ? "caption" : "body"}
+          numberOfLines={fitted ? 2 : undefined}
+        >
+          {label}
+        </Text>
         {detail !== undefined && (
-          <Text size="caption" tone="muted">
+          <Text size="caption" tone="muted" numberOfLines={fitted ? 1 : undefined}>
             {detail}
           </Text>
         )}

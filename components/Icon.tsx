@@ -1,6 +1,7 @@
 // One import per icon: Lucide's root import would add 2.6 MB.
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
@@ -23,6 +24,7 @@ import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import Share from "lucide-react-native/icons/share";
 import Shield from "lucide-react-native/icons/shield";
+import SkipForward from "lucide-react-native/icons/skip-forward";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import Star from "lucide-react-native/icons/star";
@@ -38,6 +40,7 @@ import { useTheme } from "./theme";
 const ICONS = {
   ArrowDown,
   ArrowUp,
+  ArrowUpDown,
   Check,
   ChevronDown,
   ChevronLeft,
@@ -60,6 +63,7 @@ const ICONS = {
   Settings,
   Share,
   Shield,
+  SkipForward,
   SlidersHorizontal,
   Sparkles,
   Star,

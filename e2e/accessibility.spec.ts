@@ -67,29 +67,5 @@ for (const [colorScheme, width, height] of [
       await app.cells.first().click();
       await audit(page, "result");
     });
-
-    test("Tournament Mode", async ({ app, page }) => {
-      await app.toggleTournament();
-      await audit(page, "empty");
-      await app.addSamples();
-      await app.pick("attacker", "Rifle squad");
-      await app.pick("defender", "Elite guard");
-      await app.field("Target keyword").fill("VEH");
-      await audit(page, "card");
-      for (const opener of [
-        /^Attacker:/,
-        /^Attacker casualties/,
-        /^Target casualties/,
-        "More modifiers",
-        /re-roll cuts/,
-      ]) {
-        await app.tap(opener);
-        await audit(page, String(opener));
-        await app.closeSheet();
-      }
-      await app.openPicker("defender");
-      await app.tap("Set up a quick target");
-      await audit(page, "quick target");
-    });
   });
 }

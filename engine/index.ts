@@ -14,6 +14,7 @@ export { ESTIMATE_ITERATIONS } from "./ending";
 export { explain, type Explanation, type WeaponExplanation } from "./explain";
 export { fightBack, type Reply } from "./fightBack";
 export type { Circumstance, Note, RuleName, SkipReason } from "./notes";
+export { bestOrder } from "./order";
 export { mulberry32 } from "./random";
 export { allowsStratagem } from "./rules/mortals";
 export { RULESETS } from "./rulesets";

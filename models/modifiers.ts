@@ -43,13 +43,20 @@ const CIRCUMSTANCES = [
 ];
 
 const EFFECTS = keysOn("effect").flatMap((key) => {
-  const { values, title, step, favours } = rowOf(key);
-  return values.map((value): Modifier => {
-    const owner = favours(value) === "attacker" ? "attacker" : "target";
-    const parts = typeof value === "object" && value ? Object.values(value) : [value];
+  const rule = rowOf(key);
+  return rule.values.map((value): Modifier => {
+    const owner = rule.favours(value) === "attacker" ? "attacker" : "target";
+    const parts: unknown[] = typeof value === "object" && value ? Object.values(value) : [value];
     const id = [key, ...parts].join(":");
     const effects = { [key]: value };
-    return { id, slot: `${key} ${owner}`, label: title(value), owner, group: step, effects };
+    return {
+      id,
+      slot: `${key} ${owner}`,
+      label: rule.title(value),
+      owner,
+      group: rule.step,
+      effects,
+    };
   });
 });
 

@@ -11,7 +11,8 @@ import { launch } from "../testing/store";
 import { withoutIds } from "../transfer/records";
 import { deleteAllData, exportProfiles, pickImport } from "./data";
 import { settingsChanged } from "./events";
-import { picked, targetChanged } from "./game";
+import { play } from "./game";
+import { pick } from "./game/picks";
 import {
   addSamples,
   changeLibrary,
@@ -95,8 +96,7 @@ test("deleting a profile removes it from the simulation and the game", async () 
   const store = await launch(sampleProfiles());
   const [doomed, kept] = store.getState().library.defenders;
   store.dispatch(chosen({ kind: "defender", ids: [doomed.id, kept.id] }));
-  store.dispatch(picked({ kind: "defender", id: doomed.id }));
-  store.dispatch(targetChanged({ id: doomed.id, woundsLost: 1 }));
+  store.dispatch(play(pick("defender", doomed.id)));
   await store.dispatch(deleteProfile(doomed));
   for (const state of [store.getState(), (await launch()).getState()]) {
     expect(state.simulation.defenderIds).toEqual([kept.id]);

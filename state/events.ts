@@ -15,6 +15,7 @@ export const loaded = createAction<Partial<Preferences> & StoredProfiles>("loade
 export const libraryChanged = createAction<LibraryChange>("libraryChanged");
 /** Follows `libraryChanged`, once for each id. */
 export const profileDeleted = createAction<string>("profileDeleted");
+export const armyRenamed = createAction<{ from: string; to: string }>("armyRenamed");
 export const settingsChanged = createAction<Partial<Settings>>("settingsChanged");
 /** Settings, set-up and game go back to their defaults; the profiles stay. */
 export const preferencesReset = createAction("preferencesReset");

@@ -1,13 +1,13 @@
 // What earlier releases stored must open whole.
 import { disk } from "expo-sqlite";
 import { readFileSync } from "node:fs";
-import { solve } from "../engine";
 import { offerFile } from "../testing/fileSystem";
 import { launch } from "../testing/store";
 import { withoutIds } from "../transfer/records";
 import { pickImport } from "./data";
-import { gameStarted, situationChanged } from "./game";
-import { selectDuel, selectSituation } from "./gameSelectors";
+import { play } from "./game";
+import { selectTable } from "./game/selectors";
+import { startGame } from "./game/upkeep";
 import { importProfiles } from "./profiles";
 import { selectChosen, selectConfig } from "./simulationSelectors";
 
@@ -34,17 +34,6 @@ test("the first release's profiles, settings and set-up open whole, at each laun
   }
 });
 
-test("the first release's game shows the same card", async () => {
-  const { situation, attacker, defender } = selectDuel((await launch()).getState());
-  const { meanDamage, meanSlain, wipeChance } = expected.card;
-  expect([attacker.name, defender.name]).toEqual([expected.card.attacker, expected.card.target]);
-  expect(solve(situation, attacker, defender)).toMatchObject({
-    meanDamage: expect.closeTo(meanDamage, 9),
-    meanSlain: expect.closeTo(meanSlain, 9),
-    wipeChance: expect.closeTo(wipeChance, 9),
-  });
-});
-
 describe("the first release's three rule sets become one", () => {
   const store = (key, body) =>
     disk.database.run("INSERT OR REPLACE INTO preferences VALUES (?, ?)", [
@@ -67,10 +56,9 @@ describe("the first release's three rule sets become one", () => {
     if (old.unsaved) disk.database.run("DELETE FROM preferences WHERE key = 'settings'");
     const app = await launch();
     expect(app.getState().notice).toBeNull();
-    app.dispatch(gameStarted());
-    app.dispatch(situationChanged({ ...selectSituation(app.getState()), inCover: true }));
+    app.dispatch(play(startGame(null, null)));
     const state = (await launch()).getState();
-    expect([state.settings, selectConfig(state), selectSituation(state)]).toMatchObject(
+    expect([state.settings, selectConfig(state), selectTable(state)]).toMatchObject(
       Array(3).fill({ ruleset: "eleventh" }),
     );
     expect(JSON.stringify(["game", "simulation"].map(preference))).not.toContain("ruleset");

@@ -43,6 +43,10 @@ export class App {
     return this.page.getByTestId("result-card");
   }
 
+  get sheet(): Locator {
+    return this.page.getByRole("dialog");
+  }
+
   async tap(name: Name): Promise<void> {
     await this.button(name).click();
   }
@@ -143,6 +147,47 @@ export class App {
     await this.field(`Search ${kind}s`).fill(search);
     await this.page.getByRole("dialog").getByRole("button", { name: search }).first().click();
     await this.sheetClosed();
+  }
+
+  /** Each is an army or a tag; null skips. */
+  async newGame(mine: string | null, theirs: string | null): Promise<void> {
+    await this.tap("New game");
+    for (const name of [mine, theirs]) {
+      await this.sheet
+        .getByRole("button", { name: name ?? "Skip" })
+        .first()
+        .click();
+    }
+    await this.sheetClosed();
+  }
+
+  /** From a fresh install to a card between the two sample armies. */
+  async startGame(attacker: string, target: string): Promise<void> {
+    await this.toggleTournament();
+    await this.addSamples();
+    await this.newGame("Frontier Company", "Ashen Host");
+    await this.pick("attacker", attacker);
+    await this.pick("defender", target);
+  }
+
+  async focusFire(names: string[]): Promise<void> {
+    await this.tap("Add attackers");
+    for (const name of names) await this.sheet.getByRole("checkbox", { name }).click();
+    await this.tap("Done");
+    await this.sheetClosed();
+  }
+
+  async casualties(role: "Attacker" | "Target", number: Name): Promise<void> {
+    await this.tap(new RegExp(`^${role} casualties`));
+    await this.role("radio", number).click();
+    await this.sheetClosed();
+  }
+
+  /** Waits for the card, its advice and the chips' figures, and gives the card's text. */
+  async settled(): Promise<string> {
+    await expect(this.card).not.toContainText("…");
+    await expect(this.page.locator("[aria-busy=true]")).toHaveCount(0);
+    return this.card.innerText();
   }
 
   /** The text beside a label in a stat row. */

@@ -1,4 +1,5 @@
-import type { Library } from "../models/profile";
+import { keywordsIn } from "../models/keywordTest";
+import { type Library, type Profile, isAttacker } from "../models/profile";
 import { distinctLabels, fold } from "./search";
 
 const BUILT_IN = [
@@ -17,20 +18,39 @@ const BUILT_IN = [
 ];
 const MAX_SUGGESTIONS = 8;
 
-export function knownKeywords({ attackers, defenders }: Library): string[] {
-  const keywords = new Set(BUILT_IN);
-  for (const defender of defenders) for (const keyword of defender.keywords) keywords.add(keyword);
-  for (const { weapons } of attackers) {
-    for (const { rules } of weapons) for (const { keyword } of rules.anti) keywords.add(keyword);
+/** The keywords that these profiles' Anti rules, weapons and abilities test for. */
+export function keywordsReadBy(profiles: readonly Profile[]): string[] {
+  const tests = new Set<string | null>();
+  for (const profile of profiles) {
+    for (const { against } of profile.abilities) tests.add(against);
+    for (const { against, rules } of isAttacker(profile) ? profile.weapons : []) {
+      tests.add(against);
+      for (const { keyword } of rules.anti) tests.add(keyword);
+    }
   }
-  return distinctLabels(keywords);
+  const keywords = [...tests].flatMap((test) => (test ? keywordsIn(test) : []));
+  const asBuiltIn = (keyword: string): string =>
+    BUILT_IN.find((each) => each === keyword.toUpperCase()) ?? keyword;
+  return distinctLabels(keywords.filter(Boolean).map(asBuiltIn));
 }
 
-/** Keywords that start with the query come before those that only hold it. */
-export function suggestKeywords(known: string[], query: string): string[] {
+/** In tiers: those that a rule reads, the common ones, and all that any defender has. */
+export function knownKeywords({ attackers, defenders }: Library): string[][] {
+  return [
+    keywordsReadBy([...attackers, ...defenders]),
+    BUILT_IN,
+    distinctLabels(defenders.flatMap(({ keywords }) => keywords)),
+  ];
+}
+
+/** Keywords that start with the query come before those that only hold it, each tier by tier. */
+export function suggestKeywords(tiers: readonly string[][], query: string): string[] {
   const typed = fold(query.trim());
   if (!typed) return [];
-  const matches = known.filter((keyword) => fold(keyword).includes(typed));
-  const starting = matches.filter((keyword) => fold(keyword).startsWith(typed));
-  return [...new Set([...starting, ...matches])].slice(0, MAX_SUGGESTIONS);
+  const matches = tiers.flat().filter((keyword) => fold(keyword).includes(typed));
+  const suggested = new Map<string, string>();
+  for (const keyword of [...matches.filter((each) => fold(each).startsWith(typed)), ...matches]) {
+    if (!suggested.has(fold(keyword))) suggested.set(fold(keyword), keyword);
+  }
+  return [...suggested.values()].slice(0, MAX_SUGGESTIONS);
 }

@@ -12,9 +12,17 @@ export interface Outcome extends Figures {
 }
 
 /** The middle half of outcomes. */
-export function usualRange(chances: number[]): string {
+export function usualRange(chances: number[], to = " to "): string {
   const [low, high] = [quantile(chances, 0.25), quantile(chances, 0.75)];
-  return low === high ? `${low}` : `${low} to ${high}`;
+  return low === high ? `${low}` : `${low}${to}${high}`;
+}
+
+/** Whether models die often enough for their number to say more than the wounds. */
+export function countsModels(
+  outcome: { slainChances: number[] },
+  left: { models: number },
+): boolean {
+  return left.models > 1 && quantile(outcome.slainChances, 0.75) > 0;
 }
 
 export function rollsNoDice({ stageMeans, mortalDamage }: Figures): boolean {
@@ -31,10 +39,9 @@ export function summarize(outcome: Outcome, left: { models: number; wounds: numb
     const { phase } = outcome;
     return `No weapon attacks${phase === "melee" ? " in melee" : phase === "shooting" ? " in shooting" : ""}`;
   }
-  const usually =
-    left.models > 1 && quantile(outcome.slainChances, 0.75) > 0
-      ? `slays ${usualRange(outcome.slainChances)} of ${counted(left.models, "model")}`
-      : `deals ${usualRange(outcome.damageChances)} of ${counted(left.wounds, "wound")}`;
+  const usually = countsModels(outcome, left)
+    ? `slays ${usualRange(outcome.slainChances)} of ${counted(left.models, "model")}`
+    : `deals ${usualRange(outcome.damageChances)} of ${counted(left.wounds, "wound")}`;
   return `Usually ${usually}; ${describeWipe(outcome)}`;
 }
 

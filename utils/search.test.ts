@@ -33,3 +33,14 @@ test("keywords come from the built-in list, defenders and Anti rules", () => {
   });
   expect(suggestKeywords(known, "veh")).toEqual(["Vehement", "VEHICLE", "Light vehicle"]);
 });
+
+test("keywords that a rule reads come first, however many others match", () => {
+  const keywords = Array.from({ length: 20 }, (_, at) => `${at % 2 ? "Chain" : "Flame"} ${at}`);
+  const abilities = [{ name: "Hunter", effects: { hitMod: 1 }, against: "non-Monster/Fly" }];
+  const known = knownKeywords({
+    attackers: [makeAttacker([{ against: "Chariot" }], { abilities })],
+    defenders: [makeDefender({ keywords })],
+  });
+  expect(suggestKeywords(known, "CHA").slice(0, 3)).toEqual(["Chariot", "CHARACTER", "Chain 1"]);
+  expect(suggestKeywords(known, "FL").slice(0, 2)).toEqual(["FLY", "Flame 0"]);
+});

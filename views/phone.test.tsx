@@ -7,8 +7,8 @@ import { AppState, BackHandler, Platform } from "react-native";
 import App from "../App";
 import { sampleProfiles } from "../models/samples";
 import native from "../node_modules/expo-keep-awake/src/ExpoKeepAwake";
-import { picked } from "../state/game";
 import { offerFile } from "../testing/fileSystem";
+import { Player } from "../testing/game";
 import { launch } from "../testing/store";
 import * as statLines from "../utils/statLines";
 
@@ -23,12 +23,7 @@ const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label),
 const tab = (name) => tap(name, Platform.OS === "ios" ? "button" : "tab");
 
 async function startGame() {
-  const store = await launch(sampleProfiles());
-  const { attackers, defenders } = store.getState().library;
-  store.dispatch(
-    picked({ kind: "attacker", id: attackers.find(({ name }) => name === "Tank hunters").id }),
-  );
-  store.dispatch(picked({ kind: "defender", id: defenders[0].id }));
+  (await Player.start(sampleProfiles())).pick("Tank hunters", "Armoured infantry");
   render(<App />);
   await tap("Tournament Mode", "switch");
 }

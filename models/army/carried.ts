@@ -57,7 +57,7 @@ export function countsLeft(attacker: Attacker, left: number, { corrections }: Ov
   let models = attacker.models;
   for (const stage of stages) {
     counts = cut(weapons, counts, models, stage).map((count, at) =>
-      made[at]?.models === stage ? Math.max(0, Math.min(made[at].count, full[at])) : count,
+      made[at]?.models === stage ? made[at].count : count,
     );
     models = stage;
   }

@@ -1,10 +1,9 @@
 // From a unit to the defender that the engine takes.
-import { nameKey } from "../names";
 import type { Defender, Group } from "../profile";
 import { RULES, keysOn } from "../rules";
 import { type Reason, abilitiesOf, settledAbility } from "./abilities";
 import { linesLeft, livingParts } from "./casualties";
-import { type Part, pointsOf } from "./parts";
+import { type Part, isCharacter, pointsOf } from "./parts";
 import { type Overlay, type Unit, distinct, isPlain, mainProfile, sum, totalPoints } from "./unit";
 
 /** A defence or an ability that is on, yet does not protect the joined unit. */
@@ -34,9 +33,7 @@ function groupsOf(defender: Defender, points: number | null): Group[] {
   const own = { name, models, toughness, save, invuln, woundsPerModel, fnp };
   const lines = [{ ...own, character: false, points: null }, ...groups];
   // A profile that marks its characters has told them from their retinue.
-  const allAreCharacters =
-    defender.keywords.some((keyword) => nameKey(keyword) === "character") &&
-    !groups.some((group) => group.character);
+  const allAreCharacters = isCharacter({ defender }) && !groups.some((group) => group.character);
   const unpriced = sum(lines.map((line) => (line.points === null ? line.models : 0)));
   const rest = points === null ? null : points - sum(lines.map((line) => line.points ?? 0));
   return lines.map((line) => ({

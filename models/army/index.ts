@@ -3,7 +3,7 @@ export type { Attachments } from "./attachments";
 export { resolveAttacker, survivingAttacker } from "./attacker";
 export { type LineLeft, type UnitLeft, whatIsLeft, withCasualties } from "./casualties";
 export { type NotCounted, type Target, resolveDefender } from "./defender";
-export { type Part, armyKey, rolesOf } from "./parts";
+export { type Part, armyKey, isCharacter, rolesOf } from "./parts";
 export * from "./plans";
 export { type Correction, type Overlay, type Unit, loneUnit, mainProfile } from "./unit";
 export { type Army, type Units, unitsOf } from "./units";

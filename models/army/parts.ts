@@ -34,6 +34,10 @@ export function rolesOf({ attacker, defender }: Part): Profile[] {
   return [attacker, defender].filter((role) => role !== undefined);
 }
 
+export function isCharacter({ defender }: Pick<Part, "defender">): boolean {
+  return defender?.keywords.some((keyword) => nameKey(keyword) === "character") ?? false;
+}
+
 export function pointsOf({ attacker, defender }: Part): number | null {
   return attacker?.points ?? defender?.points ?? null;
 }

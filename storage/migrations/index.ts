@@ -3,11 +3,12 @@ import { inTransaction } from "../sql";
 import { createTables } from "./1-tables";
 import { addArmies } from "./2-armies";
 import { keepOneRuleset } from "./3-ruleset";
+import { giveTheGameSides } from "./4-game";
 
 export type Step = (connection: SQLiteDatabase) => Promise<void>;
 
 // Step N takes a database to version N. Never edit a released one; add another.
-export const STEPS: readonly Step[] = [createTables, addArmies, keepOneRuleset];
+export const STEPS: readonly Step[] = [createTables, addArmies, keepOneRuleset, giveTheGameSides];
 
 export async function migrate(connection: SQLiteDatabase, steps = STEPS): Promise<void> {
   const row = await connection.getFirstAsync<{ user_version: number }>("PRAGMA user_version");

@@ -20,6 +20,8 @@ interface RerollPlansProps {
   attack: Attack;
   /** Without it the plans can only be read. */
   onApply?: ApplyPlan;
+  /** What each side's re-roll is called. */
+  names?: Record<Side, string>;
 }
 
 function Plans(props: RerollPlansProps & { all: Advice[]; place: number }): ReactNode {
@@ -61,7 +63,8 @@ function Plans(props: RerollPlansProps & { all: Advice[]; place: number }): Reac
   );
 }
 
-function SidePlans({ attack, onApply, side }: RerollPlansProps & { side: Side }): ReactNode {
+function SidePlans(props: RerollPlansProps & { side: Side }): ReactNode {
+  const { attack, onApply, names, side } = props;
   const fresh = useAdviceOnEach(attack, side);
   const all = useLatest(fresh);
   const [chosen, setChosen] = useState<number | null>(null);
@@ -69,7 +72,7 @@ function SidePlans({ attack, onApply, side }: RerollPlansProps & { side: Side })
   const top = all.indexOf(bestOf(all));
   const place = chosen !== null && chosen < all.length ? chosen : top;
   const advice = all[place];
-  const subject = `The ${side}’s re-roll`;
+  const subject = names?.[side] ?? `The ${side}’s re-roll`;
 
   return (
     <View role="group" aria-label={subject} aria-busy={!fresh} style={layout.stack}>

@@ -10,7 +10,10 @@ export interface Advice extends RerollAdvice {
   attacker: Attacking;
 }
 
-function* adviseOnEach({ situation, attackers, defender }: Attack, side: Side): Task<Advice[]> {
+export function* adviseOnEach(
+  { situation, attackers, defender }: Attack,
+  side: Side,
+): Task<Advice[]> {
   const advise = side === "attacker" ? adviseAttackReroll : adviseReroll;
   const all: Advice[] = [];
   for (const attacker of attackers) {
@@ -38,10 +41,4 @@ export function useAdviceOnEach(
       [situation, attackers, defender, side],
     ),
   );
-}
-
-/** Where one side's command point does most. Undefined while it is worked out. */
-export function useAdvice(attack: Attack, side: Side): Advice | undefined {
-  const all = useAdviceOnEach(attack, side);
-  return all && bestOf(all);
 }

@@ -22,7 +22,7 @@ function* fightsInMelee({ situation, attackers, defender }: Attack): Task<boolea
   return false;
 }
 
-function* answer(fight: Fight, reply?: Reply | null): Task<FightBack | null> {
+export function* answer(fight: Fight, reply?: Reply | null): Task<FightBack | null> {
   if (!reply || !(yield* fightsInMelee(fight))) return null;
   const { situation, attackers, defender, before = [] } = fight;
   const solution = yield* fightBack(situation, [...before, ...attackers], defender, reply);

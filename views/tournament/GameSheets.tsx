@@ -1,18 +1,23 @@
 import type { ReactNode } from "react";
 import { Page } from "../../components/Page";
 import { Sheet, type SheetControl } from "../../components/Sheet";
+import { whatIsLeft } from "../../models/army";
 import type { Kind } from "../../models/profile";
-import { selectPickedAttacker, selectPickedDefender } from "../../state/gameSelectors";
+import { selectTable } from "../../state/game/selectors";
+import { type Table, pickedAs } from "../../state/game/table";
 import { useAppSelector } from "../../state/store";
+import { useLatest } from "../../state/useLatest";
 import { RerollPlans } from "../result/RerollPlans";
-import { AttackerCasualties, DefenderCasualties } from "./Casualties";
-import { LiveFigures } from "./LiveFigures";
-import { Modifiers } from "./Modifiers";
-import { Picker } from "./Picker";
-import { QuickTarget } from "./QuickTarget";
+import { Modifiers } from "./chips/Modifiers";
+import { FocusPicker, Picker } from "./pickers/Picker";
+import { ROLE_NAMES, rerollNames, roleTitle } from "./sides";
+import { Leaders } from "./unit/Leaders";
+import { QuickUnitForm } from "./unit/QuickUnitForm";
+import { UnitSheet } from "./unit/UnitSheet";
 import { useGameDetail } from "./useGameDetail";
 
-export type SheetName = Kind | `${Kind} casualties` | "quick target" | "modifiers" | "advice";
+type RoleSheet = "picker" | "casualties" | "leaders" | "quick" | "stats";
+export type SheetName = `${Kind} ${RoleSheet}` | "focus fire" | "modifiers" | "advice" | "new game";
 
 interface GameSheetsProps {
   shown: SheetName | null;
@@ -20,44 +25,79 @@ interface GameSheetsProps {
 }
 
 function Advice(): ReactNode {
-  const detail = useGameDetail();
-  return <Page>{detail && <RerollPlans attack={detail} onApply={detail.applyPlan} />}</Page>;
+  const detail = useLatest(useGameDetail());
+  const names = rerollNames(useAppSelector((state) => state.game.attacking));
+  return (
+    <Page>
+      {detail && <RerollPlans attack={detail} onApply={detail.applyPlan} names={names} />}
+    </Page>
+  );
+}
+
+/** Roughly what the strips need, so that the first one lies under the thumb. */
+function unitSheetHeight(table: Table, kind: Kind): number {
+  const fielded = pickedAs(table, kind);
+  const lines = fielded ? whatIsLeft(fielded.unit).lines : [];
+  const strips = lines.flatMap(({ models, woundsPerModel }) =>
+    models > 1 && woundsPerModel > 1 ? [models + 1, woundsPerModel] : models * woundsPerModel + 1,
+  );
+  const rest = kind === "attacker" ? 440 : 260;
+  return strips.reduce((height, cells) => height + 42 + 48 * Math.ceil(cells / 7), rest);
+}
+
+function RoleSheets({ kind, shown, show }: GameSheetsProps & { kind: Kind }): ReactNode {
+  const role = useAppSelector((state) => roleTitle(state.game, kind));
+  const name = useAppSelector((state) => pickedAs(selectTable(state), kind)?.unit.name ?? "");
+  const height = useAppSelector((state) => unitSheetHeight(selectTable(state), kind));
+  const close = (): void => show(null);
+  const control = (sheet: RoleSheet): SheetControl => ({
+    open: shown === `${kind} ${sheet}`,
+    onClose: close,
+  });
+  return (
+    <>
+      <Sheet title={role} {...control("picker")}>
+        <Picker kind={kind} onDone={close} onQuickUnit={() => show(`${kind} quick`)} />
+      </Sheet>
+      <Sheet title={name} height={height} {...control("casualties")}>
+        <UnitSheet
+          kind={kind}
+          onDone={close}
+          onLeaders={() => show(`${kind} leaders`)}
+          onEdit={() => show(`${kind} stats`)}
+        />
+      </Sheet>
+      <Sheet title="Leaders for this game" {...control("leaders")}>
+        <Leaders kind={kind} onDone={close} />
+      </Sheet>
+      {(["quick", "stats"] as const).map((sheet) => (
+        <Sheet
+          key={sheet}
+          title={sheet === "stats" ? name : `Quick ${ROLE_NAMES[kind]}`}
+          height={kind === "attacker" ? 690 : 590}
+          {...control(sheet)}
+        >
+          <QuickUnitForm role={kind} editing={sheet === "stats"} onDone={close} />
+        </Sheet>
+      ))}
+    </>
+  );
 }
 
 export function GameSheets({ shown, show }: GameSheetsProps): ReactNode {
-  const attacker = useAppSelector(selectPickedAttacker);
-  const defender = useAppSelector(selectPickedDefender);
   const close = (): void => show(null);
   const control = (name: SheetName): SheetControl => ({ open: shown === name, onClose: close });
   return (
     <>
-      <Sheet title="Attacker" {...control("attacker")}>
-        <Picker kind="attacker" onDone={close} />
-      </Sheet>
-      <Sheet title="Target" {...control("defender")}>
-        <Picker kind="defender" onDone={close} onQuickTarget={() => show("quick target")} />
-      </Sheet>
-      <Sheet title="Quick target" height={590} {...control("quick target")}>
-        <LiveFigures />
-        <QuickTarget onDone={close} />
-      </Sheet>
-      <Sheet
-        title={attacker?.name ?? ""}
-        height={310 + 66 * (attacker?.weapons.length ?? 0)}
-        {...control("attacker casualties")}
-      >
-        <LiveFigures />
-        {attacker && <AttackerCasualties attacker={attacker} />}
-      </Sheet>
-      <Sheet title={defender?.name ?? ""} height={320} {...control("defender casualties")}>
-        <LiveFigures />
-        {defender && <DefenderCasualties defender={defender} />}
+      <RoleSheets kind="attacker" shown={shown} show={show} />
+      <RoleSheets kind="defender" shown={shown} show={show} />
+      <Sheet title="Focus fire" {...control("focus fire")}>
+        <FocusPicker onDone={close} />
       </Sheet>
       <Sheet title="Modifiers" {...control("modifiers")}>
-        <LiveFigures />
         <Modifiers />
       </Sheet>
-      <Sheet title="Command-point re-roll" height={480} {...control("advice")}>
+      <Sheet title="Command-point re-roll" height={620} {...control("advice")}>
         <Advice />
       </Sheet>
     </>

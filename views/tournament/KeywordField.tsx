@@ -1,44 +1,74 @@
 import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { shallowEqual } from "react-redux";
 import { Chip, ChipStrip } from "../../components/Chip";
 import { Text } from "../../components/Text";
 import { Input } from "../../components/TextField";
 import { layout } from "../../components/theme";
+import { resolveDefender } from "../../models/army";
 import { nameKey } from "../../models/names";
-import { targetChanged } from "../../state/game";
-import { selectPickedDefender } from "../../state/gameSelectors";
+import { play } from "../../state/game";
+import { selectTable } from "../../state/game/selectors";
+import { keepingPhases, setKeywords } from "../../state/game/units";
 import { selectKeywords } from "../../state/selectors";
-import { useAppDispatch, useAppSelector } from "../../state/store";
-import { suggestKeywords } from "../../utils/keywords";
+import { type RootState, type Thunk, useAppDispatch, useAppSelector } from "../../state/store";
+import { keywordsReadBy, suggestKeywords } from "../../utils/keywords";
+
+const NONE: readonly string[] = [];
+
+/** Those that this attack's own rules read come first. */
+function suggestionsFor(state: RootState, query: string): readonly string[] {
+  if (query.trim() === "") return NONE;
+  const attack = selectTable(state).fight?.attack;
+  const read = attack ? keywordsReadBy([...attack.attackers, attack.defender]) : [];
+  return suggestKeywords([read, ...selectKeywords(state)], query);
+}
+
+function ownedKeys(state: RootState): string[] {
+  const { target } = selectTable(state);
+  const standing = target && resolveDefender(target.unit, target.overlay);
+  return standing?.defender.keywords.map(nameKey) ?? [];
+}
+
+function giveTarget(keywords: string[]): Thunk {
+  return (dispatch, getState) => {
+    const table = selectTable(getState());
+    if (table.target) dispatch(play(keepingPhases(table, setKeywords(table.target, keywords))));
+  };
+}
+
+interface KeywordFieldProps {
+  onNeedTarget: () => void;
+  /** Shares the line, until suggestions need the room. */
+  beside?: ReactNode;
+}
 
 /** Suggestions and added keywords sit beside the field, where the keyboard can't cover them. */
-export function KeywordField({ onNeedTarget }: { onNeedTarget: () => void }): ReactNode {
+export function KeywordField({ onNeedTarget, beside }: KeywordFieldProps): ReactNode {
   const dispatch = useAppDispatch();
-  const known = useAppSelector(selectKeywords);
-  const target = useAppSelector(selectPickedDefender);
-  const added = useAppSelector((state) => target && state.game.targets[target.id]?.keywords) ?? [];
   const [query, setQuery] = useState("");
   const searching = query.trim() !== "";
-  const suggestions = suggestKeywords(known, query);
-  const owned = new Set([...(target?.keywords ?? []), ...added].map(nameKey));
+  const hasTarget = useAppSelector((state) => selectTable(state).target !== undefined);
+  const added = useAppSelector((state) => selectTable(state).target?.overlay.keywords ?? NONE);
+  const suggestions = useAppSelector((state) => suggestionsFor(state, query), shallowEqual);
+  const owned = useAppSelector((state) => (searching ? ownedKeys(state) : NONE), shallowEqual);
 
-  const setAdded = (keywords: string[]): void => {
-    if (target) dispatch(targetChanged({ id: target.id, keywords }));
-  };
+  const setAdded = (keywords: string[]): void => dispatch(giveTarget(keywords));
   const add = (keyword?: string): void => {
     if (!keyword) return;
-    if (!target) return onNeedTarget();
-    if (!owned.has(nameKey(keyword))) setAdded([...added, keyword]);
+    if (!hasTarget) return onNeedTarget();
+    if (!owned.includes(nameKey(keyword))) setAdded([...added, keyword]);
     setQuery("");
     Keyboard.dismiss();
   };
 
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, styles.line]}>
+      {!searching && beside}
       <View style={searching || added.length > 0 ? styles.narrow : layout.fill}>
         <Input
           label="Target keyword"
-          placeholder={added.length > 0 ? "Keyword" : "Add a target keyword"}
+          placeholder={beside || added.length > 0 ? "Keyword" : "Add a target keyword"}
           value={query}
           onChangeText={setQuery}
           onSubmitEditing={() => add(suggestions[0])}
@@ -52,11 +82,11 @@ export function KeywordField({ onNeedTarget }: { onNeedTarget: () => void }): Re
         </Text>
       )}
       {(searching ? suggestions : added).length > 0 && (
-        <View style={layout.fill}>
+        <View style={styles.chips}>
           <ChipStrip>
             {searching
               ? suggestions.map((keyword) => {
-                  const has = owned.has(nameKey(keyword));
+                  const has = owned.includes(nameKey(keyword));
                   return (
                     <Chip
                       key={keyword}
@@ -84,4 +114,8 @@ export function KeywordField({ onNeedTarget }: { onNeedTarget: () => void }): Re
   );
 }
 
-const styles = StyleSheet.create({ narrow: { width: "36%" } });
+const styles = StyleSheet.create({
+  line: { flexWrap: "wrap" },
+  narrow: { width: "36%" },
+  chips: { flex: 1, minWidth: "50%" },
+});

@@ -2,32 +2,26 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { FigureRow } from "../../components/Figure";
 import { layout } from "../../components/theme";
-import type { Duel } from "../../models/game";
-import { selectDuel } from "../../state/gameSelectors";
-import { useAppSelector } from "../../state/store";
-import { useSolution } from "../../state/useSolution";
-import { formatMean, formatWipe } from "../../utils/format";
+import type { Table } from "../../state/game/table";
+import { MISSING, formatMean, formatWipe } from "../../utils/format";
+import { useOutcome } from "./outcome";
 
-function Figures({ duel }: { duel: Duel }): ReactNode {
-  const solution = useSolution(duel);
+/** The card's figures, for sheets that cover the card. */
+export function LiveFigures({ table: { fight } }: { table: Table }): ReactNode {
+  const solution = useOutcome(fight?.attack)?.solution;
+  const pending = fight ? "…" : MISSING;
   return (
-    <View style={layout.gutter}>
+    <View testID="live-figures" style={layout.gutter}>
       <FigureRow
         figures={[
           [
             solution?.exact === false ? "To wipe, estimated" : "To wipe",
-            solution ? formatWipe(solution) : "…",
+            solution ? formatWipe(solution) : pending,
           ],
-          ["Slain", solution ? formatMean(solution.meanSlain) : "…"],
-          ["Wounds", solution ? formatMean(solution.meanDamage) : "…"],
+          ["Slain", solution ? formatMean(solution.meanSlain) : pending],
+          ["Wounds", solution ? formatMean(solution.meanDamage) : pending],
         ]}
       />
     </View>
   );
-}
-
-/** The card's figures, for sheets that cover the card. */
-export function LiveFigures(): ReactNode {
-  const duel = useAppSelector(selectDuel);
-  return duel && <Figures duel={duel} />;
 }

@@ -1,15 +1,45 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { shallowEqual } from "react-redux";
+import { IconButton } from "../../components/Button";
 import { Group } from "../../components/Group";
 import { ListRow } from "../../components/Rows";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { SPACE, layout, useTheme } from "../../components/theme";
-import { fieldedAttacker, survivors, woundsLostBy } from "../../models/game";
-import type { Kind, Profile } from "../../models/profile";
-import { selectPickedAttacker, selectPickedDefender } from "../../state/gameSelectors";
-import { useAppSelector } from "../../state/store";
+import { mainProfile, whatIsLeft } from "../../models/army";
+import { linesStanding } from "../../models/attack";
+import { sideOf } from "../../models/game";
+import type { Kind } from "../../models/profile";
+import { play } from "../../state/game";
+import { swap } from "../../state/game/picks";
+import { selectTable } from "../../state/game/selectors";
+import { type Table, canSwap, pickedAs } from "../../state/game/table";
+import { useAppDispatch, useAppSelector } from "../../state/store";
+import { strengthOf } from "../../utils/cardWording";
 import { defenderLine } from "../../utils/statLines";
+import { ROLE_NAMES, WHOSE, roleTitle } from "./sides";
+
+/** The stats of the models that take the next wound. */
+function targetStats({ target, fight }: Table): string | undefined {
+  const main = target && mainProfile(target.unit, "defender");
+  const front = fight && linesStanding(fight.attack).find(({ models }) => models > 0);
+  return main && defenderLine({ ...main, ...front?.line });
+}
+
+/** As plain text, so that a row is redrawn only when it changes. */
+function wordsFor(table: Table, kind: Kind) {
+  const { game, fight } = table;
+  const fielded = pickedAs(table, kind);
+  const role = roleTitle(game, kind);
+  if (!fielded)
+    return { subtitle: game.twoSided ? `${WHOSE[sideOf(game, kind)]} army` : undefined };
+  const [figure, what] = strengthOf(whatIsLeft(fielded.unit, fielded.overlay));
+  const place = fight && `${fight.fighters.indexOf(fight.inHand) + 1} of ${fight.fighters.length}`;
+  const asAttacker = fight && fight.fighters.length > 1 ? `${role} ${place}` : role;
+  const subtitle = kind === "attacker" ? asAttacker : (targetStats(table) ?? role);
+  return { name: fielded.unit.name, subtitle, figure, what };
+}
 
 interface PicksProps {
   onPick: (kind: Kind) => void;
@@ -18,85 +48,74 @@ interface PicksProps {
 
 interface PickRowProps extends PicksProps {
   kind: Kind;
-  profile?: Profile;
-  subtitle?: string;
-  /** What is left of the unit, such as "7/10" and "models". */
-  strength?: [figure: string, unit: string];
+  /** One more control, before the casualties. */
+  children: ReactNode;
 }
 
-function PickRow({
-  kind,
-  profile,
-  subtitle,
-  strength,
-  onPick,
-  onCasualties,
-}: PickRowProps): ReactNode {
+function PickRow({ kind, onPick, onCasualties, children }: PickRowProps): ReactNode {
   const borderColor = useTheme().line;
+  const { name, subtitle, figure, what } = useAppSelector(
+    (state) => wordsFor(selectTable(state), kind),
+    shallowEqual,
+  );
   const role = kind === "attacker" ? "Attacker" : "Target";
   return (
     <ListRow
-      leading={kind === "attacker" ? "Swords" : "Shield"}
-      title={profile?.name ?? (kind === "attacker" ? "Pick an attacker" : "Pick a target")}
+      leading={name ? undefined : kind === "attacker" ? "Swords" : "Shield"}
+      title={name ?? `Pick ${kind === "attacker" ? "an" : "a"} ${ROLE_NAMES[kind]}`}
       titleLines={2}
       subtitle={subtitle}
-      spokenLabel={profile && `${role}: ${profile.name}`}
-      trailing={profile ? undefined : "ChevronRight"}
+      subtitleLines={1}
+      spokenLabel={name ? `${role}: ${name}` : undefined}
+      trailing={name || children ? undefined : "ChevronRight"}
       onPress={() => onPick(kind)}
       actions={
-        strength && (
-          <Touch
-            aria-label={`${role} casualties: ${strength.join(" ")} left`}
-            onPress={() => onCasualties(kind)}
-            style={[layout.centred, styles.strength, { borderColor }]}
-          >
-            <Text size="large" bold tone="accentText">
-              {strength[0]}
-            </Text>
-            <Text size="caption" tone="muted">
-              {strength[1]}
-            </Text>
-          </Touch>
-        )
+        <>
+          {children}
+          {name && (
+            <Touch
+              aria-label={`${role} casualties: ${figure}, ${what}`}
+              onPress={() => onCasualties(kind)}
+              style={[layout.centred, styles.strength, { borderColor }]}
+            >
+              <Text size="large" bold tone="accentText">
+                {figure}
+              </Text>
+              <Text size="caption" tone="muted">
+                {what}
+              </Text>
+            </Touch>
+          )}
+        </>
       }
     />
   );
 }
 
-export function Picks(handlers: PicksProps): ReactNode {
-  const units = useAppSelector((state) => state.game.units);
-  const targets = useAppSelector((state) => state.game.targets);
-  const attacker = useAppSelector(selectPickedAttacker);
-  const defender = useAppSelector(selectPickedDefender);
-  const attackers = attacker && fieldedAttacker(attacker, units[attacker.id]).models;
-  const left = defender && survivors(defender, woundsLostBy(defender, { targets }));
+export function Picks({
+  onFocusFire,
+  ...rest
+}: PicksProps & { onFocusFire: () => void }): ReactNode {
+  const dispatch = useAppDispatch();
+  const hasCard = useAppSelector((state) => selectTable(state).fight !== null);
+  const swaps = useAppSelector((state) => canSwap(selectTable(state)));
   return (
     <Group>
-      <PickRow
-        {...handlers}
-        kind="attacker"
-        profile={attacker}
-        strength={attacker && [`${attackers}/${attacker.models}`, "models"]}
-      />
-      <PickRow
-        {...handlers}
-        kind="defender"
-        profile={defender}
-        subtitle={defender && defenderLine(defender)}
-        strength={
-          left &&
-          (defender.models > 1
-            ? [`${left.models}/${defender.models}`, "models"]
-            : [`${left.wounds}/${defender.woundsPerModel}`, "wounds"])
-        }
-      />
+      <PickRow {...rest} kind="attacker">
+        {hasCard && <IconButton icon="Plus" label="Add attackers" onPress={onFocusFire} />}
+      </PickRow>
+      <PickRow {...rest} kind="defender">
+        {swaps && (
+          <IconButton icon="ArrowUpDown" label="Swap" onPress={() => dispatch(play(swap))} />
+        )}
+      </PickRow>
     </Group>
   );
 }
 
 const styles = StyleSheet.create({
   strength: {
-    minWidth: 68,
+    minWidth: 64,
     paddingHorizontal: SPACE.sm,
     borderLeftWidth: StyleSheet.hairlineWidth,
   },

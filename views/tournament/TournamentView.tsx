@@ -1,72 +1,95 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
-import { Chip } from "../../components/Chip";
+import { StyleSheet, View } from "react-native";
+import { shallowEqual } from "react-redux";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
-import { Message } from "../../components/Message";
 import { Page, Screen } from "../../components/Page";
-import { SPACE, layout } from "../../components/theme";
+import { Sheet } from "../../components/Sheet";
+import { SPACE } from "../../components/theme";
 import { useBackButton } from "../../components/useBackButton";
+import type { Force } from "../../models/game";
 import { settingsChanged } from "../../state/events";
-import { gameStarted } from "../../state/game";
-import { selectDuel } from "../../state/gameSelectors";
-import { selectMissingKind } from "../../state/selectors";
-import { useAppDispatch, useAppSelector } from "../../state/store";
-import { HomeHeader } from "../HomeHeader";
-import { GetStarted } from "../profiles/GetStarted";
+import { play } from "../../state/game";
+import { selectTable } from "../../state/game/selectors";
+import { startGame } from "../../state/game/upkeep";
+import { type RootState, useAppDispatch, useAppSelector } from "../../state/store";
+import { GameHeader } from "./GameHeader";
 import { GameSheets, type SheetName } from "./GameSheets";
 import { KeywordField } from "./KeywordField";
+import { NewGame, forcesIn } from "./NewGame";
 import { Picks } from "./Picks";
-import { ResultCard } from "./ResultCard";
-import { ToggleRow } from "./ToggleRow";
+import { Answer } from "./card/Answer";
+import { PhaseSwitch, hasOtherPhase } from "./chips/PhaseSwitch";
+import { ToggleRow } from "./chips/ToggleRow";
+import { useIsCramped } from "./useIsCramped";
 
-function Answer({ onAdvice }: { onAdvice: () => void }): ReactNode {
-  const duel = useAppSelector(selectDuel);
-  const missing = useAppSelector(selectMissingKind);
-  if (duel) return <ResultCard duel={duel} onAdvice={onAdvice} />;
-  if (missing) return <GetStarted kind={missing} />;
-  return (
-    <Message
-      icon="Dices"
-      title="Who attacks whom?"
-      text="Pick an attacker and a target below. The odds follow every tap."
-    />
+function phaseToSwitch(state: RootState) {
+  const inHand = selectTable(state).fight?.inHand;
+  if (!inHand || !hasOtherPhase(inHand)) return null;
+  return { side: inHand.side, id: inHand.id, phase: inHand.phase };
+}
+
+/** Where the chips have only one line, the phase switch shares the keyword field's. */
+function KeywordLine({ onNeedTarget }: { onNeedTarget: () => void }): ReactNode {
+  const cramped = useIsCramped();
+  const phase = useAppSelector(phaseToSwitch, shallowEqual);
+  const beside = cramped && phase && (
+    <View style={styles.phase}>
+      <PhaseSwitch {...phase} />
+    </View>
   );
+  return <KeywordField onNeedTarget={onNeedTarget} beside={beside} />;
 }
 
 export function TournamentView(): ReactNode {
   const dispatch = useAppDispatch();
+  const library = useAppSelector((state) => state.library);
+  const hasAttacker = useAppSelector((state) => selectTable(state).attacker !== undefined);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [confirming, setConfirming] = useState(false);
+  const [gamesStarted, setGamesStarted] = useState(0);
   useBackButton(useIsFocused() && !sheet, () =>
     dispatch(settingsChanged({ tournamentMode: false })),
   );
 
-  const header = (
-    <HomeHeader>
-      <Chip
-        icon="RotateCcw"
-        label="New game"
-        onPress={() => setConfirming(true)}
-        style={layout.shrink}
-      />
-    </HomeHeader>
-  );
+  const askForNewGame = (): void =>
+    forcesIn(library).length > 0 ? setSheet("new game") : setConfirming(true);
+  const start = (mine: Force | null, theirs: Force | null): void => {
+    dispatch(play(startGame(mine, theirs), "New game started"));
+    setGamesStarted(gamesStarted + 1);
+    setSheet(null);
+  };
+
   return (
-    <Screen header={header}>
+    <Screen header={<GameHeader onNewGame={askForNewGame} />}>
       <Page testID="tournament" contentContainerStyle={styles.content}>
-        <Answer onAdvice={() => setSheet("advice")} />
-        <KeywordField onNeedTarget={() => setSheet("defender")} />
-        <ToggleRow onMore={() => setSheet("modifiers")} />
-        <Picks onPick={setSheet} onCasualties={(kind) => setSheet(`${kind} casualties`)} />
+        <Answer onAdvice={() => setSheet("advice")} onChooseArmies={askForNewGame} />
+        <KeywordLine key={gamesStarted} onNeedTarget={() => setSheet("defender picker")} />
+        <ToggleRow
+          onMore={() => setSheet("modifiers")}
+          onNeedPair={() => setSheet(hasAttacker ? "defender picker" : "attacker picker")}
+        />
+        <Picks
+          onPick={(kind) => setSheet(`${kind} picker`)}
+          onCasualties={(kind) => setSheet(`${kind} casualties`)}
+          onFocusFire={() => setSheet("focus fire")}
+        />
       </Page>
       <GameSheets shown={sheet} show={setSheet} />
+      <Sheet
+        title="New game"
+        height={560}
+        open={sheet === "new game"}
+        onClose={() => setSheet(null)}
+      >
+        <NewGame onStart={start} />
+      </Sheet>
       {confirming && (
         <ConfirmDialog
           title="Start a new game?"
           message="This clears the picks, modifiers, casualties and added keywords. Your profiles stay."
           confirmLabel="Clear and start"
-          onConfirm={() => dispatch(gameStarted())}
+          onConfirm={() => start(null, null)}
           onClose={() => setConfirming(false)}
         />
       )}
@@ -76,4 +99,5 @@ export function TournamentView(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.sm, paddingTop: 0, paddingBottom: SPACE.sm },
+  phase: { width: "58%" },
 });

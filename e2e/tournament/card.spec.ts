@@ -1,0 +1,134 @@
+import { expect } from "@playwright/test";
+import { jsonFile, test } from "../../testing/browser";
+
+const advice = (page) => page.getByTestId("advice");
+const rowChips = (page) => page.getByTestId("toggle-row").getByRole("switch");
+
+test("chips keep their promises in the big figure's measure, and their places", async ({
+  app,
+  page,
+}) => {
+  await app.startGame("Tank hunters", "Heavy tank");
+  const places = () =>
+    rowChips(page).evaluateAll((all) =>
+      all.map((chip) => [
+        chip.ariaLabel.split(",")[0],
+        chip.offsetLeft,
+        chip.getBoundingClientRect().y,
+      ]),
+    );
+  const FIGURES = { wipe: /(\d+)% to wipe/, wounds: /\n([\d.]+) of 16 wounds/ };
+  await app.settled();
+  const before = await places();
+  const measures = new Set();
+  for (const chip of await rowChips(page).all()) {
+    const card = await app.settled();
+    const measure = card.startsWith("Usually") ? "wounds" : "wipe";
+    const promise = (await chip.innerText()).split("\n")[1];
+    expect(promise).toMatch(new RegExp(`^[+−][\\d.]+%? ${measure}$`));
+    await chip.click();
+    const [from, to] = [card, await app.settled()].map((text) => +FIGURES[measure].exec(text)[1]);
+    // Three figures, each rounded to one decimal.
+    expect(Math.abs(to - from - parseFloat(promise.replace("−", "-")))).toBeLessThan(0.151);
+    expect(await places()).toEqual(before);
+    measures.add(measure);
+  }
+  expect([before.length, measures.size]).toEqual([8, 2]);
+});
+
+test("a modifier from the sheet joins the row, and can be set for a whole side", async ({
+  app,
+}) => {
+  await app.startGame("Battle tank", "Elite guard");
+  await app.tap("More modifiers");
+  await app.fill({ "Search modifiers": "-1 dam" });
+  await app.chip("-1 Damage").click();
+  await app.chip("Whole side").click();
+  await app.fill({ "Search modifiers": "pain 5" });
+  await app.chip("Feel No Pain 5+").click();
+  await app.closeSheet();
+  await expect(app.chip("-1 Damage")).toBeChecked();
+  const card = await app.settled();
+
+  await app.tap("Next turn");
+  await expect(app.card).toContainText(/Classic rules · Feel No Pain 5\+ \(side\)$/);
+  await app.tap("Undo");
+  expect(await app.settled()).toBe(card);
+  await app.pick("defender", "Heavy tank");
+  await expect(app.card).toContainText(/Classic rules · Feel No Pain 5\+ \(side\)$/);
+});
+
+test("the fullest card fits 390 × 844 without scrolling", async ({ app, page }) => {
+  await app.startGame("Veteran gunners", "Armoured infantry");
+  await app.focusFire(["Flame team", "Lancers"]);
+  await app.tap("More modifiers");
+  for (const label of ["Charged", "Lethal Hits", "Sustained Hits 1", "Better AP", "Half Damage"]) {
+    await app.fill({ "Search modifiers": label });
+    await app.chip(label).click();
+  }
+  await app.closeSheet();
+  expect(await app.settled()).toMatch(
+    /Warlord: \d+% to be slain.*to lose the attacker.*Half Damage/s,
+  );
+  for (const id of ["tournament", "card-scroller"]) {
+    expect(await page.getByTestId(id).evaluate((v) => v.scrollHeight - v.clientHeight)).toBe(0);
+  }
+});
+
+test("focus fire reaches what its picker promised, and one tap finds a better order", async ({
+  app,
+  page,
+}) => {
+  await app.startGame("Flame team", "Elite guard");
+  await app.casualties("Target", "Models left: 2");
+  await app.tap("Add attackers");
+  const tank = app.role("checkbox", /^Battle tank/);
+  const [, promised] = /→ (\d+%) wipe/.exec(await tank.innerText());
+  await tank.click();
+  await app.tap("Done");
+  await expect(page.getByTestId("big-figure")).toHaveText(`${promised} to wipe`);
+  const wounds = async () => +/([\d.]+) of 6 wounds/.exec(await app.settled())[1];
+  const before = await wounds();
+  await app.tap("Best order");
+  await expect(app.role("radio", /^1\. Battle tank/)).toBeVisible();
+  expect(await wounds()).toBeGreaterThan(before);
+  await app.card.click();
+  await expect(app.text("Wounds by attacker")).toBeVisible();
+  await app.tap("Back");
+  await app.pick("defender", "Horde");
+  await expect(page.getByTestId("focus-steps")).toHaveCount(0);
+});
+
+test("the advice gives the more useful re-roll, and its sheet applies either in one tap", async ({
+  app,
+  page,
+}) => {
+  const gun = { name: "Gun", skill: null, strength: 8, rules: { autoHits: true } };
+  const weapons = [
+    { ...gun, attacks: 6, ap: 0, damage: 1 },
+    { ...gun, attacks: 1, ap: 1, damage: 6 },
+  ];
+  await app.import(
+    jsonFile({
+      attackers: [{ name: "Gunship", models: 1, toughness: 4, weapons }],
+      defenders: [{ name: "Walker", models: 1, toughness: 4, save: 3, woundsPerModel: 8 }],
+    }),
+  );
+  await app.toggleTournament();
+  await app.pick("attacker", "Gunship");
+  await app.pick("defender", "Walker");
+  await expect(app.button("Swap")).toHaveCount(0);
+  await expect(advice(page)).toHaveText(
+    "Their save re-roll, held for Gun (A 1), cuts the wipe chance from 22% to 11%",
+  );
+  await advice(page).click();
+  await expect(app.role("checkbox", /^First failed save 3.36 wounds/)).toBeVisible();
+  await app.role("checkbox", /^Hold for Gun \(A 1\) 2.86 wounds.*Best$/).click();
+  await app.closeSheet();
+  await expect(app.card).toContainText(/2\.9 of 8 wounds.*Save re-roll held for Gun \(A 1\)/s);
+  await app.card.click();
+  await expect(app.stat("Wounds dealt")).toHaveText("2.86");
+  await app.role("checkbox", /^Gun \(A 1\): a wound roll/).click();
+  await app.tap("Back");
+  await expect(app.card).toContainText("Re-roll on a wound roll of Gun (A 1)");
+});

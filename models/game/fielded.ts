@@ -1,0 +1,89 @@
+// A unit as it stands in a game, ready for the resolver.
+import type { Ability } from "../ability";
+import {
+  type Overlay,
+  type Unit,
+  type Units,
+  abilitiesOf,
+  loneUnit,
+  plainAbility,
+  unitsOf,
+} from "../army";
+import { type Modifier, type Owner, modifiersIn } from "../modifiers";
+import { nameKey } from "../names";
+import type { Library } from "../profile";
+import { type Game, type Held, type Pair, type Side, ledgerOf } from "./game";
+import { quickProfile } from "./quick";
+
+export interface UnitRef {
+  side: Side;
+  id: string;
+}
+
+export interface Fielded extends UnitRef {
+  unit: Unit;
+  overlay: Overlay;
+}
+
+/** Who has a modifier: a unit in one role, or an attacker against one target. */
+export type Holder = UnitRef &
+  ({ owner: Exclude<Owner, "pair"> } | { owner: "pair"; targetId: string });
+
+export function pairOf(game: Game, { side, id }: UnitRef, targetId: string): Pair | undefined {
+  return ledgerOf(game, side).turn.pairs[id]?.[targetId];
+}
+
+function heldBy(game: Game, holder: Holder): Held | undefined {
+  return holder.owner === "pair"
+    ? pairOf(game, holder, holder.targetId)?.modifiers
+    : ledgerOf(game, holder.side).turn[holder.owner][holder.id];
+}
+
+/** Those of its side, then its own. */
+export function modifiersOf(game: Game, holder: Holder): Modifier[] {
+  const own = heldBy(game, holder);
+  const sideWide = game.players[holder.side].sideWide[holder.owner];
+  if (!own) return modifiersIn(sideWide);
+  const ids = new Set([...sideWide, ...Object.keys(own)]);
+  return modifiersIn([...ids].filter((id) => own[id] !== false));
+}
+
+/** The library with this side's attachments. */
+export function unitsIn(game: Game, library: Library, side: Side): Units {
+  const { attachments } = ledgerOf(game, side);
+  return Object.keys(attachments).length > 0 ? unitsOf(library, attachments) : unitsOf(library);
+}
+
+/** The keys of the unit's abilities with one of these name keys, in both roles. */
+export function abilityKeys(unit: Unit, names: readonly string[]): string[] {
+  if (names.length === 0) return [];
+  return [...abilitiesOf(unit, "attacker"), ...abilitiesOf(unit, "defender")]
+    .filter(({ ability }) => names.includes(nameKey(ability.name)))
+    .map(({ key }) => key);
+}
+
+/** Takes the id of a quick unit, or of any part's profile. */
+export function fieldUnit(
+  game: Game,
+  library: Library,
+  side: Side,
+  anyId: string | null,
+): Fielded | undefined {
+  if (anyId === null) return undefined;
+  const { quick, casualties, corrections, keywords, turn } = ledgerOf(game, side);
+  const quickUnit = quick.find((each) => each.id === anyId);
+  const unit = quickUnit
+    ? loneUnit(quickProfile(quickUnit))
+    : unitsIn(game, library, side).unitOf(anyId);
+  if (!unit) return undefined;
+  const { id } = unit.parts[0];
+  const abilitiesAs = (owner: "attacker" | "target"): Ability[] =>
+    modifiersOf(game, { side, id, owner }).flatMap(({ label, effects }) =>
+      effects ? plainAbility(label, effects) : [],
+    );
+  const modifiers = { attacker: abilitiesAs("attacker"), defender: abilitiesAs("target") };
+  const onBySide = abilityKeys(unit, game.players[side].sideAbilities);
+  const switches = onBySide.reduce((own, key) => ({ [key]: true, ...own }), turn.switches);
+  const overlay = { casualties, corrections, switches, keywords: keywords[id], modifiers };
+  return { side, id, unit, overlay };
+}

@@ -1,0 +1,124 @@
+// Tournament Mode's state. It lies over the saved profiles and never changes them.
+// A unit goes by the id of its first part.
+import { z } from "zod";
+import type { Kind } from "../profile";
+import { quickUnitSchema } from "./quick";
+
+const id = z.string();
+const ids = z.array(id);
+const count = z.int().min(0);
+const byId = <T extends z.ZodType>(each: T) => z.record(id, each);
+const bySide = <T extends z.ZodType>(each: T) => z.object({ mine: each, theirs: each });
+
+/** By modifier id. False excepts the holder from a modifier of its whole side. */
+const held = byId(z.boolean());
+
+const pair = z.object({
+  modifiers: held,
+  rerollWeaponId: id.nullable(),
+  cpAttackReroll: z.object({ roll: z.enum(["hit", "wound", "damage"]), weaponId: id }).nullable(),
+});
+
+/** What Next turn clears. */
+const turn = z.object({
+  phases: byId(z.enum(["all", "shooting", "melee"])),
+  attacker: byId(held),
+  target: byId(held),
+  /** By attacker, then by target. */
+  pairs: byId(byId(pair)),
+  /** By weapon id or ability key. */
+  switches: byId(z.boolean()),
+});
+
+/** What has happened to units. */
+const ledger = z.object({
+  quick: z.array(quickUnitSchema),
+  attachments: byId(id.nullable()),
+  casualties: byId(z.array(count)),
+  corrections: byId(z.object({ count, models: count })),
+  keywords: byId(z.array(z.string())),
+  turn,
+});
+
+const force = z.object({ by: z.enum(["army", "tag"]), name: z.string() });
+
+const player = z.object({
+  force: force.nullable(),
+  /** The pickers' filter, for a side without a force. */
+  tag: z.string().nullable(),
+  recent: ids,
+  sideWide: z.object({ attacker: ids, target: ids, pair: ids }),
+  /** The name keys of the abilities that are on for every unit that has them, in either role. */
+  sideAbilities: ids,
+  /** Its last attack. The chips and the phase switch act on the attacker `inHand`. */
+  picks: z.object({ attackers: ids, inHand: id.nullable(), target: id.nullable() }),
+});
+
+export const gameSchema = z.object({
+  attacking: z.enum(["mine", "theirs"]),
+  players: bySide(player),
+  /** False when no force was chosen: a unit is then itself on either side, and `ledgers.mine` has all. */
+  twoSided: z.boolean(),
+  ledgers: bySide(ledger),
+  ranking: z.enum(["points", "wipe"]).nullable(),
+});
+
+export type Game = z.output<typeof gameSchema>;
+export type Side = Game["attacking"];
+export type Ranking = NonNullable<Game["ranking"]>;
+export type Force = z.output<typeof force>;
+export type Player = z.output<typeof player>;
+export type Ledger = z.output<typeof ledger>;
+export type Turn = z.output<typeof turn>;
+export type Pair = z.output<typeof pair>;
+export type Held = z.output<typeof held>;
+export type GamePhase = Turn["phases"][string];
+
+export const MOST_ATTACKERS = 8;
+
+export function otherSide(side: Side): Side {
+  return side === "mine" ? "theirs" : "mine";
+}
+
+/** The side that has this role now. */
+export function sideOf({ attacking }: Game, kind: Kind): Side {
+  return kind === "attacker" ? attacking : otherSide(attacking);
+}
+
+export function ledgerOf(game: Game, side: Side): Ledger {
+  return game.ledgers[game.twoSided ? side : "mine"];
+}
+
+export function newPair(): Pair {
+  return { modifiers: {}, rerollWeaponId: null, cpAttackReroll: null };
+}
+
+export function newTurn(): Turn {
+  return { phases: {}, attacker: {}, target: {}, pairs: {}, switches: {} };
+}
+
+function newLedger(): Ledger {
+  const records = { attachments: {}, casualties: {}, corrections: {}, keywords: {} };
+  return { quick: [], ...records, turn: newTurn() };
+}
+
+function newPlayer(chosen: Force | null): Player {
+  return {
+    force: chosen,
+    tag: null,
+    recent: [],
+    sideWide: { attacker: [], target: [], pair: [] },
+    sideAbilities: [],
+    picks: { attackers: [], inHand: null, target: null },
+  };
+}
+
+export function newGame(mine: Force | null = null, theirs: Force | null = null): Game {
+  return {
+    attacking: "mine",
+    players: { mine: newPlayer(mine), theirs: newPlayer(theirs) },
+    twoSided: mine !== null || theirs !== null,
+    ledgers: { mine: newLedger(), theirs: newLedger() },
+    ranking: null,
+  };
+}

@@ -1,0 +1,3 @@
+export * from "./fielded";
+export * from "./game";
+export * from "./quick";

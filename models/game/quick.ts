@@ -1,0 +1,45 @@
+// Units that live only in a game.
+import { z } from "zod";
+import { isRecord } from "../fields";
+import { type Kind, type Profile, attackerSchema, defenderSchema } from "../profile";
+import { toAttacker, toDefender } from "../stamp";
+
+/** A record of the import format, with just the fields that the sheet asks for. */
+export type QuickRecord = { name: string } & Record<string, unknown>;
+
+export interface QuickUnit {
+  id: string;
+  record: QuickRecord;
+}
+
+export function kindOfQuick({ record }: QuickUnit): Kind {
+  return "weapons" in record ? "attacker" : "defender";
+}
+
+export const quickUnitSchema = z
+  .object({ id: z.string(), record: z.custom<QuickRecord>(isRecord) })
+  .refine((unit) => refusalOfQuick(unit) === undefined);
+
+export function refusalOfQuick(unit: QuickUnit): string | undefined {
+  return schemaOf(unit).safeParse(unit.record).error?.issues[0].message;
+}
+
+function schemaOf(unit: QuickUnit): typeof attackerSchema | typeof defenderSchema {
+  return kindOfQuick(unit) === "attacker" ? attackerSchema : defenderSchema;
+}
+
+const profiles = new WeakMap<QuickUnit, Profile>();
+
+function build(unit: QuickUnit): Profile {
+  const draft = schemaOf(unit).parse(unit.record);
+  // The same ids each time: the unit's own, then its weapons'.
+  let issued = 0;
+  const stamp = { newId: () => (issued++ === 0 ? unit.id : `${unit.id}/${issued}`), now: "" };
+  return "weapons" in draft ? toAttacker(draft, stamp) : toDefender(draft, stamp);
+}
+
+export function quickProfile(unit: QuickUnit): Profile {
+  const profile = profiles.get(unit) ?? build(unit);
+  profiles.set(unit, profile);
+  return profile;
+}

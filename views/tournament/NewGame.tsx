@@ -1,0 +1,70 @@
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { GroupedList } from "../../components/GroupedList";
+import { LiveText } from "../../components/LiveText";
+import { ListRow } from "../../components/Rows";
+import { Text } from "../../components/Text";
+import { layout } from "../../components/theme";
+import { unitsOf } from "../../models/army";
+import type { Force } from "../../models/game";
+import type { Library } from "../../models/profile";
+import { useAppSelector } from "../../state/store";
+import { counted } from "../../utils/format";
+import { distinctLabels, tagsOf } from "../../utils/search";
+import { formatPoints } from "../../utils/statLines";
+
+interface Choice {
+  force: Force;
+  about: string;
+}
+
+/** Armies, then tags. */
+export function forcesIn(library: Library): Choice[] {
+  const armies = unitsOf(library).armies.map(({ name, parts, points }): Choice => ({
+    force: { by: "army", name },
+    about: [counted(parts.length, "unit"), formatPoints(points)].filter(Boolean).join(" · "),
+  }));
+  const tags = distinctLabels([...tagsOf(library.attackers), ...tagsOf(library.defenders)]);
+  return [...armies, ...tags.map((name): Choice => ({ force: { by: "tag", name }, about: "Tag" }))];
+}
+
+interface NewGameProps {
+  onStart: (mine: Force | null, theirs: Force | null) => void;
+}
+
+/** A sheet's content: asks for the player's army, then the other one. Nothing changes before that. */
+export function NewGame({ onStart }: NewGameProps): ReactNode {
+  const choices = forcesIn(useAppSelector((state) => state.library));
+  const [mine, setMine] = useState<Force | null>();
+  const choose = (force: Force | null): void =>
+    mine === undefined ? setMine(force) : onStart(mine, force);
+  const isMine = ({ by, name }: Force): boolean => by === mine?.by && name === mine.name;
+  return (
+    <>
+      <View style={layout.gutter}>
+        <LiveText size="title" bold tone="accentText">
+          {mine === undefined ? "Which army is yours?" : "And which is theirs?"}
+        </LiveText>
+        <Text tone="muted">This clears the last game. Your profiles stay.</Text>
+      </View>
+      <GroupedList
+        items={choices}
+        renderRow={({ force, about }) => (
+          <ListRow title={force.name} subtitle={about} onPress={() => choose(force)}>
+            {isMine(force) && <Text tone="accentText">Yours</Text>}
+          </ListRow>
+        )}
+      />
+      <View style={[layout.gutter, layout.columns, layout.footer]}>
+        <Button
+          grow
+          label="Back"
+          disabled={mine === undefined}
+          onPress={() => setMine(undefined)}
+        />
+        <Button grow label="Skip" onPress={() => choose(null)} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Text } from "../../../components/Text";
+import { Touch } from "../../../components/Touch";
+import { RADIUS, SPACE, layout, themed } from "../../../components/theme";
+import { play } from "../../../state/game";
+import { focusFire } from "../../../state/game/picks";
+import type { LiveTable } from "../../../state/game/table";
+import { useAppDispatch } from "../../../state/store";
+import { bareFigure } from "../../../utils/cardWording";
+import type { TableOutcome } from "../outcome";
+import { findBestOrder } from "./bestOrder";
+
+function BestOrder(): ReactNode {
+  const dispatch = useAppDispatch();
+  const [busy, setBusy] = useState(false);
+  const find = (): void => {
+    setBusy(true);
+    void dispatch(findBestOrder()).then(() => setBusy(false));
+  };
+  return (
+    <Touch
+      aria-label="Best order"
+      aria-busy={busy}
+      disabled={busy}
+      onPress={find}
+      style={layout.centred}
+    >
+      <Text size="caption" bold centred tone="accentText">
+        {"Best\norder"}
+      </Text>
+    </Touch>
+  );
+}
+
+interface FocusStepsProps {
+  table: LiveTable;
+  outcome?: TableOutcome;
+}
+
+/** The running figure after each attacker. A tap takes one in hand. */
+export function FocusSteps({ table, outcome }: FocusStepsProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const colours = useColours();
+  const { fighters, inHand } = table.fight;
+  const ids = fighters.map(({ id }) => id);
+  return (
+    <View testID="focus-steps" style={styles.line}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.steps}
+      >
+        {fighters.map(({ id, unit }, at) => {
+          const figure = outcome ? bareFigure(outcome.scale, outcome.running[at]) : "…";
+          return (
+            <Touch
+              key={id}
+              role="radio"
+              aria-checked={id === inHand.id}
+              aria-label={`${at + 1}. ${unit.name}: ${figure} so far`}
+              onPress={() => dispatch(play(focusFire(ids, id)))}
+              style={[styles.step, id === inHand.id && colours.inHand]}
+            >
+              <Text size="large" bold centred numberOfLines={1}>
+                {`${at > 0 ? "→ " : ""}${figure}`}
+              </Text>
+              <Text size="caption" tone="muted" centred numberOfLines={1}>
+                {unit.name}
+              </Text>
+            </Touch>
+          );
+        })}
+      </ScrollView>
+      <BestOrder />
+    </View>
+  );
+}
+
+const useColours = themed((theme) => ({
+  inHand: { backgroundColor: theme.accentWash, borderColor: theme.accent },
+}));
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm },
+  steps: { flexGrow: 1 },
+  step: {
+    flexGrow: 1,
+    width: 72,
+    justifyContent: "center",
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: "transparent",
+  },
+});

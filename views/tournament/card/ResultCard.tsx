@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Touch } from "../../../components/Touch";
+import { RADIUS, SPACE, useTheme } from "../../../components/theme";
+import type { LiveTable } from "../../../state/game/table";
+import { useAppNavigation } from "../../routes";
+import { useOutcome } from "../outcome";
+import { useIsCramped } from "../useIsCramped";
+import { Basis } from "./Basis";
+import { Figures } from "./Figures";
+import { FocusSteps } from "./FocusSteps";
+import { AdviceLine, FightBackLine } from "./FollowUps";
+
+interface ResultCardProps {
+  table: LiveTable;
+  onAdvice: () => void;
+}
+
+export function ResultCard({ table, onAdvice }: ResultCardProps): ReactNode {
+  const navigation = useAppNavigation();
+  const backgroundColor = useTheme().surface;
+  const cramped = useIsCramped();
+  const size = cramped ? "caption" : "body";
+  const { fight } = table;
+  const outcome = useOutcome(fight.attack);
+  return (
+    <View style={[styles.card, { backgroundColor }]}>
+      {/* Words that don't fit scroll in here, so that they never push the controls about. */}
+      <ScrollView
+        testID="card-scroller"
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={StyleSheet.absoluteFill}
+        contentContainerStyle={styles.content}
+      >
+        <Touch
+          testID="result-card"
+          accessibilityHint="Opens the full result"
+          onPress={() => navigation.navigate("Result", {})}
+          style={styles.body}
+        >
+          <Figures fight={fight} outcome={outcome} size={size} />
+          {fight.fighters.some(({ phase }) => phase !== "shooting") && (
+            <FightBackLine table={table} size={size} />
+          )}
+          <Basis table={table} brief={cramped} />
+        </Touch>
+        {fight.fighters.length > 1 && <FocusSteps table={table} outcome={outcome} />}
+        <AdviceLine table={table} size={size} onPress={onAdvice} />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, minHeight: 200, borderRadius: RADIUS.md },
+  content: { flexGrow: 1 },
+  body: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.xs },
+});

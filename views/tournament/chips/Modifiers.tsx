@@ -1,0 +1,143 @@
+import { type ReactNode, useCallback, useState } from "react";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { Chip } from "../../../components/Chip";
+import { Section } from "../../../components/Group";
+import { GroupedList } from "../../../components/GroupedList";
+import { Page } from "../../../components/Page";
+import { Segmented } from "../../../components/Segmented";
+import { Text } from "../../../components/Text";
+import { SearchField } from "../../../components/TextField";
+import { SPACE, layout } from "../../../components/theme";
+import { selectLiveTable } from "../../../state/game/selectors";
+import type { LiveTable } from "../../../state/game/table";
+import { useAppSelector } from "../../../state/store";
+import { useSteady } from "../../../state/useLater";
+import { RulesetChoice } from "../../RulesetChoice";
+import { LiveFigures } from "../LiveFigures";
+import { PhaseSwitch } from "./PhaseSwitch";
+import { ToggleChip } from "./ToggleChip";
+import { type ChipSection, modifierSections } from "./modifierSections";
+import { type Role, type Subject, keyOf, toggleOf, worthOf } from "./toggles";
+
+/** Works out its own worth, so that only the chips in view cost anything. */
+function SheetChip({ table, subject }: { table: LiveTable; subject: Subject }): ReactNode {
+  const toggle = toggleOf(table, subject);
+  const { value, fresh } = useSteady(useCallback(() => worthOf(table, subject), [table, subject]));
+  return (
+    <View aria-busy={!fresh} style={layout.fill}>
+      {toggle && (
+        <ToggleChip
+          subject={subject}
+          label={toggle.label}
+          on={toggle.on}
+          worth={value}
+          style={styles.chip}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A section cut into lines of chips, of which the first has the title. */
+function linesOf({ title, subjects }: ChipSection, perLine: number): ChipSection[] {
+  return Array.from({ length: Math.ceil(subjects.length / perLine) }, (_, line) => ({
+    title: line === 0 ? title : "",
+    subjects: subjects.slice(line * perLine, (line + 1) * perLine),
+  }));
+}
+
+const RULES_LINE: ChipSection = { title: "", subjects: [] };
+const standsAlone = (): boolean => true;
+
+function LiveModifiers({ table }: { table: LiveTable }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const [role, setRole] = useState<Role>("attacker");
+  const [wholeSide, setWholeSide] = useState(false);
+  const [typed, setTyped] = useState("");
+  const query = typed.trim();
+  const perLine = width / fontScale < 300 ? 1 : 2;
+  const { inHand } = table.fight;
+  const lines = modifierSections(table, role, wholeSide, query).flatMap((section) =>
+    linesOf(section, perLine),
+  );
+
+  const renderLine = (line: ChipSection): ReactNode =>
+    line === RULES_LINE ? (
+      <View style={[layout.sections, styles.title]}>
+        <Section title="Phase">
+          <PhaseSwitch withBoth side={inHand.side} id={inHand.id} phase={inHand.phase} />
+        </Section>
+        <RulesetChoice />
+      </View>
+    ) : (
+      <View style={[layout.stack, styles.line]}>
+        {line.title !== "" && (
+          <Text role="heading" aria-level={2} size="large" bold style={styles.title}>
+            {line.title}
+          </Text>
+        )}
+        <View style={layout.columns}>
+          {line.subjects.map((subject) => (
+            <SheetChip key={keyOf(subject)} table={table} subject={subject} />
+          ))}
+          {line.subjects.length < perLine && <View style={layout.fill} />}
+        </View>
+      </View>
+    );
+
+  return (
+    <>
+      <LiveFigures table={table} />
+      <View style={[layout.gutter, layout.stack]}>
+        <Segmented<Role>
+          label="Modifiers of"
+          options={[
+            ["attacker", "Attacker"],
+            ["target", "Target"],
+          ]}
+          value={role}
+          onChange={setRole}
+        />
+        <View style={layout.row}>
+          <SearchField
+            label="Search modifiers"
+            placeholder="Search"
+            value={typed}
+            onChangeText={setTyped}
+          />
+          <Chip label="Whole side" on={wholeSide} onPress={() => setWholeSide(!wholeSide)} />
+        </View>
+        {wholeSide && (
+          <Text size="caption" tone="accentText">
+            These are for every unit of that side, and stay through Next turn.
+          </Text>
+        )}
+      </View>
+      <GroupedList
+        items={query ? lines : [...lines, RULES_LINE]}
+        isHeading={standsAlone}
+        renderRow={renderLine}
+        scrollKey={`${role} ${query}`}
+        emptyText="No modifier matches."
+      />
+    </>
+  );
+}
+
+/** A sheet's content: every modifier and ability, with what it is worth. */
+export function Modifiers(): ReactNode {
+  const table = useAppSelector(selectLiveTable);
+  if (table) return <LiveModifiers table={table} />;
+  return (
+    <Page>
+      <Text tone="muted">Pick an attacker and a target to set their modifiers.</Text>
+      <RulesetChoice />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingBottom: SPACE.sm },
+  title: { paddingTop: SPACE.sm },
+  chip: { flexGrow: 1 },
+});

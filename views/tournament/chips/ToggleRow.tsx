@@ -1,0 +1,132 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Chip, ChipStrip } from "../../../components/Chip";
+import { SPACE } from "../../../components/theme";
+import { RULESETS } from "../../../engine";
+import { selectLiveTable } from "../../../state/game/selectors";
+import type { LiveTable } from "../../../state/game/table";
+import { selectRuleset } from "../../../state/selectors";
+import { useAppSelector } from "../../../state/store";
+import { labelOf } from "../../../utils/toggles";
+import { useIsCramped } from "../useIsCramped";
+import { PhaseSwitch, hasOtherPhase } from "./PhaseSwitch";
+import { ToggleChip } from "./ToggleChip";
+import { MAIN_FOUR, keyOf, modifiersThatAreOn, toggleOf } from "./toggles";
+import { useRow } from "./useRow";
+
+/** Three lines of three, less More. The phase switch takes two. */
+const PLACES = 8;
+
+interface FrameProps {
+  onMore: () => void;
+  /** How many modifiers are on that have no chip here. */
+  hidden?: number;
+  busy?: boolean;
+  children: ReactNode;
+}
+
+function Frame({ onMore, hidden = 0, busy, children }: FrameProps): ReactNode {
+  const cramped = useIsCramped();
+  const more = (
+    <Chip
+      icon="SlidersHorizontal"
+      label="More"
+      spokenLabel="More modifiers"
+      detail={hidden > 0 ? `${hidden} more on` : undefined}
+      onPress={onMore}
+      style={!cramped && styles.third}
+    />
+  );
+  return (
+    <View testID="toggle-row" aria-busy={busy} style={!cramped && styles.grid}>
+      {cramped ? (
+        <ChipStrip>
+          {more}
+          {children}
+        </ChipStrip>
+      ) : (
+        <>
+          {children}
+          {more}
+        </>
+      )}
+    </View>
+  );
+}
+
+function LiveRow({ table, onMore }: { table: LiveTable; onMore: () => void }): ReactNode {
+  const cramped = useIsCramped();
+  const { inHand } = table.fight;
+  const withPhase = !cramped && hasOtherPhase(inHand);
+  const places = withPhase ? PLACES - 2 : PLACES;
+  const row = useRow(table, places);
+  const subjects = row.subjects.slice(0, places);
+  const shown = subjects.map(keyOf);
+  const hidden = modifiersThatAreOn(table).filter((chip) => !shown.includes(keyOf(chip)));
+  return (
+    <Frame onMore={onMore} hidden={hidden.length} busy={row.busy}>
+      {withPhase && (
+        <View style={styles.phase}>
+          <PhaseSwitch side={inHand.side} id={inHand.id} phase={inHand.phase} />
+        </View>
+      )}
+      {subjects.map((subject, at) => {
+        const toggle = toggleOf(table, subject);
+        return (
+          toggle && (
+            <ToggleChip
+              key={shown[at]}
+              subject={subject}
+              label={toggle.label}
+              on={toggle.on}
+              worth={row.worths[shown[at]]}
+              fitted={!cramped}
+              style={cramped ? styles.inStrip : styles.third}
+            />
+          )
+        );
+      })}
+    </Frame>
+  );
+}
+
+interface ToggleRowProps {
+  onMore: () => void;
+  /** A modifier needs a pair to belong to. */
+  onNeedPair: () => void;
+}
+
+export function ToggleRow({ onMore, onNeedPair }: ToggleRowProps): ReactNode {
+  const table = useAppSelector(selectLiveTable);
+  const { names } = RULESETS[useAppSelector(selectRuleset)];
+  const cramped = useIsCramped();
+  if (table) return <LiveRow table={table} onMore={onMore} />;
+  return (
+    <Frame onMore={onMore}>
+      {MAIN_FOUR.map(({ modifier }) => (
+        <Chip
+          key={modifier.id}
+          label={labelOf(modifier, names)}
+          on={false}
+          fitted={!cramped}
+          onPress={onNeedPair}
+          style={!cramped && styles.third}
+        />
+      ))}
+    </Frame>
+  );
+}
+
+// Fixed sizes, so that no chip moves as the figures change.
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.xs },
+  third: {
+    width: "32.4%",
+    minHeight: 48,
+    paddingLeft: 10,
+    paddingRight: SPACE.xs,
+    paddingVertical: 0,
+  },
+  phase: { width: "66%" },
+  inStrip: { minWidth: 120 },
+});

@@ -1,0 +1,77 @@
+// Every chip that one unit can have, in sections for the More sheet.
+import { RULESETS } from "../../../engine";
+import { MODIFIERS, type Modifier } from "../../../models/modifiers";
+import type { LiveTable } from "../../../state/game/table";
+import { fold } from "../../../utils/search";
+import { inGroups, matchesQuery } from "../../../utils/toggles";
+import { MAIN_FOUR, type Role, type Subject, abilityChips, toggleOf, usual } from "./toggles";
+
+export interface ChipSection {
+  title: string;
+  subjects: Subject[];
+}
+
+const FURTHER = MODIFIERS.filter((each) => !MAIN_FOUR.some(({ modifier }) => modifier === each));
+
+function grouped(modifiers: Modifier[]): ChipSection[] {
+  return inGroups(modifiers).map(({ title, toggles }) => ({ title, subjects: toggles.map(usual) }));
+}
+
+function heldBy(owner: Role, title: string, modifiers: Modifier[]): ChipSection {
+  return { title, subjects: modifiers.map((modifier) => ({ owner, modifier })) };
+}
+
+const DEFENCES = FURTHER.filter(({ owner }) => owner === "target");
+const BUFFS = FURTHER.filter(({ owner }) => owner !== "target");
+const isPenalty = ({ effects = {} }: Modifier): boolean => Number(Object.values(effects)[0]) < 0;
+
+// An effect can also lie on the unit that it harms, as when an attacker is pinned or a target marked.
+const SECTIONS: Record<Role, ChipSection[]> = {
+  attacker: [
+    ...grouped(BUFFS),
+    heldBy("attacker", "Penalties, whatever it attacks", DEFENCES.filter(isPenalty)),
+  ],
+  target: [
+    ...grouped(DEFENCES),
+    heldBy(
+      "target",
+      "For all who attack it",
+      BUFFS.filter(({ effects }) => effects && !effects.mortalWounds),
+    ),
+  ],
+};
+
+function sectionsOf(table: LiveTable, role: Role): ChipSection[] {
+  return [{ title: "Its abilities", subjects: abilityChips(table, role) }, ...SECTIONS[role]];
+}
+
+/** A search looks at both units. */
+function found(table: LiveTable, roles: Role[], query: string): ChipSection[] {
+  const matches = (subject: Subject): boolean =>
+    "modifier" in subject
+      ? matchesQuery(subject.modifier, query, RULESETS[table.ruleset].names)
+      : fold(toggleOf(table, subject)?.label ?? "").includes(fold(query));
+  return roles.map((role) => ({
+    title: role === "attacker" ? "Attacker" : "Target",
+    subjects: [
+      ...MAIN_FOUR.filter(({ owner }) => (owner === "target") === (role === "target")),
+      ...sectionsOf(table, role).flatMap(({ subjects }) => subjects),
+    ].filter(matches),
+  }));
+}
+
+export function modifierSections(
+  table: LiveTable,
+  role: Role,
+  wholeSide: boolean,
+  query: string,
+): ChipSection[] {
+  const sections = query
+    ? found(table, [role, role === "attacker" ? "target" : "attacker"], query)
+    : [{ title: "", subjects: MAIN_FOUR }, ...sectionsOf(table, role)];
+  if (!wholeSide) return sections;
+  return sections.map(({ title, subjects }) => ({
+    title,
+    subjects: subjects.map((subject) => ({ ...subject, wholeSide })),
+  }));
+}

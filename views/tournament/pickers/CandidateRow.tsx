@@ -1,0 +1,87 @@
+import { type ReactNode, useCallback } from "react";
+import { StyleSheet, View } from "react-native";
+import { ListRow } from "../../../components/Rows";
+import { Text } from "../../../components/Text";
+import { type Solution, measureFor } from "../../../engine";
+import { whatIsLeft } from "../../../models/army";
+import type { Fielded, Ranking } from "../../../models/game";
+import { type Profile, isAttacker } from "../../../models/profile";
+import type { Fight } from "../../../state/game/table";
+import { useTask } from "../../../state/useTask";
+import { describeCasualties, figureText } from "../../../utils/cardWording";
+import { counted, formatMean } from "../../../utils/format";
+import { defenderLine } from "../../../utils/statLines";
+import { PHASE_NAMES } from "../../../utils/toggles";
+import { type Question, fieldCandidate, fightWith, kindFor, solveFight } from "./candidates";
+
+/** Two figures: the one that says most, and the one that the rows are ranked by, which leads. */
+function figuresOf(solution: Solution, ranking: Ranking | null, running: boolean): string[] {
+  const byWipe = ranking === "wipe" || measureFor(solution) === "wipe";
+  const scales = byWipe ? (["wipe", "wounds"] as const) : (["wounds", "wipe"] as const);
+  const [telling, other] = scales.map((scale) => figureText(scale, solution));
+  const { woundPoints, exact } = solution;
+  if (ranking !== "points" || woundPoints === null) return [telling, other];
+  const points = `${exact ? "" : "~"}${formatMean(woundPoints, 0)} pts`;
+  return running ? [telling, points] : [points, telling];
+}
+
+interface PreviewProps {
+  fight: Fight;
+  ranking: Ranking | null;
+  /** What the attack would be brought to, rather than one unit's own. */
+  running: boolean;
+}
+
+function Preview({ fight, ranking, running }: PreviewProps): ReactNode {
+  const solution = useTask(useCallback(() => solveFight(fight), [fight]));
+  const [first, second] = solution ? figuresOf(solution, ranking, running) : ["…", " "];
+  return (
+    <View style={styles.preview}>
+      <Text bold>{running ? `→ ${first}` : first}</Text>
+      <Text size="caption" tone="muted">
+        {second}
+      </Text>
+    </View>
+  );
+}
+
+interface CandidateRowProps extends Question {
+  profile: Profile;
+  ranking: Ranking | null;
+  isRecent: boolean;
+  namesArmy: boolean;
+  onPress: (unit: Fielded) => void;
+}
+
+/** A unit, what is left of it, and what picking it would do. */
+export function CandidateRow(props: CandidateRowProps): ReactNode {
+  const { table, purpose, shooting, profile, ranking, isRecent, namesArmy, onPress } = props;
+  const unit = fieldCandidate(table, kindFor(purpose), profile.id);
+  if (!unit) return null;
+  const fight = fightWith({ table, purpose, shooting }, unit);
+  const fighter = fight?.fighters.find(({ id }) => purpose === "defender" || id === unit.id);
+  const adding = purpose === "focus fire";
+  const picked = purpose === "defender" ? [table.target] : adding ? table.team : [table.attacker];
+  const isPicked = picked.some((each) => each?.id === unit.id);
+  const about = [
+    namesArmy && profile.army,
+    fighter && PHASE_NAMES[fighter.phase],
+    isAttacker(profile) ? counted(profile.models, "model") : defenderLine(profile),
+  ];
+  return (
+    <ListRow
+      title={profile.name}
+      subtitle={about.filter(Boolean).join(" · ")}
+      note={describeCasualties(whatIsLeft(unit.unit, unit.overlay)) ?? undefined}
+      checked={adding ? isPicked : undefined}
+      leading={isPicked ? "CircleCheck" : isRecent ? "Clock" : undefined}
+      onPress={() => onPress(unit)}
+    >
+      {fight && !(adding && isPicked) && (
+        <Preview fight={fight} ranking={ranking} running={adding} />
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { alignItems: "flex-end" } });

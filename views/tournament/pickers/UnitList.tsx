@@ -1,0 +1,104 @@
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { Chip } from "../../../components/Chip";
+import { GroupedList } from "../../../components/GroupedList";
+import { TagFilter } from "../../../components/TagFilter";
+import { SearchField } from "../../../components/TextField";
+import { layout } from "../../../components/theme";
+import { type Fielded, type Ranking } from "../../../models/game";
+import { type Profile, isAttacker } from "../../../models/profile";
+import { type Move, play } from "../../../state/game";
+import { filterBy, rankBy } from "../../../state/game/picks";
+import { selectTable } from "../../../state/game/selectors";
+import { setPhase } from "../../../state/game/units";
+import { useAppDispatch, useAppSelector } from "../../../state/store";
+import { tagsOf } from "../../../utils/search";
+import { NO_MATCH } from "../../profiles/useProfileSearch";
+import { CandidateRow } from "./CandidateRow";
+import { type Purpose, kindFor } from "./candidates";
+import { useCandidates } from "./useCandidates";
+
+const RANKINGS: [Ranking, string][] = [
+  ["points", "Most points"],
+  ["wipe", "Likeliest wipe"],
+];
+
+function hasMeleeWeapon(profile: Profile): boolean {
+  return isAttacker(profile) && profile.weapons.some(({ kind }) => kind === "melee");
+}
+
+interface UnitListProps {
+  purpose: Purpose;
+  moveFor: (unitId: string) => Move;
+  onPicked?: () => void;
+}
+
+/** One side's units, each with what it would do on the table as it stands. */
+export function UnitList({ purpose, moveFor, onPicked }: UnitListProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const table = useAppSelector(selectTable);
+  const kind = kindFor(purpose);
+  const [query, setQuery] = useState("");
+  const [shooting, setShooting] = useState(false);
+  const listed = useCandidates({ table, purpose, shooting }, query);
+  const { opening, rows, offered, recent, hasForce, tag, canRank } = listed;
+  const { ranking } = table.game;
+  const choose = (unit: Fielded): void => {
+    dispatch(play(moveFor(unit.id)));
+    if (shooting) dispatch(play(setPhase(unit, "shooting")));
+    onPicked?.();
+  };
+  return (
+    <>
+      <View style={[layout.gutter, layout.stack]}>
+        <View style={layout.columns}>
+          <SearchField
+            label={`Search ${kind}s`}
+            placeholder="Name or tag"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+        <TagFilter
+          tags={hasForce ? [] : tagsOf(offered)}
+          chosen={tag}
+          query={query}
+          onChange={(chosen) => dispatch(play(filterBy(kind, chosen)))}
+        >
+          {canRank && (
+            <>
+              {RANKINGS.map(([each, label]) => (
+                <Chip
+                  key={each}
+                  label={label}
+                  on={each === ranking}
+                  onPress={() => dispatch(play(rankBy(each === ranking ? null : each)))}
+                />
+              ))}
+              {offered.some(hasMeleeWeapon) && (
+                <Chip label="Shooting" on={shooting} onPress={() => setShooting(!shooting)} />
+              )}
+            </>
+          )}
+        </TagFilter>
+      </View>
+      <GroupedList
+        items={rows ?? []}
+        scrollKey={`${ranking} ${tag} ${query}`}
+        emptyText={offered.length === 0 ? `No ${kind}s yet.` : rows ? NO_MATCH : "Ranking…"}
+        renderRow={(profile) => (
+          <CandidateRow
+            table={purpose === "focus fire" ? table : opening}
+            purpose={purpose}
+            shooting={shooting}
+            profile={profile}
+            ranking={ranking}
+            isRecent={recent.includes(profile.id)}
+            namesArmy={!hasForce}
+            onPress={choose}
+          />
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { GroupedList } from "../../../components/GroupedList";
+import { ListRow } from "../../../components/Rows";
+import { Text } from "../../../components/Text";
+import { layout } from "../../../components/theme";
+import { type Part, armyKey, isCharacter, rolesOf } from "../../../models/army";
+import { type Fielded, unitsIn } from "../../../models/game";
+import type { Kind } from "../../../models/profile";
+import { play } from "../../../state/game";
+import { selectTable } from "../../../state/game/selectors";
+import { type Table, pickedAs } from "../../../state/game/table";
+import { attachLeader } from "../../../state/game/units";
+import { useAppDispatch, useAppSelector } from "../../../state/store";
+import { sortedBy } from "../../../utils/search";
+import { profileLine } from "../../../utils/statLines";
+import { membersOf } from "../pickers/candidates";
+
+/** A character on its own looks for a squad; any other unit looks for leaders. */
+function seeksSquad({ unit: { parts } }: Fielded): boolean {
+  return parts.length === 1 && isCharacter(parts[0]);
+}
+
+/** Its own leaders first, then the likeliest partners. */
+function partnersOf({ game, library }: Table, fielded: Fielded): Part[] {
+  const { side, unit } = fielded;
+  const units = unitsIn(game, library, side);
+  const { force } = game.players[side];
+  const all = [...library.attackers, ...library.defenders];
+  const parts = (unit.army === null && force ? membersOf(force, all) : all)
+    .filter(({ army }) => armyKey(army) === armyKey(unit.army))
+    .flatMap(({ id }) => units.partOf(id) ?? []);
+  const place = (part: Part): number =>
+    unit.parts.includes(part) ? 0 : isCharacter(part) !== seeksSquad(fielded) ? 1 : 2;
+  const others = [...new Set(parts)].filter((part) => part !== unit.parts[0]);
+  return sortedBy(others, (part) => `${place(part)}${part.name}`);
+}
+
+/** A sheet's content: joins the picked unit with another, or parts them, for this game only. */
+export function Leaders({ kind, onDone }: { kind: Kind; onDone: () => void }): ReactNode {
+  const dispatch = useAppDispatch();
+  // As on opening, so that the rows don't jump while the sheet closes.
+  const [table] = useState(useAppSelector(selectTable));
+  const fielded = pickedAs(table, kind);
+  if (!fielded) return null;
+  const { side, unit } = fielded;
+  const [own] = unit.parts;
+  const units = unitsIn(table.game, table.library, side);
+
+  const choose = (part: Part): void => {
+    const [leader, host] = seeksSquad(fielded) ? [own, part] : [part, own];
+    dispatch(play(attachLeader(side, leader, unit.parts.includes(part) ? null : host)));
+    onDone();
+  };
+  const renderRow = (part: Part): ReactNode => {
+    const host = units.hostOf(part.id);
+    return (
+      <ListRow
+        title={part.name}
+        subtitle={profileLine(part.defender ?? rolesOf(part)[0])}
+        note={host && `Leads ${host.name}`}
+        checked={unit.parts.includes(part)}
+        onPress={() => choose(part)}
+      />
+    );
+  };
+  return (
+    <>
+      <View style={layout.gutter}>
+        <Text tone="muted">
+          {seeksSquad(fielded) ? `Whom does ${own.name} lead?` : `Who leads ${own.name}?`}
+        </Text>
+      </View>
+      <GroupedList
+        items={partnersOf(table, fielded)}
+        renderRow={renderRow}
+        emptyText="Its army has no other unit."
+      />
+    </>
+  );
+}

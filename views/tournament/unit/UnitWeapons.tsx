@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Group, Section } from "../../../components/Group";
+import { ListRow } from "../../../components/Rows";
+import { StepperRow } from "../../../components/Stepper";
+import { layout } from "../../../components/theme";
+import { weaponsLeft } from "../../../models/army";
+import type { Fielded } from "../../../models/game";
+import { RANGES } from "../../../models/limits";
+import { play } from "../../../state/game";
+import { correctCount, setSwitch } from "../../../state/game/units";
+import { useAppDispatch } from "../../../state/store";
+import { weaponLabel } from "../../../utils/adviceWording";
+
+const COUNTS = { min: 0, max: RANGES.weaponCount.max };
+
+/** The living parts' weapons, to switch off or to correct how many the survivors carry. */
+export function UnitWeapons({ fielded: { side, unit, overlay } }: { fielded: Fielded }): ReactNode {
+  const dispatch = useAppDispatch();
+  const carried = weaponsLeft(unit, overlay).filter(({ models }) => models > 0);
+  const weapons = carried.map(({ weapon }) => weapon);
+  if (carried.length === 0) return null;
+  return (
+    <Section title="Weapons and how many attack">
+      <Group>
+        {carried.map(({ weapon, models }) => (
+          <StepperRow
+            key={weapon.id}
+            label={weaponLabel(weapon, weapons)}
+            value={weapon.count}
+            range={COUNTS}
+            onChange={(count) => dispatch(play(correctCount(side, weapon.id, { count, models })))}
+          >
+            <View style={layout.fill}>
+              <ListRow
+                title={weaponLabel(weapon, weapons)}
+                subtitle={weapon.kind === "melee" ? "Melee" : "Ranged"}
+                checked={weapon.enabled}
+                onPress={() => dispatch(play(setSwitch(side, weapon.id, !weapon.enabled)))}
+              />
+            </View>
+          </StepperRow>
+        ))}
+      </Group>
+    </Section>
+  );
+}
