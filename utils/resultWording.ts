@@ -93,7 +93,7 @@ export function describeCopyChances(copies: Copies, points: number | null): stri
 
 export function describeFightBack(reply: Figures & { exact: boolean }): string {
   if (reply.stageMeans.damage === 0) return "No survivor can fight back";
-  return `Survivors fight back: ${formatMean(reply.meanDamage)} wounds, ${formatMean(reply.meanSlain)} slain, ${describeWipe(reply)}${estimated(reply.exact)}`;
+  return `Survivors fight back: ${formatMean(reply.meanDamage)} wounds, ${formatMean(reply.meanSlain)} slain, ${formatWipe(reply)} to lose the attacker${estimated(reply.exact)}`;
 }
 
 /** The points that each side removes, counting wounds. Null unless both have points. */

@@ -7,7 +7,7 @@ import type { Detail } from "./detail";
 
 export interface FightBack {
   solution: Solution;
-  /** One line, such as "Survivors fight back: 2.1 wounds, 0.9 slain, 3% to wipe". */
+  /** One line, such as "Survivors fight back: 2.1 wounds, 0.9 slain, 3% to lose the attacker". */
   sentence: string;
 }
 
@@ -22,7 +22,7 @@ function* fightsInMelee({ situation, attackers, defender }: Attack): Task<boolea
   return false;
 }
 
-export function* answer(fight: Fight, reply?: Reply | null): Task<FightBack | null> {
+export function* fightBackOf(fight: Fight, reply?: Reply | null): Task<FightBack | null> {
   if (!reply || !(yield* fightsInMelee(fight))) return null;
   const { situation, attackers, defender, before = [] } = fight;
   const solution = yield* fightBack(situation, [...before, ...attackers], defender, reply);
@@ -36,7 +36,7 @@ export function useFightBack(
 ): FightBack | null | undefined {
   return useLater(
     useCallback(
-      () => answer({ situation, attackers, defender, before }, reply),
+      () => fightBackOf({ situation, attackers, defender, before }, reply),
       [situation, attackers, defender, before, reply],
     ),
   );

@@ -10,7 +10,7 @@ import type { LiveTable } from "../../../state/game/table";
 import { useSteady } from "../../../state/useLater";
 import { describeAdvice } from "../../../utils/adviceWording";
 import { adviseOnEach, bestOf } from "../../result/useAdvice";
-import { answer } from "../../result/useFightBack";
+import { fightBackOf } from "../../result/useFightBack";
 import { rerollNames } from "../sides";
 import { replyOn } from "../useGameDetail";
 
@@ -20,7 +20,7 @@ interface LineProps {
 }
 
 function* fightBackLine(table: LiveTable): Task<string | null> {
-  return (yield* answer(table.fight.attack, replyOn(table)))?.sentence ?? null;
+  return (yield* fightBackOf(table.fight.attack, replyOn(table)))?.sentence ?? null;
 }
 
 export function FightBackLine({ table, size }: LineProps): ReactNode {
