@@ -1,11 +1,13 @@
 // What each side's command-point re-roll is worth, and where to spend it.
 import type { AttackReroll, Situation } from "../models/simulation";
-import { arm, targetFor } from "./arm";
+import { armTeam } from "./arm";
 import { ROUNDING } from "./chances";
 import { rulesetOf } from "./effects";
-import { ESTIMATE_ITERATIONS } from "./ending";
+import { ESTIMATE_ITERATIONS, endingsAfter } from "./ending";
+import type { Matchup } from "./matchup";
+import { sharePool } from "./pool";
 import { canRerollSave, rerollableRolls } from "./rerolls";
-import { solveTogetherInSteps } from "./solve";
+import { lastOf } from "./solve";
 import type { AttackerInput, DefenderInput, Solution, Task, WeaponInput } from "./types";
 import type { Volley } from "./volley";
 
@@ -118,19 +120,26 @@ function* advise(
 ): Task<RerollAdvice> {
   // Where there is only one such re-roll in all, the other attackers go without.
   const forOthers = side === "attacker" || rulesetOf(situation).stratagemsOnce ? off : {};
-  const outcomeOf = (change: Situation): Task<Solution> => {
-    const changed = team.map((each) => ({
-      ...each,
-      situation: { ...each.situation, ...(each === attacker ? change : forOthers) },
-    }));
-    return solveTogetherInSteps(situation, changed, defender);
-  };
-  const without = yield* outcomeOf(off);
+  const place = team.indexOf(attacker);
+  if (place < 0) throw new RangeError("The attacker must be one of the team");
+  const armed = yield* armTeam(situation, team, defender);
+  const following = (change: Situation): Matchup[] =>
+    sharePool(
+      armed,
+      armed.map(({ scene }, at) => ({
+        ...scene.situation,
+        ...(at === place ? change : forOthers),
+      })),
+    );
+
+  const endings = yield* endingsAfter(following(off));
+  const without = lastOf(endings, team);
+  // No plan changes what the earlier attackers do.
+  const earlier = endings.slice(0, place).filter(({ exact }) => exact);
   const plans: RerollPlan[] = [];
-  for (const option of options(
-    arm(situation, attacker, targetFor(situation, team, defender)).volleys,
-  )) {
-    plans.push({ ...option, outcome: yield* outcomeOf(option.change) });
+  for (const option of options(armed[place].volleys)) {
+    const outcome = lastOf(yield* endingsAfter(following(option.change), earlier), team);
+    plans.push({ ...option, outcome });
   }
 
   const outcomes = [without, ...plans.map(({ outcome }) => outcome)];

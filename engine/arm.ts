@@ -12,7 +12,8 @@ import { chanceToFail } from "./rules/save";
 import { meanWoundsLost } from "./states";
 import { addRolls, noStages } from "./tally";
 import { type Target, describeTarget, keywordKeys } from "./target";
-import type { AttackerInput, DefenderInput, WeaponInput } from "./types";
+import { finish } from "./task";
+import type { AttackerInput, DefenderInput, Task, WeaponInput } from "./types";
 import { type Volley, compileVolley, openingOf } from "./volley";
 
 export function targetFor(
@@ -41,21 +42,18 @@ function roughlyRemoved(matchup: Matchup): number {
   return Math.min(pool, total);
 }
 
-/** Choosing can't pause, so all of an attacker's trials share one limit of work. */
-function meanRemoved(matchup: Matchup): number {
-  const { scene } = matchup;
-  const step =
-    scene.trialWork > 0 && stepExactly(matchup, boardAt(0, scene.target), scene.trialWork);
-  scene.trialWork = step ? workLeft() : -1;
-  return step ? meanWoundsLost(scene.target, step.board.chances, 0) : roughlyRemoved(matchup);
-}
-
-/** The first of those that remove the most wounds. */
-function strongest<T>(options: T[], matchupFor: (option: T) => Matchup): T {
-  if (options.length === 1) return options[0];
-  const means = options.map((option) => meanRemoved(matchupFor(option)));
+/** The place of the first that removes most wounds. An attacker's trials share a limit of work. */
+function* strongest(scene: Scene, options: Matchup[]): Task<number> {
+  if (options.length === 1) return 0;
+  const { target } = scene;
+  const means: number[] = [];
+  for (const matchup of options) {
+    const step = yield* stepExactly(matchup, boardAt(0, target), scene.trialWork);
+    scene.trialWork = step ? workLeft() : -1;
+    means.push(step ? meanWoundsLost(target, step.board.chances, 0) : roughlyRemoved(matchup));
+  }
   const most = Math.max(...means);
-  return options[means.findIndex((mean) => mean >= most - ROUNDING)];
+  return means.findIndex((mean) => mean >= most - ROUNDING);
 }
 
 export function attacksIn(
@@ -73,34 +71,64 @@ export function areAlternatives(first: WeaponInput, second: WeaponInput): boolea
   return !!first.choice && !!second.choice && nameKey(first.choice) === nameKey(second.choice);
 }
 
-function armFor(phase: Phase, scene: Scene): Armament {
-  const { weapons } = scene.attacker;
-  let volleys: Volley[] = [];
-  for (let at = 0; at < weapons.length; at++) {
-    if (attacksIn(weapons[at], phase, scene)) volleys.push(compileVolley(weapons[at], scene));
-  }
-  const all = volleys;
-  for (let at = 0; at < all.length; at++) {
-    const { weapon } = all[at];
-    if (!weapon.choice || !volleys.includes(all[at])) continue;
-    const rivals = volleys.filter((other) => areAlternatives(weapon, other.weapon));
-    const best = strongest(rivals, (one) => matchupOf({ scene, phase, volleys: [one] }, {}, []));
+/** Of each set of either/or weapons, only the best is kept. */
+function* chosenFrom(all: Volley[], phase: Phase, scene: Scene): Task<Volley[]> {
+  let volleys = all;
+  for (const volley of all) {
+    if (!volley.weapon.choice || !volleys.includes(volley)) continue;
+    const rivals = volleys.filter(({ weapon }) => areAlternatives(volley.weapon, weapon));
+    const alone = rivals.map((rival) => matchupOf({ scene, phase, volleys: [rival] }, {}, []));
+    const best = rivals[yield* strongest(scene, alone)];
     volleys = volleys.filter((other) => other === best || !rivals.includes(other));
   }
+  return volleys;
+}
+
+function* armFor(phase: Phase, scene: Scene): Task<Armament> {
+  const { weapons } = scene.attacker;
+  let volleys: Volley[] = [];
+  let hasChoice = false;
+  for (let at = 0; at < weapons.length; at++) {
+    if (!attacksIn(weapons[at], phase, scene)) continue;
+    volleys.push(compileVolley(weapons[at], scene));
+    if (weapons[at].choice) hasChoice = true;
+  }
+  if (hasChoice) volleys = yield* chosenFrom(volleys, phase, scene);
   if (scene.ruleset.ordersByPhase && phase === "all") {
     volleys.sort((a, b) => +(a.weapon.kind === "melee") - +(b.weapon.kind === "melee"));
   }
   return { scene, phase, volleys };
 }
 
+function* armForStronger(scene: Scene): Task<Armament> {
+  const phases = [yield* armFor("shooting", scene), yield* armFor("melee", scene)];
+  const armed = phases.filter(({ volleys }) => volleys.length > 0);
+  const options = armed.length > 0 ? armed : phases;
+  const matchups = options.map((armament) => matchupOf(armament, {}));
+  return options[yield* strongest(scene, matchups)];
+}
+
 /** `shared` is the situation of all attackers; this one's own is laid over it. */
-export function arm(shared: Situation, attacker: AttackerInput, target: Target): Armament {
+export function arm(shared: Situation, attacker: AttackerInput, target: Target): Task<Armament> {
   const scene = setScene(situationOf(shared, attacker), attacker, target);
   const { phase = "all" } = scene.situation;
-  if (phase !== "stronger") return armFor(phase, scene);
-  const phases = [armFor("shooting", scene), armFor("melee", scene)];
-  const armed = phases.filter(({ volleys }) => volleys.length > 0);
-  return strongest(armed.length > 0 ? armed : phases, (armament) => matchupOf(armament, {}));
+  return phase === "stronger" ? armForStronger(scene) : armFor(phase, scene);
+}
+
+/** Each attacker's armament against the one target that they share. */
+export function* armTeam(
+  shared: Situation,
+  attackers: readonly AttackerInput[],
+  defender: DefenderInput,
+): Task<Armament[]> {
+  if (attackers.length === 0) throw new RangeError("There must be at least one attacker");
+  const target = targetFor(shared, attackers, defender);
+  const team: Armament[] = [];
+  for (let place = 0; place < attackers.length; place++) {
+    team.push(yield* arm(shared, attackers[place], target));
+    yield 0;
+  }
+  return team;
 }
 
 /** The phase in which the attacker removes more wounds, without stratagems or command points. */
@@ -113,5 +141,5 @@ export function strongerPhase(
     ...attacker,
     situation: { ...attacker.situation, phase: "stronger" as const },
   };
-  return arm(situation, undecided, targetFor(situation, [attacker], defender)).phase;
+  return finish(arm(situation, undecided, targetFor(situation, [attacker], defender))).phase;
 }

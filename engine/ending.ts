@@ -1,8 +1,8 @@
 // The states that attackers leave a target in: exact where that can be, and sampled otherwise.
 import type { Situation } from "../models/simulation";
-import { arm, targetFor } from "./arm";
-import { boardAt } from "./exact/board";
-import { stepExactly } from "./exact/step";
+import { armTeam } from "./arm";
+import { type Board, addChance, boardAt, emptyBoard } from "./exact/board";
+import { type Step, stepExactly } from "./exact/step";
 import { type Dice, diceOf, sumOfDice } from "./figures";
 import { type Matchup, mostLost } from "./matchup";
 import { sharePool } from "./pool";
@@ -25,7 +25,8 @@ export interface Ending {
   mostLost: number;
 }
 
-function* sampleEndings(matchups: Matchup[], samples: boolean): Task<Ending[]> {
+/** With `samples`, nothing is solved. */
+export function* sampleEndings(matchups: Matchup[], samples: boolean): Task<Ending[]> {
   const rng = mulberry32(ESTIMATE_SEED);
   const endings: Ending[] = [];
   let crowd = freshCrowd(ESTIMATE_ITERATIONS);
@@ -45,47 +46,53 @@ function* sampleEndings(matchups: Matchup[], samples: boolean): Task<Ending[]> {
   return endings;
 }
 
-/** One ending after each attacker in turn. With `samples`, nothing is solved. */
+function endingAfter(before: Ending | undefined, matchup: Matchup, { board, tally }: Step): Ending {
+  const dice = diceOf(matchup, tally);
+  const ending: Ending = {
+    target: matchup.scene.target,
+    exact: true,
+    states: [],
+    chances: [],
+    dice: before ? sumOfDice([before.dice, dice]) : dice,
+    mostLost: mostLost(matchup, before ? before.mostLost : 0),
+  };
+  for (let state = board.low, count = 0; state <= board.high; state++) {
+    if (board.chances[state] === 0) continue;
+    ending.states[count] = state;
+    ending.chances[count++] = board.chances[state];
+  }
+  return ending;
+}
+
+function boardOf({ target, states, chances }: Ending): Board {
+  const board = emptyBoard(target.size);
+  states.forEach((state, at) => addChance(board, state, chances[at]));
+  return board;
+}
+
+/** One ending after each attacker in turn. `known` are exact ones of the first attackers. */
+export function* endingsAfter(matchups: Matchup[], known: Ending[] = []): Task<Ending[]> {
+  const endings = known.slice();
+  let board =
+    known.length > 0 ? boardOf(known[known.length - 1]) : boardAt(0, matchups[0].scene.target);
+  for (let place = known.length; place < matchups.length; place++) {
+    const step = yield* stepExactly(matchups[place], board);
+    if (!step) {
+      // A lone attacker has just proved too large, so it is not tried again.
+      const sampled = yield* sampleEndings(matchups, matchups.length === 1);
+      return endings.concat(sampled.slice(place));
+    }
+    board = step.board;
+    endings.push(endingAfter(endings.at(-1), matchups[place], step));
+    yield 0;
+  }
+  return endings;
+}
+
 export function* endingsOf(
   situation: Situation,
   attackers: readonly AttackerInput[],
   defender: DefenderInput,
-  samples = false,
 ): Task<Ending[]> {
-  if (attackers.length === 0) throw new RangeError("There must be at least one attacker");
-  const target = targetFor(situation, attackers, defender);
-  const inPool = sharePool(situation, attackers, target);
-  const matchups: Matchup[] = [];
-  const endings: Ending[] = [];
-  let board = samples ? null : boardAt(0, target);
-
-  for (let place = 0; place < attackers.length; place++) {
-    yield 0;
-    const matchup = inPool(arm(situation, attackers[place], target));
-    matchups.push(matchup);
-    const step = board && stepExactly(matchup, board);
-    board = step && step.board;
-    if (!step) continue;
-    const before = place > 0 ? endings[place - 1] : null;
-    const dice = diceOf(matchup, step.tally);
-    const ending: Ending = {
-      target,
-      exact: true,
-      states: [],
-      chances: [],
-      dice: before ? sumOfDice([before.dice, dice]) : dice,
-      mostLost: mostLost(matchup, before ? before.mostLost : 0),
-    };
-    const { chances, low, high } = step.board;
-    for (let state = low, count = 0; state <= high; state++) {
-      if (chances[state] === 0) continue;
-      ending.states[count] = state;
-      ending.chances[count++] = chances[state];
-    }
-    endings.push(ending);
-  }
-  if (board) return endings;
-  // A lone attacker has just proved too large, so it is not tried again.
-  const sampled = yield* sampleEndings(matchups, samples || matchups.length === 1);
-  return endings.concat(sampled.slice(endings.length));
+  return yield* endingsAfter(sharePool(yield* armTeam(situation, attackers, defender)));
 }

@@ -6,6 +6,7 @@ import { type Matchup, matchupOf, mayRerollSave, rerolledRoll } from "./matchup"
 import type { Note } from "./notes";
 import { reasonFor } from "./reasons";
 import { canRerollSave, rerollableRolls } from "./rerolls";
+import { finish } from "./task";
 import type { AttackerInput, DefenderInput, WeaponInput } from "./types";
 import { type Volley, openingOf } from "./volley";
 
@@ -88,7 +89,7 @@ export function explain(
   attacker: AttackerInput,
   defender: DefenderInput,
 ): Explanation {
-  const armament = arm(situation, attacker, targetFor(situation, [attacker], defender));
+  const armament = finish(arm(situation, attacker, targetFor(situation, [attacker], defender)));
   const matchup = matchupOf(armament, armament.scene.situation);
   return {
     phase: matchup.phase,

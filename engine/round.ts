@@ -10,6 +10,7 @@ import { drawCounts } from "./random";
 import { sampleAttack } from "./sampler";
 import { meanWoundsLost, woundsLostAt } from "./states";
 import { type Tally, addTally, noTally } from "./tally";
+import { finish } from "./task";
 import type { Chances, Rng, Task } from "./types";
 
 // Past this much solving in one round, playing its other iterations out is quicker.
@@ -49,7 +50,7 @@ function join({ states, counts }: Crowd, state: number, count: number): void {
 }
 
 function solveFrom(matchup: Matchup, state: number): Solved | null {
-  const step = stepExactly(matchup, boardAt(state, matchup.scene.target));
+  const step = finish(stepExactly(matchup, boardAt(state, matchup.scene.target)));
   if (!step) return null;
   const { chances } = step.board;
   let { high } = step.board;

@@ -55,7 +55,7 @@ function hurtModels(
   let total = 0;
   for (let left = harmful; left > 0; left--) {
     const drawn = rng() * atLeast[1];
-    let amount = damage.lowest || 1;
+    let amount = damage.lowest;
     while (amount < highest && drawn < atLeast[amount + 1]) amount++;
     total += amount;
     at += amount < roomAt[at] ? amount : roomAt[at];

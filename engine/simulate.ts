@@ -1,6 +1,6 @@
 import { RANGES } from "../models/limits";
 import type { SimConfig } from "../models/simulation";
-import { arm, targetFor } from "./arm";
+import { armTeam } from "./arm";
 import { meanOf } from "./chances";
 import { figuresOf, pointsOf } from "./figures";
 import { matchupOf } from "./matchup";
@@ -58,17 +58,16 @@ export function* simulateInSteps(
   const fresh = freshCrowd(iterations);
 
   for (const defender of targets) {
-    const target = targetFor(config, team, defender);
-    const inPool = sharePool(config, team, target);
+    const matchups = sharePool(yield* armTeam(config, team, defender));
     const rounds: Round[] = [];
     let crowd = fresh;
-    for (const attacker of team) {
-      const armament = arm(config, attacker, target);
-      const matchup = inPool(armament);
+    for (let place = 0; place < team.length; place++) {
+      const attacker = team[place];
+      const matchup = matchups[place];
       const shared = yield* playRound(matchup, crowd, rng, share);
       let shown = shared;
       if (!sharedPool && team.length > 1) {
-        const alone = matchupOf(armament, armament.scene.situation);
+        const alone = matchupOf(matchup, matchup.scene.situation);
         // The first attacker meets a fresh unit anyway, unless the save re-roll is held for another.
         if (crowd === fresh && alone.saveReroll === matchup.saveReroll) yield share;
         else shown = yield* playRound(alone, fresh, rng, share);

@@ -1,6 +1,6 @@
 import type { Situation } from "../models/simulation";
-import { arm, targetFor } from "./arm";
-import { type Ending, endingsOf } from "./ending";
+import { arm, armTeam, targetFor } from "./arm";
+import { type Ending, endingsOf, sampleEndings } from "./ending";
 import { boardAt } from "./exact/board";
 import { stepExactly } from "./exact/step";
 import {
@@ -14,6 +14,7 @@ import {
   pointsOf,
 } from "./figures";
 import { matchupOf, mostLost } from "./matchup";
+import { sharePool } from "./pool";
 import { woundsLostAt } from "./states";
 import { finish } from "./task";
 import type { AttackerInput, DefenderInput, Solution, Task } from "./types";
@@ -39,29 +40,31 @@ function solutionOf(
   );
 }
 
-/** One pair, which most questions are, needs no list of endings. Null when it is too large. */
-function solveAtOnce(
+/** `solve` as a task. One pair, which most questions are, needs no list of endings. */
+export function* solveInSteps(
   situation: Situation,
   attacker: AttackerInput,
   defender: DefenderInput,
-): Solution | null {
+): Task<Solution> {
+  yield 0;
   const target = targetFor(situation, [attacker], defender);
-  const armament = arm(situation, attacker, target);
+  const armament = yield* arm(situation, attacker, target);
   const matchup = matchupOf(armament, armament.scene.situation);
-  const step = stepExactly(matchup, boardAt(0, target));
-  if (!step) return null;
+  const points = attacker.points ?? null;
+  const step = yield* stepExactly(matchup, boardAt(0, target));
+  if (!step) return solutionOf((yield* sampleEndings([matchup], true))[0], points);
   const { chances, high } = step.board;
   const losses = noLosses(target, woundsLostAt(target, high));
   addLosses(losses, 0, chances, high + 1);
   const reachesEnd = losses.wipes > 0 || mostLost(matchup, 0) >= target.pool;
   return solutionFrom(
     losses,
-    { whole: 1, dice: diceOf(matchup, step.tally), points: attacker.points ?? null, reachesEnd },
+    { whole: 1, dice: diceOf(matchup, step.tally), points, reachesEnd },
     true,
   );
 }
 
-function lastOf(endings: Ending[], attackers: readonly AttackerInput[]): Solution {
+export function lastOf(endings: Ending[], attackers: readonly AttackerInput[]): Solution {
   return solutionOf(endings[endings.length - 1], pointsOf(attackers));
 }
 
@@ -79,9 +82,7 @@ export function solve(
   attacker: AttackerInput,
   defender: DefenderInput,
 ): Solution {
-  return (
-    solveAtOnce(situation, attacker, defender) ?? finish(estimate(situation, [attacker], defender))
-  );
+  return finish(solveInSteps(situation, attacker, defender));
 }
 
 /** `solveTogether` as a task. */
@@ -91,18 +92,6 @@ export function* solveTogetherInSteps(
   defender: DefenderInput,
 ): Task<Solution> {
   return lastOf(yield* endingsOf(situation, attackers, defender), attackers);
-}
-
-/** `solve` as a task. */
-export function* solveInSteps(
-  situation: Situation,
-  attacker: AttackerInput,
-  defender: DefenderInput,
-): Task<Solution> {
-  yield 0;
-  return (
-    solveAtOnce(situation, attacker, defender) ?? (yield* estimate(situation, [attacker], defender))
-  );
 }
 
 /** The combined result so far after each attacker, for the cost of the last alone. */
@@ -123,5 +112,6 @@ export function* estimate(
   attackers: readonly AttackerInput[],
   defender: DefenderInput,
 ): Task<Solution> {
-  return lastOf(yield* endingsOf(situation, attackers, defender, true), attackers);
+  const team = yield* armTeam(situation, attackers, defender);
+  return lastOf(yield* sampleEndings(sharePool(team), true), attackers);
 }

@@ -70,14 +70,7 @@ export function trackOf(target: Target, pick: number): Track {
   if (!target.split) return order;
   if (tracks[pick + 1]) return tracks[pick + 1];
   const strides = target.lines.map((_, line) => strideOf(target, line));
-  const track: Track = {
-    lineAt: [],
-    roomAt: [],
-    strides,
-    wrap: 0,
-    firstDead: target.size - 1,
-    waiting: null,
-  };
+  const track: Track = { lineAt: [], roomAt: [], strides };
   for (let state = 0; state < target.size; state++) {
     const position = positionAt(target, state, pick);
     track.lineAt[state] = order.lineAt[position];

@@ -33,12 +33,6 @@ export interface Track {
   roomAt: number[];
   /** By line: how far one wound moves the state. */
   strides: number[];
-  /** What the state falls back by when a model dies. */
-  wrap: number;
-  /** In this state and those after it, the unit is dead. */
-  firstDead: number;
-  /** Where Devastating damage must wait: how far a point moves the state, and how many count. */
-  waiting: { stride: number; roomAt: number[] } | null;
 }
 
 export interface Target {
@@ -139,14 +133,7 @@ export function describeTarget(
   for (let at = 1; at < listed.length; at++)
     lines[at] = lineOf(listed[at], at, woundsLost[at], spread);
   if (listed.length > 1) lines = allocated(lines);
-  const order: Track = {
-    lineAt: [],
-    roomAt: [],
-    strides: [],
-    wrap: 0,
-    firstDead: 0,
-    waiting: null,
-  };
+  const order: Track = { lineAt: [], roomAt: [], strides: [] };
   const { lineAt, roomAt } = order;
   const aliveAt: number[] = [];
   let alive = 0;
@@ -168,7 +155,6 @@ export function describeTarget(
     order.strides[at] = 1;
     if (!line.character) squadEnd = pool;
   }
-  order.firstDead = pool;
   lineAt[pool] = lines.length - 1;
   roomAt[pool] = aliveAt[pool] = 0;
 

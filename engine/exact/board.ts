@@ -1,17 +1,16 @@
 // The chance of every state that the target can be in, part-way through one attacker.
-//
-// Most boards have one row; deferred.ts adds more. Damage only ever raises a state, so a downward pass can work in place.
 import { zeros } from "../chances";
 import type { Target } from "../target";
 import type { Chances } from "../types";
 import { NEGLIGIBLE } from "./counts";
+import { type DealtByState, addDealt, copyDealt } from "./dealt";
 import { spend } from "./work";
 
 export interface Board {
+  /** By state. An empty board may have no room for them yet. */
   chances: Chances;
-  /** The length of a row. */
   size: number;
-  /** Nothing lies outside these indexes. The board is empty when `low` is above `high`. */
+  /** Nothing lies outside these states. The board is empty when `low` is above `high`. */
   low: number;
   high: number;
   /** The mean unsaved wounds and damage so far, weighted as the chances are. */
@@ -21,6 +20,8 @@ export interface Board {
   floor: number;
   /** While a command point is held for a damage roll: the part that has not spent it. */
   holding: Board | null;
+  /** While Devastating damage waits: how each state's chance divides by the wounds dealt. */
+  dealt: DealtByState | null;
 }
 
 /** Above every index, and a small integer as they are. */
@@ -39,53 +40,41 @@ export function emptyBoard(size: number): Board {
     damage: 0,
     floor: NEGLIGIBLE,
     holding: null,
+    dealt: null,
   };
 }
 
 export function boardAt(state: number, { size }: Target): Board {
-  const chances = size <= MOST_STATES ? zeros(size) : [];
-  chances[state] = 1;
-  return {
-    chances,
-    size,
-    low: state,
-    high: state,
-    unsaved: 0,
-    damage: 0,
-    floor: NEGLIGIBLE,
-    holding: null,
-  };
+  const board = emptyBoard(size);
+  if (size <= MOST_STATES) addChance(board, state, 1);
+  return board;
 }
 
 export function isEmpty(board: Board): boolean {
   return board.low > board.high;
 }
 
-/** Makes room for whole rows up to the one that holds `index`. */
-export function reach(board: Board, index: number): void {
-  const { chances, size } = board;
-  if (index < chances.length) return;
-  const added = zeros(index - (index % size) + size - chances.length);
-  board.chances = chances.length === 0 ? added : chances.concat(added);
+/** Whether it has neither chances nor totals. */
+export function isBlank(board: Board | null): boolean {
+  return !board || (board.low > board.high && board.unsaved === 0 && isBlank(board.holding));
 }
 
-export function addChance(board: Board, index: number, chance: number): void {
-  reach(board, index);
-  board.chances[index] += chance;
-  if (index < board.low) board.low = index;
-  if (index > board.high) board.high = index;
+export function addChance(board: Board, state: number, chance: number): void {
+  if (board.chances.length === 0) board.chances = zeros(board.size);
+  board.chances[state] += chance;
+  if (state < board.low) board.low = state;
+  if (state > board.high) board.high = state;
 }
 
-export function copyBoard({
-  chances,
-  size,
-  low,
-  high,
-  unsaved,
-  damage,
-  floor,
-  holding,
-}: Board): Board {
+/** Adds one state of `part`, with what waits in it. */
+export function addState(total: Board, part: Board, state: number): void {
+  addChance(total, state, part.chances[state]);
+  const dealt = part.dealt?.[state];
+  if (dealt) addDealt((total.dealt ??= []), state, dealt, 1, 0);
+}
+
+export function copyBoard(board: Board): Board {
+  const { chances, size, low, high, unsaved, damage, floor, holding, dealt } = board;
   spend(chances.length >> 4);
   return {
     chances: chances.slice(),
@@ -96,6 +85,7 @@ export function copyBoard({
     damage,
     floor,
     holding: holding && copyBoard(holding),
+    dealt: dealt && dealt.map((each) => each && copyDealt(each)),
   };
 }
 
@@ -116,29 +106,27 @@ export function addBoard(total: Board, part: Board, weight: number): void {
   if (part.holding) addBoard((total.holding ??= emptyBoard(total.size)), part.holding, weight);
   total.unsaved += part.unsaved * weight;
   total.damage += part.damage * weight;
-  const { low, high, chances: from } = part;
+  const { low, high, chances: from, dealt } = part;
   if (low > high) return;
-  if (high >= total.chances.length) reach(total, high);
-  spend(high - low + 4);
+  if (total.chances.length === 0) total.chances = zeros(total.size);
+  spend(high - low + 8);
   const into = total.chances;
   for (let at = low; at <= high; at++) {
     const chance = from[at];
-    if (chance !== 0) into[at] += chance * weight;
+    if (chance === 0) continue;
+    into[at] += chance * weight;
+    const waiting = dealt && dealt[at];
+    if (waiting) addDealt((total.dealt ??= []), at, waiting, weight, 0);
   }
   if (low < total.low) total.low = low;
   if (high > total.high) total.high = high;
 }
 
+/** Only for a board on which nothing waits. */
 export function scaleBoard(board: Board, factor: number): void {
   if (board.holding) scaleBoard(board.holding, factor);
   board.unsaved *= factor;
   board.damage *= factor;
   const { chances, low, high } = board;
   for (let at = low; at <= high; at++) chances[at] *= factor;
-}
-
-export function scaledBoard(board: Board, factor: number): Board {
-  const copy = copyBoard(board);
-  scaleBoard(copy, factor);
-  return copy;
 }

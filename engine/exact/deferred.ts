@@ -1,87 +1,105 @@
 // Devastating Wounds that wait for the attacker's other damage, and then carry over.
 //
-// Against several stat lines, row N of a board holds the states with N points waiting. Against one,
-// they can count as dealt at once, as long as they don't move the place where the hurt model dies.
-// A state is then `wounds dealt × wounds per model + the hurt model's normal damage`.
+// A state then follows normal damage alone, and divides its chance by the wounds dealt in all.
+// Against one stat line every model is alike, so the state is only the hurt model's damage.
+import { zeros } from "../chances";
 import { trackOf, woundsLostAt } from "../states";
-import { NO_PICK, type Target, type Track } from "../target";
+import { NO_PICK, type Target } from "../target";
 import { type Board, NOWHERE, addChance, emptyBoard } from "./board";
-import { mortalHarms, strike } from "./strike";
-import { spend } from "./work";
+import { type DealtByState, NOTHING_DEALT, addDealt } from "./dealt";
+import type { WaitingTrack } from "./strikeWaiting";
 
 export interface Deferral {
   /** Lays a board out for waiting damage. */
   begin: (board: Board) => Board;
-  trackOf: (pick: number) => Track;
+  trackOf: (pick: number) => WaitingTrack;
   /** Deals what waits. `unsaved` then counts points that met Feel No Pain, and `damage` the rest. */
   release: (board: Board) => Board;
 }
 
-function moved(
+function laidOut(
   { chances, low, high }: Board,
+  target: Target,
   size: number,
-  place: (index: number) => number,
+  place: (state: number) => number,
 ): Board {
   const result = emptyBoard(size);
-  for (let at = low; at <= high; at++)
-    if (chances[at] > 0) addChance(result, place(at), chances[at]);
+  const dealt: DealtByState = (result.dealt = []);
+  for (let state = low; state <= high; state++) {
+    if (chances[state] === 0) continue;
+    addChance(result, place(state), chances[state]);
+    addDealt(dealt, place(state), NOTHING_DEALT, chances[state], woundsLostAt(target, state));
+  }
   return result;
 }
 
-function forOneLine({ pool, lines: [{ perModel }], order }: Target): Deferral {
-  const size = (pool + perModel) * perModel;
-  spend(4 * size);
-  const track: Track = {
-    lineAt: [],
-    roomAt: [],
-    strides: [perModel + 1],
-    wrap: perModel,
-    firstDead: pool * perModel,
-    waiting: { stride: perModel, roomAt: [] },
-  };
-  const { lineAt, roomAt, waiting } = track;
-  for (let dealt = 0, at = 0; at < size; dealt++) {
-    for (let hurt = 0; hurt < perModel; hurt++, at++) {
-      lineAt[at] = 0;
-      roomAt[at] = dealt < pool ? perModel - hurt : 0;
-      if (waiting) waiting.roomAt[at] = pool - dealt;
-    }
-  }
-  return {
-    begin: (board) =>
-      moved(
-        board,
-        size,
-        (state) => state * perModel + ((perModel - order.roomAt[state]) % perModel),
-      ),
-    trackOf: () => track,
-    release: (board) => moved(board, pool + 1, (at) => Math.min(pool, Math.floor(at / perModel))),
-  };
-}
-
-function forSeveralLines(target: Target, past: number[]): Deferral {
-  // Where no Feel No Pain is left to roll, points beyond the wounds left need no rows of their own.
-  const certain = past.every((chance) => chance === 1);
-  const roomAt = Array.from({ length: target.size }, (_, state) =>
-    certain ? target.pool - woundsLostAt(target, state) : NOWHERE,
-  );
-  const waiting = { stride: target.size, roomAt };
-  const harms = mortalHarms(past);
-  const release = ({ chances, size, high }: Board): Board => {
-    const result = emptyBoard(size);
-    for (let row = high - (high % size); row >= 0 && high >= 0; row -= size) {
-      strike(result, trackOf(target, NO_PICK), harms);
-      spend(size);
-      for (let state = 0; state < size; state++) {
-        if (chances[row + state] > 0) addChance(result, state, chances[row + state]);
-      }
-    }
+function forOneLine(target: Target): Deferral {
+  const { pool, order } = target;
+  const { perModel } = target.lines[0];
+  // From an unhurt model on, with wounds enough for the whole unit after a hurt one.
+  const end = (Math.ceil(pool / perModel) + 1) * perModel;
+  const lineAt = zeros(end + 1);
+  const lostAt = lineAt.map((_, lost) => lost);
+  const roomAt = lostAt.map((lost) => (lost < end ? perModel - (lost % perModel) : 0));
+  const track = { lineAt, roomAt, strides: order.strides, lostAt, mostDealt: pool };
+  const release = (board: Board): Board => {
+    const result = emptyBoard(target.size);
+    board.dealt?.forEach((part) => {
+      for (let at = part ? part.low : 0; part && at <= part.high; at++)
+        addChance(result, at, part.chances[at]);
+    });
     return result;
   };
   return {
-    begin: (board) => board,
-    trackOf: (pick) => ({ ...trackOf(target, pick), waiting }),
+    begin: (board) =>
+      laidOut(board, target, perModel, (state) => (perModel - order.roomAt[state]) % perModel),
+    trackOf: () => track,
     release,
+  };
+}
+
+/** Walks up the states. In each, the points that wait are rolled for until one gets through. */
+function releaseInOrder({ size, low, dealt }: Board, target: Target, past: number[]): Board {
+  const result = emptyBoard(size);
+  const { lineAt, strides } = trackOf(target, NO_PICK);
+  for (let state = low; dealt && state < dealt.length; state++) {
+    const part = dealt[state];
+    if (!part) continue;
+    const { chances } = part;
+    const lost = woundsLostAt(target, state);
+    const through = past[lineAt[state]];
+    const isDead = state === size - 1;
+    let rolled = 0;
+    if (isDead) {
+      for (let at = part.high; at > lost; at--) {
+        rolled += chances[at];
+        chances[at - 1] += chances[at];
+      }
+    } else if (through < 1) {
+      part.low = lost;
+      for (let at = part.high; at > lost; at--) {
+        rolled += chances[at];
+        chances[at - 1] += chances[at] * (1 - through);
+      }
+    }
+    result.unsaved += rolled;
+    result.damage += rolled * through;
+    if (chances[lost] > 0) addChance(result, state, chances[lost]);
+    if (part.low === lost) part.low++;
+    if (!isDead && part.low <= part.high)
+      addDealt(dealt, state + strides[lineAt[state]], part, through, 0);
+  }
+  return result;
+}
+
+function forSeveralLines(target: Target, past: number[]): Deferral {
+  // Where Feel No Pain is still to be rolled, points beyond the wounds left can count.
+  const mostDealt = past.every((chance) => chance === 1) ? target.pool : NOWHERE;
+  const lostAt = zeros(target.size).map((_, state) => woundsLostAt(target, state));
+  return {
+    begin: (board) => laidOut(board, target, target.size, (state) => state),
+    trackOf: (pick) => ({ ...trackOf(target, pick), lostAt, mostDealt }),
+    release: (board) => releaseInOrder(board, target, past),
   };
 }
 

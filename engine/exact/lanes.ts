@@ -1,13 +1,5 @@
 // A board in two parts: the defender's save re-roll is spent, or still ready.
-import {
-  type Board,
-  addBoard,
-  addChance,
-  chanceOn,
-  emptyBoard,
-  isEmpty,
-  scaleBoard,
-} from "./board";
+import { type Board, addBoard, addState, chanceOn, emptyBoard, isEmpty, scaleBoard } from "./board";
 import { spend } from "./work";
 
 export interface Lanes {
@@ -17,42 +9,53 @@ export interface Lanes {
   chance: number;
 }
 
-/** Plays the states that share a key together, with one of them to stand for all. */
-export function playByKey(
-  lanes: Lanes,
-  keyOf: (state: number) => number,
-  play: (part: Lanes, state: number) => Lanes,
-): Lanes {
-  const { size, low, high } = lanes.spent;
-  if (low === high && !lanes.ready) return play(lanes, low % size);
-  const parts: (Lanes & { key: number; state: number })[] = [];
-  let part: (typeof parts)[number] | undefined;
-  const share = (board: Board, ready: boolean): void => {
-    const { chances, low, high } = board;
-    if (low <= high) spend(4 * (high - low));
-    for (let at = low; at <= high; at++) {
-      const chance = chances[at];
-      if (chance === 0) continue;
-      const state = at % size;
-      const key = keyOf(state);
-      if (part?.key !== key) part = parts.find((other) => other.key === key);
-      if (!part)
-        parts.push((part = { spent: emptyBoard(size), ready: null, chance: 0, key, state }));
-      addChance(ready ? (part.ready ??= emptyBoard(size)) : part.spent, at, chance);
-      part.chance += chance;
-    }
-  };
-  share(lanes.spent, false);
-  if (lanes.ready) share(lanes.ready, true);
-  if (parts.length === 0) return lanes;
+/** States that share a key, with the lowest of them to stand for all. */
+export interface Part extends Lanes {
+  key: number;
+  state: number;
+}
 
-  const total = play(parts[0], parts[0].state);
-  for (let at = 1; at < parts.length; at++) {
-    const { spent, ready } = play(parts[at], parts[at].state);
-    addBoard(total.spent, spent, 1);
-    if (ready) addBoard((total.ready ??= emptyBoard(size)), ready, 1);
+/** It uses up `lanes`. */
+export function splitByKey(lanes: Lanes, keyOf: (state: number) => number): Part[] {
+  const { spent, ready, chance } = lanes;
+  const low = ready && ready.low < spent.low ? ready.low : spent.low;
+  const high = ready && ready.high > spent.high ? ready.high : spent.high;
+  if (low === high) return [{ spent, ready, chance, key: 0, state: low }];
+  const parts: Part[] = [];
+  const states: number[] = [];
+  const partOf: Part[] = [];
+  let part: Part | undefined;
+  for (let state = low; state <= high; state++) {
+    if (!spent.chances[state] && !ready?.chances[state]) continue;
+    const key = keyOf(state);
+    if (part?.key !== key) part = findPart(parts, key);
+    if (!part)
+      parts.push((part = { spent: emptyBoard(spent.size), ready: null, chance: 0, key, state }));
+    states.push(state);
+    partOf.push(part);
   }
-  return { spent: total.spent, ready: total.ready, chance: lanes.chance };
+  spend(12 * states.length);
+  if (parts.length < 2) return [{ spent, ready, chance, key: 0, state: states[0] ?? 0 }];
+
+  states.forEach((state, at) => {
+    const into = partOf[at];
+    if (spent.chances[state]) addState(into.spent, spent, state);
+    if (ready?.chances[state]) addState((into.ready ??= emptyBoard(ready.size)), ready, state);
+    into.chance += (spent.chances[state] ?? 0) + (ready?.chances[state] ?? 0);
+  });
+  return parts;
+}
+
+function findPart(parts: Part[], key: number): Part | undefined {
+  return parts.find((part) => part.key === key);
+}
+
+/** It uses up both. */
+export function joined(total: Lanes, part: Lanes): Lanes {
+  addBoard(total.spent, part.spent, 1);
+  if (part.ready) addBoard((total.ready ??= emptyBoard(part.ready.size)), part.ready, 1);
+  total.chance += part.chance;
+  return total;
 }
 
 /** Changes both parts alike. */

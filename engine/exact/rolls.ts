@@ -53,7 +53,7 @@ function overAttacks({ attacks }: Volley, groups: number, one: Counts): Counts {
 }
 
 /** The share of the wound rolls that get through which are Devastating. */
-export function devastatingShare({ rules }: Volley, { wound }: Opening, fails: number): number {
+function devastatingShare({ rules }: Volley, { wound }: Opening, fails: number): number {
   const devastating = devastatingChance(wound, rules);
   return devastating / (devastating + saveableChance(wound, rules) * fails);
 }
@@ -62,7 +62,7 @@ export function devastatingShare({ rules }: Volley, { wound }: Opening, fails: n
  * Against a save that fails with chance `fails`. Devastating wounds are the second count if they
  * are kept `apart`, and otherwise count as failed saves.
  */
-export function countUnsaved(
+function countUnsaved(
   volley: Volley,
   opening: Opening,
   fails: number,
@@ -103,6 +103,60 @@ export function countUnsaved(
       ? perAttack(volley, secondRoll(hit), onHit, automatic ?? onHit, 0)
       : perHit(volley, secondRoll(wound), fails, apart, 0);
   return addCounts(together(addCounts(all, clean, -1), added), clean, 1);
+}
+
+/** The chances that a die comes to a save that it fails, and that it is a Devastating wound. */
+export interface Die {
+  saveable: number;
+  devastating: number;
+}
+
+/** Each of the first count stands for `dice`. The second is Devastating wounds that come last. */
+export interface Throughput {
+  counts: Counts;
+  dice: Die[];
+}
+
+const FAILED_SAVE: Die = { saveable: 1, devastating: 0 };
+
+/** Lethal Hits are never Devastating, so with them the dice are alike only in the commonest cases. */
+function alikeWithLethal(volley: Volley, opening: Opening, fails: number): Throughput | null {
+  const { hit, extraHits, rules } = volley;
+  if (extraHits && extraHits[1] !== 1) return null;
+  const hits = hit.plain + hit.critical;
+  const counts = overAttacks(volley, opening.blastGroups, [[1 - hits, hits]]);
+  const automatic = (hit.critical / hits) * fails;
+  // With Sustained Hits 1, a critical hit too gives one wound roll.
+  const rolled = extraHits ? 1 : hit.plain / hits;
+  const saveable = rolled * saveableChance(opening.wound, rules) * fails;
+  const devastating = rolled * devastatingChance(opening.wound, rules);
+  const dice = extraHits
+    ? [
+        { saveable, devastating },
+        { saveable: automatic, devastating: 0 },
+      ]
+    : [{ saveable: saveable + automatic, devastating }];
+  return { counts, dice };
+}
+
+/** One count is far less work than two, and serves unless Devastating wounds must come `last`. */
+export function countThrough(
+  volley: Volley,
+  opening: Opening,
+  fails: number,
+  last: boolean,
+  reroll: AttackReroll["roll"] | null,
+): Throughput {
+  const { devastatingWounds } = volley.rules;
+  if (!devastatingWounds || !(last || opening.lethal)) {
+    const devastating = devastatingShare(volley, opening, fails);
+    const dice = [{ saveable: 1 - devastating, devastating }];
+    return { counts: countUnsaved(volley, opening, fails, false, reroll), dice };
+  }
+  const alike = last || reroll ? null : alikeWithLethal(volley, opening, fails);
+  return (
+    alike ?? { counts: countUnsaved(volley, opening, fails, true, reroll), dice: [FAILED_SAVE] }
+  );
 }
 
 /** The chance that at least each number of dice get past a save of `saveOn`. */

@@ -6,19 +6,11 @@ import type { Track } from "../target";
 import type { Chances } from "../types";
 import type { Defence } from "../volley";
 import { type Blow, type Outcome, blowOf } from "./blow";
-import {
-  type Board,
-  addBoard,
-  branchOf,
-  copyBoard,
-  emptyBoard,
-  scaleBoard,
-  scaledBoard,
-} from "./board";
+import { type Board, addBoard, branchOf, isBlank } from "./board";
+import { FAINT, type Mixture, mixIn } from "./mixture";
+import type { Die } from "./rolls";
 import { chancy, strike } from "./strike";
-
-// A state is dropped once its share of the result is below this. The rest is scaled up to match.
-const FAINT = 1e-13;
+import { isWaiting, strikeWaiting } from "./strikeWaiting";
 
 export interface Saves {
   track: Track;
@@ -27,137 +19,77 @@ export interface Saves {
   needs: number[];
   /** The roll needed by the line that is current as the weapon starts. */
   current: number;
-  /** The chance of at least each number of dice. */
-  dice: Chances;
-  /** The share of the dice that are Devastating wounds, where their order changes nothing. */
-  devastating: number;
-  /** Their damage, if it must wait. */
+  /** The chance of at least each count, and the dice that one count stands for. */
+  reached: Chances;
+  dice: Die[];
+  /** The damage of a Devastating wound, if it must wait. */
   deferred: Harm | null;
 }
 
-/** By number of dice. A list that ends early is empty from there on. */
+/** Where the boards go. */
 export interface AfterSaves {
-  spent: Board[];
+  spent: Mixture;
   /** The part that still has the save re-roll. */
-  ready: Board[];
+  ready: Mixture;
 }
 
-/** `odds` are those of a die that is saved against; `devastates` adds the dice that are not. */
-function blowAgainst(
-  { track, defences, devastating, deferred }: Saves,
+/** `odds` are those of a die that is saved against. With `whole`, it covers the rest of the die. */
+export function blowAgainst(
+  { track, defences, deferred }: Saves,
+  { saveable, devastating }: Die,
   odds: (saveOn: number) => [lands: number, misses: number],
-  devastates = true,
+  whole = true,
 ): Blow {
-  const unsaveable = devastates ? devastating : 0;
+  const unsaveable = whole ? devastating : 0;
+  const stopped = whole && saveable + devastating < 1 - FAINT ? 1 - saveable - devastating : 0;
   const waiting = deferred && unsaveable > 0 ? chancy(deferred, unsaveable, 0) : null;
   const outcomes = defences.map(({ damage, saveOn }): Outcome => {
     const [lands, misses] = odds(saveOn);
-    return [
-      damage,
-      lands * (1 - devastating) + (waiting ? 0 : unsaveable),
-      misses * (1 - devastating),
-    ];
+    return [damage, lands * saveable + (waiting ? 0 : unsaveable), misses * saveable + stopped];
   });
-  return blowOf(outcomes, (board, harms) => strike(board, track, harms, waiting));
+  return blowOf(outcomes, (board, harms) =>
+    isWaiting(track) ? strikeWaiting(board, track, harms, waiting) : strike(board, track, harms),
+  );
 }
 
-function isBlank(board: Board | null): boolean {
-  return !board || (board.low > board.high && board.unsaved === 0 && isBlank(board.holding));
+/** One die on both parts of a board. */
+function rollFor(saves: Saves, die: Die, spent: Board, ready: Board | null): () => void {
+  const worst = chanceToFail(saves.needs[saves.needs.length - 1]);
+  const failing = (saveOn: number): number => Math.min(1, chanceToFail(saveOn) / worst);
+  const plain = blowAgainst(saves, die, (saveOn) => [failing(saveOn), 1 - failing(saveOn)]);
+  if (!ready) return () => plain(spent);
+
+  const rerolled = (saveOn: number): [number, number] => {
+    const chance = saveOn < NO_SAVE ? failing(saveOn) : 0;
+    return [chance * chanceToFail(saveOn), chance * (1 - chanceToFail(saveOn))];
+  };
+  const spend = blowAgainst(saves, die, rerolled, false);
+  const keep = blowAgainst(saves, die, (saveOn) => [saveOn < NO_SAVE ? 0 : 1, 1 - failing(saveOn)]);
+  return () => {
+    plain(spent);
+    if (isBlank(ready)) return;
+    const spending = branchOf(ready);
+    spend(spending);
+    addBoard(spent, spending, 1);
+    keep(ready);
+  };
 }
 
 /** Each die is rolled against the line then current. `ready` can re-roll its first failed save. */
-export function oneAtATime(saves: Saves, spent: Board, ready: Board | null): AfterSaves {
-  const worst = chanceToFail(saves.needs[saves.needs.length - 1]);
-  const failing = (saveOn: number): number => Math.min(1, chanceToFail(saveOn) / worst);
-  const plain = blowAgainst(saves, (saveOn) => [failing(saveOn), 1 - failing(saveOn)]);
-  const after: AfterSaves = { spent: [], ready: [] };
-  const rerolling = ready && {
-    spend: blowAgainst(
-      saves,
-      (saveOn) => {
-        const rerolled = saveOn < NO_SAVE ? failing(saveOn) : 0;
-        return [rerolled * chanceToFail(saveOn), rerolled * (1 - chanceToFail(saveOn))];
-      },
-      false,
-    ),
-    keep: blowAgainst(saves, (saveOn) => [saveOn < NO_SAVE ? 0 : 1, 1 - failing(saveOn)]),
-  };
-
-  for (let dice = 0; ; dice++) {
-    const holds = ready && rerolling && !isBlank(ready);
-    after.spent.push(copyBoard(spent));
-    if (holds) after.ready.push(copyBoard(ready));
-    if (dice === saves.dice.length - 1) return after;
-    spent.floor = FAINT / saves.dice[dice + 1];
-    if (holds) ready.floor = spent.floor;
-    plain(spent);
-    if (!holds) continue;
-    const spending = branchOf(ready);
-    rerolling.spend(spending);
-    addBoard(spent, spending, 1);
-    rerolling.keep(ready);
+export function oneAtATime(
+  saves: Saves,
+  spent: Board,
+  ready: Board | null,
+  after: AfterSaves,
+): void {
+  const { reached } = saves;
+  const rolls = saves.dice.map((die) => rollFor(saves, die, spent, ready));
+  for (let count = 0; ; count++) {
+    mixIn(after.spent, count, spent);
+    if (ready) mixIn(after.ready, count, ready);
+    if (count === reached.length - 1) return;
+    spent.floor = FAINT / reached[count + 1];
+    if (ready) ready.floor = spent.floor;
+    for (let at = 0; at < rolls.length; at++) rolls[at]();
   }
-}
-
-/**
- * The dice are resolved lowest first, for up to `most` of them. Die number `rerolled` does no harm,
- * and only the rolls in which it fails against the current line are kept.
- */
-function inOrder(saves: Saves, board: Board, most: number, rerolled: number): Board[] {
-  const { needs, current } = saves;
-  let after: Board[] = [];
-  needs.forEach((need, band) => {
-    // A band is the faces that fail against the same lines.
-    const blow = blowAgainst(saves, (saveOn) => (saveOn >= need ? [1, 0] : [0, 1]));
-    const resolve = (state: Board, die: number): void => {
-      if (die !== rerolled) blow(state);
-      else if (need > current) scaleBoard(state, 0);
-    };
-    if (band === 0) {
-      after = [copyBoard(board)];
-      for (let die = 1; die <= most; die++) resolve((after[die] = copyBoard(after[die - 1])), die);
-      return;
-    }
-    // After `added` rounds, `mixed[lower]` has that many dice from the lower bands and `added` more
-    // that may be from this band too. Those from this band are resolved last.
-    const share = (need - needs[band - 1]) / (need - 1);
-    const mixed = after;
-    after = [copyBoard(mixed[0])];
-    for (let added = 1; added <= most; added++) {
-      for (let lower = 0; lower + added <= most; lower++) {
-        resolve(mixed[lower], lower + added);
-        scaleBoard(mixed[lower], share);
-        addBoard(mixed[lower], mixed[lower + 1], 1 - share);
-      }
-      after.push(copyBoard(mixed[0]));
-    }
-  });
-  return after;
-}
-
-/** All dice are rolled together. `ready` can re-roll the lowest before they are sorted. */
-export function lowestFirst(saves: Saves, spent: Board, ready: Board | null): AfterSaves {
-  const { needs, current } = saves;
-  const most = saves.dice.length - 1;
-  const after: AfterSaves = {
-    spent: isBlank(spent)
-      ? Array.from({ length: most + 1 }, () => emptyBoard(spent.size))
-      : inOrder(saves, spent, most, 0),
-    ready: [],
-  };
-  if (!ready) return after;
-
-  // The new die is one more among the others, and as likely as any of them to be the lowest.
-  const worst = chanceToFail(needs[needs.length - 1]);
-  const lowestGone = inOrder(saves, ready, most + 1, 1);
-  const secondGone = inOrder(saves, ready, most + 1, 2);
-  for (let dice = 0; dice <= most; dice++) {
-    // Where the lowest die passes, so do all the others.
-    after.ready.push(scaledBoard(ready, (1 - chanceToFail(current) / worst) ** dice));
-    if (dice === 0) continue;
-    addBoard(after.spent[dice], lowestGone[dice], 1 - worst);
-    addBoard(after.spent[dice], lowestGone[dice + 1], (worst * dice) / (dice + 1));
-    addBoard(after.spent[dice], secondGone[dice + 1], worst / (dice + 1));
-  }
-  return after;
 }

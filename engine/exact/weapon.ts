@@ -7,14 +7,18 @@ import type { DamageOdds, Harm } from "../rules/damage";
 import { chanceToFail } from "../rules/save";
 import { linesAhead } from "../states";
 import type { Track } from "../target";
+import type { Chances } from "../types";
 import { type Opening, type Volley, deferredOf, mostHits } from "../volley";
 import { type Blow, type Outcome, blowOf } from "./blow";
-import { type Board, addBoard, emptyBoard } from "./board";
-import { type Counts, NEGLIGIBLE, addCounts } from "./counts";
+import { type Board, emptyBoard } from "./board";
+import { addCounts } from "./counts";
 import { type Lanes, inEachLane, madeWhole } from "./lanes";
-import { countUnsaved, devastatingShare, runLength } from "./rolls";
-import { type Saves, lowestFirst, oneAtATime } from "./saves";
+import { FAINT, mixtureOf, settle } from "./mixture";
+import { countThrough, runLength } from "./rolls";
+import { type Saves, oneAtATime } from "./saves";
+import { lowestFirst } from "./sortedSaves";
 import { chancy, strike, strikeRun } from "./strike";
+import { isWaiting, strikeRunWaiting, strikeWaiting } from "./strikeWaiting";
 
 type Roll = AttackReroll["roll"] | null;
 
@@ -23,36 +27,22 @@ const ONE_LINE = [0];
 /** The lines that the weapon can get to, in order. */
 function linesInPlay(lanes: Lanes, volley: Volley, opening: Opening, state: number): number[] {
   const { target } = volley.scene;
+  // On a split target a later state can have more of the squad left.
+  if (target.split)
+    return linesAhead(target, state - (state % (target.squadEnd + 1)), opening.pick);
   const ahead = linesAhead(target, state, opening.pick);
   const top = Math.max(lanes.spent.high, lanes.ready?.high ?? 0);
-  if (target.split || top >= target.size) return ahead;
   const most = top + mostHits(volley, opening.blastGroups) * volley.defences[0].damage.highest;
   return ahead.filter((line) => target.lines[line].end - target.lines[line].wounds <= most);
 }
 
 function devastatingBlow({ track, defences }: Saves, deferred: DamageOdds | null): Blow {
-  if (!deferred) {
+  if (!deferred || !isWaiting(track)) {
     const outcomes = defences.map(({ devastating }): Outcome => [devastating, 1, 0]);
     return blowOf(outcomes, (board, harms) => strike(board, track, harms));
   }
   const nothing = defences.map(() => chancy(deferred, 0, 0));
-  return blowOf([[deferred, 1, 0]], (board, [harm]) => strike(board, track, nothing, harm));
-}
-
-/** Weighs the boards by their number of failed saves, and strikes the Devastating wounds. */
-function finish(afterSaves: Board[], counts: Counts, devastate: Blow | null): Board {
-  const result = emptyBoard(afterSaves[0].size);
-  for (let devastating = counts.length - 1; devastating >= 0; devastating--) {
-    devastate?.(result);
-    const chances = counts[devastating];
-    for (let failed = Math.min(chances.length, afterSaves.length) - 1; failed >= 0; failed--) {
-      if (chances[failed] >= NEGLIGIBLE) addBoard(result, afterSaves[failed], chances[failed]);
-    }
-  }
-  const { holding } = result;
-  result.holding = null;
-  if (holding) addBoard(result, holding, 1);
-  return result;
+  return blowOf([[deferred, 1, 0]], (board, [harm]) => strikeWaiting(board, track, nothing, harm));
 }
 
 /** How the lines in play differ against the weapon. */
@@ -88,6 +78,11 @@ interface Attack {
   roll: Roll;
 }
 
+function strikeLane(board: Board, track: Track, harms: Harm[], lengths: Chances[]): void {
+  if (isWaiting(track)) strikeRunWaiting(board, track, harms, lengths);
+  else strikeRun(board, track, harms, lengths);
+}
+
 /** Dice that all do the same when they get through are one run. Sorted ones stop at a pass. */
 function playRun(
   lanes: Lanes,
@@ -107,12 +102,9 @@ function playRun(
     if (!scene.ruleset.sortsSaves) harms[line] = chancy(damage, fails, 1 - fails);
     else lengths[line] = runLength(volley, opening, saveOn, roll);
   }
-  const { spent, ready, chance } = lanes;
-  return {
-    spent: strikeRun(spent, track, harms, lengths),
-    ready: ready && strikeRun(ready, track, harms, lengths),
-    chance,
-  };
+  strikeLane(lanes.spent, track, harms, lengths);
+  if (lanes.ready) strikeLane(lanes.ready, track, harms, lengths);
+  return lanes;
 }
 
 interface Complications {
@@ -129,37 +121,41 @@ function playInFull(
   { volley, opening, track, spread, roll }: Attack,
   { sorts, rerolls, holds, deferred }: Complications,
 ): Lanes {
-  const { defences, rules } = volley;
+  const { defences } = volley;
   const { lines, best, worst, differs } = spread;
   const orderMatters = deferred ? holds : differs || best < worst;
-  // Lethal Hits are never Devastating, so with them the dice are not all alike.
-  const apart =
-    rules.devastatingWounds && (orderMatters || (opening.lethal && (rerolls || deferred !== null)));
-  const counts = countUnsaved(volley, opening, chanceToFail(worst), apart, roll);
+  const { counts, dice } = countThrough(volley, opening, chanceToFail(worst), orderMatters, roll);
   const saves: Saves = {
     track,
     defences,
     needs: [...new Set(lines.map((line) => defences[line].saveOn))].sort(),
     current: defences[opening.line].saveOn,
-    dice: atLeast(counts.reduce((total, row) => addCounts(total, [row], 1), [[0]])[0]),
-    devastating: apart ? 0 : devastatingShare(volley, opening, chanceToFail(worst)),
+    reached: atLeast(counts.reduce((total, row) => addCounts(total, [row], 1), [[0]])[0]).filter(
+      (chance) => chance >= FAINT,
+    ),
+    dice,
     deferred,
   };
   const resolve = sorts ? lowestFirst : oneAtATime;
-  const devastate = apart ? devastatingBlow(saves, deferred) : null;
+  const devastate = counts.length > 1 ? devastatingBlow(saves, deferred) : null;
   const start = holds
     ? inEachLane(lanes, (board) => ({ ...emptyBoard(board.size), holding: board }))
     : lanes;
-  if (!rerolls)
-    return inEachLane(start, (board) =>
-      finish(resolve(saves, board, null).spent, counts, devastate),
-    );
-  const { spent, ready } = resolve(saves, start.spent, start.ready);
-  return {
-    spent: finish(spent, counts, devastate),
-    ready: ready.length > 0 ? finish(ready, counts, devastate) : null,
-    chance: lanes.chance,
+  const play = (spent: Board, ready: Board | null): Lanes => {
+    const after = {
+      spent: mixtureOf(counts, spent.size),
+      ready: mixtureOf(ready ? counts : [], spent.size),
+    };
+    resolve(saves, spent, ready, after);
+    return {
+      spent: settle(after.spent, devastate),
+      ready: ready && settle(after.ready, devastate),
+      chance: lanes.chance,
+    };
   };
+  return rerolls
+    ? play(start.spent, start.ready)
+    : inEachLane(start, (board) => play(board, null).spent);
 }
 
 /** `state` stands for those on the boards, which are used up. */
@@ -186,9 +182,10 @@ export function playWeapon(
   const holds = roll === "damage" && defences[0].damage.lowRoll > 0;
   const attack = { volley, opening, track, spread, roll };
   const { devastatingWounds } = volley.rules;
-  const deferred = devastatingWounds && matchup.defersMortals ? deferredOf(volley).damage : null;
-  const distinct = devastatingWounds && (deferred !== null || spread.differs || best < worst);
-  return distinct || rerolls || holds || (sorts && spread.worsens)
-    ? madeWhole(playInFull(lanes, attack, { sorts, rerolls, holds, deferred }))
-    : playRun(lanes, attack);
+  const waits = isWaiting(track);
+  const deferred = devastatingWounds && waits ? deferredOf(volley).damage : null;
+  const distinct = devastatingWounds && (waits || spread.differs || best < worst);
+  if (!distinct && !rerolls && !holds && !(sorts && spread.worsens)) return playRun(lanes, attack);
+  const after = playInFull(lanes, attack, { sorts, rerolls, holds, deferred });
+  return waits ? after : madeWhole(after);
 }

@@ -1,10 +1,20 @@
-// The solver can't pause, so it counts its work and gives up at a limit.
+// The solver counts its work, to pause between weapons and to give up on what is too large.
+import type { Task } from "../types";
 
-/** In multiplications, roughly. It keeps one step to a few frames on a phone's interpreter. */
-export const WORK_LIMIT = 3_000_000;
+/** Work is in multiplications, roughly. A phone's interpreter does some 15,000 in a millisecond. */
+export const WORK_LIMIT = 8_000_000;
+// Nothing can pause within one weapon.
+const WEAPON_LIMIT = 1_500_000;
+const PAUSE_AFTER = 30_000;
 
-const TOO_LARGE = new Error("Too large to solve");
+export const TOO_LARGE = new Error("Too large to solve");
 let left = 0;
+let unbroken = 0;
+
+export function beginWork(limit: number): void {
+  left = limit;
+  unbroken = 0;
+}
 
 export function giveUp(): never {
   left = -1;
@@ -12,27 +22,22 @@ export function giveUp(): never {
 }
 
 export function spend(work: number): void {
-  left -= work;
-  if (left < 0) giveUp();
+  unbroken += work;
+  if (unbroken > left || unbroken > WEAPON_LIMIT) giveUp();
 }
 
-/** Of the last limit; below 0 if the work passed it. */
+/** Of the last limit; below 0 if the solver gave up. */
 export function workLeft(): number {
-  return left;
+  return left - unbroken;
 }
 
-/** Null if the work passes the limit. */
-export function withinLimit<A, B, T>(
-  limit: number,
-  work: (first: A, second: B) => T,
-  first: A,
-  second: B,
-): T | null {
-  left = limit;
-  try {
-    return work(first, second);
-  } catch (error) {
-    if (error === TOO_LARGE) return null;
-    throw error;
-  }
+export function isPauseDue(): boolean {
+  return unbroken > PAUSE_AFTER;
+}
+
+/** Other tasks can use the count meanwhile. */
+export function* pause(): Task<void> {
+  const limit = workLeft();
+  yield 0;
+  beginWork(limit);
 }

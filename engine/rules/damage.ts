@@ -9,6 +9,7 @@ import { amountOf, remember } from "./dice";
 export interface Harm {
   chances: Chances;
   atLeast: Chances;
+  /** The least that it does when it does any harm. */
   lowest: number;
   highest: number;
   mean: number;
@@ -24,10 +25,8 @@ export interface DamageOdds extends Harm {
 }
 
 export function harmOf(chances: Chances, unsaved: number): Harm {
-  const lowest = Math.max(
-    0,
-    chances.findIndex((chance) => chance > 0),
-  );
+  let lowest = 1;
+  while (lowest < chances.length && chances[lowest] === 0) lowest++;
   return {
     chances,
     atLeast: atLeast(chances),

@@ -1,0 +1,132 @@
+// The weapons of one wave in turn, from states that agree on what the wave's start settles.
+import { ROUNDING } from "../chances";
+import type { Matchup } from "../matchup";
+import { pickAt, trackOf } from "../states";
+import { type Tally, addRolls } from "../tally";
+import { NO_PICK } from "../target";
+import type { StageMeans, Task } from "../types";
+import { type Volley, deferredOf, openingOf } from "../volley";
+import { type Deferral, deferralFor } from "./deferred";
+import { type Lanes, collect, inEachLane, joined, madeWhole, splitByKey } from "./lanes";
+import { playWeapon } from "./weapon";
+import { giveUp, isPauseDue, pause } from "./work";
+
+/** What holds for all of a wave's weapons. */
+interface Engagement {
+  matchup: Matchup;
+  /** A state that stands for those in which the wave's weapons started. */
+  metAt: number;
+  waiting: Waiting | null;
+}
+
+interface Waiting extends Deferral {
+  /** The mean Devastating damage that waits, with the stages of the weapon that did it. */
+  shares: { stages: StageMeans; mean: number }[];
+}
+
+function playFrom(
+  lanes: Lanes,
+  state: number,
+  volley: Volley,
+  stages: StageMeans,
+  { matchup, metAt, waiting }: Engagement,
+): Lanes {
+  const opening = openingOf(volley, state, metAt);
+  const criticals = addRolls(stages, matchup, volley, opening, lanes.chance);
+  if (waiting && volley.rules.devastatingWounds)
+    waiting.shares.push({ stages, mean: criticals * deferredOf(volley).damage.mean });
+  const track = waiting
+    ? waiting.trackOf(opening.pick)
+    : trackOf(volley.scene.target, opening.pick);
+  return playWeapon(lanes, matchup, volley, opening, state, track);
+}
+
+/** States in which different lines are current can open differently. */
+function playByOpening(
+  lanes: Lanes,
+  volley: Volley,
+  stages: StageMeans,
+  engagement: Engagement,
+): Lanes {
+  const { target, ruleset } = volley.scene;
+  const { lineAt } = trackOf(target, NO_PICK);
+  const firstSaveMatters = ruleset.sortsSaves && lanes.ready !== null;
+  const keyAt = (state: number): number => {
+    const { pick, line, wound, lethal } = openingOf(volley, state, engagement.metAt);
+    const save = firstSaveMatters ? volley.defences[line].saveOn : 0;
+    return ((pick * 8 + save) * 8 + wound.needs) * 2 + +lethal;
+  };
+  const keys: number[] = [];
+  return splitByKey(lanes, (state) => {
+    const pick = volley.precision ? pickAt(target, state) : NO_PICK;
+    return (keys[(pick + 1) * target.lines.length + lineAt[state]] ??= keyAt(state));
+  })
+    .map((part) => playFrom(part, part.state, volley, stages, engagement))
+    .reduce(joined);
+}
+
+/** The places of the first and last weapon between which it matters that Devastating damage waits. */
+function waitingSpan({ scene: { target } }: Matchup, volleys: Volley[]): [number, number] | null {
+  const first = volleys.findIndex(({ rules }) => rules.devastatingWounds);
+  let last = volleys.length - 1;
+  // On one stat line, single points of damage remove as much in any order.
+  while (target.lines.length === 1 && last >= 0 && volleys[last].defences[0].damage.highest === 1)
+    last--;
+  return first >= 0 && first <= last && target.pool > 0 ? [first, last] : null;
+}
+
+function beginWaiting({ scene }: Matchup, volleys: Volley[]): Waiting {
+  const [past, ...others] = volleys
+    .filter(({ rules }) => rules.devastatingWounds)
+    .map((volley) => deferredOf(volley).past);
+  // Points that wait together must all meet the same Feel No Pain.
+  if (
+    others.some((other) => other.some((chance, line) => Math.abs(chance - past[line]) > ROUNDING))
+  )
+    giveUp();
+  return { ...deferralFor(scene.target, past), shares: [] };
+}
+
+function endWaiting(lanes: Lanes, { release, shares }: Waiting): Lanes {
+  const after = madeWhole(inEachLane(lanes, release));
+  const totals = { unsaved: 0, damage: 0 };
+  collect(after, totals);
+  const whole = shares.reduce((sum, { mean }) => sum + mean, 0);
+  for (const { stages, mean } of shares) {
+    if (mean > 0) stages.damage -= ((totals.unsaved - totals.damage) * mean) / whole;
+  }
+  return after;
+}
+
+/** It uses up `start`. */
+export function* playVolleys(
+  start: Lanes,
+  matchup: Matchup,
+  volleys: Volley[],
+  metAt: number,
+  tally: Tally,
+): Task<Lanes> {
+  const engagement: Engagement = { matchup, metAt, waiting: null };
+  const span = matchup.defersMortals ? waitingSpan(matchup, volleys) : null;
+  let lanes = start;
+  for (let at = 0; at < volleys.length; at++) {
+    const volley = volleys[at];
+    const stages =
+      tally.weapons[volleys === matchup.volleys ? at : matchup.volleys.indexOf(volley)];
+    if (at === span?.[0]) {
+      engagement.waiting = beginWaiting(matchup, volleys);
+      lanes = inEachLane(lanes, engagement.waiting.begin);
+    }
+    lanes =
+      volley.defences.length === 1
+        ? playFrom(lanes, metAt, volley, stages, engagement)
+        : playByOpening(lanes, volley, stages, engagement);
+    collect(lanes, stages);
+    if (engagement.waiting && at === span?.[1]) {
+      lanes = endWaiting(lanes, engagement.waiting);
+      engagement.waiting = null;
+    }
+    if (isPauseDue()) yield* pause();
+  }
+  return lanes;
+}
