@@ -1,4 +1,4 @@
-import { type ReactNode, memo } from "react";
+import type { ReactNode } from "react";
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -21,11 +21,6 @@ interface ChipProps {
 
 const SHORT_LABEL = 12;
 
-const Dot = memo(function Dot({ on }: { on?: boolean }): ReactNode {
-  const colours = useColours();
-  return <View style={[styles.dot, on ? colours.dotOn : colours.dotOff]} />;
-});
-
 export function Chip(props: ChipProps): ReactNode {
   const { label, onPress, on, icon, detail, spokenLabel, fitted, style } = props;
   const colours = useColours();
@@ -38,7 +33,11 @@ export function Chip(props: ChipProps): ReactNode {
       onPress={onPress}
       style={[styles.chip, on ? colours.on : colours.off, style]}
     >
-      {icon ? <Icon name={icon} size={14} /> : <Dot on={on} />}
+      {icon ? (
+        <Icon name={icon} size={14} />
+      ) : (
+        <View style={[styles.dot, on ? colours.dotOn : colours.dotOff]} />
+      )}
       <View style={layout.shrink}>
         <Text
           size={fitted && label.length > SHORT_LABEL ? "caption" : "body"}

@@ -53,38 +53,42 @@ export function ListRow(props: ListRowProps): ReactNode {
   const leading = checked === undefined ? props.leading : checked ? "CircleCheck" : "Circle";
   // Large text needs all the lines that it takes.
   const lines = (most: number) => (PixelRatio.getFontScale() > BAR_TEXT_SCALE ? undefined : most);
+  const row = (
+    <Touch
+      role={checked === undefined ? "button" : "checkbox"}
+      aria-label={props.spokenLabel}
+      aria-checked={checked}
+      aria-expanded={expanded}
+      accessibilityActions={onDelete && [{ name: "delete", label: "Delete" }]}
+      onAccessibilityAction={onDelete}
+      repeats={(checked ?? expanded) === undefined ? undefined : title}
+      onPress={onPress}
+      style={[actions !== undefined && layout.fill, layout.row, styles.row]}
+    >
+      {leading && <Icon name={leading} tone={checked ? "accentText" : "muted"} />}
+      <View style={[layout.fill, styles.text]}>
+        <Text size="large" bold numberOfLines={lines(props.titleLines ?? 4)}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text tone="muted" numberOfLines={lines(props.subtitleLines ?? 2)}>
+            {subtitle}
+          </Text>
+        )}
+        {props.note && (
+          <Text tone="accentText" numberOfLines={lines(2)}>
+            {props.note}
+          </Text>
+        )}
+      </View>
+      {props.children}
+      {trailing && <Icon name={trailing} tone="muted" />}
+    </Touch>
+  );
+  if (actions === undefined) return row;
   return (
     <View style={styles.line}>
-      <Touch
-        role={checked === undefined ? "button" : "checkbox"}
-        aria-label={props.spokenLabel}
-        aria-checked={checked}
-        aria-expanded={expanded}
-        accessibilityActions={onDelete && [{ name: "delete", label: "Delete" }]}
-        onAccessibilityAction={onDelete}
-        repeats={(checked ?? expanded) === undefined ? undefined : title}
-        onPress={onPress}
-        style={[layout.fill, layout.row, styles.row]}
-      >
-        {leading && <Icon name={leading} tone={checked ? "accentText" : "muted"} />}
-        <View style={[layout.fill, styles.text]}>
-          <Text size="large" bold numberOfLines={lines(props.titleLines ?? 4)}>
-            {title}
-          </Text>
-          {subtitle && (
-            <Text tone="muted" numberOfLines={lines(props.subtitleLines ?? 2)}>
-              {subtitle}
-            </Text>
-          )}
-          {props.note && (
-            <Text tone="accentText" numberOfLines={lines(2)}>
-              {props.note}
-            </Text>
-          )}
-        </View>
-        {props.children}
-        {trailing && <Icon name={trailing} tone="muted" />}
-      </Touch>
+      {row}
       {actions}
     </View>
   );

@@ -6,15 +6,7 @@ import {
   BottomSheetModalProvider,
   useBottomSheet,
 } from "@gorhom/bottom-sheet";
-import {
-  type ReactNode,
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from "react";
+import { type ReactNode, createContext, useContext, useEffect, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./Button";
@@ -95,7 +87,6 @@ export function Sheet({ open, onClose, title, height = 720, children }: SheetPro
   const bottomInset = detached ? Math.max(insets.bottom, SPACE.lg) : 0;
   const room = window.height - insets.top - bottomInset - SPACE.lg;
   const fitted = Math.min(height * window.fontScale + insets.bottom, room);
-  const snapPoints = useMemo(() => [fitted], [fitted]);
   const shown = useRef(false);
 
   useBackButton(open, onClose);
@@ -125,7 +116,7 @@ export function Sheet({ open, onClose, title, height = 720, children }: SheetPro
     <BottomSheetModal
       ref={modal}
       stackBehavior="push"
-      snapPoints={snapPoints}
+      snapPoints={[fitted]}
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
       enableOverDrag={false}

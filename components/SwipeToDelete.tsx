@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, createContext, useContext, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -8,6 +8,40 @@ import { layout, useTheme } from "./theme";
 
 const REVEAL = 88;
 const TRIGGER = 64;
+
+// A row reaches its slider by context, so that recycling it leaves the gesture as it is.
+const Content = createContext<ReactNode>(null);
+
+function Row(): ReactNode {
+  return useContext(Content);
+}
+
+interface SliderProps {
+  onSwiping: (swiping: boolean) => void;
+  onSwiped: () => void;
+}
+
+function Slider({ onSwiping, onSwiped }: SliderProps): ReactNode {
+  const backgroundColor = useTheme().surface;
+  const offset = useSharedValue(0);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const pan = Gesture.Pan()
+    .activeOffsetX(-16)
+    .failOffsetY([-12, 12])
+    .onStart(() => scheduleOnRN(onSwiping, true))
+    .onUpdate(({ translationX }) => offset.set(Math.max(-REVEAL, Math.min(0, translationX))))
+    .onEnd((_, completed) => {
+      if (completed && offset.get() <= -TRIGGER) scheduleOnRN(onSwiped);
+      offset.set(withTiming(0, { duration: 150 }, () => scheduleOnRN(onSwiping, false)));
+    });
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <Animated.View style={[{ backgroundColor }, slide]}>
+        <Row />
+      </Animated.View>
+    </GestureDetector>
+  );
+}
 
 interface SwipeToDeleteProps {
   onDelete: () => void;
@@ -20,33 +54,21 @@ interface SwipeToDeleteProps {
  * the library's Swipeable, a cost that a search pays for each row that it brings back.
  */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
-  const theme = useTheme();
+  const backgroundColor = useTheme().dangerFill;
   const [swiping, setSwiping] = useState(false);
-  const offset = useSharedValue(0);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const pan = Gesture.Pan()
-    .activeOffsetX(-16)
-    .failOffsetY([-12, 12])
-    .onStart(() => scheduleOnRN(setSwiping, true))
-    .onUpdate(({ translationX }) => offset.set(Math.max(-REVEAL, Math.min(0, translationX))))
-    .onEnd((_, completed) => {
-      if (completed && offset.get() <= -TRIGGER) scheduleOnRN(onDelete);
-      offset.set(withTiming(0, { duration: 150 }, () => scheduleOnRN(setSwiping, false)));
-    });
-
+  const latest = useRef(onDelete);
+  useEffect(() => {
+    latest.current = onDelete;
+  });
   return (
-    <>
+    <Content value={children(swiping)}>
       {swiping && (
-        <View style={[layout.centred, styles.action, { backgroundColor: theme.dangerFill }]}>
+        <View style={[layout.centred, styles.action, { backgroundColor }]}>
           <Icon name="Trash" tone="onFill" />
         </View>
       )}
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[{ backgroundColor: theme.surface }, slide]}>
-          {children(swiping)}
-        </Animated.View>
-      </GestureDetector>
-    </>
+      <Slider onSwiping={setSwiping} onSwiped={() => latest.current()} />
+    </Content>
   );
 }
 

@@ -1,4 +1,4 @@
-import { type ReactNode, memo, createContext, useContext } from "react";
+import { type ReactNode, createContext, useContext } from "react";
 import { Text as NativeText, type TextProps as NativeProps, StyleSheet } from "react-native";
 import { themed } from "./theme";
 
@@ -15,7 +15,7 @@ interface TextProps extends NativeProps {
   centred?: boolean;
 }
 
-export const Text = memo(function Text(props: TextProps): ReactNode {
+export function Text(props: TextProps): ReactNode {
   const { size = "body", tone = "text", bold, centred, style, ...rest } = props;
   const tones = useTones();
   const maxScale = useContext(MaxTextScale);
@@ -33,7 +33,7 @@ export const Text = memo(function Text(props: TextProps): ReactNode {
       {...rest}
     />
   );
-});
+}
 
 const useTones = themed((theme) => ({
   text: { color: theme.text },

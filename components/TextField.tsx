@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, type TextInput, type TextInputProps, View } from "react-native";
 import { IconButton } from "./Button";
 import { Icon } from "./Icon";
@@ -8,7 +8,7 @@ import { RADIUS, SPACE, TOUCH_SIZE, layout, useTheme } from "./theme";
 
 interface InputProps extends TextInputProps {
   label: string;
-  /** For moving the focus.  */
+  /** For moving the focus. */
   ref?: Ref<TextInput>;
   /** Centred, in a column as narrow as a thumb. */
   compact?: boolean;
@@ -19,8 +19,8 @@ interface InputProps extends TextInputProps {
 
 export function Input({ label, compact, invalid, before, after, ...rest }: InputProps): ReactNode {
   const theme = useTheme();
-
-  const borderColor = invalid ? theme.dangerText : theme.surface;
+  const [focused, setFocused] = useState(false);
+  const borderColor = invalid ? theme.dangerText : focused ? theme.accentText : theme.surface;
   return (
     <View style={[styles.box, { backgroundColor: theme.surface, borderColor }]}>
       {before && <View style={styles.before}>{before}</View>}
@@ -38,6 +38,14 @@ export function Input({ label, compact, invalid, before, after, ...rest }: Input
           { color: theme.text },
         ]}
         {...rest}
+        onFocus={(event) => {
+          setFocused(true);
+          rest.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          rest.onBlur?.(event);
+        }}
       />
       {after}
     </View>
@@ -106,8 +114,10 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: TOUCH_SIZE,
     paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.md,
     fontSize: 16,
+    // The box shows the focus. A browser's own ring would cut through the icons beside the text.
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
   compact: { paddingHorizontal: 0, textAlign: "center" },
   multiline: { minHeight: 2 * TOUCH_SIZE, paddingVertical: SPACE.md, textAlignVertical: "top" },

@@ -23,6 +23,8 @@ export function reasonOf(error: unknown): string {
 
 const shown = createAction<Notice>("notice/shown");
 export const noticeDismissed = createAction("notice/dismissed");
+/** Takes down an offer to undo, whose effect would be out of sight. */
+export const screenLeft = createAction("notice/screenLeft");
 /** Takes down the failure with this topic, if it still shows. */
 export const recovered = createAction<string>("notice/recovered");
 
@@ -58,5 +60,6 @@ export const noticeReducer: Reducer<Notice | null> = (notice = null, action) => 
   if (recovered.match(action)) {
     return notice?.tone === "error" && notice.topic === action.payload ? null : notice;
   }
+  if (screenLeft.match(action) && notice?.tone === "undo") return null;
   return noticeDismissed.match(action) ? null : notice;
 };

@@ -61,12 +61,12 @@ export function HomeView(): ReactNode {
       />
       <Tab.Screen
         name="Simulate"
-        component={SimulateView}
+        getComponent={() => SimulateView}
         options={tabOptions("Simulate", "Dices")}
       />
       <Tab.Screen
         name="Settings"
-        component={SettingsView}
+        getComponent={() => SettingsView}
         options={tabOptions("Settings", "Settings")}
       />
     </Tab.Navigator>

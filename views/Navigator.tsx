@@ -4,7 +4,8 @@ import type { ReactNode } from "react";
 import { SheetHost } from "../components/Sheet";
 import { StrayTapShield } from "../components/StrayTapShield";
 import { useTheme } from "../components/theme";
-import { useAppSelector } from "../state/store";
+import { screenLeft } from "../state/notice";
+import { useAppDispatch, useAppSelector } from "../state/store";
 import { HomeView } from "./HomeView";
 import { StayAwake } from "./StayAwake";
 import { AttackerEditorView } from "./editor/AttackerEditorView";
@@ -16,7 +17,9 @@ import type { Routes } from "./routes";
 
 const Stack = createNativeStackNavigator<Routes>();
 
+/** `getComponent` leaves a screen’s modules unloaded until it first opens. */
 export function Navigator(): ReactNode {
+  const dispatch = useAppDispatch();
   const { page, line } = useTheme();
   const tournamentMode = useAppSelector((state) => state.settings.tournamentMode);
   const theme = {
@@ -24,17 +27,21 @@ export function Navigator(): ReactNode {
     colors: { ...DefaultTheme.colors, background: page, card: page, border: line },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onStateChange={() => dispatch(screenLeft())}
+    >
       {tournamentMode && <StayAwake />}
       <StrayTapShield>
         <SheetHost>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Home" component={HomeView} />
-            <Stack.Screen name="Profile" component={ProfileView} />
-            <Stack.Screen name="AttackerEditor" component={AttackerEditorView} />
-            <Stack.Screen name="DefenderEditor" component={DefenderEditorView} />
-            <Stack.Screen name="Import" component={ImportView} />
-            <Stack.Screen name="Result" component={ResultView} />
+            <Stack.Screen name="Profile" getComponent={() => ProfileView} />
+            <Stack.Screen name="AttackerEditor" getComponent={() => AttackerEditorView} />
+            <Stack.Screen name="DefenderEditor" getComponent={() => DefenderEditorView} />
+            <Stack.Screen name="Import" getComponent={() => ImportView} />
+            <Stack.Screen name="Result" getComponent={() => ResultView} />
           </Stack.Navigator>
         </SheetHost>
       </StrayTapShield>

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { type FieldValues, useFieldArray, useFormContext } from "react-hook-form";
-import { useFormUndo } from "./useFormUndo";
+import { undoable } from "../../state/notice";
+import { useAppDispatch } from "../../state/store";
 import type { Unfolded } from "./useUnfolded";
 
 export interface Card extends Unfolded {
@@ -27,7 +28,7 @@ export function useCards(
 ): Cards {
   const { fields, append, insert, move, remove } = useFieldArray({ name });
   const { getValues } = useFormContext();
-  const offerUndo = useFormUndo();
+  const dispatch = useAppDispatch();
   const ids = fields.map(({ id }) => id);
   const [folded, setFolded] = useState(() => ids.filter((_, at) => !startsOpen(at, ids.length)));
   const [focusAt, setFocusAt] = useState<number>();
@@ -41,7 +42,7 @@ export function useCards(
     onRemove: (title) => {
       const values: unknown = getValues(`${name}.${index}`);
       remove(index);
-      offerUndo(`Removed ${title}`, () => insert(index, values, { shouldFocus: false }));
+      dispatch(undoable(`Removed ${title}`, () => insert(index, values, { shouldFocus: false })));
     },
   });
   const add = (values: FieldValues): void => {

@@ -1,4 +1,4 @@
-import { type ReactNode, memo } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../components/Button";
 import { Text } from "../../components/Text";
@@ -12,7 +12,7 @@ interface ArmyRowProps {
   onOptions: (army: Army) => void;
 }
 
-export const ArmyRow = memo(function ArmyRow({ army, onOptions }: ArmyRowProps): ReactNode {
+export function ArmyRow({ army, onOptions }: ArmyRowProps): ReactNode {
   return (
     <View style={[layout.row, styles.row]}>
       <Text role="heading" aria-level={2} size="large" bold numberOfLines={2} style={layout.fill}>
@@ -30,6 +30,6 @@ export const ArmyRow = memo(function ArmyRow({ army, onOptions }: ArmyRowProps):
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ row: { minHeight: TOUCH_SIZE, marginTop: SPACE.xs } });

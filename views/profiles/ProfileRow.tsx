@@ -1,4 +1,4 @@
-import { type ReactNode, memo } from "react";
+import type { ReactNode } from "react";
 import { ListRow } from "../../components/Rows";
 import { SwipeToDelete } from "../../components/SwipeToDelete";
 import { Text } from "../../components/Text";
@@ -13,12 +13,7 @@ interface ProfileRowProps {
   onDelete: (profile: Profile) => void;
 }
 
-export const ProfileRow = memo(function ProfileRow({
-  profile,
-  note,
-  onOpen,
-  onDelete,
-}: ProfileRowProps): ReactNode {
+export function ProfileRow({ profile, note, onOpen, onDelete }: ProfileRowProps): ReactNode {
   const askToDelete = (): void => onDelete(profile);
   return (
     <SwipeToDelete onDelete={askToDelete}>
@@ -35,4 +30,4 @@ export const ProfileRow = memo(function ProfileRow({
       )}
     </SwipeToDelete>
   );
-});
+}
