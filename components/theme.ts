@@ -25,7 +25,7 @@ const LIGHT = {
   shades: ["#ededf0", "#e1e5f7", "#d0d8f9", "#bcc8fa", "#a5b4fc"],
 };
 
-export type Theme = typeof LIGHT;
+type Theme = typeof LIGHT;
 
 const DARK: Theme = {
   ...LIGHT,

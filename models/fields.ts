@@ -114,6 +114,9 @@ export function requiredText(maxLength: number, missing: string): Reader<string>
     read(typeof value === "string" ? tidyText(value) : value) || new Refusal(missing);
 }
 
+/** The name of a profile or an army. */
+export const readName = requiredText(LIMITS.nameLength, "Enter a name");
+
 /** Null when left empty. */
 export function optionalText(maxLength: number): Reader<string | null> {
   const read = freeText(maxLength);

@@ -1,6 +1,6 @@
 // Reads weapon keywords as datasheets print them: "Blast, Anti-Vehicle 4+, [TORRENT]".
 import { type ActiveRule, isOn, titleOf } from "./activeRules";
-import { type RuleKey, keysOn, rowOf } from "./rules";
+import { type Effects, type RuleKey, keysOn, rowOf } from "./rules";
 
 export interface PrintedRule extends ActiveRule {
   /** The keyword test of a conditional rule, as in "Lethal Hits: non-MONSTER/VEHICLE". */
@@ -73,4 +73,10 @@ export function readPrinted(line: string): Printed {
     else printed.unknown.push(keyword);
   }
   return printed;
+}
+
+/** A weapon's rule as an ability would grant it, if one can. */
+export function effectsOf({ key, value }: ActiveRule): Effects | null {
+  if (key === "twinLinked") return { rerollWounds: "failed" };
+  return rowOf(key).holders.includes("effect") ? { [key]: value } : null;
 }

@@ -9,7 +9,7 @@ import {
   optionalText,
   orDash,
   orDefault,
-  requiredText,
+  readName,
   rollTarget,
   timestamp,
   whole,
@@ -22,7 +22,7 @@ import { type Weapon, weaponSchema } from "./weapon";
 const NOT_A_PROFILE = "Must be a profile with a name and stats";
 
 const bodyFields = {
-  name: field(requiredText(LIMITS.nameLength, "Enter a name")),
+  name: field(readName),
   models: field(whole(RANGES.models)),
   toughness: field(whole(RANGES.toughness)),
   points: field(orDefault(whole(RANGES.points), null)),
@@ -118,6 +118,12 @@ export function isAttacker(profile: Profile): profile is Attacker {
 
 export function kindOf(profile: Profile | Draft): Kind {
   return "weapons" in profile ? "attacker" : "defender";
+}
+
+/** Over all its stat lines. */
+export function modelCount(profile: Draft): number {
+  const groups = "groups" in profile ? profile.groups : [];
+  return groups.reduce((sum, { models }) => sum + models, profile.models);
 }
 
 /** As the kind's schema, but refusing the names whose keys are taken. */

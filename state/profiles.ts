@@ -15,7 +15,9 @@ import type { Thunk } from "./store";
 
 const TOPIC = "library";
 
-function stampNow(): Stamp {
+export const IMPORT_FAILED = "The import failed, and nothing was changed";
+
+export function stampNow(): Stamp {
   return { newId: randomUUID, now: new Date().toISOString() };
 }
 
@@ -99,7 +101,7 @@ export function importProfiles(
     const change = await dispatch(
       changeLibrary(
         (library) => ({ write: profilesToWrite(drafts, library, onDuplicate, stampNow()) }),
-        "The import failed, and nothing was changed",
+        IMPORT_FAILED,
         onProgress,
       ),
     );

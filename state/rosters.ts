@@ -1,13 +1,12 @@
-import { randomUUID } from "expo-crypto";
 import type { ArmyChoice, Arrivals } from "../transfer/armies/choices";
 import { type ImportPlan, planImport } from "../transfer/armies/plan";
 import type { OnDuplicate } from "../transfer/merge";
 import { settingsChanged } from "./events";
 import { succeeded } from "./notice";
-import { changeLibrary } from "./profiles";
+import { IMPORT_FAILED, changeLibrary, stampNow } from "./profiles";
 import type { Thunk } from "./store";
 
-export interface ImportChoices {
+interface ImportChoices {
   /** One for each roster. */
   armies: ArmyChoice[];
   onDuplicate: OnDuplicate;
@@ -22,11 +21,10 @@ export function importRosters(
   shouldReport?: () => boolean,
 ): Thunk<Promise<ImportPlan | null>> {
   return async (dispatch) => {
-    const stamp = { newId: randomUUID, now: new Date().toISOString() };
     const plan = await dispatch(
       changeLibrary(
-        (library) => planImport(file, choices, library, stamp),
-        "The import failed, and nothing was changed",
+        (library) => planImport(file, choices, library, stampNow()),
+        IMPORT_FAILED,
         onProgress,
       ),
     );

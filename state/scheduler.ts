@@ -5,7 +5,7 @@ import type { Task } from "../engine";
 const SLICE_MS = 20;
 let spentMs: number | null = null;
 
-export type Advance<T> = { done: true; value: T } | { done: false; progress: number };
+type Advance<T> = { done: true; value: T } | { done: false; progress: number };
 
 /** Works on the task for what is left of the budget. */
 export function advance<T>(task: Task<T>): Advance<T> {

@@ -16,7 +16,7 @@ import { setAsideReducer } from "./setAside";
 import { settingsReducer } from "./settings";
 import { simulationReducer } from "./simulation";
 
-export interface Services {
+interface Services {
   database: Database;
   stopRun?: () => void;
 }

@@ -1,4 +1,6 @@
 // Small invented rosters as New Recruit writes them, for tests that need several versions of a list.
+import { profile } from "./rosters";
+
 interface ListedUnit {
   name: string;
   points?: number;
@@ -8,11 +10,6 @@ interface ListedUnit {
   faulty?: boolean;
   /** Printed on its gun. */
   keywords?: string;
-}
-
-function profile(name: string, typeName: string, stats: Record<string, string>): object {
-  const characteristics = Object.entries(stats).map(([key, $text]) => ({ name: key, $text }));
-  return { name, typeName, characteristics };
 }
 
 function selection({ name, points = 100, leads, faulty, keywords = "-" }: ListedUnit): object {

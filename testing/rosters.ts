@@ -1,7 +1,11 @@
 // Builds rosters of invented units, in the shape of a list builder's JSON.
 type Raw = Record<string, unknown>;
 
-function profile(name: string, typeName: string, stats: Record<string, string | number>): Raw {
+export function profile(
+  name: string,
+  typeName: string,
+  stats: Record<string, string | number>,
+): Raw {
   const characteristics = Object.entries(stats).map(([key, value]) => ({
     name: key,
     $text: `${value}`,

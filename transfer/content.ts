@@ -1,22 +1,15 @@
 // The one place that tells from a file's content what it is.
 import { isRecord } from "../models/fields";
 import { ImportRefused, checkRosterSize } from "./limits";
-import type * as Reader from "./roster";
+import { readRosterJson, readRosterXml } from "./roster";
 import { textListRefusal } from "./roster/textList";
 import type { Roster } from "./roster/types";
 import { decode, parseJson } from "./text";
 
-export type Content = { readRoster: () => Roster } | { json: unknown };
+type Content = { readRoster: () => Roster } | { json: unknown };
 
 const ROSTER_START = /<roster[\s>]|"roster"\s*:/;
 const START_LENGTH = 2_000;
-
-// The reader and its XML library stay out of start-up. `import()` would make a browser fetch them,
-// which fails offline.
-function reader(): typeof Reader {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  return require("./roster") as typeof Reader;
-}
 
 function parse(text: string): unknown {
   try {
@@ -33,11 +26,9 @@ export function contentOf(bytes: Uint8Array): Content {
     checkRosterSize(bytes.length);
     return { readRoster: read };
   };
-  if (/^\s*</.test(text)) return roster(() => reader().readRosterXml(text));
+  if (/^\s*</.test(text)) return roster(() => readRosterXml(text));
   const json = parse(text);
-  return isRecord(json) && "roster" in json
-    ? roster(() => reader().readRosterJson(json))
-    : { json };
+  return isRecord(json) && "roster" in json ? roster(() => readRosterJson(json)) : { json };
 }
 
 /** For a file in a ZIP whose name promises nothing: it may be a picture, or a note. */

@@ -11,10 +11,10 @@ type Read = { records: Records } | { roster: Roster };
 type Failure = { reason: string; ofRoster: boolean };
 
 /** `name` is its path in the ZIP, or empty for a file that was picked by itself. */
-export type ImportFile = { name: string } & (Read | Failure);
+type ImportFile = { name: string } & (Read | Failure);
 
 /** One step of an import. It gives several files where it is itself a ZIP, as a `.rosz` is. */
-export type Step = () => Promise<ImportFile[]>;
+type Step = () => Promise<ImportFile[]>;
 
 function read(bytes: Uint8Array, onRoster?: () => void): Read {
   const content = contentOf(bytes);

@@ -5,7 +5,7 @@ import type { Draft, Profile } from "../models/profile";
 import { type Spellings, respell, spellingsOf } from "./keys";
 import { describeIssues, nameOfRecord } from "./reasons";
 
-export type Checked<T> = { draft: T } | { name: string | null; reason: string };
+type Checked<T> = { draft: T } | { name: string | null; reason: string };
 
 /** Gives a check for one file's records of a kind. */
 export function createChecker<T extends Draft>(

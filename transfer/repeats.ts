@@ -3,7 +3,7 @@ import type { Draft, Profile } from "../models/profile";
 import { createPacer } from "../utils/pacing";
 import { createNumbering } from "./numbering";
 
-export interface Distinct<T> {
+interface Distinct<T> {
   drafts: T[];
   /** Identical repeats that were dropped. */
   repeats: number;

@@ -5,7 +5,7 @@ import { FORMAT_VERSION, PART_LENGTH } from "./limits";
 import { withoutIds } from "./records";
 import { drain } from "./stream";
 
-export interface ExtraFile {
+interface ExtraFile {
   name: string;
   text: string;
 }

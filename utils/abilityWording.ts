@@ -3,7 +3,7 @@ import { type Ability, type Condition, isCounted } from "../models/ability";
 import { isNegated, keywordsIn } from "../models/keywordTest";
 import { ruleTitles } from "./statLines";
 
-export const NOT_COUNTED = "Not counted";
+const NOT_COUNTED = "Not counted";
 
 export const CONDITION_NAMES: Record<Condition, string> = {
   charged: "after a charge",

@@ -3,7 +3,7 @@ import { type Army, armyKey, rolesOf, unitsOf } from "../models/army";
 import type { Library, Profile } from "../models/profile";
 
 /** A null army heads the profiles that have none. */
-export interface ArmyHeading {
+interface ArmyHeading {
   heads: Army | null;
 }
 

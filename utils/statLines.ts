@@ -1,7 +1,7 @@
 // Profiles as players write them.
 import { activeRules, titleOf } from "../models/activeRules";
 import { NO_SAVE } from "../models/limits";
-import { type Defender, type Profile, isAttacker } from "../models/profile";
+import { type Defender, type Group, type Profile, isAttacker, modelCount } from "../models/profile";
 import { type Rules, keysOn } from "../models/rules";
 import type { Weapon } from "../models/weapon";
 import { counted, formatCount } from "./format";
@@ -27,7 +27,7 @@ export function ruleTitles(rules: Partial<Rules>): string[] {
 
 export const DEFENCES = keysOn("defender");
 
-export function defenderLine(defender: Defender): string {
+export function defenderLine(defender: Defender | Group): string {
   const { toughness, save, invuln, woundsPerModel, fnp } = defender;
   const saves = [save < NO_SAVE && `${save}+`, invuln && `${invuln}++`].filter(Boolean).join("/");
   return [`T${toughness}`, saves, `W${woundsPerModel}`, fnp && `FNP ${fnp}+`]
@@ -36,13 +36,10 @@ export function defenderLine(defender: Defender): string {
 }
 
 export function profileLine(profile: Profile): string {
-  if (isAttacker(profile)) {
-    return `${counted(profile.models, "model")} · ${counted(profile.weapons.length, "weapon")}`;
-  }
-  const { groups } = profile;
-  const models = groups.reduce((sum, group) => sum + group.models, profile.models);
-  const mixed = groups.length > 0 ? ` · ${groups.length + 1} stat lines` : "";
-  return `${counted(models, "model")} · ${defenderLine(profile)}${mixed}`;
+  const models = counted(modelCount(profile), "model");
+  if (isAttacker(profile)) return `${models} · ${counted(profile.weapons.length, "weapon")}`;
+  const lines = profile.groups.length + 1;
+  return `${models} · ${defenderLine(profile)}${lines > 1 ? ` · ${lines} stat lines` : ""}`;
 }
 
 export function formatPoints(points: number | null): string {

@@ -6,7 +6,7 @@ import { type Part, type Parts, armyKey } from "./parts";
 export type Attachments = Readonly<Record<string, string | null>>;
 
 /** The part that each leader leads. It has no loops. */
-export type Hosts = ReadonlyMap<Part, Part>;
+type Hosts = ReadonlyMap<Part, Part>;
 
 /** The part that either role's `leads` names, if there is one. */
 export function storedHost({ attacker, defender, army }: Part, { byKey }: Parts): Part | undefined {

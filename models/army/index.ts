@@ -1,5 +1,4 @@
 export { type Reason, type UnitAbility, abilitiesOf, plainAbility } from "./abilities";
-export type { Attachments } from "./attachments";
 export { resolveAttacker, survivingAttacker } from "./attacker";
 export { type LineLeft, type UnitLeft, whatIsLeft, withCasualties } from "./casualties";
 export { type NotCounted, type Target, resolveDefender } from "./defender";
@@ -7,4 +6,4 @@ export { type Part, armyKey, isCharacter, rolesOf } from "./parts";
 export * from "./plans";
 export { type Correction, type Overlay, type Unit, loneUnit, mainProfile } from "./unit";
 export { type Army, type Units, unitsOf } from "./units";
-export { type WeaponLeft, weaponsLeft } from "./weapons";
+export { weaponsLeft } from "./weapons";

@@ -4,7 +4,6 @@ import {
   planCopyAbility,
   planDelete,
   planDeleteArmy,
-  planMove,
   planRenameArmy,
   planSave,
   unitsOf,
@@ -36,23 +35,23 @@ function listed(plan, before) {
 const inBoth = (text) => [text, text];
 
 test("a rename reaches both roles and the leaders of that army", () => {
-  const plan = planMove(library, squad[1].id, { name: "Guard" }, NOW);
+  const plan = planSave(library, { ...squad[1], updatedAt: NOW, name: "Guard" }, NOW);
   expect(listed(plan)).toEqual(inBoth("Guard + Captain, Guns"));
   expect(plan.write.map(({ updatedAt }) => updatedAt)).toEqual(Array(4).fill(NOW));
-  expect(listed(planMove(library, captain[0].id, { name: "Major" }, NOW))).toEqual(
+  expect(listed(planSave(library, { ...captain[0], updatedAt: NOW, name: "Major" }, NOW))).toEqual(
     inBoth("Guns, Squad + Major"),
   );
 });
 
 test("a move to another army ends its attachments", () => {
-  const moved = planMove(library, captain[0].id, { army: "Blue" }, NOW);
+  const moved = planSave(library, { ...captain[0], updatedAt: NOW, army: "Blue" }, NOW);
   expect(moved.write).toMatchObject(Array(2).fill({ army: "Blue", leads: null }));
-  const left = planMove(library, squad[0].id, { army: null }, NOW);
+  const left = planSave(library, { ...squad[0], updatedAt: NOW, army: null }, NOW);
   expect(left.write.map(({ leads }) => leads)).toEqual([null, null, null, null]);
 });
 
 test("a clash in either role is refused", () => {
-  expect(() => planMove(library, squad[0].id, { army: "blue" }, NOW)).toThrow(
+  expect(() => planSave(library, { ...squad[0], updatedAt: NOW, army: "blue" }, NOW)).toThrow(
     "another attacker in blue has this name",
   );
   const wall = makeLibrary(squad, makePart("Wall")[1]);

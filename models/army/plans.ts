@@ -92,17 +92,6 @@ export function planSave(library: Library, profile: Profile, now: string): Plan 
   return { write, deleteIds: [] };
 }
 
-/** Renames a part or moves it to another army. The names must have passed the profile's schema. */
-export function planMove(
-  library: Library,
-  id: string,
-  to: Pick<Fields, "name" | "army">,
-  now: string,
-): Plan {
-  const [profile] = rolesOf(existingPart(library, id));
-  return planSave(library, { ...profile, ...to, updatedAt: now }, now);
-}
-
 /** A null `hostId` detaches. */
 export function planAttach(library: Library, id: string, hostId: string | null, now: string): Plan {
   const refusal = hostId === null ? null : unitsOf(library).refusalToAttach(id, hostId);

@@ -6,7 +6,7 @@ import { attackingModels } from "./casualties";
 import type { Part } from "./parts";
 import type { Overlay, Unit } from "./unit";
 
-export interface WeaponLeft {
+interface WeaponLeft {
   part: Part;
   /** Its name in the part's profile. */
   ownName: string;

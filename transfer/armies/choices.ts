@@ -1,7 +1,6 @@
 // Which army each roster becomes: a new one, or a stored one that it updates.
 import { armyKey, unitsOf } from "../../models/army";
-import { Refusal, requiredText } from "../../models/fields";
-import { LIMITS } from "../../models/limits";
+import { Refusal, readName } from "../../models/fields";
 import { freeName, nameKey, splitNumber } from "../../models/names";
 import type { Draft, Drafts, Library } from "../../models/profile";
 import type { Roster } from "../roster/types";
@@ -26,7 +25,6 @@ export type Arrivals = Drafts & { rosters: Roster[] };
 const STOCK_TITLE = /^((new|my|unnamed|untitled|imported) ?)?(roster|list|army|army list)?$/;
 /** The share of units that two versions of one list have in common. */
 const SAME_LIST = 0.75;
-const readName = requiredText(LIMITS.nameLength, "Enter a name");
 
 export function named(roster: Roster, typed: string): Roster {
   const read = readName(typed);

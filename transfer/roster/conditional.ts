@@ -1,15 +1,9 @@
 // A weapon keyword that holds only against some targets becomes an ability.
 import { type Ability, abilitySchema } from "../../models/ability";
 import { titleOf } from "../../models/activeRules";
-import type { PrintedRule } from "../../models/printedRules";
-import { type Effects, rowOf } from "../../models/rules";
+import { type PrintedRule, effectsOf } from "../../models/printedRules";
 import type { Row } from "./weapons";
 import type { Remark } from "./wording";
-
-function effectsOf({ key, value }: PrintedRule): Effects {
-  if (key === "twinLinked") return { rerollWounds: "failed" };
-  return rowOf(key).holders.includes("effect") ? { [key]: value } : {};
-}
 
 export function conditionalAbilities(rows: Row[], remark: Remark): Ability[] {
   const found = new Map<string, { name: string; rule: PrintedRule; rows: Row[] }>();
@@ -33,13 +27,12 @@ export function conditionalAbilities(rows: Row[], remark: Remark): Ability[] {
     const effects = effectsOf(rule);
     const { data } = abilitySchema.safeParse({
       name,
-      effects,
+      effects: effects ?? {},
       kind,
       weapons,
       against: rule.against,
     });
-    if (!data || Object.keys(effects).length === 0)
-      remark(`${weapons[0]}: ${name} is not counted.`);
+    if (!data || !effects) remark(`${weapons[0]}: ${name} is not counted.`);
     return data ?? [];
   });
 }

@@ -19,7 +19,7 @@ import { abilitiesOf, damagedAt } from "./unitAbilities";
 import { weaponRows } from "./weapons";
 import { FaultyUnit, type Remark } from "./wording";
 
-export interface Setting {
+interface Setting {
   name: string;
   army: string;
   edition: Edition;

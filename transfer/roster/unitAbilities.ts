@@ -89,7 +89,6 @@ export function abilitiesOf(
       name,
       text,
       origin,
-      unitName: unit.name,
       unitModels: size,
       bearerModels: modelsIn(bearers),
       bearerWeapons: namesOf(

@@ -6,7 +6,7 @@ import { Button } from "../../components/Button";
 import { Section } from "../../components/Group";
 import { layout } from "../../components/theme";
 import { LIMITS } from "../../models/limits";
-import { type Defender, type Group, groupSchema } from "../../models/profile";
+import { type Group, groupSchema } from "../../models/profile";
 import { counted } from "../../utils/format";
 import { defenderLine } from "../../utils/statLines";
 import { Fold, NEEDS_CORRECTING } from "./Fold";
@@ -21,7 +21,7 @@ function StatLineCard({ name, index, open, onOpen, focus, onRemove }: Card): Rea
   const title = typed.name.trim() || `Stat line ${index + 2}`;
   const { data: line } = groupSchema.safeParse(typed);
   const summary = line
-    ? `${counted(line.models, "model")} · ${defenderLine(line as Defender & Group)}`
+    ? `${counted(line.models, "model")} · ${defenderLine(line)}`
     : NEEDS_CORRECTING;
   return (
     <View role="group" aria-label={`Stat line ${index + 2}`}>

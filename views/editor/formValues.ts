@@ -10,7 +10,7 @@ import {
   type Profile,
   attackerSchema,
   defenderSchema,
-  isAttacker,
+  modelCount,
 } from "../../models/profile";
 import { keysOn } from "../../models/rules";
 
@@ -41,8 +41,7 @@ export function newAbility(kind: Kind, number: number): FieldValues {
 
 function sharedValues(other?: Profile): FieldValues {
   const { name = "", army = null, toughness = 4, points = null, tags = [] } = other ?? {};
-  const lines = other ? [other, ...(isAttacker(other) ? [] : other.groups)] : [{ models: 1 }];
-  const models = lines.reduce((sum, line) => sum + line.models, 0);
+  const models = other ? modelCount(other) : 1;
   return { name, army, models, toughness, points, tags: typable(tags), abilities: [] };
 }
 

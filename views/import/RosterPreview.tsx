@@ -10,7 +10,8 @@ import { type Suggestion, named, storedArmy } from "../../transfer/armies/choice
 import { byUnit } from "../../transfer/armies/units";
 import { describeUpdate, updateOf } from "../../transfer/armies/update";
 import type { Roster } from "../../transfer/roster/types";
-import { counted, formatCount } from "../../utils/format";
+import { counted } from "../../utils/format";
+import { formatPoints } from "../../utils/statLines";
 import { InvalidRow } from "./InvalidRow";
 import { RosterUnits } from "./RosterUnits";
 
@@ -40,7 +41,7 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
   const listed = byUnit(roster);
   const units = counted(listed.size, "unit");
   const noted = new Set(roster.remarks.map(({ unit }) => unit)).size;
-  const points = roster.points !== null && `${formatCount(roster.points)} pts`;
+  const points = formatPoints(roster.points);
 
   return (
     <Section title={[points, units, `${roster.edition}th edition`].filter(Boolean).join(" · ")}>

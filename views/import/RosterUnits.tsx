@@ -4,17 +4,18 @@ import { Group } from "../../components/Group";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { nameKey } from "../../models/names";
+import { modelCount } from "../../models/profile";
 import { type Roles, byUnit, leadsOf } from "../../transfer/armies/units";
 import type { ArmyUpdate } from "../../transfer/armies/update";
 import type { Roster } from "../../transfer/roster/types";
-import { counted, formatCount } from "../../utils/format";
+import { counted } from "../../utils/format";
+import { formatPoints } from "../../utils/statLines";
 
 function describe(unit: Roles): string {
-  const { attacker, defender } = unit;
-  const models = defender?.groups.reduce((sum, group) => sum + group.models, defender.models);
+  const { attacker, defender, roles } = unit;
   const leads = leadsOf(unit);
   return [
-    counted(models ?? attacker?.models ?? 0, "model"),
+    counted(modelCount(defender ?? roles[0]), "model"),
     counted(attacker?.weapons.length ?? 0, "weapon"),
     leads && `Leads ${leads}`,
   ]
@@ -37,7 +38,7 @@ function UnitRow({ unit, change, remarks }: UnitRowProps): ReactNode {
         <Text bold style={layout.fill}>
           {unit.name}
         </Text>
-        {points !== null && <Text tone="muted">{formatCount(points)} pts</Text>}
+        <Text tone="muted">{formatPoints(points)}</Text>
       </View>
       <Text tone="muted">{describe(unit)}</Text>
       {change && <Text tone="accentText">{change}</Text>}

@@ -9,7 +9,7 @@ import { counted, formatCount, messageOf } from "../../utils/format";
 import { holdsProfiles } from "./ImportPreview";
 import type { RosterChoices } from "./RosterPreviews";
 
-export interface Preview extends RosterChoices {
+interface Preview extends RosterChoices {
   name: "preview";
   /** Counts the files picked, so that each preview starts at its top. */
   pick: number;

@@ -4,15 +4,12 @@ import { Page } from "../../components/Page";
 import { Sheet, type SheetControl } from "../../components/Sheet";
 import { TextField } from "../../components/TextField";
 import { type Army, armyKey, unitsOf } from "../../models/army";
-import { Refusal, requiredText } from "../../models/fields";
-import { LIMITS } from "../../models/limits";
+import { Refusal, readName } from "../../models/fields";
 import { deleteArmy, renameArmy } from "../../state/armies";
 import { exportArmy } from "../../state/data";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { counted } from "../../utils/format";
 import { ConfirmedButton } from "../data/ConfirmedButton";
-
-const readName = requiredText(LIMITS.nameLength, "Enter a name");
 
 function ArmyOptions({ army, onDone }: { army: Army; onDone: () => void }): ReactNode {
   const dispatch = useAppDispatch();

@@ -5,7 +5,6 @@ import { LIMITS } from "../../../models/limits";
 const WALKER = {
   name: "Knack",
   origin: "unit",
-  unitName: "Strider",
   unitModels: 1,
   bearerModels: 1,
   bearerWeapons: ["➤ Arc lance - wide", "➤ Arc lance - narrow", "Claw"],

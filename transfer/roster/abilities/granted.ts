@@ -1,7 +1,6 @@
 // Phrases that grant a weapon rule or a defence.
-import { type PrintedRule, readPrinted } from "../../../models/printedRules";
+import { type PrintedRule, effectsOf, readPrinted } from "../../../models/printedRules";
 import type { Anti } from "../../../models/ruleValues";
-import { rowOf } from "../../../models/rules";
 import { type Gift, type Meaning, gives, listOf, phrase } from "./phrase";
 import { HOLDER, kindIn } from "./subjects";
 
@@ -11,14 +10,14 @@ function giftOf({ key, value, against }: PrintedRule): Gift | null {
     const test = against.toUpperCase().replace(/^NON-/, "non-");
     return gift && !gift.against ? { ...gift, against: test } : null;
   }
-  if (key === "twinLinked") return { effects: { rerollWounds: "failed" } };
   if (key === "lance") return { effects: { woundMod: 1 }, when: "charged", changesProfile: true };
   if (key === "heavy") return { effects: { hitMod: 1 }, when: "stationary", changesProfile: true };
   if (key === "anti") {
     const [{ keyword, threshold }] = value as Anti[];
     return { effects: { criticalWoundOn: threshold }, against: keyword };
   }
-  return rowOf(key).holders.includes("effect") ? { effects: { [key]: value } } : null;
+  const effects = effectsOf({ key, value });
+  return effects && { effects };
 }
 
 function weaponRules(list: string): Meaning {

@@ -11,8 +11,6 @@ import { isCoreRule, roleOf } from "./relevance";
 import type { AbilitySource } from "./source";
 import { plain, sentencesOf, withoutMarkup } from "./text";
 
-export type { AbilitySource };
-
 type ByRole<T> = Record<Role, T[]>;
 
 /** A text with more parts than this is a menu, which would crowd out the unit's other abilities. */

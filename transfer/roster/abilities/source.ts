@@ -3,7 +3,6 @@ export interface AbilitySource {
   name: string;
   text: string;
   origin: "unit" | "model" | "wargear" | "enhancement" | "rule" | "army";
-  unitName: string;
   unitModels: number;
   /** How many of the unit's models have it, and the names of their weapons. */
   bearerModels: number;

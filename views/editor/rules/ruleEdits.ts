@@ -29,7 +29,7 @@ export function offeredValues(key: RuleKey): ActiveRule[] {
   return rowOf(key).values.map((value) => ({ key, value }));
 }
 
-export interface Typed {
+interface Typed {
   rules: ActiveRule[];
   /** What was not added, and why; empty if all was. */
   report: string;
