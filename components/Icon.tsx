@@ -10,6 +10,8 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Clock from "lucide-react-native/icons/clock";
+import Coins from "lucide-react-native/icons/coins";
+import Crosshair from "lucide-react-native/icons/crosshair";
 import Dices from "lucide-react-native/icons/dices";
 import Download from "lucide-react-native/icons/download";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
@@ -20,6 +22,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Play from "lucide-react-native/icons/play";
 import Plus from "lucide-react-native/icons/plus";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Scale from "lucide-react-native/icons/scale";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import Share from "lucide-react-native/icons/share";
@@ -49,6 +52,8 @@ const ICONS = {
   Circle,
   CircleCheck,
   Clock,
+  Coins,
+  Crosshair,
   Dices,
   Download,
   Ellipsis,
@@ -59,6 +64,7 @@ const ICONS = {
   Play,
   Plus,
   RotateCcw,
+  Scale,
   Search,
   Settings,
   Share,

@@ -98,7 +98,7 @@ test("check 5: cover leaves a 3+ save alone against AP 0, and improves a 4+", as
   ];
   expect(await unsaved()).toEqual([1.11, 1.67]);
   await app.chip("Cover").click();
-  await app.run();
+  await expect(app.assumptions).toContainText("Cover");
   expect(await unsaved()).toEqual([1.11, 1.11]);
   await app.tap(/against Plate:/);
   await expect(app.text("Cover: no effect on 3+ against AP 0")).toBeVisible();
@@ -106,7 +106,7 @@ test("check 5: cover leaves a 3+ save alone against AP 0, and improves a 4+", as
   await app.tap(/^More options/);
   await app.chip("Ignores Cover").click();
   await app.closeSheet();
-  await app.run();
+  await expect(app.assumptions).toContainText("Ignores Cover");
   expect(await unsaved()).toEqual([1.11, 1.67]);
 });
 
@@ -151,7 +151,16 @@ test("check 9: a name opens its View, and Load as attacker opens Simulate with i
   await expect(app.text("Auto Hits, Ignores Cover")).toBeVisible();
   await app.tap("Load as attacker");
   await expect(app.role("heading", "Simulate")).toBeVisible();
-  await expect(app.button("1 attacker Flame team")).toBeVisible();
+  await expect(app.button("1 attacker Flame team")).toBeInViewport();
+
+  await app.chooseArmies("Ashen Host", "Frontier Company");
+  await app.run();
+  await expect(app.button(/^\d+ attackers/)).not.toBeInViewport();
+  await app.tab("Attackers");
+  await app.field("Search attackers").fill("Lancers");
+  await app.tap(/^Lancers/);
+  await app.tap("Load as attacker");
+  await expect(app.button(/^\d+ attackers .*Lancers$/)).toBeInViewport();
 });
 
 test("check 10: 2 attackers and 2 defenders give 4 cells plus combined cells", async ({ app }) => {
@@ -186,5 +195,6 @@ test("check 11: VEH suggests keywords, and the screen stays awake in Tournament 
 
 test("check 12: without attacker points the ROI cell shows a dash", async ({ app }) => {
   await simulate(app, riflemen(), [horde("Horde", { points: 500 })]);
-  await expect(app.cells).toContainText("— ROI");
+  await expect(app.cells).toHaveText(/—$/);
+  await expect(app.cells).toHaveAccessibleName(/— ROI$/);
 });

@@ -53,17 +53,33 @@ for (const [colorScheme, width, height] of [
       await app.addSamples();
       await app.tab("Simulate");
       await app.chooseTag("attacker", "Sample");
-      await app.choose("defender", ["Horde", "Elite guard"]);
+      await app.chooseTag("defender", "Sample");
       await app.openChooser("attacker");
       await audit(page, "chooser");
-      await app.tap("Order (17)");
+      await app.tap(/^Order/);
       await audit(page, "order");
+      await app.tap(/^\d\. Battle tank/);
+      await app.tap("Add a copy");
+      await app.chip("+1 to hit").click();
+      await audit(page, "an attacker's settings");
+      await app.closeSheet();
+      await audit(page, "set-up");
+      await app.openChooser("defender");
+      await app.tap("Adjust Battle tank");
+      await audit(page, "a defender's settings");
       await app.closeSheet();
       await app.tap(/^More options/);
       await audit(page, "options");
       await app.closeSheet();
       await app.run();
-      await audit(page, "grid");
+      await audit(page, "verdicts and grid");
+      for (const topic of ["Loadouts", "Best buys", "Hard targets", "Toughness"]) {
+        await app.tap(new RegExp(`^${topic}:`));
+        await audit(page, topic);
+        await app.closeSheet();
+      }
+      for (const name of ["Each alone", "ROI", "Sort by average"]) await app.tap(name);
+      await audit(page, "one figure");
       await app.cells.first().click();
       await audit(page, "result");
     });

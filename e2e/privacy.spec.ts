@@ -22,6 +22,16 @@ test("the app asks for nothing but its own files, and then works offline", async
   await app.chooseTag("attacker", "Sample");
   await app.chooseTag("defender", "Sample");
   await app.run();
+  await app.tap(/^Best buys:/);
+  await app.closeSheet();
+  await app
+    .button(/^Adjust /)
+    .first()
+    .click();
+  await app.closeSheet();
+  await context.grantPermissions(["clipboard-write"]);
+  await app.tap("Share results");
+  await expect(app.text("Copied to the clipboard")).toBeVisible();
   await app.tab("Settings");
   await Promise.all([page.waitForEvent("download"), app.tap("Export all profiles")]);
   await app.toggleTournament();

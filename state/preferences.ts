@@ -3,6 +3,7 @@ import { z } from "zod";
 import { gameSchema } from "../models/game";
 import { RANGES, type Range } from "../models/limits";
 import { effectsSchema } from "../models/ruleShapes";
+import { FIGURES, PHASES } from "../models/setup";
 import type { Preferences } from "./events";
 
 const within = ({ min, max }: Range) => z.int().min(min).max(max);
@@ -17,11 +18,29 @@ const settings = z.looseObject({
   tournamentMode: z.boolean(),
 });
 
-const simulation = situation.extend({
+const tuning = z.looseObject({
+  on: texts,
+  off: texts,
+  switches: z.record(z.string(), z.boolean()),
+  phase: z.enum(PHASES).nullable(),
+  rerollWeaponId: z.string().nullable(),
+  cpAttackReroll: z
+    .object({ roll: z.enum(["hit", "wound", "damage"]), weaponId: z.string() })
+    .nullable(),
+});
+
+const simulation = z.looseObject({
   attackerIds: texts,
   defenderIds: texts,
+  tunings: z.record(z.string(), tuning),
+  modifiers: texts,
+  abilities: z.record(z.string(), z.boolean()),
+  phase: z.enum(PHASES),
+  sharedPool: z.boolean(),
   iterations: within(RANGES.iterations),
   seed: within(RANGES.seed),
+  figure: z.enum(FIGURES),
+  roiByWounds: z.boolean(),
 });
 
 type Table = { [Key in keyof Preferences]: { name: string; schema: z.ZodType<Preferences[Key]> } };

@@ -1,7 +1,9 @@
 // What earlier releases stored must open whole.
 import { disk } from "expo-sqlite";
 import { readFileSync } from "node:fs";
+import { mulberry32, simulate, solve } from "../engine";
 import { offerFile } from "../testing/fileSystem";
+import { runAfter } from "../testing/simulation";
 import { launch } from "../testing/store";
 import { withoutIds } from "../transfer/records";
 import { pickImport } from "./data";
@@ -9,7 +11,7 @@ import { play } from "./game";
 import { selectTable } from "./game/selectors";
 import { startGame } from "./game/upkeep";
 import { importProfiles } from "./profiles";
-import { selectChosen, selectConfig } from "./simulationSelectors";
+import { selectConfig, selectPicks } from "./simulationSelectors";
 
 const read = (name) => readFileSync(`fixtures/released/v1/${name}`);
 const expected = JSON.parse(read("expected.json"));
@@ -20,7 +22,8 @@ beforeEach(() => disk.wipe(read("database.sqlite")));
 
 test("the first release's profiles, settings and set-up open whole, at each launch", async () => {
   const profiles = bodies("SELECT body FROM profiles");
-  const { ruleset, ...simulation } = preference("simulation");
+  const { ruleset, inCover, boosts, rerollWeaponId, ...kept } = preference("simulation");
+  const simulation = { ...kept, modifiers: ["hitMod:1", "inCover", "sustainedHits:D3"] };
   const settings = { ...preference("settings"), ruleset: preference("game").situation.ruleset };
   for (let time = 0; time < 2; time++) {
     const state = (await launch()).getState();
@@ -30,7 +33,7 @@ test("the first release's profiles, settings and set-up open whole, at each laun
     for (const old of profiles) {
       expect([...attackers, ...defenders].find(({ id }) => id === old.id)).toMatchObject(old);
     }
-    expect(selectChosen(state).attackers.map(({ id }) => id)).toEqual(simulation.attackerIds);
+    expect(selectPicks(state, "attacker").map(({ id }) => id)).toEqual(simulation.attackerIds);
   }
 });
 
@@ -75,4 +78,31 @@ test("the first release's export imports as the same profiles", async () => {
   expect(file.invalid).toEqual([]);
   await store.dispatch(importProfiles(file, "skip"));
   expect(contents((await launch()).getState().library)).toEqual(contents(stored));
+});
+
+test("the first release's set-up gives the same results, with every modifier and a hold", async () => {
+  const old = preference("simulation");
+  const holder = bodies("SELECT body FROM profiles").find(
+    ({ id, weapons }) => old.attackerIds.includes(id) && weapons[1]?.kind === "ranged",
+  );
+  const flags = ["cpSaveReroll", "grenade", "tankShock", "halfRange", "stationary", "charged"];
+  for (const flag of flags) old[flag] = true;
+  old.rerollWeaponId = holder.weapons[1].id;
+  Object.assign(
+    old.boosts,
+    { woundMod: -1, apMod: 1, rerollHits: "ones", rerollWounds: "nonCritical", criticalHitOn: 5 },
+    { lethalHits: true, devastatingWounds: true, ignoresCover: true },
+  );
+  disk.database.run("UPDATE preferences SET body = ? WHERE key = 'simulation'", [
+    JSON.stringify(old),
+  ]);
+  const store = await launch();
+  const { attackers, defenders } = store.getState().library;
+  const { rows, columns } = await runAfter(store);
+  expect(rows.flatMap(({ notes }) => notes)).toEqual([
+    `Save re-roll held for ${holder.weapons[1].name}`,
+  ]);
+  expect(columns.flatMap(({ results }) => results)).toEqual(
+    simulate(old, attackers, defenders, mulberry32(old.seed)),
+  );
 });

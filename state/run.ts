@@ -1,63 +1,97 @@
 import { type Reducer, createAction } from "@reduxjs/toolkit";
-import { type SimResult, mulberry32, simulateInSteps } from "../engine";
-import type { Library } from "../models/profile";
-import type { SimConfig } from "../models/simulation";
+import type { Task } from "../engine";
+import { LIMITS } from "../models/limits";
+import type { Run } from "../utils/results";
 import { failed, recovered } from "./notice";
+import { runTask } from "./runTask";
 import { runInSlices } from "./scheduler";
-import { selectChosen, selectConfig } from "./simulationSelectors";
-import type { Thunk } from "./store";
+import { chosen } from "./simulation";
+import { selectInputs, selectIsOutOfDate, selectPairs } from "./simulationSelectors";
+import type { RootState, Thunk } from "./store";
 
-/** Results with the inputs that gave them. The profiles are in the config's order. */
-export interface Run extends Library {
-  config: SimConfig;
-  results: SimResult[];
-}
+/** "asked" comes from the Run button. A "refresh" follows a change, and leaves the page in place. */
+type Cause = "asked" | "refresh";
 
 export interface RunState {
   last: Run | null;
-  running: boolean;
+  running: Cause | null;
   /** From 0 to 1, once a run has lasted long enough to show it. */
   progress: number | null;
+  /** Of the last run. Null after one that was cancelled or failed: then none starts by itself. */
+  msPerPair: number | null;
+  /** What the page should bring into view. Each request is a new object. */
+  reveal: { part: "setup" | "results" } | null;
 }
 
 const FAILURE = "The simulation failed";
 const SHOW_PROGRESS_AFTER_MS = 300;
 const PROGRESS_EVERY_MS = 100;
+const QUICK_MS = 1_500;
 
 const runChanged = createAction<Partial<RunState>>("run/changed");
-const IDLE = { running: false, progress: null };
+const IDLE = { running: null, progress: null };
+const STOPPED = { ...IDLE, msPerPair: null };
+const INITIAL: RunState = { ...STOPPED, last: null, reveal: null };
 
 // A plain reducer, because Immer would walk and freeze every histogram.
-export const runReducer: Reducer<RunState> = (state = { ...IDLE, last: null }, action) =>
-  runChanged.match(action) ? { ...state, ...action.payload } : state;
+export const runReducer: Reducer<RunState> = (state = INITIAL, action) => {
+  if (chosen.match(action)) return { ...state, reveal: { part: "setup" } };
+  return runChanged.match(action) ? { ...state, ...action.payload } : state;
+};
+
+export function selectCanRun(state: RootState): boolean {
+  const pairs = selectPairs(state);
+  return pairs > 0 && pairs <= LIMITS.pairs;
+}
+
+/** Whether the results are out of date and, going by the last run, quick to work out again. */
+export function selectIsRefreshDue(state: RootState): boolean {
+  const { msPerPair } = state.run;
+  const isQuick = msPerPair !== null && msPerPair * selectPairs(state) <= QUICK_MS;
+  return isQuick && selectCanRun(state) && selectIsOutOfDate(state);
+}
+
+/** Whether the results match the inputs, or are about to without a tap on Run. */
+export function selectIsCurrent(state: RootState): boolean {
+  const isRefreshing = state.run.running === "refresh" && selectCanRun(state);
+  return !selectIsOutOfDate(state) || isRefreshing || selectIsRefreshDue(state);
+}
 
 /** Stops any run and keeps the previous results. */
 export function cancelRun(): Thunk {
   return (dispatch, _, services) => {
     services.stopRun?.();
-    dispatch(runChanged(IDLE));
+    dispatch(runChanged(STOPPED));
   };
 }
 
-export function startRun(): Thunk {
+/** From its first step, so that the wait for its turn does not count. */
+function* timed<T>(task: Task<T>): Task<[value: T, ms: number]> {
+  const start = performance.now();
+  return [yield* task, performance.now() - start];
+}
+
+/** Does nothing without a pair, or with too many. */
+export function startRun(cause: Cause = "asked"): Thunk {
   return (dispatch, getState, services) => {
-    const config = selectConfig(getState());
-    const { attackers, defenders } = selectChosen(getState());
+    if (!selectCanRun(getState())) return;
+    const pairs = selectPairs(getState());
     let nextReport = Date.now() + SHOW_PROGRESS_AFTER_MS;
     services.stopRun?.();
     dispatch(recovered(FAILURE));
-    dispatch(runChanged({ running: true, progress: null }));
-    const task = simulateInSteps(config, attackers, defenders, mulberry32(config.seed));
-    services.stopRun = runInSlices(task, {
+    dispatch(runChanged({ running: cause, progress: null }));
+    services.stopRun = runInSlices(timed(runTask(selectInputs(getState()))), {
       onProgress: (progress) => {
         if (Date.now() < nextReport) return;
         nextReport = Date.now() + PROGRESS_EVERY_MS;
         dispatch(runChanged({ progress }));
       },
-      onDone: (results) =>
-        dispatch(runChanged({ ...IDLE, last: { config, attackers, defenders, results } })),
+      onDone: ([last, ms]) => {
+        const done = { ...IDLE, last, msPerPair: ms / pairs };
+        dispatch(runChanged(cause === "asked" ? { ...done, reveal: { part: "results" } } : done));
+      },
       onError: (error) => {
-        dispatch(runChanged(IDLE));
+        dispatch(runChanged(STOPPED));
         dispatch(failed(FAILURE, error));
       },
     });

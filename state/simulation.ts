@@ -1,63 +1,136 @@
-import { type PayloadAction, createSlice } from "@reduxjs/toolkit";
+import { type PayloadAction, createSlice, original } from "@reduxjs/toolkit";
+import { type Modifier, afterTap } from "../models/modifiers";
 import type { Kind } from "../models/profile";
-import { DEFAULT_SETTINGS, type SimConfig, withChanges } from "../models/simulation";
-import { loaded, profileDeleted, settingsChanged } from "./events";
-
-const IDS_KEY = { attacker: "attackerIds", defender: "defenderIds" } as const;
+import {
+  IDS_KEY,
+  SAVE_REROLL,
+  type Setup,
+  type Tuning,
+  UNTUNED,
+  sameTuning,
+  splitPickId,
+  tidied,
+  withPlan,
+} from "../models/setup";
+import { DEFAULT_SETTINGS, type Situation } from "../models/simulation";
+import type { SharedAbility } from "../models/switches";
+import { libraryChanged, loaded, settingsChanged } from "./events";
 
 type Choice = PayloadAction<{ kind: Kind; ids: string[] }>;
+type Options = Omit<Setup, "attackerIds" | "defenderIds" | "tunings" | "modifiers" | "abilities">;
 
-const initialState: SimConfig = {
+interface PlanChoice {
+  /** The attacker's pick. */
+  id: string;
+  plan: Situation;
+  /** Whether its side has one re-roll in all, which the other attackers then go without. */
+  only: boolean;
+}
+
+const initialState: Setup = {
   attackerIds: [],
   defenderIds: [],
+  tunings: {},
+  modifiers: [],
+  abilities: {},
+  phase: "stronger",
+  sharedPool: true,
   iterations: DEFAULT_SETTINGS.defaultIterations,
   seed: 1,
-  sharedPool: true,
-  phase: "all",
+  figure: "all",
+  roiByWounds: false,
 };
 
-function remove(config: SimConfig, kind: Kind, ids: string[]): void {
-  const removed = new Set(ids);
-  config[IDS_KEY[kind]] = config[IDS_KEY[kind]].filter((id) => !removed.has(id));
+function tune(setup: Setup, id: string, tuning: Tuning): void {
+  const tidy = tidied(setup.modifiers, tuning);
+  if (sameTuning(tidy, UNTUNED)) delete setup.tunings[id];
+  else setup.tunings[id] = tidy;
+}
+
+function tuneEach(setup: Setup, change = (tuning: Tuning): Tuning => tuning): void {
+  for (const [id, tuning] of Object.entries(setup.tunings)) tune(setup, id, change(tuning));
+}
+
+/** A unit's own settings go with it. */
+function withPicks(setup: Setup, picks: Partial<Setup>): Setup {
+  const next = { ...setup, ...picks };
+  const kept = Object.entries(setup.tunings).filter(
+    ([id]) => next.attackerIds.includes(id) || next.defenderIds.includes(id),
+  );
+  return { ...next, tunings: Object.fromEntries(kept) };
+}
+
+function keeping(setup: Setup, exists: (profileId: string) => boolean): Setup {
+  const stays = (id: string): boolean => exists(splitPickId(id).profileId);
+  const { attackerIds, defenderIds } = setup;
+  if (attackerIds.every(stays) && defenderIds.every(stays)) return setup;
+  return withPicks(setup, {
+    attackerIds: attackerIds.filter(stays),
+    defenderIds: defenderIds.filter(stays),
+  });
+}
+
+/** Thousands of ids are slow to read through a draft. */
+function plain(draft: Setup): Setup {
+  return original(draft) ?? draft;
 }
 
 const slice = createSlice({
   name: "simulation",
   initialState,
   reducers: {
-    /** Takes any part of the config but the rule set, which is a setting. */
-    configChanged: (
-      config,
-      { payload: { ruleset, ...changes } }: PayloadAction<Partial<SimConfig>>,
-    ) => withChanges<SimConfig>(config, changes),
-    chosen: (config, { payload: { kind, ids } }: Choice) => {
-      config[IDS_KEY[kind]] = [...new Set([...config[IDS_KEY[kind]], ...ids])];
+    configChanged: (setup, { payload }: PayloadAction<Partial<Options>>) => ({
+      ...plain(setup),
+      ...payload,
+    }),
+    modifierTapped: (setup, { payload }: PayloadAction<Modifier>) => {
+      setup.modifiers = afterTap(setup.modifiers, payload).sort();
+      tuneEach(setup);
     },
-    unchosen: (config, { payload: { kind, ids } }: Choice) => remove(config, kind, ids),
-    moved: (config, { payload }: PayloadAction<{ kind: Kind; from: number; to: number }>) => {
-      const ids = config[IDS_KEY[payload.kind]];
-      ids.splice(payload.to, 0, ...ids.splice(payload.from, 1));
+    /** A second tap leaves it to each unit's profile again. */
+    abilityTapped: (
+      setup,
+      { payload: { key, holders, usuallyOn } }: PayloadAction<SharedAbility>,
+    ) => {
+      if (key in setup.abilities) delete setup.abilities[key];
+      else setup.abilities[key] = usuallyOn < holders;
     },
+    tuned: (setup, { payload }: PayloadAction<{ id: string; tuning: Tuning }>) =>
+      tune(setup, payload.id, payload.tuning),
+    planApplied: (setup, { payload: { id, plan, only } }: PayloadAction<PlanChoice>) => {
+      if (only && "cpSaveReroll" in plan) {
+        setup.modifiers = setup.modifiers.filter((each) => each !== SAVE_REROLL.id);
+        tuneEach(setup, (each) => withPlan(setup.modifiers, each, { cpSaveReroll: false }));
+      }
+      if (only && "cpAttackReroll" in plan) {
+        tuneEach(setup, (each) => ({ ...each, cpAttackReroll: null }));
+      }
+      tune(setup, id, withPlan(setup.modifiers, setup.tunings[id] ?? UNTUNED, plan));
+    },
+    /** Adds to the end. */
+    chosen: (setup, { payload: { kind, ids } }: Choice) => {
+      setup[IDS_KEY[kind]] = [...new Set([...plain(setup)[IDS_KEY[kind]], ...ids])];
+    },
+    /** Replaces one side's list. */
+    listed: (setup, { payload: { kind, ids } }: Choice) =>
+      withPicks(plain(setup), { [IDS_KEY[kind]]: ids }),
   },
   extraReducers: (builder) =>
     builder
-      .addCase(loaded, (config, { payload: { simulation = config, library } }) => {
+      .addCase(loaded, (setup, { payload: { simulation, library } }) => {
         // The app may have closed between deleting a profile and saving the selection.
         const stored = new Set([...library.attackers, ...library.defenders].map(({ id }) => id));
-        return {
-          ...simulation,
-          attackerIds: simulation.attackerIds.filter((id) => stored.has(id)),
-          defenderIds: simulation.defenderIds.filter((id) => stored.has(id)),
-        };
+        return keeping({ ...plain(setup), ...simulation }, (id) => stored.has(id));
       })
-      .addCase(profileDeleted, (config, { payload: id }) => {
-        remove(config, "attacker", [id]);
-        remove(config, "defender", [id]);
+      .addCase(libraryChanged, (setup, { payload }) => {
+        const deleted = new Set(payload.deleteIds);
+        return keeping(plain(setup), (id) => !deleted.has(id));
       })
-      .addCase(settingsChanged, (config, { payload }) => {
-        config.iterations = payload.defaultIterations ?? config.iterations;
+      .addCase(settingsChanged, (setup, { payload }) => {
+        setup.iterations = payload.defaultIterations ?? setup.iterations;
       }),
 });
 
 export const simulationReducer = slice.reducer;
-export const { configChanged, chosen, unchosen, moved } = slice.actions;
+export const { configChanged, modifierTapped, abilityTapped, tuned, planApplied, chosen, listed } =
+  slice.actions;

@@ -1,47 +1,106 @@
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
-import type { Library } from "../models/profile";
-import type { SimConfig } from "../models/simulation";
-import { selectAttackersById, selectDefendersById, selectRuleset } from "./selectors";
+import { rolesOf, unitsOf } from "../models/army";
+import { modifiersIn, situationFrom } from "../models/modifiers";
+import { type UnitPick, picksOf } from "../models/picks";
+import type { Kind } from "../models/profile";
+import { IDS_KEY, type Tuning, UNTUNED, sameTuning } from "../models/setup";
+import { gridOf } from "../utils/grid";
+import type { Inputs } from "../utils/results";
+import { selectRuleset } from "./selectors";
 import type { RootState } from "./store";
 
 const derive = createSelector.withTypes<RootState>();
 
-function inOrder<T>(ids: string[], profiles: Map<string, T>): T[] {
-  return ids.flatMap((id) => profiles.get(id) ?? []);
+function pickSelector(kind: Kind): (state: RootState) => UnitPick[] {
+  return derive(
+    [(state) => state.library, (state) => state.simulation[IDS_KEY[kind]]],
+    (library, ids) => picksOf(unitsOf(library), kind, ids),
+  );
 }
 
-/** The simulation's set-up as the engine takes it. */
-export const selectConfig = derive(
-  [(state) => state.simulation, selectRuleset],
-  (simulation, ruleset): SimConfig => ({ ...simulation, ruleset }),
+const PICKS = { attacker: pickSelector("attacker"), defender: pickSelector("defender") };
+
+export function selectPicks(state: RootState, kind: Kind): UnitPick[] {
+  return PICKS[kind](state);
+}
+
+export function selectTuning({ simulation }: RootState, id: string): Tuning {
+  return simulation.tunings[id] ?? UNTUNED;
+}
+
+export function selectPairs(state: RootState): number {
+  return PICKS.attacker(state).length * PICKS.defender(state).length;
+}
+
+/** Without a melee weapon, the phase changes nothing. */
+export const selectHasMelee = derive([(state) => state.library.attackers], (attackers) =>
+  attackers.some(({ weapons }) => weapons.some(({ kind }) => kind === "melee")),
 );
 
-export const selectChosen = derive(
+/** What holds for all units, as the engine takes it. */
+export const selectConfig = derive(
+  [(state) => state.simulation, selectRuleset],
+  ({ modifiers, phase, sharedPool, iterations, seed }, ruleset): Inputs["config"] => ({
+    ...situationFrom(modifiersIn(modifiers)),
+    ruleset,
+    phase,
+    sharedPool,
+    iterations,
+    seed,
+  }),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+export const selectInputs = derive(
   [
-    (state) => state.simulation.attackerIds,
-    (state) => state.simulation.defenderIds,
-    selectAttackersById,
-    selectDefendersById,
+    selectConfig,
+    (state) => state.simulation.modifiers,
+    (state) => state.simulation.abilities,
+    (state) => state.simulation.phase,
+    (state) => state.simulation.tunings,
+    PICKS.attacker,
+    PICKS.defender,
   ],
-  (attackerIds, defenderIds, attackers, defenders): Library => ({
-    attackers: inOrder(attackerIds, attackers),
-    defenders: inOrder(defenderIds, defenders),
+  (config, modifiers, abilities, phase, tunings, attackers, defenders): Inputs => ({
+    config,
+    modifiers,
+    abilities,
+    phase,
+    tunings,
+    attackers,
+    defenders,
   }),
 );
 
-/** A modifier that was switched on and off again equals one that was never touched. */
-function settingsOf({ attackerIds, defenderIds, boosts, ...rest }: SimConfig): object {
-  return Object.fromEntries(Object.entries({ ...rest, ...boosts }).filter(([, value]) => value));
+function sameInputs(first: Inputs, second: Inputs): boolean {
+  const profilesIn = ({ unit }: UnitPick) => unit.parts.flatMap(rolesOf);
+  const samePick = (one: UnitPick, other: UnitPick): boolean =>
+    one.id === other.id &&
+    (one.unit === other.unit || shallowEqual(profilesIn(one), profilesIn(other))) &&
+    sameTuning(first.tunings[one.id] ?? UNTUNED, second.tunings[one.id] ?? UNTUNED);
+  return (
+    shallowEqual(first.config, second.config) &&
+    shallowEqual(first.modifiers, second.modifiers) &&
+    shallowEqual(first.abilities, second.abilities) &&
+    (["attackers", "defenders"] as const).every(
+      (side) =>
+        first[side].length === second[side].length &&
+        first[side].every((pick, at) => samePick(pick, second[side][at])),
+    )
+  );
 }
 
 export const selectIsOutOfDate = derive(
-  [(state) => state.run.last, selectConfig, selectChosen],
-  (run, config, { attackers, defenders }) =>
-    run !== null &&
-    !(
-      shallowEqual(settingsOf(run.config), settingsOf(config)) &&
-      shallowEqual(run.attackers, attackers) &&
-      shallowEqual(run.defenders, defenders)
-    ),
+  [(state) => state.run.last, selectInputs],
+  (run, inputs) => run !== null && !sameInputs(run.inputs, inputs),
+);
+
+export const selectGrid = derive(
+  [
+    (state) => state.run.last,
+    (state) => state.simulation.figure,
+    (state) => state.simulation.roiByWounds,
+  ],
+  (run, figure, roiByWounds) => run && gridOf(run, { figure, roiByWounds }),
 );

@@ -39,6 +39,11 @@ export class App {
     return this.page.getByTestId("results-grid").getByRole("button");
   }
 
+  /** The small print over the results, which is drawn with them. */
+  get assumptions(): Locator {
+    return this.page.getByTestId("grid-legend");
+  }
+
   get card(): Locator {
     return this.page.getByTestId("result-card");
   }
@@ -123,6 +128,12 @@ export class App {
     await this.tap(/^Add all/);
     await this.tap("Done");
     await this.sheetClosed();
+  }
+
+  /** On Simulate: one whole army against another. */
+  async chooseArmies(attacking: string, defending: string): Promise<void> {
+    await this.chip(`${attacking} as attackers`).click();
+    await this.chip(`${defending} as defenders`).click();
   }
 
   async run(): Promise<void> {

@@ -1,52 +1,72 @@
-// The four figures of a grid cell, and how cells rank by them.
-import type { SimResult } from "../engine";
-import { formatMean, formatRoi, formatWipe } from "./format";
+// The figures of a grid cell, and how attackers rank by them.
+import { sum } from "../models/army/unit";
+import type { GridView } from "../models/setup";
+import { MISSING, formatChance, formatMean, formatRoi } from "./format";
+import type { Score } from "./results";
 
 export interface Metric {
-  name: string;
+  title: string;
+  /** As it follows a figure. */
   unit: string;
-  value: (result: SimResult) => number;
-  text: (result: SimResult) => string;
+  value: (score: Score) => number | null;
+  format: (value: number, canWipe: boolean) => string;
+  /** Anything less is next to nothing, and makes no attacker the best. */
+  least: number;
 }
 
-export const METRICS: Metric[] = [
-  {
-    name: "Wounds",
-    unit: "wounds",
-    value: (r) => r.meanDamage,
-    text: (r) => formatMean(r.meanDamage),
+const MEAN = { format: (mean: number) => formatMean(mean), least: 0.05 };
+const RETURN = { format: formatRoi, least: 5 };
+
+export const METRICS = {
+  wounds: { ...MEAN, title: "Wounds dealt", unit: "wounds", value: (score) => score.meanDamage },
+  slain: { ...MEAN, title: "Models slain", unit: "slain", value: (score) => score.meanSlain },
+  wipe: {
+    format: formatChance,
+    least: 0.01,
+    title: "Wipe chance",
+    unit: "wipe",
+    value: (score) => score.wipeChance,
   },
-  { name: "Slain", unit: "slain", value: (r) => r.meanSlain, text: (r) => formatMean(r.meanSlain) },
-  { name: "Wipe", unit: "wipe", value: (r) => r.wipeChance, text: formatWipe },
-  { name: "ROI", unit: "ROI", value: (r) => r.roi ?? 0, text: (r) => formatRoi(r.roi) },
-];
+  roi: { ...RETURN, title: "ROI by models", unit: "ROI", value: (score) => score.roi },
+  woundRoi: {
+    ...RETURN,
+    title: "ROI by wounds",
+    unit: "ROI by wounds",
+    value: (score) => score.woundRoi,
+  },
+} satisfies Record<string, Metric>;
 
-export interface Standing {
-  /** The cell's figure as a share of the highest in the grid. */
-  strength: number;
-  /** Whether no other attacker does better against this defender. */
-  best: boolean;
+export function fourFigures({ roiByWounds }: GridView): Metric[] {
+  const { wounds, slain, wipe, roi, woundRoi } = METRICS;
+  return [wounds, slain, wipe, roiByWounds ? woundRoi : roi];
 }
 
-/** Combined cells take no part: they would outshine all others. */
-export function rankBy(results: SimResult[], metric: Metric): (result: SimResult) => Standing {
-  const bestAgainst = new Map<string, number>();
-  let highest = 0;
-  let contested = false;
-  for (const result of results) {
-    if (result.attackerId === null) {
-      contested = true;
-      continue;
-    }
-    const value = metric.value(result);
-    highest = Math.max(highest, value);
-    bestAgainst.set(result.defenderId, Math.max(bestAgainst.get(result.defenderId) ?? 0, value));
-  }
-  return (result) => {
-    const value = result.attackerId === null ? 0 : metric.value(result);
-    return {
-      strength: value && value / highest,
-      best: contested && value > 0 && value === bestAgainst.get(result.defenderId),
-    };
-  };
+/** The one that shades, ranks, averages and sorts. */
+export function leadingFigure({ figure, roiByWounds }: GridView): Metric {
+  if (figure === "roi" && roiByWounds) return METRICS.woundRoi;
+  return METRICS[figure === "all" ? "wounds" : figure];
+}
+
+export function figureText({ value, format }: Metric, score: Score): string {
+  const figure = value(score);
+  return figure === null ? MISSING : format(figure, score.canWipe);
+}
+
+/** Over the scores that have the figure; null if none has. */
+export function averageOf({ value }: Metric, scores: readonly Score[]): number | null {
+  const figures = scores.map(value).filter((figure) => figure !== null);
+  return figures.length > 0 ? sum(figures) / figures.length : null;
+}
+
+/** Equal but for rounding. */
+export function ties(first: number, second: number): boolean {
+  return Math.abs(first - second) <= 1e-9 * Math.max(1, first, second);
+}
+
+/** The places of those that share the highest figure. None if it is next to nothing. */
+export function bestPlaces({ value, least }: Metric, scores: readonly Score[]): number[] {
+  const figures = scores.map((score) => value(score) ?? 0);
+  const highest = figures.reduce((most, figure) => Math.max(most, figure), 0);
+  if (highest < least) return [];
+  return figures.flatMap((figure, place) => (ties(figure, highest) ? place : []));
 }

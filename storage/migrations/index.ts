@@ -4,11 +4,18 @@ import { createTables } from "./1-tables";
 import { addArmies } from "./2-armies";
 import { keepOneRuleset } from "./3-ruleset";
 import { giveTheGameSides } from "./4-game";
+import { listModifiers } from "./5-simulation";
 
 export type Step = (connection: SQLiteDatabase) => Promise<void>;
 
 // Step N takes a database to version N. Never edit a released one; add another.
-export const STEPS: readonly Step[] = [createTables, addArmies, keepOneRuleset, giveTheGameSides];
+export const STEPS: readonly Step[] = [
+  createTables,
+  addArmies,
+  keepOneRuleset,
+  giveTheGameSides,
+  listModifiers,
+];
 
 export async function migrate(connection: SQLiteDatabase, steps = STEPS): Promise<void> {
   const row = await connection.getFirstAsync<{ user_version: number }>("PRAGMA user_version");

@@ -4,8 +4,8 @@ import { Header } from "../../components/Header";
 import { Warning } from "../../components/Message";
 import { Page, Screen } from "../../components/Page";
 import { Text } from "../../components/Text";
+import { selectIsCurrent } from "../../state/run";
 import { shareText } from "../../state/share";
-import { selectIsOutOfDate } from "../../state/simulationSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { useLatest } from "../../state/useLatest";
 import { type Cell, type ViewProps, useAppNavigation } from "../routes";
@@ -52,7 +52,8 @@ function Result({ detail, footer }: { detail: Detail; footer?: ReactNode }): Rea
 
 function CellResult({ cell }: { cell: Cell }): ReactNode {
   const detail = useCellDetail(cell);
-  const footer = useAppSelector(selectIsOutOfDate) && <RunBar />;
+  const waits = useAppSelector((state) => !selectIsCurrent(state) || state.run.progress !== null);
+  const footer = waits && <RunBar />;
   if (detail) return <Result detail={detail} footer={footer} />;
   return (
     <Frame footer={footer}>

@@ -5,13 +5,9 @@ import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { useLatest } from "../../state/useLatest";
 import { describeCopies, describeCopyChances, describeTrade } from "../../utils/resultWording";
+import type { Verdict } from "../../utils/verdictWording";
 import type { Detail } from "./detail";
 import type { FollowUps } from "./useFollowUps";
-
-export interface Verdict {
-  sentence: string;
-  small: string;
-}
 
 /** Of those that are worked out. */
 export function verdictsOf(detail: Detail, { copies, fightBack }: FollowUps): Verdict[] {
@@ -34,6 +30,17 @@ export function verdictsOf(detail: Detail, { copies, fightBack }: FollowUps): Ve
   return verdicts;
 }
 
+export function VerdictRow({ sentence, small }: Verdict): ReactNode {
+  return (
+    <View accessible style={layout.padded}>
+      <Text bold>{sentence}</Text>
+      <Text size="caption" tone="muted">
+        {small}
+      </Text>
+    </View>
+  );
+}
+
 const PENDING: Verdict = { sentence: "Working it out…", small: " " };
 
 export function Verdicts(props: { detail: Detail; followUps: FollowUps }): ReactNode {
@@ -45,13 +52,8 @@ export function Verdicts(props: { detail: Detail; followUps: FollowUps }): React
   if (verdicts.length === 0) return null;
   return (
     <Group>
-      {verdicts.map(({ sentence, small }, at) => (
-        <View key={at} accessible style={layout.padded}>
-          <Text bold>{sentence}</Text>
-          <Text size="caption" tone="muted">
-            {small}
-          </Text>
-        </View>
+      {verdicts.map((verdict, at) => (
+        <VerdictRow key={at} {...verdict} />
       ))}
     </Group>
   );

@@ -1,13 +1,10 @@
 // A result as text, with all that a reader needs to get the same figures.
 import { type WeaponExplanation, explain } from "../../engine";
 import { type Attacking, targetLeft } from "../../models/attack";
-import type { Profile } from "../../models/profile";
-import { RULES } from "../../models/rules";
 import { abilitiesOn } from "../../utils/assumptions";
 import { firstLines, formatMean, formatRoi } from "../../utils/format";
-import { groupLeftOut } from "../../utils/leftOutWording";
 import { describeMortals, describeSource, rollsNoDice, summarize } from "../../utils/resultWording";
-import { DEFENCES, formatPoints, ruleTitles, weaponLine } from "../../utils/statLines";
+import { ruleTitles, weaponLine } from "../../utils/statLines";
 import { verdictsOf } from "./Verdicts";
 import {
   IN_ORDER,
@@ -19,22 +16,10 @@ import {
   describeShare,
   groupLosses,
   mortalsMissed,
-  targetLines,
 } from "./basis";
 import type { Detail } from "./detail";
+import { bullets, listed, notCounted, paragraphs, priced, targetText } from "./textParts";
 import type { FollowUps } from "./useFollowUps";
-
-function listed(label: string, items: readonly string[]): string[] {
-  return items.length > 0 ? [`${label}: ${items.join(", ")}`] : [];
-}
-
-function bullets(lines: readonly string[]): string[] {
-  return lines.map((line) => `• ${line}`);
-}
-
-function priced({ name, points }: Profile): string {
-  return points === null ? name : `${name} (${formatPoints(points)})`;
-}
 
 function answer(detail: Detail, followUps: FollowUps): string[] {
   const { outcome, defender } = detail;
@@ -98,36 +83,13 @@ function earlier(detail: Detail): string[] {
   return [share, ...bullets(firstLines(lines, MOST_LISTED, before.length))];
 }
 
-function target(detail: Detail): string[] {
-  const { defender } = detail;
-  const defences = DEFENCES.filter((key) => defender[key]).map((key) => RULES[key].name);
-  return [
-    `Target: ${priced(defender)}`,
-    ...bullets([
-      ...targetLines(detail),
-      ...listed("Keywords", defender.keywords),
-      ...listed("Switched on", [...defences, ...abilitiesOn(defender)]),
-    ]),
-  ];
-}
-
-function notCounted({ leftOut = [] }: Detail): string[] {
-  const reasons = groupLeftOut(leftOut).map(
-    ({ reason, lines }) => `${reason}. ${firstLines(lines, MOST_LISTED).join("; ")}`,
-  );
-  return reasons.length > 0 ? ["Not counted", ...bullets(reasons)] : [];
-}
-
 export function resultText(detail: Detail, followUps: FollowUps): string {
-  return [
+  return paragraphs([
     answer(detail, followUps),
     [[...assumedForAll(detail), describeSource(detail.outcome)].join(" · ")],
     earlier(detail),
     ...attackerBlocks(detail),
-    target(detail),
-    notCounted(detail),
-  ]
-    .filter((lines) => lines.length > 0)
-    .map((lines) => lines.join("\n"))
-    .join("\n\n");
+    targetText(detail),
+    notCounted(detail.leftOut),
+  ]);
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { Button } from "../../components/Button";
+import { Button, IconButton } from "../../components/Button";
 import { GroupedList } from "../../components/GroupedList";
 import { ListRow } from "../../components/Rows";
 import { Segmented } from "../../components/Segmented";
@@ -8,40 +8,64 @@ import { TagFilter } from "../../components/TagFilter";
 import { Text } from "../../components/Text";
 import { SearchField } from "../../components/TextField";
 import { layout } from "../../components/theme";
+import { unitsOf } from "../../models/army";
 import type { Kind, Profile } from "../../models/profile";
 import { profilesOf } from "../../state/selectors";
-import { chosen, unchosen } from "../../state/simulation";
-import { selectChosen } from "../../state/simulationSelectors";
+import { removePicks, untick } from "../../state/simulationPicks";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { formatCount } from "../../utils/format";
+import { findProfiles } from "../../utils/search";
 import { formatPoints, profileLine } from "../../utils/statLines";
 import { NO_MATCH, useProfileSearch } from "../profiles/useProfileSearch";
 import { ChosenList } from "./ChosenList";
-import { removePicks } from "./removePicks";
+import { usePicked } from "./usePicked";
 
-/** A sheet's content: picks several profiles and puts them in order. */
-export function Chooser({ kind, onDone }: { kind: Kind; onDone: () => void }): ReactNode {
+interface ChooserProps {
+  kind: Kind;
+  onAdjust: (pickId: string) => void;
+  onDone: () => void;
+  /** Shown in its place, while the search is kept for the way back. */
+  children?: ReactNode;
+}
+
+/** A sheet's content: picks several units and puts them in order. */
+export function Chooser({ kind, onAdjust, onDone, children }: ChooserProps): ReactNode {
   const dispatch = useAppDispatch();
-  const picks = useAppSelector((state) => profilesOf(selectChosen(state), kind));
+  const units = useAppSelector((state) => profilesOf(unitsOf(state.library), kind));
+  const { picks, picksAmong, missingAmong, add } = usePicked(kind);
   const [ordering, setOrdering] = useState(false);
   const [tag, setTag] = useState<string | null>(null);
-  const { found, tags, query, field } = useProfileSearch(kind, tag);
-  const picked = new Set(picks);
+  const { tags, query, field } = useProfileSearch(kind, tag);
+  if (children) return children;
+  const found = findProfiles(units, query, tag);
   const narrowed = !ordering && (tag !== null || query.trim() !== "");
-  const missing = narrowed ? found.filter((profile) => !picked.has(profile)) : [];
-  const removable = narrowed ? found : picks;
-  const choice = (profiles: readonly Profile[]) => ({ kind, ids: profiles.map(({ id }) => id) });
+  const missing = narrowed ? missingAmong(found) : [];
+  const removable = narrowed ? picksAmong(found) : picks;
 
-  const renderRow = (profile: Profile): ReactNode => (
-    <ListRow
-      title={profile.name}
-      subtitle={profileLine(profile)}
-      checked={picked.has(profile)}
-      onPress={() => dispatch((picked.has(profile) ? unchosen : chosen)(choice([profile])))}
-    >
-      <Text tone="muted">{formatPoints(profile.points)}</Text>
-    </ListRow>
-  );
+  const renderRow = (unit: Profile): ReactNode => {
+    const own = picksAmong([unit]);
+    const checked = own.length > 0;
+    return (
+      <ListRow
+        title={unit.name}
+        subtitle={[profileLine(unit), unit.army].filter(Boolean).join(" · ")}
+        note={own.length > 1 ? `Chosen ${own.length} times` : undefined}
+        checked={checked}
+        onPress={() => (checked ? dispatch(untick(kind, own)) : add([unit]))}
+        actions={
+          checked && (
+            <IconButton
+              icon="SlidersHorizontal"
+              label={`Adjust ${unit.name}`}
+              onPress={() => onAdjust(own[0].id)}
+            />
+          )
+        }
+      >
+        <Text tone="muted">{formatPoints(unit.points)}</Text>
+      </ListRow>
+    );
+  };
 
   return (
     <>
@@ -65,7 +89,7 @@ export function Chooser({ kind, onDone }: { kind: Kind; onDone: () => void }): R
         )}
       </View>
       {ordering ? (
-        <ChosenList kind={kind} profiles={picks} />
+        <ChosenList picks={picks} onAdjust={onAdjust} />
       ) : (
         <GroupedList
           items={found}
@@ -79,14 +103,14 @@ export function Chooser({ kind, onDone }: { kind: Kind; onDone: () => void }): R
           <Button
             grow
             label={`Add all ${formatCount(missing.length)}`}
-            onPress={() => dispatch(chosen(choice(missing)))}
+            onPress={() => add(missing)}
           />
         ) : (
           <Button
             grow
             label={
-              narrowed && found.length > 0
-                ? `Remove all ${formatCount(found.length)}`
+              narrowed && removable.length > 0
+                ? `Remove all ${formatCount(removable.length)}`
                 : "Remove all"
             }
             disabled={removable.length === 0}

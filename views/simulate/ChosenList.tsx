@@ -3,43 +3,52 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../components/Button";
 import { GroupedList } from "../../components/GroupedList";
 import { Text } from "../../components/Text";
+import { Touch } from "../../components/Touch";
 import { ROW_HEIGHT, layout } from "../../components/theme";
-import type { Kind, Profile } from "../../models/profile";
-import { moved } from "../../state/simulation";
+import type { UnitPick } from "../../models/picks";
+import { movePick, removePicks } from "../../state/simulationPicks";
 import { useAppDispatch } from "../../state/store";
-import { removePicks } from "./removePicks";
+import { useOwnSettings } from "./useOwnSettings";
 
-export function ChosenList({
-  kind,
-  profiles,
-}: {
-  kind: Kind;
-  profiles: readonly Profile[];
-}): ReactNode {
+interface ChosenListProps {
+  picks: readonly UnitPick[];
+  onAdjust: (pickId: string) => void;
+}
+
+export function ChosenList({ picks, onAdjust }: ChosenListProps): ReactNode {
   const dispatch = useAppDispatch();
-  const renderRow = ({ name }: Profile, from: number): ReactNode => (
-    <View style={styles.row}>
-      <Text bold style={[layout.fill, layout.padded]}>{`${from + 1}. ${name}`}</Text>
-      <IconButton
-        icon="ArrowUp"
-        label={`Move ${name} up`}
-        disabled={from === 0}
-        onPress={() => dispatch(moved({ kind, from, to: from - 1 }))}
-      />
-      <IconButton
-        icon="ArrowDown"
-        label={`Move ${name} down`}
-        disabled={from === profiles.length - 1}
-        onPress={() => dispatch(moved({ kind, from, to: from + 1 }))}
-      />
-      <IconButton
-        icon="X"
-        label={`Remove ${name}`}
-        onPress={() => dispatch(removePicks(kind, [profiles[from]]))}
-      />
-    </View>
-  );
-  return <GroupedList items={profiles} renderRow={renderRow} emptyText="None chosen yet." />;
+  const ownSettings = useOwnSettings();
+  const renderRow = (pick: UnitPick, from: number): ReactNode => {
+    const { id, kind, name } = pick;
+    return (
+      <View style={styles.row}>
+        <Touch onPress={() => onAdjust(id)} style={[layout.fill, layout.padded]}>
+          <Text bold>{`${from + 1}. ${name}`}</Text>
+          <Text size="caption" tone="accentText">
+            {ownSettings(pick) || "Adjust or copy"}
+          </Text>
+        </Touch>
+        <IconButton
+          icon="ArrowUp"
+          label={`Move ${name} up`}
+          disabled={from === 0}
+          onPress={() => dispatch(movePick(kind, from, from - 1))}
+        />
+        <IconButton
+          icon="ArrowDown"
+          label={`Move ${name} down`}
+          disabled={from === picks.length - 1}
+          onPress={() => dispatch(movePick(kind, from, from + 1))}
+        />
+        <IconButton
+          icon="X"
+          label={`Remove ${name}`}
+          onPress={() => dispatch(removePicks(kind, [pick]))}
+        />
+      </View>
+    );
+  };
+  return <GroupedList items={picks} renderRow={renderRow} emptyText="None chosen yet." />;
 }
 
 const styles = StyleSheet.create({

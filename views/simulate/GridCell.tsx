@@ -1,65 +1,77 @@
 import { type ReactNode, memo } from "react";
-import { StyleSheet, View } from "react-native";
-import { Icon } from "../../components/Icon";
+import { StyleSheet } from "react-native";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
-import { RADIUS, SPACE, useTheme } from "../../components/theme";
-import type { SimResult } from "../../engine";
-import { METRICS, type Metric, type Standing } from "../../utils/metrics";
+import { RADIUS, useTheme } from "../../components/theme";
+import { COMBINED, type Grid } from "../../utils/grid";
 import type { Cell } from "../routes";
-import { GAP } from "./useGridWindow";
+import { GAP, type GridSizes } from "./gridSizes";
 
-interface GridCellProps extends Standing {
-  result: SimResult;
-  /** Who attacks whom, for screen readers. */
-  pairing: string;
-  metric: Metric;
-  left: number;
-  top: number;
-  width: number;
-  height: number;
+/** Two lines of two. The grid's key has the same shape, with labels for figures. */
+export function FourFigures({ texts: [wounds, slain, wipe, roi] }: { texts: string[] }): ReactNode {
+  return (
+    <>
+      <Text size="caption" centred style={cellStyles.half}>
+        <Text size="caption" bold>
+          {wounds}
+        </Text>
+        {`\n${wipe}`}
+      </Text>
+      <Text size="caption" centred style={cellStyles.half}>{`${slain}\n${roi}`}</Text>
+    </>
+  );
+}
+
+interface GridCellProps {
+  grid: Grid;
+  sizes: GridSizes;
+  place: number;
+  column: number;
+  /** Where sorting has put its row. */
+  line: number;
   onOpen: (cell: Cell) => void;
 }
 
 export const GridCell = memo(function GridCell(props: GridCellProps): ReactNode {
-  const { result, pairing, metric, strength, best, left, top, width, height, onOpen } = props;
+  const { grid, sizes, place, column, line, onOpen } = props;
+  const { cellWidth, cellHeight, narrow } = sizes;
   const { shades } = useTheme();
-  const { attackerId, defenderId } = result;
-  const lines = METRICS.map(({ text, unit }) => `${text(result)} ${unit}`);
-  const chosen = METRICS.indexOf(metric);
-  const backgroundColor = shades[Math.round(strength * (shades.length - 1))];
+  const { figures, leading, sentence, phase, strength, best } = grid.cell(place, column);
+  const attacker = grid.run.rows.at(place);
+  const defender = grid.run.columns[column];
+  const marks = [best && "★", narrow ? phase?.[0].toUpperCase() : phase].filter(Boolean).join(" ");
+  const frame = {
+    left: column * cellWidth,
+    top: line * cellHeight,
+    width: cellWidth - GAP,
+    height: cellHeight - GAP,
+    backgroundColor: shades[Math.round(strength * (shades.length - 1))],
+  };
   return (
     <Touch
-      aria-label={`${pairing}: ${lines.join(", ")}${best ? ", best against this target" : ""}`}
-      onPress={() => onOpen({ attackerId, defenderId })}
-      style={[
-        styles.cell,
-        { left, top, width: width - GAP, height: height - GAP, backgroundColor },
-      ]}
+      aria-label={`${attacker?.name ?? COMBINED} against ${defender.name}: ${sentence}`}
+      onPress={() => onOpen({ attackerId: attacker?.id ?? null, defenderId: defender.id })}
+      style={[cellStyles.cell, cellStyles.placed, frame]}
     >
-      <Text size="caption" style={styles.figures}>
-        {lines.slice(0, chosen).map((line) => `${line}\n`)}
-        <Text size="caption" bold>
-          {lines[chosen]}
+      {grid.view.figure === "all" ? <FourFigures texts={figures} /> : <Text bold>{leading}</Text>}
+      {marks !== "" && (
+        <Text size="caption" centred style={cellStyles.marks}>
+          {marks}
         </Text>
-        {lines.slice(chosen + 1).map((line) => `\n${line}`)}
-      </Text>
-      {best && (
-        <View style={styles.star}>
-          <Icon name="Star" size={14} filled />
-        </View>
       )}
     </Touch>
   );
 });
 
-const styles = StyleSheet.create({
+export const cellStyles = StyleSheet.create({
   cell: {
-    position: "absolute",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
     justifyContent: "center",
-    paddingLeft: 6,
     borderRadius: RADIUS.sm,
   },
-  figures: { lineHeight: 16 },
-  star: { position: "absolute", right: SPACE.xs, top: "42%" },
+  placed: { position: "absolute" },
+  half: { flexGrow: 1, minWidth: "40%", lineHeight: 16 },
+  marks: { width: "100%", lineHeight: 16 },
 });

@@ -1,64 +1,73 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Chip } from "../../components/Chip";
 import { Section } from "../../components/Group";
 import { Page } from "../../components/Page";
+import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { RANGES } from "../../models/limits";
-import type { SimConfig } from "../../models/simulation";
-import { configChanged } from "../../state/simulation";
+import { MODIFIERS } from "../../models/modifiers";
+import { sharedAbilities } from "../../models/switches";
+import { configChanged, modifierTapped } from "../../state/simulation";
+import { selectInputs } from "../../state/simulationSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
-import { FURTHER_GROUPS, PHASES, type Toggle } from "../../utils/toggles";
 import { RulesetChoice } from "../RulesetChoice";
 import { WholeNumberField } from "../WholeNumberField";
+import { AbilityChip } from "./AbilityChip";
+import { MAIN_MODIFIERS, ModifierSections } from "./ModifierChips";
 
-export function ConfigChip({ toggle }: { toggle: Toggle }): ReactNode {
-  const dispatch = useAppDispatch();
-  const config = useAppSelector((state) => state.simulation);
+const FURTHER_MODIFIERS = MODIFIERS.filter((each) => !MAIN_MODIFIERS.includes(each));
+
+const MOST_ABILITIES = 30;
+
+function SharedAbilities(): ReactNode {
+  const { attackers, defenders, abilities } = useAppSelector(selectInputs);
+  const shared = sharedAbilities([...attackers, ...defenders], abilities);
+  if (shared.length === 0) return null;
   return (
-    <Chip
-      label={toggle.label}
-      on={toggle.isOn(config)}
-      onPress={() => dispatch(configChanged(toggle.tap(config)))}
-    />
+    <Section title="Abilities">
+      <View style={layout.wrap}>
+        {shared.slice(0, MOST_ABILITIES).map((ability) => (
+          <AbilityChip key={ability.key} ability={ability} />
+        ))}
+      </View>
+    </Section>
   );
 }
 
-/** A sheet's content: everything besides the four global modifiers. */
+/** A sheet's content: everything besides the phase and the four main modifiers. */
 export function Options(): ReactNode {
   const dispatch = useAppDispatch();
-  const config = useAppSelector((state) => state.simulation);
-  const change = (changes: Partial<SimConfig>): void => void dispatch(configChanged(changes));
+  const { modifiers, iterations, seed } = useAppSelector((state) => state.simulation);
   return (
     <Page>
+      <Text tone="muted">
+        These apply to all units. To adjust just one, open the list of attackers or defenders.
+      </Text>
+      <SharedAbilities />
+      <ModifierSections
+        modifiers={FURTHER_MODIFIERS}
+        on={modifiers}
+        onTap={(modifier) => dispatch(modifierTapped(modifier))}
+      />
+      <RulesetChoice />
       <View style={layout.columns}>
         <View style={layout.fill}>
           <WholeNumberField
             label="Iterations"
-            value={config.iterations}
+            value={iterations}
             range={RANGES.iterations}
-            onChange={(iterations) => change({ iterations })}
+            onChange={(value) => dispatch(configChanged({ iterations: value }))}
           />
         </View>
         <View style={layout.fill}>
           <WholeNumberField
             label="Seed"
-            value={config.seed}
+            value={seed}
             range={RANGES.seed}
-            onChange={(seed) => change({ seed })}
+            onChange={(value) => dispatch(configChanged({ seed: value }))}
           />
         </View>
       </View>
-      <RulesetChoice />
-      {[{ title: "Phase", toggles: PHASES }, ...FURTHER_GROUPS].map(({ title, toggles }) => (
-        <Section key={title} title={title}>
-          <View style={layout.wrap}>
-            {toggles.map((toggle) => (
-              <ConfigChip key={toggle.label} toggle={toggle} />
-            ))}
-          </View>
-        </Section>
-      ))}
     </Page>
   );
 }

@@ -1,64 +1,68 @@
-import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from "react";
-import { Animated, Dimensions, type ScrollView, StyleSheet, View } from "react-native";
+import { type ReactNode, useDeferredValue, useState } from "react";
+import { Animated, StyleSheet, View, useWindowDimensions } from "react-native";
 import { Page } from "../../components/Page";
-import { SPACE } from "../../components/theme";
+import { Text } from "../../components/Text";
+import { SPACE, layout } from "../../components/theme";
+import { selectGrid } from "../../state/simulationSelectors";
 import { useAppSelector } from "../../state/store";
-import { METRICS } from "../../utils/metrics";
-import { GridBody, GridHeader, rowsOf } from "./Grid";
-import { GridLegend } from "./GridLegend";
-import { useGridWindow } from "./useGridWindow";
+import { type Sort, nextSort, rowOrder } from "../../utils/grid";
+import { GridBody } from "./GridBody";
+import { GridHeader } from "./GridHeader";
+import { Overview } from "./Overview";
+import { sizesOf, windowOf } from "./gridSizes";
+import { usePageScroll } from "./usePageScroll";
 
-const GRID_HEADER_INDEX = 2;
-// Long enough for a new grid to be laid out, so that there is somewhere to scroll to.
-const LAYOUT_MS = 50;
+const STICKY = [2];
+
+interface ResultsPageProps {
+  onAdjust: (attackerId: string) => void;
+  children: ReactNode;
+}
 
 /** One scrolling page: its children, then the last run's grid under a sticky row of names. */
-export function ResultsPage({ children }: { children: ReactNode }): ReactNode {
+export function ResultsPage({ onAdjust, children }: ResultsPageProps): ReactNode {
   // Deferred, so that React draws a new grid in pieces.
-  const run = useDeferredValue(useAppSelector((state) => state.run.last));
-  const [metric, setMetric] = useState(METRICS[0]);
+  const grid = useDeferredValue(useAppSelector(selectGrid));
+  const screen = useWindowDimensions();
+  const [sort, setSort] = useState<Sort | null>(null);
   const [across] = useState(() => new Animated.Value(0));
-  const window = useGridWindow(run ? rowsOf(run) : 0, run?.defenders.length ?? 0);
-  const page = useRef<ScrollView>(null);
-  const heights = useRef({ setup: 0, legend: 0 });
-
-  useEffect(() => {
-    if (!run) return undefined;
-    const timer = setTimeout(() => {
-      const { setup, legend } = heights.current;
-      // On a small screen the legend gives way to the cells.
-      const legendRoom = Dimensions.get("window").height * 0.25;
-      page.current?.scrollTo({ y: setup + Math.max(0, legend - legendRoom) });
-    }, LAYOUT_MS);
-    return () => clearTimeout(timer);
-  }, [run]);
+  const { page, offset, onScrollAcross, onSetupLayout, onOverviewLayout } = usePageScroll();
+  const sizes = grid && sizesOf(grid, screen);
+  const order = grid && rowOrder(grid, sort);
+  const shown = grid &&
+    sizes &&
+    order && { grid, sizes, order, across, ...windowOf(grid, sizes, screen, offset) };
 
   return (
     <Page
-      ref={page}
+      {...page}
       contentContainerStyle={styles.content}
-      stickyHeaderIndices={run ? [GRID_HEADER_INDEX] : undefined}
-      scrollEventThrottle={32}
-      onScroll={({ nativeEvent }) => {
-        const { setup, legend } = heights.current;
-        window.onScrollDown(nativeEvent.contentOffset.y - setup - legend);
-      }}
+      stickyHeaderIndices={grid ? STICKY : undefined}
     >
-      <View
-        style={styles.setup}
-        onLayout={({ nativeEvent }) => (heights.current.setup = nativeEvent.layout.height)}
-      >
+      <View style={[layout.gutter, styles.setup]} onLayout={onSetupLayout}>
         {children}
       </View>
-      {run && (
-        <View onLayout={({ nativeEvent }) => (heights.current.legend = nativeEvent.layout.height)}>
-          <GridLegend run={run} metric={metric} onChange={setMetric} />
+      {grid && (
+        <View style={layout.gutter} onLayout={onOverviewLayout}>
+          <Overview grid={grid} />
         </View>
       )}
-      {run && <GridHeader run={run} window={window} across={across} />}
-      {run && <GridBody run={run} window={window} across={across} metric={metric} />}
+      {shown && (
+        <GridHeader {...shown} sort={sort} onSort={(by) => setSort((was) => nextSort(was, by))} />
+      )}
+      {shown && <GridBody {...shown} onScrollAcross={onScrollAcross} onAdjust={onAdjust} />}
+      {grid && (
+        <Text size="caption" tone="muted" style={[layout.gutter, styles.hint]}>
+          Tap a cell for its details, a heading to sort by it, or an attacker to adjust or copy it.
+        </Text>
+      )}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 0 }, setup: { paddingBottom: SPACE.lg } });
+const styles = StyleSheet.create({
+  // The grid runs to the screen's edge, so each part keeps its own gutter.
+  content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
+  setup: { paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
+  hint: { paddingTop: SPACE.sm },
+});

@@ -5,18 +5,17 @@ import { Warning } from "../../components/Message";
 import { Progress } from "../../components/Progress";
 import { layout } from "../../components/theme";
 import { LIMITS } from "../../models/limits";
-import { cancelRun, startRun } from "../../state/run";
-import { selectChosen, selectIsOutOfDate } from "../../state/simulationSelectors";
+import { cancelRun, selectCanRun, selectIsCurrent, startRun } from "../../state/run";
+import { selectPairs } from "../../state/simulationSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { formatCount } from "../../utils/format";
 
 export function RunBar(): ReactNode {
   const dispatch = useAppDispatch();
   const { running, progress } = useAppSelector((state) => state.run);
-  const { attackers, defenders } = useAppSelector(selectChosen);
-  const outOfDate = useAppSelector(selectIsOutOfDate);
-  const pairs = attackers.length * defenders.length;
-  const tooMany = pairs > LIMITS.pairs;
+  const pairs = useAppSelector(selectPairs);
+  const canRun = useAppSelector(selectCanRun);
+  const current = useAppSelector(selectIsCurrent);
 
   if (progress !== null) {
     return (
@@ -30,17 +29,17 @@ export function RunBar(): ReactNode {
   }
   return (
     <>
-      {tooMany && (
+      {pairs > LIMITS.pairs && (
         <Warning
           text={`That is ${formatCount(pairs)} pairs, and a run takes up to ${formatCount(LIMITS.pairs)}. Remove some profiles.`}
         />
       )}
-      {outOfDate && <Warning text="Out of date: the inputs have changed." />}
+      {!current && <Warning text="Out of date: the inputs have changed." />}
       <Button
         kind="primary"
         icon="Play"
         label="Run"
-        disabled={running || pairs === 0 || tooMany}
+        disabled={running === "asked" || !canRun}
         onPress={() => dispatch(startRun())}
       />
     </>

@@ -2,93 +2,92 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Group } from "../../components/Group";
 import { ListRow } from "../../components/Rows";
-import { Segmented } from "../../components/Segmented";
-import { Sheet, type SheetControl } from "../../components/Sheet";
-import { Text } from "../../components/Text";
+import { Sheet } from "../../components/Sheet";
 import { layout } from "../../components/theme";
-import type { Kind, Profile } from "../../models/profile";
-import { configChanged } from "../../state/simulation";
-import { selectChosen, selectConfig } from "../../state/simulationSelectors";
+import { MODIFIERS } from "../../models/modifiers";
+import type { Kind } from "../../models/profile";
+import { abilitiesForAll } from "../../models/switches";
+import { configChanged, modifierTapped } from "../../state/simulation";
+import { selectHasMelee, selectInputs, selectPicks } from "../../state/simulationSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { counted, formatCount } from "../../utils/format";
-import {
-  FURTHER_TOGGLES,
-  GLOBAL_TOGGLES,
-  describeHold,
-  describeRules,
-  poolName,
-} from "../../utils/toggles";
-import { Chooser } from "./Chooser";
-import { ConfigChip, Options } from "./Options";
+import { RULESET_NAMES } from "../../utils/toggles";
+import { AbilityChip } from "./AbilityChip";
+import { ArmyChips } from "./ArmyChips";
+import { MAIN_MODIFIERS, ModifierChips } from "./ModifierChips";
+import { Options } from "./Options";
+import { PhaseChoice } from "./PhaseChoice";
+import type { Picking } from "./PicksSheet";
+import { useOwnSettings } from "./useOwnSettings";
 
 const MOST_NAMES = 12;
 
-function names(profiles: readonly Profile[]): string {
-  return profiles
-    .slice(0, MOST_NAMES)
-    .map(({ name }) => name)
-    .join(", ");
+interface SetupProps {
+  onPick: (picking: Picking) => void;
 }
 
-export function Setup(): ReactNode {
-  const dispatch = useAppDispatch();
-  const config = useAppSelector(selectConfig);
-  const { attackers, defenders } = useAppSelector(selectChosen);
-  const [sheet, setSheet] = useState<Kind | "options" | null>(null);
-  const close = (): void => setSheet(null);
-  const control = (name: typeof sheet): SheetControl => ({ open: sheet === name, onClose: close });
-  const toggles = [...GLOBAL_TOGGLES, ...FURTHER_TOGGLES.filter((toggle) => toggle.isOn(config))];
-  const heldFor = describeHold(
-    config,
-    attackers.flatMap((attacker) => attacker.weapons),
+function Side({ kind, onPick }: SetupProps & { kind: Kind }): ReactNode {
+  const picks = useAppSelector((state) => selectPicks(state, kind));
+  const ownSettings = useOwnSettings();
+  const names = picks.slice(0, MOST_NAMES).map(({ name }) => name);
+  const adjusted = picks.filter(ownSettings).map((pick) => `${pick.name}: ${ownSettings(pick)}`);
+  return (
+    <View style={layout.stack}>
+      <Group>
+        <ListRow
+          leading={kind === "attacker" ? "Swords" : "Shield"}
+          title={picks.length > 0 ? counted(picks.length, kind) : `Choose ${kind}s`}
+          subtitle={names.join(", ") || undefined}
+          note={adjusted.join(" · ") || undefined}
+          trailing="ChevronRight"
+          onPress={() => onPick({ kind })}
+        />
+      </Group>
+      <ArmyChips kind={kind} />
+    </View>
   );
+}
 
-  const side = (kind: Kind, profiles: readonly Profile[]): ReactNode => (
-    <ListRow
-      leading={kind === "attacker" ? "Swords" : "Shield"}
-      title={profiles.length > 0 ? counted(profiles.length, kind) : `Choose ${kind}s`}
-      subtitle={profiles.length > 0 ? names(profiles) : undefined}
-      trailing="ChevronRight"
-      onPress={() => setSheet(kind)}
-    />
+export function Setup({ onPick }: SetupProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { config, modifiers, abilities, phase, attackers, defenders } =
+    useAppSelector(selectInputs);
+  const { ruleset, iterations, seed } = config;
+  const hasMelee = useAppSelector(selectHasMelee);
+  const [optionsOpen, setOptionsOpen] = useState(false);
+  const shown = MODIFIERS.filter(
+    (each) => MAIN_MODIFIERS.includes(each) || modifiers.includes(each.id),
   );
 
   return (
     <View style={layout.sections}>
-      <Group>
-        {side("attacker", attackers)}
-        {side("defender", defenders)}
-      </Group>
-      {attackers.length > 1 && (
-        <Segmented
-          label="Attack"
-          options={[true, false].map((shared) => [shared, poolName(shared)] as const)}
-          value={config.sharedPool !== false}
-          onChange={(sharedPool) => dispatch(configChanged({ sharedPool }))}
+      <Side kind="attacker" onPick={onPick} />
+      <Side kind="defender" onPick={onPick} />
+      {(hasMelee || phase === "melee") && (
+        <PhaseChoice
+          value={phase}
+          onChange={(value) => dispatch(configChanged({ phase: value }))}
         />
       )}
-      <View style={layout.wrap}>
-        {toggles.map((toggle) => (
-          <ConfigChip key={toggle.label} toggle={toggle} />
+      <ModifierChips
+        modifiers={shown}
+        on={modifiers}
+        onTap={(modifier) => dispatch(modifierTapped(modifier))}
+      >
+        {abilitiesForAll([...attackers, ...defenders], abilities).map((ability) => (
+          <AbilityChip key={ability.key} ability={ability} />
         ))}
-      </View>
-      {heldFor && <Text tone="muted">{heldFor}</Text>}
+      </ModifierChips>
       <Group>
         <ListRow
           leading="SlidersHorizontal"
           title="More options"
-          subtitle={`${describeRules(config)} · ${formatCount(config.iterations)} iterations · seed ${config.seed}`}
+          subtitle={`${RULESET_NAMES[ruleset]} rules · ${formatCount(iterations)} iterations · seed ${seed}`}
           trailing="ChevronRight"
-          onPress={() => setSheet("options")}
+          onPress={() => setOptionsOpen(true)}
         />
       </Group>
-      <Sheet title="Attackers" {...control("attacker")}>
-        <Chooser kind="attacker" onDone={close} />
-      </Sheet>
-      <Sheet title="Defenders" {...control("defender")}>
-        <Chooser kind="defender" onDone={close} />
-      </Sheet>
-      <Sheet title="Options" {...control("options")}>
+      <Sheet title="Options" open={optionsOpen} onClose={() => setOptionsOpen(false)}>
         <Options />
       </Sheet>
     </View>

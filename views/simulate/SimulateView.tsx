@@ -1,27 +1,33 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { Page, Screen } from "../../components/Page";
 import { selectMissingKind } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
 import { HomeHeader } from "../HomeHeader";
 import { GetStarted } from "../profiles/GetStarted";
+import { type Picking, PicksSheet } from "./PicksSheet";
 import { ResultsPage } from "./ResultsPage";
 import { RunBar } from "./RunBar";
 import { Setup } from "./Setup";
+import { useRefresh } from "./useRefresh";
 
 export function SimulateView(): ReactNode {
   const missing = useAppSelector(selectMissingKind);
+  const [picking, setPicking] = useState<Picking | null>(null);
+  useRefresh();
   return (
     <Screen inTab header={<HomeHeader title="Simulate" />} footer={!missing && <RunBar />}>
       {missing ? (
         <Page>
-          <Setup />
+          <Setup onPick={setPicking} />
           <GetStarted kind={missing} />
         </Page>
       ) : (
-        <ResultsPage>
-          <Setup />
+        <ResultsPage onAdjust={(id) => setPicking({ kind: "attacker", id })}>
+          <Setup onPick={setPicking} />
         </ResultsPage>
       )}
+      <PicksSheet kind="attacker" picking={picking} onChange={setPicking} />
+      <PicksSheet kind="defender" picking={picking} onChange={setPicking} />
     </Screen>
   );
 }

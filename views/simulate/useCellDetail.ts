@@ -1,26 +1,47 @@
 import { useMemo } from "react";
-import { type Run, startRun } from "../../state/run";
-import { configChanged } from "../../state/simulation";
-import { selectIsOutOfDate } from "../../state/simulationSelectors";
+import { RULESETS } from "../../engine";
+import { leftOutOf } from "../../models/army/leftOut";
+import { situationFor } from "../../models/attack";
+import { selectIsCurrent, startRun } from "../../state/run";
+import { planApplied } from "../../state/simulation";
 import { useAppDispatch, useAppSelector } from "../../state/store";
-import { type Detail, outcomeOfResult } from "../result/detail";
+import type { Run } from "../../utils/results";
+import { MOST_LISTED } from "../result/basis";
+import { type Detail, outcomeOfResult, replyOf } from "../result/detail";
 import type { Cell } from "../routes";
+import { withSpentRerolls } from "./rerollHolders";
 
-function detailOfCell(run: Run, { attackerId, defenderId }: Cell): Detail | null {
-  const { config, attackers } = run;
-  const result = run.results.find(
-    (each) => each.attackerId === attackerId && each.defenderId === defenderId,
-  );
-  const defender = run.defenders.find(({ id }) => id === defenderId);
-  if (!result || !defender) return null;
-  const position = attackers.findIndex(({ id }) => id === attackerId);
+/** Whether the cell comes from a pool in which each side has one re-roll in all. */
+function rerollsOnce({ inputs: { config } }: Run, { attackerId }: Cell): boolean {
+  return RULESETS[config.ruleset].stratagemsOnce && (config.sharedPool || attackerId === null);
+}
+
+function detailOfCell(run: Run, cell: Cell): Detail | null {
+  const { attackerId, defenderId } = cell;
+  const { config } = run.inputs;
+  const column = run.columns.find(({ id }) => id === defenderId);
+  const place = column?.results.findIndex((each) => each.attackerId === attackerId) ?? -1;
+  if (!column || place < 0) return null;
+  const result = column.results[place];
+  const combined = attackerId === null;
+  const rows = combined ? run.rows : [run.rows[place]];
+  const attack = {
+    situation: { ...config, ...column.situation },
+    attackers: run.rows.map(({ profile }) => profile),
+    defender: column.profile,
+  };
+  const team = rerollsOnce(run, cell) ? withSpentRerolls(attack) : attack.attackers;
   return {
-    situation: config,
-    attackers: position < 0 ? attackers : [attackers[position]],
-    defender,
+    ...attack,
+    attackers: combined ? team : [team[place]],
     outcome: outcomeOfResult(result, config.iterations),
-    before: config.sharedPool === false ? [] : attackers.slice(0, Math.max(0, position)),
+    before: config.sharedPool && !combined ? team.slice(0, place) : [],
     shares: result.shares,
+    leftOut: [...rows.slice(0, MOST_LISTED), column].flatMap(({ unit, kind, overlay }) =>
+      leftOutOf(unit, kind, overlay),
+    ),
+    // Of several attackers, none is the one that the survivors would strike.
+    reply: combined ? null : replyOf(rows[0], column, config.ruleset),
   };
 }
 
@@ -28,14 +49,18 @@ function detailOfCell(run: Run, { attackerId, defenderId }: Cell): Detail | null
 export function useCellDetail(cell: Cell): Detail | null {
   const dispatch = useAppDispatch();
   const run = useAppSelector((state) => state.run.last);
-  const outOfDate = useAppSelector(selectIsOutOfDate);
+  const current = useAppSelector(selectIsCurrent);
   const detail = useMemo(() => run && detailOfCell(run, cell), [run, cell]);
-  if (!detail || outOfDate) return detail;
+  if (!run || !detail || !current) return detail;
   return {
     ...detail,
-    applyPlan: (change) => {
-      dispatch(configChanged(change));
-      dispatch(startRun());
+    applyPlan: (plan, attacker) => {
+      // Going without takes the one re-roll from nobody else.
+      const now = situationFor(detail.situation, attacker);
+      const key = "cpSaveReroll" in plan ? "cpSaveReroll" : "cpAttackReroll";
+      if (!plan[key] && !now[key]) return;
+      dispatch(planApplied({ id: attacker.id, plan, only: rerollsOnce(run, cell) }));
+      dispatch(startRun("refresh"));
     },
   };
 }

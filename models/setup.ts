@@ -1,0 +1,118 @@
+// What the player has set on Simulate: for all units, and for single ones.
+import { type Modifier, afterTap, modifiersIn, withoutSlot } from "./modifiers";
+import type { Kind } from "./profile";
+import type { AttackReroll, Phase, Situation } from "./simulation";
+
+/** How one chosen unit differs from its profiles and from what is set for all. */
+export interface Tuning {
+  /** Modifier ids. */
+  on: string[];
+  off: string[];
+  /** For `Overlay.switches`. */
+  switches: Record<string, boolean>;
+  phase: Phase | null;
+  rerollWeaponId: string | null;
+  cpAttackReroll: AttackReroll | null;
+}
+
+export const PHASES = ["stronger", "shooting", "melee", "all"] as const satisfies Phase[];
+export const FIGURES = ["all", "wounds", "slain", "wipe", "roi"] as const;
+
+/** How the results are shown. It changes none of them. */
+export interface GridView {
+  figure: (typeof FIGURES)[number];
+  roiByWounds: boolean;
+}
+
+/** What is set for all units. */
+export interface ForAll {
+  /** The ids of those that are on. */
+  modifiers: string[];
+  /** By `sharedKey`: on or off for every unit that has it, whatever its profile says. */
+  abilities: Record<string, boolean>;
+  phase: Phase;
+}
+
+export interface Setup extends ForAll, GridView {
+  /** Pick ids: a profile's id, or `copyId` of it. */
+  attackerIds: string[];
+  defenderIds: string[];
+  /** By pick id, for the units that differ. */
+  tunings: Record<string, Tuning>;
+  sharedPool: boolean;
+  iterations: number;
+  seed: number;
+}
+
+export const IDS_KEY = { attacker: "attackerIds", defender: "defenderIds" } as const;
+
+export const UNTUNED: Tuning = {
+  on: [],
+  off: [],
+  switches: {},
+  phase: null,
+  rerollWeaponId: null,
+  cpAttackReroll: null,
+};
+
+export const [SAVE_REROLL] = modifiersIn(["cpSaveReroll"]);
+
+const COPY_MARK = "#";
+
+export function copyId(profileId: string, copy: number): string {
+  return profileId + COPY_MARK + copy;
+}
+
+/** The first pick of a unit is copy 0. */
+export function splitPickId(id: string): { profileId: string; copy: number } {
+  const [profileId, copy = 0] = id.split(COPY_MARK);
+  return { profileId, copy: Number(copy) };
+}
+
+export function sameTuning(first: Tuning, second: Tuning): boolean {
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** What concerns a pair is set on its attacker. */
+export function sideOf({ owner }: Modifier): Kind {
+  return owner === "target" ? "defender" : "attacker";
+}
+
+/** The ids that hold for one unit: its own take the place of those for all. */
+export function modifiersFor(forAll: readonly string[], { on, off }: Tuning): string[] {
+  const kept = forAll.filter((id) => !off.includes(id));
+  return [...modifiersIn(on).reduce(withoutSlot, kept), ...on];
+}
+
+/** Drops what no longer means anything, so that no hidden choice comes back later. */
+export function tidied(forAll: readonly string[], tuning: Tuning): Tuning {
+  const rerolls = modifiersFor(forAll, tuning).includes(SAVE_REROLL.id);
+  return {
+    ...tuning,
+    off: tuning.off.filter((id) => forAll.includes(id)),
+    rerollWeaponId: rerolls ? tuning.rerollWeaponId : null,
+  };
+}
+
+export function withTap(forAll: readonly string[], tuning: Tuning, modifier: Modifier): Tuning {
+  const wanted = afterTap(modifiersFor(forAll, tuning), modifier);
+  return tidied(forAll, {
+    ...tuning,
+    on: wanted.filter((id) => tuning.on.includes(id) || !forAll.includes(id)),
+    off: forAll.filter((id) => !wanted.includes(id)),
+  });
+}
+
+/** `plan` is a command-point plan's change, of either side. */
+export function withPlan(forAll: readonly string[], tuning: Tuning, plan: Situation): Tuning {
+  const { cpSaveReroll, rerollWeaponId = null, cpAttackReroll = null } = plan;
+  if (cpSaveReroll === undefined) return { ...tuning, cpAttackReroll };
+  const holds = modifiersFor(forAll, tuning).includes(SAVE_REROLL.id) === cpSaveReroll;
+  return { ...(holds ? tuning : withTap(forAll, tuning, SAVE_REROLL)), rerollWeaponId };
+}
+
+/** `usually` is what holds without a switch. */
+export function withSwitch(tuning: Tuning, key: string, on: boolean, usually: boolean): Tuning {
+  const { [key]: _, ...others } = tuning.switches;
+  return { ...tuning, switches: on === usually ? others : { ...others, [key]: on } };
+}

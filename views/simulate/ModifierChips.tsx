@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Chip } from "../../components/Chip";
+import { Section } from "../../components/Group";
+import { layout } from "../../components/theme";
+import { type Modifier, modifiersIn } from "../../models/modifiers";
+import { inGroups, labelOf } from "../../utils/toggles";
+import { useStratagemNames } from "./useStratagemNames";
+
+/** Those that always stand on the page. */
+export const MAIN_MODIFIERS = modifiersIn(["inCover", "cpSaveReroll", "grenade", "tankShock"]);
+
+interface ModifierChipsProps {
+  modifiers: readonly Modifier[];
+  /** Ids. */
+  on: readonly string[];
+  onTap: (modifier: Modifier) => void;
+}
+
+export function ModifierChips(props: ModifierChipsProps & { children?: ReactNode }): ReactNode {
+  const { modifiers, on, onTap, children } = props;
+  const names = useStratagemNames();
+  return (
+    <View style={layout.wrap}>
+      {modifiers.map((modifier) => (
+        <Chip
+          key={modifier.id}
+          label={labelOf(modifier, names)}
+          on={on.includes(modifier.id)}
+          onPress={() => onTap(modifier)}
+        />
+      ))}
+      {children}
+    </View>
+  );
+}
+
+/** A section for each step of the attack. */
+export function ModifierSections({ modifiers, on, onTap }: ModifierChipsProps): ReactNode {
+  return inGroups(modifiers).map(({ title, toggles }) => (
+    <Section key={title} title={title}>
+      <ModifierChips modifiers={toggles} on={on} onTap={onTap} />
+    </Section>
+  ));
+}

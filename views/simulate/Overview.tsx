@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { IconButton } from "../../components/Button";
+import { Text } from "../../components/Text";
+import { layout } from "../../components/theme";
+import { shareText } from "../../state/share";
+import { useAppDispatch } from "../../state/store";
+import { firstLines } from "../../utils/format";
+import type { Grid } from "../../utils/grid";
+import { Findings } from "./Findings";
+import { GridControls } from "./GridControls";
+import { assumedIn, gridText, ownSettingsIn } from "./gridText";
+
+const MOST_NOTED = 4;
+
+/** What stands over the grid: its assumptions, the verdicts and its switches. */
+export function Overview({ grid }: { grid: Grid }): ReactNode {
+  const dispatch = useAppDispatch();
+  const lines = [assumedIn(grid).join(" · "), ...firstLines(ownSettingsIn(grid.run), MOST_NOTED)];
+  return (
+    <View style={layout.stack}>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Text role="heading" aria-level={2} size="large" bold>
+            Results
+          </Text>
+          <Text size="caption" tone="muted" testID="grid-legend">
+            {lines.join("\n")}
+          </Text>
+        </View>
+        <IconButton
+          icon="Share"
+          label="Share results"
+          onPress={() => void dispatch(shareText(gridText(grid)))}
+        />
+      </View>
+      <View style={layout.sections}>
+        <Findings run={grid.run} />
+        <GridControls grid={grid} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Segmented } from "../../components/Segmented";
+import { Text } from "../../components/Text";
+import { SPACE } from "../../components/theme";
+import { PHASES } from "../../models/setup";
+import type { Phase } from "../../models/simulation";
+import { PHASE_NAMES } from "../../utils/toggles";
+
+// Four full names don't fit a small phone.
+const LABELS = { ...PHASE_NAMES, stronger: "Stronger", all: "Both" };
+const OPTIONS = PHASES.map((phase) => [phase, LABELS[phase]] as const);
+
+const MEANINGS: Record<Phase, string> = {
+  stronger: "whichever hurts each target more",
+  shooting: "only ranged weapons attack",
+  melee: "only melee weapons attack",
+  all: "shooting and melee, added up",
+};
+
+interface PhaseChoiceProps {
+  value: Phase;
+  onChange: (phase: Phase) => void;
+}
+
+export function PhaseChoice({ value, onChange }: PhaseChoiceProps): ReactNode {
+  return (
+    <View style={styles.choice}>
+      <Segmented label="Phase" options={OPTIONS} value={value} onChange={onChange} />
+      <Text size="caption" tone="muted">{`${PHASE_NAMES[value]}: ${MEANINGS[value]}.`}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { gap: SPACE.xs } });

@@ -1,0 +1,136 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { Group, Section } from "../../components/Group";
+import { Page } from "../../components/Page";
+import { ListRow } from "../../components/Rows";
+import { Text } from "../../components/Text";
+import { layout } from "../../components/theme";
+import { MODIFIERS } from "../../models/modifiers";
+import type { UnitPick } from "../../models/picks";
+import {
+  type Tuning,
+  UNTUNED,
+  modifiersFor,
+  sideOf,
+  withSwitch,
+  withTap,
+} from "../../models/setup";
+import { type Switch, switchesOf } from "../../models/switches";
+import { tuned } from "../../state/simulation";
+import { copyPick, removePicks, resetPick } from "../../state/simulationPicks";
+import { selectTuning } from "../../state/simulationSelectors";
+import { useAppDispatch, useAppSelector } from "../../state/store";
+import { describeAbility } from "../../utils/abilityWording";
+import { ruleTitles, weaponLine } from "../../utils/statLines";
+import { ModifierSections } from "./ModifierChips";
+import { PhaseChoice } from "./PhaseChoice";
+
+function describe(each: Switch): string {
+  if ("ability" in each) return describeAbility(each.ability);
+  const { weapon } = each;
+  const rules = [`${weapon.count}× ${weapon.kind}`, ...ruleTitles(weapon.rules)];
+  return `${weaponLine(weapon)}\n${[...rules, ...(weapon.choice ? ["either/or"] : [])].join(" · ")}`;
+}
+
+function plansOn({ key }: Switch, { rerollWeaponId, cpAttackReroll }: Tuning): string | undefined {
+  const plans = [
+    key === rerollWeaponId && "it meets the save re-roll",
+    key === cpAttackReroll?.weaponId && `it re-rolls one ${cpAttackReroll.roll} roll`,
+  ].filter(Boolean);
+  return plans.length > 0 ? `When it attacks, ${plans.join(" and ")}` : undefined;
+}
+
+interface SwitchesProps {
+  title: string;
+  switches: Switch[];
+  tuning: Tuning;
+  onChange: (tuning: Tuning) => void;
+}
+
+function Switches({ title, switches, tuning, onChange }: SwitchesProps): ReactNode {
+  if (switches.length === 0) return null;
+  return (
+    <Section title={title}>
+      <Group>
+        {switches.map((each) => (
+          <ListRow
+            key={each.key}
+            title={each.name}
+            subtitle={describe(each)}
+            subtitleLines={4}
+            note={plansOn(each, tuning)}
+            checked={each.on}
+            onPress={() => onChange(withSwitch(tuning, each.key, !each.on, each.usually))}
+          />
+        ))}
+      </Group>
+    </Section>
+  );
+}
+
+interface UnitSettingsProps {
+  pick: UnitPick;
+  onCopied: (copyId: string) => void;
+  onDone: () => void;
+}
+
+/** A sheet's content: the phase, weapons, abilities and modifiers of one chosen unit. */
+export function UnitSettings({ pick, onCopied, onDone }: UnitSettingsProps): ReactNode {
+  const { id, kind } = pick;
+  const dispatch = useAppDispatch();
+  const forAll = useAppSelector((state) => state.simulation);
+  const { modifiers, phase } = forAll;
+  const tuning = useAppSelector((state) => selectTuning(state, id));
+  const change = (next: Tuning): void => void dispatch(tuned({ id, tuning: next }));
+  const switches = switchesOf(pick, forAll, tuning);
+  const weapons = switches.filter((each) => "weapon" in each);
+  const abilities = switches.filter((each) => "ability" in each);
+  const hasPhases =
+    kind === "attacker" &&
+    (weapons.some(({ weapon }) => weapon.kind === "melee") ||
+      phase === "melee" ||
+      tuning.phase !== null);
+  const remove = (): void => {
+    dispatch(removePicks(kind, [pick]));
+    onDone();
+  };
+
+  return (
+    <>
+      <Page>
+        <Text tone="muted">
+          {pick.copy > 0
+            ? "This is a copy. Change it to compare it with the original."
+            : "Changes here are for this unit in the simulation. Its profile stays as it is."}
+        </Text>
+        <View style={layout.wrap}>
+          <Button grow label="Add a copy" onPress={() => onCopied(dispatch(copyPick(pick)))} />
+          <Button
+            grow
+            label="Reset"
+            disabled={tuning === UNTUNED}
+            onPress={() => dispatch(resetPick(pick))}
+          />
+          <Button grow label="Remove" onPress={remove} />
+        </View>
+        {hasPhases && (
+          <PhaseChoice
+            value={tuning.phase ?? phase}
+            onChange={(own) => change({ ...tuning, phase: own === phase ? null : own })}
+          />
+        )}
+        <Switches title="Abilities" switches={abilities} tuning={tuning} onChange={change} />
+        <Switches title="Weapons" switches={weapons} tuning={tuning} onChange={change} />
+        <ModifierSections
+          modifiers={MODIFIERS.filter((each) => sideOf(each) === kind)}
+          on={modifiersFor(modifiers, tuning)}
+          onTap={(modifier) => change(withTap(modifiers, tuning, modifier))}
+        />
+      </Page>
+      <View style={[layout.gutter, layout.footer]}>
+        <Button kind="primary" label="Done" onPress={onDone} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import type { UnitPick } from "../../models/picks";
+import { UNTUNED } from "../../models/setup";
+import { useAppSelector } from "../../state/store";
+import { describeTuning } from "../../utils/tuningWording";
+import { useStratagemNames } from "./useStratagemNames";
+
+/** Gives how a pick differs from the others, in words; empty if it does not. */
+export function useOwnSettings(): (pick: UnitPick) => string {
+  const setup = useAppSelector((state) => state.simulation);
+  const names = useStratagemNames();
+  return (pick) => describeTuning(pick, setup.tunings[pick.id] ?? UNTUNED, setup, names).join(", ");
+}
