@@ -34,12 +34,6 @@ export interface Situation {
   woundsLost?: Record<string, number | number[]>;
 }
 
-/** A weapon is held for only while the re-roll is on, so that no hidden choice lingers. */
-export function withChanges<T extends Situation>(situation: T, changes: Partial<T>): T {
-  const next = { ...situation, ...changes };
-  return next.cpSaveReroll ? next : { ...next, rerollWeaponId: null };
-}
-
 export interface SimConfig extends Situation {
   attackerIds: string[];
   defenderIds: string[];

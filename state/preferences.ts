@@ -2,15 +2,11 @@
 import { z } from "zod";
 import { gameSchema } from "../models/game";
 import { RANGES, type Range } from "../models/limits";
-import { effectsSchema } from "../models/ruleShapes";
 import { FIGURES, PHASES } from "../models/setup";
 import type { Preferences } from "./events";
 
 const within = ({ min, max }: Range) => z.int().min(min).max(max);
 const texts = z.array(z.string());
-const phase = z.enum(["all", "shooting", "melee"]);
-
-const situation = z.looseObject({ phase, boosts: effectsSchema }).partial();
 
 const settings = z.looseObject({
   defaultIterations: within(RANGES.iterations),

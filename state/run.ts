@@ -46,9 +46,12 @@ export function selectCanRun(state: RootState): boolean {
 
 /** Whether the results are out of date and, going by the last run, quick to work out again. */
 export function selectIsRefreshDue(state: RootState): boolean {
-  const { msPerPair } = state.run;
-  const isQuick = msPerPair !== null && msPerPair * selectPairs(state) <= QUICK_MS;
-  return isQuick && selectCanRun(state) && selectIsOutOfDate(state);
+  const { last, msPerPair } = state.run;
+  if (!last || msPerPair === null) return false;
+  // Only a pair that is too large to solve takes longer with more iterations.
+  const growth = last.exact ? 1 : state.simulation.iterations / last.inputs.config.iterations;
+  const expectedMs = msPerPair * selectPairs(state) * Math.max(1, growth);
+  return expectedMs <= QUICK_MS && selectCanRun(state) && selectIsOutOfDate(state);
 }
 
 /** Whether the results match the inputs, or are about to without a tap on Run. */

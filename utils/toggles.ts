@@ -1,6 +1,6 @@
 // The modifiers as chips, for Simulate and Tournament Mode alike: their groups, names and search.
-import { MODIFIERS, type Modifier } from "../models/modifiers";
-import type { Phase, Ruleset, Situation } from "../models/simulation";
+import type { Modifier } from "../models/modifiers";
+import type { Phase, Ruleset } from "../models/simulation";
 import { fold } from "./search";
 
 /** A rule set's `names`. */
@@ -19,7 +19,7 @@ export function matchesQuery(modifier: Modifier, query: string, names: Stratagem
     .every((word) => text.includes(word));
 }
 
-export const GROUP_TITLES: Record<Modifier["group"], string> = {
+const GROUP_TITLES: Record<Modifier["group"], string> = {
   stratagem: "Stratagems",
   position: "Position",
   attacks: "Attacks",
@@ -39,42 +39,6 @@ export function inGroups<T extends Modifier>(
     .filter(({ toggles }) => toggles.length > 0);
 }
 
-/** A chip over a plain situation, where effects are `boosts` and have no owner. */
-export interface Toggle {
-  label: string;
-  isOn: (situation: Situation) => boolean;
-  /** The situation after one tap. */
-  tap: <T extends Situation>(situation: T) => T;
-}
-
-function toggleOf(modifier: Modifier): Modifier & Toggle {
-  const { flag, effects = {} } = modifier;
-  if (flag) {
-    return {
-      ...modifier,
-      isOn: (situation) => situation[flag] === true,
-      tap: (situation) => ({ ...situation, [flag]: !situation[flag] }),
-    };
-  }
-  const [[key, value]] = Object.entries(effects);
-  const isOn = ({ boosts = {} }: Situation): boolean => Reflect.get(boosts, key) === value;
-  return {
-    ...modifier,
-    isOn,
-    tap: (situation) => ({
-      ...situation,
-      boosts: { ...situation.boosts, [key]: isOn(situation) ? undefined : value },
-    }),
-  };
-}
-
-// Mortal wounds can come from an ability, but not from a boost.
-const TOGGLES = MODIFIERS.filter(({ effects }) => !effects?.mortalWounds).map(toggleOf);
-
-function toggle(id: string): Modifier & Toggle {
-  return TOGGLES.filter((each) => each.id === id)[0];
-}
-
 export const PHASE_NAMES: Record<Phase, string> = {
   shooting: "Shooting",
   melee: "Melee",
@@ -86,49 +50,3 @@ export const RULESET_NAMES: Record<Ruleset, string> = {
   classic: "Classic",
   eleventh: "11th edition",
 };
-
-function phase(value: Phase): Toggle {
-  return {
-    label: PHASE_NAMES[value],
-    isOn: (situation) => (situation.phase ?? "all") === value,
-    tap: (situation) => ({ ...situation, phase: value }),
-  };
-}
-
-export const COVER = toggle("inCover");
-export const SAVE_REROLL = toggle("cpSaveReroll");
-export const GRENADE = toggle("grenade");
-export const TANK_SHOCK = toggle("tankShock");
-export const HALF_RANGE = toggle("halfRange");
-export const PLUS_TO_HIT = toggle("hitMod:1");
-export const PLUS_TO_WOUND = toggle("woundMod:1");
-export const LETHAL_HITS = toggle("lethalHits:true");
-
-export const PHASES = [phase("shooting"), phase("melee"), phase("all")];
-export const GLOBAL_TOGGLES = [COVER, SAVE_REROLL, GRENADE, TANK_SHOCK];
-export const FURTHER_TOGGLES = TOGGLES.filter((each) => !GLOBAL_TOGGLES.includes(each));
-export const FURTHER_GROUPS = inGroups(FURTHER_TOGGLES);
-
-export function poolName(shared: boolean): string {
-  return shared ? "Together, in order" : "Each alone";
-}
-
-/** The rule set, and the phase unless it is all. */
-export function describeRules({ ruleset = "classic", phase = "all" }: Situation): string {
-  return `${RULESET_NAMES[ruleset]} rules${phase === "all" ? "" : ` · ${PHASE_NAMES[phase]}`}`;
-}
-
-/** As `describeRules`, with every modifier that is on. */
-export function describeSituation(situation: Situation): string {
-  const on = [...GLOBAL_TOGGLES, ...FURTHER_TOGGLES].filter((toggle) => toggle.isOn(situation));
-  return [describeRules(situation), ...on.map((toggle) => toggle.label)].join(" · ");
-}
-
-/** Null unless the re-roll is held for one of these weapons. */
-export function describeHold(
-  situation: Situation,
-  weapons: { id: string; name: string }[],
-): string | null {
-  const weapon = weapons.find(({ id }) => id === situation.rerollWeaponId);
-  return weapon ? `Re-roll held for ${weapon.name}` : null;
-}

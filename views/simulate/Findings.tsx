@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Group } from "../../components/Group";
 import { GroupedList } from "../../components/GroupedList";
 import { Icon, type IconName } from "../../components/Icon";
@@ -24,7 +24,10 @@ function VerdictList({ run, finding }: { run: Run; finding: Finding }): ReactNod
       items={finding.verdicts()}
       renderRow={(verdict) => <VerdictRow {...verdict} />}
       header={
-        <Text tone="muted" style={styles.method}>{`${finding.method} ${describeBasis(run)}`}</Text>
+        // Lets a browser's keyboard scroll a list that holds no control.
+        <View tabIndex={Platform.OS === "web" ? 0 : undefined} style={styles.method}>
+          <Text tone="muted">{`${finding.method} ${describeBasis(run)}`}</Text>
+        </View>
       }
     />
   );
