@@ -1,6 +1,6 @@
 // A game that the first release stored opens with the same card.
 import { disk } from "expo-sqlite";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { readFileSync } from "node:fs";
 import { solve } from "../../engine";
 import { Player } from "../../testing/game";

@@ -1,5 +1,5 @@
 import { disk } from "expo-sqlite";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { finish } from "../../engine";
 import { attackerSchema, defenderSchema } from "../../models/profile";
 import { settingsChanged } from "../../state/events";
