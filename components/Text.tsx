@@ -5,8 +5,9 @@ import { themed } from "./theme";
 export type Tone = keyof ReturnType<typeof useTones>;
 
 /** How far the system's text size may enlarge text. Bars, which can't scroll, allow less. */
-export const MaxTextScale = createContext(2);
+export const MAX_TEXT_SCALE = 2;
 export const BAR_TEXT_SCALE = 1.2;
+export const MaxTextScale = createContext(MAX_TEXT_SCALE);
 
 interface TextProps extends NativeProps {
   size?: keyof typeof sizes;

@@ -3,7 +3,7 @@ import { StyleSheet, type TextInput, type TextInputProps, View } from "react-nat
 import { IconButton } from "./Button";
 import { Icon } from "./Icon";
 import { PlatformInput } from "./PlatformInput";
-import { Text } from "./Text";
+import { MAX_TEXT_SCALE, Text } from "./Text";
 import { RADIUS, SPACE, TOUCH_SIZE, layout, useTheme } from "./theme";
 
 interface InputProps extends TextInputProps {
@@ -29,7 +29,7 @@ export function Input({ label, compact, invalid, before, after, ...rest }: Input
         aria-invalid={invalid}
         autoCorrect={false}
         autoComplete="off"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         placeholderTextColor={theme.muted}
         style={[
           styles.input,

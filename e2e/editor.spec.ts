@@ -64,7 +64,7 @@ test("a four-weapon unit takes at most 25 taps in both roles", async ({ app, pag
   await app.tap("Save and add its defence");
   await expect(app.role("heading", "New defender")).toBeVisible();
   await expect(app.field("Points")).toHaveValue("180");
-  await app.field(/^Save/).click();
+  await app.field("Armour save").click();
   await page.waitForTimeout(30);
   await typeAlong(page, ["2", "4", "3", ""]);
   await app.field("Keywords").click();

@@ -1,5 +1,8 @@
 import { expect } from "@playwright/test";
+import { audit } from "../testing/audit";
 import { test } from "../testing/browser";
+
+test.use({ viewport: { width: 320, height: 568 } });
 
 /** Overwrites text in the database's file, while the app is closed, and starts the app again. */
 async function damage(page, found, written) {
@@ -31,6 +34,7 @@ test("a damaged profile is set aside, and the rest opens", async ({ app, page })
   await app.tap(/^Set aside as damaged: Great beast/);
   await expect(app.button(/^Armoured infantry/)).toBeVisible();
   await app.tab("Settings");
+  await audit(page, "set aside");
   await app.tap("Discard 1 damaged profile");
   await app.tap("Discard");
   await expect(app.text("Set aside")).toHaveCount(0);
@@ -43,6 +47,7 @@ test("a file that is no database can be deleted, and the app works again", async
   await app.addSamples();
   await damage(page, "SQLite format 3", "Something else");
   await expect(app.text("Your data could not be opened")).toBeVisible();
+  await audit(page, "failure screen");
   await app.tap("Delete all data");
   await app.tap("Delete everything");
   await app.addSamples();

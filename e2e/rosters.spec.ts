@@ -1,7 +1,7 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 import JSZip from "jszip";
 import { readFileSync } from "node:fs";
+import { audit } from "../testing/audit";
 import { test } from "../testing/browser";
 import { rosterFile } from "../testing/rosterFile";
 
@@ -105,10 +105,7 @@ for (const [colorScheme, width, height] of [
       await app.fill({ "Name of army 2": "" });
       await expect(app.text("Enter a name")).toBeVisible();
       await expect(app.button("Confirm import")).toBeDisabled();
-      const { violations } = await new AxeBuilder({ page })
-        .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
-        .analyze();
-      expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+      await audit(page, "preview");
       const cutOff = await page
         .locator("[dir=auto], input")
         .filter({ visible: true })
@@ -121,6 +118,10 @@ for (const [colorScheme, width, height] of [
       await app.fill({ "Name of army 2": "Rival" });
       await app.tap("Confirm import");
       await expect(app.text(/Added Rival: 1 unit\s+2 added, 1 invalid$/)).toBeVisible();
+      await audit(page, "report");
+      await app.pickFile(await zipOf({ "a.ros": '<roster gameSystemName="Sea Battles"/>' }));
+      await expect(app.text(/^This roster is for another game/)).toBeVisible();
+      await audit(page, "refusal");
     });
   });
 }

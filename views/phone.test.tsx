@@ -1,5 +1,5 @@
 // The main flows through the real screens, as iOS and as Android.
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { disk } from "expo-sqlite";
 import { readFileSync } from "node:fs";
@@ -9,18 +9,9 @@ import { sampleProfiles } from "../models/samples";
 import native from "../node_modules/expo-keep-awake/src/ExpoKeepAwake";
 import { offerFile } from "../testing/fileSystem";
 import { Player } from "../testing/game";
+import { backButton, see, tab, tap, type } from "../testing/screens";
 import { launch } from "../testing/store";
 import * as statLines from "../utils/statLines";
-
-const find = (role, name) => screen.findByRole(role, { name }, { timeout: 10_000 });
-const tap = async (name, role = "button") => {
-  const control = await find(role, name);
-  await act(async () => fireEvent.press(control));
-};
-const see = async (text) =>
-  expect((await screen.findAllByText(text, {}, { timeout: 10_000 }))[0]).toBeTruthy();
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const tab = (name) => tap(name, Platform.OS === "ios" ? "button" : "tab");
 
 async function startGame() {
   (await Player.start(sampleProfiles())).pick("Tank hunters", "Armoured infantry");
@@ -34,13 +25,13 @@ test("create an attacker, with errors inline first", async () => {
   render(<App />);
   await see("No attackers yet");
   await tap("Create");
-  type("Damage", "D7");
+  await type("Damage", "D7");
   await tap("Save");
   await see("Enter a name");
   await see(/Enter a number or dice/);
-  type("Name", "Riflemen");
-  type("Models", "10");
-  type("Damage", "d6 + 1");
+  await type("Name", "Riflemen");
+  await type("Models", "10");
+  await type("Damage", "d6 + 1");
   await tap("Save");
   await see("10 models · 1 weapon");
   expect((await launch()).getState().library.attackers[0].weapons[0].damage).toBe("D6+1");
@@ -100,7 +91,7 @@ test("the screen is kept awake exactly while Tournament Mode is on", async () =>
   const window = androidWindow();
   await startGame();
   expect(window.awake).toBe(true);
-  type("Target keyword", "VEH");
+  await type("Target keyword", "VEH");
   await tap("Add VEHICLE");
   await see("Sets off Anti-Vehicle 4+");
   await tap(/to wipe/);
@@ -114,14 +105,7 @@ test("the screen is kept awake exactly while Tournament Mode is on", async () =>
 (Platform.OS === "android" ? test : test.skip)(
   "back closes a sheet first, then leaves Tournament Mode",
   async () => {
-    const handlers = [];
-    jest.spyOn(BackHandler, "addEventListener").mockImplementation((_, handler) => {
-      handlers.unshift(handler);
-      return {
-        remove: () => handlers.includes(handler) && handlers.splice(handlers.indexOf(handler), 1),
-      };
-    });
-    const back = () => act(async () => void handlers.some((handler) => handler()));
+    const back = backButton();
     await startGame();
     await tap("More modifiers");
     await see("Hit roll");

@@ -1,5 +1,5 @@
 // Damage, failures and undo through the real screens.
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { disk } from "expo-sqlite";
 import { Dimensions, Platform, StyleSheet, View } from "react-native";
@@ -8,17 +8,10 @@ import App from "../App";
 import { sampleProfiles } from "../models/samples";
 import { settingsChanged } from "../state/events";
 import { undoable } from "../state/notice";
+import { see, tab, tap, type } from "../testing/screens";
 import { launch } from "../testing/store";
 import * as statLines from "../utils/statLines";
 import { NoticeHost } from "./NoticeBanner";
-
-const PATIENT = { timeout: 10_000 };
-const tap = async (name, role = "button") => {
-  const control = await screen.findByRole(role, { name }, PATIENT);
-  await act(async () => fireEvent.press(control));
-};
-const see = async (text) => expect((await screen.findAllByText(text, {}, PATIENT))[0]).toBeTruthy();
-const tab = (name) => tap(name, Platform.OS === "ios" ? "button" : "tab");
 
 async function deleteAll() {
   await tap("Delete all data");
@@ -84,7 +77,7 @@ test("the crash screen can delete all data", async () => {
 test("a search doesn't outlive Delete all data", async () => {
   await launch(sampleProfiles());
   render(<App />);
-  fireEvent.changeText(await screen.findByLabelText("Search attackers", {}, PATIENT), "Lancers");
+  await type("Search attackers", "Lancers");
   await tab("Settings");
   await deleteAll();
   await tap("Add sample profiles");

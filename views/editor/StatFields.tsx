@@ -2,7 +2,7 @@
 import type { ReactNode } from "react";
 import { get, useController, useFormContext, useFormState } from "react-hook-form";
 import { StyleSheet, type TextInputProps, View, useWindowDimensions } from "react-native";
-import { Text } from "../../components/Text";
+import { MAX_TEXT_SCALE, Text } from "../../components/Text";
 import { FieldError, Input } from "../../components/TextField";
 import { SPACE } from "../../components/theme";
 import { ErrorAnchor, firstMessage } from "./ErrorAnchor";
@@ -33,7 +33,7 @@ function Cell({ name, next, stat }: CellProps): ReactNode {
   const { setFocus } = useFormContext();
   const { fontScale } = useWindowDimensions();
   return (
-    <View key={key} style={[styles.cell, { flexBasis: 50 * fontScale }]}>
+    <View key={key} style={[styles.cell, { flexBasis: 50 * Math.min(fontScale, MAX_TEXT_SCALE) }]}>
       <Text aria-hidden size="caption" tone="muted" bold centred>
         {short}
       </Text>

@@ -1,7 +1,7 @@
 // The editors through the real screens, as iOS and as Android.
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { TextInput } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
@@ -11,18 +11,12 @@ import { titleOf } from "../../models/activeRules";
 import { attackerSchema, defenderSchema } from "../../models/profile";
 import { keysOn } from "../../models/rules";
 import { duplicateProfile, saveProfile } from "../../state/profiles";
+import { see, tap, type } from "../../testing/screens";
 import { launch } from "../../testing/store";
 import { AttackerEditorView } from "./AttackerEditorView";
 import { attackerValues, defenderValues, toSchemaInput } from "./formValues";
 import { offeredValues, readTyped } from "./rules/ruleEdits";
 
-const tap = async (name, role = "button") => {
-  const control = await screen.findByRole(role, { name }, { timeout: 10_000 });
-  await act(async () => fireEvent.press(control));
-};
-const see = (text) => screen.findAllByText(text, {}, { timeout: 10_000 });
-const type = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const stored = async () => (await launch()).getState().library;
 
 const STATS = { attacks: "1", skill: 3, strength: 4, ap: 0, damage: "1" };
@@ -136,6 +130,7 @@ test("a new unit goes on to its defence, with a stat line and an ability", async
   await see("New defender");
   await tap("Add stat line");
   await type("Model name", "Chief");
+  for (const save of screen.getAllByLabelText("Armour save")) fireEvent.changeText(save, "");
   await tap("Character", "switch");
   await tap("Add ability");
   await tap("Add effect");
@@ -146,7 +141,8 @@ test("a new unit goes on to its defence, with a stat line and an ability", async
   expect((await stored()).defenders).toMatchObject([
     {
       name: "Guard",
-      groups: [{ name: "Chief", toughness: 6, character: true }],
+      save: 7,
+      groups: [{ name: "Chief", toughness: 6, save: 7, character: true }],
       abilities: [{ effects: { fnp: 5 } }],
     },
   ]);

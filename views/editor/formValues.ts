@@ -2,6 +2,7 @@
 import { randomUUID } from "expo-crypto";
 import type { FieldValues } from "react-hook-form";
 import type { Ability } from "../../models/ability";
+import { NO_SAVE } from "../../models/limits";
 import { nameKey } from "../../models/names";
 import {
   type Attacker,
@@ -74,8 +75,16 @@ export function defenderValues(stored?: Defender, other?: Profile): FieldValues 
   };
 }
 
+/** A file must state a save, but in a form an empty one is none, as its neighbours are. */
+function withSave(line: FieldValues): FieldValues {
+  return line.save === "" ? { ...line, save: NO_SAVE } : line;
+}
+
 export function toSchemaInput({ defences, ...values }: FieldValues): FieldValues {
-  if (!values.weapons) return { ...values, ...(defences as object) };
+  if (!values.weapons) {
+    const groups = (values.groups as FieldValues[]).map(withSave);
+    return { ...withSave(values), ...(defences as object), groups };
+  }
   const abilities = (values.abilities as { weapons: WeaponLink[] }[]).map((ability) => ({
     ...ability,
     weapons: ability.weapons.map((link) => linkedName(link, values.weapons as WeaponLink[])),

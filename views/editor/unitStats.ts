@@ -10,9 +10,10 @@ export const BODY_STATS: Stat[] = [
 export const SAVE_STATS: Stat[] = [
   {
     key: "save",
-    label: `Save (${NO_SAVE} for none)`,
-    short: `Save (${NO_SAVE}: none)`,
-    print: (save) => (save === NO_SAVE ? "None" : asRoll(save)),
+    label: "Armour save",
+    short: "Save",
+    placeholder: "None",
+    print: (save) => (save === NO_SAVE ? "" : asRoll(save)),
   },
   {
     key: "invuln",

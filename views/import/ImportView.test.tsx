@@ -1,17 +1,11 @@
 // Roster import through the real screens, as iOS and as Android.
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { render } from "@testing-library/react-native";
 import App from "../../App";
 import { offerFile } from "../../testing/fileSystem";
 import { rosterFile } from "../../testing/rosterFile";
+import { find, see, tap, type } from "../../testing/screens";
 import { launch } from "../../testing/store";
 
-const find = (role, name) => screen.findByRole(role, { name }, { timeout: 10_000 });
-const tap = async (name, role = "button") => {
-  const control = await find(role, name);
-  await act(async () => fireEvent.press(control));
-};
-const see = async (text) =>
-  expect(await screen.findByText(text, {}, { timeout: 10_000 })).toBeTruthy();
 const offer = (...list) => offerFile(rosterFile(...list).buffer);
 const stored = async () => (await launch()).getState();
 
@@ -27,12 +21,13 @@ test("a roster, an opponent's of the same title, and then an update", async () =
   offer("New Roster", ["Wardens", "Brutes"]);
   await tap("Next roster");
   expect(await find("checkbox", /Add as a new army/)).toBeChecked();
-  fireEvent.changeText(screen.getByLabelText("Army name"), "new roster");
+  await type("Army name", "new roster");
   await see(/^You have an army of this name/);
   expect(await find("button", "Confirm import")).toBeDisabled();
-  fireEvent.changeText(screen.getByLabelText("Army name"), "Rival");
+  await type("Army name", "Rival");
   await tap("Confirm import");
   await see("Added Rival: 2 units");
+  await see(/does not say who leads whom/);
 
   offer("New Roster", [{ name: "Wardens", points: 120 }, "Marshal"]);
   await tap("Next roster");

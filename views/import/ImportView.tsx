@@ -5,6 +5,7 @@ import { Header } from "../../components/Header";
 import { Message } from "../../components/Message";
 import { Page, Screen } from "../../components/Page";
 import { Progress } from "../../components/Progress";
+import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { useAppSelector } from "../../state/store";
 import { nameErrors } from "../../transfer/armies/choices";
@@ -60,7 +61,9 @@ export function ImportView({ navigation }: ViewProps<"Import">): ReactNode {
         </ImportPreview>
       ) : (
         <Page>
-          <Message {...MESSAGES[step.name]} text={step.text} />
+          <Message {...MESSAGES[step.name]} text={step.text}>
+            {step.hint && <Text centred>{step.hint}</Text>}
+          </Message>
         </Page>
       )}
     </Screen>

@@ -17,12 +17,17 @@ interface Preview extends RosterChoices {
   matches: Matches;
   onDuplicate: OnDuplicate;
 }
-type Step = Preview | { name: "start" | "refused" | "done"; text: string; ofRosters?: boolean };
+type Step =
+  | Preview
+  | { name: "start" | "refused" | "done"; text: string; ofRosters?: boolean; hint?: string };
 
 const START: Step = {
   name: "start",
   text: "Choose a roster from New Recruit or BattleScribe (JSON, .ros or .rosz), a JSON file of profiles, or a ZIP of them, of up to 10 MB. You see what it holds before anything is added.",
 };
+
+const NO_LEADERS =
+  "A 10th-edition roster does not say who leads whom. To attach a leader, open it and tap Leads…";
 
 function report({ file, matches }: Preview, written: number): string {
   // An earlier write that was still under way may have taken some of the new names.
@@ -54,22 +59,22 @@ export function useImport() {
     return () => void (hasLeft.current = true);
   }, []);
 
+  const read = async (): Promise<void> => {
+    const file = await pickImport(library, (share) => setBusy({ label: "Reading", share }));
+    if (!file) return;
+    picks.current += 1;
+    setStep({
+      name: "preview",
+      pick: picks.current,
+      file,
+      matches: findMatches(file, library),
+      onDuplicate: "skip",
+      armies: file.rosters.length > 0 ? suggestChoices(file, library) : [],
+      useEleventh: file.rosters.some(({ edition }) => edition === 11),
+    });
+  };
   const choose = async (): Promise<void> => {
-    try {
-      const file = await pickImport(library, (share) => setBusy({ label: "Reading", share }));
-      if (!file) return;
-      setStep({
-        name: "preview",
-        pick: ++picks.current,
-        file,
-        matches: findMatches(file, library),
-        onDuplicate: "skip",
-        armies: file.rosters.length > 0 ? suggestChoices(file, library) : [],
-        useEleventh: file.rosters.some(({ edition }) => edition === 11),
-      });
-    } catch (error) {
-      setStep({ name: "refused", text: messageOf(error) });
-    }
+    await read().catch((error: unknown) => setStep({ name: "refused", text: messageOf(error) }));
     setBusy(null);
   };
   const hasOpened = useRef(false);
@@ -93,7 +98,11 @@ export function useImport() {
   const confirm = async (preview: Preview): Promise<void> => {
     const text = await save(preview);
     setBusy(null);
-    if (text !== null) setStep({ name: "done", text, ofRosters: preview.armies.length > 0 });
+    if (text === null) return;
+    const { file, armies } = preview;
+    const isUnled = file.rosters.some(({ edition }, at) => edition === 10 && !armies[at].updates);
+    const hint = isUnled ? NO_LEADERS : undefined;
+    setStep({ name: "done", text, ofRosters: armies.length > 0, hint });
   };
   const change = (choices: Partial<Preview>): void =>
     setStep((last) => (last.name === "preview" ? { ...last, ...choices } : last));

@@ -22,7 +22,7 @@ export function GetStarted({ kind }: { kind: Kind }): ReactNode {
     <Message
       icon={kind === "attacker" ? "Swords" : "Shield"}
       title={`No ${kind}s yet`}
-      text="Enter a unit, import a file, or try the samples."
+      text="Enter a unit, import a roster from your list builder, or try the samples."
     >
       <View style={layout.wrap}>
         <Button

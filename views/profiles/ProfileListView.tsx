@@ -35,6 +35,13 @@ export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
   // A browser gives a covered screen no size, and FlashList would then draw every row to fill it.
   const hidden = !useIsFocused() && Platform.OS === "web";
   const open = ({ id }: Profile): void => navigation.navigate("Profile", { id });
+  // A search or a tag could hide what is added, as if it had not been saved.
+  const addWith = (screen: "Import" | (typeof EDITOR_OF)[Kind]): void => {
+    field.onChangeText("");
+    setTag(null);
+    if (screen === "Import") navigation.navigate(screen);
+    else navigation.navigate(screen, {});
+  };
   const renderRow = (entry: ListEntry): ReactNode =>
     isHeading(entry) ? (
       <ArmyRow army={entry.heads} onOptions={showOptions} />
@@ -57,13 +64,13 @@ export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
                 kind="plain"
                 icon="Download"
                 label="Import"
-                onPress={() => navigation.navigate("Import")}
+                onPress={() => addWith("Import")}
               />
               <IconButton
                 kind="primary"
                 icon="Plus"
                 label={`New ${kind}`}
-                onPress={() => navigation.navigate(EDITOR_OF[kind], {})}
+                onPress={() => addWith(EDITOR_OF[kind])}
               />
             </View>
             <TagFilter tags={tags} chosen={tag} onChange={setTag} query={query} />

@@ -1,15 +1,11 @@
 // Armies through the real screens, as iOS and as Android.
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { render, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import App from "../../App";
 import { sampleProfiles } from "../../models/samples";
+import { see, tap, type } from "../../testing/screens";
 import { launch } from "../../testing/store";
 
-const tap = async (name, role = "button") => {
-  const control = await screen.findByRole(role, { name }, { timeout: 10_000 });
-  await act(async () => fireEvent.press(control));
-};
-const see = (text) => screen.findAllByText(text, {}, { timeout: 10_000 });
 const saved = async () => {
   const { attackers, defenders } = (await launch()).getState().library;
   return [...attackers, ...defenders];
@@ -19,7 +15,7 @@ const champions = async () => (await saved()).filter(({ name }) => name === "Cha
 beforeEach(async () => {
   await launch(sampleProfiles());
   render(<App />);
-  fireEvent.changeText(await screen.findByLabelText("Search attackers"), "champion");
+  await type("Search attackers", "champion");
 });
 
 test("an army is exported and renamed from its heading", async () => {
@@ -27,10 +23,10 @@ test("an army is exported and renamed from its heading", async () => {
   await tap("Options for Frontier Company");
   await tap("Export army");
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  fireEvent.changeText(screen.getByLabelText("Army name"), " ashen host");
+  await type("Army name", " ashen host");
   await tap("Rename");
   await see("Another army has this name");
-  fireEvent.changeText(screen.getByLabelText("Army name"), " Border Watch ");
+  await type("Army name", " Border Watch ");
   await tap("Rename");
   expect(new Set((await saved()).map(({ army }) => army))).toEqual(
     new Set(["Ashen Host", "Border Watch"]),
@@ -50,4 +46,13 @@ test("a leader is detached and put back, and one role outlives the other", async
   await see(/The defender of this name stays/);
   await tap("Delete attacker");
   expect(await champions()).toMatchObject([{ save: expect.any(Number), leads: "Veteran gunners" }]);
+});
+
+test("a search does not hide the profile that is created next", async () => {
+  await tap("New attacker");
+  await type("Name", "Archers");
+  await tap(/^Army/);
+  await tap("Ashen Host", "switch");
+  await tap("Save");
+  expect(await see("Archers")).toBeVisible();
 });

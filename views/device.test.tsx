@@ -1,0 +1,212 @@
+// What a browser can't show: the keyboard, system text, Back, a full disk and the share sheet.
+import { BottomSheetModal } from "@gorhom/bottom-sheet";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
+import { shareAsync } from "expo-sharing";
+import { disk } from "expo-sqlite";
+import JSZip from "jszip";
+import { readFileSync } from "node:fs";
+import { DeviceEventEmitter, Dimensions, Platform, StyleSheet } from "react-native";
+import App from "../App";
+import { sampleProfiles } from "../models/samples";
+import { File, USERS_FILE, files, offerFile } from "../testing/fileSystem";
+import { backButton, field, find, see, tab, tap, type } from "../testing/screens";
+import { launch } from "../testing/store";
+import { readImport } from "../transfer/read";
+
+const IS_ANDROID = Platform.OS === "android";
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+const KEYBOARD_HEIGHT = 300;
+const ROSTER = readFileSync("fixtures/rosters/mire-brood-11e.ros");
+
+const styleOf = (node) => StyleSheet.flatten(node.props.style) ?? {};
+const around = (node) => (node ? [node, ...around(node.parent)] : []);
+const stored = async () => (await launch()).getState().library;
+
+async function withSamples() {
+  await launch(sampleProfiles());
+  render(<App />);
+}
+
+function keyboard(change) {
+  const height = change === "Show" ? KEYBOARD_HEIGHT : 0;
+  const endCoordinates = { ...PHONE, screenX: 0, screenY: PHONE.height - height, height };
+  return act(async () => {
+    for (const time of IS_ANDROID ? ["Did"] : ["Will", "Did"]) {
+      DeviceEventEmitter.emit(`keyboard${time}${change}`, { endCoordinates, duration: 0 });
+    }
+  });
+}
+
+/** Jest lays nothing out, so this tells each view that asks that it fills the screen. */
+function layOut() {
+  const event = { persist() {}, nativeEvent: { layout: { x: 0, y: 0, ...PHONE } } };
+  const asking = screen.UNSAFE_root.findAll(({ type, props }) => type === "View" && props.onLayout);
+  return act(async () => asking.forEach(({ props }) => props.onLayout(event)));
+}
+
+beforeEach(() => Dimensions.set({ window: PHONE, screen: PHONE }));
+afterEach(() => jest.restoreAllMocks());
+
+describe("the keyboard", () => {
+  afterEach(() => keyboard("Hide"));
+
+  test.each([
+    ["Attackers", "Notes"],
+    ["Defenders", "Tags"],
+  ])("leaves the form under %s its room and its Save", async (list, lastField) => {
+    render(<App />);
+    await tab(list);
+    await tap("Create");
+    await type("Name", "Guard");
+    await layOut();
+    await keyboard("Show");
+    const frames = around(await field(lastField));
+    expect(frames.find(({ type }) => type === "RCTScrollView").props).toMatchObject({
+      automaticallyAdjustKeyboardInsets: true,
+      keyboardShouldPersistTaps: "handled",
+    });
+    // That inset is iOS's way, and padding as well would make room twice.
+    const isPadded = frames.some((frame) => styleOf(frame).paddingBottom === KEYBOARD_HEIGHT);
+    expect(isPadded).toBe(IS_ANDROID);
+    expect(screen.queryByText(/^Save and add/)).toBeNull();
+    expect(await find("button", "Save")).toBeEnabled();
+    await keyboard("Hide");
+    await see(/^Save and add/);
+    expect((await field("Name")).props.value).toBe("Guard");
+  });
+
+  test("lifts a sheet whose field has the focus, and lets it down again", async () => {
+    await withSamples();
+    await tap("Options for Ashen Host");
+    const input = await field("Army name");
+    const top = () =>
+      around(input)
+        .flatMap(({ props }) => props.jestAnimatedStyle?.value.transform ?? [])
+        .find((step) => "translateY" in step).translateY;
+    const resting =
+      PHONE.height - screen.UNSAFE_getByType(BottomSheetModal.type).props.snapPoints[0];
+    await layOut();
+    await waitFor(() => expect(top()).toBe(resting));
+    fireEvent(input, "focus", { nativeEvent: { target: 1 } });
+    await keyboard("Show");
+    await waitFor(() => expect(top()).toBe(resting - KEYBOARD_HEIGHT));
+    await keyboard("Hide");
+    await waitFor(() => expect(top()).toBe(resting));
+  });
+});
+
+describe("the largest system text", () => {
+  beforeEach(async () => {
+    const window = { ...PHONE, fontScale: 3 };
+    Dimensions.set({ window, screen: window });
+    await withSamples();
+  });
+
+  test("cuts no row short, and grows less in the bars, which can't scroll", async () => {
+    const { maxFontSizeMultiplier, numberOfLines } = (await see("Armoured infantry")).props;
+    expect([maxFontSizeMultiplier, numberOfLines]).toEqual([2, undefined]);
+    const inBars = screen.getAllByText(/^(Attackers|Tournament)$/);
+    expect(inBars.map(({ props }) => props.maxFontSizeMultiplier)).toEqual([1.2, 1.2, 1.2]);
+  });
+
+  test("makes a sheet as tall as the screen allows", async () => {
+    await tap("Options for Ashen Host");
+    expect(screen.UNSAFE_getByType(BottomSheetModal.type).props.snapPoints).toEqual([828]);
+  });
+
+  test("wraps a weapon's row, with room for each stat", async () => {
+    await tap("New attacker");
+    const styles = around(await field("Damage")).map(styleOf);
+    expect(styles.find(({ flexBasis }) => flexBasis)).toMatchObject({ flexBasis: 100 });
+    expect(styles.find(({ flexWrap }) => flexWrap)).toMatchObject({ flexWrap: "wrap" });
+  });
+});
+
+(IS_ANDROID ? test : test.skip)(
+  "Back closes a form's sheet, then asks before it discards",
+  async () => {
+    const back = backButton();
+    render(<App />);
+    await tap("Create");
+    await tap("Add rule");
+    await type("Type or paste rules", "Melta 2");
+    await back();
+    expect(await find("switch", "Melta 2")).toBeChecked();
+    await back();
+    await tap("Keep editing");
+    await back();
+    await tap("Discard");
+    await see("No attackers yet");
+  },
+);
+
+describe("a full disk", () => {
+  test("keeps a form as typed, and its banner goes with a retry", async () => {
+    render(<App />);
+    await tap("Create");
+    await type("Name", "Guard");
+    disk.room = 0;
+    await tap("Save");
+    await see(/^Guard could not be saved \(storage is full/);
+    expect((await field("Name")).props.value).toBe("Guard");
+    disk.room = Infinity;
+    await tap("Save");
+    await see("1 model · 1 weapon");
+    expect(screen.queryByText(/storage is full/)).toBeNull();
+  });
+
+  test("imports nothing of a roster, not even its rule set, until a retry", async () => {
+    render(<App />);
+    offerFile(ROSTER);
+    await tap("Import");
+    await find("button", "Confirm import");
+    disk.room = 0;
+    await tap("Confirm import");
+    await see(/nothing was changed \(storage is full/);
+    expect(await find("checkbox", /^Use 11th-edition rules/)).toBeChecked();
+    expect((await stored()).defenders).toEqual([]);
+    disk.room = Infinity;
+    await tap("Confirm import");
+    await see(/: 3 units$/);
+  });
+
+  test("shares no half-written export", async () => {
+    jest.spyOn(File.prototype, "write").mockImplementation(() => {
+      throw new Error(IS_ANDROID ? "write failed: ENOSPC" : "there isn’t enough space");
+    });
+    await withSamples();
+    await tab("Settings");
+    await tap("Export all profiles");
+    await see(/^The export failed \(storage is full/);
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
+});
+
+test("the picker offers a .rosz, which has no file type, and only the user's file stays", async () => {
+  const rosz = await new JSZip().file("list.ros", ROSTER).generateAsync({ type: "uint8array" });
+  render(<App />);
+  offerFile(rosz, "list.rosz");
+  await tap("Import");
+  await see("385 pts · 3 units · 11th edition");
+  expect(getDocumentAsync.mock.calls).toMatchObject([[{ type: "*/*" }]]);
+  expect([...files.keys()]).toEqual([USERS_FILE]);
+});
+
+test("the share sheet gets a ZIP that imports whole, and Delete all data removes it", async () => {
+  await withSamples();
+  await tab("Settings");
+  await tap("Export all profiles");
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri, options] = shareAsync.mock.calls[0];
+  expect([uri, options]).toEqual([
+    "file:///cache/wargame-profiles.zip",
+    { mimeType: "application/zip", UTI: "public.zip-archive" },
+  ]);
+  const { attackers, defenders, invalid } = await readImport(files.get(uri));
+  expect([attackers.length + defenders.length, invalid]).toEqual([34, []]);
+  await tap("Delete all data");
+  await tap("Delete everything");
+  await see("No attackers yet");
+  expect(files.size).toBe(0);
+});
