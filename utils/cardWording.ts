@@ -59,10 +59,12 @@ export function figureText(scale: Scale, solution: Solution): string {
 
 const MOST_STEPS = 3;
 
-/** "15% → 20% → 60% wipe". */
-export function describeRunning(scale: Scale, running: readonly Solution[]): string {
+/** "15% → 20% → 60% to wipe", or the wounds while a wipe is out of reach. */
+export function describeRunning(running: readonly Solution[]): string {
+  const scale = running.some(({ wipeChance }) => wipeChance >= 0.01) ? "wipe" : "wounds";
   const steps = running.slice(-MOST_STEPS).map((solution) => bareFigure(scale, solution));
-  return `${running.length > MOST_STEPS ? "→ " : ""}${steps.join(" → ")} ${scale}`;
+  const earlier = running.length > MOST_STEPS ? "→ " : "";
+  return `${earlier}${steps.join(" → ")} ${scale === "wipe" ? "to wipe" : "wounds"}`;
 }
 
 export function changesAnything(now: Solution, next: Solution): boolean {
@@ -90,10 +92,15 @@ export function describeWorth(scale: Scale, now: Solution, next: Solution, on: b
   return `${now.exact && next.exact ? "" : "~"}${change} ${on ? "if off" : scale}`;
 }
 
-export function describeFate(name: string, models: number, losses: GroupLosses): string {
+export interface Fate extends GroupLosses {
+  name: string;
+  models: number;
+}
+
+export function describeFate({ name, models, meanSlain, wipeChance }: Fate): string {
   return models === 1
-    ? `${name}: ${formatChance(losses.wipeChance, losses.wipeChance > 0)} to be slain`
-    : `${name}: ${formatMean(losses.meanSlain)} of ${models} slain`;
+    ? `${name}: ${formatChance(wipeChance)} to be slain`
+    : `${name}: ${formatMean(meanSlain)} of ${models} slain`;
 }
 
 /** Null when every ability is on and counted. One that waits for a leader is neither. */

@@ -17,12 +17,14 @@ export function usualRange(chances: number[], to = " to "): string {
   return low === high ? `${low}` : `${low}${to}${high}`;
 }
 
-/** Whether models die often enough for their number to say more than the wounds. */
+/** Whether the models slain say as much as the wounds. "0 to 1 slain" hides most of what is dealt. */
 export function countsModels(
-  outcome: { slainChances: number[] },
+  { slainChances, damageChances }: Pick<Outcome, "slainChances" | "damageChances">,
   left: { models: number },
 ): boolean {
-  return left.models > 1 && quantile(outcome.slainChances, 0.75) > 0;
+  const [fewest, most] = [quantile(slainChances, 0.25), quantile(slainChances, 0.75)];
+  if (left.models === 1 || most === 0) return false;
+  return fewest > 0 || most > 1 || quantile(damageChances, 0.75) === 1;
 }
 
 export function rollsNoDice({ stageMeans, mortalDamage }: Figures): boolean {

@@ -7,12 +7,13 @@ import type { Part } from "./parts";
 import { type Overlay, type Unit, distinct, isPlain, mainProfile, sum } from "./unit";
 import { namesInUnit, weaponsLeft } from "./weapons";
 
-function isDamaged(part: Part, overlay: Overlay): boolean {
+export function isDamaged(part: Part, overlay: Overlay): boolean {
   const threshold = part.attacker?.damagedAt;
   if (!threshold || !part.defender) return false;
   const lines = linesLeft(part, overlay);
   const isHurt = lines.some(({ woundsLost }) => woundsLost > 0);
-  return isHurt && sum(lines.map(({ woundsLeft }) => woundsLeft)) <= threshold;
+  const left = sum(lines.map(({ woundsLeft }) => woundsLeft));
+  return isHurt && left > 0 && left <= threshold;
 }
 
 /** Null if no living part has the role. */

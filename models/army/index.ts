@@ -1,5 +1,5 @@
 export { type Reason, type UnitAbility, abilitiesOf, plainAbility } from "./abilities";
-export { resolveAttacker, survivingAttacker } from "./attacker";
+export { isDamaged, resolveAttacker, survivingAttacker } from "./attacker";
 export { type LineLeft, type UnitLeft, whatIsLeft, withCasualties } from "./casualties";
 export { type NotCounted, type Target, resolveDefender } from "./defender";
 export { type Part, armyKey, isCharacter, rolesOf } from "./parts";

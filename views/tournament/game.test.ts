@@ -13,7 +13,8 @@ import { headline } from "../../utils/cardWording";
 import { planInUse } from "../result/plans";
 import { fatesOf } from "./card/fates";
 import { chooseRow } from "./chips/rowChoice";
-import { toggleOf, worthOf } from "./chips/toggles";
+import { toggleOf } from "./chips/toggles";
+import { worthOf } from "./chips/worth";
 import { candidatesOf, ranked } from "./pickers/candidates";
 import { recordFrom, statsFrom } from "./unit/quickStats";
 
@@ -127,6 +128,7 @@ test("the big figure is the wipe chance when it is in doubt, else the usual loss
   const player = await start(...ARMIES);
   const big = ({ outcome }) => headline(outcome.scale, outcome.solution, outcome.left).join("");
   expect(big(player.pick("Flame team", "Horde"))).toMatch(/^Usually \d–\d slain$/);
+  expect(big(player.pick("Tank hunters", "Elite guard"))).toMatch(/^Usually \d–\d of 15 wounds$/);
   expect(big(player.pick("Tank hunters", "Heavy tank"))).toMatch(/^Usually \d–\d of 16 wounds$/);
   expect(big(player.lose("defender", 12))).toBe(
     `${Math.round(100 * player.card.wipeChance)}% to wipe`,

@@ -10,7 +10,7 @@ import { nextTurn } from "../../state/game/upkeep";
 import { undoLast } from "../../state/notice";
 import { Player } from "../../testing/game";
 import { MODIFIERS, PARTS, Referee, SHEETS, records } from "../../testing/referee";
-import { worthOf } from "./chips/toggles";
+import { worthOf } from "./chips/worth";
 
 const KIND = { attacker: "attacker", target: "defender" };
 const FIGURES = { wipe: "wipeChance", slain: "meanSlain", wounds: "meanDamage" };

@@ -2,12 +2,14 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "../../../components/Text";
 import { type WeaponExplanation, explain } from "../../../engine";
+import { isDamaged } from "../../../models/army";
 import type { LiveTable } from "../../../state/game/table";
 import { weaponLabel } from "../../../utils/adviceWording";
 import { describeIdle } from "../../../utils/cardWording";
 import { ruleTitle } from "../../../utils/ruleWording";
 import { PHASE_NAMES, RULESET_NAMES } from "../../../utils/toggles";
-import { abilitiesFor, modifierToggle, modifiersThatAreOn, whyForbidden } from "../chips/toggles";
+import { abilitiesFor, modifierToggle, modifiersThatAreOn } from "../chips/toggles";
+import { whyForbidden } from "../chips/worth";
 
 /** Everything that is switched on. A command point is named only while its weapon attacks. */
 function settingsOf(table: LiveTable, explained: WeaponExplanation[]): string[] {
@@ -25,7 +27,9 @@ function settingsOf(table: LiveTable, explained: WeaponExplanation[]): string[] 
     return why ? `${label}: ${why}` : label;
   });
   const reroll = rerolled ? [`Re-roll on a ${cpAttackReroll?.roll} roll of ${rerolled}`] : [];
-  return [`${RULESET_NAMES[table.ruleset]} rules`, ...modifiers, ...reroll];
+  const { unit, overlay } = table.fight.inHand;
+  const damaged = unit.parts.some((part) => isDamaged(part, overlay)) ? ["Damaged: -1 to hit"] : [];
+  return [`${RULESET_NAMES[table.ruleset]} rules`, ...damaged, ...modifiers, ...reroll];
 }
 
 /** For the attacker in hand: its weapons, the Anti rules set off, and what is on and off. */

@@ -17,7 +17,8 @@ import { LiveFigures } from "../LiveFigures";
 import { PhaseSwitch } from "./PhaseSwitch";
 import { ToggleChip } from "./ToggleChip";
 import { type ChipSection, modifierSections } from "./modifierSections";
-import { type Role, type Subject, keyOf, toggleOf, worthOf } from "./toggles";
+import { type Role, type Subject, keyOf, toggleOf } from "./toggles";
+import { worthOf } from "./worth";
 
 /** Works out its own worth, so that only the chips in view cost anything. */
 function SheetChip({ table, subject }: { table: LiveTable; subject: Subject }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Chip, ChipStrip } from "../../../components/Chip";
-import { SPACE } from "../../../components/theme";
+import { SPACE, layout } from "../../../components/theme";
 import { RULESETS } from "../../../engine";
 import { selectLiveTable } from "../../../state/game/selectors";
 import type { LiveTable } from "../../../state/game/table";
@@ -22,34 +22,30 @@ interface FrameProps {
   /** How many modifiers are on that have no chip here. */
   hidden?: number;
   busy?: boolean;
+  /** A single line returns to its start when this changes. */
+  scrollKey?: string;
   children: ReactNode;
 }
 
-function Frame({ onMore, hidden = 0, busy, children }: FrameProps): ReactNode {
+function Frame({ onMore, hidden = 0, busy, scrollKey, children }: FrameProps): ReactNode {
   const cramped = useIsCramped();
-  const more = (
-    <Chip
-      icon="SlidersHorizontal"
-      label="More"
-      spokenLabel="More modifiers"
-      detail={hidden > 0 ? `${hidden} more on` : undefined}
-      onPress={onMore}
-      style={!cramped && styles.third}
-    />
-  );
   return (
-    <View testID="toggle-row" aria-busy={busy} style={!cramped && styles.grid}>
+    <View testID="toggle-row" aria-busy={busy} style={cramped ? layout.columns : styles.grid}>
       {cramped ? (
-        <ChipStrip>
-          {more}
-          {children}
-        </ChipStrip>
+        <View style={layout.fill}>
+          <ChipStrip key={scrollKey}>{children}</ChipStrip>
+        </View>
       ) : (
-        <>
-          {children}
-          {more}
-        </>
+        children
       )}
+      <Chip
+        icon="SlidersHorizontal"
+        label="More"
+        spokenLabel="More modifiers"
+        detail={hidden > 0 ? `${hidden} on` : undefined}
+        onPress={onMore}
+        style={!cramped && styles.third}
+      />
     </View>
   );
 }
@@ -64,7 +60,7 @@ function LiveRow({ table, onMore }: { table: LiveTable; onMore: () => void }): R
   const shown = subjects.map(keyOf);
   const hidden = modifiersThatAreOn(table).filter((chip) => !shown.includes(keyOf(chip)));
   return (
-    <Frame onMore={onMore} hidden={hidden.length} busy={row.busy}>
+    <Frame onMore={onMore} hidden={hidden.length} busy={row.busy} scrollKey={shown.join()}>
       {withPhase && (
         <View style={styles.phase}>
           <PhaseSwitch side={inHand.side} id={inHand.id} phase={inHand.phase} />

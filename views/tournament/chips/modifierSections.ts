@@ -4,7 +4,15 @@ import { MODIFIERS, type Modifier } from "../../../models/modifiers";
 import type { LiveTable } from "../../../state/game/table";
 import { fold } from "../../../utils/search";
 import { inGroups, matchesQuery } from "../../../utils/toggles";
-import { MAIN_FOUR, type Role, type Subject, abilityChips, toggleOf, usual } from "./toggles";
+import {
+  MAIN_FOUR,
+  type Role,
+  type Subject,
+  abilityChips,
+  abilityOf,
+  toggleOf,
+  usual,
+} from "./toggles";
 
 export interface ChipSection {
   title: string;
@@ -70,8 +78,10 @@ export function modifierSections(
     ? found(table, [role, role === "attacker" ? "target" : "attacker"], query)
     : [{ title: "", subjects: MAIN_FOUR }, ...sectionsOf(table, role)];
   if (!wholeSide) return sections;
+  const startsOff = (subject: Subject): boolean =>
+    "modifier" in subject || !abilityOf(table, subject)?.ability.enabled;
   return sections.map(({ title, subjects }) => ({
     title,
-    subjects: subjects.map((subject) => ({ ...subject, wholeSide })),
+    subjects: subjects.filter(startsOff).map((subject) => ({ ...subject, wholeSide })),
   }));
 }

@@ -12,10 +12,10 @@ import {
   abilityChips,
   keyOf,
   modifiersThatAreOn,
-  solutionAfter,
   toggleOf,
   usual,
 } from "./toggles";
+import { solutionAfter } from "./worth";
 
 // The card is wrong for the table until these are set, so they come before any buff.
 const FACTS = modifiersIn(["inCover", "halfRange", "stationary", "charged", "sparePrecision"]);

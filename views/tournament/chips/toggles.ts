@@ -1,17 +1,14 @@
-// What a chip stands for, what a tap on it does, and what that is worth.
-import { RULESETS, type Solution, type Task, allowsStratagem } from "../../../engine";
+// What a chip stands for, and what a tap on it does.
+import { RULESETS } from "../../../engine";
 import { type UnitAbility, abilitiesOf } from "../../../models/army";
-import { situationFor } from "../../../models/attack";
 import { type Fielded, type Holder, modifiersOf } from "../../../models/game";
 import { type Modifier, type Owner, modifiersIn } from "../../../models/modifiers";
 import { nameKey } from "../../../models/names";
-import { type Move, after } from "../../../state/game";
+import type { Move } from "../../../state/game";
 import { setModifier, setSideAbility, setSideWide } from "../../../state/game/modifiers";
-import { type LiveTable, tableOf, weaponsMeetingASave } from "../../../state/game/table";
+import type { LiveTable } from "../../../state/game/table";
 import { keepingPhases, setSwitch } from "../../../state/game/units";
-import { changesAnything, describeWorth } from "../../../utils/cardWording";
 import { labelOf } from "../../../utils/toggles";
-import { outcomeOf } from "../outcome";
 
 export type Role = Exclude<Owner, "pair">;
 
@@ -22,7 +19,13 @@ export interface ModifierChip {
   wholeSide?: boolean;
 }
 
-export type Subject = ModifierChip | { owner: Role; abilityKey: string; wholeSide?: boolean };
+interface AbilityChip {
+  owner: Role;
+  abilityKey: string;
+  wholeSide?: boolean;
+}
+
+export type Subject = ModifierChip | AbilityChip;
 
 export interface Toggle {
   label: string;
@@ -61,6 +64,10 @@ export function abilitiesFor(table: LiveTable, owner: Role): UnitAbility[] {
   return all;
 }
 
+export function abilityOf(table: LiveTable, chip: AbilityChip): UnitAbility | undefined {
+  return abilitiesFor(table, chip.owner).find(({ key }) => key === chip.abilityKey);
+}
+
 export function abilityChips(table: LiveTable, owner: Role): Subject[] {
   return abilitiesFor(table, owner).flatMap(({ key, counted }) =>
     counted ? { owner, abilityKey: key } : [],
@@ -95,7 +102,7 @@ export function modifierToggle(table: LiveTable, chip: ModifierChip): Toggle {
 export function toggleOf(table: LiveTable, subject: Subject): Toggle | undefined {
   if ("modifier" in subject) return modifierToggle(table, subject);
   const { owner, abilityKey, wholeSide } = subject;
-  const held = abilitiesFor(table, owner).find(({ key }) => key === abilityKey);
+  const held = abilityOf(table, subject);
   if (!held) return undefined;
   const { name } = held.ability;
   const unit = unitFor(table, owner);
@@ -110,50 +117,4 @@ export function toggleOf(table: LiveTable, subject: Subject): Toggle | undefined
     on,
     tap: keepingPhases(table, tap),
   };
-}
-
-const RANGED_ONLY = ["halfRange", "overwatch", "indirect"];
-
-/** Why the rules rule a modifier out for the attacker in hand; null if they don't. */
-export function whyForbidden({ fight, ruleset }: LiveTable, { flag }: Modifier): string | null {
-  const { attack, fighters, inHand } = fight;
-  const shooters = fighters.filter(({ phase }) => phase !== "melee");
-  if (flag === "inCover") return shooters.length > 0 ? null : "not in melee";
-  if (flag && RANGED_ONLY.includes(flag)) return shooters.includes(inHand) ? null : "not in melee";
-  if (flag !== "grenade" && flag !== "tankShock") return null;
-  if (!allowsStratagem(flag, attack.situation, inHand.phase)) return `not in ${inHand.phase}`;
-  const isSpent = fighters
-    .slice(0, fighters.indexOf(inHand))
-    .map(({ attacker }) => situationFor(attack.situation, attacker))
-    .some((earlier) => earlier[flag] && allowsStratagem(flag, earlier));
-  return isSpent && RULESETS[ruleset].stratagemsOnce ? "already spent" : null;
-}
-
-function whyIdle(table: LiveTable, modifier: Modifier): string | null {
-  if (modifier.flag !== "cpSaveReroll") return whyForbidden(table, modifier);
-  const { fighters, inHand } = table.fight;
-  const elsewhere = fighters.some(
-    (each) => each !== inHand && each.attacker.situation?.cpSaveReroll,
-  );
-  if (elsewhere && RULESETS[table.ruleset].stratagemsOnce) return "already spent";
-  return weaponsMeetingASave(table.fight.attack, inHand.attacker).length === 0
-    ? "no save to roll"
-    : null;
-}
-
-export function* solutionAfter(table: LiveTable, move: Move): Task<Solution> {
-  const { fight } = tableOf({ ...table, game: after(table.game, move) });
-  return (yield* outcomeOf((fight ?? table.fight).attack)).solution;
-}
-
-/** What one tap would do to the big figure, or why it would do nothing. */
-export function* worthOf(table: LiveTable, subject: Subject): Task<string> {
-  const toggle = toggleOf(table, subject);
-  if (!toggle) return "";
-  const { solution, scale } = yield* outcomeOf(table.fight.attack);
-  const next = yield* solutionAfter(table, toggle.tap);
-  const idle = "modifier" in subject && !changesAnything(solution, next);
-  return (
-    (idle && whyIdle(table, subject.modifier)) || describeWorth(scale, solution, next, toggle.on)
-  );
 }

@@ -4,7 +4,8 @@ import type { LiveTable } from "../../../state/game/table";
 import { useLater, useSteady } from "../../../state/useLater";
 import { useLatest } from "../../../state/useLatest";
 import { chooseRow } from "./rowChoice";
-import { MAIN_FOUR, type Subject, keyOf, modifiersThatAreOn, worthOf } from "./toggles";
+import { MAIN_FOUR, type Subject, keyOf, modifiersThatAreOn } from "./toggles";
+import { worthOf } from "./worth";
 
 /** All that the row is chosen for. No tap on one of its chips changes this. */
 function occasionOf(table: LiveTable, row: readonly Subject[]): string {

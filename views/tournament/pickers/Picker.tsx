@@ -45,7 +45,7 @@ export function FocusPicker({ onDone }: { onDone: () => void }): ReactNode {
     <>
       <View style={[layout.gutter, layout.footer]}>
         <Text size="title" bold tone="accentText">
-          {outcome ? describeRunning(outcome.scale, outcome.running) : "…"}
+          {outcome ? describeRunning(outcome.running) : "…"}
         </Text>
       </View>
       <UnitList purpose="focus fire" moveFor={moveFor} />

@@ -1,0 +1,76 @@
+// Every sheet of Tournament Mode, as iOS and as Android.
+import { render, screen, within } from "@testing-library/react-native";
+import { Dimensions, ScrollView } from "react-native";
+import App from "../../App";
+import { sampleProfiles } from "../../models/samples";
+import { settingsChanged } from "../../state/events";
+import { Player } from "../../testing/game";
+import { find, see, tap, type } from "../../testing/screens";
+
+async function open(fontScale = 1) {
+  const window = { width: 390, height: 844, scale: 3, fontScale };
+  Dimensions.set({ window, screen: window });
+  const player = await Player.start(sampleProfiles(), "Frontier Company", "Ashen Host");
+  player
+    .pick("Flame team", "Elite guard")
+    .store.dispatch(settingsChanged({ tournamentMode: true }));
+  await player.restart();
+  render(<App />);
+  return player;
+}
+
+const stored = async (player) => (await player.restart(), player.table);
+
+test("casualties, a leader and a modifier reach the stored game", async () => {
+  const player = await open();
+  await tap(/^Attacker casualties/);
+  await tap("Models left: 2", "radio");
+  await tap(/^Target casualties/);
+  await tap("Leaders for this game");
+  await tap(/Warlord/, "checkbox");
+  await tap("More modifiers");
+  await type("Search modifiers", "half damage");
+  await tap(/^Half Damage/, "switch");
+  expect((await stored(player)).fight.attack).toMatchObject({
+    attackers: [{ models: 2 }],
+    defender: { name: "Elite guard + Warlord", abilities: [{}, { name: "Half Damage" }] },
+  });
+});
+
+test("focus fire and a command point", async () => {
+  const player = await open();
+  await tap(/re-roll.* from/);
+  await tap(/First failed save/, "checkbox");
+  await tap("Close");
+  await tap("Add attackers");
+  await tap(/Lancers/, "checkbox");
+  await tap("Done");
+  await see(/^Survivors fight back/);
+  expect((await stored(player)).fight.attack.attackers).toMatchObject([
+    { name: "Flame team", situation: { cpSaveReroll: true } },
+    { name: "Lancers" },
+  ]);
+});
+
+test("a new game, with a quick attacker against a picked target", async () => {
+  const player = await open();
+  await tap("New game");
+  await tap("Skip");
+  await tap(/Frontier Company/);
+  await tap(/Pick a target/);
+  await tap(/Rifle squad/);
+  await tap(/Pick an attacker/);
+  await tap("Set up a quick attacker");
+  await tap("Use in this game");
+  await stored(player);
+  // Ten shots that hit on 3+, wound on 3+ and meet a 5+ save.
+  expect(player.card.meanDamage).toBeCloseTo(80 / 27, 9);
+});
+
+test("with large system text the chips take one line that scrolls, and no label is cut", async () => {
+  await open(2);
+  await find("switch", /^Grenade, \+/);
+  const row = within(screen.getByTestId("toggle-row"));
+  expect(row.UNSAFE_getByType(ScrollView).props.horizontal).toBe(true);
+  expect(row.getByText("Grenade").props.numberOfLines).toBeUndefined();
+});
