@@ -29,3 +29,12 @@ export function backButton() {
   });
   return () => act(async () => void [...handlers].reverse().some((handler) => handler()));
 }
+
+export const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+/** Jest lays nothing out, so this tells each view that asks that it fills the screen. */
+export function layOut() {
+  const event = { persist() {}, nativeEvent: { layout: { x: 0, y: 0, ...PHONE } } };
+  const asking = screen.UNSAFE_root.findAll(({ type, props }) => type === "View" && props.onLayout);
+  return act(async () => asking.forEach(({ props }) => props.onLayout(event)));
+}

@@ -10,12 +10,11 @@ import { DeviceEventEmitter, Dimensions, Platform, StyleSheet } from "react-nati
 import App from "../App";
 import { sampleProfiles } from "../models/samples";
 import { File, USERS_FILE, files, offerFile } from "../testing/fileSystem";
-import { backButton, field, find, see, tab, tap, type } from "../testing/screens";
+import { PHONE, backButton, field, find, layOut, see, tab, tap, type } from "../testing/screens";
 import { launch } from "../testing/store";
 import { readImport } from "../transfer/read";
 
 const IS_ANDROID = Platform.OS === "android";
-const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const KEYBOARD_HEIGHT = 300;
 const ROSTER = readFileSync("fixtures/rosters/mire-brood-11e.ros");
 
@@ -36,13 +35,6 @@ function keyboard(change) {
       DeviceEventEmitter.emit(`keyboard${time}${change}`, { endCoordinates, duration: 0 });
     }
   });
-}
-
-/** Jest lays nothing out, so this tells each view that asks that it fills the screen. */
-function layOut() {
-  const event = { persist() {}, nativeEvent: { layout: { x: 0, y: 0, ...PHONE } } };
-  const asking = screen.UNSAFE_root.findAll(({ type, props }) => type === "View" && props.onLayout);
-  return act(async () => asking.forEach(({ props }) => props.onLayout(event)));
 }
 
 beforeEach(() => Dimensions.set({ window: PHONE, screen: PHONE }));

@@ -1,14 +1,14 @@
 // Every sheet of Tournament Mode, as iOS and as Android.
-import { render, screen, within } from "@testing-library/react-native";
+import { render, screen, waitFor, within } from "@testing-library/react-native";
 import { Dimensions, ScrollView } from "react-native";
 import App from "../../App";
 import { sampleProfiles } from "../../models/samples";
 import { settingsChanged } from "../../state/events";
 import { Player } from "../../testing/game";
-import { find, see, tap, type } from "../../testing/screens";
+import { PHONE, find, layOut, see, tap, type } from "../../testing/screens";
 
 async function open(fontScale = 1) {
-  const window = { width: 390, height: 844, scale: 3, fontScale };
+  const window = { ...PHONE, fontScale };
   Dimensions.set({ window, screen: window });
   const player = await Player.start(sampleProfiles(), "Frontier Company", "Ashen Host");
   player
@@ -24,7 +24,9 @@ const stored = async (player) => (await player.restart(), player.table);
 test("casualties, a leader and a modifier reach the stored game", async () => {
   const player = await open();
   await tap(/^Attacker casualties/);
+  await layOut();
   await tap("Models left: 2", "radio");
+  await waitFor(() => expect(screen.queryByText("Models left")).toBeNull());
   await tap(/^Target casualties/);
   await tap("Leaders for this game");
   await tap(/Warlord/, "checkbox");
