@@ -31,6 +31,7 @@ test("a fresh install reaches a card from two rosters in at most 16 taps", async
   await app.tap("Confirm import");
   await app.tap("Done");
   await app.toggleTournament();
+  await app.newGame("New Roster", "New Roster (2)");
   for (const [kind, name] of [
     ["attacker", /^Scouts/],
     ["defender", /^Brutes/],

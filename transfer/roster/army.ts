@@ -32,10 +32,10 @@ function isUnit(selection: Selection): boolean {
   return selection.type === "unit" || selection.type === "model" || hasStats(selection);
 }
 
-/** Allies are further forces, which the first force's detachment does not reach. */
+/** Allies are further forces, which the first force's rules do not reach. */
 function unitsIn({ children, forces }: Selection): Listed[] {
   const armyRules = children
-    .filter((setting) => /^detachment/i.test(setting.name) && !isUnit(setting))
+    .filter((setting) => !isUnit(setting))
     .flatMap(descendants)
     .flatMap((setting) => [...setting.rules.filter(isUnitRule), ...abilitiesOn(setting)]);
   return [

@@ -18,22 +18,25 @@ export interface Stat extends Pick<TextInputProps, "placeholder" | "editable" | 
   print?: (value: number) => string;
 }
 
+const MIN_WIDTH = 50;
+const LETTER_WIDTH = 8;
+
 export const asRoll = (roll: number): string => `${roll}+`;
 
 interface CellProps {
   name: string;
   next?: string;
   stat: Stat;
+  width: number;
 }
 
-function Cell({ name, next, stat }: CellProps): ReactNode {
+function Cell({ name, next, stat, width }: CellProps): ReactNode {
   const { key, label, short = label, keyboard = "number", print, ...rest } = stat;
   const { field, fieldState } = useController<Typed>({ name });
   const { ref, value, onChange } = field;
   const { setFocus } = useFormContext();
-  const { fontScale } = useWindowDimensions();
   return (
-    <View key={key} style={[styles.cell, { flexBasis: 50 * Math.min(fontScale, MAX_TEXT_SCALE) }]}>
+    <View style={[styles.cell, { flexBasis: width }]}>
       <Text aria-hidden size="caption" tone="muted" bold centred>
         {short}
       </Text>
@@ -63,6 +66,10 @@ interface StatFieldsProps {
 
 export function StatFields({ at = "", stats, next }: StatFieldsProps): ReactNode {
   const { errors } = useFormState();
+  const { fontScale } = useWindowDimensions();
+  // The row wraps before a heading would break.
+  const letters = Math.max(...stats.map(({ label, short = label }) => short.length));
+  const width = Math.max(MIN_WIDTH, letters * LETTER_WIDTH) * Math.min(fontScale, MAX_TEXT_SCALE);
   const messages = stats.flatMap(({ key, label }) => {
     const message = firstMessage(get(errors, at + key));
     return message ? `${label}: ${message}` : [];
@@ -75,7 +82,7 @@ export function StatFields({ at = "", stats, next }: StatFieldsProps): ReactNode
     <ErrorAnchor error={messages[0]} style={styles.stack}>
       <View style={styles.row}>
         {stats.map((stat, index) => (
-          <Cell key={stat.key} name={at + stat.key} next={after(index)} stat={stat} />
+          <Cell key={stat.key} name={at + stat.key} next={after(index)} stat={stat} width={width} />
         ))}
       </View>
       {messages.map((message) => (

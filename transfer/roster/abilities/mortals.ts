@@ -5,7 +5,7 @@ import type { Settings } from "./reach";
 
 const COUNTS = ["one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten"];
 const ROLL = new RegExp(
-  `roll (${COUNTS.join("|")}) d6( for each model in this unit| for each enemy unit[^:,.]{0,60})?` +
+  `roll (${COUNTS.join("|")}) d6( for each model in this unit(?: that is within [^:,.]{1,50})?| for each enemy unit[^:,.]{0,60})?` +
     "(?: for that unit)?[:;,] (?:on a|for each) ([2-6])\\+?, (?:that|the) (?:enemy |target )?unit suffers " +
     "([1-6]|d[36](?:\\+[1-6])?) mortal wounds?(?!;| for| instead)",
 );

@@ -13,7 +13,7 @@ const DEFENCE = new RegExp(
     "|(?<!cannot )ha(?:s|ve) the benefit of cover",
 );
 const UNDER_ATTACK =
-  /is allocated to|attacks? (?:is made against|(?:that )?targets? (?:this|the bearer))|subtract 1 from the (?:hit|wound)/;
+  /(?:is|been) allocated to|attacks? (?:is made against|(?:that )?targets? (?:this|the bearer))|subtract 1 from the (?:hit|wound)/;
 const OWN_HARM = /(?:this|'s) (?:unit|model) suffers [^.]{1,20} mortal wound/g;
 
 /** Rules that the stat lines and weapon rows hold, or that change no roll. */
