@@ -3,7 +3,7 @@ import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { disk } from "expo-sqlite";
 import { readFileSync } from "node:fs";
-import { AppState, BackHandler, Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import App from "../App";
 import { sampleProfiles } from "../models/samples";
 import native from "../node_modules/expo-keep-awake/src/ExpoKeepAwake";

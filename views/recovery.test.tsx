@@ -2,7 +2,7 @@
 import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { disk } from "expo-sqlite";
-import { Dimensions, Platform, StyleSheet, View } from "react-native";
+import { Dimensions, StyleSheet, View } from "react-native";
 import { Provider } from "react-redux";
 import App from "../App";
 import { sampleProfiles } from "../models/samples";
