@@ -94,7 +94,7 @@ function judgeBy(measure: Measure, sign: number, without: Solution, plans: Rerol
   const [best] = tied;
   const gain = lead(best.outcome, without);
   const negligible =
-    gain < Math.max(NOTABLE[measure], noiseBetween(measure, best.outcome, without));
+    gain < Math.max(NOTABLE[measure] - ROUNDING, noiseBetween(measure, best.outcome, without));
   const certain = tied.length === 1 || tied.every(({ outcome }) => outcome.exact);
   return {
     measure,

@@ -6,7 +6,7 @@ import { ROUNDING, meanOf } from "./chances";
 import { type Scene, mayHavePrecision, setScene, situationOf } from "./effects";
 import { boardAt } from "./exact/board";
 import { stepExactly } from "./exact/step";
-import { workLeft } from "./exact/work";
+import { workDone } from "./exact/work";
 import { type Armament, type Matchup, matchupOf } from "./matchup";
 import { chanceToFail } from "./rules/save";
 import { meanWoundsLost } from "./states";
@@ -49,7 +49,7 @@ function* strongest(scene: Scene, options: Matchup[]): Task<number> {
   const means: number[] = [];
   for (const matchup of options) {
     const step = yield* stepExactly(matchup, boardAt(0, target), scene.trialWork);
-    scene.trialWork = step ? workLeft() : -1;
+    scene.trialWork = step ? scene.trialWork - workDone() : -1;
     means.push(step ? meanWoundsLost(target, step.board.chances, 0) : roughlyRemoved(matchup));
   }
   const most = Math.max(...means);
@@ -109,10 +109,18 @@ function* armForStronger(scene: Scene): Task<Armament> {
 }
 
 /** `shared` is the situation of all attackers; this one's own is laid over it. */
-export function arm(shared: Situation, attacker: AttackerInput, target: Target): Task<Armament> {
+function arm(shared: Situation, attacker: AttackerInput, target: Target): Task<Armament> {
   const scene = setScene(situationOf(shared, attacker), attacker, target);
   const { phase = "all" } = scene.situation;
   return phase === "stronger" ? armForStronger(scene) : armFor(phase, scene);
+}
+
+export function armAlone(
+  situation: Situation,
+  attacker: AttackerInput,
+  defender: DefenderInput,
+): Task<Armament> {
+  return arm(situation, attacker, targetFor(situation, [attacker], defender));
 }
 
 /** Each attacker's armament against the one target that they share. */
@@ -141,5 +149,5 @@ export function strongerPhase(
     ...attacker,
     situation: { ...attacker.situation, phase: "stronger" as const },
   };
-  return finish(arm(situation, undecided, targetFor(situation, [attacker], defender))).phase;
+  return finish(armAlone(situation, undecided, defender)).phase;
 }

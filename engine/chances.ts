@@ -63,9 +63,9 @@ export function meanPower(chances: Chances, base: number): number {
 /** The mean amount, with all above `cap` counted as `cap`. */
 export function meanOf(chances: Chances, cap: number = chances.length): number {
   let mean = 0;
-  for (let amount = chances.length - 1; amount > 0; amount--) {
-    mean += (amount < cap ? amount : cap) * chances[amount];
-  }
+  let amount = chances.length - 1;
+  while (amount > cap) mean += cap * chances[amount--];
+  while (amount > 0) mean += amount * chances[amount--];
   return mean;
 }
 

@@ -53,8 +53,8 @@ function grant(
   }
 }
 
-function grantAbilities(scene: Scene, abilities: AbilityInput[] | undefined): void {
-  for (let at = 0; abilities && at < abilities.length; at++) {
+function grantAbilities(scene: Scene, abilities: AbilityInput[]): void {
+  for (let at = 0; at < abilities.length; at++) {
     const ability = abilities[at];
     if (ability.enabled !== false && ability.effects)
       grant(scene, ability.effects, "ability", ability);
@@ -71,17 +71,18 @@ export function rulesetOf({ ruleset = "classic" }: Situation): Differences {
 
 export function setScene(situation: Situation, attacker: AttackerInput, target: Target): Scene {
   const { defender } = target;
+  const grants: Grant[] = [];
   const scene: Scene = {
     situation,
     ruleset: rulesetOf(situation),
     attacker,
     target,
-    grants: [],
+    grants,
     trialWork: WORK_LIMIT,
   };
   if (situation.boosts) grant(scene, situation.boosts, "modifier", null);
-  grantAbilities(scene, attacker.abilities);
-  grantAbilities(scene, defender.abilities);
+  if (attacker.abilities?.length) grantAbilities(scene, attacker.abilities);
+  if (defender.abilities?.length) grantAbilities(scene, defender.abilities);
   for (let at = 0; at < DEFENCES.length; at++) {
     if (defender[DEFENCES[at]]) grant(scene, { [DEFENCES[at]]: true }, "target", null);
   }

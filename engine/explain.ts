@@ -1,8 +1,8 @@
 import { NO_SAVE } from "../models/limits";
 import type { Phase, Situation } from "../models/simulation";
-import { areAlternatives, arm, attacksIn, targetFor } from "./arm";
+import { areAlternatives, armAlone, attacksIn } from "./arm";
 import { causesOf, whatCounted } from "./causes";
-import { type Matchup, matchupOf, mayRerollSave, rerolledRoll } from "./matchup";
+import { type Matchup, aloneWith, mayRerollSave, rerolledRoll } from "./matchup";
 import type { Note } from "./notes";
 import { reasonFor } from "./reasons";
 import { canRerollSave, rerollableRolls } from "./rerolls";
@@ -89,8 +89,7 @@ export function explain(
   attacker: AttackerInput,
   defender: DefenderInput,
 ): Explanation {
-  const armament = finish(arm(situation, attacker, targetFor(situation, [attacker], defender)));
-  const matchup = matchupOf(armament, armament.scene.situation);
+  const matchup = aloneWith(finish(armAlone(situation, attacker, defender)));
   return {
     phase: matchup.phase,
     weapons: matchup.volleys.map((volley) => explainWeapon(matchup, volley)),

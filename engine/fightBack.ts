@@ -26,13 +26,14 @@ export function* fightBack(
 ): Task<Solution> {
   const [attack] = (yield* endingsOf(situation, attackers, defender)).slice(-1);
   const fighters = new Map<string, { attacker: AttackerInput | null; chance: number }>();
-  attack.states.forEach((state, at) => {
+  for (const [at, state] of attack.states.entries()) {
     const dead = state === attack.target.size - 1;
     const attacker = dead ? null : reply.survivors(woundsLostByLine(attack.target, state));
     // Many states leave the same models standing.
     const key = JSON.stringify(attacker);
     fighters.set(key, { attacker, chance: attack.chances[at] + (fighters.get(key)?.chance ?? 0) });
-  });
+    yield 0;
+  }
 
   const melee: Situation = { ...reply.situation, phase: "melee" };
   const losses = noLosses(targetFor(melee, [], reply.victim), 0);

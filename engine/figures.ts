@@ -1,16 +1,11 @@
 // Every result is built here, from the target's changes of state and the attackers' dice.
 import { ROUNDING, meanOf, zeros } from "./chances";
+import { type Moves, addMove, lossesByLine, noMoves } from "./lineLosses";
 import type { Matchup } from "./matchup";
-import { modelsAliveAt, woundsLeftIn, woundsLostAt } from "./states";
+import { modelsAliveAt, woundsLostAt } from "./states";
 import { type Tally, addStages, noStages } from "./tally";
 import type { Target } from "./target";
-import type { AttackerInput, Chances, Figures, GroupLosses, MortalDamage } from "./types";
-
-interface LineLosses {
-  slain: number;
-  wounds: number;
-  wipes: number;
-}
+import type { AttackerInput, Chances, Figures, MortalDamage } from "./types";
 
 /** Chances, or counts of iterations. */
 export interface Losses {
@@ -18,43 +13,24 @@ export interface Losses {
   damage: Chances;
   slain: Chances;
   wipes: number;
-  /** By line, where there are several. */
-  lines: LineLosses[] | null;
+  /** Where there are several stat lines. */
+  moves: Moves | null;
 }
 
 /** `most` is the wounds that the lists start with room for. */
 export function noLosses(target: Target, most: number): Losses {
-  const { aliveAt, lines } = target;
+  const { aliveAt } = target;
   return {
     target,
     damage: zeros(most + 1),
     slain: zeros(aliveAt[0] - aliveAt[most] + 1),
     wipes: 0,
-    lines: lines.length > 1 ? lines.map(() => ({ slain: 0, wounds: 0, wipes: 0 })) : null,
+    moves: target.woundsLost.length > 1 ? noMoves(target) : null,
   };
 }
 
-function addLineLosses(
-  { target }: Losses,
-  lines: LineLosses[],
-  from: number,
-  to: number,
-  weight: number,
-): void {
-  for (let at = 0; at < lines.length; at++) {
-    const line = target.lines[at];
-    const before = woundsLeftIn(target, from, line);
-    const after = woundsLeftIn(target, to, line);
-    if (after === before) continue;
-    lines[at].wounds += (before - after) * weight;
-    lines[at].slain +=
-      (Math.ceil(before / line.perModel) - Math.ceil(after / line.perModel)) * weight;
-    if (after === 0) lines[at].wipes += weight;
-  }
-}
-
 export function addLoss(losses: Losses, from: number, to: number, weight: number): void {
-  const { target, damage, slain, lines } = losses;
+  const { target, damage, slain, moves } = losses;
   const { split, aliveAt } = target;
   const wounds = split ? woundsLostAt(target, to) - woundsLostAt(target, from) : to - from;
   const models = split
@@ -65,13 +41,13 @@ export function addLoss(losses: Losses, from: number, to: number, weight: number
   damage[wounds] += weight;
   slain[models] += weight;
   if (to === target.size - 1 && to > from) losses.wipes += weight;
-  if (lines) addLineLosses(losses, lines, from, to, weight);
+  if (moves) addMove(moves, target, from, to, weight);
 }
 
 /** Adds the moves from one state, with `weights` by how far each moves it. */
 export function addLosses(losses: Losses, from: number, weights: Chances, count: number): void {
   const { target, damage, slain } = losses;
-  if (losses.lines) {
+  if (losses.moves) {
     for (let step = 0; step < count; step++)
       if (weights[step] > 0) addLoss(losses, from, from + step, weights[step]);
     return;
@@ -91,16 +67,16 @@ export function addLosses(losses: Losses, from: number, weights: Chances, count:
 /** The dice of one or more attackers, as means. */
 export type Dice = Pick<Figures, "phase" | "stageMeans" | "weaponStages" | "mortalDamage">;
 
-export function diceOf({ phase, mortals }: Matchup, tally: Tally): Dice {
-  const stageMeans = noStages();
-  for (let at = 0; at < tally.weapons.length; at++) addStages(stageMeans, tally.weapons[at], 1);
-  const mortalDamage = mortals.map(({ source, name }, at) => ({
-    source,
-    name,
-    mean: tally.mortals[at],
-  }));
-  for (let at = 0; at < mortals.length; at++) stageMeans.damage += tally.mortals[at];
-  return { phase, stageMeans, weaponStages: tally.weapons, mortalDamage };
+export function diceOf({ phase, mortals }: Matchup, { weapons, mortals: means }: Tally): Dice {
+  const stageMeans = weapons.length > 0 ? { ...weapons[0] } : noStages();
+  for (let at = 1; at < weapons.length; at++) addStages(stageMeans, weapons[at], 1);
+  const mortalDamage: MortalDamage[] = [];
+  for (let at = 0; at < mortals.length; at++) {
+    const { source, name } = mortals[at];
+    mortalDamage.push({ source, name, mean: means[at] });
+    stageMeans.damage += means[at];
+  }
+  return { phase, stageMeans, weaponStages: weapons, mortalDamage };
 }
 
 /** The dice of several attackers together. */
@@ -145,31 +121,18 @@ export function figuresOf(
   losses: Losses,
   { whole, dice, points, reachesEnd, removed }: Basis,
 ): Figures {
-  const { target, wipes } = losses;
-  const wounds = meanOf(losses.damage);
-  const slain = meanOf(losses.slain);
-  const lines = losses.lines ?? [{ slain, wounds, wipes }];
-  const groups: GroupLosses[] | null =
-    target.woundsLost.length > 1
-      ? target.woundsLost.map(() => ({ meanSlain: 0, wipeChance: 0 }))
-      : null;
-  let slainPoints = 0;
-  let woundPoints = 0;
-  for (let at = 0; at < lines.length; at++) {
-    const { listed, pointsEach, perModel } = target.lines[at];
-    slainPoints += ((pointsEach ?? 0) * lines[at].slain) / whole;
-    woundPoints += ((pointsEach ?? 0) * lines[at].wounds) / whole / perModel;
-    if (groups)
-      groups[listed] = {
-        meanSlain: lines[at].slain / whole,
-        wipeChance: Math.min(1, lines[at].wipes / whole),
-      };
-  }
-  const priced = target.lines[0].pointsEach !== null;
-  const wasted = dice.stageMeans.damage - (removed ?? wounds / whole);
+  const { target, wipes, moves } = losses;
+  const wounds = meanOf(losses.damage) / whole;
+  const slain = meanOf(losses.slain) / whole;
+  const { pointsEach, perModel } = target.lines[0];
+  const priced = pointsEach !== null;
+  const byLine = moves && lossesByLine(moves, target, whole);
+  const slainPoints = byLine ? byLine.slainPoints : (pointsEach ?? 0) * slain;
+  const woundPoints = byLine ? byLine.woundPoints : ((pointsEach ?? 0) * wounds) / perModel;
+  const wasted = dice.stageMeans.damage - (removed ?? wounds);
   const figures: Figures = {
-    meanDamage: wounds / whole,
-    meanSlain: slain / whole,
+    meanDamage: wounds,
+    meanSlain: slain,
     wipeChance: wipes < whole ? wipes / whole : 1,
     canWipe: wipes > 0 || (reachesEnd && target.pool > 0),
     roi: priced && points ? (100 * slainPoints) / points : null,
@@ -181,6 +144,6 @@ export function figuresOf(
     mortalDamage: dice.mortalDamage,
     wastedDamage: wasted > ROUNDING ? wasted : 0,
   };
-  if (groups) figures.groups = groups;
+  if (byLine) figures.groups = byLine.groups;
   return figures;
 }

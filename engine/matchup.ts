@@ -43,11 +43,13 @@ export function volleyOf({ volleys }: Armament, weaponId?: string | null): Volle
   return (weaponId && volleys.find(({ weapon }) => weapon.id === weaponId)) || null;
 }
 
-function wavesOf({ scene, volleys }: Armament, mortals: Mortals[]): Wave[] {
-  if (!scene.ruleset.ordersByPhase) {
-    const weapons = { mortals: [], volleys };
-    return mortals.length === 0 ? [weapons] : [weapons, { mortals, volleys: [] }];
-  }
+const NONE: never[] = [];
+
+function wavesOf({ scene, phase, volleys }: Armament, mortals: Mortals[]): Wave[] {
+  const { ordersByPhase } = scene.ruleset;
+  const weapons = { mortals: NONE, volleys };
+  if (mortals.length === 0 && !(ordersByPhase && phase === "all")) return [weapons];
+  if (!ordersByPhase) return [weapons, { mortals, volleys: NONE }];
   return [false, true].map((melee) => ({
     mortals: mortals.filter((each) => each.melee === melee),
     volleys: volleys.filter(({ weapon }) => (weapon.kind === "melee") === melee),
@@ -78,7 +80,7 @@ export function matchupOf(
     volleys,
     waves: wavesOf(armament, mortals),
     mortals,
-    mortalsPast: mortals.length > 0 ? mortalsPast(scene) : [],
+    mortalsPast: mortals.length > 0 ? mortalsPast(scene) : NONE,
     saveReroll: cpSaveReroll,
     heldFor: volleyOf(armament, spending.rerollWeaponId),
     attackReroll:
@@ -88,6 +90,11 @@ export function matchupOf(
     defersMortals:
       hasDevastating && ruleset.devastatingCarriesOver && (overflows || target.lines.length > 1),
   };
+}
+
+/** The attacker by itself, with all that its situation spends. */
+export function aloneWith(armament: Armament): Matchup {
+  return matchupOf(armament, armament.scene.situation);
 }
 
 export function mayRerollSave({ saveReroll, heldFor }: Matchup, volley: Volley): boolean {

@@ -92,8 +92,13 @@ export function drawCounts(chances: Chances, iterations: number, cap: number, rn
   let restChance = 1;
   for (let amount = 0; amount < last && undrawn > 0; amount++) {
     const chance = chances[amount];
-    const count = chance < restChance ? drawBinomial(undrawn, chance / restChance, rng) : undrawn;
-    counts.push(count);
+    const count =
+      chance === 0
+        ? 0
+        : chance < restChance
+          ? drawBinomial(undrawn, chance / restChance, rng)
+          : undrawn;
+    counts[amount] = count;
     undrawn -= count;
     restChance -= chance;
   }

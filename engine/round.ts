@@ -2,19 +2,20 @@
 // unit is held as a crowd: the number of iterations in each state.
 import { zeros } from "./chances";
 import { MOST_STATES, boardAt } from "./exact/board";
-import { startKey, stepExactly } from "./exact/step";
-import { WORK_LIMIT, workLeft } from "./exact/work";
+import { type Step, startKey, stepAtOnce, stepExactly } from "./exact/step";
+import { WORK_LIMIT, workDone } from "./exact/work";
 import { type Dice, type Losses, addLoss, addLosses, diceOf, noLosses, sumOfDice } from "./figures";
 import { type Matchup, mostLost } from "./matchup";
 import { drawCounts } from "./random";
 import { sampleAttack } from "./sampler";
 import { meanWoundsLost, woundsLostAt } from "./states";
 import { type Tally, addTally, noTally } from "./tally";
-import { finish } from "./task";
 import type { Chances, Rng, Task } from "./types";
 
 // Past this much solving in one round, playing its other iterations out is quicker.
-const ROUND_WORK_LIMIT = 8 * WORK_LIMIT;
+const ROUND_WORK_LIMIT = 3 * WORK_LIMIT;
+// Sharing out chances that are already solved takes little longer than a pause.
+const STATES_PER_PAUSE = 16;
 
 export interface Crowd {
   iterations: number;
@@ -37,25 +38,41 @@ interface Solved {
   /** By state, counted from the starting one. */
   chances: Chances;
   tally: Tally;
+  /** The iterations that it served. */
+  count: number;
 }
 
 export function freshCrowd(iterations: number): Crowd {
   return { iterations, states: [0], counts: [iterations], mostLost: 0 };
 }
 
-function join({ states, counts }: Crowd, state: number, count: number): void {
-  const already = counts[state] ?? 0;
-  if (already === 0) states.push(state);
-  counts[state] = already + count;
+const ONE = [1];
+
+/** `arrivals` are by state, counted from `first`. */
+function joinAll({ states, counts }: Crowd, first: number, arrivals: number[]): void {
+  for (let step = 0, state = first; step < arrivals.length; step++, state++) {
+    const count = arrivals[step];
+    if (count === 0) continue;
+    const already = counts[state] ?? 0;
+    if (already === 0) states.push(state);
+    counts[state] = already + count;
+  }
 }
 
-function solveFrom(matchup: Matchup, state: number): Solved | null {
-  const step = finish(stepExactly(matchup, boardAt(state, matchup.scene.target)));
-  if (!step) return null;
-  const { chances } = step.board;
-  let { high } = step.board;
+function tallyOf(matchup: Matchup, solved: Solved[], sampled: Tally | null, whole: number): Tally {
+  if (solved.length === 1 && !sampled) return solved[0].tally;
+  const tally = noTally(matchup);
+  for (let at = 0; at < solved.length; at++)
+    addTally(tally, solved[at].tally, solved[at].count / whole);
+  if (sampled) addTally(tally, sampled, 1 / whole);
+  return tally;
+}
+
+function solvedFrom(state: number, { board, tally }: Step): Solved {
+  const { chances } = board;
+  let { high } = board;
   while (chances[high] === 0) high--;
-  return { chances: chances.slice(state, high + 1), tally: step.tally };
+  return { chances: chances.slice(state, high + 1), tally, count: 0 };
 }
 
 /** `share` is this round's part of the whole task, for progress. With `samples`, it never solves. */
@@ -75,44 +92,50 @@ export function* playRound(
     mostLost: mostLost(matchup, before.mostLost),
   };
   const losses = noLosses(target, before.mostLost === 0 ? after.mostLost : 0);
-  const tally = noTally(matchup);
+  const byKey: Solved[] = [];
   const solved: Solved[] = [];
+  let sampled: Tally | null = null;
   let work = samples ? 0 : ROUND_WORK_LIMIT;
   let removed = 0;
+  let unreported = 0;
 
   // Upwards, so that chances solved for one state have room enough for later ones with its key.
   for (let at = 0; at < before.states.length; at++) {
     const state = before.states[at];
     const count = before.counts[state];
     const key = startKey(matchup, state);
-    let known: Solved | null = solved[key] ?? null;
+    let known = byKey[key];
     if (!known && work > 0) {
-      known = solveFrom(matchup, state);
-      work = known ? work - WORK_LIMIT + workLeft() : 0;
-      if (known) solved[key] = known;
+      const step =
+        stepAtOnce(matchup, state) ?? (yield* stepExactly(matchup, boardAt(state, target)));
+      work = step ? work - workDone() : 0;
+      if (step) solved.push((known = byKey[key] = solvedFrom(state, step)));
     }
     if (known) {
       const counts = drawCounts(known.chances, count, target.size - 1 - state, rng);
       addLosses(losses, state, counts, counts.length);
-      for (let step = 0; step < counts.length; step++)
-        if (counts[step] > 0) join(after, state + step, counts[step]);
-      addTally(tally, known.tally, count / iterations);
+      joinAll(after, state, counts);
       removed += count * meanWoundsLost(target, known.chances, state);
-      yield (share * count) / iterations;
+      unreported += count;
+      if (known.count === 0 || at % STATES_PER_PAUSE === 0 || at === before.states.length - 1) {
+        yield (share * unreported) / iterations;
+        unreported = 0;
+      }
+      known.count += count;
       continue;
     }
-    const sampled = noTally(matchup);
-    for (let left = count; left > 0; left--) {
+    sampled ??= noTally(matchup);
+    for (let left = count; left > 0; left--, unreported = 0) {
       const end = sampleAttack(matchup, state, sampled, rng);
       addLoss(losses, state, end, 1);
-      join(after, end, 1);
+      joinAll(after, end, ONE);
       removed += woundsLostAt(target, end) - woundsLostAt(target, state);
-      yield share / iterations;
+      yield (share * (unreported + 1)) / iterations;
     }
-    addTally(tally, sampled, 1 / iterations);
   }
-  if (before.states.length > 1 || work <= 0) after.states.sort((a, b) => a - b);
-  return { after, losses, dice: diceOf(matchup, tally), removed: removed / iterations };
+  if (before.states.length > 1 || sampled) after.states.sort((a, b) => a - b);
+  const dice = diceOf(matchup, tallyOf(matchup, solved, sampled, iterations));
+  return { after, losses, dice, removed: removed / iterations };
 }
 
 /** Rounds that were played one after another, as one. */

@@ -3,7 +3,7 @@ import type { SimConfig } from "../models/simulation";
 import { armTeam } from "./arm";
 import { meanOf } from "./chances";
 import { figuresOf, pointsOf } from "./figures";
-import { matchupOf } from "./matchup";
+import { aloneWith } from "./matchup";
 import { sharePool } from "./pool";
 import { type Round, freshCrowd, joinRounds, playRound } from "./round";
 import { finish } from "./task";
@@ -67,7 +67,7 @@ export function* simulateInSteps(
       const shared = yield* playRound(matchup, crowd, rng, share);
       let shown = shared;
       if (!sharedPool && team.length > 1) {
-        const alone = matchupOf(matchup, matchup.scene.situation);
+        const alone = aloneWith(matchup);
         // The first attacker meets a fresh unit anyway, unless the save re-roll is held for another.
         if (crowd === fresh && alone.saveReroll === matchup.saveReroll) yield share;
         else shown = yield* playRound(alone, fresh, rng, share);

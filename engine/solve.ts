@@ -1,8 +1,8 @@
 import type { Situation } from "../models/simulation";
-import { arm, armTeam, targetFor } from "./arm";
+import { armAlone, armTeam } from "./arm";
 import { type Ending, endingsOf, sampleEndings } from "./ending";
 import { boardAt } from "./exact/board";
-import { stepExactly } from "./exact/step";
+import { type Step, stepAtOnce, stepExactly } from "./exact/step";
 import {
   type Basis,
   type Losses,
@@ -13,7 +13,7 @@ import {
   noLosses,
   pointsOf,
 } from "./figures";
-import { matchupOf, mostLost } from "./matchup";
+import { type Matchup, aloneWith, mostLost } from "./matchup";
 import { sharePool } from "./pool";
 import { woundsLostAt } from "./states";
 import { finish } from "./task";
@@ -40,19 +40,10 @@ function solutionOf(
   );
 }
 
-/** `solve` as a task. One pair, which most questions are, needs no list of endings. */
-export function* solveInSteps(
-  situation: Situation,
-  attacker: AttackerInput,
-  defender: DefenderInput,
-): Task<Solution> {
-  yield 0;
-  const target = targetFor(situation, [attacker], defender);
-  const armament = yield* arm(situation, attacker, target);
-  const matchup = matchupOf(armament, armament.scene.situation);
+/** One pair, which most questions are, needs no list of endings. */
+function solutionAfter(matchup: Matchup, step: Step): Solution {
+  const { target, attacker } = matchup.scene;
   const points = attacker.points ?? null;
-  const step = yield* stepExactly(matchup, boardAt(0, target));
-  if (!step) return solutionOf((yield* sampleEndings([matchup], true))[0], points);
   const { chances, high } = step.board;
   const losses = noLosses(target, woundsLostAt(target, high));
   addLosses(losses, 0, chances, high + 1);
@@ -62,6 +53,14 @@ export function* solveInSteps(
     { whole: 1, dice: diceOf(matchup, step.tally), points, reachesEnd },
     true,
   );
+}
+
+function* solveInFull(matchup: Matchup): Task<Solution> {
+  const { target, attacker } = matchup.scene;
+  const step = yield* stepExactly(matchup, boardAt(0, target));
+  return step
+    ? solutionAfter(matchup, step)
+    : lastOf(yield* sampleEndings([matchup], true), [attacker]);
 }
 
 export function lastOf(endings: Ending[], attackers: readonly AttackerInput[]): Solution {
@@ -82,7 +81,21 @@ export function solve(
   attacker: AttackerInput,
   defender: DefenderInput,
 ): Solution {
-  return finish(solveInSteps(situation, attacker, defender));
+  const matchup = aloneWith(finish(armAlone(situation, attacker, defender)));
+  const step = stepAtOnce(matchup, 0);
+  return step ? solutionAfter(matchup, step) : finish(solveInFull(matchup));
+}
+
+/** `solve` as a task. */
+export function* solveInSteps(
+  situation: Situation,
+  attacker: AttackerInput,
+  defender: DefenderInput,
+): Task<Solution> {
+  yield 0;
+  const matchup = aloneWith(yield* armAlone(situation, attacker, defender));
+  const step = stepAtOnce(matchup, 0);
+  return step ? solutionAfter(matchup, step) : yield* solveInFull(matchup);
 }
 
 /** `solveTogether` as a task. */

@@ -2,11 +2,11 @@
 import { meanOf } from "./chances";
 import { type Line, NO_PICK, type Target, type Track } from "./target";
 
-function squadPosition({ split, squadEnd }: Target, state: number): number {
+export function squadPosition({ split, squadEnd }: Target, state: number): number {
   return split ? state % (squadEnd + 1) : state < squadEnd ? state : squadEnd;
 }
 
-function characterPosition({ split, squadEnd }: Target, state: number): number {
+export function characterPosition({ split, squadEnd }: Target, state: number): number {
   if (split) return squadEnd + Math.floor(state / (squadEnd + 1));
   return state > squadEnd ? state : squadEnd;
 }
@@ -23,7 +23,7 @@ export function modelsAliveAt(target: Target, state: number): number {
   return others + aliveAt[characterPosition(target, state)];
 }
 
-export function woundsLeftIn(target: Target, state: number, line: Line): number {
+function woundsLeftIn(target: Target, state: number, line: Line): number {
   const left = line.end - (line.character ? characterPosition : squadPosition)(target, state);
   return left < 0 ? 0 : left > line.wounds ? line.wounds : left;
 }
@@ -65,18 +65,25 @@ export function linesAhead(target: Target, state: number, pick: number): number[
   return ahead;
 }
 
-export function trackOf(target: Target, pick: number): Track {
-  const { order, tracks } = target;
-  if (!target.split) return order;
-  if (tracks[pick + 1]) return tracks[pick + 1];
-  const strides = target.lines.map((_, line) => strideOf(target, line));
-  const track: Track = { lineAt: [], roomAt: [], strides };
-  for (let state = 0; state < target.size; state++) {
-    const position = positionAt(target, state, pick);
-    track.lineAt[state] = order.lineAt[position];
-    track.roomAt[state] = order.roomAt[position];
+function splitTrack(target: Target, pick: number): Track {
+  const { order, lines, pool, squadEnd, size } = target;
+  const lineAt = new Array<number>(size);
+  const roomAt = new Array<number>(size);
+  const pickEnd = pick === NO_PICK ? 0 : lines[pick].end;
+  // As `positionAt` for each state in turn.
+  for (let characters = squadEnd, state = 0; characters <= pool; characters++) {
+    for (let others = 0; others <= squadEnd; others++) {
+      const position = characters < pickEnd || others === squadEnd ? characters : others;
+      lineAt[state] = order.lineAt[position];
+      roomAt[state++] = order.roomAt[position];
+    }
   }
-  return (tracks[pick + 1] = track);
+  return { lineAt, roomAt, strides: lines.map((_, line) => strideOf(target, line)) };
+}
+
+export function trackOf(target: Target, pick: number): Track {
+  if (!target.split) return target.order;
+  return ((target.tracks ??= [])[pick + 1] ??= splitTrack(target, pick));
 }
 
 /** The wounds lost by each listed line, casualties from before the attack included. */

@@ -51,7 +51,7 @@ export interface Target {
   order: Track;
   aliveAt: number[];
   /** A split target's tracks, made on first use, by the picked line + 1. */
-  tracks: Track[];
+  tracks: Track[] | null;
   keywordKeys: string[] | null;
 }
 
@@ -77,11 +77,11 @@ function woundsLostBy(listed: GroupInput[], lost: number | number[]): number[] {
 }
 
 /** The points of each model in a line that has no points of its own. */
-function spreadPoints({ points, models, groups = [] }: DefenderInput): number | null {
+function spreadPoints({ points, models, groups }: DefenderInput): number | null {
   if (typeof points !== "number") return null;
   let rest = points;
   let sharing = models;
-  for (let at = 0; at < groups.length; at++) {
+  for (let at = 0; groups && at < groups.length; at++) {
     rest -= groups[at].points ?? 0;
     if (typeof groups[at].points !== "number") sharing += groups[at].models;
   }
@@ -118,6 +118,12 @@ function allocated(all: Line[]): Line[] {
   return lines.length > 0 ? lines : all.slice(-1);
 }
 
+function linesOf(defender: DefenderInput, listed: GroupInput[], woundsLost: number[]): Line[] {
+  const spread = spreadPoints(defender);
+  if (listed.length === 1) return [lineOf(defender, 0, woundsLost[0], spread)];
+  return allocated(listed.map((group, at) => lineOf(group, at, woundsLost[at], spread)));
+}
+
 /** `meetsPrecision` is asked only where Precision could change anything. */
 export function describeTarget(
   defender: DefenderInput,
@@ -128,38 +134,36 @@ export function describeTarget(
     ? [defender, ...defender.groups]
     : [defender];
   const woundsLost = woundsLostBy(listed, situation.woundsLost?.[defender.id] ?? 0);
-  const spread = spreadPoints(defender);
-  let lines = [lineOf(defender, 0, woundsLost[0], spread)];
-  for (let at = 1; at < listed.length; at++)
-    lines[at] = lineOf(listed[at], at, woundsLost[at], spread);
-  if (listed.length > 1) lines = allocated(lines);
-  const order: Track = { lineAt: [], roomAt: [], strides: [] };
-  const { lineAt, roomAt } = order;
-  const aliveAt: number[] = [];
-  let alive = 0;
-  for (let at = 0; at < lines.length; at++)
-    alive += Math.ceil(lines[at].wounds / lines[at].perModel);
-
+  const lines = linesOf(defender, listed, woundsLost);
   let pool = 0;
   let squadEnd = 0;
   for (let at = 0; at < lines.length; at++) {
     const line = lines[at];
-    const { perModel } = line;
-    for (let left = line.wounds; left > 0; left--) {
-      const room = ((left - 1) % perModel) + 1;
-      lineAt[pool] = at;
-      roomAt[pool] = room;
-      aliveAt[pool++] = room === 1 ? alive-- : alive;
-    }
-    line.end = pool;
-    order.strides[at] = 1;
+    line.end = pool += line.wounds;
     if (!line.character) squadEnd = pool;
   }
+
+  const lineAt = new Array<number>(pool + 1);
+  const roomAt = new Array<number>(pool + 1);
+  const aliveAt = new Array<number>(pool + 1);
+  const strides = new Array<number>(lines.length);
   lineAt[pool] = lines.length - 1;
   roomAt[pool] = aliveAt[pool] = 0;
+  // Backwards, as the hurt model of a line is its first.
+  for (let at = lines.length - 1, position = pool, alive = 0; at >= 0; at--) {
+    const { perModel, wounds } = lines[at];
+    strides[at] = 1;
+    for (let room = perModel, start = position - wounds; position > start;) {
+      if (room === perModel) alive++;
+      lineAt[--position] = at;
+      roomAt[position] = room = room === perModel ? 1 : room + 1;
+      aliveAt[position] = alive;
+    }
+  }
 
   const split = squadEnd > 0 && squadEnd < pool && meetsPrecision();
   const size = split ? (squadEnd + 1) * (pool - squadEnd + 1) : pool + 1;
+  const order: Track = { lineAt, roomAt, strides };
   return {
     defender,
     lines,
@@ -170,7 +174,7 @@ export function describeTarget(
     size,
     order,
     aliveAt,
-    tracks: [],
+    tracks: null,
     keywordKeys: null,
   };
 }

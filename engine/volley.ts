@@ -23,6 +23,13 @@ export interface Defence {
   mortalPast: number;
 }
 
+/** The solver's counts of a weapon's dice, since it meets the same opening from many states. */
+interface Counted {
+  key: number;
+  length: Chances;
+  earlier: Counted | null;
+}
+
 export interface Volley {
   weapon: WeaponInput;
   rules: Rules;
@@ -33,8 +40,7 @@ export interface Volley {
   precision: boolean;
   /** By line. */
   defences: Defence[];
-  /** The solver's last counts by save, since it meets the same opening from many states. */
-  counted: { opening: number; bySave: Chances[] } | null;
+  counted: Counted | null;
 }
 
 /** What is settled as the weapon starts. */

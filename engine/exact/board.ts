@@ -6,16 +6,19 @@ import { NEGLIGIBLE } from "./counts";
 import { type DealtByState, addDealt, copyDealt } from "./dealt";
 import { spend } from "./work";
 
-export interface Board {
+/** The mean unsaved wounds and damage so far, weighted as the chances are. */
+export interface Totals {
+  unsaved: number;
+  damage: number;
+}
+
+export interface Board extends Totals {
   /** By state. An empty board may have no room for them yet. */
   chances: Chances;
   size: number;
   /** Nothing lies outside these states. The board is empty when `low` is above `high`. */
   low: number;
   high: number;
-  /** The mean unsaved wounds and damage so far, weighted as the chances are. */
-  unsaved: number;
-  damage: number;
   /** Chances below this are dropped. It can be higher on a board that will count for little. */
   floor: number;
   /** While a command point is held for a damage roll: the part that has not spent it. */
@@ -30,9 +33,12 @@ export const NOWHERE = 2 ** 29;
 // Larger targets are sampled, before a board for them is made.
 export const MOST_STATES = 30_000;
 
+// Shared by all empty boards, and never written to.
+const NO_ROOM: Chances = [];
+
 export function emptyBoard(size: number): Board {
   return {
-    chances: [],
+    chances: NO_ROOM,
     size,
     low: NOWHERE,
     high: -1,
@@ -87,6 +93,12 @@ export function copyBoard(board: Board): Board {
     holding: holding && copyBoard(holding),
     dealt: dealt && dealt.map((each) => each && copyDealt(each)),
   };
+}
+
+export function takeTotals(board: Board, into: Totals): void {
+  into.unsaved += board.unsaved;
+  into.damage += board.damage;
+  board.unsaved = board.damage = 0;
 }
 
 export function chanceOn({ chances, low, high }: Board): number {

@@ -56,17 +56,25 @@ function isOneDie(counts: Counts): boolean {
   return counts.length === 1 && counts[0].length === 2;
 }
 
-/** Null where the first term is too small for a number to hold. */
-function binomial(none: number, one: number, times: number): Chances | null {
+function doubled(one: Counts, times: number): Counts {
+  const half = repeated(one, times >> 1);
+  const even = together(half, half);
+  return times % 2 === 0 ? even : together(one, even);
+}
+
+/** The count of `times` dice that each count with chance `one`, and don't with chance `none`. */
+export function binomial(times: number, one: number, none = one < 1 ? 1 - one : 0): Chances {
+  if (times === 1) return [none, one];
   let chance = none ** times;
-  if (chance < 1e-250) return null;
+  // The first term can be too small for a number to hold.
+  if (chance < 1e-250) return doubled([[none, one]], times)[0];
   const odds = one / none;
   const chances = [chance];
   for (let count = 1; count <= times; count++) {
     const factor = (odds * (times - count + 1)) / count;
     chance *= factor;
     if (chance < NEGLIGIBLE && factor < 1) break;
-    chances.push(chance);
+    chances[count] = chance;
   }
   return chances;
 }
@@ -75,11 +83,7 @@ function binomial(none: number, one: number, times: number): Chances | null {
 export function repeated(one: Counts, times: number): Counts {
   if (times === 1) return one;
   if (times === 0) return [[1]];
-  const simple = isOneDie(one) && binomial(one[0][0], one[0][1], times);
-  if (simple) return [simple];
-  const half = repeated(one, times >> 1);
-  const even = together(half, half);
-  return times % 2 === 0 ? even : together(one, even);
+  return isOneDie(one) ? [binomial(times, one[0][1], one[0][0])] : doubled(one, times);
 }
 
 /** As `repeated`, for a number of times that has these chances. */

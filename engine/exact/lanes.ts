@@ -1,5 +1,15 @@
 // A board in two parts: the defender's save re-roll is spent, or still ready.
-import { type Board, addBoard, addState, chanceOn, emptyBoard, isEmpty, scaleBoard } from "./board";
+import {
+  type Board,
+  type Totals,
+  takeTotals,
+  addBoard,
+  addState,
+  chanceOn,
+  emptyBoard,
+  isEmpty,
+  scaleBoard,
+} from "./board";
 import { spend } from "./work";
 
 export interface Lanes {
@@ -77,10 +87,7 @@ export function madeWhole(lanes: Lanes): Lanes {
   return lanes;
 }
 
-/** Takes the totals off the boards. */
-export function collect({ spent, ready }: Lanes, into: { unsaved: number; damage: number }): void {
-  into.unsaved += spent.unsaved + (ready?.unsaved ?? 0);
-  into.damage += spent.damage + (ready?.damage ?? 0);
-  spent.unsaved = spent.damage = 0;
-  if (ready) ready.unsaved = ready.damage = 0;
+export function collect({ spent, ready }: Lanes, into: Totals): void {
+  takeTotals(spent, into);
+  if (ready) takeTotals(ready, into);
 }

@@ -1,15 +1,23 @@
 // How many of a weapon's dice get through: failed saves, and apart from them Devastating wounds.
 import type { AttackReroll } from "../../models/simulation";
-import { atLeast, zeros } from "../chances";
+import { atLeast, thin, zeros } from "../chances";
 import { fixedAttacks } from "../rules/attacks";
 import { amountOf } from "../rules/dice";
 import type { Mortals } from "../rules/mortals";
 import { type RollOdds, secondRoll } from "../rules/roll";
 import { chanceToFail } from "../rules/save";
-import { devastatingChance, saveableChance } from "../rules/wound";
+import { devastatingChance, saveableChance, unsavedChance } from "../rules/wound";
 import type { Chances } from "../types";
 import type { Opening, Volley } from "../volley";
-import { type Counts, addCounts, divided, repeated, repeatedAtRandom, together } from "./counts";
+import {
+  type Counts,
+  addCounts,
+  binomial,
+  divided,
+  repeated,
+  repeatedAtRandom,
+  together,
+} from "./counts";
 
 // `left out` parts of a die's chances make the counts cover only the rolls without such a die.
 
@@ -33,12 +41,6 @@ function perAttack(
   onCritical: Counts,
   leftOut: number,
 ): Counts {
-  if (!extraHits && onHit.length === 1) {
-    // Most attacks get one die through or none.
-    const through = hit.plain * onHit[0][1] + hit.critical * onCritical[0][1];
-    const stopped = hit.plain * onHit[0][0] + hit.critical * onCritical[0][0];
-    return [[Math.max(0, 1 - hit.plain - hit.critical - leftOut + stopped), through]];
-  }
   const critical = extraHits
     ? together(onCritical, repeatedAtRandom(onHit, extraHits))
     : onCritical;
@@ -52,10 +54,16 @@ function overAttacks({ attacks }: Volley, groups: number, one: Counts): Counts {
   return together(fixed, repeated(repeatedAtRandom(one, attacks.each.chances), attacks.copies));
 }
 
+/** As `overAttacks`, where each attack counts once with this chance. */
+function successesOf({ attacks }: Volley, groups: number, chance: number): Chances {
+  const fixed = binomial(fixedAttacks(attacks, groups), chance);
+  if (attacks.each.chances.length === 1) return fixed;
+  return together([fixed], repeated([thin(attacks.each.chances, chance)], attacks.copies))[0];
+}
+
 /** The share of the wound rolls that get through which are Devastating. */
 function devastatingShare({ rules }: Volley, { wound }: Opening, fails: number): number {
-  const devastating = devastatingChance(wound, rules);
-  return devastating / (devastating + saveableChance(wound, rules) * fails);
+  return devastatingChance(wound, rules) / unsavedChance(wound, rules, fails);
 }
 
 /**
@@ -124,7 +132,7 @@ function alikeWithLethal(volley: Volley, opening: Opening, fails: number): Throu
   const { hit, extraHits, rules } = volley;
   if (extraHits && extraHits[1] !== 1) return null;
   const hits = hit.plain + hit.critical;
-  const counts = overAttacks(volley, opening.blastGroups, [[1 - hits, hits]]);
+  const counts = [successesOf(volley, opening.blastGroups, hits)];
   const automatic = (hit.critical / hits) * fails;
   // With Sustained Hits 1, a critical hit too gives one wound roll.
   const rolled = extraHits ? 1 : hit.plain / hits;
@@ -166,12 +174,25 @@ export function runLength(
   saveOn: number,
   reroll: AttackReroll["roll"] | null,
 ): Chances {
-  if (reroll) return atLeast(countUnsaved(volley, opening, chanceToFail(saveOn), false, reroll)[0]);
-  const key = 16 * opening.blastGroups + 2 * opening.wound.needs + (opening.lethal ? 1 : 0);
-  if (volley.counted?.opening !== key) volley.counted = { opening: key, bySave: [] };
-  return (volley.counted.bySave[saveOn - 2] ??= atLeast(
-    countUnsaved(volley, opening, chanceToFail(saveOn), false, null)[0],
-  ));
+  const fails = chanceToFail(saveOn);
+  if (reroll) return atLeast(countUnsaved(volley, opening, fails, false, reroll)[0]);
+  const { counted, hit } = volley;
+  const { blastGroups, wound, lethal } = opening;
+  const key = 128 * blastGroups + 16 * saveOn + 2 * wound.needs + (lethal ? 1 : 0);
+  for (let known = counted; known; known = known.earlier)
+    if (known.key === key) return known.length;
+
+  let chances: Chances;
+  if (volley.extraHits) chances = countUnsaved(volley, opening, fails, false, null)[0];
+  else {
+    // Most attacks get one die through or none.
+    const rolled = unsavedChance(wound, volley.rules, fails);
+    const through = hit.plain * rolled + hit.critical * (lethal ? fails : rolled);
+    chances = successesOf(volley, blastGroups, through);
+  }
+  const length = atLeast(chances);
+  volley.counted = { key, length, earlier: counted };
+  return length;
 }
 
 export function countMortals({ dice, on, each, most }: Mortals): Chances {

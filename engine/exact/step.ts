@@ -5,16 +5,16 @@ import { blastGroups } from "../rules/attacks";
 import { harmOf } from "../rules/damage";
 import type { Mortals } from "../rules/mortals";
 import { lineAt, modelsAliveAt, trackOf } from "../states";
-import { type Tally, noTally } from "../tally";
+import { type Tally, addRolls, noTally } from "../tally";
 import { NO_PICK } from "../target";
 import type { Task } from "../types";
-import type { Volley } from "../volley";
-import { type Board, MOST_STATES, addBoard, emptyBoard } from "./board";
+import { type Volley, openingOf } from "../volley";
+import { type Board, MOST_STATES, addBoard, boardAt, emptyBoard, takeTotals } from "./board";
 import { type Lanes, type Part, collect, joined, splitByKey } from "./lanes";
-import { countMortals } from "./rolls";
+import { countMortals, runLength } from "./rolls";
 import { strikeRun } from "./strike";
 import { playVolleys } from "./volleys";
-import { TOO_LARGE, WORK_LIMIT, beginWork, isPauseDue, pause } from "./work";
+import { PAUSE_AFTER, WORK_LIMIT, beginWork, isPauseDue, nullIfTooLarge, pause } from "./work";
 
 export interface Step {
   board: Board;
@@ -82,19 +82,49 @@ export function* stepExactly(
     }
     if (lanes.ready) addBoard(lanes.spent, lanes.ready, 1);
   } catch (error) {
-    if (error === TOO_LARGE) return null;
-    throw error;
+    return nullIfTooLarge(error);
   }
   return { board: lanes.spent, tally };
 }
 
+/**
+ * `stepExactly` from one state, for a few plain weapons against one stat line; null for anything
+ * else. Most pairs are such, and they are a tenth quicker without lanes, waves and pauses.
+ */
+export function stepAtOnce(matchup: Matchup, state: number): Step | null {
+  const { scene, volleys, mortals, saveReroll, attackReroll, defersMortals } = matchup;
+  const { target } = scene;
+  if (saveReroll || attackReroll || defersMortals || mortals.length > 0) return null;
+  if (target.lines.length > 1 || recountsBlast(matchup) || scene.trialWork < 0) return null;
+  const board = boardAt(state, target);
+  const tally = noTally(matchup);
+  beginWork(PAUSE_AFTER);
+  try {
+    for (let at = 0; at < volleys.length; at++) {
+      const volley = volleys[at];
+      const { damage, devastating, saveOn } = volley.defences[0];
+      if (devastating !== damage) return null;
+      const opening = openingOf(volley, state, state);
+      const stages = tally.weapons[at];
+      addRolls(stages, matchup, volley, opening, 1);
+      strikeRun(board, target.order, [damage], [runLength(volley, opening, saveOn, null)]);
+      takeTotals(board, stages);
+    }
+  } catch (error) {
+    return nullIfTooLarge(error);
+  }
+  return { board, tally };
+}
+
+function recountsBlast({ hasBlast, waves, scene }: Matchup): boolean {
+  return hasBlast && waves.length > 1 && scene.ruleset.ordersByPhase;
+}
+
 /** From starting states with equal keys, the attacker removes as much, up to the wounds left. */
-export function startKey(
-  { scene: { target, ruleset }, hasBlast, overflows }: Matchup,
-  state: number,
-): number {
-  const recounts = hasBlast && ruleset.ordersByPhase;
-  if (target.lines.length > 1 || recounts) return state;
+export function startKey(matchup: Matchup, state: number): number {
+  const { scene, hasBlast, overflows } = matchup;
+  const { target } = scene;
+  if (target.lines.length > 1 || (hasBlast && recountsBlast(matchup))) return state;
   const groups = hasBlast ? blastGroups(target.aliveAt[state]) : 0;
   // A dead unit loses nothing more, so it can share the key of an unhurt model.
   const { perModel } = target.lines[0];

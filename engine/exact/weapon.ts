@@ -168,6 +168,7 @@ export function playWeapon(
   track: Track,
 ): Lanes {
   const { defences } = volley;
+  const waits = isWaiting(track);
   const spread = spreadOf(
     defences.length === 1 ? ONE_LINE : linesInPlay(lanes, volley, opening, state),
     volley,
@@ -182,7 +183,6 @@ export function playWeapon(
   const holds = roll === "damage" && defences[0].damage.lowRoll > 0;
   const attack = { volley, opening, track, spread, roll };
   const { devastatingWounds } = volley.rules;
-  const waits = isWaiting(track);
   const deferred = devastatingWounds && waits ? deferredOf(volley).damage : null;
   const distinct = devastatingWounds && (waits || spread.differs || best < worst);
   if (!distinct && !rerolls && !holds && !(sorts && spread.worsens)) return playRun(lanes, attack);

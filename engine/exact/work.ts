@@ -5,39 +5,50 @@ import type { Task } from "../types";
 export const WORK_LIMIT = 8_000_000;
 // Nothing can pause within one weapon.
 const WEAPON_LIMIT = 1_500_000;
-const PAUSE_AFTER = 30_000;
+export const PAUSE_AFTER = 30_000;
 
-export const TOO_LARGE = new Error("Too large to solve");
-let left = 0;
-let unbroken = 0;
+const TOO_LARGE = new Error("Too large to solve");
+let limit = 0;
+let done = 0;
+let pausedAt = 0;
+// The lower of the two limits.
+let most = 0;
 
-export function beginWork(limit: number): void {
-  left = limit;
-  unbroken = 0;
+function resume(wholeLimit: number, doneBefore: number): void {
+  limit = wholeLimit;
+  done = pausedAt = doneBefore;
+  most = limit < done + WEAPON_LIMIT ? limit : done + WEAPON_LIMIT;
+}
+
+export function beginWork(wholeLimit: number): void {
+  resume(wholeLimit, 0);
 }
 
 export function giveUp(): never {
-  left = -1;
   throw TOO_LARGE;
 }
 
-export function spend(work: number): void {
-  unbroken += work;
-  if (unbroken > left || unbroken > WEAPON_LIMIT) giveUp();
+export function nullIfTooLarge(error: unknown): null {
+  if (error === TOO_LARGE) return null;
+  throw error;
 }
 
-/** Of the last limit; below 0 if the solver gave up. */
-export function workLeft(): number {
-  return left - unbroken;
+export function spend(work: number): void {
+  if ((done += work) > most) giveUp();
+}
+
+/** Since the work began. */
+export function workDone(): number {
+  return done;
 }
 
 export function isPauseDue(): boolean {
-  return unbroken > PAUSE_AFTER;
+  return done - pausedAt > PAUSE_AFTER;
 }
 
 /** Other tasks can use the count meanwhile. */
 export function* pause(): Task<void> {
-  const limit = workLeft();
+  const saved = [limit, done] as const;
   yield 0;
-  beginWork(limit);
+  resume(...saved);
 }

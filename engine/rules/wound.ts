@@ -52,6 +52,11 @@ export function saveableChance(wound: RollOdds, rules: Rules): number {
   return rules.devastatingWounds ? wound.plain : wound.plain + wound.critical;
 }
 
+/** The chance that a wound roll gets past a save that fails with chance `fails`. */
+export function unsavedChance(wound: RollOdds, rules: Rules, fails: number): number {
+  return wound.plain * fails + wound.critical * (rules.devastatingWounds ? 1 : fails);
+}
+
 /** Whether critical hits wound without a roll, against a save that fails with chance `fails`. */
 export function takesLethal(
   rules: Rules,
@@ -60,6 +65,5 @@ export function takesLethal(
   { ruleset }: Scene,
 ): boolean {
   if (!rules.lethalHits || rules.autoHits) return false;
-  const byRolling = saveableChance(wound, rules) * fails + devastatingChance(wound, rules);
-  return !ruleset.lethalIsOptional || byRolling <= fails + ROUNDING;
+  return !ruleset.lethalIsOptional || unsavedChance(wound, rules, fails) <= fails + ROUNDING;
 }
