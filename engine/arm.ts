@@ -133,8 +133,8 @@ export function* armTeam(
   const target = targetFor(shared, attackers, defender);
   const team: Armament[] = [];
   for (let place = 0; place < attackers.length; place++) {
+    if (place > 0) yield 0;
     team.push(yield* arm(shared, attackers[place], target));
-    yield 0;
   }
   return team;
 }

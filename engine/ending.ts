@@ -4,7 +4,8 @@ import { armTeam } from "./arm";
 import { type Board, addChance, boardAt, emptyBoard } from "./exact/board";
 import { type Step, stepExactly } from "./exact/step";
 import { type Dice, diceOf, sumOfDice } from "./figures";
-import { type Matchup, mostLost } from "./matchup";
+import { furthestFrom } from "./furthest";
+import type { Matchup } from "./matchup";
 import { sharePool } from "./pool";
 import { mulberry32 } from "./random";
 import { freshCrowd, playRound } from "./round";
@@ -22,7 +23,8 @@ export interface Ending {
   /** In the order of `states`. */
   chances: number[];
   dice: Dice;
-  mostLost: number;
+  /** The state after the luckiest dice. */
+  furthest: number;
 }
 
 /** With `samples`, nothing is solved. */
@@ -40,7 +42,7 @@ export function* sampleEndings(matchups: Matchup[], samples: boolean): Task<Endi
       states: after.states,
       chances: after.states.map((state) => after.counts[state] / ESTIMATE_ITERATIONS),
       dice: before ? sumOfDice([before.dice, dice]) : dice,
-      mostLost: after.mostLost,
+      furthest: after.furthest,
     });
   }
   return endings;
@@ -54,7 +56,7 @@ function endingAfter(before: Ending | undefined, matchup: Matchup, { board, tall
     states: [],
     chances: [],
     dice: before ? sumOfDice([before.dice, dice]) : dice,
-    mostLost: mostLost(matchup, before ? before.mostLost : 0),
+    furthest: furthestFrom(matchup, before ? before.furthest : 0),
   };
   for (let state = board.low, count = 0; state <= board.high; state++) {
     if (board.chances[state] === 0) continue;

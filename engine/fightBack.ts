@@ -4,7 +4,7 @@ import { targetFor } from "./arm";
 import { endingsOf } from "./ending";
 import { type Dice, addLoss, noLosses } from "./figures";
 import { solutionFrom } from "./solve";
-import { woundsLostByLine } from "./states";
+import { isDead, woundsLostByLine } from "./states";
 import { addStages, noStages } from "./tally";
 import type { AttackerInput, DefenderInput, Solution, Task } from "./types";
 
@@ -27,7 +27,7 @@ export function* fightBack(
   const [attack] = (yield* endingsOf(situation, attackers, defender)).slice(-1);
   const fighters = new Map<string, { attacker: AttackerInput | null; chance: number }>();
   for (const [at, state] of attack.states.entries()) {
-    const dead = state === attack.target.size - 1;
+    const dead = isDead(attack.target, state);
     const attacker = dead ? null : reply.survivors(woundsLostByLine(attack.target, state));
     // Many states leave the same models standing.
     const key = JSON.stringify(attacker);
@@ -51,7 +51,7 @@ export function* fightBack(
     ending.states.forEach((state, at) => addLoss(losses, 0, state, chance * ending.chances[at]));
     addStages(dice.stageMeans, ending.dice.stageMeans, chance);
     exact &&= ending.exact;
-    reachesEnd ||= ending.mostLost >= ending.target.pool;
+    reachesEnd ||= isDead(ending.target, ending.furthest);
   }
   return solutionFrom(losses, { whole: 1, dice, points: null, reachesEnd }, exact);
 }

@@ -58,6 +58,7 @@ export function addLosses(losses: Losses, from: number, weights: Chances, count:
   while (slain.length <= alive - aliveAt[from + count - 1]) slain.push(0);
   for (let step = 0; step < count; step++) {
     const weight = weights[step];
+    if (weight === 0) continue;
     damage[step] += weight;
     slain[alive - aliveAt[from + step]] += weight;
   }

@@ -1,10 +1,8 @@
 // One attacker against one target: what happens, and in what order.
 import type { AttackReroll, Phase, Situation } from "../models/simulation";
 import type { Scene } from "./effects";
-import { blastGroups } from "./rules/attacks";
-import { amountOf } from "./rules/dice";
 import { type Mortals, type Stratagem, mortalsIn, mortalsPast } from "./rules/mortals";
-import { type Volley, mostHits } from "./volley";
+import type { Volley } from "./volley";
 
 /** The weapons that attack, once the phase and every either/or choice are settled. */
 export interface Armament {
@@ -106,37 +104,4 @@ export function rerolledRoll(
   volley: Volley,
 ): AttackReroll["roll"] | null {
   return attackReroll?.volley === volley ? attackReroll.roll : null;
-}
-
-/** No roll of the dice leaves a unit that had lost `lost` wounds with more lost than this. */
-export function mostLost(
-  { scene: { target }, waves, defersMortals }: Matchup,
-  lost: number,
-): number {
-  const {
-    pool,
-    split,
-    order: { roomAt },
-  } = target;
-  const groups = blastGroups(target.aliveAt[0]);
-  let most = lost;
-  for (let wave = 0; wave < waves.length; wave++) {
-    const { mortals, volleys } = waves[wave];
-    for (let at = 0; at < mortals.length; at++) {
-      const { least, chances } = amountOf(mortals[at].each);
-      most += Math.min(mortals[at].most, mortals[at].dice * (least + chances.length - 1));
-    }
-    let carried = 0;
-    for (let at = 0; at < volleys.length; at++) {
-      const volley = volleys[at];
-      const { highest } = volley.defences[0].damage;
-      let hits = mostHits(volley, groups);
-      if (split || (defersMortals && volley.rules.devastatingWounds)) carried += hits * highest;
-      else
-        for (; hits > 0 && most < pool; hits--)
-          most += highest < roomAt[most] ? highest : roomAt[most];
-    }
-    most += carried;
-  }
-  return most < pool ? most : pool;
 }

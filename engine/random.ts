@@ -14,20 +14,16 @@ export function mulberry32(seed: number): Rng {
 export function drawBinomial(trials: number, chance: number, rng: Rng): number {
   if (trials === 0 || chance <= 0) return 0;
   if (chance > 0.5) return trials - drawBinomial(trials, 1 - chance, rng);
-  return trials * chance < 10
-    ? binomialByInversion(trials, chance, rng)
-    : binomialByRejection(trials, chance, rng);
-}
+  if (trials * chance >= 10) return binomialByRejection(trials, chance, rng);
 
-function binomialByInversion(trials: number, chance: number, rng: Rng): number {
+  // By inversion. Most small counts are 0, which a bound settles without the power.
+  const drawn = rng();
+  if (drawn < 1 - trials * chance) return 0;
   const odds = chance / (1 - chance);
   let mass = (1 - chance) ** trials;
-  let rest = rng() - mass;
   let successes = 0;
-  while (rest >= 0 && successes < trials) {
+  for (let rest = drawn - mass; rest >= 0 && successes < trials; rest -= mass)
     mass *= (odds * (trials - successes)) / ++successes;
-    rest -= mass;
-  }
   return successes;
 }
 
@@ -86,7 +82,7 @@ export function drawAmount(chances: Chances, rng: Rng, whole = 1): number {
 
 /** Shares `iterations` among the amounts as independent draws would, counting none above `cap`. */
 export function drawCounts(chances: Chances, iterations: number, cap: number, rng: Rng): number[] {
-  const last = Math.min(cap, chances.length - 1);
+  const last = cap < chances.length ? cap : chances.length - 1;
   const counts: number[] = [];
   let undrawn = iterations;
   let restChance = 1;

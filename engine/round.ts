@@ -1,29 +1,32 @@
 // One attacker's turn in every iteration at once. Iterations in the same state are alike, so the
 // unit is held as a crowd: the number of iterations in each state.
-import { zeros } from "./chances";
+import { meanOf, zeros } from "./chances";
 import { MOST_STATES, boardAt } from "./exact/board";
 import { type Step, startKey, stepAtOnce, stepExactly } from "./exact/step";
-import { WORK_LIMIT, workDone } from "./exact/work";
+import { PAUSE_AFTER, WORK_LIMIT, workDone } from "./exact/work";
 import { type Dice, type Losses, addLoss, addLosses, diceOf, noLosses, sumOfDice } from "./figures";
-import { type Matchup, mostLost } from "./matchup";
+import { furthestFrom } from "./furthest";
+import type { Matchup } from "./matchup";
 import { drawCounts } from "./random";
 import { sampleAttack } from "./sampler";
 import { meanWoundsLost, woundsLostAt } from "./states";
 import { type Tally, addTally, noTally } from "./tally";
+import type { Target } from "./target";
 import type { Chances, Rng, Task } from "./types";
 
 // Past this much solving in one round, playing its other iterations out is quicker.
 const ROUND_WORK_LIMIT = 3 * WORK_LIMIT;
-// Sharing out chances that are already solved takes little longer than a pause.
-const STATES_PER_PAUSE = 16;
+// In the solver's measure of work: one draw, and setting up one weapon.
+const DRAW_WORK = 25;
+const STEP_WORK = 150;
 
 export interface Crowd {
   iterations: number;
   /** The states that hold any, lowest first, and their counts by state. */
   states: number[];
   counts: number[];
-  /** No iteration could have lost more wounds than this. */
-  mostLost: number;
+  /** The state after the luckiest dice. */
+  furthest: number;
 }
 
 export interface Round {
@@ -38,12 +41,14 @@ interface Solved {
   /** By state, counted from the starting one. */
   chances: Chances;
   tally: Tally;
+  /** The mean wounds removed, from a state with room for them all. */
+  removed: number;
   /** The iterations that it served. */
   count: number;
 }
 
 export function freshCrowd(iterations: number): Crowd {
-  return { iterations, states: [0], counts: [iterations], mostLost: 0 };
+  return { iterations, states: [0], counts: [iterations], furthest: 0 };
 }
 
 const ONE = [1];
@@ -68,11 +73,11 @@ function tallyOf(matchup: Matchup, solved: Solved[], sampled: Tally | null, whol
   return tally;
 }
 
-function solvedFrom(state: number, { board, tally }: Step): Solved {
-  const { chances } = board;
+function solvedFrom(target: Target, state: number, { board, tally }: Step): Solved {
   let { high } = board;
-  while (chances[high] === 0) high--;
-  return { chances: chances.slice(state, high + 1), tally, count: 0 };
+  while (board.chances[high] === 0) high--;
+  const chances = board.chances.slice(state, high + 1);
+  return { chances, tally, removed: meanWoundsLost(target, chances, state), count: 0 };
 }
 
 /** `share` is this round's part of the whole task, for progress. With `samples`, it never solves. */
@@ -89,13 +94,14 @@ export function* playRound(
     iterations,
     states: [],
     counts: zeros(Math.min(target.size, MOST_STATES)),
-    mostLost: mostLost(matchup, before.mostLost),
+    furthest: furthestFrom(matchup, before.furthest),
   };
-  const losses = noLosses(target, before.mostLost === 0 ? after.mostLost : 0);
+  const losses = noLosses(target, before.furthest === 0 ? woundsLostAt(target, after.furthest) : 0);
   const byKey: Solved[] = [];
   const solved: Solved[] = [];
   let sampled: Tally | null = null;
   let work = samples ? 0 : ROUND_WORK_LIMIT;
+  let unpaused = 0;
   let removed = 0;
   let unreported = 0;
 
@@ -109,19 +115,22 @@ export function* playRound(
       const step =
         stepAtOnce(matchup, state) ?? (yield* stepExactly(matchup, boardAt(state, target)));
       work = step ? work - workDone() : 0;
-      if (step) solved.push((known = byKey[key] = solvedFrom(state, step)));
+      unpaused += STEP_WORK * matchup.volleys.length + workDone();
+      if (step) solved.push((known = byKey[key] = solvedFrom(target, state, step)));
     }
     if (known) {
-      const counts = drawCounts(known.chances, count, target.size - 1 - state, rng);
+      const { chances } = known;
+      const room = target.size - 1 - state;
+      const counts = drawCounts(chances, count, room, rng);
       addLosses(losses, state, counts, counts.length);
       joinAll(after, state, counts);
-      removed += count * meanWoundsLost(target, known.chances, state);
+      removed += count * (chances.length - 1 > room ? meanOf(chances, room) : known.removed);
       unreported += count;
-      if (known.count === 0 || at % STATES_PER_PAUSE === 0 || at === before.states.length - 1) {
-        yield (share * unreported) / iterations;
-        unreported = 0;
-      }
       known.count += count;
+      if ((unpaused += DRAW_WORK * counts.length) > PAUSE_AFTER) {
+        yield (share * unreported) / iterations;
+        unreported = unpaused = 0;
+      }
       continue;
     }
     sampled ??= noTally(matchup);
@@ -133,6 +142,7 @@ export function* playRound(
       yield (share * (unreported + 1)) / iterations;
     }
   }
+  if (unreported > 0) yield (share * unreported) / iterations;
   if (before.states.length > 1 || sampled) after.states.sort((a, b) => a - b);
   const dice = diceOf(matchup, tallyOf(matchup, solved, sampled, iterations));
   return { after, losses, dice, removed: removed / iterations };
@@ -144,7 +154,7 @@ export function joinRounds(rounds: Round[]): Round {
     after,
     losses: { target },
   } = rounds[rounds.length - 1];
-  const losses = noLosses(target, after.mostLost);
+  const losses = noLosses(target, woundsLostAt(target, after.furthest));
   for (const state of after.states) addLoss(losses, 0, state, after.counts[state]);
   const removed = rounds.reduce((sum, round) => sum + round.removed, 0);
   return { after, losses, dice: sumOfDice(rounds.map(({ dice }) => dice)), removed };

@@ -6,6 +6,7 @@ import { figuresOf, pointsOf } from "./figures";
 import { aloneWith } from "./matchup";
 import { sharePool } from "./pool";
 import { type Round, freshCrowd, joinRounds, playRound } from "./round";
+import { isDead } from "./states";
 import { finish } from "./task";
 import type { AttackerInput, DefenderInput, Rng, SimResult, Task } from "./types";
 
@@ -26,12 +27,12 @@ function resultOf(
   attackers: AttackerInput[],
   attackerId: string | null,
 ): SimResult {
-  const { defender, pool } = losses.target;
-  const reachesEnd = after.mostLost >= pool && dice.stageMeans.damage > 0;
+  const { target } = losses;
+  const reachesEnd = isDead(target, after.furthest) && dice.stageMeans.damage > 0;
   const basis = { whole: after.iterations, dice, points: pointsOf(attackers), reachesEnd, removed };
   const result = figuresOf(losses, basis) as SimResult;
   result.attackerId = attackerId;
-  result.defenderId = defender.id;
+  result.defenderId = target.defender.id;
   result.damageHistogram = losses.damage;
   result.slainHistogram = losses.slain;
   return result;

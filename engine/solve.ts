@@ -13,9 +13,10 @@ import {
   noLosses,
   pointsOf,
 } from "./figures";
-import { type Matchup, aloneWith, mostLost } from "./matchup";
+import { furthestFrom } from "./furthest";
+import { type Matchup, aloneWith } from "./matchup";
 import { sharePool } from "./pool";
-import { woundsLostAt } from "./states";
+import { isDead, woundsLostAt } from "./states";
 import { finish } from "./task";
 import type { AttackerInput, DefenderInput, Solution, Task } from "./types";
 
@@ -28,14 +29,14 @@ export function solutionFrom(losses: Losses, basis: Basis, exact: boolean): Solu
 }
 
 function solutionOf(
-  { target, exact, states, chances, dice, mostLost }: Ending,
+  { target, exact, states, chances, dice, furthest }: Ending,
   points: number | null,
 ): Solution {
-  const losses = noLosses(target, mostLost);
+  const losses = noLosses(target, woundsLostAt(target, furthest));
   for (let at = 0; at < states.length; at++) addLoss(losses, 0, states[at], chances[at]);
   return solutionFrom(
     losses,
-    { whole: 1, dice, points, reachesEnd: mostLost >= target.pool },
+    { whole: 1, dice, points, reachesEnd: isDead(target, furthest) },
     exact,
   );
 }
@@ -47,7 +48,7 @@ function solutionAfter(matchup: Matchup, step: Step): Solution {
   const { chances, high } = step.board;
   const losses = noLosses(target, woundsLostAt(target, high));
   addLosses(losses, 0, chances, high + 1);
-  const reachesEnd = losses.wipes > 0 || mostLost(matchup, 0) >= target.pool;
+  const reachesEnd = losses.wipes > 0 || isDead(target, furthestFrom(matchup, 0));
   return solutionFrom(
     losses,
     { whole: 1, dice: diceOf(matchup, step.tally), points, reachesEnd },

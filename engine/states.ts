@@ -11,6 +11,10 @@ export function characterPosition({ split, squadEnd }: Target, state: number): n
   return state > squadEnd ? state : squadEnd;
 }
 
+export function isDead({ size }: Target, state: number): boolean {
+  return state === size - 1;
+}
+
 export function woundsLostAt(target: Target, state: number): number {
   if (!target.split) return state;
   return squadPosition(target, state) + characterPosition(target, state) - target.squadEnd;

@@ -3,7 +3,7 @@ import { zeros } from "../chances";
 import type { Target } from "../target";
 import type { Chances } from "../types";
 import { NEGLIGIBLE } from "./counts";
-import { type DealtByState, addDealt, copyDealt } from "./dealt";
+import { type DealtByState, addDealt } from "./dealt";
 import { spend } from "./work";
 
 /** The mean unsaved wounds and damage so far, weighted as the chances are. */
@@ -33,8 +33,9 @@ export const NOWHERE = 2 ** 29;
 // Larger targets are sampled, before a board for them is made.
 export const MOST_STATES = 30_000;
 
-// Shared by all empty boards, and never written to.
+// Shared by all boards that have held nothing yet.
 const NO_ROOM: Chances = [];
+Object.freeze(NO_ROOM);
 
 export function emptyBoard(size: number): Board {
   return {
@@ -79,22 +80,6 @@ export function addState(total: Board, part: Board, state: number): void {
   if (dealt) addDealt((total.dealt ??= []), state, dealt, 1, 0);
 }
 
-export function copyBoard(board: Board): Board {
-  const { chances, size, low, high, unsaved, damage, floor, holding, dealt } = board;
-  spend(chances.length >> 4);
-  return {
-    chances: chances.slice(),
-    size,
-    low,
-    high,
-    unsaved,
-    damage,
-    floor,
-    holding: holding && copyBoard(holding),
-    dealt: dealt && dealt.map((each) => each && copyDealt(each)),
-  };
-}
-
 export function takeTotals(board: Board, into: Totals): void {
   into.unsaved += board.unsaved;
   into.damage += board.damage;
@@ -107,11 +92,24 @@ export function chanceOn({ chances, low, high }: Board): number {
   return sum;
 }
 
-/** A copy for a branch of the board. The totals so far stay with the original, to count once. */
+/** A copy of its plain chances alone. The totals so far stay with the original, to count once. */
 export function branchOf(board: Board): Board {
-  const branch = copyBoard(board);
-  for (let part: Board | null = branch; part; part = part.holding) part.unsaved = part.damage = 0;
+  const branch = emptyBoard(board.size);
+  spend(board.size >> 4);
+  branch.chances = board.chances.slice();
+  branch.low = board.low;
+  branch.high = board.high;
+  branch.floor = board.floor;
   return branch;
+}
+
+/** Only for a board on which nothing waits. */
+export function copyBoard(board: Board): Board {
+  const copy = branchOf(board);
+  copy.unsaved = board.unsaved;
+  copy.damage = board.damage;
+  copy.holding = board.holding && copyBoard(board.holding);
+  return copy;
 }
 
 export function addBoard(total: Board, part: Board, weight: number): void {

@@ -16,11 +16,7 @@ export type DealtByState = (Dealt | undefined)[];
 /** The amounts that `addSpread` takes in one pass. Every list has this many zeros past its end. */
 const PASS = 4;
 
-export const NOTHING_DEALT: Dealt = { chances: [1], low: 0, high: 0 };
-
-export function copyDealt({ chances, low, high }: Dealt): Dealt {
-  return { chances: chances.slice(), low, high };
-}
+export const NOTHING_DEALT: Dealt = { chances: [1, ...zeros(PASS)], low: 0, high: 0 };
 
 /** The state's chances, widened to hold these amounts. */
 function widened(all: DealtByState, state: number, low: number, high: number): Chances {
@@ -87,4 +83,12 @@ export function trimDealt(dealt: Dealt, cap: number, floor: number): void {
   for (; low < high && chances[low] < floor; chances[low++] = 0) chances[low + 1] += chances[low];
   dealt.low = low < high ? low : high;
   dealt.high = high;
+}
+
+/** `dealt` after one more amount with these chances. */
+export function afterMore(dealt: Dealt, chances: Chances, cap: number): Dealt {
+  const after: Dealt = { chances: [], low: dealt.high + chances.length, high: -1 };
+  addSpread([after], 0, dealt, chances);
+  trimDealt(after, cap, 0);
+  return after;
 }

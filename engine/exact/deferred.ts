@@ -3,34 +3,48 @@
 // A state then follows normal damage alone, and divides its chance by the wounds dealt in all.
 // Against one stat line every model is alike, so the state is only the hurt model's damage.
 import { zeros } from "../chances";
+import type { Harm } from "../rules/damage";
 import { trackOf, woundsLostAt } from "../states";
 import { NO_PICK, type Target } from "../target";
-import { type Board, NOWHERE, addChance, emptyBoard } from "./board";
-import { type DealtByState, NOTHING_DEALT, addDealt } from "./dealt";
+import { type Board, NOWHERE, addChance, chanceOn, emptyBoard } from "./board";
+import { type DealtByState, NOTHING_DEALT, addDealt, afterMore, trimDealt } from "./dealt";
+import { FAINT } from "./mixture";
 import type { WaitingTrack } from "./strikeWaiting";
 
 export interface Deferral {
-  /** Lays a board out for waiting damage. */
-  begin: (board: Board) => Board;
+  /** Joins plain boards, by their number of Devastating wounds, into one where that damage waits. */
+  begin: (boards: Board[], damage: Harm) => Board;
   trackOf: (pick: number) => WaitingTrack;
   /** Deals what waits. `unsaved` then counts points that met Feel No Pain, and `damage` the rest. */
   release: (board: Board) => Board;
 }
 
-function laidOut(
-  { chances, low, high }: Board,
+function beginning(
   target: Target,
   size: number,
+  mostDealt: number,
   place: (state: number) => number,
-): Board {
-  const result = emptyBoard(size);
-  const dealt: DealtByState = (result.dealt = []);
-  for (let state = low; state <= high; state++) {
-    if (chances[state] === 0) continue;
-    addChance(result, place(state), chances[state]);
-    addDealt(dealt, place(state), NOTHING_DEALT, chances[state], woundsLostAt(target, state));
-  }
-  return result;
+): Deferral["begin"] {
+  return (boards, damage) => {
+    const result = emptyBoard(size);
+    const dealt: DealtByState = (result.dealt = []);
+    let waiting = NOTHING_DEALT;
+    boards.forEach((board, wounds) => {
+      if (wounds > 0) waiting = afterMore(waiting, damage.chances, mostDealt);
+      const { chances, low, high } = board;
+      const devastating = chanceOn(board) * wounds;
+      result.unsaved += board.unsaved + devastating;
+      result.damage += board.damage + devastating * damage.mean;
+      for (let state = low; state <= high; state++) {
+        if (chances[state] < FAINT) continue;
+        const to = place(state);
+        addChance(result, to, chances[state]);
+        addDealt(dealt, to, waiting, chances[state], woundsLostAt(target, state));
+      }
+    });
+    dealt.forEach((part) => part && trimDealt(part, mostDealt, FAINT));
+    return result;
+  };
 }
 
 function forOneLine(target: Target): Deferral {
@@ -51,8 +65,12 @@ function forOneLine(target: Target): Deferral {
     return result;
   };
   return {
-    begin: (board) =>
-      laidOut(board, target, perModel, (state) => (perModel - order.roomAt[state]) % perModel),
+    begin: beginning(
+      target,
+      perModel,
+      pool,
+      (state) => (perModel - order.roomAt[state]) % perModel,
+    ),
     trackOf: () => track,
     release,
   };
@@ -97,7 +115,7 @@ function forSeveralLines(target: Target, past: number[]): Deferral {
   const mostDealt = past.every((chance) => chance === 1) ? target.pool : NOWHERE;
   const lostAt = zeros(target.size).map((_, state) => woundsLostAt(target, state));
   return {
-    begin: (board) => laidOut(board, target, target.size, (state) => state),
+    begin: beginning(target, target.size, mostDealt, (state) => state),
     trackOf: (pick) => ({ ...trackOf(target, pick), lostAt, mostDealt }),
     release: (board) => releaseInOrder(board, target, past),
   };

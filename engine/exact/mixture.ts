@@ -24,8 +24,8 @@ export function mixIn({ counts, boards }: Mixture, failed: number, board: Board)
   }
 }
 
-/** It uses up the mixture. */
-export function settle({ boards }: Mixture, devastate: Blow | null): Board {
+/** It uses up the boards. */
+export function settle(boards: Board[], devastate: Blow | null): Board {
   const result = boards[boards.length - 1];
   for (let devastating = boards.length - 2; devastating >= 0; devastating--) {
     result.floor = FAINT;

@@ -117,6 +117,8 @@ function countUnsaved(
 export interface Die {
   saveable: number;
   devastating: number;
+  /** Where a count need not have all its dice: the chance that this one is its last. */
+  last?: number;
 }
 
 /** Each of the first count stands for `dice`. The second is Devastating wounds that come last. */
@@ -127,24 +129,25 @@ export interface Throughput {
 
 const FAILED_SAVE: Die = { saveable: 1, devastating: 0 };
 
-/** Lethal Hits are never Devastating, so with them the dice are alike only in the commonest cases. */
-function alikeWithLethal(volley: Volley, opening: Opening, fails: number): Throughput | null {
+/** Lethal Hits are never Devastating, so with them the hits are counted, each with its own dice. */
+function countLethalHits(volley: Volley, opening: Opening, fails: number): Throughput {
   const { hit, extraHits, rules } = volley;
-  if (extraHits && extraHits[1] !== 1) return null;
   const hits = hit.plain + hit.critical;
   const counts = [successesOf(volley, opening.blastGroups, hits)];
-  const automatic = (hit.critical / hits) * fails;
-  // With Sustained Hits 1, a critical hit too gives one wound roll.
-  const rolled = extraHits ? 1 : hit.plain / hits;
-  const saveable = rolled * saveableChance(opening.wound, rules) * fails;
-  const devastating = rolled * devastatingChance(opening.wound, rules);
-  const dice = extraHits
-    ? [
-        { saveable, devastating },
-        { saveable: automatic, devastating: 0 },
-      ]
-    : [{ saveable: saveable + automatic, devastating }];
-  return { counts, dice };
+  const [plain, critical] = [hit.plain / hits, hit.critical / hits];
+  const die = (rolled: number, automatic: number, last?: number): Die => ({
+    saveable: (rolled * saveableChance(opening.wound, rules) + automatic) * fails,
+    devastating: rolled * devastatingChance(opening.wound, rules),
+    last,
+  });
+  if (!extraHits) return { counts, dice: [die(plain, critical)] };
+  // Every hit gives one wound roll, as a critical's first extra hit stands in for its own.
+  if (extraHits[1] === 1) return { counts, dice: [die(1, 0), die(0, critical)] };
+  const [, first, ...more] = extraHits.map((chance) => critical * chance);
+  return {
+    counts,
+    dice: [die(1, 0, plain), die(0, 1, first), ...more.map((last) => die(1, 0, last))],
+  };
 }
 
 /** One count is far less work than two, and serves unless Devastating wounds must come `last`. */
@@ -161,10 +164,8 @@ export function countThrough(
     const dice = [{ saveable: 1 - devastating, devastating }];
     return { counts: countUnsaved(volley, opening, fails, false, reroll), dice };
   }
-  const alike = last || reroll ? null : alikeWithLethal(volley, opening, fails);
-  return (
-    alike ?? { counts: countUnsaved(volley, opening, fails, true, reroll), dice: [FAILED_SAVE] }
-  );
+  if (!last && !reroll) return countLethalHits(volley, opening, fails);
+  return { counts: countUnsaved(volley, opening, fails, true, reroll), dice: [FAILED_SAVE] };
 }
 
 /** The chance that at least each number of dice get past a save of `saveOn`. */

@@ -1,16 +1,16 @@
 // The board after each number of dice that would fail the worst save in play.
 import { NO_SAVE } from "../../models/limits";
-import type { Harm } from "../rules/damage";
+import type { DamageOdds } from "../rules/damage";
 import { chanceToFail } from "../rules/save";
 import type { Track } from "../target";
 import type { Chances } from "../types";
 import type { Defence } from "../volley";
-import { type Blow, type Outcome, blowOf } from "./blow";
-import { type Board, addBoard, branchOf, isBlank } from "./board";
+import { type Blow, type Outcome, blowOf, landingOn } from "./blow";
+import { type Board, addBoard, emptyBoard, isBlank } from "./board";
+import type { Lanes } from "./lanes";
 import { FAINT, type Mixture, mixIn } from "./mixture";
 import type { Die } from "./rolls";
-import { chancy, strike } from "./strike";
-import { isWaiting, strikeWaiting } from "./strikeWaiting";
+import { chancy } from "./strike";
 
 export interface Saves {
   track: Track;
@@ -23,7 +23,7 @@ export interface Saves {
   reached: Chances;
   dice: Die[];
   /** The damage of a Devastating wound, if it must wait. */
-  deferred: Harm | null;
+  deferred: DamageOdds | null;
 }
 
 /** Where the boards go. */
@@ -47,17 +47,15 @@ export function blowAgainst(
     const [lands, misses] = odds(saveOn);
     return [damage, lands * saveable + (waiting ? 0 : unsaveable), misses * saveable + stopped];
   });
-  return blowOf(outcomes, (board, harms) =>
-    isWaiting(track) ? strikeWaiting(board, track, harms, waiting) : strike(board, track, harms),
-  );
+  return blowOf(outcomes, landingOn(track, waiting));
 }
 
 /** One die on both parts of a board. */
-function rollFor(saves: Saves, die: Die, spent: Board, ready: Board | null): () => void {
+function rollFor(saves: Saves, die: Die, rerolls: boolean): (spent: Board, ready: Board) => void {
   const worst = chanceToFail(saves.needs[saves.needs.length - 1]);
   const failing = (saveOn: number): number => Math.min(1, chanceToFail(saveOn) / worst);
   const plain = blowAgainst(saves, die, (saveOn) => [failing(saveOn), 1 - failing(saveOn)]);
-  if (!ready) return () => plain(spent);
+  if (!rerolls) return (spent) => plain(spent);
 
   const rerolled = (saveOn: number): [number, number] => {
     const chance = saveOn < NO_SAVE ? failing(saveOn) : 0;
@@ -65,31 +63,34 @@ function rollFor(saves: Saves, die: Die, spent: Board, ready: Board | null): () 
   };
   const spend = blowAgainst(saves, die, rerolled, false);
   const keep = blowAgainst(saves, die, (saveOn) => [saveOn < NO_SAVE ? 0 : 1, 1 - failing(saveOn)]);
-  return () => {
+  return (spent, ready) => {
     plain(spent);
     if (isBlank(ready)) return;
-    const spending = branchOf(ready);
-    spend(spending);
-    addBoard(spent, spending, 1);
+    spend(ready, spent);
     keep(ready);
   };
 }
 
 /** Each die is rolled against the line then current. `ready` can re-roll its first failed save. */
-export function oneAtATime(
-  saves: Saves,
-  spent: Board,
-  ready: Board | null,
-  after: AfterSaves,
-): void {
-  const { reached } = saves;
-  const rolls = saves.dice.map((die) => rollFor(saves, die, spent, ready));
+export function oneAtATime(saves: Saves, start: Lanes, after: AfterSaves): void {
+  const { reached, dice } = saves;
+  const { size } = start.spent;
+  const rolls = dice.map((die) => rollFor(saves, die, start.ready !== null));
+  let boards = [start.spent, start.ready ?? emptyBoard(size)];
   for (let count = 0; ; count++) {
+    const spent = boards[0];
+    const ready = boards[1];
     mixIn(after.spent, count, spent);
-    if (ready) mixIn(after.ready, count, ready);
+    mixIn(after.ready, count, ready);
     if (count === reached.length - 1) return;
-    spent.floor = FAINT / reached[count + 1];
-    if (ready) ready.floor = spent.floor;
-    for (let at = 0; at < rolls.length; at++) rolls[at]();
+    spent.floor = ready.floor = FAINT / reached[count + 1];
+    if (dice[0].last !== undefined) boards = [emptyBoard(size), emptyBoard(size)];
+    for (let at = 0; at < rolls.length; at++) {
+      rolls[at](spent, ready);
+      const { last } = dice[at];
+      if (!last) continue;
+      addBoard(boards[0], spent, last);
+      addBoard(boards[1], ready, last);
+    }
   }
 }

@@ -15,6 +15,7 @@ import {
   scaleBoard,
 } from "./board";
 import type { Counts } from "./counts";
+import type { Lanes } from "./lanes";
 import { FAINT, type Mixture, mixIn } from "./mixture";
 import { type AfterSaves, type Saves, blowAgainst } from "./saves";
 import { spend } from "./work";
@@ -105,12 +106,7 @@ function thinned(counts: Counts, keep: number): Counts {
 }
 
 /** `ready` can re-roll the lowest die before they are sorted. */
-export function lowestFirst(
-  saves: Saves,
-  spent: Board,
-  ready: Board | null,
-  after: AfterSaves,
-): void {
+export function lowestFirst(saves: Saves, { spent, ready }: Lanes, after: AfterSaves): void {
   const { needs, current } = saves;
   const { counts, boards } = after.spent;
   const blows = needs.map((need) =>

@@ -3,7 +3,7 @@ import { zeros } from "../chances";
 import type { Harm } from "../rules/damage";
 import type { Track } from "../target";
 import type { Chances } from "../types";
-import { type Board, NOWHERE, addChance, emptyBoard } from "./board";
+import { type Board, NOWHERE, addChance, emptyBoard, isEmpty } from "./board";
 import { type DealtByState, addDealt, addSpread, trimDealt } from "./dealt";
 import { strikeRun } from "./strike";
 import { spend } from "./work";
@@ -34,17 +34,19 @@ function replaceStates(board: Board, chances: Chances, dealt: DealtByState, cap:
   }
 }
 
-/** As `strike`. `deferred` is the part of the die whose damage must wait. */
+/** As `strike`, or adding the result to another `total`. `deferred` is the part that must wait. */
 export function strikeWaiting(
   board: Board,
   { lineAt, roomAt, strides, mostDealt }: WaitingTrack,
   harms: Harm[],
   deferred: Harm | null,
+  total = board,
 ): void {
   const { chances, size, low, high, floor, dealt: before } = board;
   if (!before || low > high) return;
-  const dealt: DealtByState = [];
-  const into = zeros(size);
+  const adds = total !== board && !isEmpty(total) && total.dealt;
+  const dealt = adds || [];
+  const into = adds ? total.chances : zeros(size);
   // What the die deals where it leaves the state as it is.
   const staying = deferred && deferred.chances.slice();
   for (let state = low; state <= high; state++) {
@@ -54,8 +56,8 @@ export function strikeWaiting(
     const line = lineAt[state];
     const room = roomAt[state];
     const { chances: each, atLeast, lowest, highest, unsaved, mean } = harms[line];
-    board.unsaved += chance * (deferred ? unsaved + deferred.unsaved : unsaved);
-    board.damage += chance * (deferred ? mean + deferred.mean : mean);
+    total.unsaved += chance * (deferred ? unsaved + deferred.unsaved : unsaved);
+    total.damage += chance * (deferred ? mean + deferred.mean : mean);
 
     const harmless = room > 0 ? each[0] : atLeast[0];
     into[state] += chance * (deferred ? harmless + deferred.atLeast[0] : harmless);
@@ -72,7 +74,7 @@ export function strikeWaiting(
       into[to] += chance * share;
     }
   }
-  replaceStates(board, into, dealt, mostDealt);
+  replaceStates(total, into, dealt, mostDealt);
 }
 
 /** As `strikeRun`. The run is struck from each state alone, and what waits there goes along. */

@@ -35,10 +35,7 @@ function playFrom(
   const criticals = addRolls(stages, matchup, volley, opening, lanes.chance);
   if (waiting && volley.rules.devastatingWounds)
     waiting.shares.push({ stages, mean: criticals * deferredOf(volley).damage.mean });
-  const track = waiting
-    ? waiting.trackOf(opening.pick)
-    : trackOf(volley.scene.target, opening.pick);
-  return playWeapon(lanes, matchup, volley, opening, state, track);
+  return playWeapon(lanes, matchup, volley, opening, state, waiting);
 }
 
 /** States in which different lines are current can open differently. */
@@ -113,10 +110,7 @@ export function* playVolleys(
     const volley = volleys[at];
     const stages =
       tally.weapons[volleys === matchup.volleys ? at : matchup.volleys.indexOf(volley)];
-    if (at === span?.[0]) {
-      engagement.waiting = beginWaiting(matchup, volleys);
-      lanes = inEachLane(lanes, engagement.waiting.begin);
-    }
+    if (at === span?.[0]) engagement.waiting = beginWaiting(matchup, volleys);
     lanes =
       volley.defences.length === 1
         ? playFrom(lanes, metAt, volley, stages, engagement)

@@ -5,19 +5,20 @@ import { atLeast } from "../chances";
 import { type Matchup, mayRerollSave, rerolledRoll } from "../matchup";
 import type { DamageOdds, Harm } from "../rules/damage";
 import { chanceToFail } from "../rules/save";
-import { linesAhead } from "../states";
+import { linesAhead, trackOf } from "../states";
 import type { Track } from "../target";
 import type { Chances } from "../types";
 import { type Opening, type Volley, deferredOf, mostHits } from "../volley";
-import { type Blow, type Outcome, blowOf } from "./blow";
+import { type Blow, type Outcome, blowOf, landingOn } from "./blow";
 import { type Board, emptyBoard } from "./board";
 import { addCounts } from "./counts";
+import type { Deferral } from "./deferred";
 import { type Lanes, inEachLane, madeWhole } from "./lanes";
 import { FAINT, mixtureOf, settle } from "./mixture";
 import { countThrough, runLength } from "./rolls";
 import { type Saves, oneAtATime } from "./saves";
 import { lowestFirst } from "./sortedSaves";
-import { chancy, strike, strikeRun } from "./strike";
+import { chancy, strikeRun } from "./strike";
 import { isWaiting, strikeRunWaiting, strikeWaiting } from "./strikeWaiting";
 
 type Roll = AttackReroll["roll"] | null;
@@ -36,13 +37,15 @@ function linesInPlay(lanes: Lanes, volley: Volley, opening: Opening, state: numb
   return ahead.filter((line) => target.lines[line].end - target.lines[line].wounds <= most);
 }
 
-function devastatingBlow({ track, defences }: Saves, deferred: DamageOdds | null): Blow {
+function devastatingBlow({ track, defences, deferred }: Saves): Blow {
   if (!deferred || !isWaiting(track)) {
     const outcomes = defences.map(({ devastating }): Outcome => [devastating, 1, 0]);
-    return blowOf(outcomes, (board, harms) => strike(board, track, harms));
+    return blowOf(outcomes, landingOn(track, null));
   }
   const nothing = defences.map(() => chancy(deferred, 0, 0));
-  return blowOf([[deferred, 1, 0]], (board, [harm]) => strikeWaiting(board, track, nothing, harm));
+  return blowOf([[deferred, 1, 0]], (board, [harm], into) =>
+    strikeWaiting(board, track, nothing, harm, into),
+  );
 }
 
 /** How the lines in play differ against the weapon. */
@@ -114,16 +117,18 @@ interface Complications {
   holds: boolean;
   /** The damage of a Devastating wound, if it must wait. */
   deferred: DamageOdds | null;
+  /** For the first weapon whose damage waits: what joins the boards by their Devastating wounds. */
+  begin: ((boards: Board[]) => Board) | null;
 }
 
 function playInFull(
   lanes: Lanes,
   { volley, opening, track, spread, roll }: Attack,
-  { sorts, rerolls, holds, deferred }: Complications,
+  { sorts, rerolls, holds, deferred, begin }: Complications,
 ): Lanes {
   const { defences } = volley;
   const { lines, best, worst, differs } = spread;
-  const orderMatters = deferred ? holds : differs || best < worst;
+  const orderMatters = deferred ? holds || begin !== null : differs || best < worst;
   const { counts, dice } = countThrough(volley, opening, chanceToFail(worst), orderMatters, roll);
   const saves: Saves = {
     track,
@@ -137,7 +142,8 @@ function playInFull(
     deferred,
   };
   const resolve = sorts ? lowestFirst : oneAtATime;
-  const devastate = counts.length > 1 ? devastatingBlow(saves, deferred) : null;
+  const devastate = counts.length > 1 && !begin ? devastatingBlow(saves) : null;
+  const finish = begin ?? ((boards: Board[]): Board => settle(boards, devastate));
   const start = holds
     ? inEachLane(lanes, (board) => ({ ...emptyBoard(board.size), holding: board }))
     : lanes;
@@ -146,10 +152,10 @@ function playInFull(
       spent: mixtureOf(counts, spent.size),
       ready: mixtureOf(ready ? counts : [], spent.size),
     };
-    resolve(saves, spent, ready, after);
+    resolve(saves, { spent, ready, chance: lanes.chance }, after);
     return {
-      spent: settle(after.spent, devastate),
-      ready: ready && settle(after.ready, devastate),
+      spent: finish(after.spent.boards),
+      ready: ready && finish(after.ready.boards),
       chance: lanes.chance,
     };
   };
@@ -165,10 +171,9 @@ export function playWeapon(
   volley: Volley,
   opening: Opening,
   state: number,
-  track: Track,
+  deferral: Deferral | null,
 ): Lanes {
-  const { defences } = volley;
-  const waits = isWaiting(track);
+  const { defences, rules, scene } = volley;
   const spread = spreadOf(
     defences.length === 1 ? ONE_LINE : linesInPlay(lanes, volley, opening, state),
     volley,
@@ -181,11 +186,21 @@ export function playWeapon(
     (sorts ? defences[opening.line].saveOn : best) < NO_SAVE;
   const roll = matchup.attackReroll && rerolledRoll(matchup, volley);
   const holds = roll === "damage" && defences[0].damage.lowRoll > 0;
+  const deferred = deferral && rules.devastatingWounds ? deferredOf(volley).damage : null;
+  const layOut =
+    deferral && deferred && !lanes.spent.dealt && !lanes.ready?.dealt
+      ? (boards: Board[]): Board => deferral.begin(boards, deferred)
+      : null;
+  // Against several lines, the first damage to wait is quicker added after the weapon's saves,
+  // unless the command point could go to one of its wounds.
+  const begin = defences.length > 1 && !holds ? layOut : null;
+  const start = layOut && !begin ? inEachLane(lanes, (board) => layOut([board])) : lanes;
+  const track =
+    deferral && !begin ? deferral.trackOf(opening.pick) : trackOf(scene.target, opening.pick);
+
   const attack = { volley, opening, track, spread, roll };
-  const { devastatingWounds } = volley.rules;
-  const deferred = devastatingWounds && waits ? deferredOf(volley).damage : null;
-  const distinct = devastatingWounds && (waits || spread.differs || best < worst);
-  if (!distinct && !rerolls && !holds && !(sorts && spread.worsens)) return playRun(lanes, attack);
-  const after = playInFull(lanes, attack, { sorts, rerolls, holds, deferred });
-  return waits ? after : madeWhole(after);
+  const distinct = deferred || (rules.devastatingWounds && (spread.differs || best < worst));
+  if (!distinct && !rerolls && !holds && !(sorts && spread.worsens)) return playRun(start, attack);
+  const after = playInFull(start, attack, { sorts, rerolls, holds, deferred, begin });
+  return deferral ? after : madeWhole(after);
 }
