@@ -17,6 +17,8 @@ export interface Grant {
   value: unknown;
   origin: Origin;
   ability: AbilityInput | null;
+  /** The `nameKey`s of the weapons that its ability names, if it names any. */
+  weaponKeys: string[] | null;
   /** The condition of its ability that does not hold. */
   unmet: Condition | "against" | null;
 }
@@ -47,9 +49,11 @@ function grant(
   ability: AbilityInput | null,
 ): void {
   const unmet = ability && unmetBy(ability, scene);
+  const weaponKeys = ability?.weapons?.length ? ability.weapons.map(nameKey) : null;
   for (const key of Object.keys(effects) as RuleKey[]) {
     const value = effects[key];
-    if (value && value !== NO_RULES[key]) scene.grants.push({ key, value, origin, ability, unmet });
+    if (value && value !== NO_RULES[key])
+      scene.grants.push({ key, value, origin, ability, weaponKeys, unmet });
   }
 }
 
@@ -91,14 +95,11 @@ export function setScene(situation: Situation, attacker: AttackerInput, target: 
 }
 
 /** Whether the grant is meant for this weapon, or with null for mortal wounds from no weapon. */
-export function isMeantFor({ ability }: Grant, weapon: WeaponInput | null): boolean {
+export function isMeantFor({ ability, weaponKeys }: Grant, weapon: WeaponInput | null): boolean {
   if (!ability) return true;
-  const { kind, weapons } = ability;
-  if (!weapon) return !kind && !weapons?.length;
-  if (kind && kind !== (weapon.kind ?? "ranged")) return false;
-  if (!weapons?.length) return true;
-  const key = nameKey(weapon.name);
-  return weapons.some((name) => nameKey(name) === key);
+  if (!weapon) return !ability.kind && !weaponKeys;
+  if (ability.kind && ability.kind !== (weapon.kind ?? "ranged")) return false;
+  return !weaponKeys || weaponKeys.includes(nameKey(weapon.name));
 }
 
 function isHitPenalty(key: string, value: unknown): boolean {

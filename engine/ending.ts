@@ -1,7 +1,7 @@
 // The states that attackers leave a target in: exact where that can be, and sampled otherwise.
 import type { Situation } from "../models/simulation";
 import { armTeam } from "./arm";
-import { type Board, addChance, boardAt, emptyBoard } from "./exact/board";
+import { type Board, addChance, boardAt } from "./exact/board";
 import { type Step, stepExactly } from "./exact/step";
 import { type Dice, diceOf, sumOfDice } from "./figures";
 import { furthestFrom } from "./furthest";
@@ -67,8 +67,8 @@ function endingAfter(before: Ending | undefined, matchup: Matchup, { board, tall
 }
 
 function boardOf({ target, states, chances }: Ending): Board {
-  const board = emptyBoard(target.size);
-  states.forEach((state, at) => addChance(board, state, chances[at]));
+  const board = boardAt(states[0], target, chances[0]);
+  for (let at = 1; at < states.length; at++) addChance(board, states[at], chances[at]);
   return board;
 }
 

@@ -71,6 +71,31 @@ export function drawTotal(chances: Chances, count: number, rng: Rng): number {
   return total;
 }
 
+/** Of `trials` in a row, `successes` succeeded. The number up to and including the `wanted`-th. */
+export function drawTrialsUntil(
+  wanted: number,
+  successes: number,
+  trials: number,
+  rng: Rng,
+): number {
+  let taken = wanted;
+  // Halves the stretch that holds that success, until no failure is left in it.
+  for (let rank = wanted, hits = successes, misses = trials - successes; misses > 0;) {
+    const earlyHits = drawBinomial(hits, 0.5, rng);
+    const earlyMisses = drawBinomial(misses, 0.5, rng);
+    if (earlyHits >= rank) {
+      hits = earlyHits;
+      misses = earlyMisses;
+    } else {
+      rank -= earlyHits;
+      hits -= earlyHits;
+      misses -= earlyMisses;
+      taken += earlyMisses;
+    }
+  }
+  return taken;
+}
+
 /** `whole` is what the chances add up to. */
 export function drawAmount(chances: Chances, rng: Rng, whole = 1): number {
   let amount = 0;

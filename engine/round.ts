@@ -8,7 +8,7 @@ import { type Dice, type Losses, addLoss, addLosses, diceOf, noLosses, sumOfDice
 import { furthestFrom } from "./furthest";
 import type { Matchup } from "./matchup";
 import { drawCounts } from "./random";
-import { sampleAttack } from "./sampler";
+import { sampleAttack } from "./sample/attack";
 import { meanWoundsLost, woundsLostAt } from "./states";
 import { type Tally, addTally, noTally } from "./tally";
 import type { Target } from "./target";

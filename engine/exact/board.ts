@@ -4,7 +4,7 @@ import type { Target } from "../target";
 import type { Chances } from "../types";
 import { NEGLIGIBLE } from "./counts";
 import { type DealtByState, addDealt } from "./dealt";
-import { spend } from "./work";
+import { roomFor, spend } from "./work";
 
 /** The mean unsaved wounds and damage so far, weighted as the chances are. */
 export interface Totals {
@@ -51,9 +51,11 @@ export function emptyBoard(size: number): Board {
   };
 }
 
-export function boardAt(state: number, { size }: Target): Board {
+export function boardAt(state: number, { size }: Target, chance = 1): Board {
   const board = emptyBoard(size);
-  if (size <= MOST_STATES) addChance(board, state, 1);
+  if (size > MOST_STATES) return board;
+  board.chances = zeros(size);
+  board.chances[(board.low = board.high = state)] = chance;
   return board;
 }
 
@@ -67,7 +69,7 @@ export function isBlank(board: Board | null): boolean {
 }
 
 export function addChance(board: Board, state: number, chance: number): void {
-  if (board.chances.length === 0) board.chances = zeros(board.size);
+  if (board.chances.length === 0) board.chances = roomFor(board.size);
   board.chances[state] += chance;
   if (state < board.low) board.low = state;
   if (state > board.high) board.high = state;
@@ -95,7 +97,7 @@ export function chanceOn({ chances, low, high }: Board): number {
 /** A copy of its plain chances alone. The totals so far stay with the original, to count once. */
 export function branchOf(board: Board): Board {
   const branch = emptyBoard(board.size);
-  spend(board.size >> 4);
+  spend(board.chances.length);
   branch.chances = board.chances.slice();
   branch.low = board.low;
   branch.high = board.high;
@@ -118,7 +120,7 @@ export function addBoard(total: Board, part: Board, weight: number): void {
   total.damage += part.damage * weight;
   const { low, high, chances: from, dealt } = part;
   if (low > high) return;
-  if (total.chances.length === 0) total.chances = zeros(total.size);
+  if (total.chances.length === 0) total.chances = roomFor(total.size);
   spend(high - low + 8);
   const into = total.chances;
   for (let at = low; at <= high; at++) {

@@ -45,7 +45,7 @@ export function together(first: Counts, second: Counts): Counts {
       const length = first[a].length + second[b].length - 1;
       const row = (result[a + b] ??= zeros(length));
       while (row.length < length) row.push(0);
-      spend(first[a].length * second[b].length);
+      spend(8 + first[a].length * (1 + second[b].length));
       addProduct(row, first[a], second[b]);
     }
   }
@@ -83,7 +83,12 @@ export function binomial(times: number, one: number, none = one < 1 ? 1 - one : 
 export function repeated(one: Counts, times: number): Counts {
   if (times === 1) return one;
   if (times === 0) return [[1]];
-  return isOneDie(one) ? [binomial(times, one[0][1], one[0][0])] : doubled(one, times);
+  if (isOneDie(one)) return [binomial(times, one[0][1], one[0][0])];
+  if (one.length === 1) return doubled(one, times);
+  // With two counts, doubling multiplies large tables, which costs more than one at a time.
+  let total = one;
+  for (let done = 1; done < times; done++) total = together(one, total);
+  return total;
 }
 
 /** As `repeated`, for a number of times that has these chances. */

@@ -1,7 +1,7 @@
 // For one state of a board: the chances of the wounds dealt, counting damage that still waits.
 import { zeros } from "../chances";
 import type { Chances } from "../types";
-import { spend } from "./work";
+import { roomFor, spend } from "./work";
 
 export interface Dealt {
   chances: Chances;
@@ -21,11 +21,12 @@ export const NOTHING_DEALT: Dealt = { chances: [1, ...zeros(PASS)], low: 0, high
 /** The state's chances, widened to hold these amounts. */
 function widened(all: DealtByState, state: number, low: number, high: number): Chances {
   spend(high - low + 8);
-  const dealt = (all[state] ??= { chances: zeros(high + 3 * PASS), low, high });
+  const dealt = (all[state] ??= { chances: roomFor(high + 3 * PASS), low, high });
   if (low < dealt.low) dealt.low = low;
   if (high <= dealt.high) return dealt.chances;
   dealt.high = high;
-  while (dealt.chances.length <= high + PASS) dealt.chances.push(0);
+  const missing = high + PASS + 1 - dealt.chances.length;
+  if (missing > 0) dealt.chances = dealt.chances.concat(roomFor(missing + dealt.chances.length));
   return dealt.chances;
 }
 

@@ -10,6 +10,7 @@ import { type Board, NOWHERE, addChance, chanceOn, emptyBoard } from "./board";
 import { type DealtByState, NOTHING_DEALT, addDealt, afterMore, trimDealt } from "./dealt";
 import { FAINT } from "./mixture";
 import type { WaitingTrack } from "./strikeWaiting";
+import { spend } from "./work";
 
 export interface Deferral {
   /** Joins plain boards, by their number of Devastating wounds, into one where that damage waits. */
@@ -52,6 +53,7 @@ function forOneLine(target: Target): Deferral {
   const { perModel } = target.lines[0];
   // From an unhurt model on, with wounds enough for the whole unit after a hurt one.
   const end = (Math.ceil(pool / perModel) + 1) * perModel;
+  spend(4 * end);
   const lineAt = zeros(end + 1);
   const lostAt = lineAt.map((_, lost) => lost);
   const roomAt = lostAt.map((lost) => (lost < end ? perModel - (lost % perModel) : 0));
@@ -87,6 +89,7 @@ function releaseInOrder({ size, low, dealt }: Board, target: Target, past: numbe
     const lost = woundsLostAt(target, state);
     const through = past[lineAt[state]];
     const isDead = state === size - 1;
+    spend(8 + part.high - lost);
     let rolled = 0;
     if (isDead) {
       for (let at = part.high; at > lost; at--) {
@@ -113,6 +116,7 @@ function releaseInOrder({ size, low, dealt }: Board, target: Target, past: numbe
 function forSeveralLines(target: Target, past: number[]): Deferral {
   // Where Feel No Pain is still to be rolled, points beyond the wounds left can count.
   const mostDealt = past.every((chance) => chance === 1) ? target.pool : NOWHERE;
+  spend(4 * target.size);
   const lostAt = zeros(target.size).map((_, state) => woundsLostAt(target, state));
   return {
     begin: beginning(target, target.size, mostDealt, (state) => state),

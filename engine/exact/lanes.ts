@@ -44,7 +44,7 @@ export function splitByKey(lanes: Lanes, keyOf: (state: number) => number): Part
     states.push(state);
     partOf.push(part);
   }
-  spend(12 * states.length);
+  spend(high - low + 12 * states.length);
   if (parts.length < 2) return [{ spent, ready, chance, key: 0, state: states[0] ?? 0 }];
 
   states.forEach((state, at) => {

@@ -1,7 +1,9 @@
 // Weighs the board after each number of failed saves, then strikes the Devastating wounds.
+import type { Task } from "../types";
 import type { Blow } from "./blow";
 import { type Board, addBoard, emptyBoard } from "./board";
 import type { Counts } from "./counts";
+import { isPauseDue, pause } from "./work";
 
 /** What counts for less than this of the result is dropped. The rest is scaled up to match. */
 export const FAINT = 1e-13;
@@ -25,9 +27,10 @@ export function mixIn({ counts, boards }: Mixture, failed: number, board: Board)
 }
 
 /** It uses up the boards. */
-export function settle(boards: Board[], devastate: Blow | null): Board {
+export function* settle(boards: Board[], devastate: Blow | null): Task<Board> {
   const result = boards[boards.length - 1];
   for (let devastating = boards.length - 2; devastating >= 0; devastating--) {
+    if (isPauseDue()) yield* pause();
     result.floor = FAINT;
     devastate?.(result);
     addBoard(result, boards[devastating], 1);

@@ -18,6 +18,7 @@ import {
   repeatedAtRandom,
   together,
 } from "./counts";
+import { spend } from "./work";
 
 // `left out` parts of a die's chances make the counts cover only the rolls without such a die.
 
@@ -58,6 +59,7 @@ function overAttacks({ attacks }: Volley, groups: number, one: Counts): Counts {
 function successesOf({ attacks }: Volley, groups: number, chance: number): Chances {
   const fixed = binomial(fixedAttacks(attacks, groups), chance);
   if (attacks.each.chances.length === 1) return fixed;
+  spend(attacks.each.chances.length ** 2);
   return together([fixed], repeated([thin(attacks.each.chances, chance)], attacks.copies))[0];
 }
 

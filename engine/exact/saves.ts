@@ -3,7 +3,7 @@ import { NO_SAVE } from "../../models/limits";
 import type { DamageOdds } from "../rules/damage";
 import { chanceToFail } from "../rules/save";
 import type { Track } from "../target";
-import type { Chances } from "../types";
+import type { Chances, Task } from "../types";
 import type { Defence } from "../volley";
 import { type Blow, type Outcome, blowOf, landingOn } from "./blow";
 import { type Board, addBoard, emptyBoard, isBlank } from "./board";
@@ -11,6 +11,7 @@ import type { Lanes } from "./lanes";
 import { FAINT, type Mixture, mixIn } from "./mixture";
 import type { Die } from "./rolls";
 import { chancy } from "./strike";
+import { isPauseDue, pause } from "./work";
 
 export interface Saves {
   track: Track;
@@ -72,7 +73,7 @@ function rollFor(saves: Saves, die: Die, rerolls: boolean): (spent: Board, ready
 }
 
 /** Each die is rolled against the line then current. `ready` can re-roll its first failed save. */
-export function oneAtATime(saves: Saves, start: Lanes, after: AfterSaves): void {
+export function* oneAtATime(saves: Saves, start: Lanes, after: AfterSaves): Task<void> {
   const { reached, dice } = saves;
   const { size } = start.spent;
   const rolls = dice.map((die) => rollFor(saves, die, start.ready !== null));
@@ -81,11 +82,12 @@ export function oneAtATime(saves: Saves, start: Lanes, after: AfterSaves): void 
     const spent = boards[0];
     const ready = boards[1];
     mixIn(after.spent, count, spent);
-    mixIn(after.ready, count, ready);
+    if (start.ready) mixIn(after.ready, count, ready);
     if (count === reached.length - 1) return;
     spent.floor = ready.floor = FAINT / reached[count + 1];
     if (dice[0].last !== undefined) boards = [emptyBoard(size), emptyBoard(size)];
     for (let at = 0; at < rolls.length; at++) {
+      if (isPauseDue()) yield* pause();
       rolls[at](spent, ready);
       const { last } = dice[at];
       if (!last) continue;

@@ -4,6 +4,7 @@
 // so a state whose line passes a band's faces has met its last failed save.
 import { meanPower, thin } from "../chances";
 import { chanceToFail } from "../rules/save";
+import type { Task } from "../types";
 import type { Blow } from "./blow";
 import {
   type Board,
@@ -18,13 +19,14 @@ import type { Counts } from "./counts";
 import type { Lanes } from "./lanes";
 import { FAINT, type Mixture, mixIn } from "./mixture";
 import { type AfterSaves, type Saves, blowAgainst } from "./saves";
-import { spend } from "./work";
+import { isPauseDue, pause, spend } from "./work";
 
 /** Takes off the board the states whose line needs `need` or more. The totals stay behind. */
 function takeExposed(board: Board, saves: Saves, need: number): Board {
   const { chances, size, low, high, holding } = board;
   const { defences, track } = saves;
   const exposed = emptyBoard(size);
+  if (low <= high) spend(3 * (high - low));
   for (let state = low; state <= high; state++) {
     const chance = chances[state];
     if (chance !== 0 && defences[track.lineAt[state]].saveOn < need) continue;
@@ -39,9 +41,12 @@ function takeExposed(board: Board, saves: Saves, need: number): Board {
 type Resolve = (board: Board, die: number) => void;
 
 /** The board after each number of dice from the lowest band. */
-function throughFirstBand(board: Board, most: number, resolve: Resolve): Board[] {
+function* throughFirstBand(board: Board, most: number, resolve: Resolve): Task<Board[]> {
   const after = [copyBoard(board)];
-  for (let die = 1; die <= most; die++) resolve((after[die] = copyBoard(after[die - 1])), die);
+  for (let die = 1; die <= most; die++) {
+    if (isPauseDue()) yield* pause();
+    resolve((after[die] = copyBoard(after[die - 1])), die);
+  }
   return after;
 }
 
@@ -49,11 +54,17 @@ function throughFirstBand(board: Board, most: number, resolve: Resolve): Board[]
  * From boards by the number of dice in the lower bands, which it uses up, to boards by the number
  * with this band's. `share` is the chance that one of those is from this band.
  */
-function throughNextBand(boards: Board[], most: number, share: number, resolve: Resolve): Board[] {
+function* throughNextBand(
+  boards: Board[],
+  most: number,
+  share: number,
+  resolve: Resolve,
+): Task<Board[]> {
   // After `added` rounds, `boards[lower]` has that many dice from the lower bands and `added` more
   // that may be from this band too. Those from this band are resolved last.
   const after = [copyBoard(boards[0])];
   for (let added = 1; added <= most; added++) {
+    if (isPauseDue()) yield* pause();
     for (let lower = 0; lower < boards.length && lower + added <= most; lower++) {
       resolve(boards[lower], lower + added);
       scaleBoard(boards[lower], share);
@@ -68,7 +79,13 @@ function throughNextBand(boards: Board[], most: number, share: number, resolve: 
  * Die number `rerolled` does no harm, and only the rolls in which it fails against the current line
  * are kept. `blows` are by band.
  */
-function inOrder(saves: Saves, blows: Blow[], board: Board, into: Mixture, rerolled: number): void {
+function* inOrder(
+  saves: Saves,
+  blows: Blow[],
+  board: Board,
+  into: Mixture,
+  rerolled: number,
+): Task<void> {
   const { needs, current, reached } = saves;
   const most = rerolled > 0 ? reached.length : reached.length - 1;
   const worst = needs[needs.length - 1];
@@ -82,8 +99,8 @@ function inOrder(saves: Saves, blows: Blow[], board: Board, into: Mixture, rerol
     };
     const after =
       band === 0
-        ? throughFirstBand(board, most, resolve)
-        : throughNextBand(exposed, most, (need - needs[band - 1]) / (need - 1), resolve);
+        ? yield* throughFirstBand(board, most, resolve)
+        : yield* throughNextBand(exposed, most, (need - needs[band - 1]) / (need - 1), resolve);
     // The re-rolled die may be in a later band, so a board that has not met it goes on whole.
     exposed =
       need === worst
@@ -93,7 +110,10 @@ function inOrder(saves: Saves, blows: Blow[], board: Board, into: Mixture, rerol
           );
     while (exposed.length > 0 && isBlank(exposed[exposed.length - 1])) exposed.pop();
     const mixture = { ...into, counts: thinned(into.counts, (need - 1) / (worst - 1)) };
-    for (let failed = rerolled; failed <= most; failed++) mixIn(mixture, failed, after[failed]);
+    for (let failed = rerolled; failed <= most; failed++) {
+      if (isPauseDue()) yield* pause();
+      mixIn(mixture, failed, after[failed]);
+    }
   }
 }
 
@@ -106,13 +126,13 @@ function thinned(counts: Counts, keep: number): Counts {
 }
 
 /** `ready` can re-roll the lowest die before they are sorted. */
-export function lowestFirst(saves: Saves, { spent, ready }: Lanes, after: AfterSaves): void {
+export function* lowestFirst(saves: Saves, { spent, ready }: Lanes, after: AfterSaves): Task<void> {
   const { needs, current } = saves;
   const { counts, boards } = after.spent;
   const blows = needs.map((need) =>
     blowAgainst(saves, saves.dice[0], (saveOn) => (saveOn >= need ? [1, 0] : [0, 1])),
   );
-  if (!isBlank(spent)) inOrder(saves, blows, spent, after.spent, 0);
+  if (!isBlank(spent)) yield* inOrder(saves, blows, spent, after.spent, 0);
   if (!ready) return;
 
   // Where the lowest die passes, so do all the others.
@@ -129,6 +149,6 @@ export function lowestFirst(saves: Saves, { spent, ready }: Lanes, after: AfterS
       dice > 0 ? (counts[at][dice] ?? 0) * (1 - worst) + chance * (dice - 1) : 0,
     ),
   );
-  inOrder(saves, blows, ready, { counts: lowestGone, boards }, 1);
-  inOrder(saves, blows, ready, { counts: secondGone, boards }, 2);
+  yield* inOrder(saves, blows, ready, { counts: lowestGone, boards }, 1);
+  yield* inOrder(saves, blows, ready, { counts: secondGone, boards }, 2);
 }

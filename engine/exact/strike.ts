@@ -1,11 +1,10 @@
 // One die's damage on every state of a board. Damage only ever raises a state, so a downward pass
 // can work in place.
-import { zeros } from "../chances";
 import { type Harm, harmOf } from "../rules/damage";
 import type { Track } from "../target";
 import type { Chances } from "../types";
 import { type Board, NOWHERE } from "./board";
-import { spend } from "./work";
+import { roomFor, spend } from "./work";
 
 /** For a run of dice that can end before each of them. */
 interface Run {
@@ -81,6 +80,7 @@ export function strike(board: Board, track: Track, harms: Harm[], run: Run | nul
 /** The mean number of a run's dice that come after the first `struck`. */
 function meanAbove(length: Chances, struck: number): number {
   let mean = 0;
+  if (length.length > 64) spend(length.length >> 1);
   for (let dice = length.length - 1; dice > struck; dice--) mean += length[dice];
   return mean;
 }
@@ -93,7 +93,7 @@ function strikeFlat(
   lengths: Chances[],
 ): void {
   const { chances: from, size, low, high } = board;
-  const into = zeros(size);
+  const into = roomFor(size);
   let unsaved = 0;
   let top = high;
   for (let start = low; start <= high; start++) {
@@ -137,7 +137,7 @@ export function strikeRun(board: Board, track: Track, harms: Harm[], lengths: Ch
   let { high } = board;
   if (low > high) return;
   if (isFlat(harms)) return strikeFlat(board, track, harms[0].highest, lengths);
-  const ended = zeros(size);
+  const ended = roomFor(size);
   const run: Run = { lengths, struck: 0, ended };
   let most = 0;
   for (let line = 0; line < lengths.length; line++)

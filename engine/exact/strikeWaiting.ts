@@ -1,12 +1,11 @@
 // Dice against a board on which Devastating damage waits. See deferred.ts for its states.
-import { zeros } from "../chances";
 import type { Harm } from "../rules/damage";
 import type { Track } from "../target";
 import type { Chances } from "../types";
 import { type Board, NOWHERE, addChance, emptyBoard, isEmpty } from "./board";
 import { type DealtByState, addDealt, addSpread, trimDealt } from "./dealt";
 import { strikeRun } from "./strike";
-import { spend } from "./work";
+import { roomFor } from "./work";
 
 /** Against one stat line it is longer than the board, whose states then go round with each model. */
 export interface WaitingTrack extends Track {
@@ -25,7 +24,6 @@ function replaceStates(board: Board, chances: Chances, dealt: DealtByState, cap:
   board.dealt = dealt;
   board.low = NOWHERE;
   board.high = dealt.length - 1;
-  spend(board.size);
   for (let state = board.high; state >= 0; state--) {
     const part = dealt[state];
     if (!part) continue;
@@ -46,7 +44,7 @@ export function strikeWaiting(
   if (!before || low > high) return;
   const adds = total !== board && !isEmpty(total) && total.dealt;
   const dealt = adds || [];
-  const into = adds ? total.chances : zeros(size);
+  const into = adds ? total.chances : roomFor(size);
   // What the die deals where it leaves the state as it is.
   const staying = deferred && deferred.chances.slice();
   for (let state = low; state <= high; state++) {
@@ -87,7 +85,7 @@ export function strikeRunWaiting(
   const { chances, size } = board;
   const { lostAt } = track;
   const dealt: DealtByState = [];
-  const into = zeros(size);
+  const into = roomFor(size);
   board.dealt?.forEach((part, state) => {
     if (!part) return;
     const alone = emptyBoard(lostAt.length);

@@ -7,49 +7,23 @@ import { NO_PICK } from "../target";
 import type { StageMeans, Task } from "../types";
 import { type Volley, deferredOf, openingOf } from "../volley";
 import { type Deferral, deferralFor } from "./deferred";
-import { type Lanes, collect, inEachLane, joined, madeWhole, splitByKey } from "./lanes";
+import { type Lanes, type Part, collect, inEachLane, joined, madeWhole, splitByKey } from "./lanes";
 import { playWeapon } from "./weapon";
 import { giveUp, isPauseDue, pause } from "./work";
-
-/** What holds for all of a wave's weapons. */
-interface Engagement {
-  matchup: Matchup;
-  /** A state that stands for those in which the wave's weapons started. */
-  metAt: number;
-  waiting: Waiting | null;
-}
 
 interface Waiting extends Deferral {
   /** The mean Devastating damage that waits, with the stages of the weapon that did it. */
   shares: { stages: StageMeans; mean: number }[];
 }
 
-function playFrom(
-  lanes: Lanes,
-  state: number,
-  volley: Volley,
-  stages: StageMeans,
-  { matchup, metAt, waiting }: Engagement,
-): Lanes {
-  const opening = openingOf(volley, state, metAt);
-  const criticals = addRolls(stages, matchup, volley, opening, lanes.chance);
-  if (waiting && volley.rules.devastatingWounds)
-    waiting.shares.push({ stages, mean: criticals * deferredOf(volley).damage.mean });
-  return playWeapon(lanes, matchup, volley, opening, state, waiting);
-}
-
 /** States in which different lines are current can open differently. */
-function playByOpening(
-  lanes: Lanes,
-  volley: Volley,
-  stages: StageMeans,
-  engagement: Engagement,
-): Lanes {
+function splitByOpening(lanes: Lanes, volley: Volley, metAt: number): Part[] {
+  if (volley.defences.length === 1) return [{ ...lanes, key: 0, state: metAt }];
   const { target, ruleset } = volley.scene;
   const { lineAt } = trackOf(target, NO_PICK);
   const firstSaveMatters = ruleset.sortsSaves && lanes.ready !== null;
   const keyAt = (state: number): number => {
-    const { pick, line, wound, lethal } = openingOf(volley, state, engagement.metAt);
+    const { pick, line, wound, lethal } = openingOf(volley, state, metAt);
     const save = firstSaveMatters ? volley.defences[line].saveOn : 0;
     return ((pick * 8 + save) * 8 + wound.needs) * 2 + +lethal;
   };
@@ -57,9 +31,7 @@ function playByOpening(
   return splitByKey(lanes, (state) => {
     const pick = volley.precision ? pickAt(target, state) : NO_PICK;
     return (keys[(pick + 1) * target.lines.length + lineAt[state]] ??= keyAt(state));
-  })
-    .map((part) => playFrom(part, part.state, volley, stages, engagement))
-    .reduce(joined);
+  });
 }
 
 /** The places of the first and last weapon between which it matters that Devastating damage waits. */
@@ -95,7 +67,7 @@ function endWaiting(lanes: Lanes, { release, shares }: Waiting): Lanes {
   return after;
 }
 
-/** It uses up `start`. */
+/** It uses up `start`. `metAt` is a state that stands for those on it. */
 export function* playVolleys(
   start: Lanes,
   matchup: Matchup,
@@ -103,24 +75,29 @@ export function* playVolleys(
   metAt: number,
   tally: Tally,
 ): Task<Lanes> {
-  const engagement: Engagement = { matchup, metAt, waiting: null };
   const span = matchup.defersMortals ? waitingSpan(matchup, volleys) : null;
+  let waiting: Waiting | null = null;
   let lanes = start;
   for (let at = 0; at < volleys.length; at++) {
     const volley = volleys[at];
-    const stages =
-      tally.weapons[volleys === matchup.volleys ? at : matchup.volleys.indexOf(volley)];
-    if (at === span?.[0]) engagement.waiting = beginWaiting(matchup, volleys);
-    lanes =
-      volley.defences.length === 1
-        ? playFrom(lanes, metAt, volley, stages, engagement)
-        : playByOpening(lanes, volley, stages, engagement);
-    collect(lanes, stages);
-    if (engagement.waiting && at === span?.[1]) {
-      lanes = endWaiting(lanes, engagement.waiting);
-      engagement.waiting = null;
+    const stages = tally.weapons[matchup.volleys.indexOf(volley)];
+    if (at === span?.[0]) waiting = beginWaiting(matchup, volleys);
+    const parts = splitByOpening(lanes, volley, metAt);
+    for (let next = 0; next < parts.length; next++) {
+      const part = parts[next];
+      const opening = openingOf(volley, part.state, metAt);
+      const criticals = addRolls(stages, matchup, volley, opening, part.chance);
+      if (waiting && volley.rules.devastatingWounds)
+        waiting.shares.push({ stages, mean: criticals * deferredOf(volley).damage.mean });
+      const played = yield* playWeapon(part, matchup, volley, opening, waiting);
+      lanes = next === 0 ? played : joined(lanes, played);
+      if (isPauseDue()) yield* pause();
     }
-    if (isPauseDue()) yield* pause();
+    collect(lanes, stages);
+    if (waiting && at === span?.[1]) {
+      lanes = endWaiting(lanes, waiting);
+      waiting = null;
+    }
   }
   return lanes;
 }

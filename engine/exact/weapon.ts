@@ -7,13 +7,13 @@ import type { DamageOdds, Harm } from "../rules/damage";
 import { chanceToFail } from "../rules/save";
 import { linesAhead, trackOf } from "../states";
 import type { Track } from "../target";
-import type { Chances } from "../types";
+import type { Chances, Task } from "../types";
 import { type Opening, type Volley, deferredOf, mostHits } from "../volley";
 import { type Blow, type Outcome, blowOf, landingOn } from "./blow";
 import { type Board, emptyBoard } from "./board";
 import { addCounts } from "./counts";
 import type { Deferral } from "./deferred";
-import { type Lanes, inEachLane, madeWhole } from "./lanes";
+import { type Lanes, type Part, inEachLane, madeWhole } from "./lanes";
 import { FAINT, mixtureOf, settle } from "./mixture";
 import { countThrough, runLength } from "./rolls";
 import { type Saves, oneAtATime } from "./saves";
@@ -26,7 +26,8 @@ type Roll = AttackReroll["roll"] | null;
 const ONE_LINE = [0];
 
 /** The lines that the weapon can get to, in order. */
-function linesInPlay(lanes: Lanes, volley: Volley, opening: Opening, state: number): number[] {
+function linesInPlay(lanes: Part, volley: Volley, opening: Opening): number[] {
+  const { state } = lanes;
   const { target } = volley.scene;
   // On a split target a later state can have more of the squad left.
   if (target.split)
@@ -121,11 +122,11 @@ interface Complications {
   begin: ((boards: Board[]) => Board) | null;
 }
 
-function playInFull(
+function* playInFull(
   lanes: Lanes,
   { volley, opening, track, spread, roll }: Attack,
   { sorts, rerolls, holds, deferred, begin }: Complications,
-): Lanes {
+): Task<Lanes> {
   const { defences } = volley;
   const { lines, best, worst, differs } = spread;
   const orderMatters = deferred ? holds || begin !== null : differs || best < worst;
@@ -143,39 +144,37 @@ function playInFull(
   };
   const resolve = sorts ? lowestFirst : oneAtATime;
   const devastate = counts.length > 1 && !begin ? devastatingBlow(saves) : null;
-  const finish = begin ?? ((boards: Board[]): Board => settle(boards, devastate));
   const start = holds
     ? inEachLane(lanes, (board) => ({ ...emptyBoard(board.size), holding: board }))
     : lanes;
-  const play = (spent: Board, ready: Board | null): Lanes => {
-    const after = {
-      spent: mixtureOf(counts, spent.size),
-      ready: mixtureOf(ready ? counts : [], spent.size),
-    };
-    resolve(saves, { spent, ready, chance: lanes.chance }, after);
-    return {
-      spent: finish(after.spent.boards),
-      ready: ready && finish(after.ready.boards),
-      chance: lanes.chance,
-    };
+  const { spent, ready, chance } = start;
+  const after = {
+    spent: mixtureOf(counts, spent.size),
+    ready: mixtureOf(ready ? counts : [], spent.size),
   };
-  return rerolls
-    ? play(start.spent, start.ready)
-    : inEachLane(start, (board) => play(board, null).spent);
+  yield* resolve(saves, rerolls ? start : { spent, ready: null, chance }, after);
+  // A re-roll that this weapon can't draw out stays ready.
+  if (ready && !rerolls)
+    yield* resolve(saves, { spent: ready, ready: null, chance }, { ...after, spent: after.ready });
+  return {
+    spent: begin ? begin(after.spent.boards) : yield* settle(after.spent.boards, devastate),
+    ready:
+      ready && (begin ? begin(after.ready.boards) : yield* settle(after.ready.boards, devastate)),
+    chance,
+  };
 }
 
-/** `state` stands for those on the boards, which are used up. */
-export function playWeapon(
-  lanes: Lanes,
+/** It uses up `lanes`. */
+export function* playWeapon(
+  lanes: Part,
   matchup: Matchup,
   volley: Volley,
   opening: Opening,
-  state: number,
   deferral: Deferral | null,
-): Lanes {
+): Task<Lanes> {
   const { defences, rules, scene } = volley;
   const spread = spreadOf(
-    defences.length === 1 ? ONE_LINE : linesInPlay(lanes, volley, opening, state),
+    defences.length === 1 ? ONE_LINE : linesInPlay(lanes, volley, opening),
     volley,
   );
   const { best, worst } = spread;
@@ -201,6 +200,6 @@ export function playWeapon(
   const attack = { volley, opening, track, spread, roll };
   const distinct = deferred || (rules.devastatingWounds && (spread.differs || best < worst));
   if (!distinct && !rerolls && !holds && !(sorts && spread.worsens)) return playRun(start, attack);
-  const after = playInFull(start, attack, { sorts, rerolls, holds, deferred, begin });
+  const after = yield* playInFull(start, attack, { sorts, rerolls, holds, deferred, begin });
   return deferral ? after : madeWhole(after);
 }

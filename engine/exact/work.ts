@@ -1,10 +1,11 @@
-// The solver counts its work, to pause between weapons and to give up on what is too large.
-import type { Task } from "../types";
+// The solver counts its work, to pause now and then and to give up on what is too large.
+import { zeros } from "../chances";
+import type { Chances, Task } from "../types";
 
 /** Work is in multiplications, roughly. A phone's interpreter does some 15,000 in a millisecond. */
 export const WORK_LIMIT = 8_000_000;
-// Nothing can pause within one weapon.
-const WEAPON_LIMIT = 1_500_000;
+// Some loops have no place to pause in.
+const UNBROKEN_LIMIT = 1_500_000;
 export const PAUSE_AFTER = 30_000;
 
 const TOO_LARGE = new Error("Too large to solve");
@@ -17,7 +18,7 @@ let most = 0;
 function resume(wholeLimit: number, doneBefore: number): void {
   limit = wholeLimit;
   done = pausedAt = doneBefore;
-  most = limit < done + WEAPON_LIMIT ? limit : done + WEAPON_LIMIT;
+  most = limit < done + UNBROKEN_LIMIT ? limit : done + UNBROKEN_LIMIT;
 }
 
 export function beginWork(wholeLimit: number): void {
@@ -35,6 +36,12 @@ export function nullIfTooLarge(error: unknown): null {
 
 export function spend(work: number): void {
   if ((done += work) > most) giveUp();
+}
+
+/** Room for chances. Its cost also limits the memory that the solver takes. */
+export function roomFor(length: number): Chances {
+  spend(length);
+  return zeros(length);
 }
 
 /** Since the work began. */

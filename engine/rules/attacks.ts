@@ -17,9 +17,9 @@ export function blastGroups(models: number): number {
   return Math.floor(models / 5);
 }
 
-function changed({ least, chances }: Amount, change: number): Amount {
+function changed({ least, chances, parts }: Amount, change: number): Amount {
   const belowOne = Math.min(1 - least - change, chances.length - 1);
-  if (belowOne < 0) return amount(least + change, chances);
+  if (belowOne < 0) return amount(least + change, chances, parts);
   const one = chances.slice(0, belowOne + 1).reduce((sum, chance) => sum + chance);
   return amount(1, [one, ...chances.slice(belowOne + 1)]);
 }
@@ -30,7 +30,10 @@ export function attackOdds(weapon: WeaponInput, rules: Rules, scene: Scene): Att
   if (rules.attacksMod !== 0) each = changed(each, rules.attacksMod);
   if (rules.rapidFire && scene.situation.halfRange) {
     const extra = amountOf(rules.rapidFire);
-    each = amount(each.least + extra.least, convolve(each.chances, extra.chances));
+    each = amount(each.least + extra.least, convolve(each.chances, extra.chances), [
+      ...each.parts,
+      ...extra.parts,
+    ]);
   }
   return { copies, each, perBlastGroup: rules.blast ? copies * rules.blastAttacks : 0 };
 }

@@ -7,6 +7,8 @@ export interface Amount {
   least: number;
   chances: Chances;
   mean: number;
+  /** The random part as a sum of independent ones, which are quicker to draw by the handful. */
+  parts: { chances: Chances; count: number }[];
 }
 
 // Real units share a few dozen values. The limit only keeps odd libraries from filling memory.
@@ -18,8 +20,8 @@ export function remember<K, V>(known: Map<K, V>, key: K, value: V): V {
   return value;
 }
 
-export function amount(least: number, chances: Chances): Amount {
-  return { least, chances, mean: least + meanOf(chances) };
+export function amount(least: number, chances: Chances, parts = [{ chances, count: 1 }]): Amount {
+  return { least, chances, mean: least + meanOf(chances), parts };
 }
 
 const KNOWN = new Map<string, Amount>();
@@ -30,5 +32,7 @@ export function amountOf(text: string): Amount {
   const dice = parseDice(text);
   if (!dice) throw new Error(`"${text}" is not a dice expression`);
   const chances = diceChances(dice.count, dice.sides).slice(dice.count);
-  return remember(KNOWN, text, amount(dice.count + dice.flat, chances));
+  const parts =
+    dice.count > 0 ? [{ chances: diceChances(1, dice.sides).slice(1), count: dice.count }] : [];
+  return remember(KNOWN, text, amount(dice.count + dice.flat, chances, parts));
 }

@@ -1,10 +1,12 @@
-// A weapon's attack, hit and wound rolls, drawn by the handful.
-import type { AttackReroll } from "../models/simulation";
-import { drawBinomial, drawTotal } from "./random";
-import { fixedAttacks } from "./rules/attacks";
-import { type RollOdds, secondRoll } from "./rules/roll";
-import type { Rng, StageMeans } from "./types";
-import type { Opening, Volley } from "./volley";
+// The rolls that come before any save, drawn by the handful.
+import type { AttackReroll } from "../../models/simulation";
+import { drawBinomial, drawTotal } from "../random";
+import { fixedAttacks } from "../rules/attacks";
+import { type Amount, amountOf } from "../rules/dice";
+import type { Mortals } from "../rules/mortals";
+import { type RollOdds, secondRoll } from "../rules/roll";
+import type { Rng, StageMeans } from "../types";
+import type { Opening, Volley } from "../volley";
 
 interface Successes {
   plain: number;
@@ -25,6 +27,19 @@ function drawSuccesses(dice: number, odds: RollOdds, commandPoint: boolean, rng:
   return { plain: plain + again.plain, critical: critical + again.critical };
 }
 
+/** The total of `count` amounts, less the least that it can be. */
+function drawAboveLeast({ parts }: Amount, count: number, rng: Rng): number {
+  let total = 0;
+  for (const part of parts) total += drawTotal(part.chances, part.count * count, rng);
+  return total;
+}
+
+export function drawMortals({ dice, on, each, most }: Mortals, rng: Rng): number {
+  const amount = amountOf(each);
+  const successes = drawBinomial(dice, (7 - on) / 6, rng);
+  return Math.min(most, successes * amount.least + drawAboveLeast(amount, successes, rng));
+}
+
 /** Adds the dice to `stages`. */
 export function drawWounds(
   { attacks, hit, extraHits, rules }: Volley,
@@ -34,7 +49,7 @@ export function drawWounds(
   rng: Rng,
 ): { saveable: number; devastating: number } {
   const made =
-    fixedAttacks(attacks, blastGroups) + drawTotal(attacks.each.chances, attacks.copies, rng);
+    fixedAttacks(attacks, blastGroups) + drawAboveLeast(attacks.each, attacks.copies, rng);
   const { plain, critical } = drawSuccesses(made, hit, reroll === "hit", rng);
   const hits = plain + critical + (extraHits ? drawTotal(extraHits, critical, rng) : 0);
   const automatic = lethal ? critical : 0;
