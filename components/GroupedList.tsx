@@ -40,6 +40,19 @@ function Cell({ index, onLayout, ...rest }: ViewProps & { index: number }): Reac
   );
 }
 
+// By context, since FlashList draws every row again for a `renderItem` that reads the items.
+const IsRow = createContext<(index: number) => boolean>(() => false);
+
+function Row({ index, children }: { index: number; children: ReactNode }): ReactNode {
+  const isRow = useContext(IsRow);
+  const [before, after] = [Number(isRow(index - 1)), Number(isRow(index + 1))];
+  return (
+    <GroupItem index={before} count={before + 1 + after}>
+      {children}
+    </GroupItem>
+  );
+}
+
 /** A group of any length; only the rows in view are drawn. */
 export function GroupedList<T>(props: GroupedListProps<T>): ReactNode {
   const { items, renderRow, isHeading, emptyText, header, scrollKey } = props;
@@ -47,16 +60,13 @@ export function GroupedList<T>(props: GroupedListProps<T>): ReactNode {
   // FlashList also asks about rows that have just left the list, and then has no item to give.
   const typeOf = (item?: T): string =>
     item !== undefined && isHeading?.(item) ? "heading" : "row";
-  const renderItem: ListRenderItem<T> = ({ item, index }) => {
-    if (isHeading?.(item)) return <>{renderRow(item, index)}</>;
-    const isRow = (at: number): boolean => at >= 0 && at < items.length && !isHeading?.(items[at]);
-    const [before, after] = [Number(isRow(index - 1)), Number(isRow(index + 1))];
-    return (
-      <GroupItem index={before} count={before + 1 + after}>
-        {renderRow(item, index)}
-      </GroupItem>
+  const renderItem: ListRenderItem<T> = ({ item, index }) =>
+    isHeading?.(item) ? (
+      <>{renderRow(item, index)}</>
+    ) : (
+      <Row index={index}>{renderRow(item, index)}</Row>
     );
-  };
+  const isRow = (at: number): boolean => at >= 0 && at < items.length && !isHeading?.(items[at]);
   // A browser reports an offset of 0 while the list is hidden. This runs again when it shows.
   useEffect(() => {
     if (Platform.OS !== "web") return;
@@ -73,23 +83,25 @@ export function GroupedList<T>(props: GroupedListProps<T>): ReactNode {
   return (
     <View style={styles.frame}>
       <ListRef value={list}>
-        <FlashList
-          CellRendererComponent={Cell}
-          {...KEYBOARD_AWARE}
-          ref={list}
-          data={items}
-          drawDistance={2 * ROW_HEIGHT}
-          renderItem={renderItem}
-          getItemType={typeOf}
-          maintainVisibleContentPosition={NO_ANCHORING}
-          contentContainerStyle={styles.content}
-          ListHeaderComponent={header}
-          ListEmptyComponent={
-            <Text tone="muted" centred style={styles.empty}>
-              {emptyText}
-            </Text>
-          }
-        />
+        <IsRow value={isRow}>
+          <FlashList
+            CellRendererComponent={Cell}
+            {...KEYBOARD_AWARE}
+            ref={list}
+            data={items}
+            drawDistance={2 * ROW_HEIGHT}
+            renderItem={renderItem}
+            getItemType={typeOf}
+            maintainVisibleContentPosition={NO_ANCHORING}
+            contentContainerStyle={styles.content}
+            ListHeaderComponent={header}
+            ListEmptyComponent={
+              <Text tone="muted" centred style={styles.empty}>
+                {emptyText}
+              </Text>
+            }
+          />
+        </IsRow>
       </ListRef>
     </View>
   );

@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { fold } from "../utils/search";
 import { Chip, ChipStrip } from "./Chip";
 
 const MOST_CHIPS = 60;
+const DRAWN_AT_ONCE = 4;
 
 interface TagFilterProps {
   tags: string[];
@@ -14,23 +15,30 @@ interface TagFilterProps {
   children?: ReactNode;
 }
 
+interface TagChipProps extends Pick<TagFilterProps, "onChange"> {
+  tag: string;
+  on: boolean;
+}
+
+function TagChip({ tag, on, onChange }: TagChipProps): ReactNode {
+  return <Chip label={tag} on={on} onPress={() => onChange(on ? null : tag)} />;
+}
+
 export function TagFilter({ tags, chosen, onChange, query, children }: TagFilterProps): ReactNode {
   const typed = fold(query.trim());
   const matching = typed ? tags.filter((tag) => fold(tag).includes(typed)) : tags;
   const others = matching.filter((tag) => tag !== chosen).slice(0, MOST_CHIPS);
   const shown = chosen === null ? others : [chosen, ...others];
+  // Chips beyond the screen's edge wait until the list under them is drawn.
+  const settled = useDeferredValue(shown, []);
+  const drawn = shown.filter((tag, at) => at < DRAWN_AT_ONCE || settled.includes(tag));
   if (shown.length === 0 && !children) return null;
   return (
     // The key scrolls the strip back to its start, where the chosen tag stands.
     <ChipStrip key={chosen}>
       {children}
-      {shown.map((tag) => (
-        <Chip
-          key={tag}
-          label={tag}
-          on={tag === chosen}
-          onPress={() => onChange(tag === chosen ? null : tag)}
-        />
+      {drawn.map((tag) => (
+        <TagChip key={tag} tag={tag} on={tag === chosen} onChange={onChange} />
       ))}
     </ChipStrip>
   );

@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { Activity, type ReactNode, useState } from "react";
 import { Platform, View } from "react-native";
-import { IconButton } from "../../components/Button";
 import { GroupedList } from "../../components/GroupedList";
 import { Page, Screen } from "../../components/Page";
 import { TagFilter } from "../../components/TagFilter";
@@ -13,7 +12,8 @@ import { selectAttachmentNotes } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
 import { type ListEntry, groupByArmy, isHeading } from "../../utils/armyLists";
 import { HomeHeader } from "../HomeHeader";
-import { EDITOR_OF, useAppNavigation } from "../routes";
+import { useAppNavigation } from "../routes";
+import { AddButtons } from "./AddButtons";
 import { ArmyRow } from "./ArmyRow";
 import { ArmySheet } from "./ArmySheet";
 import { DeleteDialog } from "./DeleteDialog";
@@ -35,12 +35,11 @@ export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
   // A browser gives a covered screen no size, and FlashList would then draw every row to fill it.
   const hidden = !useIsFocused() && Platform.OS === "web";
   const open = ({ id }: Profile): void => navigation.navigate("Profile", { id });
+  const setQuery = field.onChangeText;
   // A search or a tag could hide what is added, as if it had not been saved.
-  const addWith = (screen: "Import" | (typeof EDITOR_OF)[Kind]): void => {
-    field.onChangeText("");
+  const showAll = (): void => {
+    setQuery("");
     setTag(null);
-    if (screen === "Import") navigation.navigate(screen);
-    else navigation.navigate(screen, {});
   };
   const renderRow = (entry: ListEntry): ReactNode =>
     isHeading(entry) ? (
@@ -60,18 +59,7 @@ export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
           <View style={[layout.gutter, layout.stack]}>
             <View style={layout.columns}>
               <SearchField {...field} />
-              <IconButton
-                kind="plain"
-                icon="Download"
-                label="Import"
-                onPress={() => addWith("Import")}
-              />
-              <IconButton
-                kind="primary"
-                icon="Plus"
-                label={`New ${kind}`}
-                onPress={() => addWith(EDITOR_OF[kind])}
-              />
+              <AddButtons kind={kind} onAdd={showAll} />
             </View>
             <TagFilter tags={tags} chosen={tag} onChange={setTag} query={query} />
           </View>
