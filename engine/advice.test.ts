@@ -77,13 +77,17 @@ test("no plan beats the best in the figure that it is judged by", () => {
   ).toBe(true);
 });
 
-test("the battery that once gave noise is solved exactly, and the cannon is best", () => {
+test("a battery whose plans differ by a point is solved exactly, and the rifle is worst", () => {
   const attacker = makeAttacker(noisy.attackers[0].weapons);
   const advice = finish(adviseReroll({}, attacker, makeDefender(noisy.defenders[0])));
   expect(advice.exact).toBe(true);
   const [first, cannon, rifle] = advice.plans.map(({ outcome }) => outcome.wipeChance);
-  expect(Math.max(first, cannon)).toBeLessThan(rifle);
-  expect(advice.best.weapon?.name).not.toBe("Rifle");
+  expect([first, cannon, rifle].map((chance) => chance.toFixed(3))).toEqual([
+    "0.585",
+    "0.585",
+    "0.598",
+  ]);
+  expect(advice).toMatchObject({ measure: "wipe", best: { weapon: null } });
 });
 
 test("estimates rank nothing that lies within their noise", () => {

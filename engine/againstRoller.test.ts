@@ -118,6 +118,19 @@ describe("the engine agrees with rolling every die", () => {
     expectEngineToAgree({ ...scenario, attackers });
   });
 
+  test.each([0, 1, 2, "D3"])("Lethal and Devastating with Sustained Hits %s", (sustainedHits) => {
+    const rules = { lethalHits: true, devastatingWounds: true, criticalHitOn: 4, sustainedHits };
+    const attacker = makeAttacker(
+      [
+        { damage: 2, rules },
+        { damage: "D3", rules },
+      ],
+      { models: 4 },
+    );
+    const defender = makeDefender({ models: 6, woundsPerModel: 3, save: 4 });
+    expectEngineToAgree(makeScenario([attacker], [defender], { cpSaveReroll: true }));
+  });
+
   test.each(["classic", "eleventh"])("a very large fight, %s", (ruleset) => {
     const rules = { devastatingWounds: true, sustainedHits: 1, blast: true };
     const attacker = makeAttacker([{ attacks: "D6+3", damage: "D6", rules }]);

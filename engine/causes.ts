@@ -1,11 +1,13 @@
 // Finds which rules changed a weapon's rolls, by working the rolls out again without each.
 import { type ActiveRule, activeRules, rulesFrom } from "../models/activeRules";
+import { rowOf } from "../models/rules";
+import { ROUNDING } from "./chances";
 import { type Grant, type Scene, isMeantFor } from "./effects";
 import type { Note } from "./notes";
 import { blastGroups, fixedAttacks } from "./rules/attacks";
 import { chanceToFail } from "./rules/save";
 import { devastatingChance, takesLethal, woundOdds } from "./rules/wound";
-import type { WeaponInput } from "./types";
+import type { Chances, WeaponInput } from "./types";
 import { type Volley, compileVolley } from "./volley";
 
 /** Something that could bear on the rolls. */
@@ -80,26 +82,42 @@ function volleyWith(causes: Cause[], weapon: WeaponInput, scene: Scene): Volley 
 }
 
 /** Equal for volleys that roll alike against every stat line. */
-function rollsOf(volley: Volley): string {
+function rollsOf(volley: Volley): number[] {
   const { weapon, rules, scene, attacks, hit, extraHits, precision, defences } = volley;
-  const byLine = defences.map(({ saveOn, damage, devastating }, line) => {
-    const wound = woundOdds(weapon, rules, scene.target.lines[line].toughness, scene);
-    const lethal = takesLethal(rules, wound, chanceToFail(saveOn), scene);
-    return [
-      wound.plain + wound.critical,
-      devastatingChance(wound, rules),
-      lethal || extraHits ? [hit.critical, lethal] : 0,
-      saveOn,
-      damage.chances,
-      rules.devastatingWounds && devastating.chances,
-    ];
-  });
   const fixed = fixedAttacks(attacks, blastGroups(scene.target.aliveAt[0]));
   const reaches = !scene.situation.indirect || rules.indirectFire;
-  return JSON.stringify(
-    [fixed, attacks.each.chances, hit.plain + hit.critical, extraHits, precision, reaches, byLine],
-    (_, value: unknown) => (typeof value === "number" ? value.toFixed(9) : value),
-  );
+  const rolls = [fixed, hit.plain + hit.critical, +precision, +reaches];
+  const add = (chances: Chances | null): number => rolls.push(-1, ...(chances ?? []));
+  add(attacks.each.chances);
+  add(extraHits);
+  defences.forEach(({ saveOn, damage, devastating }, line) => {
+    const wound = woundOdds(weapon, rules, scene.target.lines[line].toughness, scene);
+    const lethal = takesLethal(rules, wound, chanceToFail(saveOn), scene);
+    const critical = lethal || extraHits ? hit.critical : 0;
+    const wounds = wound.plain + wound.critical;
+    rolls.push(wounds, devastatingChance(wound, rules), critical, +lethal, saveOn);
+    add(damage.chances);
+    add(rules.devastatingWounds ? devastating.chances : null);
+  });
+  return rolls;
+}
+
+/** Leaves out the grants that plainly do nothing: those not met, and repeats that add nothing. */
+function withoutIdle(causes: Cause[]): Cause[] {
+  const given = new Set<string>();
+  return causes.filter(({ grant }) => {
+    if (!grant) return true;
+    const { key, value, unmet } = grant;
+    const id = `${key} ${String(value)}`;
+    if (unmet || given.has(id)) return false;
+    if (rowOf(key).combine(value, value) === value) given.add(id);
+    return true;
+  });
+}
+
+function isPenalty({ own, grant }: Cause): boolean {
+  const rule = own ?? grant;
+  return !rule || rowOf(rule.key).favours(rule.value) === "defender";
 }
 
 /** The causes that changed a roll, and the volley that they alone give. */
@@ -108,19 +126,24 @@ export function whatCounted(
   weapon: WeaponInput,
   scene: Scene,
 ): { counted: Cause[]; volley: Volley } {
-  const rolls = rollsOf(volleyWith(causes, weapon, scene));
-  const isNeeded = (cause: Cause, among: Cause[]): boolean =>
-    rollsOf(
-      volleyWith(
-        among.filter((other) => other !== cause),
-        weapon,
-        scene,
-      ),
-    ) !== rolls;
-  // Two rules can each make the other needless, so those are let go one at a time.
-  let counted = causes;
-  for (const cause of causes.filter((each) => !isNeeded(each, causes)).reverse()) {
-    if (!isNeeded(cause, counted)) counted = counted.filter((other) => other !== cause);
-  }
-  return { counted, volley: volleyWith(counted, weapon, scene) };
+  const all = withoutIdle(causes);
+  const volley = volleyWith(all, weapon, scene);
+  const rolls = all.length > 0 ? rollsOf(volley) : [];
+  /** Null where leaving the cause out changes a roll. */
+  const without = (cause: Cause, among: Cause[]): { counted: Cause[]; volley: Volley } | null => {
+    const counted = among.filter((other) => other !== cause);
+    const fewer = volleyWith(counted, weapon, scene);
+    const changed = rollsOf(fewer);
+    const isSame =
+      changed.length === rolls.length &&
+      changed.every((figure, at) => Math.abs(figure - rolls[at]) < ROUNDING);
+    return isSame ? { counted, volley: fewer } : null;
+  };
+  // Two rules can each make the other needless, so those are let go one at a time. A penalty goes
+  // last, so that one of two rules that cancel it is still found to be needed.
+  const needless = all.filter((cause) => without(cause, all));
+  return [
+    ...needless.filter(isPenalty),
+    ...needless.filter((cause) => !isPenalty(cause)),
+  ].reduceRight((kept, cause) => without(cause, kept.counted) ?? kept, { counted: all, volley });
 }

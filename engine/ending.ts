@@ -2,7 +2,7 @@
 import type { Situation } from "../models/simulation";
 import { armTeam } from "./arm";
 import { type Board, addChance, boardAt } from "./exact/board";
-import { type Step, stepExactly } from "./exact/step";
+import { type Step, stepAtOnce, stepExactly } from "./exact/step";
 import { type Dice, diceOf, sumOfDice } from "./figures";
 import { furthestFrom } from "./furthest";
 import type { Matchup } from "./matchup";
@@ -78,14 +78,15 @@ export function* endingsAfter(matchups: Matchup[], known: Ending[] = []): Task<E
   let board =
     known.length > 0 ? boardOf(known[known.length - 1]) : boardAt(0, matchups[0].scene.target);
   for (let place = known.length; place < matchups.length; place++) {
-    const step = yield* stepExactly(matchups[place], board);
+    const matchup = matchups[place];
+    const step = (place === 0 && stepAtOnce(matchup, 0)) || (yield* stepExactly(matchup, board));
     if (!step) {
       // A lone attacker has just proved too large, so it is not tried again.
       const sampled = yield* sampleEndings(matchups, matchups.length === 1);
       return endings.concat(sampled.slice(place));
     }
     board = step.board;
-    endings.push(endingAfter(endings.at(-1), matchups[place], step));
+    endings.push(endingAfter(endings.at(-1), matchup, step));
     yield 0;
   }
   return endings;

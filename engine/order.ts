@@ -1,8 +1,10 @@
 // The order in which several attackers do most to one target.
 import type { Situation } from "../models/simulation";
 import { type Measure, figureIn, measureFor, noiseBetween } from "./advice";
-import { situationOf } from "./effects";
-import { solveTogetherInSteps } from "./solve";
+import { armTeam } from "./arm";
+import { type Ending, endingsAfter } from "./ending";
+import { sharePool } from "./pool";
+import { lastOf } from "./solve";
 import type { AttackerInput, DefenderInput, Solution, Task } from "./types";
 
 const MOST_TO_TRY_ALL = 5;
@@ -39,20 +41,33 @@ export function* bestOrder<A extends AttackerInput>(
   attackers: readonly A[],
   defender: DefenderInput,
 ): Task<readonly A[]> {
-  const inMelee = (attacker: A): boolean => situationOf(situation, attacker).phase === "melee";
-  const isPlayable = (order: A[]): boolean =>
+  const team = yield* armTeam(situation, attackers, defender);
+  const inMelee = (place: number): boolean => team[place].scene.situation.phase === "melee";
+  const isPlayable = (order: number[]): boolean =>
     order.every((each, at) => at === 0 || inMelee(each) || !inMelee(order[at - 1]));
+
+  // An order mostly starts as the one before it did, and that part is not solved again.
+  let last = { order: [] as number[], endings: [] as Ending[] };
+  function* outcomeOf(order: number[]): Task<Solution> {
+    const shared = order.findIndex((place, at) => place !== last.order[at]);
+    const known = last.endings.slice(0, shared).filter(({ exact }) => exact);
+    const endings = yield* endingsAfter(sharePool(order.map((place) => team[place])), known);
+    last = { order, endings };
+    return lastOf(endings, attackers);
+  }
+
   const triesAll = attackers.length <= MOST_TO_TRY_ALL;
-  let best = attackers;
-  let held = yield* solveTogetherInSteps(situation, best, defender);
+  const given = [...attackers.keys()];
+  let best = given;
+  let held = yield* outcomeOf(best);
   const measure = measureFor(held);
-  let start: readonly A[];
+  let start: number[];
   do {
     start = best;
     for (const order of (triesAll ? everyOrder : ordersOneMoveAway)(start).filter(isPlayable)) {
-      const outcome = yield* solveTogetherInSteps(situation, order, defender);
+      const outcome = yield* outcomeOf(order);
       if (beats(outcome, held, measure)) [best, held] = [order, outcome];
     }
   } while (!triesAll && held.exact && best !== start);
-  return best;
+  return best === given ? attackers : best.map((place) => attackers[place]);
 }

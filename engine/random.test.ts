@@ -1,5 +1,5 @@
 import { thin, zeros } from "./chances";
-import { drawBinomial, mulberry32 } from "./random";
+import { drawBinomial, drawTrialsUntil, mulberry32 } from "./random";
 
 test("mulberry32 gives the published sequence", () => {
   const rng = mulberry32(1);
@@ -31,4 +31,12 @@ test.each([
 test("certain outcomes are certain", () => {
   expect(drawBinomial(50, 0, mulberry32(1))).toBe(0);
   expect(drawBinomial(50, 1, mulberry32(1))).toBe(50);
+});
+
+test("the second of three successes in six trials lies where it would among all 20 rows", () => {
+  const draws = 20_000;
+  const rng = mulberry32(1);
+  const seen = zeros(7);
+  for (let draw = 0; draw < draws; draw++) seen[drawTrialsUntil(2, 3, 6, rng)]++;
+  expect(seen.map((count) => Math.round((20 * count) / draws))).toEqual([0, 0, 4, 6, 6, 4, 0]);
 });

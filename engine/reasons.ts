@@ -4,6 +4,7 @@ import { NO_SAVE } from "../models/limits";
 import { type RuleKey, RULES, type Rules, rowOf } from "../models/rules";
 import type { Cause } from "./causes";
 import type { Note } from "./notes";
+import { isInCover } from "./rules/cover";
 import { keywordKeys } from "./target";
 import type { Opening, Volley } from "./volley";
 
@@ -93,7 +94,10 @@ export function reasonFor(
     case "lethalHits":
       return { skipped: "declined" };
     case "ignoresCover":
-      return rules.cover ? unchanged : { skipped: "notInCover" };
+      return rules.cover ||
+        isInCover(volley.weapon, { ...rules, ignoresCover: false }, volley.scene)
+        ? unchanged
+        : { skipped: "notInCover" };
     case "precision":
       return volley.scene.situation.sparePrecision ? unchanged : { skipped: "noCharacter" };
     case "apMod":

@@ -39,6 +39,16 @@ test("an explanation names the either/or profile that won", () => {
   expect([weapon.name, ...chosenOver.map(({ name }) => name)]).toEqual(["Sweep", "Strike"]);
 });
 
+test("profiles too large to solve are chosen by their mean damage, and the result is an estimate", () => {
+  const modes = ["D3", "D6"].map((damage) => ({ attacks: "20D6", damage, choice: "Gun" }));
+  const pair = [
+    makeAttacker(modes, { models: 100 }),
+    makeDefender({ woundsPerModel: 30, save: 2 }),
+  ];
+  expect(explain({}, ...pair).weapons.map(({ weapon }) => weapon.damage)).toEqual(["D6"]);
+  expect(solve({}, ...pair).exact).toBe(false);
+});
+
 test("the fight back mixes the survivors' melee over every ending", () => {
   const attacker = makeAttacker([sword], { models: 2 });
   const defender = makeDefender({ models: 3, woundsPerModel: 3, save: 4 });
@@ -65,4 +75,30 @@ test("the fight back mixes the survivors' melee over every ending", () => {
   }
   expect(back.exact).toBe(true);
   expect(back.damageChances.reduce((a, b) => a + b)).toBeCloseTo(1, 12);
+});
+
+test("a sniped leader does not fight back, and its squad does", () => {
+  const sniper = makeAttacker([{ damage: 3, rules: { autoHits: true, precision: true } }], {
+    models: 1,
+  });
+  const chief = {
+    name: "Chief",
+    models: 1,
+    toughness: 4,
+    save: 7,
+    woundsPerModel: 3,
+    character: true,
+  };
+  const led = makeDefender({ models: 2, groups: [chief] });
+  const claw = { kind: "melee", rules: { autoHits: true } };
+  const blade = { kind: "melee", count: 1, damage: 3, rules: { autoHits: true, precision: true } };
+  const survivors = ([, lost]) => makeAttacker(lost < 3 ? [claw, blade] : [claw], { models: 2 });
+  const back = finish(fightBack({}, [sniper], led, { situation: {}, survivors, victim: led }));
+  // Every attack wounds one time in two, and so the chief lives to strike one time in two.
+  expect(back.meanDamage).toBeCloseTo(1 + 0.75, 12);
+  expect(back.groups).toEqual([
+    { meanSlain: 1, wipeChance: 0.25 },
+    { meanSlain: 0.25, wipeChance: 0.25 },
+  ]);
+  expect(back.wipeChance).toBeCloseTo(1 / 16, 12);
 });

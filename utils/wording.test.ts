@@ -105,11 +105,33 @@ test.each([
     { boosts: { lethalHits: true } },
     "Lethal Hits: one as good applies already",
   ],
+  [
+    { rules: { psychic: true, ignoresCover: true } },
+    {},
+    { inCover: true, ruleset: "eleventh" },
+    "Psychic: ignores cover and penalties to hit",
+  ],
   [{ rules: { melta: 2 } }, {}, {}, "Melta 2: not at half range"],
   [{}, {}, { cpSaveReroll: true }, "Save re-roll: no save is possible"],
 ])("%j against %j in %j notes: %s", (weapon, defender, situation, note) => {
   const { weapons } = explain(situation, makeAttacker([weapon]), makeDefender(defender));
   expect(weapons[0].notes.map(describeNote)).toContain(note);
+});
+
+test("Blast loses its tick once fewer than five models are left", () => {
+  const squad = makeDefender({ models: 5, woundsPerModel: 2 });
+  const skipped = (lost) =>
+    explain({ woundsLost: { [squad.id]: lost } }, makeAttacker([{ rules: { blast: true } }]), squad)
+      .weapons[0].notes[0].skipped;
+  expect([1, 2].map(skipped)).toEqual([null, "smallUnit"]);
+});
+
+test("advice from estimates says so, and claims nothing within their noise", () => {
+  const gun = { attacks: "20D6", damage: "D6", rules: { devastatingWounds: true } };
+  const walls = makeDefender({ woundsPerModel: 30, save: 4, fnp: 5 });
+  expect(describeAdvice(finish(adviseReroll({}, makeAttacker([gun]), walls)))).toBe(
+    "The re-roll changes too little to tell (estimated)",
+  );
 });
 
 test("the summary speaks of models, or of wounds where models say nothing", () => {
