@@ -6,7 +6,7 @@ import { type Grant, type Scene, isMeantFor } from "./effects";
 import type { Note } from "./notes";
 import { blastGroups, fixedAttacks } from "./rules/attacks";
 import { chanceToFail } from "./rules/save";
-import { devastatingChance, takesLethal, woundOdds } from "./rules/wound";
+import { devastatingChance, takesLethal } from "./rules/wound";
 import type { Chances, WeaponInput } from "./types";
 import { type Volley, compileVolley } from "./volley";
 
@@ -83,15 +83,14 @@ function volleyWith(causes: Cause[], weapon: WeaponInput, scene: Scene): Volley 
 
 /** Equal for volleys that roll alike against every stat line. */
 function rollsOf(volley: Volley): number[] {
-  const { weapon, rules, scene, attacks, hit, extraHits, precision, defences } = volley;
+  const { rules, scene, attacks, hit, extraHits, precision, defences } = volley;
   const fixed = fixedAttacks(attacks, blastGroups(scene.target.aliveAt[0]));
   const reaches = !scene.situation.indirect || rules.indirectFire;
   const rolls = [fixed, hit.plain + hit.critical, +precision, +reaches];
   const add = (chances: Chances | null): number => rolls.push(-1, ...(chances ?? []));
   add(attacks.each.chances);
   add(extraHits);
-  defences.forEach(({ saveOn, damage, devastating }, line) => {
-    const wound = woundOdds(weapon, rules, scene.target.lines[line].toughness, scene);
+  defences.forEach(({ wound, saveOn, damage, devastating }) => {
     const lethal = takesLethal(rules, wound, chanceToFail(saveOn), scene);
     const critical = lethal || extraHits ? hit.critical : 0;
     const wounds = wound.plain + wound.critical;

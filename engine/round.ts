@@ -80,6 +80,28 @@ function solvedFrom(target: Target, state: number, { board, tally }: Step): Solv
   return { chances, tally, removed: meanWoundsLost(target, chances, state), count: 0 };
 }
 
+/** What a round has done so far. `removed` is a total over the iterations. */
+type Progress = Pick<Round, "after" | "losses" | "removed">;
+
+/** Shares the iterations of one state among the outcomes. Gives the work that it took. */
+function shareOut(round: Progress, state: number, count: number, solved: Solved, rng: Rng): number {
+  const { chances } = solved;
+  const room = round.losses.target.size - 1 - state;
+  const counts = drawCounts(chances, count, room, rng);
+  addLosses(round.losses, state, counts, counts.length);
+  joinAll(round.after, state, counts);
+  round.removed += count * (chances.length - 1 > room ? meanOf(chances, room) : solved.removed);
+  solved.count += count;
+  return DRAW_WORK * counts.length;
+}
+
+function addIteration(round: Progress, from: number, to: number): void {
+  const { target } = round.losses;
+  addLoss(round.losses, from, to, 1);
+  joinAll(round.after, to, ONE);
+  round.removed += woundsLostAt(target, to) - woundsLostAt(target, from);
+}
+
 /** `share` is this round's part of the whole task, for progress. With `samples`, it never solves. */
 export function* playRound(
   matchup: Matchup,
@@ -97,12 +119,12 @@ export function* playRound(
     furthest: furthestFrom(matchup, before.furthest),
   };
   const losses = noLosses(target, before.furthest === 0 ? woundsLostAt(target, after.furthest) : 0);
+  const round: Progress = { after, losses, removed: 0 };
   const byKey: Solved[] = [];
   const solved: Solved[] = [];
   let sampled: Tally | null = null;
   let work = samples ? 0 : ROUND_WORK_LIMIT;
   let unpaused = 0;
-  let removed = 0;
   let unreported = 0;
 
   // Upwards, so that chances solved for one state have room enough for later ones with its key.
@@ -119,15 +141,9 @@ export function* playRound(
       if (step) solved.push((known = byKey[key] = solvedFrom(target, state, step)));
     }
     if (known) {
-      const { chances } = known;
-      const room = target.size - 1 - state;
-      const counts = drawCounts(chances, count, room, rng);
-      addLosses(losses, state, counts, counts.length);
-      joinAll(after, state, counts);
-      removed += count * (chances.length - 1 > room ? meanOf(chances, room) : known.removed);
+      unpaused += shareOut(round, state, count, known, rng);
       unreported += count;
-      known.count += count;
-      if ((unpaused += DRAW_WORK * counts.length) > PAUSE_AFTER) {
+      if (unpaused > PAUSE_AFTER) {
         yield (share * unreported) / iterations;
         unreported = unpaused = 0;
       }
@@ -135,17 +151,14 @@ export function* playRound(
     }
     sampled ??= noTally(matchup);
     for (let left = count; left > 0; left--, unreported = 0) {
-      const end = sampleAttack(matchup, state, sampled, rng);
-      addLoss(losses, state, end, 1);
-      joinAll(after, end, ONE);
-      removed += woundsLostAt(target, end) - woundsLostAt(target, state);
+      addIteration(round, state, sampleAttack(matchup, state, sampled, rng));
       yield (share * (unreported + 1)) / iterations;
     }
   }
   if (unreported > 0) yield (share * unreported) / iterations;
   if (before.states.length > 1 || sampled) after.states.sort((a, b) => a - b);
   const dice = diceOf(matchup, tallyOf(matchup, solved, sampled, iterations));
-  return { after, losses, dice, removed: removed / iterations };
+  return { after, losses, dice, removed: round.removed / iterations };
 }
 
 /** Rounds that were played one after another, as one. */

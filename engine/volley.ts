@@ -15,6 +15,8 @@ import type { Chances, WeaponInput } from "./types";
 
 /** How one stat line stands up to the weapon. */
 export interface Defence {
+  /** Against the toughness that the unit has while this line is the first alive. */
+  wound: RollOdds;
   saveOn: number;
   invulnerable: boolean;
   damage: DamageOdds;
@@ -57,7 +59,7 @@ export function compileVolley(weapon: WeaponInput, scene: Scene): Volley {
   const rules = rulesFor(weapon, scene);
   const inCover = isInCover(weapon, rules, scene);
   const { lines, split } = scene.target;
-  const defences: Defence[] = [];
+  const defences = new Array<Defence>(lines.length);
   for (let at = 0; at < lines.length; at++) {
     const line = lines[at];
     const armour = armourRoll(weapon, rules, inCover, line, scene);
@@ -66,7 +68,15 @@ export function compileVolley(weapon: WeaponInput, scene: Scene): Volley {
     const mortalPast = rules.devastatingWounds ? chancePastFnp(rules, line, true) : past;
     const damage = damageOdds(weapon, rules, past, scene);
     const devastating = mortalPast === past ? damage : damageOdds(weapon, rules, mortalPast, scene);
-    defences.push({ saveOn, invulnerable: saveOn < armour, damage, devastating, mortalPast });
+    const wound = woundOdds(weapon, rules, line.toughness, scene);
+    defences[at] = {
+      wound,
+      saveOn,
+      invulnerable: saveOn < armour,
+      damage,
+      devastating,
+      mortalPast,
+    };
   }
   return {
     weapon,
@@ -83,7 +93,7 @@ export function compileVolley(weapon: WeaponInput, scene: Scene): Volley {
 
 /** `metAt` is the state in which the attacker, or this phase of it, started. */
 export function openingOf(volley: Volley, state: number, metAt: number): Opening {
-  const { weapon, rules, scene, defences } = volley;
+  const { rules, scene, defences } = volley;
   const { target } = scene;
   const pick = volley.precision ? pickAt(target, state) : NO_PICK;
   const mixed = defences.length > 1;
@@ -91,7 +101,7 @@ export function openingOf(volley: Volley, state: number, metAt: number): Opening
   const toughest = mixed
     ? lineAt(target, scene.ruleset.toughnessPerWeapon ? state : metAt, NO_PICK)
     : 0;
-  const wound = woundOdds(weapon, rules, target.lines[toughest].toughness, scene);
+  const { wound } = defences[toughest];
   return {
     blastGroups: rules.blast ? blastGroups(modelsAliveAt(target, metAt)) : 0,
     pick,

@@ -51,6 +51,14 @@ export function blowAgainst(
   return blowOf(outcomes, landingOn(track, waiting));
 }
 
+/**
+ * Against one save, a re-roll that fails too is as good as none. That share of the board that holds
+ * it is struck along with the board that does not, and taken off afterwards, which spares a strike.
+ */
+function shareStruckAlong({ needs }: Saves): number {
+  return needs.length === 1 ? chanceToFail(needs[0]) : 0;
+}
+
 /** One die on both parts of a board. */
 function rollFor(saves: Saves, die: Die, rerolls: boolean): (spent: Board, ready: Board) => void {
   const worst = chanceToFail(saves.needs[saves.needs.length - 1]);
@@ -60,7 +68,8 @@ function rollFor(saves: Saves, die: Die, rerolls: boolean): (spent: Board, ready
 
   const rerolled = (saveOn: number): [number, number] => {
     const chance = saveOn < NO_SAVE ? failing(saveOn) : 0;
-    return [chance * chanceToFail(saveOn), chance * (1 - chanceToFail(saveOn))];
+    const fails = chanceToFail(saveOn);
+    return [chance * (fails - shareStruckAlong(saves)), chance * (1 - fails)];
   };
   const spend = blowAgainst(saves, die, rerolled, false);
   const keep = blowAgainst(saves, die, (saveOn) => [saveOn < NO_SAVE ? 0 : 1, 1 - failing(saveOn)]);
@@ -78,12 +87,14 @@ export function* oneAtATime(saves: Saves, start: Lanes, after: AfterSaves): Task
   const { size } = start.spent;
   const rolls = dice.map((die) => rollFor(saves, die, start.ready !== null));
   let boards = [start.spent, start.ready ?? emptyBoard(size)];
+  const along = shareStruckAlong(saves);
+  if (start.ready && along > 0) addBoard(start.spent, start.ready, along);
   for (let count = 0; ; count++) {
     const spent = boards[0];
     const ready = boards[1];
     mixIn(after.spent, count, spent);
     if (start.ready) mixIn(after.ready, count, ready);
-    if (count === reached.length - 1) return;
+    if (count === reached.length - 1) break;
     spent.floor = ready.floor = FAINT / reached[count + 1];
     if (dice[0].last !== undefined) boards = [emptyBoard(size), emptyBoard(size)];
     for (let at = 0; at < rolls.length; at++) {
@@ -95,4 +106,6 @@ export function* oneAtATime(saves: Saves, start: Lanes, after: AfterSaves): Task
       addBoard(boards[1], ready, last);
     }
   }
+  if (start.ready && along > 0)
+    after.ready.boards.forEach((board, at) => addBoard(after.spent.boards[at], board, -along));
 }

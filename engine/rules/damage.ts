@@ -92,7 +92,7 @@ export function damageOdds(
   const halving = rules.halfDamage ? (scene.ruleset.halvesMelta ? 1 : 2) : 0;
   const changes =
     extra * 128 +
-    Math.round(6 - 6 * past) * 16 +
+    (past < 1 ? Math.round(6 * past) * 16 : 0) +
     halving * 4 +
     +rules.minusOneDamage * 2 +
     +rules.rerollDamage;
