@@ -2,17 +2,17 @@ import { shareAsync } from "expo-sharing";
 import { disk } from "expo-sqlite";
 import JSZip from "jszip";
 import { readFileSync } from "node:fs";
+import { MODIFIERS } from "../models/modifiers";
 import { sampleProfiles } from "../models/samples";
 import { files } from "../testing/fileSystem";
 import { makeDefender } from "../testing/profiles";
 import { launch } from "../testing/store";
 import { readImport } from "../transfer/read";
-import { FURTHER_TOGGLES, GLOBAL_TOGGLES } from "../utils/toggles";
 import { deleteAllData, exportProfiles } from "./data";
 import { settingsChanged } from "./events";
 import { PREFERENCES } from "./preferences";
 import { discardSetAside } from "./profiles";
-import { configChanged } from "./simulation";
+import { configChanged, modifierTapped } from "./simulation";
 import { createStore } from "./store";
 
 const EMPTY = { attackers: [], defenders: [] };
@@ -106,8 +106,8 @@ test("a game that starts again leaves the rule set and the set-up alone", async 
 
 test("no modifier that a player can set is taken for damage", async () => {
   const app = await launch();
-  for (const { tap } of [...GLOBAL_TOGGLES, ...FURTHER_TOGGLES]) {
-    app.dispatch(configChanged(tap(app.getState().simulation)));
+  for (const modifier of MODIFIERS) {
+    app.dispatch(modifierTapped(modifier));
     expect((await launch()).getState().simulation).toEqual(app.getState().simulation);
   }
 });
