@@ -8,7 +8,9 @@ import {
   solveTogether,
 } from ".";
 import cases from "../fixtures/rule-cases.json";
+import { isOn } from "../models/activeRules";
 import { attackerSchema, defenderSchema } from "../models/profile";
+import { keysOn } from "../models/rules";
 import { ArmyGenerator } from "../testing/armyGenerator";
 import { makeAttacker, makeDefender, makeScenario } from "../testing/profiles";
 import { rollEveryDie } from "../testing/roller";
@@ -137,6 +139,19 @@ describe("the engine agrees with rolling every die", () => {
     const defender = makeDefender({ models: 20, woundsPerModel: 12, save: 4, fnp: 6 });
     expectEngineToAgree(makeScenario([attacker], [defender], { ruleset, cpSaveReroll: true }));
   });
+});
+
+test("the generated fights have every rule of the table, wherever it can stand", () => {
+  const scenarios = seeds(2, 110).map((seed) => generatorFor(seed).armyScenario(1));
+  const profiles = scenarios.flatMap(({ attackers, defenders }) => [...attackers, ...defenders]);
+  const holders = {
+    weapon: profiles.flatMap(({ weapons = [] }) => weapons.map(({ rules }) => rules)),
+    effect: profiles.flatMap(({ abilities }) => abilities.map(({ effects }) => effects)),
+    defender: profiles,
+  };
+  for (const [holder, all] of Object.entries(holders)) {
+    expect(keysOn(holder).filter((key) => !all.some((each) => isOn(key, each[key])))).toEqual([]);
+  }
 });
 
 test("a figure that is 5% off does not pass for sampling error", () => {

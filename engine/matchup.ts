@@ -12,7 +12,7 @@ export interface Armament {
 }
 
 /** Mortal wounds, then weapons that share one count of the models for Blast. */
-export interface Wave {
+interface Wave {
   mortals: Mortals[];
   volleys: Volley[];
 }

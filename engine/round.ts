@@ -20,7 +20,7 @@ const ROUND_WORK_LIMIT = 3 * WORK_LIMIT;
 const DRAW_WORK = 25;
 const STEP_WORK = 150;
 
-export interface Crowd {
+interface Crowd {
   iterations: number;
   /** The states that hold any, lowest first, and their counts by state. */
   states: number[];

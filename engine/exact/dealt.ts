@@ -3,7 +3,7 @@ import { zeros } from "../chances";
 import type { Chances } from "../types";
 import { roomFor, spend } from "./work";
 
-export interface Dealt {
+interface Dealt {
   chances: Chances;
   /** Nothing lies outside these amounts. */
   low: number;

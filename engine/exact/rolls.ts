@@ -56,7 +56,7 @@ function overAttacks({ attacks }: Volley, groups: number, one: Counts): Counts {
 }
 
 /** As `overAttacks`, where each attack counts once with this chance. */
-function successesOf({ attacks }: Volley, groups: number, chance: number): Chances {
+export function successesOf({ attacks }: Volley, groups: number, chance: number): Chances {
   const fixed = binomial(fixedAttacks(attacks, groups), chance);
   if (attacks.each.chances.length === 1) return fixed;
   spend(attacks.each.chances.length ** 2);
@@ -64,7 +64,7 @@ function successesOf({ attacks }: Volley, groups: number, chance: number): Chanc
 }
 
 /** The share of the wound rolls that get through which are Devastating. */
-function devastatingShare({ rules }: Volley, { wound }: Opening, fails: number): number {
+export function devastatingShare({ rules }: Volley, { wound }: Opening, fails: number): number {
   return devastatingChance(wound, rules) / unsavedChance(wound, rules, fails);
 }
 
@@ -72,7 +72,7 @@ function devastatingShare({ rules }: Volley, { wound }: Opening, fails: number):
  * Against a save that fails with chance `fails`. Devastating wounds are the second count if they
  * are kept `apart`, and otherwise count as failed saves.
  */
-function countUnsaved(
+export function countUnsaved(
   volley: Volley,
   opening: Opening,
   fails: number,
@@ -113,61 +113,6 @@ function countUnsaved(
       ? perAttack(volley, secondRoll(hit), onHit, automatic ?? onHit, 0)
       : perHit(volley, secondRoll(wound), fails, apart, 0);
   return addCounts(together(addCounts(all, clean, -1), added), clean, 1);
-}
-
-/** The chances that a die comes to a save that it fails, and that it is a Devastating wound. */
-export interface Die {
-  saveable: number;
-  devastating: number;
-  /** Where a count need not have all its dice: the chance that this one is its last. */
-  last?: number;
-}
-
-/** Each of the first count stands for `dice`. The second is Devastating wounds that come last. */
-export interface Throughput {
-  counts: Counts;
-  dice: Die[];
-}
-
-const FAILED_SAVE: Die = { saveable: 1, devastating: 0 };
-
-/** Lethal Hits are never Devastating, so with them the hits are counted, each with its own dice. */
-function countLethalHits(volley: Volley, opening: Opening, fails: number): Throughput {
-  const { hit, extraHits, rules } = volley;
-  const hits = hit.plain + hit.critical;
-  const counts = [successesOf(volley, opening.blastGroups, hits)];
-  const [plain, critical] = [hit.plain / hits, hit.critical / hits];
-  const die = (rolled: number, automatic: number, last?: number): Die => ({
-    saveable: (rolled * saveableChance(opening.wound, rules) + automatic) * fails,
-    devastating: rolled * devastatingChance(opening.wound, rules),
-    last,
-  });
-  if (!extraHits) return { counts, dice: [die(plain, critical)] };
-  // Every hit gives one wound roll, as a critical's first extra hit stands in for its own.
-  if (extraHits[1] === 1) return { counts, dice: [die(1, 0), die(0, critical)] };
-  const [, first, ...more] = extraHits.map((chance) => critical * chance);
-  return {
-    counts,
-    dice: [die(1, 0, plain), die(0, 1, first), ...more.map((last) => die(1, 0, last))],
-  };
-}
-
-/** One count is far less work than two, and serves unless Devastating wounds must come `last`. */
-export function countThrough(
-  volley: Volley,
-  opening: Opening,
-  fails: number,
-  last: boolean,
-  reroll: AttackReroll["roll"] | null,
-): Throughput {
-  const { devastatingWounds } = volley.rules;
-  if (!devastatingWounds || !(last || opening.lethal)) {
-    const devastating = devastatingShare(volley, opening, fails);
-    const dice = [{ saveable: 1 - devastating, devastating }];
-    return { counts: countUnsaved(volley, opening, fails, false, reroll), dice };
-  }
-  if (!last && !reroll) return countLethalHits(volley, opening, fails);
-  return { counts: countUnsaved(volley, opening, fails, true, reroll), dice: [FAILED_SAVE] };
 }
 
 /** The chance that at least each number of dice get past a save of `saveOn`. */

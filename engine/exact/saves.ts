@@ -9,8 +9,8 @@ import { type Blow, type Outcome, blowOf, landingOn } from "./blow";
 import { type Board, addBoard, emptyBoard, isBlank } from "./board";
 import type { Lanes } from "./lanes";
 import { FAINT, type Mixture, mixIn } from "./mixture";
-import type { Die } from "./rolls";
 import { chancy } from "./strike";
+import type { Die } from "./throughput";
 import { isPauseDue, pause } from "./work";
 
 export interface Saves {

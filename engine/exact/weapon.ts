@@ -5,38 +5,25 @@ import { atLeast } from "../chances";
 import { type Matchup, mayRerollSave, rerolledRoll } from "../matchup";
 import type { DamageOdds, Harm } from "../rules/damage";
 import { chanceToFail } from "../rules/save";
-import { linesAhead, trackOf } from "../states";
+import { trackOf } from "../states";
 import type { Track } from "../target";
 import type { Chances, Task } from "../types";
-import { type Opening, type Volley, deferredOf, mostHits } from "../volley";
+import { type Opening, type Volley, deferredOf } from "../volley";
 import { type Blow, type Outcome, blowOf, landingOn } from "./blow";
 import { type Board, emptyBoard } from "./board";
 import { addCounts } from "./counts";
 import type { Deferral } from "./deferred";
 import { type Lanes, type Part, inEachLane, madeWhole } from "./lanes";
 import { FAINT, mixtureOf, settle } from "./mixture";
-import { countThrough, runLength } from "./rolls";
+import { runLength } from "./rolls";
 import { type Saves, oneAtATime } from "./saves";
 import { lowestFirst } from "./sortedSaves";
+import { type Spread, spreadOf } from "./spread";
 import { chancy, strikeRun } from "./strike";
 import { isWaiting, strikeRunWaiting, strikeWaiting } from "./strikeWaiting";
+import { countThrough } from "./throughput";
 
 type Roll = AttackReroll["roll"] | null;
-
-const ONE_LINE = [0];
-
-/** The lines that the weapon can get to, in order. */
-function linesInPlay(lanes: Part, volley: Volley, opening: Opening): number[] {
-  const { state } = lanes;
-  const { target } = volley.scene;
-  // On a split target a later state can have more of the squad left.
-  if (target.split)
-    return linesAhead(target, state - (state % (target.squadEnd + 1)), opening.pick);
-  const ahead = linesAhead(target, state, opening.pick);
-  const top = Math.max(lanes.spent.high, lanes.ready?.high ?? 0);
-  const most = top + mostHits(volley, opening.blastGroups) * volley.defences[0].damage.highest;
-  return ahead.filter((line) => target.lines[line].end - target.lines[line].wounds <= most);
-}
 
 function devastatingBlow({ track, defences, deferred }: Saves): Blow {
   if (!deferred || !isWaiting(track)) {
@@ -47,30 +34,6 @@ function devastatingBlow({ track, defences, deferred }: Saves): Blow {
   return blowOf([[deferred, 1, 0]], (board, [harm], into) =>
     strikeWaiting(board, track, nothing, harm, into),
   );
-}
-
-/** How the lines in play differ against the weapon. */
-interface Spread {
-  lines: number[];
-  best: number;
-  worst: number;
-  /** Whether a line has a worse save than one before it. */
-  worsens: boolean;
-  /** Whether a Devastating wound does other damage than a failed save. */
-  differs: boolean;
-}
-
-function spreadOf(lines: number[], { defences }: Volley): Spread {
-  const first = defences[lines[0]].saveOn;
-  const spread = { lines, best: first, worst: first, worsens: false, differs: false };
-  for (let at = 0; at < lines.length; at++) {
-    const { saveOn, damage, devastating } = defences[lines[at]];
-    if (saveOn > spread.best) spread.worsens = true;
-    if (saveOn < spread.best) spread.best = saveOn;
-    if (saveOn > spread.worst) spread.worst = saveOn;
-    if (devastating !== damage) spread.differs = true;
-  }
-  return spread;
 }
 
 /** One weapon from one opening. */
@@ -173,12 +136,9 @@ export function* playWeapon(
   deferral: Deferral | null,
 ): Task<Lanes> {
   const { defences, rules, scene } = volley;
-  const spread = spreadOf(
-    defences.length === 1 ? ONE_LINE : linesInPlay(lanes, volley, opening),
-    volley,
-  );
+  const spread = spreadOf(lanes, volley, opening);
   const { best, worst } = spread;
-  const sorts = best < worst && volley.scene.ruleset.sortsSaves;
+  const sorts = best < worst && scene.ruleset.sortsSaves;
   const rerolls =
     lanes.ready !== null &&
     mayRerollSave(matchup, volley) &&

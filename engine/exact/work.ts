@@ -2,7 +2,7 @@
 import { zeros } from "../chances";
 import type { Chances, Task } from "../types";
 
-/** Work is in multiplications, roughly. A phone's interpreter does some 15,000 in a millisecond. */
+/** Work is in multiplications, roughly. An interpreter does some 15,000 in a millisecond. */
 export const WORK_LIMIT = 8_000_000;
 // Some loops have no place to pause in.
 const UNBROKEN_LIMIT = 1_500_000;

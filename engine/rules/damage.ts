@@ -90,6 +90,7 @@ export function damageOdds(
 ): DamageOdds {
   const extra = rules.damageMod + (scene.situation.halfRange ? rules.melta : 0);
   const halving = rules.halfDamage ? (scene.ruleset.halvesMelta ? 1 : 2) : 0;
+  // Every rule that `workOut` reads must be in this.
   const changes =
     extra * 128 +
     (past < 1 ? Math.round(6 * past) * 16 : 0) +
