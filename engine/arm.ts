@@ -71,8 +71,13 @@ export function areAlternatives(first: WeaponInput, second: WeaponInput): boolea
   return !!first.choice && !!second.choice && nameKey(first.choice) === nameKey(second.choice);
 }
 
+function hasChoice({ weapons }: AttackerInput): boolean {
+  for (let at = 0; at < weapons.length; at++) if (weapons[at].choice) return true;
+  return false;
+}
+
 /** Of each set of either/or weapons, only the best is kept. */
-function* chosenFrom(all: Volley[], phase: Phase, scene: Scene): Task<Volley[]> {
+function* chosenFrom({ scene, phase, volleys: all }: Armament): Task<Volley[]> {
   let volleys = all;
   for (const volley of all) {
     if (!volley.weapon.choice || !volleys.includes(volley)) continue;
@@ -84,20 +89,27 @@ function* chosenFrom(all: Volley[], phase: Phase, scene: Scene): Task<Volley[]> 
   return volleys;
 }
 
-function* armFor(phase: Phase, scene: Scene): Task<Armament> {
+/** Every weapon that can attack in the phase, either/or ones included. */
+function allFor(phase: Phase, scene: Scene): Armament {
   const { weapons } = scene.attacker;
-  let volleys: Volley[] = [];
-  let hasChoice = false;
+  const volleys: Volley[] = [];
   for (let at = 0; at < weapons.length; at++) {
-    if (!attacksIn(weapons[at], phase, scene)) continue;
-    volleys.push(compileVolley(weapons[at], scene));
-    if (weapons[at].choice) hasChoice = true;
-  }
-  if (hasChoice) volleys = yield* chosenFrom(volleys, phase, scene);
-  if (scene.ruleset.ordersByPhase && phase === "all") {
-    volleys.sort((a, b) => +(a.weapon.kind === "melee") - +(b.weapon.kind === "melee"));
+    if (attacksIn(weapons[at], phase, scene)) volleys.push(compileVolley(weapons[at], scene));
   }
   return { scene, phase, volleys };
+}
+
+function inOrder(armament: Armament): Armament {
+  const { scene, phase, volleys } = armament;
+  if (scene.ruleset.ordersByPhase && phase === "all")
+    volleys.sort((a, b) => +(a.weapon.kind === "melee") - +(b.weapon.kind === "melee"));
+  return armament;
+}
+
+function* armFor(phase: Phase, scene: Scene): Task<Armament> {
+  const armament = allFor(phase, scene);
+  if (hasChoice(scene.attacker)) armament.volleys = yield* chosenFrom(armament);
+  return inOrder(armament);
 }
 
 function* armForStronger(scene: Scene): Task<Armament> {
@@ -108,19 +120,32 @@ function* armForStronger(scene: Scene): Task<Armament> {
   return options[yield* strongest(scene, matchups)];
 }
 
-/** `shared` is the situation of all attackers; this one's own is laid over it. */
-function arm(shared: Situation, attacker: AttackerInput, target: Target): Task<Armament> {
-  const scene = setScene(situationOf(shared, attacker), attacker, target);
+function arm(scene: Scene): Task<Armament> {
   const { phase = "all" } = scene.situation;
   return phase === "stronger" ? armForStronger(scene) : armFor(phase, scene);
 }
 
-export function armAlone(
+function sceneOf(shared: Situation, attacker: AttackerInput, defender: DefenderInput): Scene {
+  return setScene(situationOf(shared, attacker), attacker, targetFor(shared, [attacker], defender));
+}
+
+export function armInSteps(
   situation: Situation,
   attacker: AttackerInput,
   defender: DefenderInput,
 ): Task<Armament> {
-  return arm(situation, attacker, targetFor(situation, [attacker], defender));
+  return arm(sceneOf(situation, attacker, defender));
+}
+
+export function armAtOnce(
+  situation: Situation,
+  attacker: AttackerInput,
+  defender: DefenderInput,
+): Armament {
+  const scene = sceneOf(situation, attacker, defender);
+  const { phase = "all" } = scene.situation;
+  const needsTrials = phase === "stronger" || hasChoice(attacker);
+  return needsTrials ? finish(arm(scene)) : inOrder(allFor(phase, scene));
 }
 
 /** Each attacker's armament against the one target that they share. */
@@ -133,8 +158,9 @@ export function* armTeam(
   const target = targetFor(shared, attackers, defender);
   const team: Armament[] = [];
   for (let place = 0; place < attackers.length; place++) {
+    const attacker = attackers[place];
     if (place > 0) yield 0;
-    team.push(yield* arm(shared, attackers[place], target));
+    team.push(yield* arm(setScene(situationOf(shared, attacker), attacker, target)));
   }
   return team;
 }
@@ -149,5 +175,5 @@ export function strongerPhase(
     ...attacker,
     situation: { ...attacker.situation, phase: "stronger" as const },
   };
-  return finish(armAlone(situation, undecided, defender)).phase;
+  return armAtOnce(situation, undecided, defender).phase;
 }

@@ -72,6 +72,7 @@ export function meanOf(chances: Chances, cap: number = chances.length): number {
 /** The chance of each amount or more. */
 export function atLeast(chances: Chances): Chances {
   const result = chances.slice();
-  for (let amount = result.length - 2; amount >= 0; amount--) result[amount] += result[amount + 1];
+  for (let amount = result.length - 1, sum = 0; amount >= 0; amount--)
+    result[amount] = sum += chances[amount];
   return result;
 }

@@ -1,12 +1,11 @@
 import { NO_SAVE } from "../models/limits";
 import type { Phase, Situation } from "../models/simulation";
-import { areAlternatives, armAlone, attacksIn } from "./arm";
+import { areAlternatives, armAtOnce, attacksIn } from "./arm";
 import { causesOf, whatCounted } from "./causes";
 import { type Matchup, aloneWith, mayRerollSave, rerolledRoll } from "./matchup";
 import type { Note } from "./notes";
 import { reasonFor } from "./reasons";
 import { canRerollSave, rerollableRolls } from "./rerolls";
-import { finish } from "./task";
 import type { AttackerInput, DefenderInput, WeaponInput } from "./types";
 import { type Volley, openingOf } from "./volley";
 
@@ -89,7 +88,7 @@ export function explain(
   attacker: AttackerInput,
   defender: DefenderInput,
 ): Explanation {
-  const matchup = aloneWith(finish(armAlone(situation, attacker, defender)));
+  const matchup = aloneWith(armAtOnce(situation, attacker, defender));
   return {
     phase: matchup.phase,
     weapons: matchup.volleys.map((volley) => explainWeapon(matchup, volley)),

@@ -1,5 +1,5 @@
 import type { Situation } from "../models/simulation";
-import { armAlone, armTeam } from "./arm";
+import { armAtOnce, armInSteps, armTeam } from "./arm";
 import { type Ending, endingsOf, sampleEndings } from "./ending";
 import { boardAt } from "./exact/board";
 import { type Step, stepAtOnce, stepExactly } from "./exact/step";
@@ -82,7 +82,7 @@ export function solve(
   attacker: AttackerInput,
   defender: DefenderInput,
 ): Solution {
-  const matchup = aloneWith(finish(armAlone(situation, attacker, defender)));
+  const matchup = aloneWith(armAtOnce(situation, attacker, defender));
   const step = stepAtOnce(matchup, 0);
   return step ? solutionAfter(matchup, step) : finish(solveInFull(matchup));
 }
@@ -94,7 +94,7 @@ export function* solveInSteps(
   defender: DefenderInput,
 ): Task<Solution> {
   yield 0;
-  const matchup = aloneWith(yield* armAlone(situation, attacker, defender));
+  const matchup = aloneWith(yield* armInSteps(situation, attacker, defender));
   const step = stepAtOnce(matchup, 0);
   return step ? solutionAfter(matchup, step) : yield* solveInFull(matchup);
 }

@@ -63,9 +63,10 @@ function woundsOf({ models, woundsPerModel }: GroupInput): number {
 }
 
 function woundsLostBy(listed: GroupInput[], lost: number | number[]): number[] {
+  if (lost === 0 && listed.length === 1) return [0];
   if (Array.isArray(lost))
     return listed.map((group, at) => Math.min(lost[at] ?? 0, woundsOf(group)));
-  const result = listed.length === 1 ? [0] : zeros(listed.length);
+  const result = zeros(listed.length);
   let rest = lost;
   for (let characters = 0; characters < 2 && rest > 0; characters++) {
     for (let at = 0; at < listed.length; at++) {

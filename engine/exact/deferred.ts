@@ -51,13 +51,9 @@ function beginning(
 function forOneLine(target: Target): Deferral {
   const { pool, order } = target;
   const { perModel } = target.lines[0];
-  // From an unhurt model on, with wounds enough for the whole unit after a hurt one.
-  const end = (Math.ceil(pool / perModel) + 1) * perModel;
-  spend(4 * end);
-  const lineAt = zeros(end + 1);
-  const lostAt = lineAt.map((_, lost) => lost);
-  const roomAt = lostAt.map((lost) => (lost < end ? perModel - (lost % perModel) : 0));
-  const track = { lineAt, roomAt, strides: order.strides, lostAt, mostDealt: pool };
+  const lineAt = zeros(perModel);
+  const roomAt = lineAt.map((_, hurt) => perModel - hurt);
+  const track = { lineAt, roomAt, strides: order.strides, mostDealt: pool };
   const release = (board: Board): Board => {
     const result = emptyBoard(target.size);
     board.dealt?.forEach((part) => {
@@ -116,11 +112,9 @@ function releaseInOrder({ size, low, dealt }: Board, target: Target, past: numbe
 function forSeveralLines(target: Target, past: number[]): Deferral {
   // Where Feel No Pain is still to be rolled, points beyond the wounds left can count.
   const mostDealt = past.every((chance) => chance === 1) ? target.pool : NOWHERE;
-  spend(4 * target.size);
-  const lostAt = zeros(target.size).map((_, state) => woundsLostAt(target, state));
   return {
     begin: beginning(target, target.size, mostDealt, (state) => state),
-    trackOf: (pick) => ({ ...trackOf(target, pick), lostAt, mostDealt }),
+    trackOf: (pick) => ({ ...trackOf(target, pick), mostDealt }),
     release: (board) => releaseInOrder(board, target, past),
   };
 }

@@ -94,6 +94,7 @@ function strikeFlat(
 ): void {
   const { chances: from, size, low, high } = board;
   const into = roomFor(size);
+  const isMixed = lengths.length > 1;
   let unsaved = 0;
   let top = high;
   for (let start = low; start <= high; start++) {
@@ -103,14 +104,15 @@ function strikeFlat(
     let dice = 1;
     let reached = 1;
     let struck = 0;
-    for (let room = roomAt[state]; room > 0; room = roomAt[state]) {
-      const line = lineAt[state];
-      const length = lengths[line];
-      if (dice >= length.length) break;
+    let line = lineAt[state];
+    let length = lengths[line];
+    for (let room = roomAt[state]; room > 0 && dice < length.length; room = roomAt[state]) {
       const goesOn = length[dice++];
       if (goesOn < reached) into[state] += chance * (reached - goesOn);
       struck += reached = goesOn;
-      state += (damage < room ? damage : room) * strides[line];
+      const dealt = damage < room ? damage : room;
+      state += isMixed ? dealt * strides[line] : dealt;
+      if (isMixed) length = lengths[(line = lineAt[state])];
     }
     into[state] += chance * reached;
     if (state === size - 1) struck += meanAbove(lengths[lengths.length - 1], dice - 1);

@@ -2,21 +2,19 @@
 import type { Harm } from "../rules/damage";
 import type { Track } from "../target";
 import type { Chances } from "../types";
-import { type Board, NOWHERE, addChance, emptyBoard, isEmpty } from "./board";
+import { type Board, NOWHERE, addChance, emptyBoard, isEmpty, takeTotals } from "./board";
 import { type DealtByState, addDealt, addSpread, trimDealt } from "./dealt";
 import { strikeRun } from "./strike";
-import { roomFor } from "./work";
+import { roomFor, spend } from "./work";
 
-/** Against one stat line it is longer than the board, whose states then go round with each model. */
+/** Against one stat line its states go round, as an unhurt model takes a slain one's place. */
 export interface WaitingTrack extends Track {
-  /** By state: the wounds lost to normal damage. */
-  lostAt: number[];
   /** More wounds dealt than this count as this. */
   mostDealt: number;
 }
 
 export function isWaiting(track: Track): track is WaitingTrack {
-  return "lostAt" in track;
+  return "mostDealt" in track;
 }
 
 function replaceStates(board: Board, chances: Chances, dealt: DealtByState, cap: number): void {
@@ -75,6 +73,21 @@ export function strikeWaiting(
   replaceStates(total, into, dealt, mostDealt);
 }
 
+/** The states that each further wound leads to from `start`, as a track of their own. */
+function pathFrom(start: number, track: WaitingTrack): Track & { states: number[] } {
+  const { lineAt, roomAt, strides, mostDealt } = track;
+  const states = [start];
+  for (let state = start; roomAt[state] > 0 && states.length <= mostDealt;)
+    states.push((state = (state + strides[lineAt[state]]) % roomAt.length));
+  spend(8 * states.length);
+  return {
+    states,
+    lineAt: states.map((state) => lineAt[state]),
+    roomAt: states.map((state, lost) => Math.min(roomAt[state], mostDealt - lost)),
+    strides: strides.map(() => 1),
+  };
+}
+
 /** As `strikeRun`. The run is struck from each state alone, and what waits there goes along. */
 export function strikeRunWaiting(
   board: Board,
@@ -82,22 +95,21 @@ export function strikeRunWaiting(
   harms: Harm[],
   lengths: Chances[],
 ): void {
-  const { chances, size } = board;
-  const { lostAt } = track;
   const dealt: DealtByState = [];
-  const into = roomFor(size);
-  board.dealt?.forEach((part, state) => {
-    if (!part) return;
-    const alone = emptyBoard(lostAt.length);
-    addChance(alone, state, chances[state]);
-    strikeRun(alone, track, harms, lengths);
-    board.unsaved += alone.unsaved;
-    board.damage += alone.damage;
-    for (let to = state; to <= alone.high; to++) {
-      const chance = alone.chances[to];
+  const into = roomFor(board.size);
+  board.dealt?.forEach((part, start) => {
+    const whole = board.chances[start];
+    if (!part || whole < board.floor) return;
+    const path = pathFrom(start, track);
+    const alone = emptyBoard(path.states.length);
+    addChance(alone, 0, whole);
+    strikeRun(alone, path, harms, lengths);
+    takeTotals(alone, board);
+    for (let lost = 0; lost <= alone.high; lost++) {
+      const chance = alone.chances[lost];
       if (chance < board.floor) continue;
-      addDealt(dealt, to % size, part, chance / chances[state], lostAt[to] - lostAt[state]);
-      into[to % size] += chance;
+      addDealt(dealt, path.states[lost], part, chance / whole, lost);
+      into[path.states[lost]] += chance;
     }
   });
   replaceStates(board, into, dealt, track.mostDealt);

@@ -31,10 +31,17 @@ function chanceOfAtLeast(face: number, kept: number): number {
   return (6 * (7 - (face > kept ? face : kept)) + (kept - 1) * (7 - face)) / 36;
 }
 
-export function rollOdds(needs: number, criticalOn: number, kept: number): RollOdds {
+function workOut(needs: number, criticalOn: number, kept: number): RollOdds {
   const critical = chanceOfAtLeast(criticalOn, kept);
   const plain = chanceOfAtLeast(needs, kept) - critical;
   return { needs, criticalOn, plain, critical, spare: needs > kept ? (needs - kept) / 6 : 0 };
+}
+
+// Each of the three is a face of the die, so there are few.
+const KNOWN = new Array<RollOdds | undefined>(7 ** 3);
+
+export function rollOdds(needs: number, criticalOn: number, kept: number): RollOdds {
+  return (KNOWN[(needs * 7 + criticalOn) * 7 + kept] ??= workOut(needs, criticalOn, kept));
 }
 
 /** The die that a command point rolls, which can't be rolled a third time. */
