@@ -5,16 +5,16 @@ import { deleteSharedZip, readPicked, shareZip } from "../storage/files";
 import { pickDocument } from "../storage/picker";
 import { checkFileSize } from "../transfer/limits";
 import { type Reading, readImport } from "../transfer/read";
-import { writeExport } from "../transfer/write";
+import { writeExports } from "../transfer/write";
 import { everythingDeleted } from "./events";
-import { failed, recovered, succeeded } from "./notice";
+import { failed, recovered, succeeded, warned } from "./notice";
 import { cancelRun } from "./run";
 import { selectIsEmpty } from "./selectors";
 import { setAsideText } from "./setAside";
 import type { RootState, Thunk } from "./store";
 
-const EXPORT_NAME = "wargame-profiles.zip";
-const ARMY_EXPORT_NAME = "wargame-army.zip";
+const EXPORT_NAME = "wargame-profiles";
+const ARMY_EXPORT_NAME = "wargame-army";
 const EXPORT_FAILED = "The export failed";
 
 export interface PickedImport extends Reading {
@@ -33,6 +33,14 @@ export async function pickImport(
   return { ...reading, fileName: asset.name };
 }
 
+function zipName(stem: string, index: number): string {
+  return index === 0 ? `${stem}.zip` : `${stem}-${index + 1}.zip`;
+}
+
+async function shareEach(stem: string, zips: Uint8Array[]): Promise<void> {
+  for (const [index, bytes] of zips.entries()) await shareZip(zipName(stem, index), bytes);
+}
+
 export function hasLoadedProfiles(state: RootState): boolean {
   return !selectIsEmpty(state) || state.setAside.length > 0;
 }
@@ -48,9 +56,11 @@ export function exportProfiles(onProgress?: (share: number) => void): Thunk<Prom
         : await database.rescueProfiles();
       const extras =
         setAside.length > 0 ? [{ name: "set-aside.txt", text: setAsideText(setAside) }] : [];
-      const bytes = await writeExport(library, onProgress, extras);
+      const zips = await writeExports(library, onProgress, extras);
       onProgress?.(1);
-      await shareZip(EXPORT_NAME, bytes);
+      if (zips.length > 1)
+        dispatch(warned(`This export comes as ${zips.length} files. Keep them all.`));
+      await shareEach(EXPORT_NAME, zips);
     } catch (error) {
       dispatch(failed(EXPORT_FAILED, error));
     }
@@ -63,7 +73,7 @@ export function exportArmy({ parts }: Army): Thunk<Promise<void>> {
     try {
       const attackers = parts.flatMap(({ attacker }) => attacker ?? []);
       const defenders = parts.flatMap(({ defender }) => defender ?? []);
-      await shareZip(ARMY_EXPORT_NAME, await writeExport({ attackers, defenders }));
+      await shareEach(ARMY_EXPORT_NAME, await writeExports({ attackers, defenders }));
     } catch (error) {
       dispatch(failed(EXPORT_FAILED, error));
     }
@@ -73,8 +83,9 @@ export function exportArmy({ parts }: Army): Thunk<Promise<void>> {
 export function deleteAllData(): Thunk<Promise<void>> {
   return async (dispatch, _, { database }) => {
     try {
-      deleteSharedZip(EXPORT_NAME);
-      deleteSharedZip(ARMY_EXPORT_NAME);
+      for (const stem of [EXPORT_NAME, ARMY_EXPORT_NAME]) {
+        for (let index = 0; deleteSharedZip(zipName(stem, index));) index++;
+      }
       await database.deleteEverything(() => {
         dispatch(cancelRun());
         dispatch(everythingDeleted());

@@ -26,7 +26,10 @@ export async function shareZip(name: string, bytes: Uint8Array): Promise<void> {
   await shareAsync(file.uri, { mimeType: "application/zip", UTI: "public.zip-archive" });
 }
 
-export function deleteSharedZip(name: string): void {
+/** False if there was none. */
+export function deleteSharedZip(name: string): boolean {
   const file = new File(Paths.cache, name);
-  if (file.exists) file.delete();
+  const { exists } = file;
+  if (exists) file.delete();
+  return exists;
 }

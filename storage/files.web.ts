@@ -18,4 +18,4 @@ export const shareZip: typeof Native.shareZip = (name, bytes) => {
 };
 
 /** A download belongs to the user; the app keeps no copy. */
-export const deleteSharedZip: typeof Native.deleteSharedZip = () => undefined;
+export const deleteSharedZip: typeof Native.deleteSharedZip = () => false;

@@ -1,8 +1,9 @@
 import JSZip from "jszip";
 import { readFileSync } from "node:fs";
+import { mulberry32 } from "../engine";
 import { makeAttacker, makeDefender } from "../testing/profiles";
 import { readImport } from "./read";
-import { writeExport } from "./write";
+import { writeExport, writeExports } from "./write";
 
 test.each(["", " "])(
   "emoji survive at every position of a large export (offset %j)",
@@ -34,6 +35,22 @@ test("a large export imports whole, and so does each of its files", async () => 
     counts.push((await readImport(await part.async("uint8array"))).attackers.length);
   expect(counts.length).toBeGreaterThan(1);
   expect(counts.reduce((sum, count) => sum + count)).toBe(4_000);
+});
+
+test("a library too large for one ZIP comes as several, which import whole", async () => {
+  const rng = mulberry32(1);
+  const noise = () =>
+    String.fromCharCode(...Array.from({ length: 10_000 }, () => 0x4e00 + rng() * 20_000));
+  const attackers = units(500).map((unit, n) => ({
+    ...unit,
+    notes: noise(),
+    leads: n ? null : "Unit 499",
+  }));
+  const zips = await writeExports({ attackers, defenders: [makeDefender()] });
+  const readings = await Promise.all(zips.map((bytes) => readImport(bytes)));
+  expect(readings.map(({ defenders }) => defenders.length)).toEqual([0, 1]);
+  const texts = (list) => list.map(({ name, leads, notes }) => name + leads + notes).join();
+  expect(texts(readings.flatMap((each) => each.attackers)) === texts(attackers)).toBe(true);
 });
 
 test("25,000 five-weapon units import as version 1.0 exported them, in parts past 10 MB", async () => {

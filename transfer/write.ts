@@ -1,7 +1,7 @@
 import JSZip from "jszip";
 import { type Library, type Profile, isAttacker } from "../models/profile";
 import { createPacer } from "../utils/pacing";
-import { FORMAT_VERSION, PART_LENGTH } from "./limits";
+import { FORMAT_VERSION, MAX_FILE_BYTES, MAX_PROFILES, PART_LENGTH } from "./limits";
 import { withoutIds } from "./records";
 import { drain } from "./stream";
 
@@ -75,4 +75,27 @@ export async function writeExport(
     }),
     { onProgress: (share) => onProgress?.(JSON_SHARE + share * (1 - JSON_SHARE)) },
   );
+}
+
+/** One ZIP, or as many as it takes for import to accept each of them. */
+export async function writeExports(
+  library: Library,
+  onProgress?: (share: number) => void,
+  extraFiles?: readonly ExtraFile[],
+): Promise<Uint8Array[]> {
+  const { attackers, defenders } = library;
+  const count = attackers.length + defenders.length;
+  if (count <= MAX_PROFILES) {
+    const bytes = await writeExport(library, onProgress, extraFiles);
+    if (bytes.length <= MAX_FILE_BYTES || count < 2) return [bytes];
+  }
+  const between = (from: number, to: number): Library => ({
+    attackers: attackers.slice(from, to),
+    defenders: defenders.slice(...[from, to].map((at) => Math.max(0, at - attackers.length))),
+  });
+  const half = Math.floor(count / 2);
+  return [
+    ...(await writeExports(between(0, half), onProgress, extraFiles)),
+    ...(await writeExports(between(half, count), onProgress)),
+  ];
 }

@@ -13,6 +13,7 @@ import {
 } from "../../models/game";
 import { type Modifier, modifiersIn, withoutSlot } from "../../models/modifiers";
 import { nameKey } from "../../models/names";
+import { SAVE_REROLL } from "../../models/setup";
 import type { Situation } from "../../models/simulation";
 
 function pairIn(game: Game, { side, id }: UnitRef, targetId: string): Pair {
@@ -65,8 +66,6 @@ export function setSideAbility({ side, unit }: Fielded, name: string, on: boolea
     for (const key of abilityKeys(unit, [nameKey(name)])) delete switches[key];
   };
 }
-
-const [SAVE_REROLL] = modifiersIn(["cpSaveReroll"]);
 
 /** `plan` is the change of one of the engine's command-point plans. */
 export function followPlan(attacker: UnitRef, targetId: string, plan: Situation): Move {

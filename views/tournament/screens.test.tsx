@@ -1,5 +1,5 @@
 // Every sheet of Tournament Mode, as iOS and as Android.
-import { render, screen, waitFor, within } from "@testing-library/react-native";
+import { act, render, screen, waitFor, within } from "@testing-library/react-native";
 import { Dimensions, ScrollView } from "react-native";
 import App from "../../App";
 import { sampleProfiles } from "../../models/samples";
@@ -19,7 +19,10 @@ async function open(fontScale = 1) {
   return player;
 }
 
-const stored = async (player) => (await player.restart(), player.table);
+async function stored(player) {
+  await act(() => player.restart());
+  return player.table;
+}
 
 test("casualties, a leader and a modifier reach the stored game", async () => {
   const player = await open();

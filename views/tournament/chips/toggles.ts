@@ -27,7 +27,7 @@ interface AbilityChip {
 
 export type Subject = ModifierChip | AbilityChip;
 
-export interface Toggle {
+interface Toggle {
   label: string;
   on: boolean;
   tap: Move;

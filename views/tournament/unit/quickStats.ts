@@ -5,9 +5,9 @@ import type { Kind } from "../../../models/profile";
 import { formatRoll } from "../../../utils/statLines";
 
 type Value = string | number | null;
-export type QuickStats = Record<string, Value>;
+type QuickStats = Record<string, Value>;
 
-export interface QuickStat {
+interface QuickStat {
   key: string;
   label: string;
   values: readonly Value[];
