@@ -103,9 +103,14 @@ function* columnOf(
   const simulation = simulateInSteps({ ...situation, ...ids }, attackers, [defender], rng);
   const results = yield* scaled(simulation, SIMULATED_SHARE);
 
+  // The simulation has settled each attacker's phase, which costs more than solving it.
+  const settled = attackers.map((attacker, place) => ({
+    ...attacker,
+    situation: { ...attacker.situation, phase: results[place].phase ?? undefined },
+  }));
   const alone: Score[] = [];
   let exact = true;
-  for (const attacker of attackers) {
+  for (const attacker of settled) {
     const solution = yield* solveInSteps(situation, attacker, defender);
     alone.push(scoreOf(solution));
     exact &&= solution.exact;
@@ -115,7 +120,7 @@ function* columnOf(
   const places = hardestHitters(alone);
   const hardest = { rows: places.map((place) => rows[place]), score: alone[places[0]] };
   if (places.length > 1) {
-    const team = places.map((place) => attackers[place]);
+    const team = places.map((place) => settled[place]);
     const together = yield* solveTogetherInSteps(situation, team, defender);
     hardest.score = scoreOf(together);
     exact &&= together.exact;

@@ -1,5 +1,5 @@
 import { type ReactNode, useDeferredValue, useState } from "react";
-import { Animated, StyleSheet, View, useWindowDimensions } from "react-native";
+import { Animated, StyleSheet, View } from "react-native";
 import { Page } from "../../components/Page";
 import { Text } from "../../components/Text";
 import { SPACE, layout } from "../../components/theme";
@@ -9,7 +9,7 @@ import { type Sort, nextSort, rowOrder } from "../../utils/grid";
 import { GridBody } from "./GridBody";
 import { GridHeader } from "./GridHeader";
 import { Overview } from "./Overview";
-import { sizesOf, windowOf } from "./gridSizes";
+import { useDrawnGrid } from "./useDrawnGrid";
 import { usePageScroll } from "./usePageScroll";
 
 const STICKY = [2];
@@ -23,15 +23,12 @@ interface ResultsPageProps {
 export function ResultsPage({ onAdjust, children }: ResultsPageProps): ReactNode {
   // Deferred, so that React draws a new grid in pieces.
   const grid = useDeferredValue(useAppSelector(selectGrid));
-  const screen = useWindowDimensions();
   const [sort, setSort] = useState<Sort | null>(null);
   const [across] = useState(() => new Animated.Value(0));
   const { page, offset, onScrollAcross, onSetupLayout, onOverviewLayout } = usePageScroll();
-  const sizes = grid && sizesOf(grid, screen);
+  const drawn = useDrawnGrid(grid, offset);
   const order = grid && rowOrder(grid, sort);
-  const shown = grid &&
-    sizes &&
-    order && { grid, sizes, order, across, ...windowOf(grid, sizes, screen, offset) };
+  const shown = drawn && order && { ...drawn, order, across };
 
   return (
     <Page

@@ -72,8 +72,9 @@ export function gridText(grid: Grid): string {
     unlisted > 0 ? [`and ${counted(unlisted, "more target")}`] : [],
     ["Attackers", ...bullets(firstLines(roster, MOST_LISTED, rows.length))],
     notCounted(
-      [...attackers, ...targets].flatMap(({ unit, kind, overlay }) =>
-        leftOutOf(unit, kind, overlay),
+      [...attackers, ...targets].flatMap(({ name, unit, kind, overlay }) =>
+        // A copy's parts have the names of the original's.
+        leftOutOf(unit, kind, overlay).map((each) => ({ ...each, bearer: name })),
       ),
     ),
   ]);
