@@ -5,7 +5,7 @@ import type { Phase, Situation } from "../models/simulation";
 import { ROUNDING, meanOf } from "./chances";
 import { type Scene, mayHavePrecision, setScene, situationOf } from "./effects";
 import { boardAt } from "./exact/board";
-import { stepExactly } from "./exact/step";
+import { stepAtOnce, stepExactly } from "./exact/step";
 import { workDone } from "./exact/work";
 import { type Armament, type Matchup, matchupOf } from "./matchup";
 import { chanceToFail } from "./rules/save";
@@ -15,6 +15,8 @@ import { type Target, describeTarget, keywordKeys } from "./target";
 import { finish } from "./task";
 import type { AttackerInput, DefenderInput, Task, WeaponInput } from "./types";
 import { type Volley, compileVolley, openingOf } from "./volley";
+
+const ARMED_PER_PAUSE = 6;
 
 export function targetFor(
   situation: Situation,
@@ -48,7 +50,9 @@ function* strongest(scene: Scene, options: Matchup[]): Task<number> {
   const { target } = scene;
   const means: number[] = [];
   for (const matchup of options) {
-    const step = yield* stepExactly(matchup, boardAt(0, target), scene.trialWork);
+    yield 0;
+    const step =
+      stepAtOnce(matchup, 0) ?? (yield* stepExactly(matchup, boardAt(0, target), scene.trialWork));
     scene.trialWork = step ? scene.trialWork - workDone() : -1;
     means.push(step ? meanWoundsLost(target, step.board.chances, 0) : roughlyRemoved(matchup));
   }
@@ -125,6 +129,12 @@ function arm(scene: Scene): Task<Armament> {
   return phase === "stronger" ? armForStronger(scene) : armFor(phase, scene);
 }
 
+/** As `arm`, without the cost of a task. Null where there are options to compare. */
+function withoutTrials(scene: Scene): Armament | null {
+  const { phase = "all" } = scene.situation;
+  return phase === "stronger" || hasChoice(scene.attacker) ? null : inOrder(allFor(phase, scene));
+}
+
 function sceneOf(shared: Situation, attacker: AttackerInput, defender: DefenderInput): Scene {
   return setScene(situationOf(shared, attacker), attacker, targetFor(shared, [attacker], defender));
 }
@@ -143,9 +153,7 @@ export function armAtOnce(
   defender: DefenderInput,
 ): Armament {
   const scene = sceneOf(situation, attacker, defender);
-  const { phase = "all" } = scene.situation;
-  const needsTrials = phase === "stronger" || hasChoice(attacker);
-  return needsTrials ? finish(arm(scene)) : inOrder(allFor(phase, scene));
+  return withoutTrials(scene) ?? finish(arm(scene));
 }
 
 /** Each attacker's armament against the one target that they share. */
@@ -159,8 +167,9 @@ export function* armTeam(
   const team: Armament[] = [];
   for (let place = 0; place < attackers.length; place++) {
     const attacker = attackers[place];
-    if (place > 0) yield 0;
-    team.push(yield* arm(setScene(situationOf(shared, attacker), attacker, target)));
+    const scene = setScene(situationOf(shared, attacker), attacker, target);
+    team[place] = withoutTrials(scene) ?? (yield* arm(scene));
+    if (team.length % ARMED_PER_PAUSE === 0) yield 0;
   }
   return team;
 }

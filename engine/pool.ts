@@ -1,5 +1,12 @@
 // Who gets the stratagems when several attackers share one target.
-import { type Armament, type Matchup, type Spending, matchupOf, volleyOf } from "./matchup";
+import {
+  type Armament,
+  type Matchup,
+  type Spending,
+  aloneWith,
+  matchupOf,
+  volleyOf,
+} from "./matchup";
 
 /** The place of the attacker that meets the one save re-roll; -1 for none. */
 function saveRerollPlace(team: Armament[], spendings: Spending[]): number {
@@ -10,13 +17,11 @@ function saveRerollPlace(team: Armament[], spendings: Spending[]): number {
   return holder >= 0 ? holder : spendings.findIndex(({ cpSaveReroll }) => cpSaveReroll);
 }
 
-/** `spendings` are what each attacker would use by itself. */
-export function sharePool(
-  team: Armament[],
-  spendings: Spending[] = team.map(({ scene }) => scene.situation),
-): Matchup[] {
+/** `changed` replaces what each attacker's situation would have it spend by itself. */
+export function sharePool(team: Armament[], changed?: Spending[]): Matchup[] {
   if (team.length === 1 || !team[0].scene.ruleset.stratagemsOnce)
-    return team.map((armament, place) => matchupOf(armament, spendings[place]));
+    return team.map(changed ? (each, place) => matchupOf(each, changed[place]) : aloneWith);
+  const spendings = changed ?? team.map(({ scene }) => scene.situation);
   const rerollPlace = saveRerollPlace(team, spendings);
   const spent: Spending = {};
   return team.map((armament, place) => {

@@ -1,11 +1,14 @@
+import { RANGES } from "../models/limits";
 import type { Chances, Rng } from "./types";
+
+const { PI, floor, imul, log, sqrt } = Math;
 
 export function mulberry32(seed: number): Rng {
   let state = seed | 0;
   return () => {
     state = (state + 0x6d2b79f5) | 0;
-    let bits = Math.imul(state ^ (state >>> 15), state | 1);
-    bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
+    let bits = imul(state ^ (state >>> 15), state | 1);
+    bits ^= bits + imul(bits ^ (bits >>> 7), bits | 61);
     return ((bits ^ (bits >>> 14)) >>> 0) / 4294967296;
   };
 }
@@ -29,7 +32,7 @@ export function drawBinomial(trials: number, chance: number, rng: Rng): number {
 
 // Hörmann's transformed rejection with squeeze (BTRS), exact for a mean of 10 or more.
 function binomialByRejection(trials: number, chance: number, rng: Rng): number {
-  const deviation = Math.sqrt(trials * chance * (1 - chance));
+  const deviation = sqrt(trials * chance * (1 - chance));
   const width = 1.15 + 2.53 * deviation;
   const tail = -0.0873 + 0.0248 * width + 0.01 * chance;
   const centre = trials * chance + 0.5;
@@ -38,29 +41,35 @@ function binomialByRejection(trials: number, chance: number, rng: Rng): number {
     const across = rng() - 0.5;
     const height = rng();
     const edge = 0.5 - (across < 0 ? -across : across);
-    const successes = Math.floor(((2 * tail) / edge + width) * across + centre);
+    const successes = floor(((2 * tail) / edge + width) * across + centre);
     if (successes < 0 || successes > trials) continue;
     if (edge >= 0.07 && height <= squeeze) return successes;
-    const mode = Math.floor((trials + 1) * chance);
+    const mode = floor((trials + 1) * chance);
     const hat = ((2.83 + 5.1 / width) * deviation) / (tail / (edge * edge) + width);
     const logMassOverMode =
       logFactorial(mode) +
       logFactorial(trials - mode) -
       logFactorial(successes) -
       logFactorial(trials - successes) +
-      (successes - mode) * Math.log(chance / (1 - chance));
-    if (Math.log(height * hat) <= logMassOverMode) return successes;
+      (successes - mode) * log(chance / (1 - chance));
+    if (log(height * hat) <= logMassOverMode) return successes;
   }
 }
 
-const SMALL_LOG_FACTORIALS = [0];
-for (let n = 1; n < 32; n++) SMALL_LOG_FACTORIALS.push(SMALL_LOG_FACTORIALS[n - 1] + Math.log(n));
-const HALF_LOG_TWO_PI = Math.log(2 * Math.PI) / 2;
+const HALF_LOG_TWO_PI = log(2 * PI) / 2;
+const MOST_KEPT = RANGES.iterations.max;
+// Small ones are summed. The others are kept as they are first needed.
+const LOG_FACTORIALS = new Float64Array(MOST_KEPT + 1);
+for (let n = 2; n < 32; n++) LOG_FACTORIALS[n] = LOG_FACTORIALS[n - 1] + log(n);
+
+// Stirling's series, good to 1e-10 from 32 up.
+function stirling(n: number): number {
+  return (n + 0.5) * log(n) - n + HALF_LOG_TWO_PI + (1 / 12 - 1 / (360 * n * n)) / n;
+}
 
 function logFactorial(n: number): number {
-  if (n < 32) return SMALL_LOG_FACTORIALS[n];
-  // Stirling's series, good to 1e-10 from 32 up.
-  return (n + 0.5) * Math.log(n) - n + HALF_LOG_TWO_PI + (1 / 12 - 1 / (360 * n * n)) / n;
+  if (n > MOST_KEPT) return stirling(n);
+  return n < 32 ? LOG_FACTORIALS[n] : (LOG_FACTORIALS[n] ||= stirling(n));
 }
 
 /** The total of `count` independent amounts, by drawing how many there are of each. */

@@ -35,6 +35,8 @@ export interface Round {
   dice: Dice;
   /** The mean wounds removed, exact for the iterations that were solved. */
   removed: number;
+  /** The part of its share of the task that it has not yielded. */
+  unreported: number;
 }
 
 interface Solved {
@@ -115,7 +117,7 @@ export function* playRound(
   const after: Crowd = {
     iterations,
     states: [],
-    counts: zeros(Math.min(target.size, MOST_STATES)),
+    counts: zeros(target.size <= MOST_STATES ? target.size : 0),
     furthest: furthestFrom(matchup, before.furthest),
   };
   const losses = noLosses(target, before.furthest === 0 ? woundsLostAt(target, after.furthest) : 0);
@@ -155,10 +157,15 @@ export function* playRound(
       yield (share * (unreported + 1)) / iterations;
     }
   }
-  if (unreported > 0) yield (share * unreported) / iterations;
   if (before.states.length > 1 || sampled) after.states.sort((a, b) => a - b);
   const dice = diceOf(matchup, tallyOf(matchup, solved, sampled, iterations));
-  return { after, losses, dice, removed: round.removed / iterations };
+  return {
+    after,
+    losses,
+    dice,
+    removed: round.removed / iterations,
+    unreported: (share * unreported) / iterations,
+  };
 }
 
 /** Rounds that were played one after another, as one. */
@@ -170,5 +177,5 @@ export function joinRounds(rounds: Round[]): Round {
   const losses = noLosses(target, woundsLostAt(target, after.furthest));
   for (const state of after.states) addLoss(losses, 0, state, after.counts[state]);
   const removed = rounds.reduce((sum, round) => sum + round.removed, 0);
-  return { after, losses, dice: sumOfDice(rounds.map(({ dice }) => dice)), removed };
+  return { after, losses, dice: sumOfDice(rounds.map(({ dice }) => dice)), removed, unreported: 0 };
 }

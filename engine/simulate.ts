@@ -58,20 +58,22 @@ export function* simulateInSteps(
     1 / (targets.length * (sharedPool ? team.length : 2 * team.length - (team.length > 1 ? 0 : 1)));
   const fresh = freshCrowd(iterations);
 
-  for (const defender of targets) {
-    const matchups = sharePool(yield* armTeam(config, team, defender));
+  for (let column = 0; column < targets.length; column++) {
+    const matchups = sharePool(yield* armTeam(config, team, targets[column]));
     const rounds: Round[] = [];
     let crowd = fresh;
     for (let place = 0; place < team.length; place++) {
       const attacker = team[place];
       const matchup = matchups[place];
       const shared = yield* playRound(matchup, crowd, rng, share);
+      yield shared.unreported;
       let shown = shared;
       if (!sharedPool && team.length > 1) {
         const alone = aloneWith(matchup);
         // The first attacker meets a fresh unit anyway, unless the save re-roll is held for another.
-        if (crowd === fresh && alone.saveReroll === matchup.saveReroll) yield share;
-        else shown = yield* playRound(alone, fresh, rng, share);
+        if (crowd !== fresh || alone.saveReroll !== matchup.saveReroll)
+          shown = yield* playRound(alone, fresh, rng, share);
+        yield shown === shared ? share : shown.unreported;
       }
       crowd = shared.after;
       rounds.push(shared);
@@ -79,7 +81,7 @@ export function* simulateInSteps(
     }
     if (team.length > 1) {
       const shares = rounds.map(({ losses }) => meanOf(losses.damage) / iterations);
-      results.push({ ...resultOf(joinRounds(rounds), team, null), shares });
+      results.push(Object.assign(resultOf(joinRounds(rounds), team, null), { shares }));
     }
   }
   return results;
