@@ -7,7 +7,7 @@ import { makeLeader, makePart } from "../testing/army";
 import { makeAttacker, makeDefender } from "../testing/profiles";
 import { chooseAll, choosing, runAfter } from "../testing/simulation";
 import { launch } from "../testing/store";
-import { libraryChanged } from "./events";
+import { libraryChanged, settingsChanged } from "./events";
 import { undoLast } from "./notice";
 import {
   abilityTapped,
@@ -59,6 +59,13 @@ test("a new set-up plays each unit's stronger phase against each target", async 
   const own = await runAfter(store, tuned({ id: picks(store)[0].id, tuning }));
   expectWounds(own, [20 / 3, 20 / 9]);
   expect(notes(own.rows)).toEqual(["Melee"]);
+});
+
+test("with no melee weapon there is no phase, so no stratagem is lost to one", async () => {
+  const store = await choosing(makeAttacker(), makeDefender());
+  const run = await runAfter(store, settingsChanged({ ruleset: "eleventh" }), forAll("tankShock"));
+  expectWounds(run, [10 / 3 + 4 / 3]);
+  expect(run.assumed).toEqual(["11th edition rules", "All weapons", "Crushing Impact"]);
 });
 
 test("a joined unit stands in for its parts, once", async () => {

@@ -107,7 +107,7 @@ const slice = createSlice({
       }
       tune(setup, id, withPlan(setup.modifiers, setup.tunings[id] ?? UNTUNED, plan));
     },
-    /** Adds to the end. */
+    /** From another screen: adds to the end, and Simulate then opens on its set-up. */
     chosen: (setup, { payload: { kind, ids } }: Choice) => {
       setup[IDS_KEY[kind]] = [...new Set([...plain(setup)[IDS_KEY[kind]], ...ids])];
     },

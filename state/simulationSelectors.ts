@@ -5,6 +5,7 @@ import { modifiersIn, situationFrom } from "../models/modifiers";
 import { type UnitPick, picksOf } from "../models/picks";
 import type { Kind } from "../models/profile";
 import { IDS_KEY, type Tuning, UNTUNED, sameTuning } from "../models/setup";
+import type { Phase } from "../models/simulation";
 import { gridOf } from "../utils/grid";
 import type { Inputs } from "../utils/results";
 import { selectRuleset } from "./selectors";
@@ -33,15 +34,20 @@ export function selectPairs(state: RootState): number {
   return PICKS.attacker(state).length * PICKS.defender(state).length;
 }
 
-/** Without a melee weapon, the phase changes nothing. */
 export const selectHasMelee = derive([(state) => state.library.attackers], (attackers) =>
   attackers.some(({ weapons }) => weapons.some(({ kind }) => kind === "melee")),
 );
 
+/** With no melee weapon there is no phase to choose, and every weapon and stratagem counts. */
+function selectPhase(state: RootState): Phase {
+  const { phase } = state.simulation;
+  return phase === "stronger" && !selectHasMelee(state) ? "all" : phase;
+}
+
 /** What holds for all units, as the engine takes it. */
 export const selectConfig = derive(
-  [(state) => state.simulation, selectRuleset],
-  ({ modifiers, phase, sharedPool, iterations, seed }, ruleset): Inputs["config"] => ({
+  [(state) => state.simulation, selectRuleset, selectPhase],
+  ({ modifiers, sharedPool, iterations, seed }, ruleset, phase): Inputs["config"] => ({
     ...situationFrom(modifiersIn(modifiers)),
     ruleset,
     phase,
@@ -57,7 +63,7 @@ export const selectInputs = derive(
     selectConfig,
     (state) => state.simulation.modifiers,
     (state) => state.simulation.abilities,
-    (state) => state.simulation.phase,
+    selectPhase,
     (state) => state.simulation.tunings,
     PICKS.attacker,
     PICKS.defender,

@@ -78,6 +78,16 @@ test("a struggle is a target that the three hardest hitters wipe less than half 
   );
 });
 
+test("a target that is only too large to wipe is no struggle", async () => {
+  // Ten rifles remove 33 of the horde's points.
+  expect(said(await ran(squad("Rifles", 50), horde), "Hard targets")[1]).toBe(
+    "It trades well with Horde, but a wipe is unlikely: 0% to wipe · 67% ROI by wounds",
+  );
+  expect(said(await ran(squad("Rifles", 70), horde), "Hard targets")[0]).toBe(
+    "It struggles with Horde",
+  );
+});
+
 test("toughness is the attackers' points that it takes, for each of its own", async () => {
   // 250 points remove 5 of the horde's 100 wounds, and 15 + 10/9 of the tank's 30.
   const idle = squad("Idle", 500, 1, { enabled: false });

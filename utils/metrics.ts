@@ -58,9 +58,9 @@ export function averageOf({ value }: Metric, scores: readonly Score[]): number |
   return figures.length > 0 ? sum(figures) / figures.length : null;
 }
 
-/** Equal but for rounding. */
+/** Equal in the three digits that a player is shown. */
 export function ties(first: number, second: number): boolean {
-  return Math.abs(first - second) <= 1e-9 * Math.max(1, first, second);
+  return Math.abs(first - second) <= 5e-4 * Math.max(first, second);
 }
 
 /** The places of those that share the highest figure. None if it is next to nothing. */

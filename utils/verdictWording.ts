@@ -13,6 +13,7 @@ import {
   isStruggle,
   isTank,
   toughnessOf,
+  usuallySurvives,
 } from "./verdicts";
 
 export interface Verdict {
@@ -129,7 +130,7 @@ function buys(run: Run): Finding[] {
 
 function antiTank(columns: readonly Column[]): string {
   const tanks = columns.filter(isTank);
-  const hard = tanks.filter(isStruggle).length;
+  const hard = tanks.filter(usuallySurvives).length;
   if (tanks.length === 0) return "";
   if (tanks.length === 1)
     return `. ${hard ? "Too little" : "Enough"} anti-tank for ${tanks[0].name}`;
@@ -139,30 +140,42 @@ function antiTank(columns: readonly Column[]): string {
   return `. ${hard ? "Too little" : "Enough"} anti-tank for ${which} vehicles and monsters`;
 }
 
+/** `names` are those of the targets that fare as this one does. */
+function describeFaring(several: boolean, target: Column, names = target.name): string {
+  const [they, s] = several ? ["They", ""] : ["It", "s"];
+  if (!usuallySurvives(target)) return `${they} can deal with ${names}`;
+  if (isStruggle(target)) return `${they} struggle${s} with ${names}`;
+  return `${they} trade${s} well with ${names}, but a wipe is unlikely`;
+}
+
 function struggles({ rows, columns }: Run): Finding[] {
   const several = rows.length > 1;
-  const [struggle, cope] = several
-    ? ["They struggle with", "They can deal with"]
-    : ["It struggles with", "It can deal with"];
   const hardestFirst = [...columns].sort(
-    (a, b) => a.hardest.score.wipeChance - b.hardest.score.wipeChance,
+    (a, b) =>
+      Number(isStruggle(b)) - Number(isStruggle(a)) ||
+      a.hardest.score.wipeChance - b.hardest.score.wipeChance,
   );
-  const hard = hardestFirst.filter(isStruggle);
-  const all = columns.length > 1 ? "every target" : columns[0].name;
-  const describe = (column: Column): Verdict => ({
-    sentence: `${isStruggle(column) ? struggle : cope} ${column.name}`,
-    small: `${formatWipe(column.hardest.score)} to wipe${several ? ` with ${named(column.hardest.rows)}` : ""}`,
-  });
-  const who = several
-    ? `the attackers that hit it hardest, up to ${MOST_HITTERS} together, wipe`
-    : "the attacker wipes";
+  const hard = hardestFirst.filter(isStruggle(hardestFirst[0]) ? isStruggle : usuallySurvives);
+  const overall =
+    hard.length > 0
+      ? describeFaring(several, hard[0], named(hard, 2))
+      : describeFaring(several, columns[0], columns.length > 1 ? "every target" : undefined);
+  const describe = (column: Column): Verdict => {
+    const { score, rows: hitters } = column.hardest;
+    const roi = score.woundRoi === null ? "" : ` · ${formatRoi(score.woundRoi)} ROI by wounds`;
+    return {
+      sentence: describeFaring(several, column),
+      small: `${formatWipe(score)} to wipe${several ? ` with ${named(hitters)}` : ""}${roi}`,
+    };
+  };
+  const test = several
+    ? `the ${Math.min(MOST_HITTERS, rows.length)} hardest hitters together wipe it less than half the time, and remove less than half their own points`
+    : "the attacker wipes it less than half the time, and removes less than half its own points";
   return [
     {
       topic: "Hard targets",
-      headline:
-        (hard.length > 0 ? `${struggle} ${named(hard, 2)}` : `${cope} ${all}`) +
-        (several && columns.length > 1 ? antiTank(columns) : ""),
-      method: `A target is a struggle when ${who} it less than half the time.`,
+      headline: overall + (several && columns.length > 1 ? antiTank(columns) : ""),
+      method: `A target is a struggle when ${test}.`,
       verdicts: () => hardestFirst.map(describe),
     },
   ];

@@ -10,6 +10,8 @@ import type { Column, Row, Run, Score } from "./results";
 /** About as many units as an army can spare for one target in a turn. */
 export const MOST_HITTERS = 3;
 const RELIABLE_WIPE = 0.5;
+/** ROI by wounds at which attackers are only too few for a target, not the wrong ones. */
+const GOOD_TRADE = 50;
 const TANKS = "MONSTER/VEHICLE";
 
 /** The places of those that deal most wounds, the hardest first. There is always one. */
@@ -20,9 +22,13 @@ export function hardestHitters(alone: readonly Score[]): number[] {
     .filter((place, at) => at === 0 || (at < MOST_HITTERS && alone[place].meanDamage > 0));
 }
 
-export function isStruggle({ hardest }: Column): boolean {
+export function usuallySurvives({ hardest }: Column): boolean {
   const { wipeChance } = hardest.score;
   return wipeChance < RELIABLE_WIPE && !ties(wipeChance, RELIABLE_WIPE);
+}
+
+export function isStruggle(column: Column): boolean {
+  return usuallySurvives(column) && (column.hardest.score.woundRoi ?? 0) < GOOD_TRADE;
 }
 
 export function isTank({ profile }: Column): boolean {

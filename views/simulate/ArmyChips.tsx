@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Chip, ChipStrip } from "../../components/Chip";
 import { armyKey, unitsOf } from "../../models/army";
 import type { Kind, Library, Profile } from "../../models/profile";
@@ -37,6 +38,7 @@ export function ArmyChips({ kind }: { kind: Kind }): ReactNode {
             label={name}
             spokenLabel={`${name} as ${kind}s`}
             on={on}
+            style={styles.chip}
             onPress={() => (on ? dispatch(removePicks(kind, picksAmong(units))) : add(missing))}
           />
         );
@@ -44,3 +46,6 @@ export function ArmyChips({ kind }: { kind: Kind }): ReactNode {
     </ChipStrip>
   );
 }
+
+// A long name wraps, so that the next army still shows.
+const styles = StyleSheet.create({ chip: { maxWidth: 220 } });

@@ -62,7 +62,7 @@ export function Chooser({ kind, onAdjust, onDone, children }: ChooserProps): Rea
           )
         }
       >
-        <Text tone="muted">{formatPoints(unit.points)}</Text>
+        {!checked && <Text tone="muted">{formatPoints(unit.points)}</Text>}
       </ListRow>
     );
   };

@@ -130,8 +130,13 @@ export function GridHeader(props: GridHeaderProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", paddingLeft: SPACE.lg },
-  corner: { flexDirection: "row", alignItems: "flex-end", paddingBottom: SPACE.xs },
-  key: { flex: 1 },
+  corner: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    alignItems: "flex-end",
+    paddingBottom: SPACE.xs,
+  },
+  key: { flex: 1, maxWidth: "75%" },
   outlined: { borderWidth: StyleSheet.hairlineWidth, paddingVertical: SPACE.xs },
   average: { alignItems: "flex-end", justifyContent: "flex-end", paddingRight: SPACE.xs },
   clip: { overflow: "hidden" },

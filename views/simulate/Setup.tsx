@@ -63,7 +63,7 @@ export function Setup({ onPick }: SetupProps): ReactNode {
     <View style={layout.sections}>
       <Side kind="attacker" onPick={onPick} />
       <Side kind="defender" onPick={onPick} />
-      {(hasMelee || phase === "melee") && (
+      {(hasMelee || phase !== "all") && (
         <PhaseChoice
           value={phase}
           onChange={(value) => dispatch(configChanged({ phase: value }))}

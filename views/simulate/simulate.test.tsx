@@ -35,14 +35,14 @@ async function afterRun(...actions) {
   await tap("Red as attackers", "switch");
   await tap("Blue as defenders", "switch");
   await tap("Run");
-  await find(/^Combined against Mob/);
+  await find("button", /^Combined against Mob/);
 }
 
 test("two armies give verdicts, and a cell its fight back and what is left out", async () => {
   await afterRun();
   for (const [topic, verdict] of [
     [/^Best buys/, "20% ROI by wounds · next Gunners, 8%"],
-    [/^Hard targets/, "0% to wipe with Squad + Captain and Gunners"],
+    [/^Hard targets/, "0% to wipe with Squad + Captain and Gunners · 14% ROI by wounds"],
     [/^Toughness/, "1,412 pts of these attackers, for its 200 pts"],
   ]) {
     await tap(topic);

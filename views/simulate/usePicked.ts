@@ -1,7 +1,7 @@
 import { mainProfile } from "../../models/army";
 import type { UnitPick } from "../../models/picks";
 import type { Kind, Profile } from "../../models/profile";
-import { chosen } from "../../state/simulation";
+import { listed } from "../../state/simulation";
 import { selectPicks } from "../../state/simulationSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 
@@ -31,6 +31,6 @@ export function usePicked(kind: Kind): Picked {
     picks,
     picksAmong: (units) => units.flatMap(({ id }) => lists.get(id) ?? []),
     missingAmong: (units) => units.filter(({ id }) => !lists.has(id)),
-    add: (units) => void dispatch(chosen({ kind, ids: units.map(({ id }) => id) })),
+    add: (units) => void dispatch(listed({ kind, ids: [...picks, ...units].map(({ id }) => id) })),
   };
 }
