@@ -90,11 +90,9 @@ export function situationFrom(modifiers: readonly Modifier[]): Situation {
 }
 
 /**
- * One owner's effects, for `Overlay.modifiers`. Each is an ability of its own, so that +1 and -1
+ * Their effects, for `Overlay.modifiers`. Each is an ability of its own, so that +1 and -1
  * to hit stay apart for Psychic and for the explanation.
  */
-export function abilitiesFrom(modifiers: readonly Modifier[], owner: Owner): Ability[] {
-  return modifiers.flatMap((each) =>
-    each.effects && each.owner === owner ? plainAbility(each.label, each.effects) : [],
-  );
+export function abilitiesFrom(modifiers: readonly Modifier[]): Ability[] {
+  return modifiers.flatMap(({ label, effects }) => (effects ? plainAbility(label, effects) : []));
 }

@@ -54,7 +54,7 @@ function settle(
 ): Pick<Entrant<unknown>, "overlay" | "situation"> {
   const ids = modifiersFor(forAll.modifiers, tuning);
   const switches = switchesFor({ unit, kind }, forAll, tuning);
-  const abilities = abilitiesFrom(modifiersIn(ids), kind === "attacker" ? kind : "target");
+  const abilities = abilitiesFrom(modifiersIn(ids).filter((each) => sideOf(each) === kind));
   const differs = (each: Modifier): boolean =>
     sideOf(each) === kind && ids.includes(each.id) !== forAll.modifiers.includes(each.id);
   return {

@@ -10,7 +10,6 @@ import {
 } from "../models/army";
 import { type Kind, type Library, type Profile } from "../models/profile";
 import { counted } from "../utils/format";
-import { armyRenamed } from "./events";
 import { succeeded, undoable } from "./notice";
 import { changeLibrary } from "./profiles";
 import type { Thunk } from "./store";
@@ -79,12 +78,10 @@ export function switchAbility(id: string, index: number): Thunk<Promise<unknown>
 
 /** Null if it failed. */
 export function renameArmy(army: string, to: string): Thunk<Promise<Plan | null>> {
-  return async (dispatch) => {
-    const plan = (library: Library): Plan => planRenameArmy(library, army, to, now());
-    const change = await dispatch(changeLibrary(plan, `${army} could not be renamed`));
-    if (change) dispatch(armyRenamed({ from: army, to: change.write[0]?.army ?? to }));
-    return change;
-  };
+  return changeLibrary(
+    (library) => planRenameArmy(library, army, to, now()),
+    `${army} could not be renamed`,
+  );
 }
 
 export function deleteArmy(army: string): Thunk<Promise<unknown>> {

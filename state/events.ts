@@ -1,6 +1,7 @@
 // Actions that several slices answer.
 import { createAction } from "@reduxjs/toolkit";
 import type { Game } from "../models/game";
+import type { Library } from "../models/profile";
 import type { Settings, SimConfig } from "../models/simulation";
 import type { LibraryChange } from "../storage/database";
 import type { StoredProfiles } from "../storage/profiles";
@@ -15,7 +16,8 @@ export const loaded = createAction<Partial<Preferences> & StoredProfiles>("loade
 export const libraryChanged = createAction<LibraryChange>("libraryChanged");
 /** Follows `libraryChanged`, once for each id. */
 export const profileDeleted = createAction<string>("profileDeleted");
-export const armyRenamed = createAction<{ from: string; to: string }>("armyRenamed");
+/** Follows `libraryChanged`. */
+export const libraryReplaced = createAction<[before: Library, after: Library]>("libraryReplaced");
 export const settingsChanged = createAction<Partial<Settings>>("settingsChanged");
 /** Settings, set-up and game go back to their defaults; the profiles stay. */
 export const preferencesReset = createAction("preferencesReset");

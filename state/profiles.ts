@@ -8,7 +8,7 @@ import { type Stamp, toAttacker, toDefender } from "../models/stamp";
 import type { LibraryChange } from "../storage/database";
 import { type OnDuplicate, profilesToWrite } from "../transfer/merge";
 import { counted } from "../utils/format";
-import { libraryChanged, profileDeleted } from "./events";
+import { libraryChanged, libraryReplaced, profileDeleted } from "./events";
 import { failed, recovered, succeeded } from "./notice";
 import { takenNames } from "./selectors";
 import type { Thunk } from "./store";
@@ -32,7 +32,9 @@ export function changeLibrary<Change extends LibraryChange>(
 ): Thunk<Promise<Change | null>> {
   return async (dispatch, getState, { database }) => {
     const apply = (change: Change): void => {
+      const before = getState().library;
       dispatch(libraryChanged(change));
+      dispatch(libraryReplaced([before, getState().library]));
       for (const id of change.deleteIds ?? []) dispatch(profileDeleted(id));
       dispatch(recovered(TOPIC));
     };

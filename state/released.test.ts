@@ -9,7 +9,7 @@ import { withoutIds } from "../transfer/records";
 import { pickImport } from "./data";
 import { play } from "./game";
 import { selectTable } from "./game/selectors";
-import { startGame } from "./game/upkeep";
+import { startGame } from "./game/turns";
 import { importProfiles } from "./profiles";
 import { selectConfig, selectPicks } from "./simulationSelectors";
 

@@ -107,6 +107,10 @@ class Referee {
     this.keepPhases();
     this.thisTurn[own] = wholeSide ? undefined : !this.isOn(what, owner);
     if (wholeSide) this.lasting[shared] = !this.lasting[shared];
+    for (const [key, on] of Object.entries(wholeSide ? this.thisTurn : {})) {
+      if (!on && key.startsWith(own.split(" ")[0]) && key.endsWith(` ${what}`))
+        delete this.thisTurn[key];
+    }
     // A modifier that is put back as its side has it follows the side again.
     if (what in MODIFIERS && this.thisTurn[own] === !!this.lasting[shared])
       delete this.thisTurn[own];
@@ -124,8 +128,9 @@ class Referee {
   }
 
   pick(owner, unit) {
-    if (owner === "target" && this.now.target === unit) return;
-    this.now[owner === "target" ? "target" : "inHand"] = unit;
+    const role = owner === "target" ? "target" : "inHand";
+    if (this.now[role] === unit) return;
+    this.now[role] = unit;
     this.now.team = [this.now.inHand].filter(Boolean);
   }
 
@@ -145,6 +150,13 @@ class Referee {
   nextTurn() {
     this.thisTurn = {};
     for (const picks of Object.values(this.picks)) picks.team = [picks.inHand].filter(Boolean);
+  }
+
+  lose(owner, wounds) {
+    this.lasting[`${this.holder(owner)} lost`] = wounds;
+    const others = this.now.team.filter((unit) => unit !== this.now.inHand);
+    if (owner === "target" || this.living(owner, this.now.inHand).length > 0) return;
+    if (others.length > 0) Object.assign(this.now, { team: others, inHand: others[0] });
   }
 
   lostBy(owner, unit = owner === "target" ? this.now.target : this.now.inHand) {
@@ -227,7 +239,7 @@ class Referee {
   /** Null when there is no attack on the table. */
   card() {
     const attackers = this.attackers();
-    if (attackers.length === 0) return null;
+    if (!attackers.some(({ name }) => name === this.now.inHand)) return null;
     const { shared, defender } = this.target();
     return solveTogether(shared, attackers, defender);
   }

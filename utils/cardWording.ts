@@ -95,11 +95,13 @@ export function describeWorth(scale: Scale, now: Solution, next: Solution, on: b
 export interface Fate extends GroupLosses {
   name: string;
   models: number;
+  canWipe: boolean;
 }
 
-export function describeFate({ name, models, meanSlain, wipeChance }: Fate): string {
+export function describeFate(fate: Fate): string {
+  const { name, models, meanSlain } = fate;
   return models === 1
-    ? `${name}: ${formatChance(wipeChance)} to be slain`
+    ? `${name}: ${formatWipe(fate)} to be slain`
     : `${name}: ${formatMean(meanSlain)} of ${models} slain`;
 }
 

@@ -53,6 +53,14 @@ test("a turn: pick, toggle, add a keyword, take casualties, swap, reload, same c
   expect(await app.settled()).toBe(seen[0]);
 });
 
+test("switching a gun off leaves the unit shooting", async ({ app }) => {
+  await app.startGame("Rifle squad", "Armoured infantry");
+  await app.tap(/^Attacker casualties/);
+  await app.role("checkbox", /^Frag launcher/).click();
+  await app.closeSheet();
+  await expect(app.card).toContainText("Shooting: 9× RifleClassic");
+});
+
 test("losing models never heals a hurt one unasked", async ({ app }) => {
   await app.startGame("Lancers", "Elite guard");
   await app.casualties("Target", "Wounds left on the hurt model: 1");

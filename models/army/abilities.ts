@@ -55,6 +55,11 @@ function heldBy({ parts }: Unit, kind: Kind, { switches }: Overlay, living: Part
   });
 }
 
+/** Whether `key` is that of an ability with this name, on any unit. */
+export function isKeyOf(name: string, key: string): boolean {
+  return key.endsWith(`/${nameKey(name)}`);
+}
+
 function withoutOwnDefences(effects: Effects): Effects {
   const { minusOneDamage, halfDamage, minusOneToWoundIfStronger, ...shared } = effects;
   if ((shared.hitMod ?? 0) < 0) delete shared.hitMod;

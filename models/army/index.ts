@@ -1,6 +1,6 @@
-export { type Reason, type UnitAbility, abilitiesOf, plainAbility } from "./abilities";
+export { type Reason, type UnitAbility, abilitiesOf, isKeyOf, plainAbility } from "./abilities";
 export { isDamaged, resolveAttacker, survivingAttacker } from "./attacker";
-export { type LineLeft, type UnitLeft, whatIsLeft, withCasualties } from "./casualties";
+export { type LineLeft, type UnitLeft, linesLeft, whatIsLeft, withCasualties } from "./casualties";
 export { type NotCounted, type Target, resolveDefender } from "./defender";
 export { type Part, armyKey, isCharacter, rolesOf } from "./parts";
 export * from "./plans";

@@ -10,8 +10,6 @@ interface WeaponLeft {
   part: Part;
   /** Its name in the part's profile. */
   ownName: string;
-  /** The count at full strength. */
-  most: number;
   /** Its part's models left, which a correction records. */
   models: number;
   /** The count can be 0. */
@@ -36,7 +34,6 @@ export function weaponsLeft({ parts }: Unit, overlay: Overlay = {}): WeaponLeft[
     return attacker.weapons.map((weapon, at) => ({
       part,
       ownName: weapon.name,
-      most: weapon.count ?? attacker.models,
       models,
       weapon: {
         ...weapon,

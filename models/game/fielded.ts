@@ -1,15 +1,7 @@
 // A unit as it stands in a game, ready for the resolver.
 import type { Ability } from "../ability";
-import {
-  type Overlay,
-  type Unit,
-  type Units,
-  abilitiesOf,
-  loneUnit,
-  plainAbility,
-  unitsOf,
-} from "../army";
-import { type Modifier, type Owner, modifiersIn } from "../modifiers";
+import { type Overlay, type Unit, type Units, abilitiesOf, loneUnit, unitsOf } from "../army";
+import { type Modifier, type Owner, abilitiesFrom, modifiersIn } from "../modifiers";
 import { nameKey } from "../names";
 import type { Library } from "../profile";
 import { type Game, type Held, type Pair, type Side, ledgerOf } from "./game";
@@ -78,12 +70,11 @@ export function fieldUnit(
   if (!unit) return undefined;
   const { id } = unit.parts[0];
   const abilitiesAs = (owner: "attacker" | "target"): Ability[] =>
-    modifiersOf(game, { side, id, owner }).flatMap(({ label, effects }) =>
-      effects ? plainAbility(label, effects) : [],
-    );
+    abilitiesFrom(modifiersOf(game, { side, id, owner }));
   const modifiers = { attacker: abilitiesAs("attacker"), defender: abilitiesAs("target") };
   const onBySide = abilityKeys(unit, game.players[side].sideAbilities);
   const switches = onBySide.reduce((own, key) => ({ [key]: true, ...own }), turn.switches);
-  const overlay = { casualties, corrections, switches, keywords: keywords[id], modifiers };
+  const added = [...new Set(unit.parts.flatMap((part) => keywords[part.id] ?? []))];
+  const overlay = { casualties, corrections, switches, keywords: added, modifiers };
   return { side, id, unit, overlay };
 }

@@ -57,7 +57,7 @@ const player = z.object({
 export const gameSchema = z.object({
   attacking: z.enum(["mine", "theirs"]),
   players: bySide(player),
-  /** False when no force was chosen: a unit is then itself on either side, and `ledgers.mine` has all. */
+  /** When false, a unit is itself on either side, and `ledgers.mine` has all. */
   twoSided: z.boolean(),
   ledgers: bySide(ledger),
   ranking: z.enum(["points", "wipe"]).nullable(),
@@ -117,7 +117,7 @@ export function newGame(mine: Force | null = null, theirs: Force | null = null):
   return {
     attacking: "mine",
     players: { mine: newPlayer(mine), theirs: newPlayer(theirs) },
-    twoSided: mine !== null || theirs !== null,
+    twoSided: false,
     ledgers: { mine: newLedger(), theirs: newLedger() },
     ranking: null,
   };

@@ -1,20 +1,24 @@
 // Moves that switch modifiers and spend command points.
 import type { Move } from ".";
+import { RULESETS } from "../../engine";
+import { isKeyOf } from "../../models/army";
 import {
   type Fielded,
   type Game,
   type Held,
   type Holder,
   type Pair,
+  type Turn,
   type UnitRef,
   abilityKeys,
   ledgerOf,
   newPair,
 } from "../../models/game";
-import { type Modifier, modifiersIn, withoutSlot } from "../../models/modifiers";
+import { type Modifier, type Owner, modifiersIn, withoutSlot } from "../../models/modifiers";
 import { nameKey } from "../../models/names";
 import { SAVE_REROLL } from "../../models/setup";
 import type { Situation } from "../../models/simulation";
+import type { LiveTable } from "./table";
 
 function pairIn(game: Game, { side, id }: UnitRef, targetId: string): Pair {
   const { pairs } = ledgerOf(game, side).turn;
@@ -46,13 +50,22 @@ export function setModifier(holder: Holder, modifier: Modifier, on: boolean): Mo
   };
 }
 
-/** For every unit of the holder's side in that role, the holder included. */
+function everyHeld(turn: Turn, owner: Owner): Held[] {
+  if (owner !== "pair") return Object.values(turn[owner]);
+  const pairs = Object.values(turn.pairs).flatMap((byTarget) => Object.values(byTarget));
+  return pairs.map(({ modifiers }) => modifiers);
+}
+
+/** For every unit of the holder's side in that role, with no exception left over. */
 export function setSideWide(holder: Holder, modifier: Modifier, on: boolean): Move {
   return (game) => {
     const { sideWide } = game.players[holder.side];
     const others = withoutSlot(sideWide[holder.owner], modifier);
     sideWide[holder.owner] = on ? [...others, modifier.id] : others;
     setModifier(holder, modifier, on)(game);
+    for (const held of everyHeld(ledgerOf(game, holder.side).turn, holder.owner)) {
+      if (held[modifier.id] === false) delete held[modifier.id];
+    }
   };
 }
 
@@ -63,19 +76,33 @@ export function setSideAbility({ side, unit }: Fielded, name: string, on: boolea
     const others = player.sideAbilities.filter((each) => each !== nameKey(name));
     player.sideAbilities = on ? [...others, nameKey(name)] : others;
     const { switches } = ledgerOf(game, side).turn;
-    for (const key of abilityKeys(unit, [nameKey(name)])) delete switches[key];
+    const exceptions = Object.keys(switches).filter((key) => !switches[key] && isKeyOf(name, key));
+    for (const key of [...exceptions, ...abilityKeys(unit, [nameKey(name)])]) delete switches[key];
   };
 }
 
-/** `plan` is the change of one of the engine's command-point plans. */
-export function followPlan(attacker: UnitRef, targetId: string, plan: Situation): Move {
-  return (game) => {
-    const { cpSaveReroll, rerollWeaponId = null, cpAttackReroll } = plan;
-    const pair = pairIn(game, attacker, targetId);
-    if (cpAttackReroll !== undefined) pair.cpAttackReroll = cpAttackReroll;
-    if (cpSaveReroll === undefined) return;
-    const { side, id } = attacker;
+function setPlan(game: Game, { side, id }: UnitRef, targetId: string, plan: Situation): void {
+  const { cpSaveReroll, rerollWeaponId = null, cpAttackReroll = null } = plan;
+  const pair = pairIn(game, { side, id }, targetId);
+  if (cpSaveReroll === undefined) {
+    pair.cpAttackReroll = cpAttackReroll;
+  } else {
     setModifier({ side, id, owner: "pair", targetId }, SAVE_REROLL, cpSaveReroll)(game);
     pair.rerollWeaponId = rerollWeaponId;
+  }
+}
+
+/** `plan` is one of the engine's. Where there is one such re-roll in all, the others give it up. */
+export function followPlan(
+  { fight, ruleset }: LiveTable,
+  attacker: UnitRef,
+  plan: Situation,
+): Move {
+  const isSave = plan.cpSaveReroll !== undefined;
+  const rivals = isSave && !RULESETS[ruleset].stratagemsOnce ? [] : fight.fighters;
+  return (game) => {
+    for (const each of rivals)
+      setPlan(game, each, fight.target.id, isSave ? { cpSaveReroll: false } : {});
+    setPlan(game, attacker, fight.target.id, plan);
   };
 }

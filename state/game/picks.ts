@@ -26,8 +26,9 @@ export function pick(kind: Kind, id: string): Move {
     const picks = picksOf(game);
     const player = game.players[sideOf(game, kind)];
     player.recent = [id, ...player.recent.filter((other) => other !== id)].slice(0, RECENT_PICKS);
-    if (kind === "defender" && picks.target === id) return;
-    picks[kind === "attacker" ? "inHand" : "target"] = id;
+    const role = kind === "attacker" ? "inHand" : "target";
+    if (picks[role] === id) return;
+    picks[role] = id;
     picks.attackers = picks.inHand === null ? [] : [picks.inHand];
   };
 }

@@ -6,7 +6,7 @@ import { succeeded } from "../notice";
 import { saveProfile } from "../profiles";
 import { takenNames } from "../selectors";
 import type { Thunk } from "../store";
-import { fieldQuickUnit, replaceQuickUnit } from "./units";
+import { replaceQuickUnit } from "./units";
 
 /**
  * Makes a profile of it in its side's army or tag, without anything that the game gave it.
@@ -25,8 +25,7 @@ export function saveQuickUnit(side: Side, unit: QuickUnit): Thunk<Promise<boolea
     const id = await dispatch(saveProfile(data));
     const part = id && unitsOf(getState().library).partOf(id);
     if (!part) return false;
-    dispatch(play(fieldQuickUnit(side, unit)));
-    dispatch(play(replaceQuickUnit({ side, id: unit.id }, part.id)));
+    dispatch(play(replaceQuickUnit(side, unit, part)));
     dispatch(succeeded(`Saved ${data.name}`));
     return true;
   };

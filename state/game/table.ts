@@ -1,5 +1,5 @@
 // Reads a game as the attack that is on the table.
-import { explain, strongerPhase } from "../../engine";
+import { RULESETS, explain, strongerPhase } from "../../engine";
 import { mainProfile, resolveAttacker, resolveDefender, whatIsLeft } from "../../models/army";
 import type { Attack, Attacking } from "../../models/attack";
 import {
@@ -102,6 +102,28 @@ function fighterOf(game: Game, fielded: Fielded, targetId: string, against: Agai
   return [{ ...fielded, attacker, phase }];
 }
 
+function usesItsReroll({ situation, defender }: Against, attacker: Attacking): boolean {
+  const weaponId = attacker.situation?.cpAttackReroll?.weaponId;
+  if (!weaponId) return false;
+  return explain(situation, attacker, defender).weapons.some(
+    ({ weapon }) => weapon.id === weaponId,
+  );
+}
+
+/** Pairs that were planned apart can hold more re-rolls than one attack has. The first keeps its. */
+function dropSpareRerolls(attackers: Attacking[], against: Against, ruleset: Ruleset): void {
+  const spender = attackers.find((attacker) => usesItsReroll(against, attacker));
+  const saving = attackers.filter(({ situation }) => situation?.cpSaveReroll);
+  const savedAgainst = saving.find(({ situation }) => situation?.rerollWeaponId) ?? saving[0];
+  for (const attacker of attackers) {
+    const { situation = {} } = attacker;
+    if (attacker !== spender) situation.cpAttackReroll = null;
+    if (attacker !== savedAgainst && RULESETS[ruleset].stratagemsOnce) {
+      Object.assign(situation, { cpSaveReroll: false, rerollWeaponId: null });
+    }
+  }
+}
+
 /** Shooting comes before melee, as in a turn; otherwise the order is the one given. */
 export function fightOf(
   { game, ruleset }: Setting,
@@ -122,6 +144,7 @@ export function fightOf(
     .sort((a, b) => Number(a.phase === "melee") - Number(b.phase === "melee"));
   if (fighters.length === 0) return null;
   const attackers = fighters.map(({ attacker }) => attacker);
+  dropSpareRerolls(attackers, { situation, defender }, ruleset);
   return { attack: { situation, attackers, defender }, fighters, target };
 }
 
@@ -135,10 +158,11 @@ export function tableOf({ game, library, ruleset }: Setting): Table {
   const team = [...new Map(picked.flatMap((each) => (each ? [[each.id, each]] : []))).values()];
   const inHandId = picked[picks.attackers.findIndex((id) => id === picks.inHand)]?.id;
   const fight = target ? fightOf(setting, team, target) : null;
-  if (!fight) {
-    return { ...setting, attacker: team.find(({ id }) => id === inHandId), target, team, fight };
+  const inHand = fight?.fighters.find(({ id }) => id === inHandId);
+  if (!fight || !inHand) {
+    const attacker = team.find(({ id }) => id === inHandId);
+    return { ...setting, attacker, target, team, fight: null };
   }
-  const inHand = fight.fighters.find(({ id }) => id === inHandId) ?? fight.fighters[0];
   return { ...setting, attacker: inHand, target, team, fight: { ...fight, inHand } };
 }
 

@@ -1,6 +1,12 @@
 // Moves that record what has happened to one unit.
 import type { Move } from ".";
-import { type Correction, type Part, withCasualties } from "../../models/army";
+import {
+  type Correction,
+  type Part,
+  loneUnit,
+  whatIsLeft,
+  withCasualties,
+} from "../../models/army";
 import {
   type Fielded,
   type GamePhase,
@@ -9,14 +15,21 @@ import {
   type UnitRef,
   kindOfQuick,
   ledgerOf,
+  quickProfile,
 } from "../../models/game";
-import { pick } from "./picks";
+import { carryOver, replaceId } from "./followLibrary";
+import { focusFire, pick } from "./picks";
 import type { Table } from "./table";
 
-/** `woundsLost` has one number for each of the unit's stat lines. */
-export function takeCasualties({ side, unit, overlay }: Fielded, woundsLost: number[]): Move {
+/** `woundsLost` has one number for each of the unit's stat lines. The destroyed leave focus fire. */
+export function takeCasualties({ side, id, unit, overlay }: Fielded, woundsLost: number[]): Move {
   const { casualties, corrections } = withCasualties(unit, overlay, woundsLost);
-  return (game) => Object.assign(ledgerOf(game, side), { casualties, corrections });
+  return (game) => {
+    Object.assign(ledgerOf(game, side), { casualties, corrections });
+    if (side !== game.attacking || !whatIsLeft(unit, { casualties }).destroyed) return;
+    const others = game.players[side].picks.attackers.filter((other) => other !== id);
+    if (others.length > 0) focusFire(others)(game);
+  };
 }
 
 /** Brings back every model, and every weapon as its profile has it. */
@@ -54,8 +67,12 @@ export function keepingPhases({ fight }: Table, move: Move): Move {
   };
 }
 
-export function setKeywords({ side, id }: UnitRef, keywords: string[]): Move {
-  return (game) => (ledgerOf(game, side).keywords[id] = keywords);
+export function setKeywords({ side, id, unit }: Fielded, keywords: string[]): Move {
+  return (game) => {
+    const byPart = ledgerOf(game, side).keywords;
+    for (const part of unit.parts) delete byPart[part.id];
+    byPart[id] = keywords;
+  };
 }
 
 /** For this game only. A null host detaches. */
@@ -79,12 +96,15 @@ export function fieldQuickUnit(side: Side, unit: QuickUnit): Move {
   };
 }
 
-/** The saved profile takes the quick unit's place, with all that has happened to it. */
-export function replaceQuickUnit({ side, id }: UnitRef, savedId: string): Move {
+/** The saved part takes the quick unit's place, with all that has happened to it. */
+export function replaceQuickUnit(side: Side, unit: QuickUnit, saved: Part): Move {
+  const [old] = loneUnit(quickProfile(unit)).parts;
+  const weaponIds = (part: Part): string[] => part.attacker?.weapons.map(({ id }) => id) ?? [];
   return (game) => {
     const ledger = ledgerOf(game, side);
-    ledger.quick = ledger.quick.filter((unit) => unit.id !== id);
-    const renamed = JSON.stringify(game).split(JSON.stringify(id)).join(JSON.stringify(savedId));
-    Object.assign(game, JSON.parse(renamed));
+    fieldQuickUnit(side, unit)(game);
+    ledger.quick = ledger.quick.filter(({ id }) => id !== unit.id);
+    carryOver(game, old, saved);
+    weaponIds(old).forEach((id, at) => replaceId(game, id, weaponIds(saved)[at]));
   };
 }

@@ -49,7 +49,10 @@ export function KeywordField({ onNeedTarget, beside }: KeywordFieldProps): React
   const [query, setQuery] = useState("");
   const searching = query.trim() !== "";
   const hasTarget = useAppSelector((state) => selectTable(state).target !== undefined);
-  const added = useAppSelector((state) => selectTable(state).target?.overlay.keywords ?? NONE);
+  const added = useAppSelector(
+    (state) => selectTable(state).target?.overlay.keywords ?? NONE,
+    shallowEqual,
+  );
   const suggestions = useAppSelector((state) => suggestionsFor(state, query), shallowEqual);
   const owned = useAppSelector((state) => (searching ? ownedKeys(state) : NONE), shallowEqual);
 

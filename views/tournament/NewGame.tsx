@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
+import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { GroupedList } from "../../components/GroupedList";
 import { LiveText } from "../../components/LiveText";
 import { ListRow } from "../../components/Rows";
@@ -30,7 +31,7 @@ export function forcesIn(library: Library): Choice[] {
 }
 
 interface NewGameProps {
-  onStart: (mine: Force | null, theirs: Force | null) => void;
+  onStart: (mine: Force | null, theirs: Force | null, mirror?: boolean) => void;
 }
 
 /** A sheet's content: asks for the player's army, then the other one. Nothing changes before that. */
@@ -56,6 +57,11 @@ export function NewGame({ onStart }: NewGameProps): ReactNode {
           </ListRow>
         )}
       />
+      {mine === null && (
+        <View style={layout.gutter}>
+          <Button label="Mirror match" onPress={() => onStart(null, null, true)} />
+        </View>
+      )}
       <View style={[layout.gutter, layout.columns, layout.footer]}>
         <Button
           grow
@@ -66,5 +72,25 @@ export function NewGame({ onStart }: NewGameProps): ReactNode {
         <Button grow label="Skip" onPress={() => choose(null)} />
       </View>
     </>
+  );
+}
+
+/** For a player without armies or tags. */
+export function PlainNewGame({
+  onStart,
+  onClose,
+}: NewGameProps & { onClose: () => void }): ReactNode {
+  const library = useAppSelector((state) => state.library);
+  const canMirror = library.attackers.some(({ id }) => unitsOf(library).partOf(id)?.defender);
+  const mirror = { label: "Start a mirror match", onConfirm: () => onStart(null, null, true) };
+  return (
+    <ConfirmDialog
+      title="Start a new game?"
+      message="This clears the picks, modifiers, casualties and added keywords. Your profiles stay."
+      confirmLabel="Clear and start"
+      onConfirm={() => onStart(null, null)}
+      alternative={canMirror ? mirror : undefined}
+      onClose={onClose}
+    />
   );
 }

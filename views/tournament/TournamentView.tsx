@@ -2,7 +2,6 @@ import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
-import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { Page, Screen } from "../../components/Page";
 import { Sheet } from "../../components/Sheet";
 import { SPACE } from "../../components/theme";
@@ -11,12 +10,12 @@ import type { Force } from "../../models/game";
 import { settingsChanged } from "../../state/events";
 import { play } from "../../state/game";
 import { selectTable } from "../../state/game/selectors";
-import { startGame } from "../../state/game/upkeep";
+import { startGame } from "../../state/game/turns";
 import { type RootState, useAppDispatch, useAppSelector } from "../../state/store";
 import { GameHeader } from "./GameHeader";
 import { GameSheets, type SheetName } from "./GameSheets";
 import { KeywordField } from "./KeywordField";
-import { NewGame, forcesIn } from "./NewGame";
+import { NewGame, PlainNewGame, forcesIn } from "./NewGame";
 import { Picks } from "./Picks";
 import { Answer } from "./card/Answer";
 import { PhaseSwitch, hasOtherPhase } from "./chips/PhaseSwitch";
@@ -54,8 +53,8 @@ export function TournamentView(): ReactNode {
 
   const askForNewGame = (): void =>
     forcesIn(library).length > 0 ? setSheet("new game") : setConfirming(true);
-  const start = (mine: Force | null, theirs: Force | null): void => {
-    dispatch(play(startGame(mine, theirs), "New game started"));
+  const start = (mine: Force | null, theirs: Force | null, mirror?: boolean): void => {
+    dispatch(play(startGame(mine, theirs, mirror), "New game started"));
     setGamesStarted(gamesStarted + 1);
     setSheet(null);
   };
@@ -84,15 +83,7 @@ export function TournamentView(): ReactNode {
       >
         <NewGame onStart={start} />
       </Sheet>
-      {confirming && (
-        <ConfirmDialog
-          title="Start a new game?"
-          message="This clears the picks, modifiers, casualties and added keywords. Your profiles stay."
-          confirmLabel="Clear and start"
-          onConfirm={() => start(null, null)}
-          onClose={() => setConfirming(false)}
-        />
-      )}
+      {confirming && <PlainNewGame onStart={start} onClose={() => setConfirming(false)} />}
     </Screen>
   );
 }

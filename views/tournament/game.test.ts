@@ -1,13 +1,19 @@
-import { adviseReroll, finish, solve } from "../../engine";
+import { adviseAttackReroll, adviseReroll, finish, solve } from "../../engine";
 import { sampleProfiles } from "../../models/samples";
 import { renameArmy } from "../../state/armies";
 import { settingsChanged } from "../../state/events";
 import { followPlan } from "../../state/game/modifiers";
 import { focusFire, pick, rankBy, swap } from "../../state/game/picks";
 import { saveQuickUnit } from "../../state/game/quickUnits";
-import { attachLeader, fieldQuickUnit, setKeywords, setPhase } from "../../state/game/units";
-import { nextTurn, startGame } from "../../state/game/upkeep";
-import { deleteProfile } from "../../state/profiles";
+import { nextTurn, startGame } from "../../state/game/turns";
+import {
+  attachLeader,
+  correctCount,
+  fieldQuickUnit,
+  setKeywords,
+  setPhase,
+} from "../../state/game/units";
+import { deleteProfile, saveProfile } from "../../state/profiles";
 import { Player } from "../../testing/game";
 import { headline } from "../../utils/cardWording";
 import { planInUse } from "../result/plans";
@@ -56,12 +62,17 @@ test("dead models stop firing, and without sides a unit has one strength in both
   expect(player.card.stageMeans.damage).toBeCloseTo(full / 2, 9);
 });
 
-test("a mirror match keeps two sets of casualties", async () => {
-  const player = (await start(ARMIES[0], ARMIES[0])).pick("Tank hunters", "Tank hunters");
-  expect(player.lose("defender", 4).table.fight.inHand.attacker.models).toBe(4);
-  expect(player.play(swap).table.fight.inHand.attacker.models).toBe(2);
-  expect(player.outcome.left).toEqual({ models: 4, wounds: 8 });
-});
+test.each([{ by: "army", name: ARMIES[0] }, null])(
+  "a mirror match of %j keeps two sets of casualties",
+  async (force) => {
+    const player = (await start())
+      .play(startGame(force, force, !force))
+      .pick("Tank hunters", "Tank hunters");
+    expect(player.lose("defender", 4).table.fight.inHand.attacker.models).toBe(4);
+    expect(player.play(swap).table.fight.inHand.attacker.models).toBe(2);
+    expect(player.outcome.left).toEqual({ models: 4, wounds: 8 });
+  },
+);
 
 test("a quick unit starts fresh, and is saved without what the game gave it", async () => {
   const player = (await start(...ARMIES)).pick("Tank hunters");
@@ -90,9 +101,9 @@ test("a quick attacker has the weapon that its sheet shows", async () => {
 
 test("a hold for a weapon that meets no save goes to the first failed save, as its sheet says", async () => {
   const player = (await start(...ARMIES)).pick("Battle tank", "Stealth scouts").tap("inCover");
-  const { inHand, target } = player.table.fight;
+  const { inHand } = player.table.fight;
   const cannon = inHand.attacker.weapons.find(({ name }) => name === "Cannon").id;
-  player.play(followPlan(inHand, target.id, { cpSaveReroll: true, rerollWeaponId: cannon }));
+  player.play(followPlan(player.table, inHand, { cpSaveReroll: true, rerollWeaponId: cannon }));
   for (const held of [cannon, undefined]) {
     const { situation, attackers, defender } = player.table.fight.attack;
     const advice = finish(adviseReroll(situation, attackers[0], defender));
@@ -159,7 +170,7 @@ test("a modifier that the rules forbid says why", async () => {
   const [tank, squad] = ["Battle tank", "Rifle squad"].map((name) => player.idOf("attacker", name));
   player.tap("grenade").play(focusFire([tank, squad], squad));
   expect(worth(player, "grenade")).toBe("already spent");
-  player.pick("Rifle squad").play(setPhase(player.table.attacker, "melee"));
+  player.play(focusFire([squad])).play(setPhase(player.table.attacker, "melee"));
   expect(["grenade", "inCover"].map((id) => worth(player, id))).toEqual(
     Array(2).fill("not in melee"),
   );
@@ -192,7 +203,9 @@ test("targets rank by points removed or by wipe chance, and the choice outlives 
 
 test("Undo goes with the next move, so that it can't take that back too", async () => {
   const player = (await start(...ARMIES)).pick("Lancers", "Horde").play(nextTurn, "Next turn");
-  expect(player.store.getState().notice.tone).toBe("undo");
+  const { notice } = player.store.getState();
+  expect(notice.tone).toBe("undo");
+  expect(player.play(nextTurn, "Next turn").store.getState().notice).toBe(notice);
   expect(player.lose("defender", 3).store.getState().notice).toBeNull();
 });
 
@@ -205,3 +218,64 @@ test("deleting a profile takes it out of the game", async () => {
   expect(JSON.stringify(player.table.game)).not.toContain(doomed.id);
   expect(player.table.attacker.unit.name).toBe("Lancers");
 });
+
+test("the same models stay dead when a unit's wounds change or it loses a role", async () => {
+  const player = (await start(...ARMIES)).pick("Lancers", "Horde").lose("attacker", 11);
+  const models = () => player.table.fight.inHand.attacker.models;
+  const { defender } = player.table.attacker.unit.parts[0];
+  await player.store.dispatch(saveProfile({ ...defender, woundsPerModel: 2 }, defender.id));
+  expect(player.table.attacker.overlay.casualties).toEqual({ [defender.id]: [7] });
+  await player.store.dispatch(deleteProfile(defender));
+  expect(models()).toBe(2);
+  await player.store.dispatch(saveProfile(defender));
+  expect(models()).toBe(2);
+});
+
+test("saving a quick attacker, and then its defence, changes nothing on the table", async () => {
+  const bikes = quick("a", "attacker");
+  const player = (await start(...ARMIES)).pick(null, "Horde").play(fieldQuickUnit("mine", bikes));
+  const [weapon] = player.lose("attacker", 2).tap("hitMod:1").table.fight.inHand.attacker.weapons;
+  const { meanDamage } = player.play(correctCount("mine", weapon.id, { count: 2, models: 3 })).card;
+  await player.store.dispatch(saveQuickUnit("mine", bikes));
+  expect(player.card.meanDamage).toBe(meanDamage);
+  await player
+    .play(swap)
+    .store.dispatch(saveQuickUnit("mine", { ...quick("a", "defender"), id: "b" }));
+  expect(player.outcome.left).toEqual({ models: 3, wounds: 6 });
+  expect(player.play(swap).card.meanDamage).toBe(meanDamage);
+});
+
+test.each(["classic", "eleventh"])(
+  "%s: pairs with their own re-rolls join in focus fire as the sheet says",
+  async (ruleset) => {
+    const player = await start(...ARMIES);
+    player.store.dispatch(settingsChanged({ ruleset }));
+    const adviceOn = (advise, attacker) => {
+      const { situation, attackers, defender } = player.table.fight.attack;
+      return finish(advise(situation, attacker, defender, attackers));
+    };
+    const ids = ["Tank hunters", "Battle tank"].map((name) => {
+      player.pick(name, "Heavy tank");
+      for (const advise of [adviseReroll, adviseAttackReroll]) {
+        const { inHand } = player.table.fight;
+        player.play(
+          followPlan(player.table, inHand, adviceOn(advise, inHand.attacker).best.change),
+        );
+      }
+      return player.table.attacker.id;
+    });
+    const { attack, fighters } = player.play(focusFire(ids)).table.fight;
+    const ticked = [adviseReroll, adviseAttackReroll].flatMap((advise) =>
+      attack.attackers.flatMap(
+        (each) => planInUse(attack.situation, each, adviceOn(advise, each)) ?? [],
+      ),
+    );
+    expect(ticked.map(({ outcome }) => outcome.meanDamage)).toEqual(
+      Array(ruleset === "classic" ? 3 : 2).fill(player.card.meanDamage),
+    );
+    const { off, without } = adviceOn(adviseAttackReroll, attack.attackers[0]);
+    expect(player.play(followPlan(player.table, fighters[0], off)).card.meanDamage).toBe(
+      without.meanDamage,
+    );
+  },
+);

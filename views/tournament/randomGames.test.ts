@@ -5,9 +5,9 @@ import { attackerSchema, defenderSchema } from "../../models/profile";
 import { settingsChanged } from "../../state/events";
 import { followPlan } from "../../state/game/modifiers";
 import { focusFire, swap } from "../../state/game/picks";
+import { nextTurn } from "../../state/game/turns";
 import { keepingPhases, setKeywords, setPhase } from "../../state/game/units";
-import { nextTurn } from "../../state/game/upkeep";
-import { undoLast } from "../../state/notice";
+import { noticeDismissed, undoLast } from "../../state/notice";
 import { Player } from "../../testing/game";
 import { MODIFIERS, PARTS, Referee, SHEETS, records } from "../../testing/referee";
 import { worthOf } from "./chips/worth";
@@ -47,9 +47,9 @@ const STEPS = {
   },
   hold(player, referee, { number }) {
     if (!hasCard(player, referee)) return;
-    const { inHand, target } = player.table.fight;
+    const { inHand } = player.table.fight;
     const { id, name } = inHand.attacker.weapons[number % inHand.attacker.weapons.length];
-    const plan = followPlan(inHand, target.id, { cpSaveReroll: true, rerollWeaponId: id });
+    const plan = followPlan(player.table, inHand, { cpSaveReroll: true, rerollWeaponId: id });
     player.play(keepingPhases(player.table, plan));
     referee.hold(name);
   },
@@ -67,7 +67,7 @@ const STEPS = {
       return number % (models * woundsPerModel + 1);
     });
     player.lose(KIND[role], ...lost);
-    referee.lasting[`${referee.holder(role)} lost`] = lost;
+    referee.lose(role, lost);
   },
   keyword(player, referee, { number }) {
     if (!player.table.target) return;
@@ -80,6 +80,7 @@ const STEPS = {
     referee.swap();
   },
   turn(player, referee, { number }) {
+    player.store.dispatch(noticeDismissed());
     player.play(nextTurn, "Next turn");
     if (number % 3 === 0) player.store.dispatch(undoLast());
     else referee.nextTurn();

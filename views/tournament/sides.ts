@@ -1,5 +1,5 @@
 // The two sides in words.
-import { type Game, type Side, otherSide, sideOf } from "../../models/game";
+import { type Game, type Player, type Side, otherSide, sideOf } from "../../models/game";
 import type { Kind } from "../../models/profile";
 
 export const WHOSE: Record<Side, string> = { mine: "Your", theirs: "Their" };
@@ -12,8 +12,15 @@ export function rerollNames(attacking: Side): Record<Kind, string> {
   };
 }
 
-/** "Their target", or just "Target" in a game without sides. */
+/** Without forces, whose unit it is matters only after a swap or with a side-wide modifier. */
+function hasSides({ twoSided, attacking, players }: Game): boolean {
+  const isBuffed = ({ sideWide, sideAbilities }: Player): boolean =>
+    [sideAbilities, ...Object.values(sideWide)].some((ids) => ids.length > 0);
+  return twoSided || attacking === "theirs" || Object.values(players).some(isBuffed);
+}
+
+/** "Their target", or just "Target". */
 export function roleTitle(game: Game, kind: Kind): string {
-  if (game.twoSided) return `${WHOSE[sideOf(game, kind)]} ${ROLE_NAMES[kind]}`;
+  if (hasSides(game)) return `${WHOSE[sideOf(game, kind)]} ${ROLE_NAMES[kind]}`;
   return kind === "attacker" ? "Attacker" : "Target";
 }

@@ -42,7 +42,7 @@ export function useGameDetail(): Detail | null | undefined {
     reply: replyOn(table),
     applyPlan: (change, { id }) => {
       const fighter = fighters.find(({ attacker }) => attacker.id === id);
-      if (fighter) dispatch(play(keepingPhases(table, followPlan(fighter, target.id, change))));
+      if (fighter) dispatch(play(keepingPhases(table, followPlan(table, fighter, change))));
     },
   };
 }

@@ -34,7 +34,7 @@ function settingsOf(table: LiveTable, explained: WeaponExplanation[]): string[] 
 
 /** For the attacker in hand: its weapons, the Anti rules set off, and what is on and off. */
 export function Basis({ table, brief }: { table: LiveTable; brief: boolean }): ReactNode {
-  const { attack, inHand } = table.fight;
+  const { attack, fighters, inHand } = table.fight;
   const { weapons } = explain(attack.situation, inHand.attacker, attack.defender);
   const counted = weapons.map(({ weapon, copies }) => `${copies}× ${weapon.name}`).join(", ");
   const anti = weapons.flatMap(({ notes }) =>
@@ -43,10 +43,12 @@ export function Basis({ table, brief }: { table: LiveTable; brief: boolean }): R
   const idle = describeIdle([...abilitiesFor(table, "attacker"), ...abilitiesFor(table, "target")]);
   return (
     <View style={styles.basis}>
-      <Text size="caption" numberOfLines={brief ? 1 : 2}>
-        <Text size="caption" bold>{`${PHASE_NAMES[inHand.phase]}: `}</Text>
-        {counted || "no weapon attacks"}
-      </Text>
+      {!(brief && fighters.length > 1) && (
+        <Text size="caption" numberOfLines={brief ? 1 : 2}>
+          <Text size="caption" bold>{`${PHASE_NAMES[inHand.phase]}: `}</Text>
+          {counted || "no weapon attacks"}
+        </Text>
+      )}
       {anti.length > 0 && (
         <Text size="caption" bold tone="accentText">
           {`Sets off ${[...new Set(anti)].join(", ")}`}

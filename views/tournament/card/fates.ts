@@ -4,7 +4,7 @@ import type { Fight } from "../../../state/game/table";
 import { type Fate, describeFate } from "../../../utils/cardWording";
 
 /** For a led unit: what becomes of each squad, whatever its stat lines, and of each character. */
-export function fatesOf({ attack, target }: Fight, { groups = [] }: Solution): string[] {
+export function fatesOf({ attack, target }: Fight, { groups = [], canWipe }: Solution): string[] {
   const lines = whatIsLeft(target.unit, target.overlay).lines.filter(({ part }) => part.defender);
   const fates = new Map<object, Fate>();
   groups.forEach(({ meanSlain, wipeChance }, at) => {
@@ -17,6 +17,7 @@ export function fatesOf({ attack, target }: Fight, { groups = [] }: Solution): s
       models: line.modelsLeft + (others?.models ?? 0),
       meanSlain: meanSlain + (others?.meanSlain ?? 0),
       wipeChance,
+      canWipe: canWipe || wipeChance > 0,
     });
   });
   return fates.size > 1 ? [...fates.values()].map(describeFate) : [];

@@ -59,6 +59,7 @@ function LiveRow({ table, onMore }: { table: LiveTable; onMore: () => void }): R
   const subjects = row.subjects.slice(0, places);
   const shown = subjects.map(keyOf);
   const hidden = modifiersThatAreOn(table).filter((chip) => !shown.includes(keyOf(chip)));
+  const chipStyle = [cramped ? styles.inStrip : styles.third, row.choosing && styles.deaf];
   return (
     <Frame onMore={onMore} hidden={hidden.length} busy={row.busy} scrollKey={shown.join()}>
       {withPhase && (
@@ -77,7 +78,7 @@ function LiveRow({ table, onMore }: { table: LiveTable; onMore: () => void }): R
               on={toggle.on}
               worth={row.worths[shown[at]]}
               fitted={!cramped}
-              style={cramped ? styles.inStrip : styles.third}
+              style={chipStyle}
             />
           )
         );
@@ -124,5 +125,6 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
   },
   phase: { width: "66%" },
+  deaf: { pointerEvents: "none" },
   inStrip: { minWidth: 120 },
 });

@@ -35,6 +35,8 @@ interface Row {
   subjects: readonly Subject[];
   /** By `keyOf`. */
   worths: Partial<Record<string, string>>;
+  /** The chips are still those of the last occasion. */
+  choosing: boolean;
   busy: boolean;
 }
 
@@ -51,5 +53,5 @@ export function useRow(table: LiveTable, places: number): Row {
   const { value = {}, fresh } = useSteady(
     useCallback(() => worthsOf(table, chosen ?? NONE), [table, chosen]),
   );
-  return { subjects, worths: value, busy: !chosen || !fresh };
+  return { subjects, worths: value, choosing: !chosen, busy: !chosen || !fresh };
 }

@@ -16,25 +16,25 @@ export function whyForbidden({ fight, ruleset }: LiveTable, { flag }: Modifier):
   const shooters = fighters.filter(({ phase }) => phase !== "melee");
   if (flag === "inCover") return shooters.length > 0 ? null : "not in melee";
   if (flag && RANGED_ONLY.includes(flag)) return shooters.includes(inHand) ? null : "not in melee";
+  const { stratagemsOnce } = RULESETS[ruleset];
+  if (flag === "cpSaveReroll" && stratagemsOnce) {
+    const holder = fighters.find(({ attacker }) => attacker.situation?.cpSaveReroll);
+    return holder && holder !== inHand ? "already spent" : null;
+  }
   if (flag !== "grenade" && flag !== "tankShock") return null;
   if (!allowsStratagem(flag, attack.situation, inHand.phase)) return `not in ${inHand.phase}`;
   const isSpent = fighters
     .slice(0, fighters.indexOf(inHand))
     .map(({ attacker }) => situationFor(attack.situation, attacker))
     .some((earlier) => earlier[flag] && allowsStratagem(flag, earlier));
-  return isSpent && RULESETS[ruleset].stratagemsOnce ? "already spent" : null;
+  return isSpent && stratagemsOnce ? "already spent" : null;
 }
 
 function whyIdle(table: LiveTable, modifier: Modifier): string | null {
-  if (modifier.flag !== "cpSaveReroll") return whyForbidden(table, modifier);
-  const { fighters, inHand } = table.fight;
-  const elsewhere = fighters.some(
-    (each) => each !== inHand && each.attacker.situation?.cpSaveReroll,
-  );
-  if (elsewhere && RULESETS[table.ruleset].stratagemsOnce) return "already spent";
-  return weaponsMeetingASave(table.fight.attack, inHand.attacker).length === 0
-    ? "no save to roll"
-    : null;
+  const { attack, inHand } = table.fight;
+  const meetsNoSave =
+    modifier.flag === "cpSaveReroll" && weaponsMeetingASave(attack, inHand.attacker).length === 0;
+  return whyForbidden(table, modifier) ?? (meetsNoSave ? "no save to roll" : null);
 }
 
 export function* solutionAfter(table: LiveTable, move: Move): Task<Solution> {

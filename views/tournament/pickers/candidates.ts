@@ -5,6 +5,7 @@ import { targetLeft } from "../../../models/attack";
 import {
   type Fielded,
   type Force,
+  MOST_ATTACKERS,
   type Ranking,
   fieldUnit,
   kindOfQuick,
@@ -104,6 +105,7 @@ export function fightWith({ table, purpose, shooting }: Question, unit?: Fielded
   if (purpose === "defender") return attacker ? fightOf(table, [attacker], unit) : null;
   const others = purpose === "attacker" ? [] : team;
   if (others.some(({ id }) => id === unit.id)) return table.fight;
+  if (others.length === MOST_ATTACKERS) return null;
   const game = shooting ? after(table.game, setPhase(unit, "shooting")) : table.game;
   return target ? fightOf({ ...table, game }, [...others, unit], target) : null;
 }

@@ -31,7 +31,12 @@ export function Casualties({ fielded, onDone }: CasualtiesProps): ReactNode {
     const lost = lines.map((line, other) =>
       other === at ? woundsLostWith(line, models, onHurtModel) : line.woundsLost,
     );
-    dispatch(play(takeCasualties(fielded, lost)));
+    // No number on the strip would bring a hurt model back as it was.
+    const line = lines[at];
+    const losesWounds = models === 0 && woundsOnHurtModel(line) < line.woundsPerModel;
+    dispatch(
+      play(takeCasualties(fielded, lost), losesWounds ? `${line.name}: none left` : undefined),
+    );
   };
   const setWounds = (at: number, wounds: number): void => {
     leave(at, wounds === 0 ? 0 : Math.max(1, lines[at].modelsLeft), wounds);

@@ -62,7 +62,7 @@ export function UnitSheet({ kind, onDone, onLeaders, onEdit }: UnitSheetProps): 
             <Button icon="Link" label="Leaders for this game" onPress={onLeaders} />
           )
         )}
-        {kind === "attacker" && <UnitWeapons fielded={fielded} />}
+        {kind === "attacker" && <UnitWeapons table={table} fielded={fielded} />}
       </Page>
     </>
   );

@@ -7,16 +7,19 @@ import { layout } from "../../../components/theme";
 import { weaponsLeft } from "../../../models/army";
 import type { Fielded } from "../../../models/game";
 import { RANGES } from "../../../models/limits";
-import { play } from "../../../state/game";
-import { correctCount, setSwitch } from "../../../state/game/units";
+import { type Move, play } from "../../../state/game";
+import type { Table } from "../../../state/game/table";
+import { correctCount, keepingPhases, setSwitch } from "../../../state/game/units";
 import { useAppDispatch } from "../../../state/store";
 import { weaponLabel } from "../../../utils/adviceWording";
 
 const COUNTS = { min: 0, max: RANGES.weaponCount.max };
 
 /** The living parts' weapons, to switch off or to correct how many the survivors carry. */
-export function UnitWeapons({ fielded: { side, unit, overlay } }: { fielded: Fielded }): ReactNode {
+export function UnitWeapons({ table, fielded }: { table: Table; fielded: Fielded }): ReactNode {
   const dispatch = useAppDispatch();
+  const { side, unit, overlay } = fielded;
+  const make = (move: Move): void => dispatch(play(keepingPhases(table, move)));
   const carried = weaponsLeft(unit, overlay).filter(({ models }) => models > 0);
   const weapons = carried.map(({ weapon }) => weapon);
   if (carried.length === 0) return null;
@@ -29,14 +32,14 @@ export function UnitWeapons({ fielded: { side, unit, overlay } }: { fielded: Fie
             label={weaponLabel(weapon, weapons)}
             value={weapon.count}
             range={COUNTS}
-            onChange={(count) => dispatch(play(correctCount(side, weapon.id, { count, models })))}
+            onChange={(count) => make(correctCount(side, weapon.id, { count, models }))}
           >
             <View style={layout.fill}>
               <ListRow
                 title={weaponLabel(weapon, weapons)}
                 subtitle={weapon.kind === "melee" ? "Melee" : "Ranged"}
                 checked={weapon.enabled}
-                onPress={() => dispatch(play(setSwitch(side, weapon.id, !weapon.enabled)))}
+                onPress={() => make(setSwitch(side, weapon.id, !weapon.enabled))}
               />
             </View>
           </StepperRow>
