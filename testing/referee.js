@@ -119,6 +119,13 @@ class Referee {
 
   hold(weaponName) {
     this.keepPhases();
+    // The 11th edition has one save re-roll in all, so the other attackers lose theirs.
+    for (const { name } of this.ruleset === "eleventh" ? this.attackers() : []) {
+      const pair = this.holder("pair", name);
+      delete this.thisTurn[`${pair} hold`];
+      delete this.thisTurn[`${pair} cpSaveReroll`];
+      if (this.isOn("cpSaveReroll", "pair", name)) this.thisTurn[`${pair} cpSaveReroll`] = false;
+    }
     if (!this.isOn("cpSaveReroll", "pair")) this.toggle("cpSaveReroll");
     this.thisTurn[`${this.holder("pair")} hold`] = weaponName;
   }
