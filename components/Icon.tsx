@@ -30,7 +30,6 @@ import Shield from "lucide-react-native/icons/shield";
 import SkipForward from "lucide-react-native/icons/skip-forward";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Sparkles from "lucide-react-native/icons/sparkles";
-import Star from "lucide-react-native/icons/star";
 import Swords from "lucide-react-native/icons/swords";
 import Trash from "lucide-react-native/icons/trash";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -72,7 +71,6 @@ const ICONS = {
   SkipForward,
   SlidersHorizontal,
   Sparkles,
-  Star,
   Swords,
   Trash,
   TriangleAlert,
@@ -85,20 +83,14 @@ interface IconProps {
   name: IconName;
   size?: number;
   tone?: Tone;
-  filled?: boolean;
 }
 
-export const Icon = memo(function Icon({
-  name,
-  size = 20,
-  tone = "text",
-  filled,
-}: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, tone = "text" }: IconProps): ReactNode {
   const Glyph = ICONS[name];
   const color = useTheme()[tone];
   return (
     <View aria-hidden>
-      <Glyph size={size} color={color} fill={filled ? color : "none"} />
+      <Glyph size={size} color={color} />
     </View>
   );
 });

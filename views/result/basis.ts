@@ -34,7 +34,7 @@ export function attackersName({ attackers }: Attack): string {
 }
 
 /** The phase that was played, and whether the app chose it. */
-export function describePhase({ phase }: Situation, played: Phase): string {
+function describePhase({ phase }: Situation, played: Phase): string {
   return PHASE_NAMES[played] + (phase === "stronger" ? ", its stronger phase" : "");
 }
 
@@ -78,7 +78,7 @@ export function targetLines(attack: Attack): string[] {
 }
 
 /** A joined unit's own line is its squad's, so its leaders' names are taken off. */
-export function lineName({ defender: { name, groups } }: Attack, at: number): string {
+function lineName({ defender: { name, groups } }: Attack, at: number): string {
   if (at > 0) return groups[at - 1].name;
   const joins = groups.map((group) => name.indexOf(` + ${group.name}`)).filter((each) => each > 0);
   return name.slice(0, Math.min(name.length, ...joins));

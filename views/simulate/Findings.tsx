@@ -18,7 +18,12 @@ const ICONS: Record<Topic, IconName> = {
   Toughness: "Shield",
 };
 
-function VerdictList({ run, finding }: { run: Run; finding: Finding }): ReactNode {
+interface FindingProps {
+  run: Run;
+  finding: Finding;
+}
+
+function VerdictList({ run, finding }: FindingProps): ReactNode {
   return (
     <GroupedList
       items={finding.verdicts()}
@@ -33,36 +38,36 @@ function VerdictList({ run, finding }: { run: Run; finding: Finding }): ReactNod
   );
 }
 
+function FindingRow({ run, finding }: FindingProps): ReactNode {
+  const { topic, headline } = finding;
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Touch
+        aria-label={`${topic}: ${headline}`}
+        onPress={() => setOpen(true)}
+        style={[layout.row, styles.finding]}
+      >
+        <Icon name={ICONS[topic]} tone="accentText" />
+        <Text style={layout.fill}>{`${headline}.`}</Text>
+        <Icon name="ChevronRight" tone="muted" />
+      </Touch>
+      <Sheet title={topic} open={open} onClose={() => setOpen(false)}>
+        <VerdictList run={run} finding={finding} />
+      </Sheet>
+    </>
+  );
+}
+
 /** One sentence on each topic. A tap opens its verdict on every target. */
 export function Findings({ run }: { run: Run }): ReactNode {
-  const [sheet, setSheet] = useState<{ topic?: Topic; open: boolean }>({ open: false });
-  const findings = findingsOf(run);
-  const opened = findings.find(({ topic }) => topic === sheet.topic);
   return (
     <View testID="verdicts">
       <Group>
-        {findings.map(({ topic, headline }) => (
-          <Touch
-            key={topic}
-            aria-label={`${topic}: ${headline}`}
-            onPress={() => setSheet({ topic, open: true })}
-            style={[layout.row, styles.finding]}
-          >
-            <Icon name={ICONS[topic]} tone="accentText" />
-            <Text style={layout.fill}>{`${headline}.`}</Text>
-            <Icon name="ChevronRight" tone="muted" />
-          </Touch>
+        {findingsOf(run).map((finding) => (
+          <FindingRow key={finding.topic} run={run} finding={finding} />
         ))}
       </Group>
-      {opened && (
-        <Sheet
-          title={opened.topic}
-          open={sheet.open}
-          onClose={() => setSheet({ ...sheet, open: false })}
-        >
-          <VerdictList key={opened.topic} run={run} finding={opened} />
-        </Sheet>
-      )}
     </View>
   );
 }
