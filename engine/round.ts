@@ -1,6 +1,6 @@
 // One attacker's turn in every iteration at once. Iterations in the same state are alike, so the
 // unit is held as a crowd: the number of iterations in each state.
-import { meanOf, zeros } from "./chances";
+import { zeros } from "./chances";
 import { MOST_STATES, boardAt } from "./exact/board";
 import { type Step, startKey, stepAtOnce, stepExactly } from "./exact/step";
 import { PAUSE_AFTER, WORK_LIMIT, workDone } from "./exact/work";
@@ -43,8 +43,10 @@ interface Solved {
   /** By state, counted from the starting one. */
   chances: Chances;
   tally: Tally;
-  /** The mean wounds removed, from a state with room for them all. */
+  /** The mean wounds removed, counting no more than `most`, and the chance of more than that. */
   removed: number;
+  most: number;
+  beyond: number;
   /** The iterations that it served. */
   count: number;
 }
@@ -53,13 +55,12 @@ export function freshCrowd(iterations: number): Crowd {
   return { iterations, states: [0], counts: [iterations], furthest: 0 };
 }
 
-const ONE = [1];
-
 /** `arrivals` are by state, counted from `first`. */
 function joinAll({ states, counts }: Crowd, first: number, arrivals: number[]): void {
-  for (let step = 0, state = first; step < arrivals.length; step++, state++) {
+  for (let step = 0, steps = arrivals.length; step < steps; step++) {
     const count = arrivals[step];
     if (count === 0) continue;
+    const state = first + step;
     const already = counts[state] ?? 0;
     if (already === 0) states.push(state);
     counts[state] = already + count;
@@ -79,29 +80,49 @@ function solvedFrom(target: Target, state: number, { board, tally }: Step): Solv
   let { high } = board;
   while (board.chances[high] === 0) high--;
   const chances = board.chances.slice(state, high + 1);
-  return { chances, tally, removed: meanWoundsLost(target, chances, state), count: 0 };
+  return {
+    chances,
+    tally,
+    removed: meanWoundsLost(target, chances, state),
+    most: high - state,
+    beyond: 0,
+    count: 0,
+  };
 }
 
 /** What a round has done so far. `removed` is a total over the iterations. */
 type Progress = Pick<Round, "after" | "losses" | "removed">;
 
+/** The mean wounds removed where only `room` are left. `room` must not rise from call to call. */
+function removedWithin(solved: Solved, room: number): number {
+  for (; solved.most > room; solved.most--) {
+    solved.beyond += solved.chances[solved.most];
+    solved.removed -= solved.beyond;
+  }
+  return solved.removed;
+}
+
 /** Shares the iterations of one state among the outcomes. Gives the work that it took. */
 function shareOut(round: Progress, state: number, count: number, solved: Solved, rng: Rng): number {
   const { chances } = solved;
   const room = round.losses.target.size - 1 - state;
+  solved.count += count;
+  if (room === 0) {
+    addIterations(round, state, state, count);
+    return 0;
+  }
   const counts = drawCounts(chances, count, room, rng);
   addLosses(round.losses, state, counts, counts.length);
   joinAll(round.after, state, counts);
-  round.removed += count * (chances.length - 1 > room ? meanOf(chances, room) : solved.removed);
-  solved.count += count;
+  round.removed += count * removedWithin(solved, room);
   return DRAW_WORK * counts.length;
 }
 
-function addIteration(round: Progress, from: number, to: number): void {
+function addIterations(round: Progress, from: number, to: number, count: number): void {
   const { target } = round.losses;
-  addLoss(round.losses, from, to, 1);
-  joinAll(round.after, to, ONE);
-  round.removed += woundsLostAt(target, to) - woundsLostAt(target, from);
+  addLoss(round.losses, from, to, count);
+  joinAll(round.after, to, [count]);
+  if (to > from) round.removed += count * (woundsLostAt(target, to) - woundsLostAt(target, from));
 }
 
 /** `share` is this round's part of the whole task, for progress. With `samples`, it never solves. */
@@ -153,7 +174,7 @@ export function* playRound(
     }
     sampled ??= noTally(matchup);
     for (let left = count; left > 0; left--, unreported = 0) {
-      addIteration(round, state, sampleAttack(matchup, state, sampled, rng));
+      addIterations(round, state, sampleAttack(matchup, state, sampled, rng), 1);
       yield (share * (unreported + 1)) / iterations;
     }
   }
