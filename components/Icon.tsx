@@ -34,7 +34,7 @@ import Swords from "lucide-react-native/icons/swords";
 import Trash from "lucide-react-native/icons/trash";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, memo } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Tone } from "./Text";
 import { useTheme } from "./theme";
@@ -85,7 +85,7 @@ interface IconProps {
   tone?: Tone;
 }
 
-export const Icon = memo(function Icon({ name, size = 20, tone = "text" }: IconProps): ReactNode {
+export function Icon({ name, size = 20, tone = "text" }: IconProps): ReactNode {
   const Glyph = ICONS[name];
   const color = useTheme()[tone];
   return (
@@ -93,4 +93,4 @@ export const Icon = memo(function Icon({ name, size = 20, tone = "text" }: IconP
       <Glyph size={size} color={color} />
     </View>
   );
-});
+}

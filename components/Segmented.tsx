@@ -4,7 +4,7 @@ import { Platform, View, useWindowDimensions } from "react-native";
 import { BAR_TEXT_SCALE } from "./Text";
 import { TOUCH_SIZE, useTheme } from "./theme";
 
-export type Options<T> = readonly (readonly [value: T, label: string])[];
+type Options<T> = readonly (readonly [value: T, label: string])[];
 
 interface SegmentedProps<T> {
   label: string;

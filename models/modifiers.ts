@@ -73,6 +73,10 @@ export function modifiersIn(ids: readonly string[]): Modifier[] {
   return ids.flatMap((id) => BY_ID.get(id) ?? []);
 }
 
+/** Always within a tap. */
+export const MAIN_MODIFIERS = modifiersIn(["inCover", "cpSaveReroll", "grenade", "tankShock"]);
+export const FURTHER_MODIFIERS = MODIFIERS.filter((each) => !MAIN_MODIFIERS.includes(each));
+
 /** Without it, and without any other of its slot. */
 export function withoutSlot(ids: readonly string[], { slot }: Modifier): string[] {
   return ids.filter((id) => BY_ID.get(id)?.slot !== slot);

@@ -2,7 +2,7 @@
 import { type ActiveRule, isOn, titleOf } from "./activeRules";
 import { type Effects, type RuleKey, keysOn, rowOf } from "./rules";
 
-export interface PrintedRule extends ActiveRule {
+interface PrintedRule extends ActiveRule {
   /** The keyword test of a conditional rule, as in "Lethal Hits: non-MONSTER/VEHICLE". */
   against: string | null;
 }

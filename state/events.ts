@@ -2,13 +2,14 @@
 import { createAction } from "@reduxjs/toolkit";
 import type { Game } from "../models/game";
 import type { Library } from "../models/profile";
-import type { Settings, SimConfig } from "../models/simulation";
+import type { Setup } from "../models/setup";
+import type { Settings } from "../models/simulation";
 import type { LibraryChange } from "../storage/database";
 import type { StoredProfiles } from "../storage/profiles";
 
 export interface Preferences {
   settings: Settings;
-  simulation: SimConfig;
+  simulation: Setup;
   game: Game;
 }
 

@@ -12,7 +12,7 @@ import type { RootState, Thunk } from "./store";
 /** "asked" comes from the Run button. A "refresh" follows a change, and leaves the page in place. */
 type Cause = "asked" | "refresh";
 
-export interface RunState {
+interface RunState {
   last: Run | null;
   running: Cause | null;
   /** From 0 to 1, once a run has lasted long enough to show it. */

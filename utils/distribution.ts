@@ -77,7 +77,7 @@ export function toBins(chances: number[], most: number): Bin[] {
   return bins;
 }
 
-export interface Threshold {
+interface Threshold {
   amount: number;
   chance: number;
 }

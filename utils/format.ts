@@ -8,10 +8,6 @@ export function counted(count: number, noun: string): string {
   return `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`;
 }
 
-export function signed(value: number): string {
-  return value > 0 ? `+${value}` : `${value}`;
-}
-
 /** A mean, which reads as 0 only when it is 0. */
 export function formatMean(mean: number, digits = 1): string {
   const smallest = 10 ** -digits;

@@ -10,7 +10,7 @@ const REASONS: Record<LeftOut["reason"], string> = {
   noEffects: "Kept as text, with no effects",
 };
 
-export interface LeftOutGroup {
+interface LeftOutGroup {
   reason: string;
   /** One for each bearer: "Captain: Fury, Resolve". */
   lines: string[];

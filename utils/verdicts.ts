@@ -56,7 +56,7 @@ export function isContested({ alone }: Column): boolean {
   return alone.filter(({ woundRoi }) => woundRoi !== null).length > 1;
 }
 
-export interface Toughness {
+interface Toughness {
   column: Column;
   /** Of these attackers, at the rate at which they remove its wounds. */
   points: number;

@@ -7,13 +7,13 @@ import { type Part, isCharacter, pointsOf } from "./parts";
 import { type Overlay, type Unit, distinct, isPlain, mainProfile, sum, totalPoints } from "./unit";
 
 /** A defence or an ability that is on, yet does not protect the joined unit. */
-export interface NotCounted {
+interface NotCounted {
   name: string;
   part: Part;
   reason: Reason;
 }
 
-export interface Target {
+interface Target {
   /** Slain stat lines stay in it, so that each keeps its position. */
   defender: Defender;
   /** For `situation.woundsLost[defender.id]`. */

@@ -1,7 +1,7 @@
-export { type Reason, type UnitAbility, abilitiesOf, isKeyOf, plainAbility } from "./abilities";
+export { type UnitAbility, abilitiesOf, isKeyOf, plainAbility } from "./abilities";
 export { isDamaged, resolveAttacker, survivingAttacker } from "./attacker";
 export { type LineLeft, type UnitLeft, linesLeft, whatIsLeft, withCasualties } from "./casualties";
-export { type NotCounted, type Target, resolveDefender } from "./defender";
+export { resolveDefender } from "./defender";
 export { type Part, armyKey, isCharacter, rolesOf } from "./parts";
 export * from "./plans";
 export { type Correction, type Overlay, type Unit, loneUnit, mainProfile } from "./unit";

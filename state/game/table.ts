@@ -17,7 +17,7 @@ import { situationFrom } from "../../models/modifiers";
 import type { Attacker, Kind, Library } from "../../models/profile";
 import type { Ruleset, Situation } from "../../models/simulation";
 
-export interface Setting {
+interface Setting {
   game: Game;
   library: Library;
   ruleset: Ruleset;

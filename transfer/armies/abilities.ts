@@ -5,7 +5,7 @@ import { nameKey } from "../../models/names";
 import type { Draft } from "../../models/profile";
 import { isEdited } from "./units";
 
-export function namesake(abilities: readonly Ability[], { name }: Ability): Ability | undefined {
+function namesake(abilities: readonly Ability[], { name }: Ability): Ability | undefined {
   return abilities.find((other) => nameKey(other.name) === nameKey(name));
 }
 

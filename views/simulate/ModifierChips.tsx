@@ -3,12 +3,11 @@ import { View } from "react-native";
 import { Chip } from "../../components/Chip";
 import { Section } from "../../components/Group";
 import { layout } from "../../components/theme";
-import { type Modifier, modifiersIn } from "../../models/modifiers";
+import type { Modifier } from "../../models/modifiers";
 import { inGroups, labelOf } from "../../utils/toggles";
 import { useStratagemNames } from "./useStratagemNames";
 
 /** Those that always stand on the page. */
-export const MAIN_MODIFIERS = modifiersIn(["inCover", "cpSaveReroll", "grenade", "tankShock"]);
 
 interface ModifierChipsProps {
   modifiers: readonly Modifier[];

@@ -5,7 +5,7 @@ import { Page } from "../../components/Page";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { RANGES } from "../../models/limits";
-import { MODIFIERS } from "../../models/modifiers";
+import { FURTHER_MODIFIERS } from "../../models/modifiers";
 import { sharedAbilities } from "../../models/switches";
 import { configChanged, modifierTapped } from "../../state/simulation";
 import { selectInputs } from "../../state/simulationSelectors";
@@ -13,9 +13,7 @@ import { useAppDispatch, useAppSelector } from "../../state/store";
 import { RulesetChoice } from "../RulesetChoice";
 import { WholeNumberField } from "../WholeNumberField";
 import { AbilityChip } from "./AbilityChip";
-import { MAIN_MODIFIERS, ModifierSections } from "./ModifierChips";
-
-const FURTHER_MODIFIERS = MODIFIERS.filter((each) => !MAIN_MODIFIERS.includes(each));
+import { ModifierSections } from "./ModifierChips";
 
 const MOST_ABILITIES = 30;
 

@@ -11,7 +11,7 @@ import { labelOf } from "../../../utils/toggles";
 import { useIsCramped } from "../useIsCramped";
 import { PhaseSwitch, hasOtherPhase } from "./PhaseSwitch";
 import { ToggleChip } from "./ToggleChip";
-import { MAIN_FOUR, keyOf, modifiersThatAreOn, toggleOf } from "./toggles";
+import { MAIN_CHIPS, keyOf, modifiersThatAreOn, toggleOf } from "./toggles";
 import { useRow } from "./useRow";
 
 /** Three lines of three, less More. The phase switch takes two. */
@@ -100,7 +100,7 @@ export function ToggleRow({ onMore, onNeedPair }: ToggleRowProps): ReactNode {
   if (table) return <LiveRow table={table} onMore={onMore} />;
   return (
     <Frame onMore={onMore}>
-      {MAIN_FOUR.map(({ modifier }) => (
+      {MAIN_CHIPS.map(({ modifier }) => (
         <Chip
           key={modifier.id}
           label={labelOf(modifier, names)}

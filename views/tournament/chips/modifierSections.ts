@@ -1,11 +1,11 @@
 // Every chip that one unit can have, in sections for the More sheet.
 import { RULESETS } from "../../../engine";
-import { MODIFIERS, type Modifier } from "../../../models/modifiers";
+import { FURTHER_MODIFIERS, type Modifier } from "../../../models/modifiers";
 import type { LiveTable } from "../../../state/game/table";
 import { fold } from "../../../utils/search";
 import { inGroups, matchesQuery } from "../../../utils/toggles";
 import {
-  MAIN_FOUR,
+  MAIN_CHIPS,
   type Role,
   type Subject,
   abilityChips,
@@ -19,8 +19,6 @@ export interface ChipSection {
   subjects: Subject[];
 }
 
-const FURTHER = MODIFIERS.filter((each) => !MAIN_FOUR.some(({ modifier }) => modifier === each));
-
 function grouped(modifiers: Modifier[]): ChipSection[] {
   return inGroups(modifiers).map(({ title, toggles }) => ({ title, subjects: toggles.map(usual) }));
 }
@@ -29,8 +27,8 @@ function heldBy(owner: Role, title: string, modifiers: Modifier[]): ChipSection 
   return { title, subjects: modifiers.map((modifier) => ({ owner, modifier })) };
 }
 
-const DEFENCES = FURTHER.filter(({ owner }) => owner === "target");
-const BUFFS = FURTHER.filter(({ owner }) => owner !== "target");
+const DEFENCES = FURTHER_MODIFIERS.filter(({ owner }) => owner === "target");
+const BUFFS = FURTHER_MODIFIERS.filter(({ owner }) => owner !== "target");
 const isPenalty = ({ effects = {} }: Modifier): boolean => Number(Object.values(effects)[0]) < 0;
 
 // An effect can also lie on the unit that it harms, as when an attacker is pinned or a target marked.
@@ -62,7 +60,7 @@ function found(table: LiveTable, roles: Role[], query: string): ChipSection[] {
   return roles.map((role) => ({
     title: role === "attacker" ? "Attacker" : "Target",
     subjects: [
-      ...MAIN_FOUR.filter(({ owner }) => (owner === "target") === (role === "target")),
+      ...MAIN_CHIPS.filter(({ owner }) => (owner === "target") === (role === "target")),
       ...sectionsOf(table, role).flatMap(({ subjects }) => subjects),
     ].filter(matches),
   }));
@@ -76,7 +74,7 @@ export function modifierSections(
 ): ChipSection[] {
   const sections = query
     ? found(table, [role, role === "attacker" ? "target" : "attacker"], query)
-    : [{ title: "", subjects: MAIN_FOUR }, ...sectionsOf(table, role)];
+    : [{ title: "", subjects: MAIN_CHIPS }, ...sectionsOf(table, role)];
   if (!wholeSide) return sections;
   const startsOff = (subject: Subject): boolean =>
     "modifier" in subject || !abilityOf(table, subject)?.ability.enabled;

@@ -2,7 +2,7 @@
 import { RULESETS } from "../../../engine";
 import { type UnitAbility, abilitiesOf } from "../../../models/army";
 import { type Fielded, type Holder, modifiersOf } from "../../../models/game";
-import { type Modifier, type Owner, modifiersIn } from "../../../models/modifiers";
+import { MAIN_MODIFIERS, type Modifier, type Owner } from "../../../models/modifiers";
 import { nameKey } from "../../../models/names";
 import type { Move } from "../../../state/game";
 import { setModifier, setSideAbility, setSideWide } from "../../../state/game/modifiers";
@@ -35,9 +35,7 @@ interface Toggle {
 
 export const usual = (modifier: Modifier): ModifierChip => ({ owner: modifier.owner, modifier });
 
-export const MAIN_FOUR = modifiersIn(["inCover", "cpSaveReroll", "grenade", "tankShock"]).map(
-  usual,
-);
+export const MAIN_CHIPS = MAIN_MODIFIERS.map(usual);
 
 export function keyOf(subject: Subject): string {
   return `${subject.owner} ${"modifier" in subject ? subject.modifier.id : subject.abilityKey}`;

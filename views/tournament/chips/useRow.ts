@@ -4,7 +4,7 @@ import type { LiveTable } from "../../../state/game/table";
 import { useLater, useSteady } from "../../../state/useLater";
 import { useLatest } from "../../../state/useLatest";
 import { chooseRow } from "./rowChoice";
-import { MAIN_FOUR, type Subject, keyOf, modifiersThatAreOn } from "./toggles";
+import { MAIN_CHIPS, type Subject, keyOf, modifiersThatAreOn } from "./toggles";
 import { worthOf } from "./worth";
 
 /** All that the row is chosen for. No tap on one of its chips changes this. */
@@ -46,7 +46,7 @@ const NONE: readonly Subject[] = [];
 export function useRow(table: LiveTable, places: number): Row {
   const [chosenFor, setChosenFor] = useState(table);
   const chosen = useLater(useCallback(() => chooseRow(chosenFor, places), [chosenFor, places]));
-  const subjects = useLatest(chosen) ?? MAIN_FOUR;
+  const subjects = useLatest(chosen) ?? MAIN_CHIPS;
   if (table !== chosenFor && occasionOf(table, subjects) !== occasionOf(chosenFor, subjects)) {
     setChosenFor(table);
   }
