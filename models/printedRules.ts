@@ -2,12 +2,12 @@
 import { type ActiveRule, isOn, titleOf } from "./activeRules";
 import { type Effects, type RuleKey, keysOn, rowOf } from "./rules";
 
-interface PrintedRule extends ActiveRule {
+export interface PrintedRule extends ActiveRule {
   /** The keyword test of a conditional rule, as in "Lethal Hits: non-MONSTER/VEHICLE". */
   against: string | null;
 }
 
-export interface Printed {
+interface Printed {
   rules: PrintedRule[];
   /** Keywords that say when a weapon may attack and change no roll, as named in `USAGE`. */
   usage: Usage[];
