@@ -65,6 +65,20 @@ export function addLosses(losses: Losses, from: number, weights: Chances, count:
   if (count > 1 && from + count > pool) losses.wipes += weights[count - 1];
 }
 
+/** From the first state to each up to `high`, with `weights` by state. */
+export function lossesFromFresh(target: Target, weights: Chances, high: number): Losses {
+  const { aliveAt, pool, woundsLost } = target;
+  if (woundsLost.length === 1 && aliveAt[0] === 1) {
+    // Most real units are one model, which is slain only with its last wound.
+    const wipes = high === pool ? weights[high] : 0;
+    const slain = high === pool ? [Math.max(0, 1 - wipes), wipes] : [1];
+    return { target, damage: weights.slice(0, high + 1), slain, wipes, moves: null };
+  }
+  const losses = noLosses(target, woundsLostAt(target, high));
+  addLosses(losses, 0, weights, high + 1);
+  return losses;
+}
+
 /** The dice of one or more attackers, as means. */
 export type Dice = Pick<Figures, "phase" | "stageMeans" | "weaponStages" | "mortalDamage">;
 

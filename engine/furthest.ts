@@ -15,6 +15,8 @@ function afterWounds(
 ): number {
   const { split, size, order } = target;
   const { lineAt, roomAt } = order;
+  // Nothing is wasted on a last model until it dies.
+  if (target.aliveAt[0] === 1) return Math.min(size - 1, start + count * damage);
   let state = start;
   for (let left = count; left > 0 && state < size - 1; left--) {
     const position = split ? positionAt(target, state, pick) : state;

@@ -9,7 +9,7 @@ import {
   addLoss,
   diceOf,
   figuresOf,
-  addLosses,
+  lossesFromFresh,
   noLosses,
   pointsOf,
 } from "./figures";
@@ -46,8 +46,7 @@ function solutionAfter(matchup: Matchup, step: Step): Solution {
   const { target, attacker } = matchup.scene;
   const points = attacker.points ?? null;
   const { chances, high } = step.board;
-  const losses = noLosses(target, woundsLostAt(target, high));
-  addLosses(losses, 0, chances, high + 1);
+  const losses = lossesFromFresh(target, chances, high);
   const reachesEnd = losses.wipes > 0 || isDead(target, furthestFrom(matchup, 0));
   return solutionFrom(
     losses,

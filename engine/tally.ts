@@ -56,7 +56,7 @@ export function addRolls(
 ): number {
   const { attacks: odds, hit, extraHits } = volley;
   const { blastGroups, wound, lethal } = opening;
-  const reroll = rerolledRoll(matchup, volley);
+  const reroll = matchup.attackReroll && rerolledRoll(matchup, volley);
   const attacks = odds.copies * odds.each.mean + odds.perBlastGroup * blastGroups;
   let plain = attacks * hit.plain;
   let criticals = attacks * hit.critical;
