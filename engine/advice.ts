@@ -119,7 +119,7 @@ function* advise(
   team: readonly AttackerInput[],
 ): Task<RerollAdvice> {
   // Where there is only one such re-roll in all, the other attackers go without.
-  const forOthers = side === "attacker" || rulesetOf(situation).stratagemsOnce ? off : {};
+  const forOthers = rulesetOf(situation).stratagemsOnce ? off : {};
   const place = team.indexOf(attacker);
   if (place < 0) throw new RangeError("The attacker must be one of the team");
   const armed = yield* armTeam(situation, team, defender);

@@ -117,10 +117,14 @@ function* armFor(phase: Phase, scene: Scene): Task<Armament> {
 }
 
 function* armForStronger(scene: Scene): Task<Armament> {
+  const { overwatch, indirect, grenade, tankShock } = scene.situation;
+  if (overwatch || indirect) return yield* armFor("shooting", scene);
   const phases = [yield* armFor("shooting", scene), yield* armFor("melee", scene)];
   const armed = phases.filter(({ volleys }) => volleys.length > 0);
   const options = armed.length > 0 ? armed : phases;
-  const matchups = options.map((armament) => matchupOf(armament, {}));
+  // These tip the scale only where each belongs to one phase.
+  const spending = scene.ruleset.ordersByPhase ? { grenade, tankShock } : {};
+  const matchups = options.map((armament) => matchupOf(armament, spending));
   return options[yield* strongest(scene, matchups)];
 }
 
@@ -174,7 +178,7 @@ export function* armTeam(
   return team;
 }
 
-/** The phase in which the attacker removes more wounds, without stratagems or command points. */
+/** The phase in which the attacker removes more wounds, without command points. */
 export function strongerPhase(
   situation: Situation,
   attacker: AttackerInput,

@@ -1,5 +1,12 @@
 // The units chosen on Simulate, and how each goes through the resolver.
-import { type Overlay, type Unit, type Units, resolveAttacker, resolveDefender } from "./army";
+import {
+  type Overlay,
+  type Unit,
+  type Units,
+  mainProfile,
+  resolveAttacker,
+  resolveDefender,
+} from "./army";
 import type { Attacking } from "./attack";
 import { MODIFIERS, type Modifier, abilitiesFrom, modifiersIn } from "./modifiers";
 import type { Defender, Kind } from "./profile";
@@ -16,7 +23,7 @@ export interface UnitPick {
   copy: number;
 }
 
-/** In the order of `ids`. A joined unit stands in for its parts, once however many are listed. */
+/** In the order of `ids`. A joined unit stands in for its parts, once, under its squad's id if that is listed. */
 export function picksOf(units: Units, kind: Kind, ids: readonly string[]): UnitPick[] {
   const found = new Map<string, Omit<UnitPick, "name">>();
   const firstNamed = new Map<string, Unit>();
@@ -25,7 +32,7 @@ export function picksOf(units: Units, kind: Kind, ids: readonly string[]): UnitP
     const { profileId, copy } = splitPickId(id);
     const unit = units.unitOf(profileId);
     const key = `${unit?.parts[0].id} ${copy}`;
-    if (!unit || found.has(key)) continue;
+    if (!unit || (found.has(key) && profileId !== mainProfile(unit, kind)?.id)) continue;
     found.set(key, { id, kind, unit, copy });
     if (!firstNamed.has(unit.name)) firstNamed.set(unit.name, unit);
     if (firstNamed.get(unit.name) !== unit) shared.add(unit.name);

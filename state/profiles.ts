@@ -10,7 +10,7 @@ import { type OnDuplicate, profilesToWrite } from "../transfer/merge";
 import { counted } from "../utils/format";
 import { libraryChanged, libraryReplaced, profileDeleted } from "./events";
 import { failed, recovered, succeeded } from "./notice";
-import { takenNames } from "./selectors";
+import { selectProfile, takenNames } from "./selectors";
 import type { Thunk } from "./store";
 
 const TOPIC = "library";
@@ -59,13 +59,20 @@ function writeOne(
   name: string,
   make: (library: Library) => Profile,
 ): Thunk<Promise<string | null>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    const before = getState();
     const plan = (library: Library): Plan => {
       const profile = make(library);
       return planSave(library, profile, profile.updatedAt);
     };
     const change = await dispatch(changeLibrary(plan, `${name} could not be saved`));
-    return change?.write[0].id ?? null;
+    if (!change) return null;
+    const [saved, ...others] = change.write;
+    const renamed = others.find(
+      (other) => other.name === saved.name && selectProfile(before, other.id)?.name !== saved.name,
+    );
+    if (renamed) dispatch(succeeded(`Its ${kindOf(renamed)} profile was renamed too`));
+    return saved.id;
   };
 }
 

@@ -20,8 +20,9 @@ import type { Column, Inputs, Row, Run, Score } from "../utils/results";
 import type { StratagemNames } from "../utils/toggles";
 import { describeSwitch, describeTuning } from "../utils/tuningWording";
 import { hardestHitters } from "../utils/verdicts";
+import { withUsableRerolls } from "./rerolls";
 
-type Target = Omit<Column, "results" | "alone" | "hardest">;
+type Target = Omit<Column, "attackers" | "results" | "alone" | "hardest">;
 
 // Of a run's time, roughly. The rest goes to solving.
 const SIMULATED_SHARE = 0.7;
@@ -96,9 +97,10 @@ function* columnOf(
   target: Target,
   rng: () => number,
 ): Task<{ column: Column; exact: boolean }> {
-  const attackers = rows.map(({ profile }) => profile);
   const defender = target.profile;
   const situation = { ...config, ...target.situation };
+  const planned = rows.map(({ profile }) => profile);
+  const attackers = yield* withUsableRerolls({ situation, attackers: planned, defender });
   const ids = { attackerIds: rows.map(({ id }) => id), defenderIds: [target.id] };
   const simulation = simulateInSteps({ ...situation, ...ids }, attackers, [defender], rng);
   const results = yield* scaled(simulation, SIMULATED_SHARE);
@@ -125,7 +127,7 @@ function* columnOf(
     hardest.score = scoreOf(together);
     exact &&= together.exact;
   }
-  return { column: { ...target, results, alone, hardest }, exact };
+  return { column: { ...target, attackers, results, alone, hardest }, exact };
 }
 
 /** Defenders draw from one generator in turn, so the results are those of one `simulate`. */

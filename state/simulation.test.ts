@@ -180,3 +180,40 @@ test("every modifier, copy and plan survives a restart", async () => {
   const { simulation, notice } = (await launch()).getState();
   expect([simulation, notice]).toEqual([store.getState().simulation, null]);
 });
+
+test("the stronger phase counts a stratagem that belongs to one phase, and Overwatch is shooting", async () => {
+  const weapons = [{}, { kind: "melee", count: 9 }];
+  const store = await choosing(makeAttacker(weapons, { toughness: 3 }), makeDefender());
+  expectWounds(await runAfter(store, settingsChanged({ ruleset: "eleventh" })), [10 / 3]);
+  expectWounds(await runAfter(store, forAll("tankShock")), [3 + 1]);
+  expectWounds(await runAfter(store, forAll("overwatch")), [10 / 12]);
+});
+
+describe("the save re-roll is not wasted on what allows no save", () => {
+  const [rifle, lance] = [{}, { name: "Lance", ap: 4 }];
+  const one = (name, ...weapons) => makeAttacker(weapons, { name, models: 1 });
+
+  test("a hold for such a weapon goes to the first failed save", async () => {
+    const squad = one("Squad", rifle, lance);
+    const plan = { cpSaveReroll: true, rerollWeaponId: squad.weapons[1].id };
+    const store = await choosing(squad, makeDefender({ save: 4 }));
+    expectWounds(await runAfter(store, planApplied({ id: squad.id, plan })), [1 / 12 + 1 / 3]);
+  });
+
+  test("the 11th edition's only one passes over such an attacker", async () => {
+    const store = await choosing(one("A", lance), one("B", rifle), makeDefender({ save: 4 }));
+    const run = await runAfter(
+      store,
+      settingsChanged({ ruleset: "eleventh" }),
+      forAll("cpSaveReroll"),
+    );
+    expect(run.columns[0].results[2].stageMeans.unsaved).toBeCloseTo(1 / 3 + 1 / 12, 9);
+  });
+});
+
+test("a joined unit keeps its squad's settings, whichever part was chosen first", async () => {
+  const [squad, captain] = [makePart("Squad"), makeLeader("Captain")];
+  const store = await choosing(squad, captain);
+  store.dispatch(listed({ kind: "attacker", ids: [captain[0].id, squad[0].id] }));
+  expect(picks(store).map(({ id }) => id)).toEqual([squad[0].id]);
+});

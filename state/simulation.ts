@@ -17,9 +17,9 @@ import type { SharedAbility } from "../models/switches";
 import { libraryChanged, loaded, settingsChanged } from "./events";
 
 type Choice = PayloadAction<{ kind: Kind; ids: string[] }>;
-type Options = Omit<Setup, "attackerIds" | "defenderIds" | "tunings" | "modifiers" | "abilities">;
+type Options = Omit<Setup, "attackerIds" | "defenderIds">;
 
-interface PlanChoice {
+export interface PlanChoice {
   /** The attacker's pick. */
   id: string;
   plan: Situation;

@@ -1,16 +1,25 @@
 // Edits to the lists of chosen units. They start from the picks as shown, where a joined unit has
 // taken the place of its parts.
+import { mainProfile, unitsOf } from "../models/army";
 import type { UnitPick } from "../models/picks";
 import type { Kind } from "../models/profile";
 import { type Setup, UNTUNED, copyId, splitPickId } from "../models/setup";
 import { counted } from "../utils/format";
 import { undoable } from "./notice";
 import { selectProfile } from "./selectors";
-import { listed, tuned } from "./simulation";
+import { type PlanChoice, chosen, configChanged, listed, planApplied, tuned } from "./simulation";
 import { selectPicks, selectTuning } from "./simulationSelectors";
 import type { Thunk } from "./store";
 
 const idsOf = (picks: readonly UnitPick[]): string[] => picks.map(({ id }) => id);
+
+/** A leader is loaded as its squad, which then stays if the leader goes. */
+export function loadUnit(kind: Kind, profileId: string): Thunk {
+  return (dispatch, getState) => {
+    const unit = unitsOf(getState().library).unitOf(profileId);
+    dispatch(chosen({ kind, ids: [(unit && mainProfile(unit, kind)?.id) ?? profileId] }));
+  };
+}
 
 export function movePick(kind: Kind, from: number, to: number): Thunk {
   return (dispatch, getState) => {
@@ -82,5 +91,15 @@ export function untick(kind: Kind, picks: readonly UnitPick[]): Thunk {
     }
     const ids = idsOf(selectPicks(getState(), kind)).filter((each) => each !== id);
     dispatch(listed({ kind, ids }));
+  };
+}
+
+/** Offers Undo where the plan takes the save re-roll from all the other attackers. */
+export function applyPlan(choice: PlanChoice): Thunk {
+  return (dispatch, getState) => {
+    const { modifiers, tunings } = getState().simulation;
+    dispatch(planApplied(choice));
+    if (getState().simulation.modifiers.length === modifiers.length) return;
+    dispatch(undoable("Save re-roll is off for the others", configChanged({ modifiers, tunings })));
   };
 }

@@ -88,6 +88,11 @@ test("a target that is only too large to wipe is no struggle", async () => {
   );
 });
 
+test("without points, a target that loses most of its wounds is no struggle", async () => {
+  const run = await ran(squad("Rifles", null, 45), makeDefender({ models: 20 }));
+  expect(said(run, "Hard targets")[0]).toBe("It badly hurts Horde, but a wipe is unlikely");
+});
+
 test("toughness is the attackers' points that it takes, for each of its own", async () => {
   // 250 points remove 5 of the horde's 100 wounds, and 15 + 10/9 of the tank's 30.
   const idle = squad("Idle", 500, 1, { enabled: false });

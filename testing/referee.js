@@ -223,11 +223,12 @@ class Referee {
     const toughness = Math.max(...living.map(({ body }) => body.toughness));
     const attacker = { id: name, name, models: 1, toughness, weapons, abilities };
 
-    const unspent = { ...shared, ...flags, grenade: false, tankShock: false, cpSaveReroll: false };
+    const inAnyPhase = this.ruleset === "classic" && { grenade: false, tankShock: false };
+    const unspent = { ...shared, ...flags, ...inAnyPhase, cpSaveReroll: false };
     const resultOf = (changes) => solve({ ...unspent, ...changes }, attacker, defender);
     const [shot, struck] = ["shooting", "melee"].map((phase) => resultOf({ phase }).meanDamage);
     const chosen = this.thisTurn[`${this.holder("attacker", name)} phase`];
-    const phase = chosen ?? (struck > shot + 1e-9 ? "melee" : "shooting");
+    const phase = chosen ?? (struck > shot + 1e-9 && !flags.overwatch ? "melee" : "shooting");
     const held = weapons.find((w) => w.name === this.thisTurn[`${this.holder("pair", name)} hold`]);
     const cover = shared.inCover && this.ruleset === "classic" && held?.kind === "ranged" ? 1 : 0;
     const saves = this.living("target", this.now.target).map(({ body }) => body.save);

@@ -26,6 +26,8 @@ export interface Row extends Entrant<Attacking> {
 }
 
 export interface Column extends Entrant<Defender>, Pick<Row, "notes"> {
+  /** The rows' profiles, with only the re-rolls that they can use against it. */
+  attackers: Attacking[];
   /** One for each attacker, then the combined one if there are several. */
   results: SimResult[];
   /** Each attacker against a fresh unit, without sampling noise. Rankings rest on these. */

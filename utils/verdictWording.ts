@@ -33,6 +33,7 @@ export interface Finding {
 }
 
 const MOST_NAMED = 3;
+const LEAST_LEAD = 1.01;
 
 /** "A, B and C", or "A, B and 5 more". */
 function named(units: readonly { name: string }[], most = MOST_NAMED): string {
@@ -53,7 +54,9 @@ function describeLoadouts({ metric, loadouts }: Comparison, targets: number): Ve
     const ahead = targets > 1 ? `, ahead against ${wins} of ${targets}` : "";
     return `${who}: ${figure(average)} ${metric.unit}${ahead}`;
   });
-  const level = rows.filter((_, at) => figure(loadouts[at].average) === figure(best.average));
+  const level = loadouts.flatMap(({ row, average }) =>
+    figure(average) === figure(best.average) || average * LEAST_LEAD > best.average ? row : [],
+  );
   const margin = formatRoi(100 * (best.average / next.average - 1));
   const lead =
     next.average < metric.least ? "" : `, by ${margin}${rows.length > 2 ? " or more" : ""}`;
@@ -145,7 +148,8 @@ function describeFaring(several: boolean, target: Column, names = target.name): 
   const [they, s] = several ? ["They", ""] : ["It", "s"];
   if (!usuallySurvives(target)) return `${they} can deal with ${names}`;
   if (isStruggle(target)) return `${they} struggle${s} with ${names}`;
-  return `${they} trade${s} well with ${names}, but a wipe is unlikely`;
+  const fares = target.hardest.score.woundRoi === null ? `badly hurt${s}` : `trade${s} well with`;
+  return `${they} ${fares} ${names}, but a wipe is unlikely`;
 }
 
 function struggles({ rows, columns }: Run): Finding[] {
@@ -175,7 +179,7 @@ function struggles({ rows, columns }: Run): Finding[] {
     {
       topic: "Hard targets",
       headline: overall + (several && columns.length > 1 ? antiTank(columns) : ""),
-      method: `A target is a struggle when ${test}.`,
+      method: `A target is a struggle when ${test}. Without points, it is less than half of the target’s wounds.`,
       verdicts: () => hardestFirst.map(describe),
     },
   ];

@@ -28,7 +28,9 @@ export function usuallySurvives({ hardest }: Column): boolean {
 }
 
 export function isStruggle(column: Column): boolean {
-  return usuallySurvives(column) && (column.hardest.score.woundRoi ?? 0) < GOOD_TRADE;
+  const { woundRoi, meanDamage } = column.hardest.score;
+  const { wounds } = targetLeft({ situation: {}, defender: column.profile });
+  return usuallySurvives(column) && (woundRoi ?? (100 * meanDamage) / wounds) < GOOD_TRADE;
 }
 
 export function isTank({ profile }: Column): boolean {

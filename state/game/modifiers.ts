@@ -1,6 +1,5 @@
 // Moves that switch modifiers and spend command points.
 import type { Move } from ".";
-import { RULESETS } from "../../engine";
 import { isKeyOf } from "../../models/army";
 import {
   type Fielded,
@@ -18,6 +17,7 @@ import { type Modifier, type Owner, modifiersIn, withoutSlot } from "../../model
 import { nameKey } from "../../models/names";
 import { SAVE_REROLL } from "../../models/setup";
 import type { Situation } from "../../models/simulation";
+import { rerollsOnce } from "../rerolls";
 import type { LiveTable } from "./table";
 
 function pairIn(game: Game, { side, id }: UnitRef, targetId: string): Pair {
@@ -99,7 +99,7 @@ export function followPlan(
   plan: Situation,
 ): Move {
   const isSave = plan.cpSaveReroll !== undefined;
-  const rivals = isSave && !RULESETS[ruleset].stratagemsOnce ? [] : fight.fighters;
+  const rivals = rerollsOnce({ ruleset }) ? fight.fighters : [];
   return (game) => {
     for (const each of rivals)
       setPlan(game, each, fight.target.id, isSave ? { cpSaveReroll: false } : {});

@@ -1,5 +1,5 @@
 // Reads a game as the attack that is on the table.
-import { RULESETS, explain, strongerPhase } from "../../engine";
+import { finish, strongerPhase } from "../../engine";
 import { mainProfile, resolveAttacker, resolveDefender, whatIsLeft } from "../../models/army";
 import type { Attack, Attacking } from "../../models/attack";
 import {
@@ -16,6 +16,7 @@ import {
 import { situationFrom } from "../../models/modifiers";
 import type { Attacker, Kind, Library } from "../../models/profile";
 import type { Ruleset, Situation } from "../../models/simulation";
+import { withSpentRerolls, withUsableRerolls } from "../rerolls";
 
 interface Setting {
   game: Game;
@@ -67,19 +68,6 @@ function attackerOf(fielded: Fielded): Attacker | null {
 
 type Against = Omit<Attack, "attackers">;
 
-/** The ids of its attacking weapons against which a save could be re-rolled. */
-export function weaponsMeetingASave(
-  { situation, defender }: Against,
-  attacker: Attacking,
-): string[] {
-  const asked = { ...attacker.situation, cpSaveReroll: true, rerollWeaponId: null };
-  return explain(situation, { ...attacker, situation: asked }, defender)
-    .weapons.filter(({ notes }) =>
-      notes.some((note) => note.rule === "saveReroll" && !note.skipped),
-    )
-    .map(({ weapon }) => weapon.id);
-}
-
 function fighterOf(game: Game, fielded: Fielded, targetId: string, against: Against): Fighter[] {
   const profile = attackerOf(fielded);
   if (!profile) return [];
@@ -95,33 +83,8 @@ function fighterOf(game: Game, fielded: Fielded, targetId: string, against: Agai
     strongerPhase(against.situation, attacker, against.defender);
   situation.phase = phase;
   situation.cpAttackReroll = pair?.cpAttackReroll ?? null;
-  // A hold for a weapon that meets no save would waste the re-roll.
-  const hold = pair?.rerollWeaponId;
-  if (hold && weaponsMeetingASave(against, attacker).includes(hold))
-    situation.rerollWeaponId = hold;
+  situation.rerollWeaponId = pair?.rerollWeaponId ?? null;
   return [{ ...fielded, attacker, phase }];
-}
-
-function usesItsReroll({ situation, defender }: Against, attacker: Attacking): boolean {
-  const weaponId = attacker.situation?.cpAttackReroll?.weaponId;
-  if (!weaponId) return false;
-  return explain(situation, attacker, defender).weapons.some(
-    ({ weapon }) => weapon.id === weaponId,
-  );
-}
-
-/** Pairs that were planned apart can hold more re-rolls than one attack has. The first keeps its. */
-function dropSpareRerolls(attackers: Attacking[], against: Against, ruleset: Ruleset): void {
-  const spender = attackers.find((attacker) => usesItsReroll(against, attacker));
-  const saving = attackers.filter(({ situation }) => situation?.cpSaveReroll);
-  const savedAgainst = saving.find(({ situation }) => situation?.rerollWeaponId) ?? saving[0];
-  for (const attacker of attackers) {
-    const { situation = {} } = attacker;
-    if (attacker !== spender) situation.cpAttackReroll = null;
-    if (attacker !== savedAgainst && RULESETS[ruleset].stratagemsOnce) {
-      Object.assign(situation, { cpSaveReroll: false, rerollWeaponId: null });
-    }
-  }
 }
 
 /** Shooting comes before melee, as in a turn; otherwise the order is the one given. */
@@ -139,12 +102,13 @@ export function fightOf(
     ruleset,
     woundsLost: { [defender.id]: woundsLost },
   };
-  const fighters = team
+  const planned = team
     .flatMap((fielded) => fighterOf(game, fielded, id, { situation, defender }))
     .sort((a, b) => Number(a.phase === "melee") - Number(b.phase === "melee"));
-  if (fighters.length === 0) return null;
-  const attackers = fighters.map(({ attacker }) => attacker);
-  dropSpareRerolls(attackers, { situation, defender }, ruleset);
+  if (planned.length === 0) return null;
+  const attack = { situation, defender, attackers: planned.map(({ attacker }) => attacker) };
+  const attackers = withSpentRerolls({ ...attack, attackers: finish(withUsableRerolls(attack)) });
+  const fighters = planned.map((fighter, at) => ({ ...fighter, attacker: attackers[at] }));
   return { attack: { situation, attackers, defender }, fighters, target };
 }
 

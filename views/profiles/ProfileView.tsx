@@ -8,7 +8,7 @@ import { isAttacker, kindOf } from "../../models/profile";
 import { succeeded } from "../../state/notice";
 import { duplicateProfile } from "../../state/profiles";
 import { selectProfile } from "../../state/selectors";
-import { chosen } from "../../state/simulation";
+import { loadUnit } from "../../state/simulationPicks";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { EDITOR_OF, type ViewProps } from "../routes";
 import { AbilityList } from "./AbilityList";
@@ -30,7 +30,7 @@ export function ProfileView({ route, navigation }: ViewProps<"Profile">): ReactN
   const kind = kindOf(profile);
 
   const load = (): void => {
-    dispatch(chosen({ kind, ids: [id] }));
+    dispatch(loadUnit(kind, id));
     navigation.popTo("Home", { screen: "Simulate" });
   };
   const duplicate = async (): Promise<void> => {

@@ -11,7 +11,7 @@ import { useLatest } from "../../state/useLatest";
 import { describeAdvice, planName } from "../../utils/adviceWording";
 import { PlanRow } from "./PlanRow";
 import type { ApplyPlan } from "./detail";
-import { changesFor, planInUse, ranked } from "./plans";
+import { otherHolders, planInUse, ranked } from "./plans";
 import { type Advice, type Side, bestOf, useAdviceOnEach } from "./useAdvice";
 
 const FIRST_SHOWN = 3;
@@ -33,16 +33,21 @@ function Plans(props: RerollPlansProps & { all: Advice[]; place: number }): Reac
   const [unfolded, setUnfolded] = useState(false);
   if (!unfolded && inUse && plans.indexOf(inUse) >= FIRST_SHOWN) setUnfolded(true);
   const folded = !unfolded && plans.length > FIRST_SHOWN + 1;
-  const apply = (change: Situation) =>
-    onApply && (() => changesFor(attack, all, place, change).forEach((each) => onApply(...each)));
+  const holders = otherHolders(attack, all, place);
+  const ticked = inUse?.change ?? (holders.length === 0 ? advice.off : null);
+  const apply = (change: Situation): void => {
+    if (change === ticked) return;
+    for (const holder of holders) onApply?.(advice.off, holder);
+    onApply?.(change, attack.attackers[place]);
+  };
 
   return (
     <Group>
       <PlanRow
         title="No re-roll"
         outcome={advice.without}
-        inUse={!inUse}
-        onPress={apply(advice.off)}
+        inUse={ticked === advice.off}
+        onPress={onApply && (() => apply(advice.off))}
       />
       {(folded ? plans.slice(0, FIRST_SHOWN) : plans).map((plan) => (
         <PlanRow
@@ -51,7 +56,7 @@ function Plans(props: RerollPlansProps & { all: Advice[]; place: number }): Reac
           outcome={plan.outcome}
           inUse={plan === inUse}
           best={plan === advice.best && advice.decisive}
-          onPress={apply(plan.change)}
+          onPress={onApply && (() => apply(plan.change))}
         />
       ))}
       {folded && (

@@ -1,7 +1,8 @@
 // Which command-point plans are in use, which are shown, and what a tap on one changes.
-import { RULESETS, type RerollPlan, figureIn } from "../../engine";
+import { type RerollPlan, figureIn } from "../../engine";
 import { type Attack, type Attacking, situationFor } from "../../models/attack";
 import type { Situation } from "../../models/simulation";
+import { rerollsOnce } from "../../state/rerolls";
 import type { Advice } from "./useAdvice";
 
 export function planInUse(
@@ -25,20 +26,14 @@ export function ranked({ side, plans, measure, best }: Advice): RerollPlan[] {
   return [...plans].sort((a, b) => +(b === best) - +(a === best) || worth(b) - worth(a));
 }
 
-/** Where a side has one re-roll in all, the other attackers give theirs up first. */
-export function changesFor(
+/** The other attackers that have this side's re-roll now, where it has only one. */
+export function otherHolders(
   { situation, attackers }: Attack,
   all: readonly Advice[],
   place: number,
-  change: Situation,
-): [Situation, Attacking][] {
-  const { side, off } = all[place];
-  const once = side === "attacker" || RULESETS[situation.ruleset ?? "classic"].stratagemsOnce;
-  const holders = attackers.filter(
-    (attacker, at) => once && at !== place && planInUse(situation, attacker, all[at]),
+): Attacking[] {
+  if (!rerollsOnce(situation)) return [];
+  return attackers.filter(
+    (attacker, at) => at !== place && planInUse(situation, attacker, all[at]),
   );
-  return [
-    ...holders.map((holder): [Situation, Attacking] => [off, holder]),
-    [change, attackers[place]],
-  ];
 }

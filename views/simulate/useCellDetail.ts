@@ -1,19 +1,18 @@
 import { useMemo } from "react";
-import { RULESETS } from "../../engine";
 import { leftOutOf } from "../../models/army/leftOut";
 import { situationFor } from "../../models/attack";
+import { rerollsOnce, withSpentRerolls } from "../../state/rerolls";
 import { selectIsCurrent, startRun } from "../../state/run";
-import { planApplied } from "../../state/simulation";
+import { applyPlan } from "../../state/simulationPicks";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import type { Run } from "../../utils/results";
 import { MOST_LISTED } from "../result/basis";
 import { type Detail, outcomeOfResult, replyOf } from "../result/detail";
 import type { Cell } from "../routes";
-import { withSpentRerolls } from "./rerollHolders";
 
 /** Whether the cell comes from a pool in which each side has one re-roll in all. */
-function rerollsOnce({ inputs: { config } }: Run, { attackerId }: Cell): boolean {
-  return RULESETS[config.ruleset].stratagemsOnce && (config.sharedPool || attackerId === null);
+function sharesRerolls({ inputs: { config } }: Run, { attackerId }: Cell): boolean {
+  return rerollsOnce(config) && (config.sharedPool || attackerId === null);
 }
 
 function detailOfCell(run: Run, cell: Cell): Detail | null {
@@ -27,10 +26,10 @@ function detailOfCell(run: Run, cell: Cell): Detail | null {
   const rows = combined ? run.rows : [run.rows[place]];
   const attack = {
     situation: { ...config, ...column.situation },
-    attackers: run.rows.map(({ profile }) => profile),
+    attackers: column.attackers,
     defender: column.profile,
   };
-  const team = rerollsOnce(run, cell) ? withSpentRerolls(attack) : attack.attackers;
+  const team = sharesRerolls(run, cell) ? withSpentRerolls(attack) : attack.attackers;
   return {
     ...attack,
     attackers: combined ? team : [team[place]],
@@ -59,7 +58,7 @@ export function useCellDetail(cell: Cell): Detail | null {
       const now = situationFor(detail.situation, attacker);
       const key = "cpSaveReroll" in plan ? "cpSaveReroll" : "cpAttackReroll";
       if (!plan[key] && !now[key]) return;
-      dispatch(planApplied({ id: attacker.id, plan, only: rerollsOnce(run, cell) }));
+      dispatch(applyPlan({ id: attacker.id, plan, only: sharesRerolls(run, cell) }));
       dispatch(startRun("refresh"));
     },
   };

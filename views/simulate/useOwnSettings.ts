@@ -8,5 +8,12 @@ import { useStratagemNames } from "./useStratagemNames";
 export function useOwnSettings(): (pick: UnitPick) => string {
   const setup = useAppSelector((state) => state.simulation);
   const names = useStratagemNames();
-  return (pick) => describeTuning(pick, setup.tunings[pick.id] ?? UNTUNED, setup, names).join(", ");
+  return (pick) => {
+    const tuning = setup.tunings[pick.id] ?? UNTUNED;
+    const plans = [
+      tuning.rerollWeaponId && "Held re-roll",
+      tuning.cpAttackReroll && "Command re-roll",
+    ];
+    return [...describeTuning(pick, tuning, setup, names), ...plans].filter(Boolean).join(", ");
+  };
 }

@@ -34,7 +34,7 @@ function settingsOf(table: LiveTable, explained: WeaponExplanation[]): string[] 
 
 /** For the attacker in hand: its weapons, the Anti rules set off, and what is on and off. */
 export function Basis({ table, brief }: { table: LiveTable; brief: boolean }): ReactNode {
-  const { attack, fighters, inHand } = table.fight;
+  const { attack, fighters, inHand, target } = table.fight;
   const { weapons } = explain(attack.situation, inHand.attacker, attack.defender);
   const counted = weapons.map(({ weapon, copies }) => `${copies}× ${weapon.name}`).join(", ");
   const anti = weapons.flatMap(({ notes }) =>
@@ -52,6 +52,11 @@ export function Basis({ table, brief }: { table: LiveTable; brief: boolean }): R
       {anti.length > 0 && (
         <Text size="caption" bold tone="accentText">
           {`Sets off ${[...new Set(anti)].join(", ")}`}
+        </Text>
+      )}
+      {!table.game.twoSided && inHand.id === target.id && (
+        <Text size="caption" bold>
+          One unit on both sides. New game offers a mirror match.
         </Text>
       )}
       <Text size="caption" tone="muted">

@@ -3,7 +3,8 @@ import { RULESETS, type Solution, type Task, allowsStratagem } from "../../../en
 import { situationFor } from "../../../models/attack";
 import type { Modifier } from "../../../models/modifiers";
 import { type Move, after } from "../../../state/game";
-import { type LiveTable, tableOf, weaponsMeetingASave } from "../../../state/game/table";
+import { type LiveTable, tableOf } from "../../../state/game/table";
+import { weaponsMeetingASave } from "../../../state/rerolls";
 import { changesAnything, describeWorth } from "../../../utils/cardWording";
 import { outcomeOf } from "../outcome";
 import { type Subject, toggleOf } from "./toggles";

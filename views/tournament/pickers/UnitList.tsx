@@ -18,11 +18,6 @@ import { CandidateRow } from "./CandidateRow";
 import { type Purpose, kindFor } from "./candidates";
 import { useCandidates } from "./useCandidates";
 
-const RANKINGS: [Ranking, string][] = [
-  ["points", "Most points"],
-  ["wipe", "Likeliest wipe"],
-];
-
 function hasMeleeWeapon(profile: Profile): boolean {
   return isAttacker(profile) && profile.weapons.some(({ kind }) => kind === "melee");
 }
@@ -43,6 +38,11 @@ export function UnitList({ purpose, moveFor, onPicked }: UnitListProps): ReactNo
   const listed = useCandidates({ table, purpose, shooting }, query);
   const { opening, rows, offered, recent, hasForce, tag, canRank } = listed;
   const { ranking } = table.game;
+  const targets = kind === "defender" ? offered : [opening.target?.unit];
+  const rankings: [Ranking, string][] = [
+    ["points", targets.some((target) => target?.points) ? "Most points" : "Most wounds"],
+    ["wipe", "Likeliest wipe"],
+  ];
   const choose = (unit: Fielded): void => {
     dispatch(play(moveFor(unit.id)));
     if (shooting) dispatch(play(setPhase(unit, "shooting")));
@@ -67,7 +67,7 @@ export function UnitList({ purpose, moveFor, onPicked }: UnitListProps): ReactNo
         >
           {canRank && (
             <>
-              {RANKINGS.map(([each, label]) => (
+              {rankings.map(([each, label]) => (
                 <Chip
                   key={each}
                   label={label}

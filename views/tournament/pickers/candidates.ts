@@ -1,7 +1,6 @@
 // The units that a picker offers, and their order.
 import { type Solution, type Task, solveTogetherInSteps } from "../../../engine";
 import { armyKey, mainProfile } from "../../../models/army";
-import { targetLeft } from "../../../models/attack";
 import {
   type Fielded,
   type Force,
@@ -116,7 +115,7 @@ export function* solveFight(fight: Fight | null): Task<Solution | null> {
   return yield* solveTogetherInSteps(situation, attackers, defender);
 }
 
-/** Most first. The share of the target's wounds settles a tie, and stands in for missing points. */
+/** Most first. Wounds settle a tie, and stand in for missing points. */
 export function* ranked(
   question: Question,
   profiles: readonly Profile[],
@@ -129,9 +128,8 @@ export function* ranked(
     const fight = fightWith(question, unit);
     const solution = yield* solveFight(fight);
     const figure = solution?.[ranking === "wipe" ? "wipeChance" : "woundPoints"] ?? -1;
-    const share = fight && solution ? solution.meanDamage / targetLeft(fight.attack).wounds : -1;
-    scored.push({ profile, figure, share });
+    scored.push({ profile, figure, wounds: solution?.meanDamage ?? -1 });
   }
-  scored.sort((a, b) => b.figure - a.figure || b.share - a.share);
+  scored.sort((a, b) => b.figure - a.figure || b.wounds - a.wounds);
   return scored.map(({ profile }) => profile);
 }
