@@ -89,7 +89,7 @@ test("a target that is only too large to wipe is no struggle", async () => {
 });
 
 test("without points, a target that loses most of its wounds is no struggle", async () => {
-  const run = await ran(squad("Rifles", null, 45), makeDefender({ models: 20 }));
+  const run = await ran(squad("Rifles", null, 50), makeDefender({ models: 20 }));
   expect(said(run, "Hard targets")[0]).toBe("It badly hurts Horde, but a wipe is unlikely");
 });
 

@@ -179,7 +179,7 @@ function struggles({ rows, columns }: Run): Finding[] {
     {
       topic: "Hard targets",
       headline: overall + (several && columns.length > 1 ? antiTank(columns) : ""),
-      method: `A target is a struggle when ${test}. Without points, it is less than half of the target’s wounds.`,
+      method: `A target is a struggle when ${test}. Without points, it is less than three quarters of the target’s wounds.`,
       verdicts: () => hardestFirst.map(describe),
     },
   ];

@@ -12,6 +12,8 @@ export const MOST_HITTERS = 3;
 const RELIABLE_WIPE = 0.5;
 /** ROI by wounds at which attackers are only too few for a target, not the wrong ones. */
 const GOOD_TRADE = 50;
+/** Without points, the share of its wounds that says the same. */
+const BADLY_HURT = 0.75;
 const TANKS = "MONSTER/VEHICLE";
 
 /** The places of those that deal most wounds, the hardest first. There is always one. */
@@ -30,7 +32,8 @@ export function usuallySurvives({ hardest }: Column): boolean {
 export function isStruggle(column: Column): boolean {
   const { woundRoi, meanDamage } = column.hardest.score;
   const { wounds } = targetLeft({ situation: {}, defender: column.profile });
-  return usuallySurvives(column) && (woundRoi ?? (100 * meanDamage) / wounds) < GOOD_TRADE;
+  const doesLittle = woundRoi === null ? meanDamage < BADLY_HURT * wounds : woundRoi < GOOD_TRADE;
+  return usuallySurvives(column) && doesLittle;
 }
 
 export function isTank({ profile }: Column): boolean {

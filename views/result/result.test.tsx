@@ -167,21 +167,28 @@ test("several attackers are numbered, with a line for each source of mortal woun
   await see("5× Knife");
 });
 
-test("one tap applies a plan, and takes the attacker's one re-roll from whoever had it", async () => {
-  const detail = makeDetail([raiders, led], { unit: loneUnit(makeDefender()) }, { phase: "melee" });
-  const [first, second] = detail.attackers;
-  const cpAttackReroll = { roll: "hit", weaponId: second.weapons[0].id };
-  const attackers = [first, { ...second, situation: { cpAttackReroll } }];
-  const applyPlan = jest.fn();
-  await show({ ...detail, attackers, applyPlan });
-  const plans = await side("attacker");
-  await press(plans.getByRole("switch", { name: "1. Raiders" }));
-  await press(plans.getByRole("checkbox", { name: /^Knife: a wound roll/ }));
-  expect(applyPlan.mock.calls).toEqual([
-    [{ cpAttackReroll: null }, attackers[1]],
-    [{ cpAttackReroll: { roll: "wound", weaponId: first.weapons[1].id } }, first],
-  ]);
-});
+test.each(["eleventh", "classic"])(
+  "%s: one tap applies a plan, and takes an only re-roll from whoever had it",
+  async (ruleset) => {
+    const detail = makeDetail(
+      [raiders, led],
+      { unit: loneUnit(makeDefender()) },
+      { phase: "melee", ruleset },
+    );
+    const [first, second] = detail.attackers;
+    const cpAttackReroll = { roll: "hit", weaponId: second.weapons[0].id };
+    const attackers = [first, { ...second, situation: { cpAttackReroll } }];
+    const applyPlan = jest.fn();
+    await show({ ...detail, attackers, applyPlan });
+    const plans = await side("attacker");
+    await press(plans.getByRole("switch", { name: "1. Raiders" }));
+    await press(plans.getByRole("checkbox", { name: /^Knife: a wound roll/ }));
+    expect(applyPlan.mock.calls).toEqual([
+      ...(ruleset === "eleventh" ? [[{ cpAttackReroll: null }, attackers[1]]] : []),
+      [{ cpAttackReroll: { roll: "wound", weaponId: first.weapons[1].id } }, first],
+    ]);
+  },
+);
 
 test("plans that can't be applied are no controls", async () => {
   await show(plain([{}], { save: 4 }));
