@@ -1,7 +1,7 @@
 // What earlier releases stored must open whole.
 import { disk } from "expo-sqlite";
 import { readFileSync } from "node:fs";
-import { mulberry32, simulate, solve } from "../engine";
+import { finish, mulberry32, simulate } from "../engine";
 import { offerFile } from "../testing/fileSystem";
 import { runAfter } from "../testing/simulation";
 import { launch } from "../testing/store";
@@ -11,6 +11,7 @@ import { play } from "./game";
 import { selectTable } from "./game/selectors";
 import { startGame } from "./game/turns";
 import { importProfiles } from "./profiles";
+import { withUsableRerolls } from "./rerolls";
 import { selectConfig, selectPicks } from "./simulationSelectors";
 
 const read = (name) => readFileSync(`fixtures/released/v1/${name}`);
@@ -102,7 +103,12 @@ test("the first release's set-up gives the same results, with every modifier and
   expect(rows.flatMap(({ notes }) => notes)).toEqual([
     `Save re-roll held for ${holder.weapons[0].name}`,
   ]);
-  expect(columns.flatMap(({ results }) => results)).toEqual(
-    simulate(old, attackers, defenders, mulberry32(old.seed)),
-  );
+  const rng = mulberry32(old.seed);
+  const team = old.attackerIds.map((id) => attackers.find((each) => each.id === id));
+  const direct = old.defenderIds.flatMap((id) => {
+    const defender = defenders.find((each) => each.id === id);
+    const usable = finish(withUsableRerolls({ situation: old, attackers: team, defender }));
+    return simulate({ ...old, defenderIds: [id] }, usable, [defender], rng);
+  });
+  expect(columns.flatMap(({ results }) => results)).toEqual(direct);
 });
