@@ -78,7 +78,7 @@ interface SheetProps extends SheetControl {
   children: ReactNode;
 }
 
-export function Sheet({ open, onClose, title, height = 720, children }: SheetProps): ReactNode {
+function Panel({ open, onClose, title, height = 720, children }: SheetProps): ReactNode {
   const modal = useRef<BottomSheetModal>(null);
   const countSheets = useContext(CountSheets);
   const insets = useSafeAreaInsets();
@@ -152,6 +152,13 @@ export function Sheet({ open, onClose, title, height = 720, children }: SheetPro
       </View>
     </BottomSheetModal>
   );
+}
+
+/** Costs nothing until it first opens, since a screen has many that it seldom shows. */
+export function Sheet(props: SheetProps): ReactNode {
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.open && !hasOpened) setHasOpened(true);
+  return hasOpened && <Panel {...props} />;
 }
 
 const ANIMATION = { duration: 200 };

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { AtLeastBars } from "../../../components/AtLeast";
 import { Text } from "../../../components/Text";
@@ -46,6 +46,8 @@ export function Figures({ fight, outcome, size }: FiguresProps): ReactNode {
   const [before, figure, after] = outcome
     ? headline(outcome.scale, outcome.solution, outcome.left)
     : ["", "…", ""];
+  // The bars cost more to draw than all the words, so they come a frame later.
+  const charted = useDeferredValue(outcome);
   const fates = outcome ? fatesOf(fight, outcome.solution) : [];
   return (
     <>
@@ -62,7 +64,7 @@ export function Figures({ fight, outcome, size }: FiguresProps): ReactNode {
         </Text>
       </View>
       {fates.length > 0 && <Text size={size}>{fates.join("\n")}</Text>}
-      <Chart outcome={outcome} />
+      <Chart outcome={charted} />
     </>
   );
 }

@@ -5,8 +5,9 @@ import { Touch } from "../../../components/Touch";
 import { RADIUS, SPACE, layout, themed } from "../../../components/theme";
 import { play } from "../../../state/game";
 import { focusFire } from "../../../state/game/picks";
+import { selectTable } from "../../../state/game/selectors";
 import type { LiveTable } from "../../../state/game/table";
-import { useAppDispatch } from "../../../state/store";
+import { type Thunk, useAppDispatch } from "../../../state/store";
 import { bareFigure } from "../../../utils/cardWording";
 import type { TableOutcome } from "../outcome";
 import { findBestOrder } from "./bestOrder";
@@ -33,6 +34,42 @@ function BestOrder(): ReactNode {
   );
 }
 
+function takeInHand(id: string): Thunk {
+  return (dispatch, getState) => {
+    const ids = selectTable(getState()).team.map((each) => each.id);
+    dispatch(play(focusFire(ids, id)));
+  };
+}
+
+interface StepProps {
+  id: string;
+  name: string;
+  place: number;
+  figure: string;
+  inHand: boolean;
+}
+
+function Step({ id, name, place, figure, inHand }: StepProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const colours = useColours();
+  return (
+    <Touch
+      role="radio"
+      aria-checked={inHand}
+      aria-label={`${place + 1}. ${name}: ${figure} so far`}
+      onPress={() => dispatch(takeInHand(id))}
+      style={[styles.step, inHand && colours.inHand]}
+    >
+      <Text size="large" bold centred numberOfLines={1}>
+        {`${place > 0 ? "→ " : ""}${figure}`}
+      </Text>
+      <Text size="caption" tone="muted" centred numberOfLines={1}>
+        {name}
+      </Text>
+    </Touch>
+  );
+}
+
 interface FocusStepsProps {
   table: LiveTable;
   outcome?: TableOutcome;
@@ -40,10 +77,7 @@ interface FocusStepsProps {
 
 /** The running figure after each attacker. A tap takes one in hand. */
 export function FocusSteps({ table, outcome }: FocusStepsProps): ReactNode {
-  const dispatch = useAppDispatch();
-  const colours = useColours();
   const { fighters, inHand } = table.fight;
-  const ids = fighters.map(({ id }) => id);
   return (
     <View testID="focus-steps" style={styles.line}>
       <ScrollView
@@ -52,26 +86,16 @@ export function FocusSteps({ table, outcome }: FocusStepsProps): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.steps}
       >
-        {fighters.map(({ id, unit }, at) => {
-          const figure = outcome ? bareFigure(outcome.scale, outcome.running[at]) : "…";
-          return (
-            <Touch
-              key={id}
-              role="radio"
-              aria-checked={id === inHand.id}
-              aria-label={`${at + 1}. ${unit.name}: ${figure} so far`}
-              onPress={() => dispatch(play(focusFire(ids, id)))}
-              style={[styles.step, id === inHand.id && colours.inHand]}
-            >
-              <Text size="large" bold centred numberOfLines={1}>
-                {`${at > 0 ? "→ " : ""}${figure}`}
-              </Text>
-              <Text size="caption" tone="muted" centred numberOfLines={1}>
-                {unit.name}
-              </Text>
-            </Touch>
-          );
-        })}
+        {fighters.map(({ id, unit }, place) => (
+          <Step
+            key={id}
+            id={id}
+            name={unit.name}
+            place={place}
+            figure={outcome ? bareFigure(outcome.scale, outcome.running[place]) : "…"}
+            inHand={id === inHand.id}
+          />
+        ))}
       </ScrollView>
       <BestOrder />
     </View>
