@@ -6,14 +6,13 @@ export {
   adviseReroll,
   figureIn,
   measureFor,
-  noiseBetween,
 } from "./advice";
 export { strongerPhase } from "./arm";
 export { type Copies, copiesToWipe } from "./copies";
 export { ESTIMATE_ITERATIONS } from "./ending";
 export { explain, type Explanation, type WeaponExplanation } from "./explain";
 export { fightBack, type Reply } from "./fightBack";
-export type { Circumstance, Note, RuleName, SkipReason } from "./notes";
+export type { Circumstance, Note, SkipReason } from "./notes";
 export { bestOrder } from "./order";
 export { mulberry32 } from "./random";
 export { allowsStratagem } from "./rules/mortals";

@@ -15,8 +15,6 @@ export interface Preferences {
 
 export const loaded = createAction<Partial<Preferences> & StoredProfiles>("loaded");
 export const libraryChanged = createAction<LibraryChange>("libraryChanged");
-/** Follows `libraryChanged`, once for each id. */
-export const profileDeleted = createAction<string>("profileDeleted");
 /** Follows `libraryChanged`. */
 export const libraryReplaced = createAction<[before: Library, after: Library]>("libraryReplaced");
 export const settingsChanged = createAction<Partial<Settings>>("settingsChanged");

@@ -8,7 +8,7 @@ import { type Stamp, toAttacker, toDefender } from "../models/stamp";
 import type { LibraryChange } from "../storage/database";
 import { type OnDuplicate, profilesToWrite } from "../transfer/merge";
 import { counted } from "../utils/format";
-import { libraryChanged, libraryReplaced, profileDeleted } from "./events";
+import { libraryChanged, libraryReplaced } from "./events";
 import { failed, recovered, succeeded } from "./notice";
 import { selectProfile, takenNames } from "./selectors";
 import type { Thunk } from "./store";
@@ -35,7 +35,6 @@ export function changeLibrary<Change extends LibraryChange>(
       const before = getState().library;
       dispatch(libraryChanged(change));
       dispatch(libraryReplaced([before, getState().library]));
-      for (const id of change.deleteIds ?? []) dispatch(profileDeleted(id));
       dispatch(recovered(TOPIC));
     };
     try {

@@ -3,6 +3,7 @@
 import { makeAttacker, makeDefender } from "../testing/profiles";
 import { choosing, runAfter } from "../testing/simulation";
 import { AVERAGE, gridOf, nextSort, rowOrder } from "../utils/grid";
+import { METRICS, figureText } from "../utils/metrics";
 import { findingsOf } from "../utils/verdictWording";
 import { configChanged } from "./simulation";
 
@@ -91,6 +92,14 @@ test("a target that is only too large to wipe is no struggle", async () => {
 test("without points, a target that loses most of its wounds is no struggle", async () => {
   const run = await ran(squad("Rifles", null, 50), makeDefender({ models: 20 }));
   expect(said(run, "Hard targets")[0]).toBe("It badly hurts Horde, but a wipe is unlikely");
+});
+
+test("ROI reads 0% only where no model can be slain", async () => {
+  const run = await ran(squad("Few", 100), squad("Many", 100, 30), tank("Tank"));
+  expect(run.columns[0].alone.map((score) => figureText(METRICS.roi, score))).toEqual([
+    "0%",
+    "<1%",
+  ]);
 });
 
 test("toughness is the attackers' points that it takes, for each of its own", async () => {

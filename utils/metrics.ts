@@ -17,6 +17,11 @@ export interface Metric {
 const MEAN = { format: (mean: number) => formatMean(mean), least: 0.05 };
 const RETURN = { format: formatRoi, least: 5 };
 
+/** Just above 0 where a model could be slain but no iteration slew one, so that it reads "<1%". */
+export function roiByModels({ roi, woundRoi, canWipe }: Score): number | null {
+  return roi === 0 && canWipe && woundRoi ? Number.EPSILON : roi;
+}
+
 export const METRICS = {
   wounds: { ...MEAN, title: "Wounds dealt", unit: "wounds", value: (score) => score.meanDamage },
   slain: { ...MEAN, title: "Models slain", unit: "slain", value: (score) => score.meanSlain },
@@ -27,7 +32,7 @@ export const METRICS = {
     unit: "wipe",
     value: (score) => score.wipeChance,
   },
-  roi: { ...RETURN, title: "ROI by models", unit: "ROI", value: (score) => score.roi },
+  roi: { ...RETURN, title: "ROI by models", unit: "ROI", value: roiByModels },
   woundRoi: {
     ...RETURN,
     title: "ROI by wounds",

@@ -53,8 +53,13 @@ export function describeSource({ iterations }: Outcome): string {
     : `Estimated from ${formatCount(iterations)} iterations`;
 }
 
-export function describeGroupLosses({ models }: Standing, losses: GroupLosses): string {
-  const chance = formatChance(losses.wipeChance);
+/** `canWipe` is false only where no roll could slay the whole group. */
+export function describeGroupLosses(
+  { models }: Standing,
+  losses: GroupLosses,
+  canWipe: boolean,
+): string {
+  const chance = formatChance(losses.wipeChance, canWipe);
   return models === 1
     ? `${chance} to be slain`
     : `${formatMean(losses.meanSlain)} of ${models} slain · ${chance} to wipe`;

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { test } from "../../testing/browser";
+import { jsonFile, test } from "../../testing/browser";
 
 /** FlashList recycles rows, so their order on screen is not that of the document. */
 async function rowsOf(app) {
@@ -59,6 +59,23 @@ test("switching a gun off leaves the unit shooting", async ({ app }) => {
   await app.role("checkbox", /^Frag launcher/).click();
   await app.closeSheet();
   await expect(app.card).toContainText("Shooting: 9× RifleClassic");
+});
+
+test("a player with only namesake profiles can play a mirror match", async ({ app }) => {
+  const body = { name: "Marines", models: 10, toughness: 4 };
+  const weapons = [{ name: "Gun", attacks: 1, skill: 3, strength: 4, ap: 0, damage: 1 }];
+  await app.import(
+    jsonFile({
+      attackers: [{ ...body, weapons }],
+      defenders: [{ ...body, save: 3, woundsPerModel: 1 }],
+    }),
+  );
+  await app.toggleTournament();
+  await app.tap("New game");
+  await app.tap("Start a mirror match");
+  for (const kind of ["attacker", "defender"]) await app.pick(kind, "Marines");
+  await app.casualties("Target", "Models left: 4");
+  await expect(app.card).toContainText(/of 4 slain.*10× Gun/);
 });
 
 test("losing models never heals a hurt one unasked", async ({ app }) => {

@@ -6,10 +6,12 @@ import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { samplingMargin } from "../../utils/distribution";
 import { formatMean, formatRoi, formatWipe } from "../../utils/format";
+import { roiByModels } from "../../utils/metrics";
 import { type Outcome, describeSource } from "../../utils/resultWording";
 
 export function Means({ outcome }: { outcome: Outcome }): ReactNode {
-  const { iterations, wipeChance, roi, woundRoi } = outcome;
+  const { iterations, wipeChance, woundRoi } = outcome;
+  const roi = roiByModels(outcome);
   // Rounded up, so that a margin never claims more precision than there is.
   const margin = (chances: number[], scale: number, digits: number, unit = "") => {
     if (iterations === null) return undefined;

@@ -124,10 +124,13 @@ export function describeShare({ before = [] }: Detail): string | null {
 
 /** For a mixed unit, what each living stat line loses. */
 export function groupLosses(detail: Detail): [name: string, losses: string][] {
-  const { groups } = detail.outcome;
+  const { groups, canWipe } = detail.outcome;
+  // A character stands behind the rest, so unless it is seen to fall it takes a wipe to slay it.
+  const couldFall = (at: number): boolean =>
+    canWipe || !detail.defender.groups[at - 1]?.character || !!groups?.[at].wipeChance;
   const rows = linesStanding(detail).flatMap((line, at): [string, string][] =>
     groups && line.models > 0
-      ? [[lineName(detail, at), describeGroupLosses(line, groups[at])]]
+      ? [[lineName(detail, at), describeGroupLosses(line, groups[at], couldFall(at))]]
       : [],
   );
   return rows.length > 1 ? rows : [];

@@ -3,6 +3,7 @@ import { type WeaponExplanation, explain } from "../../engine";
 import { type Attacking, targetLeft } from "../../models/attack";
 import { abilitiesOn } from "../../utils/assumptions";
 import { firstLines, formatMean, formatRoi } from "../../utils/format";
+import { roiByModels } from "../../utils/metrics";
 import { describeMortals, describeSource, rollsNoDice, summarize } from "../../utils/resultWording";
 import { ruleTitles, weaponLine } from "../../utils/statLines";
 import { verdictsOf } from "./Verdicts";
@@ -32,7 +33,9 @@ function answer(detail: Detail, followUps: FollowUps): string[] {
   return [
     ...head,
     `On average ${formatMean(meanDamage, 2)} wounds dealt and ${formatMean(meanSlain, 2)} models slain`,
-    ...(roi === null ? [] : [`ROI ${formatRoi(roi)} by models, ${formatRoi(woundRoi)} by wounds`]),
+    ...(roi === null
+      ? []
+      : [`ROI ${formatRoi(roiByModels(outcome))} by models, ${formatRoi(woundRoi)} by wounds`]),
     ...bullets(groupLosses(detail).map((row) => row.join(": "))),
     ...bullets(mortalDamage.map((each) => `${each.name}: ${describeMortals(each)}`)),
     ...verdictsOf(detail, followUps).map(({ sentence, small }) => `${sentence}. ${small}`),
