@@ -13,6 +13,8 @@ export interface Attack {
   defender: Defender;
 }
 
+export type Against = Omit<Attack, "attackers">;
+
 export function situationFor(shared: Situation, { situation }: Attacking): Situation {
   return { ...shared, ...situation };
 }

@@ -116,6 +116,10 @@ export function isAttacker(profile: Profile): profile is Attacker {
   return "weapons" in profile;
 }
 
+export function hasMeleeWeapon(profile: Profile): boolean {
+  return isAttacker(profile) && profile.weapons.some(({ kind }) => kind === "melee");
+}
+
 export function kindOf(profile: Profile | Draft): Kind {
   return "weapons" in profile ? "attacker" : "defender";
 }

@@ -1,9 +1,7 @@
 // Which attackers the command points really reach against one target, in a game or a simulation.
 import { RULESETS, type Task, explain } from "../engine";
-import { type Attack, type Attacking, situationFor } from "../models/attack";
+import { type Against, type Attack, type Attacking, situationFor } from "../models/attack";
 import type { Situation } from "../models/simulation";
-
-type Against = Omit<Attack, "attackers">;
 
 /** Whether each side has one re-roll in all, and not one for each attacker. */
 export function rerollsOnce({ ruleset = "classic" }: Situation): boolean {

@@ -1,10 +1,12 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { RULESETS } from "../engine";
 import { armyKey, unitsOf } from "../models/army";
 import { nameKey } from "../models/names";
 import { type Kind, type Library, type Profile, isAttacker } from "../models/profile";
 import type { Ruleset } from "../models/simulation";
 import { attachmentNotes } from "../utils/armyLists";
 import { knownKeywords } from "../utils/keywords";
+import type { StratagemNames } from "../utils/toggles";
 import type { RootState } from "./store";
 
 const derive = createSelector.withTypes<RootState>();
@@ -61,4 +63,8 @@ export const selectKeywords = derive([(state) => state.library], (library) =>
 
 export function selectRuleset(state: RootState): Ruleset {
   return state.settings.ruleset;
+}
+
+export function selectStratagemNames(state: RootState): StratagemNames {
+  return RULESETS[selectRuleset(state)].names;
 }

@@ -3,7 +3,7 @@ import { shallowEqual } from "react-redux";
 import { rolesOf, unitsOf } from "../models/army";
 import { modifiersIn, situationFrom } from "../models/modifiers";
 import { type UnitPick, picksOf } from "../models/picks";
-import type { Kind } from "../models/profile";
+import { type Kind, hasMeleeWeapon } from "../models/profile";
 import { IDS_KEY, type Tuning, UNTUNED, sameTuning } from "../models/setup";
 import type { Phase } from "../models/simulation";
 import { gridOf } from "../utils/grid";
@@ -35,7 +35,7 @@ export function selectPairs(state: RootState): number {
 }
 
 export const selectHasMelee = derive([(state) => state.library.attackers], (attackers) =>
-  attackers.some(({ weapons }) => weapons.some(({ kind }) => kind === "melee")),
+  attackers.some(hasMeleeWeapon),
 );
 
 /** With no melee weapon there is no phase to choose, and every weapon and stratagem counts. */

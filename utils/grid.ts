@@ -1,4 +1,5 @@
 // A run as the grid shows it: what each cell says, its shade, and the order of the rows.
+import { hasMeleeWeapon } from "../models/profile";
 import type { GridView } from "../models/setup";
 import type { Phase } from "../models/simulation";
 import { MISSING } from "./format";
@@ -52,7 +53,7 @@ export function gridOf(run: Run, view: GridView): Grid {
   const inOrder = several && inputs.config.sharedPool;
   const ranked = several && !inOrder;
   const best = columns.map(({ alone }) => new Set(ranked ? bestPlaces(metric, alone) : []));
-  const hasMelee = rows.some(({ profile }) => profile.weapons.some(({ kind }) => kind === "melee"));
+  const hasMelee = rows.some(({ profile }) => hasMeleeWeapon(profile));
   const chooses = rows.map(
     ({ situation }) => hasMelee && (situation.phase ?? inputs.config.phase) === "stronger",
   );

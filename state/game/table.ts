@@ -1,7 +1,7 @@
 // Reads a game as the attack that is on the table.
 import { finish, strongerPhase } from "../../engine";
 import { mainProfile, resolveAttacker, resolveDefender, whatIsLeft } from "../../models/army";
-import type { Attack, Attacking } from "../../models/attack";
+import type { Against, Attack, Attacking } from "../../models/attack";
 import {
   type Fielded,
   type Game,
@@ -65,8 +65,6 @@ function attackerOf(fielded: Fielded): Attacker | null {
   if (!resolved.has(fielded)) resolved.set(fielded, resolveAttacker(fielded.unit, fielded.overlay));
   return resolved.get(fielded) ?? null;
 }
-
-type Against = Omit<Attack, "attackers">;
 
 function fighterOf(game: Game, fielded: Fielded, targetId: string, against: Against): Fighter[] {
   const profile = attackerOf(fielded);

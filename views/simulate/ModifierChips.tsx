@@ -4,10 +4,9 @@ import { Chip } from "../../components/Chip";
 import { Section } from "../../components/Group";
 import { layout } from "../../components/theme";
 import type { Modifier } from "../../models/modifiers";
+import { selectStratagemNames } from "../../state/selectors";
+import { useAppSelector } from "../../state/store";
 import { inGroups, labelOf } from "../../utils/toggles";
-import { useStratagemNames } from "./useStratagemNames";
-
-/** Those that always stand on the page. */
 
 interface ModifierChipsProps {
   modifiers: readonly Modifier[];
@@ -18,7 +17,7 @@ interface ModifierChipsProps {
 
 export function ModifierChips(props: ModifierChipsProps & { children?: ReactNode }): ReactNode {
   const { modifiers, on, onTap, children } = props;
-  const names = useStratagemNames();
+  const names = useAppSelector(selectStratagemNames);
   return (
     <View style={layout.wrap}>
       {modifiers.map((modifier) => (

@@ -1,13 +1,13 @@
 import type { UnitPick } from "../../models/picks";
 import { UNTUNED } from "../../models/setup";
+import { selectStratagemNames } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
 import { describeTuning } from "../../utils/tuningWording";
-import { useStratagemNames } from "./useStratagemNames";
 
 /** Gives how a pick differs from the others, in words; empty if it does not. */
 export function useOwnSettings(): (pick: UnitPick) => string {
   const setup = useAppSelector((state) => state.simulation);
-  const names = useStratagemNames();
+  const names = useAppSelector(selectStratagemNames);
   return (pick) => {
     const tuning = setup.tunings[pick.id] ?? UNTUNED;
     const plans = [

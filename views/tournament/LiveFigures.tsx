@@ -11,7 +11,7 @@ export function LiveFigures({ table: { fight } }: { table: Table }): ReactNode {
   const solution = useOutcome(fight?.attack)?.solution;
   const pending = fight ? "…" : MISSING;
   return (
-    <View testID="live-figures" style={layout.gutter}>
+    <View style={layout.gutter}>
       <FigureRow
         figures={[
           [

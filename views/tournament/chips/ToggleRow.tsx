@@ -2,10 +2,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Chip, ChipStrip } from "../../../components/Chip";
 import { SPACE, layout } from "../../../components/theme";
-import { RULESETS } from "../../../engine";
 import { selectLiveTable } from "../../../state/game/selectors";
 import type { LiveTable } from "../../../state/game/table";
-import { selectRuleset } from "../../../state/selectors";
+import { selectStratagemNames } from "../../../state/selectors";
 import { useAppSelector } from "../../../state/store";
 import { labelOf } from "../../../utils/toggles";
 import { useIsCramped } from "../useIsCramped";
@@ -95,7 +94,7 @@ interface ToggleRowProps {
 
 export function ToggleRow({ onMore, onNeedPair }: ToggleRowProps): ReactNode {
   const table = useAppSelector(selectLiveTable);
-  const { names } = RULESETS[useAppSelector(selectRuleset)];
+  const names = useAppSelector(selectStratagemNames);
   const cramped = useIsCramped();
   if (table) return <LiveRow table={table} onMore={onMore} />;
   return (

@@ -6,7 +6,7 @@ import { TagFilter } from "../../../components/TagFilter";
 import { SearchField } from "../../../components/TextField";
 import { layout } from "../../../components/theme";
 import { type Fielded, type Ranking } from "../../../models/game";
-import { type Profile, isAttacker } from "../../../models/profile";
+import { hasMeleeWeapon } from "../../../models/profile";
 import { type Move, play } from "../../../state/game";
 import { filterBy, rankBy } from "../../../state/game/picks";
 import { selectTable } from "../../../state/game/selectors";
@@ -17,10 +17,6 @@ import { NO_MATCH } from "../../profiles/useProfileSearch";
 import { CandidateRow } from "./CandidateRow";
 import { type Purpose, kindFor } from "./candidates";
 import { useCandidates } from "./useCandidates";
-
-function hasMeleeWeapon(profile: Profile): boolean {
-  return isAttacker(profile) && profile.weapons.some(({ kind }) => kind === "melee");
-}
 
 interface UnitListProps {
   purpose: Purpose;
