@@ -59,6 +59,14 @@ export function setPhase({ side, id }: UnitRef, phase: GamePhase): Move {
   return (game) => (ledgerOf(game, side).turn.phases[id] = phase);
 }
 
+/** The move, and then the unit shoots, unless the move took it out of the attack. */
+export function thenShooting(unit: UnitRef, move: Move): Move {
+  return (game) => {
+    move(game);
+    if (game.players[unit.side].picks.attackers.includes(unit.id)) setPhase(unit, "shooting")(game);
+  };
+}
+
 /** The move, without letting it tip an attacker into its other phase under the player's finger. */
 export function keepingPhases({ fight }: Table, move: Move): Move {
   return (game) => {

@@ -12,6 +12,7 @@ import {
   fieldQuickUnit,
   setKeywords,
   setPhase,
+  thenShooting,
 } from "../../state/game/units";
 import { deleteProfile, saveProfile } from "../../state/profiles";
 import { Player } from "../../testing/game";
@@ -73,6 +74,20 @@ test.each([{ by: "army", name: ARMIES[0] }, null])(
     expect(player.outcome.left).toEqual({ models: 4, wounds: 8 });
   },
 );
+
+test("the picker's Shooting turns a unit that joins focus fire, and not one that leaves", async () => {
+  const player = (await start(...ARMIES)).pick("Lancers", "Elite guard");
+  const lancers = player.table.attacker;
+  const gunners = player.pick("Veteran gunners").table.attacker;
+  const phase = () => player.table.fight.inHand.phase;
+  const both = focusFire([lancers.id, gunners.id], gunners.id);
+  expect(phase()).toBe("melee");
+  player.play(both).play(thenShooting(gunners, focusFire([lancers.id])));
+  player.play(both);
+  expect(phase()).toBe("melee");
+  player.play(thenShooting(gunners, both));
+  expect(phase()).toBe("shooting");
+});
 
 test("a quick unit starts fresh, and is saved without what the game gave it", async () => {
   const player = (await start(...ARMIES)).pick("Tank hunters");

@@ -10,7 +10,7 @@ import { hasMeleeWeapon } from "../../../models/profile";
 import { type Move, play } from "../../../state/game";
 import { filterBy, rankBy } from "../../../state/game/picks";
 import { selectTable } from "../../../state/game/selectors";
-import { setPhase } from "../../../state/game/units";
+import { thenShooting } from "../../../state/game/units";
 import { useAppDispatch, useAppSelector } from "../../../state/store";
 import { tagsOf } from "../../../utils/search";
 import { NO_MATCH } from "../../profiles/useProfileSearch";
@@ -40,8 +40,8 @@ export function UnitList({ purpose, moveFor, onPicked }: UnitListProps): ReactNo
     ["wipe", "Likeliest wipe"],
   ];
   const choose = (unit: Fielded): void => {
-    dispatch(play(moveFor(unit.id)));
-    if (shooting) dispatch(play(setPhase(unit, "shooting")));
+    const move = moveFor(unit.id);
+    dispatch(play(shooting ? thenShooting(unit, move) : move));
     onPicked?.();
   };
   return (
