@@ -1,12 +1,9 @@
-import { audit } from "../testing/audit";
+import { DISPLAYS, audit } from "../testing/audit";
 import { test } from "../testing/browser";
 
-for (const [colorScheme, width, height] of [
-  ["light", 320, 568],
-  ["dark", 390, 844],
-]) {
-  test.describe(`${colorScheme}, ${width} wide`, () => {
-    test.use({ colorScheme, viewport: { width, height } });
+for (const [title, display] of Object.entries(DISPLAYS)) {
+  test.describe(title, () => {
+    test.use(display);
 
     test("profiles, import and settings", async ({ app, page }) => {
       await audit(page, "empty list");

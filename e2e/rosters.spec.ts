@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import JSZip from "jszip";
 import { readFileSync } from "node:fs";
-import { audit } from "../testing/audit";
+import { DISPLAYS, audit } from "../testing/audit";
 import { test } from "../testing/browser";
 import { rosterFile } from "../testing/rosterFile";
 
@@ -83,12 +83,9 @@ test("guesses come first, and a folded roster says that it has some", async ({ a
   await expect(app.text(/Added Rival: 1 unit\s+1 could not be read$/)).toBeVisible();
 });
 
-for (const [colorScheme, width, height] of [
-  ["light", 320, 568],
-  ["dark", 390, 844],
-]) {
-  test.describe(`${colorScheme}, ${width} wide`, () => {
-    test.use({ colorScheme, viewport: { width, height } });
+for (const [title, display] of Object.entries(DISPLAYS)) {
+  test.describe(title, () => {
+    test.use(display);
 
     test("a mixed ZIP's preview is accessible and fits", async ({ app, page }) => {
       await app.importRoster(rosterFile(LONG, UNITS));

@@ -1,6 +1,11 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { type Page, expect } from "@playwright/test";
 
+export const DISPLAYS = {
+  "light, 320 wide": { colorScheme: "light", viewport: { width: 320, height: 568 } },
+  "dark, 390 wide": { colorScheme: "dark", viewport: { width: 390, height: 844 } },
+} as const;
+
 /** Fails on an axe violation, a control too small for a thumb, or a page wider than the screen. */
 export async function audit(page: Page, screen: string): Promise<void> {
   // Sheets slide and banners fade.

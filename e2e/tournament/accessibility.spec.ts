@@ -1,4 +1,4 @@
-import { audit } from "../../testing/audit";
+import { DISPLAYS, audit } from "../../testing/audit";
 import { test } from "../../testing/browser";
 
 const SHEETS = [
@@ -14,12 +14,9 @@ const SHEETS = [
   [/^(Your|Their) .*re-roll/],
 ];
 
-for (const [colorScheme, width, height] of [
-  ["light", 320, 568],
-  ["dark", 390, 844],
-]) {
-  test.describe(`${colorScheme}, ${width} wide`, () => {
-    test.use({ colorScheme, viewport: { width, height } });
+for (const [title, display] of Object.entries(DISPLAYS)) {
+  test.describe(title, () => {
+    test.use(display);
 
     test("the card", async ({ app, page }) => {
       await app.toggleTournament();
