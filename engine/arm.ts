@@ -3,7 +3,7 @@ import { passesTest } from "../models/keywordTest";
 import { nameKey } from "../models/names";
 import type { Phase, Situation } from "../models/simulation";
 import { ROUNDING, meanOf } from "./chances";
-import { type Scene, mayHavePrecision, setScene, situationOf } from "./effects";
+import { type Scene, mayHavePrecision, setScene } from "./effects";
 import { boardAt } from "./exact/board";
 import { stepAtOnce, stepExactly } from "./exact/step";
 import { workDone } from "./exact/work";
@@ -140,7 +140,7 @@ function withoutTrials(scene: Scene): Armament | null {
 }
 
 function sceneOf(shared: Situation, attacker: AttackerInput, defender: DefenderInput): Scene {
-  return setScene(situationOf(shared, attacker), attacker, targetFor(shared, [attacker], defender));
+  return setScene(shared, attacker, targetFor(shared, [attacker], defender));
 }
 
 export function armInSteps(
@@ -171,7 +171,7 @@ export function* armTeam(
   const team: Armament[] = [];
   for (let place = 0; place < attackers.length; place++) {
     const attacker = attackers[place];
-    const scene = setScene(situationOf(shared, attacker), attacker, target);
+    const scene = setScene(shared, attacker, target);
     team[place] = withoutTrials(scene) ?? (yield* arm(scene));
     if (team.length % ARMED_PER_PAUSE === 0) yield 0;
   }

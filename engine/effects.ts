@@ -1,5 +1,6 @@
 // Gathers what reaches each weapon, and fills in every default. Past this point no rule is absent.
 import type { Condition } from "../models/ability";
+import { type Attacking, situationFor } from "../models/attack";
 import { passesTest } from "../models/keywordTest";
 import { nameKey } from "../models/names";
 import { NO_RULES, type RuleKey, type Rules, keysOn, rowOf } from "../models/rules";
@@ -65,15 +66,12 @@ function grantAbilities(scene: Scene, abilities: AbilityInput[]): void {
   }
 }
 
-export function situationOf(shared: Situation, { situation }: AttackerInput): Situation {
-  return situation ? { ...shared, ...situation } : shared;
-}
-
 export function rulesetOf({ ruleset = "classic" }: Situation): Differences {
   return RULESETS[ruleset];
 }
 
-export function setScene(situation: Situation, attacker: AttackerInput, target: Target): Scene {
+export function setScene(shared: Situation, attacker: AttackerInput, target: Target): Scene {
+  const situation = attacker.situation ? situationFor(shared, attacker as Attacking) : shared;
   const { defender } = target;
   const grants: Grant[] = [];
   const scene: Scene = {
@@ -129,7 +127,7 @@ export function mayHavePrecision(
   attacker: AttackerInput,
   others: AbilityInput[] = [],
 ): boolean {
-  const { sparePrecision, boosts } = situationOf(shared, attacker);
+  const { sparePrecision, boosts } = situationFor(shared, attacker as Attacking);
   const grants = ({ effects }: AbilityInput): boolean => effects?.precision === true;
   if (sparePrecision) return false;
   return (

@@ -17,7 +17,7 @@ export interface Reply {
   victim: DefenderInput;
 }
 
-/** A wipe is the loss of the victim. The result has no ROI, and no stages by weapon. */
+/** A wipe is the loss of the victim. The result has no ROI, `played` or stages by weapon. */
 export function* fightBack(
   situation: Situation,
   attackers: readonly AttackerInput[],
@@ -37,7 +37,13 @@ export function* fightBack(
 
   const melee: Situation = { ...reply.situation, phase: "melee" };
   const losses = noLosses(targetFor(melee, [], reply.victim), 0);
-  const dice: Dice = { phase: "melee", stageMeans: noStages(), weaponStages: [], mortalDamage: [] };
+  const dice: Dice = {
+    phase: "melee",
+    played: [],
+    stageMeans: noStages(),
+    weaponStages: [],
+    mortalDamage: [],
+  };
   let { exact } = attack;
   let reachesEnd = false;
   for (const { attacker, chance } of fighters.values()) {

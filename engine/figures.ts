@@ -1,7 +1,7 @@
 // Every result is built here, from the target's changes of state and the attackers' dice.
 import { ROUNDING, meanOf, zeros } from "./chances";
 import { type Moves, addMove, lossesByLine, noMoves } from "./lineLosses";
-import type { Matchup } from "./matchup";
+import { type Matchup, playedIn } from "./matchup";
 import { modelsAliveAt, woundsLostAt } from "./states";
 import { type Tally, addStages, noStages } from "./tally";
 import type { Target } from "./target";
@@ -80,9 +80,13 @@ export function lossesFromFresh(target: Target, weights: Chances, high: number):
 }
 
 /** The dice of one or more attackers, as means. */
-export type Dice = Pick<Figures, "phase" | "stageMeans" | "weaponStages" | "mortalDamage">;
+export type Dice = Pick<
+  Figures,
+  "phase" | "played" | "stageMeans" | "weaponStages" | "mortalDamage"
+>;
 
-export function diceOf({ phase, mortals }: Matchup, { weapons, mortals: means }: Tally): Dice {
+export function diceOf(matchup: Matchup, { weapons, mortals: means }: Tally): Dice {
+  const { phase, mortals } = matchup;
   const stageMeans = weapons.length > 0 ? { ...weapons[0] } : noStages();
   for (let at = 1; at < weapons.length; at++) addStages(stageMeans, weapons[at], 1);
   const mortalDamage: MortalDamage[] = [];
@@ -91,7 +95,7 @@ export function diceOf({ phase, mortals }: Matchup, { weapons, mortals: means }:
     mortalDamage.push({ source, name, mean: means[at] });
     stageMeans.damage += means[at];
   }
-  return { phase, stageMeans, weaponStages: weapons, mortalDamage };
+  return { phase, played: [playedIn(matchup)], stageMeans, weaponStages: weapons, mortalDamage };
 }
 
 /** The dice of several attackers together. */
@@ -106,7 +110,14 @@ export function sumOfDice(parts: Dice[]): Dice {
       bySource.set(key, { ...mortal, mean: mortal.mean + (bySource.get(key)?.mean ?? 0) });
     }
   }
-  return { phase: null, stageMeans, weaponStages: [], mortalDamage: [...bySource.values()] };
+  const played = parts.flatMap((part) => part.played);
+  return {
+    phase: null,
+    played,
+    stageMeans,
+    weaponStages: [],
+    mortalDamage: [...bySource.values()],
+  };
 }
 
 /** Null if any attacker has no points. */
@@ -154,6 +165,7 @@ export function figuresOf(
     woundRoi: priced && points ? (100 * woundPoints) / points : null,
     woundPoints: priced ? woundPoints : null,
     phase: dice.phase,
+    played: dice.played,
     stageMeans: dice.stageMeans,
     weaponStages: dice.weaponStages,
     mortalDamage: dice.mortalDamage,

@@ -14,6 +14,7 @@ export { explain, type Explanation, type WeaponExplanation } from "./explain";
 export { fightBack, type Reply } from "./fightBack";
 export type { Circumstance, Note, SkipReason } from "./notes";
 export { bestOrder } from "./order";
+export { settleAttack } from "./pool";
 export { mulberry32 } from "./random";
 export { allowsStratagem } from "./rules/mortals";
 export { RULESETS } from "./rulesets";
@@ -33,6 +34,7 @@ export type {
   Figures,
   GroupLosses,
   MortalDamage,
+  Played,
   SimResult,
   Solution,
   StageMeans,

@@ -1,7 +1,9 @@
 // One attacker against one target: what happens, and in what order.
 import type { AttackReroll, Phase, Situation } from "../models/simulation";
 import type { Scene } from "./effects";
+import { canRerollSave } from "./rerolls";
 import { type Mortals, type Stratagem, mortalsIn, mortalsPast } from "./rules/mortals";
+import type { Played } from "./types";
 import type { Volley } from "./volley";
 
 /** The weapons that attack, once the phase and every either/or choice are settled. */
@@ -37,8 +39,14 @@ export interface Matchup extends Armament {
   defersMortals: boolean;
 }
 
-export function volleyOf({ volleys }: Armament, weaponId?: string | null): Volley | null {
+function volleyOf({ volleys }: Armament, weaponId?: string | null): Volley | null {
   return (weaponId && volleys.find(({ weapon }) => weapon.id === weaponId)) || null;
+}
+
+/** Null where that weapon does not attack or meets no save: the first failed save is re-rolled. */
+export function saveRerollHeldFor(armament: Armament, { rerollWeaponId }: Spending): Volley | null {
+  const volley = volleyOf(armament, rerollWeaponId);
+  return volley && canRerollSave(volley) ? volley : null;
 }
 
 const NONE: never[] = [];
@@ -80,7 +88,7 @@ export function matchupOf(
     mortals,
     mortalsPast: mortals.length > 0 ? mortalsPast(scene) : NONE,
     saveReroll: cpSaveReroll,
-    heldFor: volleyOf(armament, spending.rerollWeaponId),
+    heldFor: cpSaveReroll ? saveRerollHeldFor(armament, spending) : null,
     attackReroll:
       rerolled && cpAttackReroll ? { roll: cpAttackReroll.roll, volley: rerolled } : null,
     hasBlast,
@@ -93,6 +101,27 @@ export function matchupOf(
 /** The attacker by itself, with all that its situation spends. */
 export function aloneWith(armament: Armament): Matchup {
   return matchupOf(armament, armament.scene.situation);
+}
+
+export function playedIn(matchup: Matchup): Played {
+  const { scene, phase, volleys, mortals, saveReroll, heldFor, attackReroll } = matchup;
+  const weaponIds: string[] = [];
+  for (let at = 0; at < volleys.length; at++) weaponIds[at] = volleys[at].weapon.id;
+  const spent: Played["spent"] = {
+    grenade: false,
+    tankShock: false,
+    cpSaveReroll: saveReroll,
+    rerollWeaponId: heldFor && heldFor.weapon.id,
+    cpAttackReroll: attackReroll && {
+      roll: attackReroll.roll,
+      weaponId: attackReroll.volley.weapon.id,
+    },
+  };
+  for (let at = 0; at < mortals.length; at++) {
+    const { source } = mortals[at];
+    if (source !== "ability") spent[source] = true;
+  }
+  return { attackerId: scene.attacker.id, phase, weaponIds, spent };
 }
 
 export function mayRerollSave({ saveReroll, heldFor }: Matchup, volley: Volley): boolean {

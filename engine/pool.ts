@@ -1,20 +1,29 @@
 // Who gets the stratagems when several attackers share one target.
+import type { Situation } from "../models/simulation";
+import { armTeam } from "./arm";
 import {
   type Armament,
   type Matchup,
   type Spending,
   aloneWith,
   matchupOf,
-  volleyOf,
+  playedIn,
+  saveRerollHeldFor,
 } from "./matchup";
+import { canRerollSave } from "./rerolls";
+import type { AttackerInput, DefenderInput, Played, SituationInput, Task } from "./types";
 
-/** The place of the attacker that meets the one save re-roll; -1 for none. */
+/** Who meets the one save re-roll: the first that it is held for, else the first to ask for it. */
 function saveRerollPlace(team: Armament[], spendings: Spending[]): number {
   const holder = spendings.findIndex(
-    ({ cpSaveReroll, rerollWeaponId }, place) =>
-      cpSaveReroll && volleyOf(team[place], rerollWeaponId) !== null,
+    (spending, place) => spending.cpSaveReroll && saveRerollHeldFor(team[place], spending),
   );
-  return holder >= 0 ? holder : spendings.findIndex(({ cpSaveReroll }) => cpSaveReroll);
+  if (holder >= 0) return holder;
+  const { saveRerollWaits }: SituationInput = team[0].scene.situation;
+  return spendings.findIndex(
+    ({ cpSaveReroll }, place) =>
+      cpSaveReroll && (!saveRerollWaits || team[place].volleys.some(canRerollSave)),
+  );
 }
 
 /** `changed` replaces what each attacker's situation would have it spend by itself. */
@@ -31,4 +40,13 @@ export function sharePool(team: Armament[], changed?: Spending[]): Matchup[] {
     if (matchup.attackReroll) spent.cpAttackReroll = null;
     return matchup;
   });
+}
+
+/** The `played` of the attackers' combined result, without solving. */
+export function* settleAttack(
+  situation: Situation,
+  attackers: readonly AttackerInput[],
+  defender: DefenderInput,
+): Task<Played[]> {
+  return sharePool(yield* armTeam(situation, attackers, defender)).map(playedIn);
 }

@@ -1,6 +1,6 @@
 import type { Ability } from "../models/ability";
 import type { Attacker, Defender, Group } from "../models/profile";
-import type { Phase, Situation } from "../models/simulation";
+import type { AttackReroll, Phase, Situation } from "../models/simulation";
 import type { Weapon, WeaponRules } from "../models/weapon";
 
 type Needing<T, K extends keyof T> = Pick<T, K> & Partial<T>;
@@ -12,6 +12,11 @@ export type WeaponInput = Needing<
 > & { rules: Partial<WeaponRules> };
 
 export type AbilityInput = Needing<Ability, "name">;
+
+export type SituationInput = Situation & {
+  /** Where there is one save re-roll in all, it passes over attackers that allow no save. */
+  saveRerollWaits?: boolean;
+};
 
 type Body = "name" | "models" | "toughness";
 export type GroupInput = Needing<Group, Body | "save" | "woundsPerModel">;
@@ -57,6 +62,22 @@ export interface GroupLosses {
   wipeChance: number;
 }
 
+/** What one attacker did, once its phase, its either/or weapons and the stratagems were settled. */
+export interface Played {
+  attackerId: string;
+  phase: Phase;
+  /** The weapons that attacked, in the order of `weaponStages`. */
+  weaponIds: string[];
+  /** Laid over the attacker's situation, this has it spend the same by itself. */
+  spent: {
+    grenade: boolean;
+    tankShock: boolean;
+    cpSaveReroll: boolean;
+    rerollWeaponId: string | null;
+    cpAttackReroll: AttackReroll | null;
+  };
+}
+
 export interface Figures {
   meanDamage: number;
   meanSlain: number;
@@ -72,6 +93,8 @@ export interface Figures {
   groups?: GroupLosses[];
   /** The phase that was played, which settles "stronger". Null for several attackers. */
   phase: Phase | null;
+  /** One for each attacker in the result, in order. */
+  played: Played[];
   stageMeans: StageMeans;
   /** The stages of each attacking weapon, in order. Empty for several attackers. */
   weaponStages: StageMeans[];

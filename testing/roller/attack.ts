@@ -31,8 +31,28 @@ export function attackingWeapons({ situation, attacker, defender }: Fight): Weap
 const has = ({ weapons }: ArmedFight, id?: string | null): boolean =>
   weapons.some((weapon) => weapon.id === id);
 
+/** Whether the weapon can make a model that stands as the attack starts roll a save. */
+function meetsSave(fight: Fight, weapon: Weapon, unit: Unit): boolean {
+  const { lethal, devastating, wound, saveOn } = prepareGun(fight, weapon);
+  unit.reset();
+  const living = unit.lines.filter((line) => line.isAlive || line === unit.current);
+  const results = living.flatMap((line) => wound[unit.toughnessAt(line)].results);
+  const isSaveable = lethal || !devastating || results.includes("passes");
+  return isSaveable && living.some(({ index }) => saveOn[index] <= 6);
+}
+
+const waits = (situation: Situation & { saveRerollWaits?: boolean }): boolean =>
+  !!situation.saveRerollWaits;
+
+function withUsableHold(fight: ArmedFight, unit: Unit): ArmedFight {
+  const held = fight.weapons.find(({ id }) => id === fight.situation.rerollWeaponId);
+  if (held && meetsSave(fight, held, unit)) return fight;
+  return { ...fight, situation: { ...fight.situation, rerollWeaponId: null } };
+}
+
 /** Under `eleventh`, leaves each stratagem to the first attacker that has it on and may use it. */
-export function shareStratagems(fights: ArmedFight[]): ArmedFight[] {
+export function shareStratagems(planned: ArmedFight[], unit: Unit): ArmedFight[] {
+  const fights = planned.map((fight) => withUsableHold(fight, unit));
   const grenadier = fights.find(
     ({ situation }) => situation.grenade && isPlayed("ranged", situation),
   );
@@ -41,7 +61,11 @@ export function shareStratagems(fights: ArmedFight[]): ArmedFight[] {
   );
   const saving = fights.filter(({ situation }) => situation.cpSaveReroll);
   const savedAgainst =
-    saving.find((fight) => has(fight, fight.situation.rerollWeaponId)) ?? saving[0];
+    saving.find(({ situation }) => situation.rerollWeaponId) ??
+    saving.find(
+      (fight) =>
+        !waits(fight.situation) || fight.weapons.some((weapon) => meetsSave(fight, weapon, unit)),
+    );
   const commander = fights.find((fight) => has(fight, fight.situation.cpAttackReroll?.weaponId));
   return fights.map((fight) => {
     if (fight.situation.ruleset !== "eleventh") return fight;
@@ -85,7 +109,6 @@ export function prepareAttack(fight: ArmedFight): Attack {
   const { ruleset, cpSaveReroll, rerollWeaponId = null, cpAttackReroll = null } = fight.situation;
   const eleventh = ruleset === "eleventh";
   const guns = fight.weapons.map((weapon) => prepareGun(fight, weapon));
-  const heldFor = has(fight, rerollWeaponId) ? rerollWeaponId : null;
   const rollMortals = mortalWoundsOf(fight);
   const mortalFnp = new Sources(fight, null).lowest("fnp", "mortalFnp");
 
@@ -97,7 +120,7 @@ export function prepareAttack(fight: ArmedFight): Attack {
       eleventh,
       toughness: unit.toughness,
       blastModels: unit.modelsAlive,
-      saveReroll: cpSaveReroll ? { heldFor } : null,
+      saveReroll: cpSaveReroll ? { heldFor: rerollWeaponId } : null,
       attackReroll: cpAttackReroll,
     };
     if (!eleventh) {

@@ -26,6 +26,6 @@ export function* rollEveryDie(
     armings({ situation: { ...config, ...attacker.situation }, attacker, defender }, unit, rng),
   );
   for (const fights of combinations(options)) {
-    yield play(shareStratagems(fights), unit, config.iterations, rng);
+    yield play(shareStratagems(fights, unit), unit, config.iterations, rng);
   }
 }

@@ -89,14 +89,21 @@ export class Unit {
   }
 
   get toughness(): number {
-    const { stats } = this.current;
-    return this.lines.reduce(
-      (highest, line) =>
-        line.isAlive && line.stats.character === stats.character
-          ? Math.max(highest, line.stats.toughness)
-          : highest,
-      stats.toughness,
-    );
+    return this.toughnessAt(this.current);
+  }
+
+  /** Once those before `first` are dead. */
+  toughnessAt(first: Line): number {
+    const { stats } = first;
+    return this.order
+      .slice(this.order.indexOf(first))
+      .reduce(
+        (highest, line) =>
+          line.isAlive && line.stats.character === stats.character
+            ? Math.max(highest, line.stats.toughness)
+            : highest,
+        stats.toughness,
+      );
   }
 
   /** Mortal wounds that carry over. Gives how many got past Feel No Pain. */
