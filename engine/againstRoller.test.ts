@@ -133,6 +133,15 @@ describe("the engine agrees with rolling every die", () => {
     expectEngineToAgree(makeScenario([attacker], [defender], { cpSaveReroll: true }));
   });
 
+  test.each(["classic", "eleventh"])("a save re-roll held for no save, %s", (ruleset) => {
+    const team = [[{ ap: 4 }], [{ ap: 4 }, {}]].map((weapons) =>
+      makeAttacker(weapons, { models: 4 }),
+    );
+    const rerollWeaponId = team[1].weapons[0].id;
+    const config = { ruleset, cpSaveReroll: true, saveRerollWaits: true, rerollWeaponId };
+    expectEngineToAgree(makeScenario(team, [makeDefender({ save: 4 })], config));
+  });
+
   test.each(["classic", "eleventh"])("a very large fight, %s", (ruleset) => {
     const rules = { devastatingWounds: true, sustainedHits: 1, blast: true };
     const attacker = makeAttacker([{ attacks: "D6+3", damage: "D6", rules }]);

@@ -6,19 +6,19 @@ export {
   adviseReroll,
   figureIn,
   measureFor,
-} from "./advice";
-export { strongerPhase } from "./arm";
-export { type Copies, copiesToWipe } from "./copies";
-export { ESTIMATE_ITERATIONS } from "./ending";
-export { explain, type Explanation, type WeaponExplanation } from "./explain";
-export { fightBack, type Reply } from "./fightBack";
-export type { Circumstance, Note, SkipReason } from "./notes";
-export { bestOrder } from "./order";
-export { settleAttack } from "./pool";
-export { mulberry32 } from "./random";
+} from "./questions/advice";
+export { strongerPhase } from "./setup/arm";
+export { type Copies, copiesToWipe } from "./questions/copies";
+export { ESTIMATE_ITERATIONS } from "./results/aftermath";
+export { explain, type Explanation, type WeaponExplanation } from "./explain/explain";
+export { fightBack, type Reply } from "./questions/fightBack";
+export type { Circumstance, Note, SkipReason } from "./explain/notes";
+export { bestOrder } from "./questions/order";
+export { settleAttack } from "./setup/stratagems";
+export { mulberry32 } from "./maths/random";
 export { allowsStratagem } from "./rules/mortals";
-export { RULESETS } from "./rulesets";
-export { simulate, simulateInSteps } from "./simulate";
+export { RULESETS } from "./rules/rulesets";
+export { simulate, simulateInSteps } from "./questions/simulate";
 export {
   estimate,
   solve,
@@ -26,7 +26,7 @@ export {
   solveRunning,
   solveTogether,
   solveTogetherInSteps,
-} from "./solve";
+} from "./questions/solve";
 export { finish } from "./task";
 export type {
   AttackerInput,

@@ -12,8 +12,8 @@ import {
 import { activeRules, rulesFrom } from "../models/activeRules";
 import { ArmyGenerator } from "../testing/armyGenerator";
 import { makeAttacker, makeDefender } from "../testing/profiles";
-import { endingsOf } from "./ending";
-import { isDead } from "./states";
+import { aftermathsOf } from "./results/aftermath";
+import { isDead } from "./target/states";
 
 function fights(count, attackerCount) {
   return Array.from({ length: count }, (_, seed) => {
@@ -24,8 +24,8 @@ function fights(count, attackerCount) {
 }
 
 test("no unit dies where the luckiest dice leave it alive", () => {
-  const endings = fights(200, 2).flatMap((fight) => finish(endingsOf(...fight)));
-  const safe = endings.filter(({ target, furthest }) => !isDead(target, furthest));
+  const aftermaths = fights(200, 2).flatMap((fight) => finish(aftermathsOf(...fight)));
+  const safe = aftermaths.filter(({ target, furthest }) => !isDead(target, furthest));
   expect(safe.length).toBeGreaterThan(50);
   expect(safe.filter(({ target, states }) => isDead(target, states.at(-1)))).toEqual([]);
 });

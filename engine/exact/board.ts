@@ -1,6 +1,6 @@
 // The chance of every state that the target can be in, part-way through one attacker.
-import { zeros } from "../chances";
-import type { Target } from "../target";
+import { zeros } from "../maths/chances";
+import type { Target } from "../target/target";
 import type { Chances } from "../types";
 import { NEGLIGIBLE } from "./counts";
 import { type DealtByState, addDealt } from "./dealt";

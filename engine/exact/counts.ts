@@ -1,6 +1,6 @@
 // The joint chances of two counts, as `counts[second][first]`, and sums of independent ones.
 // Most need only the first count, and have one row.
-import { addProduct, thin, zeros } from "../chances";
+import { addProduct, thin, zeros } from "../maths/chances";
 import type { Chances } from "../types";
 import { spend } from "./work";
 

@@ -1,5 +1,5 @@
 // For one state of a board: the chances of the wounds dealt, counting damage that still waits.
-import { zeros } from "../chances";
+import { zeros } from "../maths/chances";
 import type { Chances } from "../types";
 import { roomFor, spend } from "./work";
 

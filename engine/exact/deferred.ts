@@ -2,10 +2,10 @@
 //
 // A state then follows normal damage alone, and divides its chance by the wounds dealt in all.
 // Against one stat line every model is alike, so the state is only the hurt model's damage.
-import { zeros } from "../chances";
-import type { Harm } from "../rules/damage";
-import { trackOf, woundsLostAt } from "../states";
-import { NO_PICK, type Target } from "../target";
+import { zeros } from "../maths/chances";
+import type { Damage } from "../rules/damage";
+import { trackOf, woundsLostAt } from "../target/states";
+import { type Target, NO_PICK } from "../target/target";
 import { type Board, NOWHERE, addChance, chanceOn, emptyBoard } from "./board";
 import { type DealtByState, NOTHING_DEALT, addDealt, afterMore, trimDealt } from "./dealt";
 import { FAINT } from "./mixture";
@@ -14,7 +14,7 @@ import { spend } from "./work";
 
 export interface Deferral {
   /** Joins plain boards, by their number of Devastating wounds, into one where that damage waits. */
-  begin: (boards: Board[], damage: Harm) => Board;
+  begin: (boards: Board[], damage: Damage) => Board;
   trackOf: (pick: number) => WaitingTrack;
   /** Deals what waits. `unsaved` then counts points that met Feel No Pain, and `damage` the rest. */
   release: (board: Board) => Board;

@@ -2,13 +2,13 @@
 import {
   type Board,
   type Totals,
-  takeTotals,
   addBoard,
   addState,
   chanceOn,
   emptyBoard,
   isEmpty,
   scaleBoard,
+  takeTotals,
 } from "./board";
 import { spend } from "./work";
 
@@ -20,51 +20,49 @@ export interface Lanes {
 }
 
 /** States that share a key, with the lowest of them to stand for all. */
-export interface Part extends Lanes {
+export interface Subset extends Lanes {
   key: number;
   state: number;
 }
 
 /** It uses up `lanes`. */
-export function splitByKey(lanes: Lanes, keyOf: (state: number) => number): Part[] {
+export function splitByKey(lanes: Lanes, keyOf: (state: number) => number): Subset[] {
   const { spent, ready, chance } = lanes;
   const low = ready && ready.low < spent.low ? ready.low : spent.low;
   const high = ready && ready.high > spent.high ? ready.high : spent.high;
   if (low === high) return [{ spent, ready, chance, key: 0, state: low }];
-  const parts: Part[] = [];
+  const subsets: Subset[] = [];
   const states: number[] = [];
-  const partOf: Part[] = [];
-  let part: Part | undefined;
+  const subsetOf: Subset[] = [];
+  let subset: Subset | undefined;
   for (let state = low; state <= high; state++) {
     if (!spent.chances[state] && !ready?.chances[state]) continue;
     const key = keyOf(state);
-    if (part?.key !== key) part = findPart(parts, key);
-    if (!part)
-      parts.push((part = { spent: emptyBoard(spent.size), ready: null, chance: 0, key, state }));
+    if (subset?.key !== key) subset = subsets.find((each) => each.key === key);
+    if (!subset)
+      subsets.push(
+        (subset = { spent: emptyBoard(spent.size), ready: null, chance: 0, key, state }),
+      );
     states.push(state);
-    partOf.push(part);
+    subsetOf.push(subset);
   }
   spend(high - low + 12 * states.length);
-  if (parts.length < 2) return [{ spent, ready, chance, key: 0, state: states[0] ?? 0 }];
+  if (subsets.length < 2) return [{ spent, ready, chance, key: 0, state: states[0] ?? 0 }];
 
   states.forEach((state, at) => {
-    const into = partOf[at];
+    const into = subsetOf[at];
     if (spent.chances[state]) addState(into.spent, spent, state);
     if (ready?.chances[state]) addState((into.ready ??= emptyBoard(ready.size)), ready, state);
     into.chance += (spent.chances[state] ?? 0) + (ready?.chances[state] ?? 0);
   });
-  return parts;
-}
-
-function findPart(parts: Part[], key: number): Part | undefined {
-  return parts.find((part) => part.key === key);
+  return subsets;
 }
 
 /** It uses up both. */
-export function joined(total: Lanes, part: Lanes): Lanes {
-  addBoard(total.spent, part.spent, 1);
-  if (part.ready) addBoard((total.ready ??= emptyBoard(part.ready.size)), part.ready, 1);
-  total.chance += part.chance;
+export function joined(total: Lanes, subset: Lanes): Lanes {
+  addBoard(total.spent, subset.spent, 1);
+  if (subset.ready) addBoard((total.ready ??= emptyBoard(subset.ready.size)), subset.ready, 1);
+  total.chance += subset.chance;
   return total;
 }
 

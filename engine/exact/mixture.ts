@@ -1,6 +1,6 @@
 // Weighs the board after each number of failed saves, then strikes the Devastating wounds.
 import type { Task } from "../types";
-import type { Blow } from "./blow";
+import type { Allocation } from "./allocation";
 import { type Board, addBoard, emptyBoard } from "./board";
 import type { Counts } from "./counts";
 import { isPauseDue, pause } from "./work";
@@ -27,7 +27,7 @@ export function mixIn({ counts, boards }: Mixture, failed: number, board: Board)
 }
 
 /** It uses up the boards. */
-export function* settle(boards: Board[], devastate: Blow | null): Task<Board> {
+export function* settle(boards: Board[], devastate: Allocation | null): Task<Board> {
   const result = boards[boards.length - 1];
   for (let devastating = boards.length - 2; devastating >= 0; devastating--) {
     if (isPauseDue()) yield* pause();

@@ -1,14 +1,14 @@
 // How many of a weapon's dice get through: failed saves, and apart from them Devastating wounds.
 import type { AttackReroll } from "../../models/simulation";
-import { atLeast, thin, zeros } from "../chances";
+import { atLeast, thin, zeros } from "../maths/chances";
 import { fixedAttacks } from "../rules/attacks";
 import { amountOf } from "../rules/dice";
 import type { Mortals } from "../rules/mortals";
 import { type RollOdds, secondRoll } from "../rules/roll";
 import { chanceToFail } from "../rules/save";
 import { devastatingChance, saveableChance, unsavedChance } from "../rules/wound";
+import type { Opening, Volley } from "../setup/volley";
 import type { Chances } from "../types";
-import type { Opening, Volley } from "../volley";
 import {
   type Counts,
   addCounts,

@@ -2,13 +2,13 @@
 import { NO_SAVE } from "../../models/limits";
 import type { DamageOdds } from "../rules/damage";
 import { chanceToFail } from "../rules/save";
-import type { Track } from "../target";
+import type { Defence } from "../setup/volley";
+import type { Track } from "../target/target";
 import type { Chances, Task } from "../types";
-import type { Defence } from "../volley";
-import { type Blow, type Outcome, blowOf, landingOn } from "./blow";
+import { type Allocation, type LineOdds, allocationOf, landingOn } from "./allocation";
 import { type Board, addBoard, emptyBoard, isBlank } from "./board";
 import type { Lanes } from "./lanes";
-import { FAINT, type Mixture, mixIn } from "./mixture";
+import { type Mixture, FAINT, mixIn } from "./mixture";
 import { chancy } from "./strike";
 import type { Die } from "./throughput";
 import { isPauseDue, pause } from "./work";
@@ -35,20 +35,20 @@ export interface AfterSaves {
 }
 
 /** `odds` are those of a die that is saved against. With `whole`, it covers the rest of the die. */
-export function blowAgainst(
+export function allocationAgainst(
   { track, defences, deferred }: Saves,
   { saveable, devastating }: Die,
   odds: (saveOn: number) => [lands: number, misses: number],
   whole = true,
-): Blow {
+): Allocation {
   const unsaveable = whole ? devastating : 0;
   const stopped = whole && saveable + devastating < 1 - FAINT ? 1 - saveable - devastating : 0;
   const waiting = deferred && unsaveable > 0 ? chancy(deferred, unsaveable, 0) : null;
-  const outcomes = defences.map(({ damage, saveOn }): Outcome => {
+  const byLine = defences.map(({ damage, saveOn }): LineOdds => {
     const [lands, misses] = odds(saveOn);
     return [damage, lands * saveable + (waiting ? 0 : unsaveable), misses * saveable + stopped];
   });
-  return blowOf(outcomes, landingOn(track, waiting));
+  return allocationOf(byLine, landingOn(track, waiting));
 }
 
 /**
@@ -63,7 +63,7 @@ function shareStruckAlong({ needs }: Saves): number {
 function rollFor(saves: Saves, die: Die, rerolls: boolean): (spent: Board, ready: Board) => void {
   const worst = chanceToFail(saves.needs[saves.needs.length - 1]);
   const failing = (saveOn: number): number => Math.min(1, chanceToFail(saveOn) / worst);
-  const plain = blowAgainst(saves, die, (saveOn) => [failing(saveOn), 1 - failing(saveOn)]);
+  const plain = allocationAgainst(saves, die, (saveOn) => [failing(saveOn), 1 - failing(saveOn)]);
   if (!rerolls) return (spent) => plain(spent);
 
   const rerolled = (saveOn: number): [number, number] => {
@@ -71,8 +71,11 @@ function rollFor(saves: Saves, die: Die, rerolls: boolean): (spent: Board, ready
     const fails = chanceToFail(saveOn);
     return [chance * (fails - shareStruckAlong(saves)), chance * (1 - fails)];
   };
-  const spend = blowAgainst(saves, die, rerolled, false);
-  const keep = blowAgainst(saves, die, (saveOn) => [saveOn < NO_SAVE ? 0 : 1, 1 - failing(saveOn)]);
+  const spend = allocationAgainst(saves, die, rerolled, false);
+  const keep = allocationAgainst(saves, die, (saveOn) => [
+    saveOn < NO_SAVE ? 0 : 1,
+    1 - failing(saveOn),
+  ]);
   return (spent, ready) => {
     plain(spent);
     if (isBlank(ready)) return;

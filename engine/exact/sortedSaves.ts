@@ -2,10 +2,10 @@
 //
 // A band is the faces that fail against the same lines. Once a die passes, so do all that follow,
 // so a state whose line passes a band's faces has met its last failed save.
-import { meanPower, thin } from "../chances";
+import { meanPower, thin } from "../maths/chances";
 import { chanceToFail } from "../rules/save";
 import type { Task } from "../types";
-import type { Blow } from "./blow";
+import type { Allocation } from "./allocation";
 import {
   type Board,
   addBoard,
@@ -17,8 +17,8 @@ import {
 } from "./board";
 import type { Counts } from "./counts";
 import type { Lanes } from "./lanes";
-import { FAINT, type Mixture, mixIn } from "./mixture";
-import { type AfterSaves, type Saves, blowAgainst } from "./saves";
+import { type Mixture, FAINT, mixIn } from "./mixture";
+import { type AfterSaves, type Saves, allocationAgainst } from "./saves";
 import { isPauseDue, pause, spend } from "./work";
 
 /** Takes off the board the states whose line needs `need` or more. The totals stay behind. */
@@ -77,11 +77,11 @@ function* throughNextBand(
 
 /**
  * Die number `rerolled` does no harm, and only the rolls in which it fails against the current line
- * are kept. `blows` are by band.
+ * are kept. `allocations` are by band.
  */
 function* inOrder(
   saves: Saves,
-  blows: Blow[],
+  allocations: Allocation[],
   board: Board,
   into: Mixture,
   rerolled: number,
@@ -94,7 +94,7 @@ function* inOrder(
     const need = needs[band];
     const resolve: Resolve = (part, die) => {
       part.floor = FAINT / reached[rerolled > 0 ? die - 1 : die];
-      if (die !== rerolled) blows[band](part);
+      if (die !== rerolled) allocations[band](part);
       else if (need > current) scaleBoard(part, 0);
     };
     const after =
@@ -129,10 +129,10 @@ function thinned(counts: Counts, keep: number): Counts {
 export function* lowestFirst(saves: Saves, { spent, ready }: Lanes, after: AfterSaves): Task<void> {
   const { needs, current } = saves;
   const { counts, boards } = after.spent;
-  const blows = needs.map((need) =>
-    blowAgainst(saves, saves.dice[0], (saveOn) => (saveOn >= need ? [1, 0] : [0, 1])),
+  const allocations = needs.map((need) =>
+    allocationAgainst(saves, saves.dice[0], (saveOn) => (saveOn >= need ? [1, 0] : [0, 1])),
   );
-  if (!isBlank(spent)) yield* inOrder(saves, blows, spent, after.spent, 0);
+  if (!isBlank(spent)) yield* inOrder(saves, allocations, spent, after.spent, 0);
   if (!ready) return;
 
   // Where the lowest die passes, so do all the others.
@@ -149,6 +149,6 @@ export function* lowestFirst(saves: Saves, { spent, ready }: Lanes, after: After
       dice > 0 ? (counts[at][dice] ?? 0) * (1 - worst) + chance * (dice - 1) : 0,
     ),
   );
-  yield* inOrder(saves, blows, ready, { counts: lowestGone, boards }, 1);
-  yield* inOrder(saves, blows, ready, { counts: secondGone, boards }, 2);
+  yield* inOrder(saves, allocations, ready, { counts: lowestGone, boards }, 1);
+  yield* inOrder(saves, allocations, ready, { counts: secondGone, boards }, 2);
 }

@@ -1,9 +1,9 @@
 // Which stat lines a weapon can get to, and how they differ against it.
-import { linesAhead } from "../states";
-import { type Opening, type Volley, mostHits } from "../volley";
-import type { Part } from "./lanes";
+import { type Opening, type Volley, mostHits } from "../setup/volley";
+import { linesAhead } from "../target/states";
+import type { Subset } from "./lanes";
 
-function linesInPlay(lanes: Part, volley: Volley, opening: Opening): number[] {
+function linesInPlay(lanes: Subset, volley: Volley, opening: Opening): number[] {
   const { state } = lanes;
   const { target } = volley.scene;
   if (target.lines.length === 1) return [0];
@@ -28,7 +28,7 @@ export interface Spread {
   differs: boolean;
 }
 
-export function spreadOf(lanes: Part, volley: Volley, opening: Opening): Spread {
+export function spreadOf(lanes: Subset, volley: Volley, opening: Opening): Spread {
   const { defences } = volley;
   const lines = linesInPlay(lanes, volley, opening);
   const first = defences[lines[0]].saveOn;

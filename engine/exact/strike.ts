@@ -1,7 +1,7 @@
 // One die's damage on every state of a board. Damage only ever raises a state, so a downward pass
 // can work in place.
-import { type Harm, harmOf } from "../rules/damage";
-import type { Track } from "../target";
+import { type Damage, damageOf } from "../rules/damage";
+import type { Track } from "../target/target";
 import type { Chances } from "../types";
 import { type Board, NOWHERE } from "./board";
 import { roomFor, spend } from "./work";
@@ -16,21 +16,26 @@ interface Run {
   ended: Chances;
 }
 
-/** `harms` are by line. */
-export function strike(board: Board, track: Track, harms: Harm[], run: Run | null = null): void {
+/** `damages` are by line. */
+export function strike(
+  board: Board,
+  track: Track,
+  damages: Damage[],
+  run: Run | null = null,
+): void {
   const { chances, low, high, floor } = board;
   if (low > high) return;
   const { lineAt, roomAt, strides } = track;
   const ended = run && run.ended;
-  const crosses = run !== null && harms.length > 1;
+  const crosses = run !== null && damages.length > 1;
   let newLow = NOWHERE;
   let newHigh = -1;
 
   for (let at = high; at >= low;) {
     // One stretch of states that share a line.
     const line = lineAt[at];
-    const harm = harms[line];
-    const { chances: each, atLeast, lowest, highest } = harm;
+    const damage = damages[line];
+    const { chances: each, atLeast, lowest, highest } = damage;
     const harmless = each[0];
     const stride = strides[line];
     const goesOn = run ? (run.lengths[line][run.struck + 1] ?? 0) : 1;
@@ -68,8 +73,8 @@ export function strike(board: Board, track: Track, harms: Harm[], run: Run | nul
       for (; amount >= lowest; to -= stride) chances[to] += chance * each[amount--];
     }
     spend(8 + live * (5 + highest - lowest));
-    board.unsaved += struck * goesOn * harm.unsaved;
-    board.damage += struck * goesOn * harm.mean;
+    board.unsaved += struck * goesOn * damage.unsaved;
+    board.damage += struck * goesOn * damage.mean;
   }
   spend((high - low) >> 1);
   while (newLow < newHigh && chances[newLow] === 0) newLow++;
@@ -126,19 +131,19 @@ function strikeFlat(
   board.damage += unsaved * damage;
 }
 
-function isFlat(harms: Harm[]): boolean {
-  for (let line = 0; line < harms.length; line++) {
-    if (harms[line].chances[harms[0].highest] !== 1) return false;
+function isFlat(damages: Damage[]): boolean {
+  for (let line = 0; line < damages.length; line++) {
+    if (damages[line].chances[damages[0].highest] !== 1) return false;
   }
   return true;
 }
 
 /** Strikes a random number of dice. */
-export function strikeRun(board: Board, track: Track, harms: Harm[], lengths: Chances[]): void {
+export function strikeRun(board: Board, track: Track, damages: Damage[], lengths: Chances[]): void {
   const { size, low } = board;
   let { high } = board;
   if (low > high) return;
-  if (isFlat(harms)) return strikeFlat(board, track, harms[0].highest, lengths);
+  if (isFlat(damages)) return strikeFlat(board, track, damages[0].highest, lengths);
   const ended = roomFor(size);
   const run: Run = { lengths, struck: 0, ended };
   let most = 0;
@@ -146,7 +151,7 @@ export function strikeRun(board: Board, track: Track, harms: Harm[], lengths: Ch
     if (lengths[line].length > most) most = lengths[line].length - 1;
 
   for (; run.struck < most && board.low < size - 1; run.struck++) {
-    strike(board, track, harms, run);
+    strike(board, track, damages, run);
     if (board.high > high) high = board.high;
   }
   const { chances } = board;
@@ -155,17 +160,17 @@ export function strikeRun(board: Board, track: Track, harms: Harm[], lengths: Ch
   }
   // The rest of the dice meet a dead unit, and are only counted.
   const rest = chances[size - 1] * meanAbove(lengths[lengths.length - 1], run.struck);
-  board.unsaved += rest * harms[harms.length - 1].unsaved;
-  board.damage += rest * harms[harms.length - 1].mean;
+  board.unsaved += rest * damages[damages.length - 1].unsaved;
+  board.damage += rest * damages[damages.length - 1].mean;
   board.chances = ended;
   board.low = low;
   board.high = high;
 }
 
-/** `harm` with chance `lands`, and no harm with chance `misses`. */
-export function chancy(harm: Harm, lands: number, misses: number): Harm {
-  if (lands === 1 && misses === 0) return harm;
-  const chances = lands > 0 ? harm.chances.map((chance) => chance * lands) : [0];
+/** `damage` with chance `lands`, and no harm with chance `misses`. */
+export function chancy(damage: Damage, lands: number, misses: number): Damage {
+  if (lands === 1 && misses === 0) return damage;
+  const chances = lands > 0 ? damage.chances.map((chance) => chance * lands) : [0];
   chances[0] += misses;
-  return harmOf(chances, harm.unsaved * lands);
+  return damageOf(chances, damage.unsaved * lands);
 }

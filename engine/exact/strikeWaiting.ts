@@ -1,6 +1,6 @@
 // Dice against a board on which Devastating damage waits. See deferred.ts for its states.
-import type { Harm } from "../rules/damage";
-import type { Track } from "../target";
+import type { Damage } from "../rules/damage";
+import type { Track } from "../target/target";
 import type { Chances } from "../types";
 import { type Board, NOWHERE, addChance, emptyBoard, isEmpty, takeTotals } from "./board";
 import { type DealtByState, addDealt, addSpread, trimDealt } from "./dealt";
@@ -34,8 +34,8 @@ function replaceStates(board: Board, chances: Chances, dealt: DealtByState, cap:
 export function strikeWaiting(
   board: Board,
   { lineAt, roomAt, strides, mostDealt }: WaitingTrack,
-  harms: Harm[],
-  deferred: Harm | null,
+  damages: Damage[],
+  deferred: Damage | null,
   total = board,
 ): void {
   const { chances, size, low, high, floor, dealt: before } = board;
@@ -51,7 +51,7 @@ export function strikeWaiting(
     const chance = chances[state];
     const line = lineAt[state];
     const room = roomAt[state];
-    const { chances: each, atLeast, lowest, highest, unsaved, mean } = harms[line];
+    const { chances: each, atLeast, lowest, highest, unsaved, mean } = damages[line];
     total.unsaved += chance * (deferred ? unsaved + deferred.unsaved : unsaved);
     total.damage += chance * (deferred ? mean + deferred.mean : mean);
 
@@ -92,7 +92,7 @@ function pathFrom(start: number, track: WaitingTrack): Track & { states: number[
 export function strikeRunWaiting(
   board: Board,
   track: WaitingTrack,
-  harms: Harm[],
+  damages: Damage[],
   lengths: Chances[],
 ): void {
   const dealt: DealtByState = [];
@@ -103,7 +103,7 @@ export function strikeRunWaiting(
     const path = pathFrom(start, track);
     const alone = emptyBoard(path.states.length);
     addChance(alone, 0, whole);
-    strikeRun(alone, path, harms, lengths);
+    strikeRun(alone, path, damages, lengths);
     takeTotals(alone, board);
     for (let lost = 0; lost <= alone.high; lost++) {
       const chance = alone.chances[lost];

@@ -1,7 +1,7 @@
 // A weapon's dice, counted in the cheapest way that still tells its Devastating wounds apart.
 import type { AttackReroll } from "../../models/simulation";
 import { devastatingChance, saveableChance } from "../rules/wound";
-import type { Opening, Volley } from "../volley";
+import type { Opening, Volley } from "../setup/volley";
 import type { Counts } from "./counts";
 import { countUnsaved, devastatingShare, successesOf } from "./rolls";
 

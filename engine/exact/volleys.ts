@@ -1,13 +1,21 @@
 // The weapons of one wave in turn, from states that agree on what the wave's start settles.
-import { ROUNDING } from "../chances";
-import type { Matchup } from "../matchup";
-import { pickAt, trackOf } from "../states";
-import { type Tally, addRolls } from "../tally";
-import { NO_PICK } from "../target";
+import { ROUNDING } from "../maths/chances";
+import { type Tally, addRolls } from "../results/tally";
+import type { Matchup } from "../setup/matchup";
+import { type Volley, deferredOf, openingOf } from "../setup/volley";
+import { pickAt, trackOf } from "../target/states";
+import { NO_PICK } from "../target/target";
 import type { StageMeans, Task } from "../types";
-import { type Volley, deferredOf, openingOf } from "../volley";
 import { type Deferral, deferralFor } from "./deferred";
-import { type Lanes, type Part, collect, inEachLane, joined, madeWhole, splitByKey } from "./lanes";
+import {
+  type Lanes,
+  type Subset,
+  collect,
+  inEachLane,
+  joined,
+  madeWhole,
+  splitByKey,
+} from "./lanes";
 import { playWeapon } from "./weapon";
 import { giveUp, isPauseDue, pause } from "./work";
 
@@ -17,7 +25,7 @@ interface Waiting extends Deferral {
 }
 
 /** States in which different lines are current can open differently. */
-function splitByOpening(lanes: Lanes, volley: Volley, metAt: number): Part[] {
+function splitByOpening(lanes: Lanes, volley: Volley, metAt: number): Subset[] {
   if (volley.defences.length === 1) return [{ ...lanes, key: 0, state: metAt }];
   const { target, ruleset } = volley.scene;
   const { lineAt } = trackOf(target, NO_PICK);
@@ -82,14 +90,14 @@ export function* playVolleys(
     const volley = volleys[at];
     const stages = tally.weapons[matchup.volleys.indexOf(volley)];
     if (at === span?.[0]) waiting = beginWaiting(matchup, volleys);
-    const parts = splitByOpening(lanes, volley, metAt);
-    for (let next = 0; next < parts.length; next++) {
-      const part = parts[next];
-      const opening = openingOf(volley, part.state, metAt);
-      const criticals = addRolls(stages, matchup, volley, opening, part.chance);
+    const subsets = splitByOpening(lanes, volley, metAt);
+    for (let next = 0; next < subsets.length; next++) {
+      const subset = subsets[next];
+      const opening = openingOf(volley, subset.state, metAt);
+      const criticals = addRolls(stages, matchup, volley, opening, subset.chance);
       if (waiting && volley.rules.devastatingWounds)
         waiting.shares.push({ stages, mean: criticals * deferredOf(volley).damage.mean });
-      const played = yield* playWeapon(part, matchup, volley, opening, waiting);
+      const played = yield* playWeapon(subset, matchup, volley, opening, waiting);
       lanes = next === 0 ? played : joined(lanes, played);
       if (isPauseDue()) yield* pause();
     }

@@ -1,5 +1,5 @@
 // The solver counts its work, to pause now and then and to give up on what is too large.
-import { zeros } from "../chances";
+import { zeros } from "../maths/chances";
 import type { Chances, Task } from "../types";
 
 /** Work is in multiplications, roughly. An interpreter does some 15,000 in a millisecond. */

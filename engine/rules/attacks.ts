@@ -1,6 +1,6 @@
 import type { Rules } from "../../models/rules";
-import { convolve } from "../chances";
-import type { Scene } from "../effects";
+import { convolve } from "../maths/chances";
+import type { Scene } from "../setup/scene";
 import type { WeaponInput } from "../types";
 import { type Amount, amount, amountOf } from "./dice";
 

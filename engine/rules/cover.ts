@@ -1,5 +1,5 @@
 import type { Rules } from "../../models/rules";
-import type { Scene } from "../effects";
+import type { Scene } from "../setup/scene";
 import type { WeaponInput } from "../types";
 
 export function isInCover(

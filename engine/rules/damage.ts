@@ -1,12 +1,12 @@
-import { RULES, type Rules } from "../../models/rules";
-import { atLeast, meanOf, thin, zeros } from "../chances";
-import type { Scene } from "../effects";
-import type { Line } from "../target";
+import { type Rules, RULES } from "../../models/rules";
+import { atLeast, meanOf, thin, zeros } from "../maths/chances";
+import type { Scene } from "../setup/scene";
+import type { Line } from "../target/target";
 import type { Chances, WeaponInput } from "../types";
 import { amountOf, remember } from "./dice";
 
 /** What one die does to the model that takes it. The chances can add up to less than 1. */
-export interface Harm {
+export interface Damage {
   chances: Chances;
   atLeast: Chances;
   /** The least that it does when it does any harm. */
@@ -18,13 +18,13 @@ export interface Harm {
 }
 
 /** The damage of one unsaved wound, after reductions and Feel No Pain. */
-export interface DamageOdds extends Harm {
+export interface DamageOdds extends Damage {
   /** The chance of a roll that a command point would re-roll, and the part of the harm without. */
   lowRoll: number;
-  kept: Harm;
+  kept: Damage;
 }
 
-export function harmOf(chances: Chances, unsaved: number): Harm {
+export function damageOf(chances: Chances, unsaved: number): Damage {
   let lowest = 1;
   while (lowest < chances.length && chances[lowest] === 0) lowest++;
   return {
@@ -60,19 +60,19 @@ function workOut(
   scene: Scene,
 ): DamageOdds {
   const { least, chances: rolls } = amountOf(weapon.damage);
-  const harmFrom = (weights: Chances, unsaved: number): Harm => {
+  const damageFrom = (weights: Chances, unsaved: number): Damage => {
     const chances = zeros(reduce(least + rolls.length - 1, extra, rules, scene) + 1);
     weights.forEach(
       (weight, roll) => (chances[reduce(least + roll, extra, rules, scene)] += weight),
     );
-    return harmOf(past < 1 ? thin(chances, past) : chances, unsaved);
+    return damageOf(past < 1 ? thin(chances, past) : chances, unsaved);
   };
   // Dice totals are symmetrical, so the mean is the middle one.
   const high = rolls.map((chance, roll) => (2 * roll < rolls.length - 1 ? 0 : chance));
   const lowRoll = rolls.reduce((sum, chance, roll) => sum + chance - high[roll], 0);
   if (!rules.rerollDamage)
-    return { ...harmFrom(rolls, 1), lowRoll, kept: harmFrom(high, 1 - lowRoll) };
-  const rerolled = harmFrom(
+    return { ...damageFrom(rolls, 1), lowRoll, kept: damageFrom(high, 1 - lowRoll) };
+  const rerolled = damageFrom(
     rolls.map((chance, roll) => high[roll] + lowRoll * chance),
     1,
   );

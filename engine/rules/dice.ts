@@ -1,5 +1,5 @@
 import { parseDice } from "../../models/dice";
-import { diceChances, meanOf } from "../chances";
+import { diceChances, meanOf } from "../maths/chances";
 import type { Chances } from "../types";
 
 /** An amount of `least` plus a random part. */

@@ -1,6 +1,6 @@
 import type { SustainedHits } from "../../models/ruleValues";
 import type { Rules } from "../../models/rules";
-import type { Scene } from "../effects";
+import type { Scene } from "../setup/scene";
 import type { Chances, WeaponInput } from "../types";
 import { type RollOdds, capModifier, lowestKept, lowestSuccess, rollOdds } from "./roll";
 

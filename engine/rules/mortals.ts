@@ -1,7 +1,7 @@
 // Mortal wounds that come from no weapon.
 import type { MortalWounds } from "../../models/ruleValues";
 import type { Phase, Situation } from "../../models/simulation";
-import { type Scene, rulesFor, rulesetOf } from "../effects";
+import { type Scene, rulesFor, rulesetOf } from "../setup/scene";
 import type { MortalDamage } from "../types";
 import { chancePastFnp } from "./damage";
 

@@ -1,8 +1,8 @@
 import { passesTest } from "../../models/keywordTest";
-import { RULES, type Rules } from "../../models/rules";
-import { ROUNDING } from "../chances";
-import type { Scene } from "../effects";
-import { keywordKeys } from "../target";
+import { type Rules, RULES } from "../../models/rules";
+import { ROUNDING } from "../maths/chances";
+import type { Scene } from "../setup/scene";
+import { keywordKeys } from "../target/target";
 import type { WeaponInput } from "../types";
 import { type RollOdds, capModifier, lowestKept, lowestSuccess, rollOdds } from "./roll";
 

@@ -1,13 +1,13 @@
 // One random play-through of an attacker, for matchups too large to solve.
 import { NO_SAVE } from "../../models/limits";
-import { type Matchup, mayRerollSave, rerolledRoll } from "../matchup";
-import { drawAmount, drawBinomial, drawCounts, drawTotal, drawTrialsUntil } from "../random";
+import { drawAmount, drawBinomial, drawCounts, drawTotal, drawTrialsUntil } from "../maths/random";
+import type { Tally } from "../results/tally";
 import { chanceToFail } from "../rules/save";
-import { isDead, lineAt } from "../states";
-import type { Tally } from "../tally";
-import { NO_PICK } from "../target";
+import { type Matchup, mayRerollSave, rerolledRoll } from "../setup/matchup";
+import { type Volley, deferredOf, openingOf } from "../setup/volley";
+import { isDead, lineAt } from "../target/states";
+import { NO_PICK } from "../target/target";
 import type { Rng, StageMeans } from "../types";
-import { type Volley, deferredOf, openingOf } from "../volley";
 import { type Play, dealMortals, drawHeld, hurtLine } from "./damage";
 import { drawMortals, drawWounds } from "./rolls";
 

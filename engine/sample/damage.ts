@@ -1,9 +1,9 @@
 // Unsaved and mortal wounds in one play-through, in a time that grows with the models they slay.
-import { zeros } from "../chances";
-import { drawAmount, drawBinomial, drawTrialsUntil } from "../random";
+import { zeros } from "../maths/chances";
+import { drawAmount, drawBinomial, drawTrialsUntil } from "../maths/random";
 import type { DamageOdds } from "../rules/damage";
-import { isDead, lineAt, positionAt, strideOf } from "../states";
-import { NO_PICK, type Target } from "../target";
+import { isDead, lineAt, positionAt, strideOf } from "../target/states";
+import { type Target, NO_PICK } from "../target/target";
 import type { Chances, Rng, StageMeans } from "../types";
 
 export interface Play {

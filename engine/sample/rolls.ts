@@ -1,12 +1,12 @@
 // The rolls that come before any save, drawn by the handful.
 import type { AttackReroll } from "../../models/simulation";
-import { drawBinomial, drawTotal } from "../random";
+import { drawBinomial, drawTotal } from "../maths/random";
 import { fixedAttacks } from "../rules/attacks";
 import { type Amount, amountOf } from "../rules/dice";
 import type { Mortals } from "../rules/mortals";
 import { type RollOdds, secondRoll } from "../rules/roll";
+import type { Opening, Volley } from "../setup/volley";
 import type { Rng, StageMeans } from "../types";
-import type { Opening, Volley } from "../volley";
 
 interface Successes {
   plain: number;
