@@ -49,10 +49,15 @@ const MODIFIERS = {
   stationary: ["attacker"],
   "hitMod:1": ["attacker", { hitMod: 1 }],
   "devastatingWounds:true": ["attacker", { devastatingWounds: true }],
+  "attacksMod:1": ["attacker", { attacksMod: 1 }],
+  "attacksMod:2": ["attacker", { attacksMod: 2 }],
   halfRange: ["pair"],
   overwatch: ["pair"],
   cpSaveReroll: ["pair"],
 };
+
+/** These two are of one slot: a side has one of them, and a unit's own takes its side's place. */
+const RIVAL = { "attacksMod:1": "attacksMod:2", "attacksMod:2": "attacksMod:1" };
 
 function records(army) {
   const sheets = Object.entries(SHEETS);
@@ -93,6 +98,7 @@ class Referee {
 
   isOn(what, owner, unit) {
     const own = this.thisTurn[`${this.holder(owner, unit)} ${what}`];
+    if (this.thisTurn[`${this.holder(owner, unit)} ${RIVAL[what]}`]) return false;
     return own ?? this.lasting[`${this.sideOf(owner)} ${what}`] ?? false;
   }
 
@@ -107,6 +113,10 @@ class Referee {
     this.keepPhases();
     this.thisTurn[own] = wholeSide ? undefined : !this.isOn(what, owner);
     if (wholeSide) this.lasting[shared] = !this.lasting[shared];
+    if (wholeSide) delete this.lasting[`${this.sideOf(owner)} ${RIVAL[what]}`];
+    const rival = `${this.holder(owner)} ${RIVAL[what]}`;
+    const isOnNow = wholeSide ? this.lasting[shared] : this.thisTurn[own];
+    if (isOnNow && this.thisTurn[rival]) delete this.thisTurn[rival];
     for (const [key, on] of Object.entries(wholeSide ? this.thisTurn : {})) {
       if (!on && key.startsWith(own.split(" ")[0]) && key.endsWith(` ${what}`))
         delete this.thisTurn[key];
