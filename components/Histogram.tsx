@@ -3,7 +3,7 @@ import { type GestureResponderEvent, Platform, StyleSheet, View } from "react-na
 import Svg, { G, Line, Rect, Text as SvgText } from "react-native-svg";
 import { type Bin, toBins } from "../utils/distribution";
 import { formatChance, formatMean } from "../utils/format";
-import { usualRange } from "../utils/resultWording";
+import { usualRange } from "../analysis/result/resultWording";
 import { LiveText } from "./LiveText";
 import { Text } from "./Text";
 import { layout, useTheme } from "./theme";

@@ -12,7 +12,7 @@ import { withoutIds } from "../transfer/records";
 import { deleteAllData, exportProfiles, pickImport } from "./data";
 import { settingsChanged } from "./events";
 import { play } from "./game";
-import { pick } from "./game/picks";
+import { pick } from "../analysis/game/moves/picks";
 import {
   addSamples,
   changeLibrary,

@@ -9,7 +9,7 @@ import { withoutIds } from "../transfer/records";
 import { pickImport } from "./data";
 import { play } from "./game";
 import { selectTable } from "./game/selectors";
-import { startGame } from "./game/turns";
+import { startGame } from "../analysis/game/moves/turns";
 import { importProfiles } from "./profiles";
 import { withUsableRerolls } from "./rerolls";
 import { selectConfig, selectPicks } from "./simulationSelectors";

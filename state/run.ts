@@ -1,9 +1,9 @@
 import { type Reducer, createAction } from "@reduxjs/toolkit";
 import type { Task } from "../engine";
 import { LIMITS } from "../models/limits";
-import type { Run } from "../utils/results";
+import type { Run } from "../analysis/simulate/run";
 import { failed, recovered } from "./notice";
-import { runTask } from "./runTask";
+import { runTask } from "../analysis/simulate/runTask";
 import { runInSlices } from "./scheduler";
 import { chosen } from "./simulation";
 import { selectInputs, selectIsOutOfDate, selectPairs } from "./simulationSelectors";

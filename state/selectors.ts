@@ -4,9 +4,9 @@ import { armyKey, unitsOf } from "../models/army";
 import { nameKey } from "../models/names";
 import { type Kind, type Library, type Profile, isAttacker } from "../models/profile";
 import type { Ruleset } from "../models/simulation";
-import { attachmentNotes } from "../utils/armyLists";
+import { attachmentNotes } from "../analysis/armyLists";
 import { knownKeywords } from "../utils/keywords";
-import type { StratagemNames } from "../utils/toggles";
+import type { StratagemNames } from "../analysis/modifierWording";
 import type { RootState } from "./store";
 
 const derive = createSelector.withTypes<RootState>();

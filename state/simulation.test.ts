@@ -2,7 +2,7 @@
 import { MODIFIERS, modifiersIn } from "../models/modifiers";
 import { sampleProfiles } from "../models/samples";
 import { UNTUNED, withSwitch, withTap } from "../models/setup";
-import { sharedAbilities, switchesOf } from "../models/switches";
+import { sharedAbilities, switchesOf } from "../analysis/simulate/switches";
 import { makeLeader, makePart } from "../testing/army";
 import { makeAttacker, makeDefender } from "../testing/profiles";
 import { chooseAll, choosing, runAfter } from "../testing/simulation";

@@ -13,7 +13,7 @@ import {
   withPlan,
 } from "../models/setup";
 import { DEFAULT_SETTINGS, type Situation } from "../models/simulation";
-import type { SharedAbility } from "../models/switches";
+import type { SharedAbility } from "../analysis/simulate/switches";
 import { libraryChanged, loaded, settingsChanged } from "./events";
 
 type Choice = PayloadAction<{ kind: Kind; ids: string[] }>;

@@ -1,7 +1,7 @@
 // Edits to the lists of chosen units. They start from the picks as shown, where a joined unit has
 // taken the place of its parts.
 import { mainProfile, unitsOf } from "../models/army";
-import type { UnitPick } from "../models/picks";
+import type { UnitPick } from "../analysis/simulate/picks";
 import type { Kind } from "../models/profile";
 import { type Setup, UNTUNED, copyId, splitPickId } from "../models/setup";
 import { counted } from "../utils/format";

@@ -2,12 +2,12 @@ import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import { rolesOf, unitsOf } from "../models/army";
 import { modifiersIn, situationFrom } from "../models/modifiers";
-import { type UnitPick, picksOf } from "../models/picks";
+import { type UnitPick, picksOf } from "../analysis/simulate/picks";
 import { type Kind, hasMeleeWeapon } from "../models/profile";
 import { IDS_KEY, type Tuning, UNTUNED, sameTuning } from "../models/setup";
 import type { Phase } from "../models/simulation";
-import { gridOf } from "../utils/grid";
-import type { Inputs } from "../utils/results";
+import { gridOf } from "../analysis/simulate/grid";
+import type { Inputs } from "../analysis/simulate/run";
 import { selectRuleset } from "./selectors";
 import type { RootState } from "./store";
 

@@ -2,7 +2,7 @@ import { finish, solveRunning } from "../engine";
 import { type Unit, resolveAttacker, resolveDefender } from "../models/army";
 import { leftOutOf } from "../models/army/leftOut";
 import type { Situation } from "../models/simulation";
-import { type Detail, type Fielded, outcomeOfSolution, replyOf } from "../views/result/detail";
+import { type Detail, type Fielded, outcomeOfSolution, replyOf } from "../analysis/result/detail";
 
 /** The exact result of units at full strength against one target. */
 export function makeDetail(units: Unit[], target: Fielded, circumstances: Situation = {}): Detail {

@@ -12,7 +12,7 @@ import { AttackerEditorView } from "./editor/AttackerEditorView";
 import { DefenderEditorView } from "./editor/DefenderEditorView";
 import { ImportView } from "./import/ImportView";
 import { ProfileView } from "./profiles/ProfileView";
-import { ResultView } from "./result/ResultView";
+import { ResultView } from "./ResultView";
 import type { Routes } from "./routes";
 
 const Stack = createNativeStackNavigator<Routes>();

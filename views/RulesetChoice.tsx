@@ -4,7 +4,7 @@ import { Segmented, optionsOf } from "../components/Segmented";
 import { settingsChanged } from "../state/events";
 import { selectRuleset } from "../state/selectors";
 import { useAppDispatch, useAppSelector } from "../state/store";
-import { RULESET_NAMES } from "../utils/toggles";
+import { RULESET_NAMES } from "../analysis/modifierWording";
 
 const TITLE = "Rule set";
 const MEANINGS = [

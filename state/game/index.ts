@@ -3,7 +3,7 @@ import { type Game, newGame } from "../../models/game";
 import { libraryReplaced, loaded } from "../events";
 import { noticeDismissed, undoable } from "../notice";
 import type { Thunk } from "../store";
-import { followLibrary } from "./followLibrary";
+import { followLibrary } from "../../analysis/game/moves/followLibrary";
 
 /** A change to a draft of the game. Chips and pickers try a move out to say what it would do. */
 export type Move = (game: Game) => void;

@@ -6,7 +6,7 @@ import { succeeded } from "../notice";
 import { saveProfile } from "../profiles";
 import { takenNames } from "../selectors";
 import type { Thunk } from "../store";
-import { replaceQuickUnit } from "./units";
+import { replaceQuickUnit } from "../../analysis/game/moves/units";
 
 /**
  * Makes a profile of it in its side's army or tag, without anything that the game gave it.

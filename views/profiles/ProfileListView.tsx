@@ -10,7 +10,7 @@ import { type Army, unitsOf } from "../../models/army";
 import type { Kind, Profile } from "../../models/profile";
 import { selectAttachmentNotes } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
-import { type ListEntry, groupByArmy, isHeading } from "../../utils/armyLists";
+import { type ListEntry, groupByArmy, isHeading } from "../../analysis/armyLists";
 import { HomeHeader } from "../HomeHeader";
 import { useAppNavigation } from "../routes";
 import { AddButtons } from "./AddButtons";

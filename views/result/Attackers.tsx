@@ -8,10 +8,10 @@ import { solveInSteps } from "../../engine";
 import type { Attack, Attacking } from "../../models/attack";
 import { useLater } from "../../state/useLater";
 import { formatMean } from "../../utils/format";
-import { describeMortals } from "../../utils/resultWording";
+import { describeMortals } from "../../analysis/result/resultWording";
 import { WeaponRows } from "./Weapons";
-import { IN_ORDER, MOST_LISTED, assumedApart } from "./basis";
-import type { Detail } from "./detail";
+import { IN_ORDER, MOST_LISTED, assumedApart } from "../../analysis/result/breakdown";
+import type { Detail } from "../../analysis/result/detail";
 
 function Alone({ attack, attacker }: { attack: Attack; attacker: Attacking }): ReactNode {
   const { situation, defender } = attack;

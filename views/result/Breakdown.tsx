@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Group, Section } from "../../components/Group";
 import { StatRow } from "../../components/Rows";
 import { targetLeft } from "../../models/attack";
-import { rollsNoDice } from "../../utils/resultWording";
+import { rollsNoDice } from "../../analysis/result/resultWording";
 import { Attackers } from "./Attackers";
 import { Charts } from "./Charts";
 import { Means } from "./Means";
@@ -11,8 +11,8 @@ import { RerollPlans } from "./RerollPlans";
 import { Summary } from "./Summary";
 import { Verdicts } from "./Verdicts";
 import { Weapons } from "./Weapons";
-import { groupLosses } from "./basis";
-import type { Detail } from "./detail";
+import { groupLosses } from "../../analysis/result/breakdown";
+import type { Detail } from "../../analysis/result/detail";
 import type { FollowUps } from "./useFollowUps";
 
 // Every plan of every attacker is solved with all the others, so the work grows as the square.

@@ -5,7 +5,7 @@ import { Histogram } from "../../components/Histogram";
 import { StatRow } from "../../components/Rows";
 import type { StageMeans } from "../../engine";
 import { formatMean } from "../../utils/format";
-import type { Outcome } from "../../utils/resultWording";
+import type { Outcome } from "../../analysis/result/resultWording";
 
 const STAGES: [keyof StageMeans, string][] = [
   ["attacks", "Attacks"],

@@ -6,8 +6,8 @@ import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { samplingMargin } from "../../utils/distribution";
 import { formatMean, formatRoi, formatWipe } from "../../utils/format";
-import { roiByModels } from "../../utils/metrics";
-import { type Outcome, describeSource } from "../../utils/resultWording";
+import { roiByModels } from "../../analysis/simulate/metrics";
+import { type Outcome, describeSource } from "../../analysis/result/resultWording";
 
 export function Means({ outcome }: { outcome: Outcome }): ReactNode {
   const { iterations, wipeChance, woundRoi } = outcome;

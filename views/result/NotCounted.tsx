@@ -5,8 +5,8 @@ import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import type { LeftOut } from "../../models/army/leftOut";
 import { firstLines } from "../../utils/format";
-import { groupLeftOut } from "../../utils/leftOutWording";
-import { MOST_LISTED } from "./basis";
+import { groupLeftOut } from "../../analysis/result/leftOutWording";
+import { MOST_LISTED } from "../../analysis/result/breakdown";
 
 export function NotCounted({ leftOut = [] }: { leftOut?: readonly LeftOut[] }): ReactNode {
   if (leftOut.length === 0) return null;

@@ -8,10 +8,10 @@ import { layout } from "../../components/theme";
 import type { Attack } from "../../models/attack";
 import type { Situation } from "../../models/simulation";
 import { useLatest } from "../../state/useLatest";
-import { describeAdvice, planName } from "../../utils/adviceWording";
+import { describeAdvice, planName } from "../../analysis/result/adviceWording";
 import { PlanRow } from "./PlanRow";
-import type { ApplyPlan } from "./detail";
-import { otherHolders, planInUse, ranked } from "./plans";
+import type { ApplyPlan } from "../../analysis/result/detail";
+import { otherHolders, planInUse, ranked } from "../../analysis/result/rerolls";
 import { type Advice, type Side, bestOf, useAdviceOnEach } from "./useAdvice";
 
 const FIRST_SHOWN = 3;

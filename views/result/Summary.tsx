@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { targetLeft } from "../../models/attack";
-import { summarize } from "../../utils/resultWording";
-import { assumedForAll, attackersName, describeShare, targetLines } from "./basis";
-import type { Detail } from "./detail";
+import { summarize } from "../../analysis/result/resultWording";
+import { assumedForAll, attackersName, describeShare, targetLines } from "../../analysis/result/breakdown";
+import type { Detail } from "../../analysis/result/detail";
 
 /** Who attacks whom, the answer in a sentence, and what it rests on. */
 export function Summary({ detail }: { detail: Detail }): ReactNode {

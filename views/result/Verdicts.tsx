@@ -4,9 +4,9 @@ import { Group } from "../../components/Group";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { useLatest } from "../../state/useLatest";
-import { describeCopies, describeCopyChances, describeTrade } from "../../utils/resultWording";
-import type { Verdict } from "../../utils/verdictWording";
-import type { Detail } from "./detail";
+import { describeCopies, describeCopyChances, describeTrade } from "../../analysis/result/resultWording";
+import type { Verdict } from "../../analysis/simulate/verdictWording";
+import type { Detail } from "../../analysis/result/detail";
 import type { FollowUps } from "./useFollowUps";
 
 /** Of those that are worked out. */

@@ -9,10 +9,10 @@ import { layout } from "../../components/theme";
 import { type Figures, type StageMeans, type WeaponExplanation, explain } from "../../engine";
 import type { Attack, Attacking } from "../../models/attack";
 import { formatMean } from "../../utils/format";
-import { describeMortals } from "../../utils/resultWording";
-import { describeNote } from "../../utils/ruleWording";
+import { describeMortals } from "../../analysis/result/resultWording";
+import { describeNote } from "../../analysis/result/ruleWording";
 import { formatRoll, weaponLine } from "../../utils/statLines";
-import { idleWeapons, mortalsMissed } from "./basis";
+import { idleWeapons, mortalsMissed } from "../../analysis/result/breakdown";
 
 function Tick({ applied, text }: { applied: boolean; text: string }): ReactNode {
   return (

@@ -2,8 +2,8 @@ import { useCallback } from "react";
 import { type Reply, type Solution, type Task, explain, fightBack } from "../../engine";
 import type { Attack } from "../../models/attack";
 import { useLater } from "../../state/useLater";
-import { describeFightBack } from "../../utils/resultWording";
-import type { Detail } from "./detail";
+import { describeFightBack } from "../../analysis/result/resultWording";
+import type { Detail } from "../../analysis/result/detail";
 
 export interface FightBack {
   solution: Solution;

@@ -2,7 +2,7 @@ import { useCallback } from "react";
 import { type Copies, type Task, copiesToWipe } from "../../engine";
 import type { Attack } from "../../models/attack";
 import { useLater } from "../../state/useLater";
-import type { Detail } from "./detail";
+import type { Detail } from "../../analysis/result/detail";
 import { type FightBack, useFightBack } from "./useFightBack";
 
 /** Answers that come after the first draw: undefined until then, and null where there is none. */

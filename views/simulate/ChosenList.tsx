@@ -5,7 +5,7 @@ import { GroupedList } from "../../components/GroupedList";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { ROW_HEIGHT, layout } from "../../components/theme";
-import type { UnitPick } from "../../models/picks";
+import type { UnitPick } from "../../analysis/simulate/picks";
 import { movePick, removePicks } from "../../state/simulationPicks";
 import { useAppDispatch } from "../../state/store";
 import { useOwnSettings } from "./useOwnSettings";

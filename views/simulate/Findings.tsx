@@ -7,8 +7,8 @@ import { Sheet } from "../../components/Sheet";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { SPACE, layout } from "../../components/theme";
-import type { Run } from "../../utils/results";
-import { type Finding, type Topic, describeBasis, findingsOf } from "../../utils/verdictWording";
+import type { Run } from "../../analysis/simulate/run";
+import { type Finding, type Topic, describeBasis, findingsOf } from "../../analysis/simulate/verdictWording";
 import { VerdictRow } from "../result/Verdicts";
 
 const ICONS: Record<Topic, IconName> = {

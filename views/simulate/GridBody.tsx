@@ -11,7 +11,7 @@ import {
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { SPACE, layout } from "../../components/theme";
-import type { Grid } from "../../utils/grid";
+import type { Grid } from "../../analysis/simulate/grid";
 import { type Cell, useAppNavigation } from "../routes";
 import { GridCell } from "./GridCell";
 import { GridName } from "./GridName";

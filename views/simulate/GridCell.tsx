@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { RADIUS, useTheme } from "../../components/theme";
-import { COMBINED, type Grid } from "../../utils/grid";
+import { COMBINED, type Grid } from "../../analysis/simulate/grid";
 import type { Cell } from "../routes";
 import { GAP, type GridSizes } from "./gridSizes";
 

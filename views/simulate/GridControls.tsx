@@ -7,8 +7,8 @@ import type { GridView } from "../../models/setup";
 import { startRun } from "../../state/run";
 import { configChanged } from "../../state/simulation";
 import { useAppDispatch, useAppSelector } from "../../state/store";
-import { type Grid, poolName } from "../../utils/grid";
-import { describePool } from "./gridText";
+import { type Grid, poolName } from "../../analysis/simulate/grid";
+import { describePool } from "../../analysis/simulate/gridText";
 
 const POOLS = [true, false].map((shared) => [shared, poolName(shared)] as const);
 const FIGURES = optionsOf<GridView["figure"]>({

@@ -6,7 +6,7 @@ import { layout } from "../../components/theme";
 import type { Modifier } from "../../models/modifiers";
 import { selectStratagemNames } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
-import { inGroups, labelOf } from "../../utils/toggles";
+import { inGroups, labelOf } from "../../analysis/modifierWording";
 
 interface ModifierChipsProps {
   modifiers: readonly Modifier[];

@@ -6,7 +6,7 @@ import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { RANGES } from "../../models/limits";
 import { FURTHER_MODIFIERS } from "../../models/modifiers";
-import { sharedAbilities } from "../../models/switches";
+import { sharedAbilities } from "../../analysis/simulate/switches";
 import { configChanged, modifierTapped } from "../../state/simulation";
 import { selectInputs } from "../../state/simulationSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";

@@ -6,10 +6,10 @@ import { layout } from "../../components/theme";
 import { shareText } from "../../state/share";
 import { useAppDispatch } from "../../state/store";
 import { firstLines } from "../../utils/format";
-import type { Grid } from "../../utils/grid";
+import type { Grid } from "../../analysis/simulate/grid";
 import { Findings } from "./Findings";
 import { GridControls } from "./GridControls";
-import { assumedIn, gridText, ownSettingsIn } from "./gridText";
+import { assumedIn, gridText, ownSettingsIn } from "../../analysis/simulate/gridText";
 
 const MOST_NOTED = 4;
 

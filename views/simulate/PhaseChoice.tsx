@@ -5,7 +5,7 @@ import { Text } from "../../components/Text";
 import { SPACE } from "../../components/theme";
 import { PHASES } from "../../models/setup";
 import type { Phase } from "../../models/simulation";
-import { PHASE_NAMES } from "../../utils/toggles";
+import { PHASE_NAMES } from "../../analysis/modifierWording";
 
 // Four full names don't fit a small phone.
 const LABELS = { ...PHASE_NAMES, stronger: "Stronger", all: "Both" };

@@ -5,7 +5,7 @@ import { Text } from "../../components/Text";
 import { SPACE, layout } from "../../components/theme";
 import { selectGrid } from "../../state/simulationSelectors";
 import { useAppSelector } from "../../state/store";
-import { type Sort, nextSort, rowOrder } from "../../utils/grid";
+import { type Sort, nextSort, rowOrder } from "../../analysis/simulate/grid";
 import { GridBody } from "./GridBody";
 import { GridHeader } from "./GridHeader";
 import { Overview } from "./Overview";

@@ -7,7 +7,7 @@ import { ListRow } from "../../components/Rows";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { MODIFIERS } from "../../models/modifiers";
-import type { UnitPick } from "../../models/picks";
+import type { UnitPick } from "../../analysis/simulate/picks";
 import {
   type Tuning,
   UNTUNED,
@@ -16,7 +16,7 @@ import {
   withSwitch,
   withTap,
 } from "../../models/setup";
-import { type Switch, switchesOf } from "../../models/switches";
+import { type Switch, switchesOf } from "../../analysis/simulate/switches";
 import { tuned } from "../../state/simulation";
 import { copyPick, removePicks, resetPick } from "../../state/simulationPicks";
 import { selectTuning } from "../../state/simulationSelectors";

@@ -1,7 +1,7 @@
 // The grid's measurements, and which of its rows and columns are near enough the screen to draw.
 import type { ScaledSize } from "react-native";
 import { MAX_WIDTH, SPACE, TOUCH_SIZE } from "../../components/theme";
-import type { Grid } from "../../utils/grid";
+import type { Grid } from "../../analysis/simulate/grid";
 
 export const GAP = 2;
 const SMALLEST = TOUCH_SIZE + GAP;

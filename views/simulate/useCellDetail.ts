@@ -5,9 +5,9 @@ import { rerollsOnce, withSpentRerolls } from "../../state/rerolls";
 import { selectIsCurrent, startRun } from "../../state/run";
 import { applyPlan } from "../../state/simulationPicks";
 import { useAppDispatch, useAppSelector } from "../../state/store";
-import type { Run } from "../../utils/results";
-import { MOST_LISTED } from "../result/basis";
-import { type Detail, outcomeOfResult, replyOf } from "../result/detail";
+import type { Run } from "../../analysis/simulate/run";
+import { MOST_LISTED } from "../../analysis/result/breakdown";
+import { type Detail, outcomeOfResult, replyOf } from "../../analysis/result/detail";
 import type { Cell } from "../routes";
 
 /** Whether the cell comes from a pool in which each side has one re-roll in all. */

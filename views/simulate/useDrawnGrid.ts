@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
-import type { Grid } from "../../utils/grid";
+import type { Grid } from "../../analysis/simulate/grid";
 import { type GridSizes, type Offset, sizesOf, windowOf } from "./gridSizes";
 
 const ROWS_PER_PIECE = 2;

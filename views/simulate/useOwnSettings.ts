@@ -1,8 +1,8 @@
-import type { UnitPick } from "../../models/picks";
+import type { UnitPick } from "../../analysis/simulate/picks";
 import { UNTUNED } from "../../models/setup";
 import { selectStratagemNames } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
-import { describeTuning } from "../../utils/tuningWording";
+import { describeTuning } from "../../analysis/simulate/tuningWording";
 
 /** Gives how a pick differs from the others, in words; empty if it does not. */
 export function useOwnSettings(): (pick: UnitPick) => string {

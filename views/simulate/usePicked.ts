@@ -1,5 +1,5 @@
 import { mainProfile } from "../../models/army";
-import type { UnitPick } from "../../models/picks";
+import type { UnitPick } from "../../analysis/simulate/picks";
 import type { Kind, Profile } from "../../models/profile";
 import { listed } from "../../state/simulation";
 import { selectPicks } from "../../state/simulationSelectors";

@@ -4,7 +4,7 @@ import { IconButton } from "../../components/Button";
 import { Chip } from "../../components/Chip";
 import { SPACE } from "../../components/theme";
 import { play } from "../../state/game";
-import { nextTurn } from "../../state/game/turns";
+import { nextTurn } from "../../analysis/game/moves/turns";
 import { useAppDispatch } from "../../state/store";
 import { HomeHeader } from "../HomeHeader";
 

@@ -9,7 +9,7 @@ import { resolveDefender } from "../../models/army";
 import { nameKey } from "../../models/names";
 import { play } from "../../state/game";
 import { selectTable } from "../../state/game/selectors";
-import { keepingPhases, setKeywords } from "../../state/game/units";
+import { keepingPhases, setKeywords } from "../../analysis/game/moves/units";
 import { selectKeywords } from "../../state/selectors";
 import { type RootState, type Thunk, useAppDispatch, useAppSelector } from "../../state/store";
 import { keywordsReadBy, suggestKeywords } from "../../utils/keywords";

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { FigureRow } from "../../components/Figure";
 import { layout } from "../../components/theme";
-import type { Table } from "../../state/game/table";
+import type { Table } from "../../analysis/game/table";
 import { MISSING, formatMean, formatWipe } from "../../utils/format";
-import { useOutcome } from "./outcome";
+import { useOutcome } from "../../analysis/game/outcome";
 
 /** The card's figures, for sheets that cover the card. */
 export function LiveFigures({ table: { fight } }: { table: Table }): ReactNode {

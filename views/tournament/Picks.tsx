@@ -12,13 +12,13 @@ import { linesStanding } from "../../models/attack";
 import { sideOf } from "../../models/game";
 import type { Kind } from "../../models/profile";
 import { play } from "../../state/game";
-import { swap } from "../../state/game/picks";
+import { swap } from "../../analysis/game/moves/picks";
 import { selectTable } from "../../state/game/selectors";
-import { type Table, canSwap, pickedAs } from "../../state/game/table";
+import { type Table, canSwap, pickedAs } from "../../analysis/game/table";
 import { useAppDispatch, useAppSelector } from "../../state/store";
-import { strengthOf } from "../../utils/cardWording";
+import { strengthOf } from "../../analysis/game/cardWording";
 import { defenderLine } from "../../utils/statLines";
-import { ROLE_NAMES, WHOSE, roleTitle } from "./sides";
+import { ROLE_NAMES, WHOSE, roleTitle } from "../../analysis/game/sides";
 
 /** The stats of the models that take the next wound. */
 function targetStats({ target, fight }: Table): string | undefined {

@@ -10,7 +10,7 @@ import type { Force } from "../../models/game";
 import { settingsChanged } from "../../state/events";
 import { play } from "../../state/game";
 import { selectTable } from "../../state/game/selectors";
-import { startGame } from "../../state/game/turns";
+import { startGame } from "../../analysis/game/moves/turns";
 import { type RootState, useAppDispatch, useAppSelector } from "../../state/store";
 import { GameHeader } from "./GameHeader";
 import { GameSheets, type SheetName } from "./GameSheets";

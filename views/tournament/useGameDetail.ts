@@ -3,13 +3,13 @@ import { leftOutOf } from "../../models/army/leftOut";
 import { modifiersOf } from "../../models/game";
 import { situationFrom } from "../../models/modifiers";
 import { play } from "../../state/game";
-import { followPlan } from "../../state/game/modifiers";
+import { followPlan } from "../../analysis/game/moves/modifiers";
 import { selectLiveTable } from "../../state/game/selectors";
-import type { LiveTable } from "../../state/game/table";
-import { keepingPhases } from "../../state/game/units";
+import type { LiveTable } from "../../analysis/game/table";
+import { keepingPhases } from "../../analysis/game/moves/units";
 import { useAppDispatch, useAppSelector } from "../../state/store";
-import { type Detail, outcomeOfSolution, replyOf } from "../result/detail";
-import { useOutcome } from "./outcome";
+import { type Detail, outcomeOfSolution, replyOf } from "../../analysis/result/detail";
+import { useOutcome } from "../../analysis/game/outcome";
 
 /** The survivors strike the attacker in hand, or failing that the last one in melee. */
 export function replyOn({ game, ruleset, fight }: LiveTable): Reply | null {

@@ -3,7 +3,7 @@ import { Button } from "../../../components/Button";
 import { Message } from "../../../components/Message";
 import { mainProfile, unitsOf } from "../../../models/army";
 import { selectTable } from "../../../state/game/selectors";
-import { type Table, isDestroyed, isLive } from "../../../state/game/table";
+import { type Table, isDestroyed, isLive } from "../../../analysis/game/table";
 import { selectMissingKind } from "../../../state/selectors";
 import { useAppSelector } from "../../../state/store";
 import { GetStarted } from "../../profiles/GetStarted";

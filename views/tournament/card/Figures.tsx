@@ -3,11 +3,11 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { AtLeastBars } from "../../../components/AtLeast";
 import { Text } from "../../../components/Text";
 import { SPACE } from "../../../components/theme";
-import type { Fight } from "../../../state/game/table";
-import { headline, otherFigures } from "../../../utils/cardWording";
-import { countsModels } from "../../../utils/resultWording";
-import type { TableOutcome } from "../outcome";
-import { fatesOf } from "./fates";
+import type { Fight } from "../../../analysis/game/table";
+import { headline, otherFigures } from "../../../analysis/game/cardWording";
+import { countsModels } from "../../../analysis/result/resultWording";
+import type { TableOutcome } from "../../../analysis/game/outcome";
+import { fatesOf } from "../../../analysis/game/fates";
 
 const LEAST_CHART_HEIGHT = 84;
 

@@ -4,13 +4,13 @@ import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
 import { RADIUS, SPACE, layout, themed } from "../../../components/theme";
 import { play } from "../../../state/game";
-import { focusFire } from "../../../state/game/picks";
+import { focusFire } from "../../../analysis/game/moves/picks";
 import { selectTable } from "../../../state/game/selectors";
-import type { LiveTable } from "../../../state/game/table";
+import type { LiveTable } from "../../../analysis/game/table";
 import { type Thunk, useAppDispatch } from "../../../state/store";
-import { bareFigure } from "../../../utils/cardWording";
-import type { TableOutcome } from "../outcome";
-import { findBestOrder } from "./bestOrder";
+import { bareFigure } from "../../../analysis/game/cardWording";
+import type { TableOutcome } from "../../../analysis/game/outcome";
+import { findBestOrder } from "../../../state/game/bestOrder";
 
 function BestOrder(): ReactNode {
   const dispatch = useAppDispatch();

@@ -6,12 +6,12 @@ import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
 import { SPACE, layout, useTheme } from "../../../components/theme";
 import type { Task } from "../../../engine";
-import type { LiveTable } from "../../../state/game/table";
+import type { LiveTable } from "../../../analysis/game/table";
 import { useSteady } from "../../../state/useLater";
-import { describeAdvice } from "../../../utils/adviceWording";
+import { describeAdvice } from "../../../analysis/result/adviceWording";
 import { adviseOnEach, bestOf } from "../../result/useAdvice";
 import { fightBackOf } from "../../result/useFightBack";
-import { rerollNames } from "../sides";
+import { rerollNames } from "../../../analysis/game/sides";
 import { replyOn } from "../useGameDetail";
 
 interface LineProps {

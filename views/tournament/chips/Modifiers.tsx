@@ -9,16 +9,16 @@ import { Text } from "../../../components/Text";
 import { SearchField } from "../../../components/TextField";
 import { SPACE, layout } from "../../../components/theme";
 import { selectLiveTable } from "../../../state/game/selectors";
-import type { LiveTable } from "../../../state/game/table";
+import type { LiveTable } from "../../../analysis/game/table";
 import { useAppSelector } from "../../../state/store";
 import { useSteady } from "../../../state/useLater";
 import { RulesetChoice } from "../../RulesetChoice";
 import { LiveFigures } from "../LiveFigures";
 import { PhaseSwitch } from "./PhaseSwitch";
 import { ToggleChip } from "./ToggleChip";
-import { type ChipSection, modifierSections } from "./modifierSections";
-import { type Role, type Subject, keyOf, toggleOf } from "./toggles";
-import { worthOf } from "./worth";
+import { type ChipSection, modifierSections } from "../../../analysis/game/chips/sections";
+import { type Role, type Subject, keyOf, toggleOf } from "../../../analysis/game/chips/toggles";
+import { worthOf } from "../../../analysis/game/chips/worth";
 
 /** Works out its own worth, so that only the chips in view cost anything. */
 function SheetChip({ table, subject }: { table: LiveTable; subject: Subject }): ReactNode {

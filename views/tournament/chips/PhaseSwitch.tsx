@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { Segmented } from "../../../components/Segmented";
 import type { GamePhase, UnitRef } from "../../../models/game";
 import { play } from "../../../state/game";
-import type { Fighter } from "../../../state/game/table";
-import { setPhase } from "../../../state/game/units";
+import type { Fighter } from "../../../analysis/game/table";
+import { setPhase } from "../../../analysis/game/moves/units";
 import { useAppDispatch } from "../../../state/store";
-import { PHASE_NAMES } from "../../../utils/toggles";
+import { PHASE_NAMES } from "../../../analysis/modifierWording";
 
 /** A unit whose weapons are all of the kind in play has nothing to switch to. */
 export function hasOtherPhase({ attacker, phase }: Fighter): boolean {

@@ -4,7 +4,7 @@ import { Chip } from "../../../components/Chip";
 import { play } from "../../../state/game";
 import { selectLiveTable } from "../../../state/game/selectors";
 import { type Thunk, useAppDispatch } from "../../../state/store";
-import { type Subject, toggleOf } from "./toggles";
+import { type Subject, toggleOf } from "../../../analysis/game/chips/toggles";
 
 /** Reads the table as it is at the tap, so that a chip that looks the same need not be redrawn. */
 function tapOn(subject: Subject): Thunk {

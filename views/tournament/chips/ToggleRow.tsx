@@ -3,14 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { Chip, ChipStrip } from "../../../components/Chip";
 import { SPACE, layout } from "../../../components/theme";
 import { selectLiveTable } from "../../../state/game/selectors";
-import type { LiveTable } from "../../../state/game/table";
+import type { LiveTable } from "../../../analysis/game/table";
 import { selectStratagemNames } from "../../../state/selectors";
 import { useAppSelector } from "../../../state/store";
-import { labelOf } from "../../../utils/toggles";
+import { labelOf } from "../../../analysis/modifierWording";
 import { useIsCramped } from "../useIsCramped";
 import { PhaseSwitch, hasOtherPhase } from "./PhaseSwitch";
 import { ToggleChip } from "./ToggleChip";
-import { MAIN_CHIPS, keyOf, modifiersThatAreOn, toggleOf } from "./toggles";
+import { MAIN_CHIPS, keyOf, modifiersThatAreOn, toggleOf } from "../../../analysis/game/chips/toggles";
 import { useRow } from "./useRow";
 
 /** Three lines of three, less More. The phase switch takes two. */

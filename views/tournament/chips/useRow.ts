@@ -1,11 +1,11 @@
 import { useCallback, useState } from "react";
 import type { Task } from "../../../engine";
-import type { LiveTable } from "../../../state/game/table";
+import type { LiveTable } from "../../../analysis/game/table";
 import { useLater, useSteady } from "../../../state/useLater";
 import { useLatest } from "../../../state/useLatest";
-import { chooseRow } from "./rowChoice";
-import { MAIN_CHIPS, type Subject, keyOf, modifiersThatAreOn } from "./toggles";
-import { worthOf } from "./worth";
+import { chooseRow } from "../../../analysis/game/chips/row";
+import { MAIN_CHIPS, type Subject, keyOf, modifiersThatAreOn } from "../../../analysis/game/chips/toggles";
+import { worthOf } from "../../../analysis/game/chips/worth";
 
 /** All that the row is chosen for. No tap on one of its chips changes this. */
 function occasionOf(table: LiveTable, row: readonly Subject[]): string {

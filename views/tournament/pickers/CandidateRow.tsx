@@ -6,13 +6,13 @@ import { type Solution, measureFor } from "../../../engine";
 import { whatIsLeft } from "../../../models/army";
 import type { Fielded, Ranking } from "../../../models/game";
 import { type Profile, isAttacker } from "../../../models/profile";
-import type { Fight } from "../../../state/game/table";
+import type { Fight } from "../../../analysis/game/table";
 import { useTask } from "../../../state/useTask";
-import { describeCasualties, figureText } from "../../../utils/cardWording";
+import { describeCasualties, figureText } from "../../../analysis/game/cardWording";
 import { counted, formatMean } from "../../../utils/format";
 import { defenderLine } from "../../../utils/statLines";
-import { PHASE_NAMES } from "../../../utils/toggles";
-import { type Question, fieldCandidate, fightWith, kindFor, solveFight } from "./candidates";
+import { PHASE_NAMES } from "../../../analysis/modifierWording";
+import { type Question, fieldCandidate, fightWith, kindFor, solveFight } from "../../../analysis/game/candidates";
 
 /** Two figures: the one that says most, and the one that the rows are ranked by, which leads. */
 function figuresOf(solution: Solution, ranking: Ranking | null, running: boolean): string[] {

@@ -6,12 +6,12 @@ import { layout } from "../../../components/theme";
 import { MOST_ATTACKERS } from "../../../models/game";
 import type { Kind } from "../../../models/profile";
 import type { Move } from "../../../state/game";
-import { focusFire, pick } from "../../../state/game/picks";
+import { focusFire, pick } from "../../../analysis/game/moves/picks";
 import { selectTable } from "../../../state/game/selectors";
 import { useAppSelector } from "../../../state/store";
-import { describeRunning } from "../../../utils/cardWording";
-import { useOutcome } from "../outcome";
-import { ROLE_NAMES } from "../sides";
+import { describeRunning } from "../../../analysis/game/cardWording";
+import { useOutcome } from "../../../analysis/game/outcome";
+import { ROLE_NAMES } from "../../../analysis/game/sides";
 import { UnitList } from "./UnitList";
 
 interface PickerProps {

@@ -8,14 +8,14 @@ import { layout } from "../../../components/theme";
 import { type Fielded, type Ranking } from "../../../models/game";
 import { hasMeleeWeapon } from "../../../models/profile";
 import { type Move, play } from "../../../state/game";
-import { filterBy, rankBy } from "../../../state/game/picks";
+import { filterBy, rankBy } from "../../../analysis/game/moves/picks";
 import { selectTable } from "../../../state/game/selectors";
-import { thenShooting } from "../../../state/game/units";
+import { thenShooting } from "../../../analysis/game/moves/units";
 import { useAppDispatch, useAppSelector } from "../../../state/store";
 import { tagsOf } from "../../../utils/search";
 import { NO_MATCH } from "../../profiles/useProfileSearch";
 import { CandidateRow } from "./CandidateRow";
-import { type Purpose, kindFor } from "./candidates";
+import { type Purpose, kindFor } from "../../../analysis/game/candidates";
 import { useCandidates } from "./useCandidates";
 
 interface UnitListProps {

@@ -1,10 +1,10 @@
 import { useCallback, useMemo, useState } from "react";
 import { sideOf } from "../../../models/game";
 import type { Profile } from "../../../models/profile";
-import type { Table } from "../../../state/game/table";
+import type { Table } from "../../../analysis/game/table";
 import { useTask } from "../../../state/useTask";
 import { findProfiles } from "../../../utils/search";
-import { type Candidates, type Question, candidatesOf, kindFor, ranked } from "./candidates";
+import { type Candidates, type Question, candidatesOf, kindFor, ranked } from "../../../analysis/game/candidates";
 
 interface Listed extends Candidates {
   /** The table as the sheet opened on it, so that no row moves under the finger. */

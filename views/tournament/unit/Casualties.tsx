@@ -4,7 +4,7 @@ import { Text } from "../../../components/Text";
 import { type LineLeft, whatIsLeft } from "../../../models/army";
 import type { Fielded } from "../../../models/game";
 import { play } from "../../../state/game";
-import { takeCasualties } from "../../../state/game/units";
+import { takeCasualties } from "../../../analysis/game/moves/units";
 import { useAppDispatch } from "../../../state/store";
 
 function woundsOnHurtModel({ woundsLost, woundsPerModel }: LineLeft): number {

@@ -9,12 +9,12 @@ import { type Fielded, unitsIn } from "../../../models/game";
 import type { Kind } from "../../../models/profile";
 import { play } from "../../../state/game";
 import { selectTable } from "../../../state/game/selectors";
-import { type Table, pickedAs } from "../../../state/game/table";
-import { attachLeader } from "../../../state/game/units";
+import { type Table, pickedAs } from "../../../analysis/game/table";
+import { attachLeader } from "../../../analysis/game/moves/units";
 import { useAppDispatch, useAppSelector } from "../../../state/store";
 import { sortedBy } from "../../../utils/search";
 import { profileLine } from "../../../utils/statLines";
-import { membersOf } from "../pickers/candidates";
+import { membersOf } from "../../../analysis/game/candidates";
 
 /** A character on its own looks for a squad; any other unit looks for leaders. */
 function seeksSquad({ unit: { parts } }: Fielded): boolean {

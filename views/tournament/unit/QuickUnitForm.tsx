@@ -20,12 +20,12 @@ import type { Kind } from "../../../models/profile";
 import { after, play } from "../../../state/game";
 import { saveQuickUnit } from "../../../state/game/quickUnits";
 import { selectTable } from "../../../state/game/selectors";
-import { type Table, pickedAs, quickUnitOf, tableOf } from "../../../state/game/table";
-import { fieldQuickUnit } from "../../../state/game/units";
+import { type Table, pickedAs, quickUnitOf, tableOf } from "../../../analysis/game/table";
+import { fieldQuickUnit } from "../../../analysis/game/moves/units";
 import { useAppDispatch, useAppSelector } from "../../../state/store";
 import { LiveFigures } from "../LiveFigures";
-import { ROLE_NAMES } from "../sides";
-import { QUICK_STATS, recordFrom, statsFrom } from "./quickStats";
+import { ROLE_NAMES } from "../../../analysis/game/sides";
+import { QUICK_STATS, recordFrom, statsFrom } from "../../../analysis/game/quickStats";
 
 interface QuickUnitFormProps {
   role: Kind;

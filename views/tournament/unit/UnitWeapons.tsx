@@ -8,10 +8,10 @@ import { weaponsLeft } from "../../../models/army";
 import type { Fielded } from "../../../models/game";
 import { RANGES } from "../../../models/limits";
 import { type Move, play } from "../../../state/game";
-import type { Table } from "../../../state/game/table";
-import { correctCount, keepingPhases, setSwitch } from "../../../state/game/units";
+import type { Table } from "../../../analysis/game/table";
+import { correctCount, keepingPhases, setSwitch } from "../../../analysis/game/moves/units";
 import { useAppDispatch } from "../../../state/store";
-import { weaponLabel } from "../../../utils/adviceWording";
+import { weaponLabel } from "../../../analysis/result/adviceWording";
 
 const COUNTS = { min: 0, max: RANGES.weaponCount.max };
 

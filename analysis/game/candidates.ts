@@ -1,0 +1,135 @@
+// The units that a picker offers, and their order.
+import { type Solution, type Task, solveTogetherInSteps } from "../../engine";
+import { armyKey, mainProfile } from "../../models/army";
+import {
+  type Fielded,
+  type Force,
+  MOST_ATTACKERS,
+  type Ranking,
+  fieldUnit,
+  kindOfQuick,
+  ledgerOf,
+  otherSide,
+  quickProfile,
+  sideOf,
+  unitsIn,
+} from "../../models/game";
+import type { Kind, Profile } from "../../models/profile";
+import { after } from "../../state/game";
+import { type Fight, type Table, fightOf, isDestroyed } from "./table";
+import { setPhase } from "./moves/units";
+import { profilesOf } from "../../state/selectors";
+import { findProfiles } from "../../utils/search";
+
+/** Picking one role's unit, or adding attackers to those there are. */
+export type Purpose = Kind | "focus fire";
+
+export function kindFor(purpose: Purpose): Kind {
+  return purpose === "defender" ? "defender" : "attacker";
+}
+
+export function membersOf(force: Force | null, profiles: readonly Profile[]): readonly Profile[] {
+  if (!force) return [];
+  if (force.by === "tag") return findProfiles(profiles, "", force.name);
+  const key = armyKey(force.name);
+  return profiles.filter(({ army }) => armyKey(army) === key);
+}
+
+export function fieldCandidate(
+  { game, library }: Table,
+  kind: Kind,
+  id: string,
+): Fielded | undefined {
+  return fieldUnit(game, library, sideOf(game, kind), id);
+}
+
+export interface Candidates {
+  /** The side's own, or everything if it has no force. */
+  offered: readonly Profile[];
+  /** Those of neither force, which only a search finds, as for an ally. */
+  outsiders: readonly Profile[];
+  hasForce: boolean;
+  /** By profile id. */
+  recent: string[];
+  attacking: string[];
+  destroyed: Set<string>;
+}
+
+export function candidatesOf(table: Table, kind: Kind): Candidates {
+  const { game, library } = table;
+  const side = sideOf(game, kind);
+  const { quick, casualties } = ledgerOf(game, side);
+  const rowIds = (ids: string[], keep: (unit: Fielded) => boolean = () => true): string[] =>
+    ids.flatMap((id) => {
+      const fielded = fieldCandidate(table, kind, id);
+      return (fielded && keep(fielded) && mainProfile(fielded.unit, kind)?.id) || [];
+    });
+  const recent = [...new Set(rowIds(game.players[side].recent))];
+  const inPlay = new Set([...recent, ...rowIds(Object.keys(casualties))]);
+
+  const all = profilesOf(unitsIn(game, library, side), kind);
+  const own = new Set(membersOf(game.players[side].force, all));
+  const enemies = new Set(membersOf(game.players[otherSide(side)].force, all));
+  const isOffered = (profile: Profile): boolean => own.has(profile) || inPlay.has(profile.id);
+  const neutral = enemies.size > 0 ? all.filter((profile) => !enemies.has(profile)) : all;
+  const hasForce = own.size > 0;
+  const stored = hasForce
+    ? all.filter(isOffered)
+    : enemies.size > 0
+      ? [...neutral, ...enemies]
+      : all;
+  const unsaved = quick.filter((unit) => kindOfQuick(unit) === kind).map(quickProfile);
+  return {
+    offered: unsaved.length > 0 ? [...unsaved, ...stored] : stored,
+    outsiders: hasForce ? neutral.filter((profile) => !isOffered(profile)) : [],
+    hasForce,
+    recent,
+    attacking: kind === "attacker" ? rowIds(table.team.map(({ id }) => id)) : [],
+    destroyed: new Set(rowIds(Object.keys(casualties), isDestroyed)),
+  };
+}
+
+/** What a picker is asked. */
+export interface Question {
+  table: Table;
+  purpose: Purpose;
+  /** Attackers shoot, even those that do more in melee. */
+  shooting: boolean;
+}
+
+/** The attack that picking the unit would give; null while the other pick is missing. */
+export function fightWith({ table, purpose, shooting }: Question, unit?: Fielded): Fight | null {
+  const { attacker, target, team } = table;
+  if (!unit || isDestroyed(unit)) return null;
+  if (purpose === "defender") return attacker ? fightOf(table, [attacker], unit) : null;
+  const others = purpose === "attacker" ? [] : team;
+  if (others.some(({ id }) => id === unit.id)) return table.fight;
+  if (others.length === MOST_ATTACKERS) return null;
+  const game = shooting ? after(table.game, setPhase(unit, "shooting")) : table.game;
+  return target ? fightOf({ ...table, game }, [...others, unit], target) : null;
+}
+
+export function* solveFight(fight: Fight | null): Task<Solution | null> {
+  if (!fight) return null;
+  const { situation, attackers, defender } = fight.attack;
+  return yield* solveTogetherInSteps(situation, attackers, defender);
+}
+
+/** Most first. Wounds settle a tie, and stand in for missing points. */
+export function* ranked(
+  question: Question,
+  profiles: readonly Profile[],
+  ranking: Ranking | null,
+): Task<readonly Profile[]> {
+  if (!ranking) return profiles;
+  const scored = [];
+  for (const profile of profiles) {
+    const unit = fieldCandidate(question.table, kindFor(question.purpose), profile.id);
+    const fight = fightWith(question, unit);
+    const solution = yield* solveFight(fight);
+    const figure = solution?.[ranking === "wipe" ? "wipeChance" : "woundPoints"] ?? -1;
+    scored.push({ profile, figure, wounds: solution?.meanDamage ?? -1 });
+  }
+  scored.sort((a, b) => b.figure - a.figure || b.wounds - a.wounds);
+  return scored.map(({ profile }) => profile);
+}

@@ -1,0 +1,85 @@
+// Every chip that one unit can have, in sections for the More sheet.
+import { RULESETS } from "../../../engine";
+import { FURTHER_MODIFIERS, type Modifier } from "../../../models/modifiers";
+import type { LiveTable } from "../table";
+import { fold } from "../../../utils/search";
+import { inGroups, matchesQuery } from "../../modifierWording";
+import {
+  MAIN_CHIPS,
+  type Role,
+  type Subject,
+  abilityChips,
+  abilityOf,
+  toggleOf,
+  usual,
+} from "./toggles";
+
+export interface ChipSection {
+  title: string;
+  subjects: Subject[];
+}
+
+function grouped(modifiers: Modifier[]): ChipSection[] {
+  return inGroups(modifiers).map(({ title, toggles }) => ({ title, subjects: toggles.map(usual) }));
+}
+
+function heldBy(owner: Role, title: string, modifiers: Modifier[]): ChipSection {
+  return { title, subjects: modifiers.map((modifier) => ({ owner, modifier })) };
+}
+
+const DEFENCES = FURTHER_MODIFIERS.filter(({ owner }) => owner === "target");
+const BUFFS = FURTHER_MODIFIERS.filter(({ owner }) => owner !== "target");
+const isPenalty = ({ effects = {} }: Modifier): boolean => Number(Object.values(effects)[0]) < 0;
+
+// An effect can also lie on the unit that it harms, as when an attacker is pinned or a target marked.
+const SECTIONS: Record<Role, ChipSection[]> = {
+  attacker: [
+    ...grouped(BUFFS),
+    heldBy("attacker", "Penalties, whatever it attacks", DEFENCES.filter(isPenalty)),
+  ],
+  target: [
+    ...grouped(DEFENCES),
+    heldBy(
+      "target",
+      "For all who attack it",
+      BUFFS.filter(({ effects }) => effects && !effects.mortalWounds),
+    ),
+  ],
+};
+
+function sectionsOf(table: LiveTable, role: Role): ChipSection[] {
+  return [{ title: "Its abilities", subjects: abilityChips(table, role) }, ...SECTIONS[role]];
+}
+
+/** A search looks at both units. */
+function found(table: LiveTable, roles: Role[], query: string): ChipSection[] {
+  const matches = (subject: Subject): boolean =>
+    "modifier" in subject
+      ? matchesQuery(subject.modifier, query, RULESETS[table.ruleset].names)
+      : fold(toggleOf(table, subject)?.label ?? "").includes(fold(query));
+  return roles.map((role) => ({
+    title: role === "attacker" ? "Attacker" : "Target",
+    subjects: [
+      ...MAIN_CHIPS.filter(({ owner }) => (owner === "target") === (role === "target")),
+      ...sectionsOf(table, role).flatMap(({ subjects }) => subjects),
+    ].filter(matches),
+  }));
+}
+
+export function modifierSections(
+  table: LiveTable,
+  role: Role,
+  wholeSide: boolean,
+  query: string,
+): ChipSection[] {
+  const sections = query
+    ? found(table, [role, role === "attacker" ? "target" : "attacker"], query)
+    : [{ title: "", subjects: MAIN_CHIPS }, ...sectionsOf(table, role)];
+  if (!wholeSide) return sections;
+  const startsOff = (subject: Subject): boolean =>
+    "modifier" in subject || !abilityOf(table, subject)?.ability.enabled;
+  return sections.map(({ title, subjects }) => ({
+    title,
+    subjects: subjects.filter(startsOff).map((subject) => ({ ...subject, wholeSide })),
+  }));
+}

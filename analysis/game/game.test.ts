@@ -1,0 +1,296 @@
+import { adviseAttackReroll, adviseReroll, finish, solve } from "../../engine";
+import { sampleProfiles } from "../../models/samples";
+import { renameArmy } from "../../state/armies";
+import { settingsChanged } from "../../state/events";
+import { followPlan } from "./moves/modifiers";
+import { focusFire, pick, rankBy, swap } from "./moves/picks";
+import { saveQuickUnit } from "../../state/game/quickUnits";
+import { nextTurn, startGame } from "./moves/turns";
+import {
+  attachLeader,
+  correctCount,
+  fieldQuickUnit,
+  setKeywords,
+  setPhase,
+  thenShooting,
+} from "./moves/units";
+import { deleteProfile, saveProfile } from "../../state/profiles";
+import { Player } from "../../testing/game";
+import { headline } from "./cardWording";
+import { planInUse } from "../result/rerolls";
+import { fatesOf } from "./fates";
+import { chooseRow } from "./chips/row";
+import { toggleOf } from "./chips/toggles";
+import { worthOf } from "./chips/worth";
+import { candidatesOf, ranked } from "./candidates";
+import { recordFrom, statsFrom } from "./quickStats";
+
+const ARMIES = ["Frontier Company", "Ashen Host"];
+const start = (...armies) => Player.start(sampleProfiles(), ...armies);
+const names = (profiles) => profiles.map(({ name }) => name);
+const worth = (player, what) => finish(worthOf(player.table, player.chip(what)));
+const quick = (id, kind, stats) => ({
+  id,
+  record: recordFrom(kind, `Unit ${id}`, { ...statsFrom(kind), ...stats }),
+});
+
+test("each modifier stays with its attacker, target or pair", async () => {
+  const player = (await start(...ARMIES)).pick("Rifle squad", "Horde");
+  const plain = player.card.meanDamage;
+  player.pick("Battle tank", "Light infantry");
+  for (const id of ["devastatingWounds:true", "grenade", "tankShock", "inCover", "halfRange"]) {
+    player.tap(id);
+  }
+  const buffed = player.card.meanDamage;
+  expect(player.pick("Rifle squad", "Horde").card.meanDamage).toBe(plain);
+  const isOn = (id) => toggleOf(player.table, player.chip(id)).on;
+  player.pick(null, "Light infantry");
+  expect(["grenade", "inCover", "halfRange"].map(isOn)).toEqual([false, true, false]);
+  expect(player.pick("Battle tank").card.meanDamage).toBe(buffed);
+});
+
+test("an effect can lie on the unit that it harms", async () => {
+  const player = (await start(...ARMIES)).pick("Flame team", "Horde");
+  const hit = player.tap("woundMod:1").card.meanDamage;
+  player.tap("woundMod:1").pick("Lancers").tap("woundMod:1", { owner: "target" });
+  expect(player.pick("Flame team").card.meanDamage).toBe(hit);
+});
+
+test("dead models stop firing, and without sides a unit has one strength in both roles", async () => {
+  const player = (await start()).pick("Tank hunters", "Heavy tank");
+  const full = player.card.stageMeans.damage;
+  player.pick("Lancers", "Tank hunters").lose("defender", 4).pick("Tank hunters", "Heavy tank");
+  expect(player.card.stageMeans.damage).toBeCloseTo(full / 2, 9);
+});
+
+test.each([{ by: "army", name: ARMIES[0] }, null])(
+  "a mirror match of %j keeps two sets of casualties",
+  async (force) => {
+    const player = (await start())
+      .play(startGame(force, force, !force))
+      .pick("Tank hunters", "Tank hunters");
+    expect(player.lose("defender", 4).table.fight.inHand.attacker.models).toBe(4);
+    expect(player.play(swap).table.fight.inHand.attacker.models).toBe(2);
+    expect(player.outcome.left).toEqual({ models: 4, wounds: 8 });
+  },
+);
+
+test("the picker's Shooting turns a unit that joins focus fire, and not one that leaves", async () => {
+  const player = (await start(...ARMIES)).pick("Lancers", "Elite guard");
+  const lancers = player.table.attacker;
+  const gunners = player.pick("Veteran gunners").table.attacker;
+  const phase = () => player.table.fight.inHand.phase;
+  const both = focusFire([lancers.id, gunners.id], gunners.id);
+  expect(phase()).toBe("melee");
+  player.play(both).play(thenShooting(gunners, focusFire([lancers.id])));
+  player.play(both);
+  expect(phase()).toBe("melee");
+  player.play(thenShooting(gunners, both));
+  expect(phase()).toBe("shooting");
+});
+
+test("a quick unit starts fresh, and is saved without what the game gave it", async () => {
+  const player = (await start(...ARMIES)).pick("Tank hunters");
+  const fresh = player.play(fieldQuickUnit("theirs", quick("a", "defender"))).card.wipeChance;
+  player.lose("defender", 7).play(setKeywords(player.table.target, ["VEHICLE"]));
+  const hurt = player.card.wipeChance;
+  expect(player.play(fieldQuickUnit("theirs", quick("b", "defender"))).card.wipeChance).toBe(fresh);
+
+  player.play(pick("defender", "a"));
+  expect(await player.store.dispatch(saveQuickUnit("theirs", quick("a", "defender")))).toBe(true);
+  await player.restart();
+  const saved = player.table.library.defenders.find(({ name }) => name === "Unit a");
+  expect(saved).toMatchObject({ id: player.table.target.id, army: ARMIES[1], keywords: [] });
+  expect(player.card.wipeChance).toBe(hurt);
+});
+
+test("a quick attacker has the weapon that its sheet shows", async () => {
+  const player = (await start()).pick(null, "Light infantry");
+  const flamers = { attacks: "D6", skill: null, strength: 6, ap: 2, models: 1 };
+  await player.play(fieldQuickUnit("mine", quick("a", "attacker", flamers))).restart();
+  expect(player.card.meanDamage).toBeCloseTo(3.5 * (5 / 6), 9);
+  expect(statsFrom("attacker", player.table.game.ledgers.mine.quick[0].record)).toMatchObject(
+    flamers,
+  );
+});
+
+test("a hold for a weapon that meets no save goes to the first failed save, as its sheet says", async () => {
+  const player = (await start(...ARMIES)).pick("Battle tank", "Stealth scouts").tap("inCover");
+  const { inHand } = player.table.fight;
+  const cannon = inHand.attacker.weapons.find(({ name }) => name === "Cannon").id;
+  player.play(followPlan(player.table, inHand, { cpSaveReroll: true, rerollWeaponId: cannon }));
+  for (const held of [cannon, undefined]) {
+    const { situation, attackers, defender } = player.table.fight.attack;
+    const advice = finish(adviseReroll(situation, attackers[0], defender));
+    const ticked = planInUse(situation, attackers[0], advice);
+    expect([ticked.weapon?.id, ticked.outcome.meanDamage]).toEqual([held, player.card.meanDamage]);
+    expect(player.card.meanDamage).toBeLessThan(advice.without.meanDamage);
+    player.tap("inCover");
+  }
+});
+
+test("a unit starts on its stronger phase, and no chip tips it into the other", async () => {
+  const player = (await start(...ARMIES)).pick("Veteran gunners", "Elite guard");
+  expect(player.card.phase).toBe("melee");
+  expect(player.pick("Rifle squad").card.phase).toBe("shooting");
+  expect(player.tap("overwatch").card.phase).toBe("shooting");
+});
+
+test("a leader attached for one game changes no profile, and the card gives both fates", async () => {
+  const player = (await start(...ARMIES)).pick("Lancers", "Elite guard");
+  const { library, target } = player.table;
+  const [, warlord] = player.pick(null, "Warlord").table.target.unit.parts;
+  player.play(attachLeader("theirs", warlord, target.unit.parts[0])).pick(null, "Elite guard");
+  expect(fatesOf(player.table.fight, player.card)).toEqual([
+    expect.stringMatching(/^Elite guard: 0\.\d of 5 slain$/),
+    "Warlord: <1% to be slain",
+  ]);
+  expect(player.table.library).toBe(library);
+  player.play(startGame(null, null)).pick("Lancers", "Elite guard");
+  expect(fatesOf(player.table.fight, player.card)).toEqual([]);
+});
+
+test("the big figure is the wipe chance when it is in doubt, else the usual losses", async () => {
+  const player = await start(...ARMIES);
+  const big = ({ outcome }) => headline(outcome.scale, outcome.solution, outcome.left).join("");
+  expect(big(player.pick("Flame team", "Horde"))).toMatch(/^Usually \d–\d slain$/);
+  expect(big(player.pick("Tank hunters", "Elite guard"))).toMatch(/^Usually \d–\d of 15 wounds$/);
+  expect(big(player.pick("Tank hunters", "Heavy tank"))).toMatch(/^Usually \d–\d of 16 wounds$/);
+  expect(big(player.lose("defender", 12))).toBe(
+    `${Math.round(100 * player.card.wipeChance)}% to wipe`,
+  );
+  expect(big(player.pick("Rifle squad"))).toMatch(/^\d+% to deal any wound$/);
+});
+
+test("the row holds what is on, then abilities, then what else changes this pair", async () => {
+  const player = (await start(ARMIES[1], ARMIES[0])).pick("Heavy tank", "Battle tank");
+  const row = finish(chooseRow(player.tap("fnp:6").table, 8));
+  const labels = row.map((subject) => toggleOf(player.table, subject).label);
+  expect([labels[0], ...labels.slice(1, 3).sort(), labels[3]]).toEqual([
+    "Feel No Pain 6+",
+    "Big game",
+    "Smoke screen",
+    "Cover",
+  ]);
+  for (const subject of row) expect(finish(worthOf(player.table, subject))).toMatch(/^[+−]\d/);
+});
+
+test("a modifier that the rules forbid says why", async () => {
+  const player = (await start(...ARMIES)).pick("Battle tank", "Horde");
+  player.store.dispatch(settingsChanged({ ruleset: "eleventh" }));
+  expect(["tankShock", "cpSaveReroll"].map((id) => worth(player, id))).toEqual([
+    "not in shooting",
+    "no save to roll",
+  ]);
+  const [tank, squad] = ["Battle tank", "Rifle squad"].map((name) => player.idOf("attacker", name));
+  player.tap("grenade").play(focusFire([tank, squad], squad));
+  expect(worth(player, "grenade")).toBe("already spent");
+  player.play(focusFire([squad])).play(setPhase(player.table.attacker, "melee"));
+  expect(["grenade", "inCover"].map((id) => worth(player, id))).toEqual(
+    Array(2).fill("not in melee"),
+  );
+});
+
+test("pickers offer the right side, also after a swap and a renamed army", async () => {
+  const player = await start(...ARMIES);
+  const offered = (kind) => names(candidatesOf(player.table, kind).offered);
+  await player.store.dispatch(renameArmy(ARMIES[1], "Cinders"));
+  expect(offered("defender")).toHaveLength(8);
+  expect(offered("defender")).toContain("Armoured infantry + Warlord");
+  const before = [offered("defender"), offered("attacker")];
+  player.play(swap);
+  expect([offered("attacker"), offered("defender")]).toEqual(before);
+});
+
+test("targets rank by points removed or by wipe chance, and the choice outlives the game", async () => {
+  const player = (await start(...ARMIES)).pick("Tank hunters");
+  const { table } = player;
+  const { offered } = candidatesOf(table, "defender");
+  const attacker = table.library.attackers.find(({ name }) => name === "Tank hunters");
+  for (const [ranking, figure] of Object.entries({ points: "woundPoints", wipe: "wipeChance" })) {
+    const rows = finish(ranked({ table, purpose: "defender" }, offered, ranking));
+    const figures = rows.map((target) => solve({}, attacker, target)[figure]);
+    expect(figures).toEqual([...figures].sort((a, b) => b - a));
+    expect(rows).not.toEqual(offered);
+  }
+  expect(player.play(rankBy("wipe")).play(startGame(null, null)).table.game.ranking).toBe("wipe");
+});
+
+test("Undo goes with the next move, so that it can't take that back too", async () => {
+  const player = (await start(...ARMIES)).pick("Lancers", "Horde").play(nextTurn, "Next turn");
+  const { notice } = player.store.getState();
+  expect(notice.tone).toBe("undo");
+  expect(player.play(nextTurn, "Next turn").store.getState().notice).toBe(notice);
+  expect(player.lose("defender", 3).store.getState().notice).toBeNull();
+});
+
+test("deleting a profile takes it out of the game", async () => {
+  const player = (await start(...ARMIES)).pick("Lancers", "Horde");
+  const doomed = player.tap("inCover").tap("halfRange").lose("defender", 3).table.fight
+    .attack.defender;
+  await player.store.dispatch(deleteProfile(doomed));
+  await player.restart();
+  expect(JSON.stringify(player.table.game)).not.toContain(doomed.id);
+  expect(player.table.attacker.unit.name).toBe("Lancers");
+});
+
+test("the same models stay dead when a unit's wounds change or it loses a role", async () => {
+  const player = (await start(...ARMIES)).pick("Lancers", "Horde").lose("attacker", 11);
+  const models = () => player.table.fight.inHand.attacker.models;
+  const { defender } = player.table.attacker.unit.parts[0];
+  await player.store.dispatch(saveProfile({ ...defender, woundsPerModel: 2 }, defender.id));
+  expect(player.table.attacker.overlay.casualties).toEqual({ [defender.id]: [7] });
+  await player.store.dispatch(deleteProfile(defender));
+  expect(models()).toBe(2);
+  await player.store.dispatch(saveProfile(defender));
+  expect(models()).toBe(2);
+});
+
+test("saving a quick attacker, and then its defence, changes nothing on the table", async () => {
+  const bikes = quick("a", "attacker");
+  const player = (await start(...ARMIES)).pick(null, "Horde").play(fieldQuickUnit("mine", bikes));
+  const [weapon] = player.lose("attacker", 2).tap("hitMod:1").table.fight.inHand.attacker.weapons;
+  const { meanDamage } = player.play(correctCount("mine", weapon.id, { count: 2, models: 3 })).card;
+  await player.store.dispatch(saveQuickUnit("mine", bikes));
+  expect(player.card.meanDamage).toBe(meanDamage);
+  await player
+    .play(swap)
+    .store.dispatch(saveQuickUnit("mine", { ...quick("a", "defender"), id: "b" }));
+  expect(player.outcome.left).toEqual({ models: 3, wounds: 6 });
+  expect(player.play(swap).card.meanDamage).toBe(meanDamage);
+});
+
+test.each(["classic", "eleventh"])(
+  "%s: pairs with their own re-rolls join in focus fire as the sheet says",
+  async (ruleset) => {
+    const player = await start(...ARMIES);
+    player.store.dispatch(settingsChanged({ ruleset }));
+    const adviceOn = (advise, attacker) => {
+      const { situation, attackers, defender } = player.table.fight.attack;
+      return finish(advise(situation, attacker, defender, attackers));
+    };
+    const ids = ["Tank hunters", "Battle tank"].map((name) => {
+      player.pick(name, "Heavy tank");
+      for (const advise of [adviseReroll, adviseAttackReroll]) {
+        const { inHand } = player.table.fight;
+        player.play(
+          followPlan(player.table, inHand, adviceOn(advise, inHand.attacker).best.change),
+        );
+      }
+      return player.table.attacker.id;
+    });
+    const { attack, fighters } = player.play(focusFire(ids)).table.fight;
+    const ticked = [adviseReroll, adviseAttackReroll].flatMap((advise) =>
+      attack.attackers.flatMap(
+        (each) => planInUse(attack.situation, each, adviceOn(advise, each)) ?? [],
+      ),
+    );
+    expect(ticked.map(({ outcome }) => outcome.meanDamage)).toEqual(
+      Array(ruleset === "classic" ? 4 : 2).fill(player.card.meanDamage),
+    );
+    const { off, without } = adviceOn(adviseAttackReroll, attack.attackers[0]);
+    expect(player.play(followPlan(player.table, fighters[0], off)).card.meanDamage).toBe(
+      without.meanDamage,
+    );
+  },
+);

@@ -1,0 +1,118 @@
+// Moves that record what has happened to one unit.
+import type { Move } from "../../../state/game";
+import {
+  type Correction,
+  type Part,
+  loneUnit,
+  whatIsLeft,
+  withCasualties,
+} from "../../../models/army";
+import {
+  type Fielded,
+  type GamePhase,
+  type QuickUnit,
+  type Side,
+  type UnitRef,
+  kindOfQuick,
+  ledgerOf,
+  quickProfile,
+} from "../../../models/game";
+import { carryOver, replaceId } from "./followLibrary";
+import { focusFire, pick } from "./picks";
+import type { Table } from "../table";
+
+/** `woundsLost` has one number for each of the unit's stat lines. The destroyed leave focus fire. */
+export function takeCasualties({ side, id, unit, overlay }: Fielded, woundsLost: number[]): Move {
+  const { casualties, corrections } = withCasualties(unit, overlay, woundsLost);
+  return (game) => {
+    Object.assign(ledgerOf(game, side), { casualties, corrections });
+    if (side !== game.attacking || !whatIsLeft(unit, { casualties }).destroyed) return;
+    const others = game.players[side].picks.attackers.filter((other) => other !== id);
+    if (others.length > 0) focusFire(others)(game);
+  };
+}
+
+/** Brings back every model, and every weapon as its profile has it. */
+export function restore({ side, unit }: Fielded): Move {
+  return (game) => {
+    const { casualties, corrections, turn } = ledgerOf(game, side);
+    for (const part of unit.parts) {
+      delete casualties[part.id];
+      for (const { id } of part.attacker?.weapons ?? []) {
+        delete corrections[id];
+        delete turn.switches[id];
+      }
+    }
+  };
+}
+
+export function correctCount(side: Side, weaponId: string, correction: Correction): Move {
+  return (game) => (ledgerOf(game, side).corrections[weaponId] = correction);
+}
+
+/** `key` is a weapon's id or an ability's key. */
+export function setSwitch(side: Side, key: string, on: boolean): Move {
+  return (game) => (ledgerOf(game, side).turn.switches[key] = on);
+}
+
+export function setPhase({ side, id }: UnitRef, phase: GamePhase): Move {
+  return (game) => (ledgerOf(game, side).turn.phases[id] = phase);
+}
+
+/** The move, and then the unit shoots, unless the move took it out of the attack. */
+export function thenShooting(unit: UnitRef, move: Move): Move {
+  return (game) => {
+    move(game);
+    if (game.players[unit.side].picks.attackers.includes(unit.id)) setPhase(unit, "shooting")(game);
+  };
+}
+
+/** The move, without letting it tip an attacker into its other phase under the player's finger. */
+export function keepingPhases({ fight }: Table, move: Move): Move {
+  return (game) => {
+    for (const fighter of fight?.fighters ?? []) setPhase(fighter, fighter.phase)(game);
+    move(game);
+  };
+}
+
+export function setKeywords({ side, id, unit }: Fielded, keywords: string[]): Move {
+  return (game) => {
+    const byPart = ledgerOf(game, side).keywords;
+    for (const part of unit.parts) delete byPart[part.id];
+    byPart[id] = keywords;
+  };
+}
+
+/** For this game only. A null host detaches. */
+export function attachLeader(side: Side, leader: Part, host: Part | null): Move {
+  return (game) => (ledgerOf(game, side).attachments[leader.id] = host?.id ?? null);
+}
+
+/** Adds it and picks it, or changes the one with its id. */
+export function fieldQuickUnit(side: Side, unit: QuickUnit): Move {
+  return (game) => {
+    const { quick, casualties } = ledgerOf(game, side);
+    const known = quick.find(({ id }) => id === unit.id);
+    if (!known) {
+      quick.push(unit);
+      return pick(kindOfQuick(unit), unit.id)(game);
+    }
+    // Wounds lost mean nothing once the unit has another size.
+    const sizes = ["models", "woundsPerModel"];
+    if (sizes.some((key) => known.record[key] !== unit.record[key])) delete casualties[unit.id];
+    known.record = unit.record;
+  };
+}
+
+/** The saved part takes the quick unit's place, with all that has happened to it. */
+export function replaceQuickUnit(side: Side, unit: QuickUnit, saved: Part): Move {
+  const [old] = loneUnit(quickProfile(unit)).parts;
+  const weaponIds = (part: Part): string[] => part.attacker?.weapons.map(({ id }) => id) ?? [];
+  return (game) => {
+    const ledger = ledgerOf(game, side);
+    fieldQuickUnit(side, unit)(game);
+    ledger.quick = ledger.quick.filter(({ id }) => id !== unit.id);
+    carryOver(game, old, saved);
+    weaponIds(old).forEach((id, at) => replaceId(game, id, weaponIds(saved)[at]));
+  };
+}

@@ -1,0 +1,58 @@
+// What a result takes for granted, in words.
+import { isCounted } from "../../models/ability";
+import { MODIFIERS } from "../../models/modifiers";
+import type { Profile } from "../../models/profile";
+import type { Situation } from "../../models/simulation";
+import type { Weapon } from "../../models/weapon";
+import { describeAbility } from "../../utils/abilityWording";
+import { ruleTitles } from "../../utils/statLines";
+import { PHASE_NAMES, RULESET_NAMES, type StratagemNames, labelOf } from "../modifierWording";
+
+type Named = Pick<Weapon, "id" | "name">;
+
+/**
+ * The circumstances, stratagems and boosts that are on. A hold and the attacker's re-roll are named
+ * only if their weapon is among `weapons`.
+ */
+export function modifiersOn(
+  situation: Situation,
+  names: StratagemNames,
+  weapons: readonly Named[] = [],
+): string[] {
+  const { rerollWeaponId, cpAttackReroll, boosts = {} } = situation;
+  const held = weapons.find(({ id }) => id === rerollWeaponId);
+  const rerolled = weapons.find(({ id }) => id === cpAttackReroll?.weaponId);
+  return [
+    ...MODIFIERS.filter(({ flag }) => flag && situation[flag]).map((each) =>
+      each.flag === "cpSaveReroll" && held
+        ? `${each.label} held for ${held.name}`
+        : labelOf(each, names),
+    ),
+    ...(rerolled ? [`Command re-roll on a ${cpAttackReroll?.roll} roll of ${rerolled.name}`] : []),
+    ...ruleTitles(boosts),
+  ];
+}
+
+/** The rule set, the phase, then `modifiersOn`. `names` is the rule set's, from `RULESETS`. */
+export function assumptionsOf(
+  situation: Situation,
+  names: StratagemNames,
+  weapons: readonly Named[] = [],
+): string[] {
+  const { ruleset = "classic", phase = "all" } = situation;
+  return [
+    `${RULESET_NAMES[ruleset]} rules`,
+    PHASE_NAMES[phase],
+    ...modifiersOn(situation, names, weapons),
+  ];
+}
+
+/** A resolved unit's abilities and modifiers that are on: "Fury (+1 to wound · melee)". */
+export function abilitiesOn({ abilities }: Pick<Profile, "abilities">): string[] {
+  return abilities
+    .filter((ability) => ability.enabled && isCounted(ability))
+    .map((ability) => {
+      const effects = describeAbility(ability);
+      return effects === ability.name ? effects : `${ability.name} (${effects})`;
+    });
+}

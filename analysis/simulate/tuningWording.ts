@@ -1,0 +1,33 @@
+// How one chosen unit differs from the others, in words.
+import { modifiersIn } from "../../models/modifiers";
+import type { UnitPick } from "./picks";
+import { type ForAll, type Tuning, UNTUNED } from "../../models/setup";
+import { switchesOf } from "./switches";
+import { PHASE_NAMES, type StratagemNames, labelOf } from "../modifierWording";
+
+export function describeSwitch(name: string, on: boolean): string {
+  return on ? name : `No ${name}`;
+}
+
+/** Command-point plans are left out: whether one applies shows only against a target. */
+export function describeTuning(
+  pick: UnitPick,
+  tuning: Tuning,
+  forAll: ForAll,
+  names: StratagemNames,
+): string[] {
+  if (tuning === UNTUNED) return [];
+  const added = modifiersIn(tuning.on.filter((id) => !forAll.modifiers.includes(id)));
+  const dropped = modifiersIn(tuning.off).filter(
+    ({ slot }) => !added.some((each) => each.slot === slot),
+  );
+  return [
+    ...(tuning.phase && tuning.phase !== forAll.phase ? [PHASE_NAMES[tuning.phase]] : []),
+    ...added.map((each) => labelOf(each, names)),
+    ...dropped.map((each) => describeSwitch(labelOf(each, names), false)),
+    ...switchesOf(pick, forAll, tuning)
+      .filter(({ on, usually }) => on !== usually)
+      .sort((a, b) => Number(b.on) - Number(a.on))
+      .map(({ name, on }) => describeSwitch(name, on)),
+  ];
+}
