@@ -11,23 +11,34 @@ const LAYERS = {
   models: [],
   engine: ["models"],
   utils: ["models"],
+  analysis: ["models", "engine", "utils"],
   transfer: ["models", "utils"],
   storage: ["models"],
-  state: ["models", "engine", "utils", "transfer", "storage"],
+  state: ["models", "engine", "utils", "analysis", "transfer", "storage"],
   components: ["models", "utils"],
-  views: ["models", "engine", "utils", "transfer", "state", "components"],
+  views: ["models", "engine", "utils", "analysis", "transfer", "state", "components"],
 };
-const PURE = ["models", "engine", "utils", "transfer"];
+const PURE = ["models", "engine", "utils", "analysis", "transfer"];
 
-function importRules(folder) {
+// Within these folders, a subfolder may import only those before it, so none make a circle.
+const ORDERS = {
+  analysis: ["result", "simulate", "game"],
+  views: ["data", "result", "editor", "profiles", "import", "simulate", "tournament"],
+};
+
+function importRules(folder, subfolder) {
   const forbidden = [...Object.keys(LAYERS), "App", "tools", "testing"].filter(
     (other) => other !== folder && !LAYERS[folder].includes(other),
   );
+  const later = subfolder ? ORDERS[folder].slice(ORDERS[folder].indexOf(subfolder) + 1) : [];
   const patterns = [
     ...forbidden.map((other) => ({
       regex: `^(\\.\\./)+${other}(/|$)`,
       message: `${folder}/ may not import ${other}; see docs/architecture.md.`,
-      allowTypeImports: folder === "utils" && other === "engine",
+    })),
+    ...later.map((other) => ({
+      regex: `^(\\.\\./)+${other}/`,
+      message: `${folder}/${subfolder} may not import ${other}; see docs/architecture.md.`,
     })),
     { regex: "^(\\.\\./)+engine/", message: "Import the engine through its index." },
     { regex: "^lucide-react-native$", message: "Import lucide-react-native/icons/<name>." },
@@ -36,7 +47,7 @@ function importRules(folder) {
       : []),
   ];
   return {
-    files: [`${folder}/**`],
+    files: [subfolder ? `${folder}/${subfolder}/**` : `${folder}/**`],
     ignores: TESTS,
     rules: {
       "@typescript-eslint/no-restricted-imports": ["error", { patterns }],
@@ -60,6 +71,9 @@ module.exports = defineConfig([
   },
   { files: ["*.js", "tools/**"], languageOptions: { globals: globals.node } },
   { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
-  ...Object.keys(LAYERS).map(importRules),
+  ...Object.keys(LAYERS).map((folder) => importRules(folder)),
+  ...Object.entries(ORDERS).flatMap(([folder, all]) =>
+    all.map((each) => importRules(folder, each)),
+  ),
   prettier,
 ]);

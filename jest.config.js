@@ -1,6 +1,7 @@
 const modules = "<rootDir>/node_modules";
 const untranspiled = "immer|@exodus/bytes|@gorhom|@reduxjs/toolkit|react-redux|@shopify/flash-list";
 
+const STORAGE = "<rootDir>/testing/storageSetup.js";
 const SCRIPTS = "\\.[jt]sx?$";
 
 function onPhone(platform) {
@@ -9,12 +10,12 @@ function onPhone(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ["<rootDir>/{components,state,storage,views}/**/*.test.{ts,tsx}"],
+    testMatch: ["<rootDir>/**/*.test.tsx", "<rootDir>/**/*.phone.test.ts"],
     // Components are tested as they ship, after React Compiler.
     transform: { [SCRIPTS]: ["babel-jest", { caller }] },
     resolver: "react-native-worklets/jest/resolver.js",
     setupFiles: ["react-native-gesture-handler/jestSetup"],
-    setupFilesAfterEnv: ["<rootDir>/testing/phoneSetup.js"],
+    setupFilesAfterEnv: [STORAGE, "<rootDir>/testing/phoneSetup.js"],
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${untranspiled}|`),
     ),
@@ -26,15 +27,26 @@ function onPhone(platform) {
   };
 }
 
+const LOGIC = {
+  testPathIgnorePatterns: ["\\.phone\\.test"],
+  transformIgnorePatterns: ["/node_modules/(?!@exodus/bytes/)"],
+  // Looking these up through Jest's sandbox makes the dice-heavy tests several times slower.
+  sandboxInjectedGlobals: ["Math"],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
+      ...LOGIC,
       displayName: "logic",
       testMatch: ["<rootDir>/{engine,models,tools,transfer,utils}/**/*.test.ts"],
-      transformIgnorePatterns: ["/node_modules/(?!@exodus/bytes/)"],
-      // Looking these up through Jest's sandbox makes the dice-heavy tests several times slower.
-      sandboxInjectedGlobals: ["Math"],
+    },
+    {
+      ...LOGIC,
+      displayName: "state",
+      testMatch: ["<rootDir>/{analysis,state,storage}/**/*.test.ts"],
+      setupFilesAfterEnv: [STORAGE],
     },
     onPhone("ios"),
     onPhone("android"),

@@ -1,6 +1,6 @@
 // A list of profiles as the Attackers and Defenders tabs show it.
 import { type Army, armyKey, rolesOf, unitsOf } from "../models/army";
-import type { Library, Profile } from "../models/profile";
+import { type Library, type Profile, type Kind, profilesOf } from "../models/profile";
 
 /** A null army heads the profiles that have none. */
 interface ArmyHeading {
@@ -45,4 +45,13 @@ export function attachmentNotes(library: Library): Map<string, string> {
     }
   }
   return notes;
+}
+
+export function armiesWith(library: Library, kind: Kind): { name: string; units: Profile[] }[] {
+  const all = unitsOf(library);
+  const armies = new Map(
+    all.armies.map(({ name }) => [armyKey(name), { name, units: [] as Profile[] }]),
+  );
+  for (const unit of profilesOf(all, kind)) armies.get(armyKey(unit.army))?.units.push(unit);
+  return [...armies.values()].filter(({ units }) => units.length > 0);
 }

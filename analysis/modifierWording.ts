@@ -1,6 +1,7 @@
 // The modifiers as chips, for Simulate and Tournament Mode alike: their groups, names and search.
+import { RULESETS } from "../engine";
 import type { Modifier } from "../models/modifiers";
-import type { Phase, Ruleset } from "../models/simulation";
+import type { Phase, Ruleset, Situation } from "../models/simulation";
 import { fold } from "../utils/search";
 
 /** A rule set's `names`. */
@@ -50,3 +51,7 @@ export const RULESET_NAMES: Record<Ruleset, string> = {
   classic: "Classic",
   eleventh: "11th edition",
 };
+
+export function namesIn({ ruleset = "classic" }: Situation): StratagemNames {
+  return RULESETS[ruleset].names;
+}

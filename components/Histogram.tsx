@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { type GestureResponderEvent, Platform, StyleSheet, View } from "react-native";
 import Svg, { G, Line, Rect, Text as SvgText } from "react-native-svg";
-import { type Bin, toBins } from "../utils/distribution";
+import { type Bin, toBins, usualRange } from "../utils/distribution";
 import { formatChance, formatMean } from "../utils/format";
-import { usualRange } from "../analysis/result/resultWording";
 import { LiveText } from "./LiveText";
 import { Text } from "./Text";
 import { layout, useTheme } from "./theme";

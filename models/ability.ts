@@ -23,7 +23,10 @@ export const abilitySchema = z.strictObject(
   "Must be an ability with a name and effects",
 );
 
-export type Ability = z.output<typeof abilitySchema>;
+export type Ability = z.output<typeof abilitySchema> & {
+  /** Set by the resolver on one that stands on no profile. It is never stored. */
+  origin?: "modifier" | "damaged";
+};
 
 /** An ability without effects is kept for its text alone. */
 export function isCounted({ effects }: Ability): boolean {

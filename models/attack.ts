@@ -10,7 +10,8 @@ export type Attacking = Attacker & { situation?: Situation };
 export interface Attack {
   situation: Situation;
   attackers: readonly Attacking[];
-  defender: Defender;
+  /** `ownName` is that of its first stat line, where the whole unit goes by another. */
+  defender: Defender & { ownName?: string };
 }
 
 export type Against = Omit<Attack, "attackers">;
@@ -21,6 +22,7 @@ export function situationFor(shared: Situation, { situation }: Attacking): Situa
 
 /** A stat line of the target as the attack starts. */
 export interface Standing {
+  name: string;
   line: Omit<Group, "character">;
   models: number;
   wounds: number;
@@ -28,17 +30,18 @@ export interface Standing {
 }
 
 /** In the order of a result's `groups`, with the slain lines. */
-export function linesStanding({ situation, defender }: Omit<Attack, "attackers">): Standing[] {
+export function linesStanding({ situation, defender }: Against): Standing[] {
   const lost = [situation.woundsLost?.[defender.id] ?? 0].flat();
   return [defender, ...defender.groups].map((line, at) => {
     const whole = line.models * line.woundsPerModel;
     const wounds = Math.max(0, whole - (lost[at] ?? 0));
     const models = Math.ceil(wounds / line.woundsPerModel);
-    return { line, models, wounds, woundsLost: whole - wounds };
+    const name = (at === 0 && defender.ownName) || line.name;
+    return { name, line, models, wounds, woundsLost: whole - wounds };
   });
 }
 
-export function targetLeft(attack: Omit<Attack, "attackers">): { models: number; wounds: number } {
+export function targetLeft(attack: Against): { models: number; wounds: number } {
   const lines = linesStanding(attack);
   return {
     models: sum(lines.map(({ models }) => models)),

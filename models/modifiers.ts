@@ -1,6 +1,4 @@
 // Every modifier that a player can switch: the circumstances, and each effect in the rule table.
-import type { Ability } from "./ability";
-import { plainAbility } from "./army/abilities";
 import type { Step } from "./ruleRows";
 import { type Effects, keysOn, rowOf } from "./rules";
 import type { Situation } from "./simulation";
@@ -75,6 +73,7 @@ export function modifiersIn(ids: readonly string[]): Modifier[] {
 
 /** Always within a tap. */
 export const MAIN_MODIFIERS = modifiersIn(["inCover", "cpSaveReroll", "grenade", "tankShock"]);
+export const [, SAVE_REROLL] = MAIN_MODIFIERS;
 export const FURTHER_MODIFIERS = MODIFIERS.filter((each) => !MAIN_MODIFIERS.includes(each));
 
 /** Without it, and without any other of its slot. */
@@ -88,15 +87,16 @@ export function afterTap(ids: readonly string[], modifier: Modifier): string[] {
   return ids.includes(modifier.id) ? others : [...others, modifier.id];
 }
 
+/** What holds for one unit: its own modifiers take the place of the wider ones of their slots. */
+export function modifiersFor(
+  wider: readonly string[],
+  { on, off }: { on: readonly string[]; off: readonly string[] },
+): string[] {
+  const kept = wider.filter((id) => !off.includes(id));
+  return [...modifiersIn(on).reduce(withoutSlot, kept), ...on];
+}
+
 /** The circumstances among them, as the engine takes them. */
 export function situationFrom(modifiers: readonly Modifier[]): Situation {
   return Object.fromEntries(modifiers.flatMap(({ flag }) => (flag ? [[flag, true]] : [])));
-}
-
-/**
- * Their effects, for `Overlay.modifiers`. Each is an ability of its own, so that +1 and -1
- * to hit stay apart for Psychic and for the explanation.
- */
-export function abilitiesFrom(modifiers: readonly Modifier[]): Ability[] {
-  return modifiers.flatMap(({ label, effects }) => (effects ? plainAbility(label, effects) : []));
 }

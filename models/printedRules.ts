@@ -78,5 +78,5 @@ export function readPrinted(line: string): Printed {
 /** A weapon's rule as an ability would grant it, if one can. */
 export function effectsOf({ key, value }: ActiveRule): Effects | null {
   if (key === "twinLinked") return { rerollWounds: "failed" };
-  return rowOf(key).holders.includes("effect") ? { [key]: value } : null;
+  return rowOf(key).sites.includes("effect") ? { [key]: value } : null;
 }

@@ -140,3 +140,7 @@ export function schemaWithFreeName(kind: Kind, takenKeys: ReadonlySet<string>): 
     ? attackerSchema.extend({ name })
     : defenderSchema.safeExtend({ name });
 }
+
+export function profilesOf(library: Library, kind: Kind): readonly Profile[] {
+  return kind === "attacker" ? library.attackers : library.defenders;
+}

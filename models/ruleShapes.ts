@@ -1,12 +1,12 @@
 // The rule table as zod fields.
 import { z } from "zod";
 import { isOn } from "./activeRules";
-import { type Effects, type Holder, type KeyOn, RULES, type Rules, keysOn } from "./rules";
+import { type Effects, type RuleSite, type KeyOn, RULES, type Rules, keysOn } from "./rules";
 
-type Shape<H extends Holder> = { [K in KeyOn<H>]: z.ZodType<Rules[K]> };
+type Shape<H extends RuleSite> = { [K in KeyOn<H>]: z.ZodType<Rules[K]> };
 
-export function shapeOf<H extends Holder>(holder: H): Shape<H> {
-  return Object.fromEntries(keysOn(holder).map((key) => [key, RULES[key].schema])) as Shape<H>;
+export function shapeOf<H extends RuleSite>(site: H): Shape<H> {
+  return Object.fromEntries(keysOn(site).map((key) => [key, RULES[key].schema])) as Shape<H>;
 }
 
 export const effectsSchema = z

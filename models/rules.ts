@@ -18,10 +18,10 @@ import {
 } from "./ruleValues";
 
 /** Where a rule can stand: among a weapon's rules, an ability's effects or a defender's fields. */
-export type Holder = "weapon" | "effect" | "defender";
+export type RuleSite = "weapon" | "effect" | "defender";
 
-function on<const H extends Holder, T>(holders: readonly H[], rule: RuleRow<T>) {
-  return { ...rule, holders };
+function on<const H extends RuleSite, T>(sites: readonly H[], rule: RuleRow<T>) {
+  return { ...rule, sites };
 }
 
 const WEAPON = ["weapon"] as const;
@@ -123,22 +123,22 @@ export type RuleKey = keyof typeof RULES;
 /** A value for every rule. */
 export type Rules = { [K in RuleKey]: (typeof RULES)[K]["off"] };
 
-export type KeyOn<H extends Holder> = {
-  [K in RuleKey]: H extends (typeof RULES)[K]["holders"][number] ? K : never;
+export type KeyOn<H extends RuleSite> = {
+  [K in RuleKey]: H extends (typeof RULES)[K]["sites"][number] ? K : never;
 }[RuleKey];
 
 /** What an ability does. Only the effects that are on are present. */
 export type Effects = Partial<Pick<Rules, KeyOn<"effect">>>;
 
 /** A row, for code that handles every rule alike. */
-export function rowOf(key: RuleKey): RuleRow<unknown> & { holders: readonly Holder[] } {
+export function rowOf(key: RuleKey): RuleRow<unknown> & { sites: readonly RuleSite[] } {
   return RULES[key];
 }
 
 export const RULE_KEYS = Object.keys(RULES) as RuleKey[];
 
-export function keysOn<H extends Holder>(holder: H): KeyOn<H>[] {
-  return RULE_KEYS.filter((key) => rowOf(key).holders.includes(holder)) as KeyOn<H>[];
+export function keysOn<H extends RuleSite>(site: H): KeyOn<H>[] {
+  return RULE_KEYS.filter((key) => rowOf(key).sites.includes(site)) as KeyOn<H>[];
 }
 
 export const NO_RULES = Object.fromEntries(RULE_KEYS.map((key) => [key, RULES[key].off])) as Rules;

@@ -1,5 +1,5 @@
 // What the player has set on Simulate: for all units, and for single ones.
-import { type Modifier, afterTap, modifiersIn, withoutSlot } from "./modifiers";
+import { type Modifier, afterTap, modifiersFor, SAVE_REROLL } from "./modifiers";
 import type { Kind } from "./profile";
 import type { AttackReroll, Phase, Situation } from "./simulation";
 
@@ -55,8 +55,6 @@ export const UNTUNED: Tuning = {
   cpAttackReroll: null,
 };
 
-export const [SAVE_REROLL] = modifiersIn(["cpSaveReroll"]);
-
 const COPY_MARK = "#";
 
 export function copyId(profileId: string, copy: number): string {
@@ -78,12 +76,6 @@ export function sideOf({ owner }: Modifier): Kind {
   return owner === "target" ? "defender" : "attacker";
 }
 
-/** The ids that hold for one unit: its own take the place of those for all. */
-export function modifiersFor(forAll: readonly string[], { on, off }: Tuning): string[] {
-  const kept = forAll.filter((id) => !off.includes(id));
-  return [...modifiersIn(on).reduce(withoutSlot, kept), ...on];
-}
-
 /** Drops what no longer means anything, so that no hidden choice comes back later. */
 export function tidied(forAll: readonly string[], tuning: Tuning): Tuning {
   const rerolls = modifiersFor(forAll, tuning).includes(SAVE_REROLL.id);
@@ -103,12 +95,11 @@ export function withTap(forAll: readonly string[], tuning: Tuning, modifier: Mod
   });
 }
 
-/** `plan` is a command-point plan's change, of either side. */
-export function withPlan(forAll: readonly string[], tuning: Tuning, plan: Situation): Tuning {
-  const { cpSaveReroll, rerollWeaponId = null, cpAttackReroll = null } = plan;
-  if (cpSaveReroll === undefined) return { ...tuning, cpAttackReroll };
-  const holds = modifiersFor(forAll, tuning).includes(SAVE_REROLL.id) === cpSaveReroll;
-  return { ...(holds ? tuning : withTap(forAll, tuning, SAVE_REROLL)), rerollWeaponId };
+/** `change` is that of a command-point plan, of either side. */
+export function withRerolls(forAll: readonly string[], tuning: Tuning, change: Situation): Tuning {
+  const isOn = modifiersFor(forAll, tuning).includes(SAVE_REROLL.id);
+  const { cpSaveReroll = isOn, ...aimed } = change;
+  return { ...(cpSaveReroll === isOn ? tuning : withTap(forAll, tuning, SAVE_REROLL)), ...aimed };
 }
 
 /** `usually` is what holds without a switch. */

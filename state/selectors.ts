@@ -1,12 +1,11 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { RULESETS } from "../engine";
+import { attachmentNotes } from "../analysis/armyLists";
+import { type StratagemNames, namesIn } from "../analysis/modifierWording";
 import { armyKey, unitsOf } from "../models/army";
 import { nameKey } from "../models/names";
-import { type Kind, type Library, type Profile, isAttacker } from "../models/profile";
+import { type Kind, type Library, type Profile, isAttacker, profilesOf } from "../models/profile";
 import type { Ruleset } from "../models/simulation";
-import { attachmentNotes } from "../analysis/armyLists";
 import { knownKeywords } from "../utils/keywords";
-import type { StratagemNames } from "../analysis/modifierWording";
 import type { RootState } from "./store";
 
 const derive = createSelector.withTypes<RootState>();
@@ -17,10 +16,6 @@ function byId<T extends Profile>(profiles: readonly T[]): Map<string, T> {
 
 export const selectAttackersById = derive([(state) => state.library.attackers], byId);
 export const selectDefendersById = derive([(state) => state.library.defenders], byId);
-
-export function profilesOf(library: Library, kind: Kind): readonly Profile[] {
-  return kind === "attacker" ? library.attackers : library.defenders;
-}
 
 export function selectProfile(state: RootState, id: string): Profile | undefined {
   return selectAttackersById(state).get(id) ?? selectDefendersById(state).get(id);
@@ -66,5 +61,5 @@ export function selectRuleset(state: RootState): Ruleset {
 }
 
 export function selectStratagemNames(state: RootState): StratagemNames {
-  return RULESETS[selectRuleset(state)].names;
+  return namesIn(state.settings);
 }

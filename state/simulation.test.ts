@@ -1,8 +1,8 @@
 // From the set-up, through the resolver, to a run's exact figures.
+import { sharedAbilities, switchesOf } from "../analysis/simulate/switches";
 import { MODIFIERS, modifiersIn } from "../models/modifiers";
 import { sampleProfiles } from "../models/samples";
 import { UNTUNED, withSwitch, withTap } from "../models/setup";
-import { sharedAbilities, switchesOf } from "../analysis/simulate/switches";
 import { makeLeader, makePart } from "../testing/army";
 import { makeAttacker, makeDefender } from "../testing/profiles";
 import { chooseAll, choosing, runAfter } from "../testing/simulation";
@@ -15,7 +15,7 @@ import {
   configChanged,
   listed,
   modifierTapped,
-  planApplied,
+  rerollsChanged,
   tuned,
 } from "./simulation";
 import { copyPick, removePicks, resetPick, untick } from "./simulationPicks";
@@ -141,7 +141,7 @@ test("a hold is named only while its weapon attacks, and goes with the re-roll",
   const attacker = makeAttacker([{}, { name: "Cannon" }, KNIFE]);
   const store = await choosing(attacker, makeDefender({ save: 4 }));
   const plan = { cpSaveReroll: true, rerollWeaponId: attacker.weapons[1].id };
-  const hold = [forAll("cpSaveReroll"), planApplied({ id: attacker.id, plan, only: false })];
+  const hold = [forAll("cpSaveReroll"), rerollsChanged([[attacker.id, plan]])];
   const notesAfter = async (...actions) => notes((await runAfter(store, ...actions)).rows);
   const [shooting, melee] = ["shooting", "melee"].map((phase) => configChanged({ phase }));
   expect(await notesAfter(shooting, ...hold)).toEqual(["Save re-roll held for Cannon"]);
@@ -174,7 +174,7 @@ test("every modifier, copy and plan survives a restart", async () => {
   chooseAll(store);
   const id = store.dispatch(copyPick(picks(store)[0]));
   const plan = { cpAttackReroll: { roll: "hit", weaponId: "any" } };
-  store.dispatch(planApplied({ id, plan, only: true }));
+  store.dispatch(rerollsChanged([[id, plan]]));
   for (const modifier of MODIFIERS) store.dispatch(modifierTapped(modifier));
   store.dispatch(forOne({ id }, "grenade"));
   const { simulation, notice } = (await launch()).getState();
@@ -197,7 +197,7 @@ describe("the save re-roll is not wasted on what allows no save", () => {
     const squad = one("Squad", rifle, lance);
     const plan = { cpSaveReroll: true, rerollWeaponId: squad.weapons[1].id };
     const store = await choosing(squad, makeDefender({ save: 4 }));
-    expectWounds(await runAfter(store, planApplied({ id: squad.id, plan })), [1 / 12 + 1 / 3]);
+    expectWounds(await runAfter(store, rerollsChanged([[squad.id, plan]])), [1 / 12 + 1 / 3]);
   });
 
   test("the 11th edition's only one passes over such an attacker", async () => {

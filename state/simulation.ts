@@ -1,31 +1,22 @@
 import { type PayloadAction, createSlice, original } from "@reduxjs/toolkit";
-import { type Modifier, afterTap } from "../models/modifiers";
+import type { SharedAbility } from "../analysis/simulate/switches";
+import { type Modifier, afterTap, SAVE_REROLL, withoutSlot } from "../models/modifiers";
 import type { Kind } from "../models/profile";
 import {
   IDS_KEY,
-  SAVE_REROLL,
   type Setup,
   type Tuning,
   UNTUNED,
   sameTuning,
   splitPickId,
   tidied,
-  withPlan,
+  withRerolls,
 } from "../models/setup";
 import { DEFAULT_SETTINGS, type Situation } from "../models/simulation";
-import type { SharedAbility } from "../analysis/simulate/switches";
 import { libraryChanged, loaded, settingsChanged } from "./events";
 
 type Choice = PayloadAction<{ kind: Kind; ids: string[] }>;
 type Options = Omit<Setup, "attackerIds" | "defenderIds">;
-
-export interface PlanChoice {
-  /** The attacker's pick. */
-  id: string;
-  plan: Situation;
-  /** Whether its side has one re-roll in all, which the other attackers then go without. */
-  only: boolean;
-}
 
 const initialState: Setup = {
   attackerIds: [],
@@ -45,10 +36,6 @@ function tune(setup: Setup, id: string, tuning: Tuning): void {
   const tidy = tidied(setup.modifiers, tuning);
   if (sameTuning(tidy, UNTUNED)) delete setup.tunings[id];
   else setup.tunings[id] = tidy;
-}
-
-function tuneEach(setup: Setup, change = (tuning: Tuning): Tuning => tuning): void {
-  for (const [id, tuning] of Object.entries(setup.tunings)) tune(setup, id, change(tuning));
 }
 
 /** A unit's own settings go with it. */
@@ -85,7 +72,7 @@ const slice = createSlice({
     }),
     modifierTapped: (setup, { payload }: PayloadAction<Modifier>) => {
       setup.modifiers = afterTap(setup.modifiers, payload).sort();
-      tuneEach(setup);
+      for (const [id, tuning] of Object.entries(setup.tunings)) tune(setup, id, tuning);
     },
     /** A second tap leaves it to each unit's profile again. */
     abilityTapped: (
@@ -97,15 +84,14 @@ const slice = createSlice({
     },
     tuned: (setup, { payload }: PayloadAction<{ id: string; tuning: Tuning }>) =>
       tune(setup, payload.id, payload.tuning),
-    planApplied: (setup, { payload: { id, plan, only } }: PayloadAction<PlanChoice>) => {
-      if (only && "cpSaveReroll" in plan) {
-        setup.modifiers = setup.modifiers.filter((each) => each !== SAVE_REROLL.id);
-        tuneEach(setup, (each) => withPlan(setup.modifiers, each, { cpSaveReroll: false }));
+    /** By pick id. A save re-roll that others give up is no longer set for all. */
+    rerollsChanged: (setup, { payload }: PayloadAction<[id: string, change: Situation][]>) => {
+      if (payload.length > 1 && "cpSaveReroll" in payload[0][1]) {
+        setup.modifiers = withoutSlot(setup.modifiers, SAVE_REROLL);
       }
-      if (only && "cpAttackReroll" in plan) {
-        tuneEach(setup, (each) => ({ ...each, cpAttackReroll: null }));
+      for (const [id, change] of payload) {
+        tune(setup, id, withRerolls(setup.modifiers, setup.tunings[id] ?? UNTUNED, change));
       }
-      tune(setup, id, withPlan(setup.modifiers, setup.tunings[id] ?? UNTUNED, plan));
     },
     /** From another screen: adds to the end, and Simulate then opens on its set-up. */
     chosen: (setup, { payload: { kind, ids } }: Choice) => {
@@ -132,5 +118,12 @@ const slice = createSlice({
 });
 
 export const simulationReducer = slice.reducer;
-export const { configChanged, modifierTapped, abilityTapped, tuned, planApplied, chosen, listed } =
-  slice.actions;
+export const {
+  configChanged,
+  modifierTapped,
+  abilityTapped,
+  tuned,
+  rerollsChanged,
+  chosen,
+  listed,
+} = slice.actions;

@@ -1,14 +1,18 @@
 // Edits to the lists of chosen units. They start from the picks as shown, where a joined unit has
 // taken the place of its parts.
-import { mainProfile, unitsOf } from "../models/army";
+import { changesFor } from "../analysis/result/rerolls";
 import type { UnitPick } from "../analysis/simulate/picks";
+import type { Cell } from "../analysis/simulate/run";
+import { mainProfile, unitsOf } from "../models/army";
 import type { Kind } from "../models/profile";
 import { type Setup, UNTUNED, copyId, splitPickId } from "../models/setup";
+import type { Situation } from "../models/simulation";
 import { counted } from "../utils/format";
 import { undoable } from "./notice";
+import { startRun } from "./run";
 import { selectProfile } from "./selectors";
-import { type PlanChoice, chosen, configChanged, listed, planApplied, tuned } from "./simulation";
-import { selectPicks, selectTuning } from "./simulationSelectors";
+import { chosen, configChanged, listed, tuned, rerollsChanged } from "./simulation";
+import { selectPicks, selectTuning, selectConfig } from "./simulationSelectors";
 import type { Thunk } from "./store";
 
 const idsOf = (picks: readonly UnitPick[]): string[] => picks.map(({ id }) => id);
@@ -95,10 +99,12 @@ export function untick(kind: Kind, picks: readonly UnitPick[]): Thunk {
 }
 
 /** Offers Undo where the plan takes the save re-roll from all the other attackers. */
-export function applyPlan(choice: PlanChoice): Thunk {
+export function followPlanIn(cell: Cell, id: string, change: Situation): Thunk {
   return (dispatch, getState) => {
-    const { modifiers, tunings } = getState().simulation;
-    dispatch(planApplied(choice));
+    const { modifiers, tunings, sharedPool } = getState().simulation;
+    const team = sharedPool || cell.attackerId === null ? selectPicks(getState(), "attacker") : [];
+    dispatch(rerollsChanged(changesFor(selectConfig(getState()), idsOf(team), id, change)));
+    dispatch(startRun("refresh"));
     if (getState().simulation.modifiers.length === modifiers.length) return;
     dispatch(undoable("Save re-roll is off for the others", configChanged({ modifiers, tunings })));
   };

@@ -1,13 +1,12 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
-import { rolesOf, unitsOf } from "../models/army";
-import { modifiersIn, situationFrom } from "../models/modifiers";
+import { gridOf } from "../analysis/simulate/grid";
 import { type UnitPick, picksOf } from "../analysis/simulate/picks";
+import type { Inputs } from "../analysis/simulate/run";
+import { rolesOf, unitsOf } from "../models/army";
 import { type Kind, hasMeleeWeapon } from "../models/profile";
 import { IDS_KEY, type Tuning, UNTUNED, sameTuning } from "../models/setup";
 import type { Phase } from "../models/simulation";
-import { gridOf } from "../analysis/simulate/grid";
-import type { Inputs } from "../analysis/simulate/run";
 import { selectRuleset } from "./selectors";
 import type { RootState } from "./store";
 
@@ -44,11 +43,10 @@ function selectPhase(state: RootState): Phase {
   return phase === "stronger" && !selectHasMelee(state) ? "all" : phase;
 }
 
-/** What holds for all units, as the engine takes it. */
+/** How a run is made, apart from its units and their modifiers. */
 export const selectConfig = derive(
   [(state) => state.simulation, selectRuleset, selectPhase],
-  ({ modifiers, sharedPool, iterations, seed }, ruleset, phase): Inputs["config"] => ({
-    ...situationFrom(modifiersIn(modifiers)),
+  ({ sharedPool, iterations, seed }, ruleset, phase): Inputs["config"] => ({
     ruleset,
     phase,
     sharedPool,

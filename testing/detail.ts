@@ -1,27 +1,28 @@
+import { attackOf, replyOf } from "../analysis/attack";
+import { type Detail, detailOf, leftOutIn } from "../analysis/result/detail";
 import { finish, solveRunning } from "../engine";
-import { type Unit, resolveAttacker, resolveDefender } from "../models/army";
-import { leftOutOf } from "../models/army/leftOut";
+import type { Overlay } from "../models/army";
 import type { Situation } from "../models/simulation";
-import { type Detail, type Fielded, outcomeOfSolution, replyOf } from "../analysis/result/detail";
+import { Unit } from "./roller/unit";
 
 /** The exact result of units at full strength against one target. */
-export function makeDetail(units: Unit[], target: Fielded, circumstances: Situation = {}): Detail {
-  const resolved = resolveDefender(target.unit, target.overlay);
-  if (!resolved) throw new Error("The target has no defender");
-  const { defender, woundsLost } = resolved;
-  const attackers = units.flatMap((unit) => resolveAttacker(unit) ?? []);
-  const situation = { ...circumstances, woundsLost: { [defender.id]: woundsLost } };
-  const running = finish(solveRunning(situation, attackers, defender));
+export function makeDetail(
+  units: Unit[],
+  { unit, overlay = {} }: { unit: Unit; overlay?: Overlay },
+  circumstances: Situation = {},
+): Detail {
+  const target = { unit, overlay };
+  const team = units.map((each) => ({ unit: each, overlay: {} }));
+  const attack = attackOf(
+    circumstances,
+    team.map((each) => [each]),
+    target,
+  );
+  if (!attack) throw new Error("There is no attack");
+  const running = finish(solveRunning(attack.situation, attack.attackers, attack.defender));
   return {
-    situation,
-    attackers,
-    defender,
-    outcome: outcomeOfSolution(running[running.length - 1]),
-    shares: running.map(({ meanDamage }, at) => meanDamage - (running[at - 1]?.meanDamage ?? 0)),
-    leftOut: [
-      ...units.flatMap((unit) => leftOutOf(unit, "attacker")),
-      ...leftOutOf(target.unit, "defender", target.overlay),
-    ],
-    reply: replyOf({ unit: units[0] }, target, situation.ruleset),
+    ...detailOf(attack, running),
+    leftOut: leftOutIn(team, target),
+    reply: replyOf(team[0], target, circumstances.ruleset),
   };
 }

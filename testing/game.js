@@ -9,7 +9,7 @@ const { pickedAs } = require("../analysis/game/table");
 const { takeCasualties } = require("../analysis/game/moves/units");
 const { startGame } = require("../analysis/game/moves/turns");
 const { abilitiesFor, toggleOf, usual } = require("../analysis/game/chips/toggles");
-const { outcomeOf } = require("../analysis/game/outcome");
+const { cardOf } = require("../analysis/game/card");
 const { launch } = require("./store");
 
 exports.Player = class Player {
@@ -30,7 +30,7 @@ exports.Player = class Player {
   }
 
   get outcome() {
-    return this.table.fight && finish(outcomeOf(this.table.fight.attack));
+    return this.table.fight && finish(cardOf(this.table.fight.attack));
   }
 
   get card() {

@@ -2,14 +2,10 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
-jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("../node_modules/expo-keep-awake/src/ExpoKeepAwake", () => ({
   activate: jest.fn(),
   deactivate: jest.fn(),
 }));
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-jest.mock("expo-file-system", () => require("./fileSystem"));
 // Phones have no Buffer. Seeing Node's, the library would take Expo's TextDecoder for a full one.
 jest.mock("@exodus/bytes/encoding-lite.js", () => {
   const { Buffer } = globalThis;
@@ -27,10 +23,4 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureFirstChildLayout: box(844),
     measureItemLayout: box(64),
   };
-});
-
-beforeEach(async () => {
-  jest.clearAllMocks();
-  require("./fileSystem").files.clear();
-  await require("expo-sqlite").disk.wipe();
 });

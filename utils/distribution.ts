@@ -94,3 +94,9 @@ export function toThresholds(chances: number[], most: number, tail = TAIL): Thre
   }
   return thresholds;
 }
+
+/** The middle half of outcomes. */
+export function usualRange(chances: number[], to = " to "): string {
+  const [low, high] = [quantile(chances, 0.25), quantile(chances, 0.75)];
+  return low === high ? `${low}` : `${low}${to}${high}`;
+}

@@ -1,21 +1,25 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback, useMemo } from "react";
+import type { Detail, ApplyPlan } from "../analysis/result/detail";
+import { copiesOf, fightBackOf } from "../analysis/result/followUps";
+import { resultText } from "../analysis/result/resultText";
+import { detailOfCell } from "../analysis/simulate/cell";
+import type { Cell } from "../analysis/simulate/run";
 import { IconButton } from "../components/Button";
 import { Header } from "../components/Header";
 import { Warning } from "../components/Message";
 import { Page, Screen } from "../components/Page";
 import { Text } from "../components/Text";
+import { followPlanInGame } from "../state/game/taps";
 import { selectIsCurrent } from "../state/run";
 import { shareText } from "../state/share";
+import { followPlanIn } from "../state/simulationPicks";
 import { useAppDispatch, useAppSelector } from "../state/store";
+import { useLater } from "../state/useLater";
 import { useLatest } from "../state/useLatest";
-import { type Cell, type ViewProps, useAppNavigation } from "./routes";
-import { RunBar } from "./simulate/RunBar";
-import { useCellDetail } from "./simulate/useCellDetail";
-import { useGameDetail } from "./tournament/useGameDetail";
 import { Breakdown } from "./result/Breakdown";
-import type { Detail } from "../analysis/result/detail";
-import { resultText } from "../analysis/result/resultText";
-import { useFollowUps } from "./result/useFollowUps";
+import { type ViewProps, useAppNavigation } from "./routes";
+import { RunBar } from "./simulate/RunBar";
+import { useGameDetail } from "./tournament/useCard";
 
 // A plan that is applied adds lines further up, which must not move the plans under the finger.
 const KEEP_PLACE = { minIndexForVisible: 0 };
@@ -40,21 +44,35 @@ function Frame({ onShare, footer, children }: FrameProps): ReactNode {
   );
 }
 
-function Result({ detail, footer }: { detail: Detail; footer?: ReactNode }): ReactNode {
+interface ResultProps {
+  detail: Detail;
+  onApply?: ApplyPlan;
+  footer?: ReactNode;
+}
+
+function Result({ detail, onApply, footer }: ResultProps): ReactNode {
   const dispatch = useAppDispatch();
-  const followUps = useFollowUps(detail);
+  const followUps = {
+    copies: useLater(useCallback(() => copiesOf(detail), [detail])),
+    fightBack: useLater(useCallback(() => fightBackOf(detail), [detail])),
+  };
   return (
     <Frame footer={footer} onShare={() => void dispatch(shareText(resultText(detail, followUps)))}>
-      <Breakdown detail={detail} followUps={followUps} />
+      <Breakdown detail={detail} followUps={followUps} onApply={onApply} />
     </Frame>
   );
 }
 
 function CellResult({ cell }: { cell: Cell }): ReactNode {
-  const detail = useCellDetail(cell);
-  const waits = useAppSelector((state) => !selectIsCurrent(state) || state.run.progress !== null);
-  const footer = waits && <RunBar />;
-  if (detail) return <Result detail={detail} footer={footer} />;
+  const dispatch = useAppDispatch();
+  const run = useAppSelector((state) => state.run.last);
+  const detail = useMemo(() => run && detailOfCell(run, cell), [run, cell]);
+  const current = useAppSelector(selectIsCurrent);
+  const isSlow = useAppSelector((state) => state.run.progress !== null);
+  const footer = (!current || isSlow) && <RunBar />;
+  const apply: ApplyPlan = (change, { id }) => dispatch(followPlanIn(cell, id, change));
+  if (detail)
+    return <Result detail={detail} onApply={current ? apply : undefined} footer={footer} />;
   return (
     <Frame footer={footer}>
       <Warning text="This pair is no longer in the simulation." />
@@ -63,8 +81,10 @@ function CellResult({ cell }: { cell: Cell }): ReactNode {
 }
 
 function GameResult(): ReactNode {
+  const dispatch = useAppDispatch();
   const detail = useLatest(useGameDetail());
-  if (detail) return <Result detail={detail} />;
+  const apply: ApplyPlan = (change, { id }) => dispatch(followPlanInGame(id, change));
+  if (detail) return <Result detail={detail} onApply={apply} />;
   return (
     <Frame>
       <Text tone="muted">

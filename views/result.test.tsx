@@ -4,14 +4,17 @@ import { Share } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { loneUnit } from "../models/army";
+import { followPlanInGame } from "../state/game/taps";
 import { createStore } from "../state/store";
 import { losing, makeLeader, makePart, makeUnit } from "../testing/army";
 import { makeDetail } from "../testing/detail";
 import { makeAttacker, makeDefender } from "../testing/profiles";
-import { useGameDetail } from "./tournament/useGameDetail";
 import { ResultView } from "./ResultView";
+import { RerollPlans } from "./result/RerollPlans";
+import { useGameDetail } from "./tournament/useCard";
 
-jest.mock("./tournament/useGameDetail");
+jest.mock("./tournament/useCard");
+jest.mock("../state/game/taps");
 jest.mock("./routes", () => ({ useAppNavigation: () => ({}) }));
 afterEach(() => jest.restoreAllMocks());
 
@@ -167,31 +170,22 @@ test("several attackers are numbered, with a line for each source of mortal woun
   await see("5× Knife");
 });
 
-test.each(["eleventh", "classic"])(
-  "%s: one tap applies a plan, and takes an only re-roll from whoever had it",
-  async (ruleset) => {
-    const detail = makeDetail(
-      [raiders, led],
-      { unit: loneUnit(makeDefender()) },
-      { phase: "melee", ruleset },
-    );
-    const [first, second] = detail.attackers;
-    const cpAttackReroll = { roll: "hit", weaponId: second.weapons[0].id };
-    const attackers = [first, { ...second, situation: { cpAttackReroll } }];
-    const applyPlan = jest.fn();
-    await show({ ...detail, attackers, applyPlan });
-    const plans = await side("attacker");
-    await press(plans.getByRole("switch", { name: "1. Raiders" }));
-    await press(plans.getByRole("checkbox", { name: /^Knife: a wound roll/ }));
-    expect(applyPlan.mock.calls).toEqual([
-      ...(ruleset === "eleventh" ? [[{ cpAttackReroll: null }, attackers[1]]] : []),
-      [{ cpAttackReroll: { roll: "wound", weaponId: first.weapons[1].id } }, first],
-    ]);
-  },
-);
+test("one tap applies a plan", async () => {
+  const target = { unit: loneUnit(makeDefender()) };
+  const detail = makeDetail([raiders, led], target, { phase: "melee" });
+  const [first] = detail.attackers;
+  followPlanInGame.mockReturnValue(() => {});
+  await show(detail);
+  const plans = await side("attacker");
+  await press(plans.getByRole("switch", { name: "1. Raiders" }));
+  await press(plans.getByRole("checkbox", { name: /^Knife: a wound roll/ }));
+  expect(followPlanInGame.mock.calls).toEqual([
+    [first.id, { cpAttackReroll: { roll: "wound", weaponId: first.weapons[1].id } }],
+  ]);
+});
 
 test("plans that can't be applied are no controls", async () => {
-  await show(plain([{}], { save: 4 }));
+  render(<RerollPlans attack={plain([{}], { save: 4 })} />);
   await see("First failed save");
   expect(screen.queryAllByRole("checkbox")).toEqual([]);
 });

@@ -3,14 +3,9 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
+import type { Cell } from "../analysis/simulate/run";
 
 export type Tabs = Record<"Attackers" | "Defenders" | "Simulate" | "Settings", undefined>;
-
-/** A cell of the results grid. A null attacker is the combined cell. */
-export interface Cell {
-  attackerId: string | null;
-  defenderId: string;
-}
 
 export interface EditorParams {
   /** Of the profile to edit; absent for a new one. */

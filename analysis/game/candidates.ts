@@ -1,9 +1,8 @@
 // The units that a picker offers, and their order.
 import { type Solution, type Task, solveTogetherInSteps } from "../../engine";
-import { armyKey, mainProfile } from "../../models/army";
+import { mainProfile } from "../../models/army";
 import {
   type Fielded,
-  type Force,
   MOST_ATTACKERS,
   type Ranking,
   fieldUnit,
@@ -14,25 +13,18 @@ import {
   sideOf,
   unitsIn,
 } from "../../models/game";
-import type { Kind, Profile } from "../../models/profile";
-import { after } from "../../state/game";
-import { type Fight, type Table, fightOf, isDestroyed } from "./table";
-import { setPhase } from "./moves/units";
-import { profilesOf } from "../../state/selectors";
+import { type Kind, type Profile, profilesOf } from "../../models/profile";
 import { findProfiles } from "../../utils/search";
+import { membersOf } from "./forces";
+import { after } from "./moves";
+import { setPhase } from "./moves/units";
+import { type Fight, type Table, fightOf, isDestroyed } from "./table";
 
 /** Picking one role's unit, or adding attackers to those there are. */
 export type Purpose = Kind | "focus fire";
 
 export function kindFor(purpose: Purpose): Kind {
   return purpose === "defender" ? "defender" : "attacker";
-}
-
-export function membersOf(force: Force | null, profiles: readonly Profile[]): readonly Profile[] {
-  if (!force) return [];
-  if (force.by === "tag") return findProfiles(profiles, "", force.name);
-  const key = armyKey(force.name);
-  return profiles.filter(({ army }) => armyKey(army) === key);
 }
 
 export function fieldCandidate(
@@ -132,4 +124,19 @@ export function* ranked(
   }
   scored.sort((a, b) => b.figure - a.figure || b.wounds - a.wounds);
   return scored.map(({ profile }) => profile);
+}
+
+/** The matches in `pool`: those with the `leading` ids first, and the destroyed last. */
+export function rowsOf(
+  { outsiders, destroyed }: Candidates,
+  pool: readonly Profile[],
+  leading: readonly string[],
+  query: string,
+): Profile[] {
+  const matches = new Map(findProfiles(pool, query, null).map((each) => [each.id, each]));
+  const first = leading.flatMap((id) => matches.get(id) ?? []);
+  const further = query.trim() ? findProfiles(outsiders, query, null) : [];
+  const all = [...new Set([...first, ...matches.values(), ...further])];
+  const isGone = ({ id }: Profile): boolean => destroyed.has(id);
+  return [...all.filter((each) => !isGone(each)), ...all.filter(isGone)];
 }

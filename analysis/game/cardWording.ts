@@ -1,9 +1,9 @@
 // Tournament Mode's figures in words.
 import type { GroupLosses, Measure, Solution } from "../../engine";
 import type { UnitAbility, UnitLeft } from "../../models/army";
-import { quantile } from "../../utils/distribution";
+import { quantile, usualRange } from "../../utils/distribution";
 import { counted, formatChance, formatChange, formatMean, formatWipe } from "../../utils/format";
-import { countsModels, usualRange } from "../result/resultWording";
+import { countsModels } from "../result/resultWording";
 
 export interface Left {
   models: number;

@@ -2,9 +2,19 @@ import { adviseAttackReroll, adviseReroll, finish, solve } from "../../engine";
 import { sampleProfiles } from "../../models/samples";
 import { renameArmy } from "../../state/armies";
 import { settingsChanged } from "../../state/events";
+import { saveQuickUnit } from "../../state/game/quickUnits";
+import { deleteProfile, saveProfile } from "../../state/profiles";
+import { Player } from "../../testing/game";
+import { planInUse } from "../result/rerolls";
+import { candidatesOf, ranked } from "./candidates";
+import { detailOfCard } from "./card";
+import { headline } from "./cardWording";
+import { chooseRow } from "./chips/row";
+import { toggleOf } from "./chips/toggles";
+import { worthOf } from "./chips/worth";
+import { fatesOf } from "./fates";
 import { followPlan } from "./moves/modifiers";
 import { focusFire, pick, rankBy, swap } from "./moves/picks";
-import { saveQuickUnit } from "../../state/game/quickUnits";
 import { nextTurn, startGame } from "./moves/turns";
 import {
   attachLeader,
@@ -14,15 +24,6 @@ import {
   setPhase,
   thenShooting,
 } from "./moves/units";
-import { deleteProfile, saveProfile } from "../../state/profiles";
-import { Player } from "../../testing/game";
-import { headline } from "./cardWording";
-import { planInUse } from "../result/rerolls";
-import { fatesOf } from "./fates";
-import { chooseRow } from "./chips/row";
-import { toggleOf } from "./chips/toggles";
-import { worthOf } from "./chips/worth";
-import { candidatesOf, ranked } from "./candidates";
 import { recordFrom, statsFrom } from "./quickStats";
 
 const ARMIES = ["Frontier Company", "Ashen Host"];
@@ -118,9 +119,11 @@ test("a hold for a weapon that meets no save goes to the first failed save, as i
   const player = (await start(...ARMIES)).pick("Battle tank", "Stealth scouts").tap("inCover");
   const { inHand } = player.table.fight;
   const cannon = inHand.attacker.weapons.find(({ name }) => name === "Cannon").id;
-  player.play(followPlan(player.table, inHand, { cpSaveReroll: true, rerollWeaponId: cannon }));
+  player.play(
+    followPlan(player.table, inHand.attacker.id, { cpSaveReroll: true, rerollWeaponId: cannon }),
+  );
   for (const held of [cannon, undefined]) {
-    const { situation, attackers, defender } = player.table.fight.attack;
+    const { situation, attackers, defender } = detailOfCard(player.table, player.outcome);
     const advice = finish(adviseReroll(situation, attackers[0], defender));
     const ticked = planInUse(situation, attackers[0], advice);
     expect([ticked.weapon?.id, ticked.outcome.meanDamage]).toEqual([held, player.card.meanDamage]);
@@ -165,14 +168,14 @@ test("the big figure is the wipe chance when it is in doubt, else the usual loss
 test("the row holds what is on, then abilities, then what else changes this pair", async () => {
   const player = (await start(ARMIES[1], ARMIES[0])).pick("Heavy tank", "Battle tank");
   const row = finish(chooseRow(player.tap("fnp:6").table, 8));
-  const labels = row.map((subject) => toggleOf(player.table, subject).label);
+  const labels = row.map((chip) => toggleOf(player.table, chip).label);
   expect([labels[0], ...labels.slice(1, 3).sort(), labels[3]]).toEqual([
     "Feel No Pain 6+",
     "Big game",
     "Smoke screen",
     "Cover",
   ]);
-  for (const subject of row) expect(finish(worthOf(player.table, subject))).toMatch(/^[+−]\d/);
+  for (const chip of row) expect(finish(worthOf(player.table, chip))).toMatch(/^[+−]\d/);
 });
 
 test("a modifier that the rules forbid says why", async () => {
@@ -267,19 +270,25 @@ test.each(["classic", "eleventh"])(
     player.store.dispatch(settingsChanged({ ruleset }));
     const adviceOn = (advise, attacker) => {
       const { situation, attackers, defender } = player.table.fight.attack;
-      return finish(advise(situation, attacker, defender, attackers));
+      const same = attackers.find(({ id }) => id === attacker.id);
+      return finish(advise(situation, same, defender, attackers));
     };
     const ids = ["Tank hunters", "Battle tank"].map((name) => {
       player.pick(name, "Heavy tank");
       for (const advise of [adviseReroll, adviseAttackReroll]) {
         const { inHand } = player.table.fight;
         player.play(
-          followPlan(player.table, inHand, adviceOn(advise, inHand.attacker).best.change),
+          followPlan(
+            player.table,
+            inHand.attacker.id,
+            adviceOn(advise, inHand.attacker).best.change,
+          ),
         );
       }
       return player.table.attacker.id;
     });
-    const { attack, fighters } = player.play(focusFire(ids)).table.fight;
+    player.play(focusFire(ids));
+    const attack = detailOfCard(player.table, player.outcome);
     const ticked = [adviseReroll, adviseAttackReroll].flatMap((advise) =>
       attack.attackers.flatMap(
         (each) => planInUse(attack.situation, each, adviceOn(advise, each)) ?? [],
@@ -289,7 +298,7 @@ test.each(["classic", "eleventh"])(
       Array(ruleset === "classic" ? 4 : 2).fill(player.card.meanDamage),
     );
     const { off, without } = adviceOn(adviseAttackReroll, attack.attackers[0]);
-    expect(player.play(followPlan(player.table, fighters[0], off)).card.meanDamage).toBe(
+    expect(player.play(followPlan(player.table, attack.attackers[0].id, off)).card.meanDamage).toBe(
       without.meanDamage,
     );
   },

@@ -1,8 +1,11 @@
 // The stats that a quick unit's sheet asks for, each with the values that its stepper walks.
-import type { QuickRecord } from "../../models/game";
+import { type QuickRecord, sideOf, kindOfQuick, ledgerOf } from "../../models/game";
 import { NO_SAVE, RANGES, type Range } from "../../models/limits";
+import { nameKey, freeName } from "../../models/names";
 import type { Kind } from "../../models/profile";
 import { formatRoll } from "../../utils/statLines";
+import { ROLE_NAMES } from "./sides";
+import { type Table, pickedAs, quickUnitOf } from "./table";
 
 type Value = string | number | null;
 type QuickStats = Record<string, Value>;
@@ -65,4 +68,20 @@ export function recordFrom(kind: Kind, name: string, stats: QuickStats): QuickRe
   const { models, toughness, ...weapon } = stats;
   const rules = { autoHits: weapon.skill === null };
   return { name, models, toughness, weapons: [{ name: "Weapon", ...weapon, rules }] };
+}
+
+export function openingOn(table: Table, role: Kind, editing: boolean) {
+  const side = sideOf(table.game, role);
+  const picked = editing ? pickedAs(table, role) : undefined;
+  const known = picked && quickUnitOf(table, picked);
+  const kind = known ? kindOfQuick(known) : role;
+  const taken = new Set(ledgerOf(table.game, side).quick.map(({ record }) => nameKey(record.name)));
+  const unnamed = known?.record.name ?? freeName(`Quick ${ROLE_NAMES[kind]}`, taken);
+  return {
+    side,
+    kind,
+    unnamed,
+    id: known?.id,
+    stats: statsFrom(kind, known?.record),
+  };
 }

@@ -3,14 +3,14 @@ import * as fc from "fast-check";
 import { finish } from "../../engine";
 import { attackerSchema, defenderSchema } from "../../models/profile";
 import { settingsChanged } from "../../state/events";
-import { followPlan } from "./moves/modifiers";
-import { focusFire, swap } from "./moves/picks";
-import { nextTurn } from "./moves/turns";
-import { keepingPhases, setKeywords, setPhase } from "./moves/units";
 import { noticeDismissed, undoLast } from "../../state/notice";
 import { Player } from "../../testing/game";
 import { MODIFIERS, PARTS, Referee, SHEETS, records } from "../../testing/referee";
 import { worthOf } from "./chips/worth";
+import { followPlan } from "./moves/modifiers";
+import { focusFire, swap } from "./moves/picks";
+import { nextTurn } from "./moves/turns";
+import { setKeywords, setPhase } from "./moves/units";
 
 const KIND = { attacker: "attacker", target: "defender" };
 const FIGURES = { wipe: "wipeChance", slain: "meanSlain", wounds: "meanDamage" };
@@ -49,8 +49,11 @@ const STEPS = {
     if (!hasCard(player, referee)) return;
     const { inHand } = player.table.fight;
     const { id, name } = inHand.attacker.weapons[number % inHand.attacker.weapons.length];
-    const plan = followPlan(player.table, inHand, { cpSaveReroll: true, rerollWeaponId: id });
-    player.play(keepingPhases(player.table, plan));
+    const plan = followPlan(player.table, inHand.attacker.id, {
+      cpSaveReroll: true,
+      rerollWeaponId: id,
+    });
+    player.play(plan);
     referee.hold(name);
   },
   phase(player, referee, { number }) {

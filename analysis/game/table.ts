@@ -1,7 +1,7 @@
 // Reads a game as the attack that is on the table.
-import { finish, strongerPhase } from "../../engine";
-import { mainProfile, resolveAttacker, resolveDefender, whatIsLeft } from "../../models/army";
-import type { Against, Attack, Attacking } from "../../models/attack";
+import { strongerPhase } from "../../engine";
+import { mainProfile, whatIsLeft } from "../../models/army";
+import type { Attack, Attacking } from "../../models/attack";
 import {
   type Fielded,
   type Game,
@@ -12,11 +12,11 @@ import {
   modifiersOf,
   otherSide,
   pairOf,
+  newPair,
 } from "../../models/game";
-import { situationFrom } from "../../models/modifiers";
-import type { Attacker, Kind, Library } from "../../models/profile";
-import type { Ruleset, Situation } from "../../models/simulation";
-import { withSpentRerolls, withUsableRerolls } from "../../state/rerolls";
+import type { Kind, Library } from "../../models/profile";
+import type { Ruleset } from "../../models/simulation";
+import { type Orders, attackerOf, attackOf } from "../attack";
 
 interface Setting {
   game: Game;
@@ -58,31 +58,11 @@ export function isDestroyed({ unit, overlay }: Fielded): boolean {
   return whatIsLeft(unit, overlay).destroyed;
 }
 
-// A picker pairs one attacker with every target.
-const resolved = new WeakMap<Fielded, Attacker | null>();
-
-function attackerOf(fielded: Fielded): Attacker | null {
-  if (!resolved.has(fielded)) resolved.set(fielded, resolveAttacker(fielded.unit, fielded.overlay));
-  return resolved.get(fielded) ?? null;
-}
-
-function fighterOf(game: Game, fielded: Fielded, targetId: string, against: Against): Fighter[] {
-  const profile = attackerOf(fielded);
-  if (!profile) return [];
+function ordersFor(game: Game, fielded: Fielded, targetId: string): Orders {
   const { side, id } = fielded;
-  const pair = pairOf(game, fielded, targetId);
-  const situation: Situation = situationFrom([
-    ...modifiersOf(game, { side, id, owner: "attacker" }),
-    ...modifiersOf(game, { side, id, owner: "pair", targetId }),
-  ]);
-  const attacker = { ...profile, situation };
-  const phase =
-    ledgerOf(game, side).turn.phases[id] ??
-    strongerPhase(against.situation, attacker, against.defender);
-  situation.phase = phase;
-  situation.cpAttackReroll = pair?.cpAttackReroll ?? null;
-  situation.rerollWeaponId = pair?.rerollWeaponId ?? null;
-  return [{ ...fielded, attacker, phase }];
+  const { rerollWeaponId, cpAttackReroll } = pairOf(game, fielded, targetId) ?? newPair();
+  const modifiers = modifiersOf(game, { side, id, owner: "pair", targetId });
+  return { modifiers, rerollWeaponId, cpAttackReroll };
 }
 
 /** Shooting comes before melee, as in a turn; otherwise the order is the one given. */
@@ -91,23 +71,25 @@ export function fightOf(
   team: readonly Fielded[],
   target: Fielded,
 ): Fight | null {
-  const { side, id, unit, overlay } = target;
-  const standing = resolveDefender(unit, overlay);
-  if (!standing || isDestroyed(target)) return null;
-  const { defender, woundsLost } = standing;
-  const situation: Situation = {
-    ...situationFrom(modifiersOf(game, { side, id, owner: "target" })),
-    ruleset,
-    woundsLost: { [defender.id]: woundsLost },
-  };
-  const planned = team
-    .flatMap((fielded) => fighterOf(game, fielded, id, { situation, defender }))
+  const able = team.filter(attackerOf);
+  const orders = able.map((each) => [each, ordersFor(game, each, target.id)] as const);
+  const attack = attackOf({ ruleset }, orders, target);
+  if (!attack) return null;
+  const fighters = attack.attackers
+    .map((attacker, at): Fighter => {
+      const { side, id } = able[at];
+      const phase =
+        ledgerOf(game, side).turn.phases[id] ??
+        strongerPhase(attack.situation, attacker, attack.defender);
+      const situation = { ...attacker.situation, phase };
+      return { ...able[at], attacker: { ...attacker, situation }, phase };
+    })
     .sort((a, b) => Number(a.phase === "melee") - Number(b.phase === "melee"));
-  if (planned.length === 0) return null;
-  const attack = { situation, defender, attackers: planned.map(({ attacker }) => attacker) };
-  const attackers = withSpentRerolls({ ...attack, attackers: finish(withUsableRerolls(attack)) });
-  const fighters = planned.map((fighter, at) => ({ ...fighter, attacker: attackers[at] }));
-  return { attack: { situation, attackers, defender }, fighters, target };
+  return {
+    attack: { ...attack, attackers: fighters.map(({ attacker }) => attacker) },
+    fighters,
+    target,
+  };
 }
 
 export function tableOf({ game, library, ruleset }: Setting): Table {
@@ -143,4 +125,10 @@ export function pickedAs({ attacker, target }: Table, kind: Kind): Fielded | und
 
 export function quickUnitOf({ game }: Setting, { side, id }: Fielded): QuickUnit | undefined {
   return ledgerOf(game, side).quick.find((unit) => unit.id === id);
+}
+
+/** A unit whose weapons are all of the kind in play has nothing to switch to. */
+export function hasOtherPhase({ attacker, phase }: Fighter): boolean {
+  const kindInPlay = { shooting: "ranged", melee: "melee", all: null }[phase];
+  return attacker.weapons.some(({ kind }) => kind !== kindInPlay);
 }

@@ -6,7 +6,7 @@ import type { Situation } from "../../models/simulation";
 import type { Weapon } from "../../models/weapon";
 import { describeAbility } from "../../utils/abilityWording";
 import { ruleTitles } from "../../utils/statLines";
-import { PHASE_NAMES, RULESET_NAMES, type StratagemNames, labelOf } from "../modifierWording";
+import { PHASE_NAMES, RULESET_NAMES, labelOf, namesIn } from "../modifierWording";
 
 type Named = Pick<Weapon, "id" | "name">;
 
@@ -14,11 +14,7 @@ type Named = Pick<Weapon, "id" | "name">;
  * The circumstances, stratagems and boosts that are on. A hold and the attacker's re-roll are named
  * only if their weapon is among `weapons`.
  */
-export function modifiersOn(
-  situation: Situation,
-  names: StratagemNames,
-  weapons: readonly Named[] = [],
-): string[] {
+export function modifiersOn(situation: Situation, weapons: readonly Named[] = []): string[] {
   const { rerollWeaponId, cpAttackReroll, boosts = {} } = situation;
   const held = weapons.find(({ id }) => id === rerollWeaponId);
   const rerolled = weapons.find(({ id }) => id === cpAttackReroll?.weaponId);
@@ -26,24 +22,20 @@ export function modifiersOn(
     ...MODIFIERS.filter(({ flag }) => flag && situation[flag]).map((each) =>
       each.flag === "cpSaveReroll" && held
         ? `${each.label} held for ${held.name}`
-        : labelOf(each, names),
+        : labelOf(each, namesIn(situation)),
     ),
     ...(rerolled ? [`Command re-roll on a ${cpAttackReroll?.roll} roll of ${rerolled.name}`] : []),
     ...ruleTitles(boosts),
   ];
 }
 
-/** The rule set, the phase, then `modifiersOn`. `names` is the rule set's, from `RULESETS`. */
-export function assumptionsOf(
-  situation: Situation,
-  names: StratagemNames,
-  weapons: readonly Named[] = [],
-): string[] {
+/** The rule set, the phase, then `modifiersOn`. */
+export function assumptionsOf(situation: Situation, weapons: readonly Named[] = []): string[] {
   const { ruleset = "classic", phase = "all" } = situation;
   return [
     `${RULESET_NAMES[ruleset]} rules`,
     PHASE_NAMES[phase],
-    ...modifiersOn(situation, names, weapons),
+    ...modifiersOn(situation, weapons),
   ];
 }
 

@@ -1,31 +1,24 @@
 // What a result rests on, in words for the screen and for sharing alike.
+import { type Explanation, type Figures, allowsStratagem } from "../../engine";
 import {
-  type Explanation,
-  type Figures,
-  RULESETS,
-  allowsStratagem,
-  strongerPhase,
-} from "../../engine";
-import { type Attack, type Attacking, linesStanding, situationFor } from "../../models/attack";
-import { MODIFIERS } from "../../models/modifiers";
+  type Attack,
+  type Attacking,
+  linesStanding,
+  situationFor,
+  type Against,
+} from "../../models/attack";
 import type { Profile } from "../../models/profile";
 import type { Phase, Situation } from "../../models/simulation";
 import { describeAbility } from "../../utils/abilityWording";
-import { assumptionsOf } from "./assumptions";
 import { counted } from "../../utils/format";
-import { describeGroupLosses } from "./resultWording";
 import { defenderLine } from "../../utils/statLines";
-import { PHASE_NAMES, type StratagemNames } from "../modifierWording";
+import { PHASE_NAMES, namesIn } from "../modifierWording";
+import { assumptionsOf } from "./assumptions";
 import type { Detail } from "./detail";
+import { describeGroupLosses } from "./resultWording";
 
 /** A longer list of attackers is cut, on screen and in text. */
 export const MOST_LISTED = 40;
-
-const MODIFIER_LABELS = new Set(MODIFIERS.map(({ label }) => label));
-
-function namesIn({ ruleset = "classic" }: Situation): StratagemNames {
-  return RULESETS[ruleset].names;
-}
 
 export function attackersName({ attackers }: Attack): string {
   return attackers.length === 1
@@ -39,15 +32,13 @@ function describePhase({ phase }: Situation, played: Phase): string {
 }
 
 function modifiersOf({ abilities }: Profile): string[] {
-  return abilities.flatMap(({ name, enabled }) =>
-    enabled && MODIFIER_LABELS.has(name) ? name : [],
-  );
+  return abilities.flatMap(({ name, origin }) => (origin === "modifier" ? name : []));
 }
 
 /** The rule set, the phase and the modifiers of one attacker's attack. */
 export function assumedFor(attack: Attack, attacker: Attacking, played: Phase | null): string[] {
   const situation = situationFor(attack.situation, attacker);
-  const [rules, phase, ...on] = assumptionsOf(situation, namesIn(situation), attacker.weapons);
+  const [rules, phase, ...on] = assumptionsOf(situation, attacker.weapons);
   return [
     rules,
     played ? describePhase(situation, played) : phase,
@@ -65,23 +56,16 @@ export function assumedForAll(detail: Detail): string[] {
 }
 
 /** Each stat line that still stands: "Captain: 1 model · T4 · 3+ · W5 · 2 wounds lost". */
-export function targetLines(attack: Attack): string[] {
+export function targetLines(attack: Against): string[] {
   const lines = linesStanding(attack);
-  return lines.flatMap(({ line, models, woundsLost }, at) => {
+  return lines.flatMap(({ name, line, models, woundsLost }) => {
     if (models === 0) return [];
-    const name = lines.length > 1 ? `${lineName(attack, at)}: ` : "";
+    const title = lines.length > 1 ? `${name}: ` : "";
     const size = `${models < line.models ? `${models} of ` : ""}${counted(line.models, "model")}`;
     const hurt = woundsLost % line.woundsPerModel;
     const stats = defenderLine({ ...attack.defender, ...line });
-    return `${name}${size} · ${stats}${hurt ? ` · ${counted(hurt, "wound")} lost` : ""}`;
+    return `${title}${size} · ${stats}${hurt ? ` · ${counted(hurt, "wound")} lost` : ""}`;
   });
-}
-
-/** A joined unit's own line is its squad's, so its leaders' names are taken off. */
-function lineName({ defender: { name, groups } }: Attack, at: number): string {
-  if (at > 0) return groups[at - 1].name;
-  const joins = groups.map((group) => name.indexOf(` + ${group.name}`)).filter((each) => each > 0);
-  return name.slice(0, Math.min(name.length, ...joins));
 }
 
 /** Mortal wounds that are switched on but were not dealt, each with its reason. */
@@ -89,7 +73,7 @@ export function mortalsMissed(shared: Situation, attacker: Attacking, figures: F
   const situation = situationFor(shared, attacker);
   const dealt = figures.mortalDamage;
   const stratagems = (["grenade", "tankShock"] as const)
-    .filter((key) => situation[key] && !dealt.some(({ source }) => source === key))
+    .filter((key) => situation[key] && !figures.played[0].spent[key])
     .map((key) => {
       const allowed = allowsStratagem(key, situation, figures.phase ?? undefined);
       return `${namesIn(situation)[key]}: ${allowed ? "spent by an earlier attacker" : "not in this phase"}`;
@@ -130,7 +114,7 @@ export function groupLosses(detail: Detail): [name: string, losses: string][] {
     canWipe || !detail.defender.groups[at - 1]?.character || !!groups?.[at].wipeChance;
   const rows = linesStanding(detail).flatMap((line, at): [string, string][] =>
     groups && line.models > 0
-      ? [[lineName(detail, at), describeGroupLosses(line, groups[at], couldFall(at))]]
+      ? [[line.name, describeGroupLosses(line, groups[at], couldFall(at))]]
       : [],
   );
   return rows.length > 1 ? rows : [];
@@ -141,9 +125,8 @@ export const IN_ORDER =
 
 /** The phase of one of several attackers, and what holds for it but not for all. */
 export function assumedApart(detail: Detail, attacker: Attacking): string[] {
-  const { situation, defender } = detail;
-  const undecided = situationFor(situation, attacker).phase === "stronger";
-  const played = undecided ? strongerPhase(situation, attacker, defender) : null;
+  const undecided = situationFor(detail.situation, attacker).phase === "stronger";
+  const played = undecided ? detail.outcome.played[detail.attackers.indexOf(attacker)].phase : null;
   const shared = assumedForAll(detail);
   return assumedFor(detail, attacker, played).filter((assumed) => !shared.includes(assumed));
 }

@@ -1,19 +1,17 @@
 // What Result Detail shows, from either of its sources.
 import { ESTIMATE_ITERATIONS, type Reply, type SimResult, type Solution } from "../../engine";
-import { type Overlay, type Unit, resolveDefender, survivingAttacker } from "../../models/army";
-import type { LeftOut } from "../../models/army/leftOut";
+import type { Combatant } from "../../models/army";
+import { type LeftOut, leftOutOf } from "../../models/army/leftOut";
 import type { Attack, Attacking } from "../../models/attack";
-import type { Ruleset, Situation } from "../../models/simulation";
+import type { Situation } from "../../models/simulation";
 import { toChances } from "../../utils/distribution";
+import { asPlayed } from "../attack";
 import type { Outcome } from "./resultWording";
 
-/**
- * Lays `change` over the situation of this one of the attackers. It sets either `cpAttackReroll`,
- * or `cpSaveReroll` with `rerollWeaponId`.
- */
+/** Follows a command-point plan for this one of the attackers. */
 export type ApplyPlan = (change: Situation, attacker: Attacking) => void;
 
-/** Long work starts again when a field has a new identity, so keep them while nothing changes. */
+/** Long work starts again when it has a new identity, so keep it while nothing changes. */
 export interface Detail extends Attack {
   /** Of all of `attackers` together. */
   outcome: Outcome;
@@ -25,12 +23,6 @@ export interface Detail extends Attack {
   leftOut?: readonly LeftOut[];
   /** From `replyOf`. It is used only when an attacker fights in melee. */
   reply?: Reply | null;
-  /** Absent when the source can't apply a plan, as when its results are out of date. */
-  applyPlan?: ApplyPlan;
-}
-
-export function outcomeOfSolution(solution: Solution): Outcome {
-  return { ...solution, iterations: solution.exact ? null : ESTIMATE_ITERATIONS };
 }
 
 export function outcomeOfResult(result: SimResult, iterations: number): Outcome {
@@ -42,18 +34,22 @@ export function outcomeOfResult(result: SimResult, iterations: number): Outcome 
   };
 }
 
-export interface Fielded {
-  unit: Unit;
-  overlay?: Overlay;
+/** What these units have that their attack does not count. */
+export function leftOutIn(attackers: readonly Combatant[], target: Combatant): LeftOut[] {
+  return [
+    ...attackers.flatMap(({ unit, overlay }) => leftOutOf(unit, "attacker", overlay)),
+    ...leftOutOf(target.unit, "defender", target.overlay),
+  ];
 }
 
-/** Null unless the target can attack and the attacker can be attacked. */
-export function replyOf(attacker: Fielded, target: Fielded, ruleset?: Ruleset): Reply | null {
-  const victim = resolveDefender(attacker.unit, attacker.overlay);
-  if (!victim || !target.unit.parts.some((part) => part.attacker)) return null;
+/** The result of attackers in turn, from the running results after each. */
+export function detailOf(attack: Attack, running: readonly Solution[]): Detail {
+  const solution = running[running.length - 1];
+  const shares = running.map((each, at) => each.meanDamage - (running[at - 1]?.meanDamage ?? 0));
   return {
-    situation: { ruleset, woundsLost: { [victim.defender.id]: victim.woundsLost } },
-    survivors: (woundsLost) => survivingAttacker(target.unit, target.overlay ?? {}, woundsLost),
-    victim: victim.defender,
+    ...attack,
+    attackers: attack.attackers.map((each, at) => asPlayed(each, solution.played[at])),
+    outcome: { ...solution, iterations: solution.exact ? null : ESTIMATE_ITERATIONS },
+    shares: running.length > 1 ? shares : undefined,
   };
 }

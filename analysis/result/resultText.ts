@@ -1,12 +1,9 @@
 // A result as text, with all that a reader needs to get the same figures.
 import { type WeaponExplanation, explain } from "../../engine";
 import { type Attacking, targetLeft } from "../../models/attack";
-import { abilitiesOn } from "./assumptions";
 import { firstLines, formatMean, formatRoi } from "../../utils/format";
-import { roiByModels } from "../simulate/metrics";
-import { describeMortals, describeSource, rollsNoDice, summarize } from "./resultWording";
 import { ruleTitles, weaponLine } from "../../utils/statLines";
-import { verdictsOf } from "../../views/result/Verdicts";
+import { abilitiesOn } from "./assumptions";
 import {
   IN_ORDER,
   MOST_LISTED,
@@ -19,8 +16,15 @@ import {
   mortalsMissed,
 } from "./breakdown";
 import type { Detail } from "./detail";
+import { verdictsOf, type FollowUps } from "./followUps";
+import {
+  roiByModels,
+  describeMortals,
+  describeSource,
+  rollsNoDice,
+  summarize,
+} from "./resultWording";
 import { bullets, listed, notCounted, paragraphs, priced, targetText } from "./textParts";
-import type { FollowUps } from "../../views/result/useFollowUps";
 
 function answer(detail: Detail, followUps: FollowUps): string[] {
   const { outcome, defender } = detail;

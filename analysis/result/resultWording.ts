@@ -1,6 +1,6 @@
 import type { Copies, Figures, GroupLosses, MortalDamage } from "../../engine";
 import type { Standing } from "../../models/attack";
-import { quantile } from "../../utils/distribution";
+import { quantile, usualRange } from "../../utils/distribution";
 import { counted, formatChance, formatCount, formatMean, formatWipe } from "../../utils/format";
 import { formatPoints } from "../../utils/statLines";
 
@@ -9,12 +9,6 @@ export interface Outcome extends Figures {
   damageChances: number[];
   slainChances: number[];
   iterations: number | null;
-}
-
-/** The middle half of outcomes. */
-export function usualRange(chances: number[], to = " to "): string {
-  const [low, high] = [quantile(chances, 0.25), quantile(chances, 0.75)];
-  return low === high ? `${low}` : `${low}${to}${high}`;
 }
 
 /** Whether the models slain say as much as the wounds. "0 to 1 slain" hides most of what is dealt. */
@@ -110,4 +104,13 @@ export function describeTrade(attack: Figures, reply: Figures): string | null {
     formatMean(points, 0),
   );
   return `${won} pts removed for ${lost} lost`;
+}
+
+/** Just above 0 where a model could be slain but no iteration slew one, so that it reads "<1%". */
+export function roiByModels({
+  roi,
+  woundRoi,
+  canWipe,
+}: Pick<Figures, "roi" | "woundRoi" | "canWipe">): number | null {
+  return roi === 0 && canWipe && woundRoi ? Number.EPSILON : roi;
 }

@@ -1,13 +1,13 @@
 // The parts that a shared result and a shared grid have in common.
 import type { LeftOut } from "../../models/army/leftOut";
-import type { Attack } from "../../models/attack";
+import type { Against } from "../../models/attack";
 import type { Profile } from "../../models/profile";
 import { RULES } from "../../models/rules";
-import { abilitiesOn } from "./assumptions";
 import { firstLines } from "../../utils/format";
-import { groupLeftOut } from "./leftOutWording";
 import { DEFENCES, formatPoints } from "../../utils/statLines";
+import { abilitiesOn } from "./assumptions";
 import { MOST_LISTED, targetLines } from "./breakdown";
+import { groupLeftOut } from "./leftOutWording";
 
 export function listed(label: string, items: readonly string[]): string[] {
   return items.length > 0 ? [`${label}: ${items.join(", ")}`] : [];
@@ -21,7 +21,7 @@ export function priced({ name, points }: Profile): string {
   return points === null ? name : `${name} (${formatPoints(points)})`;
 }
 
-export function targetText(attack: Attack): string[] {
+export function targetText(attack: Against): string[] {
   const { defender } = attack;
   const defences = DEFENCES.filter((key) => defender[key]).map((key) => RULES[key].name);
   return [

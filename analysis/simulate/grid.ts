@@ -55,7 +55,7 @@ export function gridOf(run: Run, view: GridView): Grid {
   const best = columns.map(({ alone }) => new Set(ranked ? bestPlaces(metric, alone) : []));
   const hasMelee = rows.some(({ profile }) => hasMeleeWeapon(profile));
   const chooses = rows.map(
-    ({ situation }) => hasMelee && (situation.phase ?? inputs.config.phase) === "stronger",
+    ({ orders }) => hasMelee && (orders.phase ?? inputs.config.phase) === "stronger",
   );
   // Combined cells take no part: they would outshine all others.
   let highest = 0;

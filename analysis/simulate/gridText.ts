@@ -1,14 +1,14 @@
 // What a grid rests on, in words, and the whole of it as text.
-import { RULESETS } from "../../engine";
 import { leftOutOf } from "../../models/army/leftOut";
 import { situationFor } from "../../models/attack";
-import { abilitiesOn } from "../result/assumptions";
 import { counted, firstLines, formatCount } from "../../utils/format";
+import { abilitiesOn } from "../result/assumptions";
+import { MOST_LISTED } from "../result/breakdown";
+import { rerollsOnce } from "../result/rerolls";
+import { bullets, listed, notCounted, paragraphs, priced, targetText } from "../result/textParts";
 import { type Grid, poolName } from "./grid";
 import type { Run } from "./run";
-import { describeBasis, findingsOf } from "./verdictWording";
-import { MOST_LISTED } from "../result/breakdown";
-import { bullets, listed, notCounted, paragraphs, priced, targetText } from "../result/textParts";
+import { describeOdds, findingsOf } from "./verdictWording";
 
 export function assumedIn({ run, view }: Grid): string[] {
   return view.roiByWounds ? [...run.assumed, "ROI by wounds"] : run.assumed;
@@ -21,8 +21,8 @@ export function ownSettingsIn({ rows, columns }: Run): string[] {
     .map(({ name, notes }) => `${name}: ${notes.join(", ")}`);
 }
 
-function sharesStratagems({ inputs: { config }, rows }: Run): boolean {
-  const situations = rows.map(({ profile }) => situationFor(config, profile));
+function sharesStratagems({ columns: [{ attack }] }: Run): boolean {
+  const situations = attack.attackers.map((each) => situationFor(attack.situation, each));
   return (["grenade", "tankShock", "cpSaveReroll", "cpAttackReroll"] as const).some(
     (key) => situations.filter((situation) => situation[key]).length > 1,
   );
@@ -32,7 +32,7 @@ export function describePool({ run, inOrder }: Grid): string {
   if (!inOrder) {
     return `Every attacker meets a fresh unit. ★ is the best against a target${run.exact ? ", by exact odds" : ""}. Combined is all of them in order.`;
   }
-  const once = RULESETS[run.inputs.config.ruleset].stratagemsOnce && sharesStratagems(run);
+  const once = rerollsOnce(run.inputs.config) && sharesStratagems(run);
   return `Each attacks what the earlier ones left, so later ones look worse. Compare them under ${poolName(false)}.${once ? " Each stratagem is used once in all." : ""}`;
 }
 
@@ -42,7 +42,7 @@ function figuresAgainst(grid: Grid, column: number): string[] {
     `${grid.rowName(place)}: ${grid.cell(place, column).sentence}`;
   const lines = rows.slice(0, MOST_LISTED).map((_, place) => line(place));
   return [
-    ...targetText({ situation: {}, attackers: [], defender: columns[column].profile }),
+    ...targetText(columns[column].attack),
     ...firstLines(lines, MOST_LISTED, rows.length),
     ...(rows.length > 1 ? [line(rows.length)] : []),
   ];
@@ -61,7 +61,7 @@ export function gridText(grid: Grid): string {
     [
       `${counted(rows.length, "attacker")} against ${counted(columns.length, "defender")}`,
       ...bullets(findingsOf(run).map(({ headline }) => `${headline}.`)),
-      describeBasis(run),
+      describeOdds(run),
     ],
     [
       [...assumedIn(grid), `${formatCount(iterations)} iterations`, `seed ${seed}`].join(" · "),

@@ -2,6 +2,7 @@
 import { sum } from "../../models/army/unit";
 import type { GridView } from "../../models/setup";
 import { MISSING, formatChance, formatMean, formatRoi } from "../../utils/format";
+import { roiByModels } from "../result/resultWording";
 import type { Score } from "./run";
 
 export interface Metric {
@@ -16,11 +17,6 @@ export interface Metric {
 
 const MEAN = { format: (mean: number) => formatMean(mean), least: 0.05 };
 const RETURN = { format: formatRoi, least: 5 };
-
-/** Just above 0 where a model could be slain but no iteration slew one, so that it reads "<1%". */
-export function roiByModels({ roi, woundRoi, canWipe }: Score): number | null {
-  return roi === 0 && canWipe && woundRoi ? Number.EPSILON : roi;
-}
 
 export const METRICS = {
   wounds: { ...MEAN, title: "Wounds dealt", unit: "wounds", value: (score) => score.meanDamage },

@@ -1,17 +1,8 @@
-// The units chosen on Simulate, and how each goes through the resolver.
-import {
-  type Overlay,
-  type Unit,
-  type Units,
-  mainProfile,
-  resolveAttacker,
-  resolveDefender,
-} from "../../models/army";
-import type { Attacking } from "../../models/attack";
-import { MODIFIERS, type Modifier, abilitiesFrom, modifiersIn } from "../../models/modifiers";
-import type { Defender, Kind } from "../../models/profile";
-import { type ForAll, type Tuning, modifiersFor, sideOf, splitPickId } from "../../models/setup";
-import type { Situation } from "../../models/simulation";
+// The units chosen on Simulate, and what is laid over each.
+import { type Unit, type Units, mainProfile, type Combatant } from "../../models/army";
+import { modifiersIn, modifiersFor } from "../../models/modifiers";
+import type { Kind } from "../../models/profile";
+import { type ForAll, type Tuning, sideOf, splitPickId } from "../../models/setup";
 import { switchesFor } from "./switches";
 
 export interface UnitPick {
@@ -44,52 +35,17 @@ export function picksOf(units: Units, kind: Kind, ids: readonly string[]): UnitP
   });
 }
 
-/** A pick as the engine takes it, under the pick's id and name. */
-export interface Entrant<P> extends UnitPick {
-  profile: P;
-  overlay: Overlay;
-  /** Where its circumstances differ from those of all. */
-  situation: Situation;
-}
-
-const CIRCUMSTANCES = MODIFIERS.filter(({ flag }) => flag);
-
-function settle(
-  { kind, unit }: UnitPick,
-  forAll: ForAll,
-  tuning: Tuning,
-): Pick<Entrant<unknown>, "overlay" | "situation"> {
-  const ids = modifiersFor(forAll.modifiers, tuning);
-  const switches = switchesFor({ unit, kind }, forAll, tuning);
-  const abilities = abilitiesFrom(modifiersIn(ids).filter((each) => sideOf(each) === kind));
-  const differs = (each: Modifier): boolean =>
-    sideOf(each) === kind && ids.includes(each.id) !== forAll.modifiers.includes(each.id);
-  return {
-    // An empty overlay spares the resolver all work on a lone profile.
-    overlay: {
-      ...(Object.keys(switches).length > 0 && { switches }),
-      ...(abilities.length > 0 && { modifiers: { [kind]: abilities } }),
-    },
-    situation: Object.fromEntries(
-      CIRCUMSTANCES.filter(differs).map(({ id }) => [id, ids.includes(id)]),
-    ),
+/** With what is set for all and for it, under the pick's id and name. */
+export function combatantOf(pick: UnitPick, forAll: ForAll, tuning: Tuning): UnitPick & Combatant {
+  const { id, name, kind } = pick;
+  const switches = switchesFor(pick, forAll, tuning);
+  const modifiers = modifiersIn(modifiersFor(forAll.modifiers, tuning)).filter(
+    (each) => sideOf(each) === kind,
+  );
+  // An empty overlay spares the resolver all work on a lone profile.
+  const overlay = {
+    ...(Object.keys(switches).length > 0 && { switches }),
+    ...(modifiers.length > 0 && { modifiers: { [kind]: modifiers } }),
   };
-}
-
-export function enterAttacker(pick: UnitPick, forAll: ForAll, tuning: Tuning): Entrant<Attacking> {
-  const { id, name, unit } = pick;
-  const { phase, rerollWeaponId, cpAttackReroll } = tuning;
-  const { overlay, situation: flags } = settle(pick, forAll, tuning);
-  const situation = { ...flags, ...(phase && { phase }), rerollWeaponId, cpAttackReroll };
-  const attacker = resolveAttacker(unit, overlay);
-  if (!attacker) throw new Error(`${name} is no attacker`);
-  return { ...pick, overlay, situation, profile: { ...attacker, id, name, situation } };
-}
-
-export function enterDefender(pick: UnitPick, forAll: ForAll, tuning: Tuning): Entrant<Defender> {
-  const { id, name, unit } = pick;
-  const settled = settle(pick, forAll, tuning);
-  const target = resolveDefender(unit, settled.overlay);
-  if (!target) throw new Error(`${name} is no defender`);
-  return { ...pick, ...settled, profile: { ...target.defender, id, name } };
+  return { ...pick, overlay, alias: { id, name } };
 }

@@ -1,15 +1,15 @@
 // What a run of Simulate starts from, and what it gives.
 import type { SimResult, Solution } from "../../engine";
-import type { Attacking } from "../../models/attack";
-import type { Entrant, UnitPick } from "./picks";
+import type { Combatant } from "../../models/army";
+import type { Attacking, Attack } from "../../models/attack";
 import type { Defender } from "../../models/profile";
 import type { ForAll, Setup } from "../../models/setup";
-import type { Settings, SimConfig } from "../../models/simulation";
+import type { Settings } from "../../models/simulation";
+import type { Orders } from "../attack";
+import type { UnitPick } from "./picks";
 
 export interface Inputs extends ForAll, Pick<Setup, "tunings"> {
-  config: Omit<SimConfig, "attackerIds" | "defenderIds"> &
-    Pick<Setup, "sharedPool"> &
-    Pick<Settings, "ruleset">;
+  config: Pick<Setup, "phase" | "sharedPool" | "iterations" | "seed"> & Pick<Settings, "ruleset">;
   attackers: readonly UnitPick[];
   defenders: readonly UnitPick[];
 }
@@ -20,14 +20,17 @@ export type Score = Pick<
   "meanDamage" | "meanSlain" | "wipeChance" | "canWipe" | "roi" | "woundRoi"
 >;
 
-export interface Row extends Entrant<Attacking> {
+export interface Row extends UnitPick, Combatant {
+  profile: Attacking;
+  orders: Orders;
   /** How it differs from the others, in words. */
   notes: string[];
 }
 
-export interface Column extends Entrant<Defender>, Pick<Row, "notes"> {
-  /** The rows' profiles, with only the re-rolls that they can use against it. */
-  attackers: Attacking[];
+export interface Column extends UnitPick, Combatant, Pick<Row, "notes"> {
+  profile: Defender;
+  /** Of all the rows. */
+  attack: Attack;
   /** One for each attacker, then the combined one if there are several. */
   results: SimResult[];
   /** Each attacker against a fresh unit, without sampling noise. Rankings rest on these. */
@@ -44,4 +47,10 @@ export interface Run {
   assumed: string[];
   /** False if a pair was too large to solve, so that rankings rest on an estimate. */
   exact: boolean;
+}
+
+/** A cell of the results grid. A null attacker is the combined cell. */
+export interface Cell {
+  attackerId: string | null;
+  defenderId: string;
 }

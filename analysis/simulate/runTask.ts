@@ -1,83 +1,65 @@
 // One run as a task: through the resolver, the simulation, and the exact figures that rank it.
 import {
-  RULESETS,
   type Solution,
   type Task,
-  explain,
   mulberry32,
   simulateInSteps,
   solveInSteps,
   solveTogetherInSteps,
 } from "../../engine";
-import type { Attacking } from "../../models/attack";
-import { MODIFIERS } from "../../models/modifiers";
-import { type UnitPick, enterAttacker, enterDefender } from "./picks";
-import { SAVE_REROLL, UNTUNED } from "../../models/setup";
-import { abilitiesForAll } from "./switches";
-import type { Weapon } from "../../models/weapon";
+import { MODIFIERS, SAVE_REROLL } from "../../models/modifiers";
+import { UNTUNED } from "../../models/setup";
+import { attackerOf, attackOf } from "../attack";
+import { namesIn, labelOf } from "../modifierWording";
 import { assumptionsOf, modifiersOn } from "../result/assumptions";
+import { type UnitPick, combatantOf } from "./picks";
 import type { Column, Inputs, Row, Run, Score } from "./run";
-import type { StratagemNames } from "../modifierWording";
+import { abilitiesForAll } from "./switches";
 import { describeSwitch, describeTuning } from "./tuningWording";
 import { hardestHitters } from "./verdicts";
-import { withUsableRerolls } from "../../state/rerolls";
-
-type Target = Omit<Column, "attackers" | "results" | "alone" | "hardest">;
 
 // Of a run's time, roughly. The rest goes to solving.
 const SIMULATED_SHARE = 0.7;
 
-function namesFor({ config: { ruleset } }: Inputs): StratagemNames {
-  return RULESETS[ruleset].names;
-}
-
 function notesOn(pick: UnitPick, inputs: Inputs): string[] {
-  return describeTuning(pick, inputs.tunings[pick.id] ?? UNTUNED, inputs, namesFor(inputs));
+  return describeTuning(pick, inputs.tunings[pick.id] ?? UNTUNED, inputs, namesIn(inputs.config));
 }
 
 function assumedIn(inputs: Inputs): string[] {
   const { config, modifiers, abilities, attackers, defenders } = inputs;
-  const effects = MODIFIERS.filter(({ id, flag }) => !flag && modifiers.includes(id));
+  const on = MODIFIERS.filter(({ id }) => modifiers.includes(id));
   return [
-    ...assumptionsOf(config, namesFor(inputs)),
-    ...effects.map(({ label }) => label),
+    ...assumptionsOf(config),
+    ...on.map((each) => labelOf(each, namesIn(config))),
     ...abilitiesForAll([...attackers, ...defenders], abilities).map(({ name, forAll = true }) =>
       describeSwitch(name, forAll),
     ),
   ];
 }
 
-/** The weapon with this id, if it attacks any of the targets. */
-function* attacking(
-  { config }: Inputs,
-  attacker: Attacking,
-  targets: readonly Target[],
-  weaponId?: string | null,
-): Task<Weapon[]> {
-  const named = attacker.weapons.filter(({ id }) => id === weaponId);
-  for (const { profile, situation } of named.length > 0 ? targets : []) {
-    const { weapons } = explain({ ...config, ...situation }, attacker, profile);
-    if (weapons.some(({ weapon }) => weapon.id === weaponId)) return named;
-    yield 0;
-  }
-  return [];
+function rowOf(pick: UnitPick, inputs: Inputs): Row {
+  const tuning = inputs.tunings[pick.id] ?? UNTUNED;
+  const { phase, rerollWeaponId, cpAttackReroll } = tuning;
+  const combatant = combatantOf(pick, inputs, tuning);
+  const profile = attackerOf(combatant);
+  if (!profile) throw new Error(`${pick.name} is no attacker`);
+  const orders = { ...(phase && { phase }), rerollWeaponId, cpAttackReroll };
+  return Object.assign(combatant, { profile, orders, notes: notesOn(pick, inputs) });
 }
 
-function* rowOf(pick: UnitPick, inputs: Inputs, targets: readonly Target[]): Task<Row> {
-  const tuning = inputs.tunings[pick.id] ?? UNTUNED;
-  const entrant = enterAttacker(pick, inputs, tuning);
-  yield 0;
-  if (tuning === UNTUNED) return { ...entrant, notes: [] };
-  const { rerollWeaponId, cpAttackReroll } = tuning;
-  const held = yield* attacking(inputs, entrant.profile, targets, rerollWeaponId);
-  const rerolled = yield* attacking(inputs, entrant.profile, targets, cpAttackReroll?.weaponId);
-  const isHeld = held.length > 0;
-  const plans = { cpSaveReroll: isHeld, rerollWeaponId, cpAttackReroll };
-  const notes = [
-    ...notesOn(pick, inputs).filter((note) => !isHeld || note !== SAVE_REROLL.label),
-    ...modifiersOn(plans, namesFor(inputs), [...held, ...rerolled]),
-  ];
-  return { ...entrant, notes };
+/** A command-point plan is named if its weapon attacked any of the targets. */
+function notePlans({ rows, columns }: Run): void {
+  rows.forEach((row, place) => {
+    const { rerollWeaponId, cpAttackReroll } = row.orders;
+    if (!rerollWeaponId && !cpAttackReroll) return;
+    const attacked = columns.flatMap(({ results }) => results[place].played[0].weaponIds);
+    const weapons = row.profile.weapons.filter(({ id }) => attacked.includes(id));
+    const isHeld = weapons.some(({ id }) => id === rerollWeaponId);
+    row.notes = [
+      ...row.notes.filter((note) => !isHeld || note !== SAVE_REROLL.label),
+      ...modifiersOn({ cpSaveReroll: isHeld, rerollWeaponId, cpAttackReroll }, weapons),
+    ];
+  });
 }
 
 function* scaled<T>(task: Task<T>, share: number): Task<T> {
@@ -92,17 +74,27 @@ function scoreOf({ meanDamage, meanSlain, wipeChance, canWipe, roi, woundRoi }: 
 }
 
 function* columnOf(
-  { config }: Inputs,
+  inputs: Inputs,
   rows: Row[],
-  target: Target,
+  pick: UnitPick,
   rng: () => number,
 ): Task<{ column: Column; exact: boolean }> {
-  const defender = target.profile;
-  const situation = { ...config, ...target.situation };
-  const planned = rows.map(({ profile }) => profile);
-  const attackers = yield* withUsableRerolls({ situation, attackers: planned, defender });
-  const ids = { attackerIds: rows.map(({ id }) => id), defenderIds: [target.id] };
-  const simulation = simulateInSteps({ ...situation, ...ids }, attackers, [defender], rng);
+  const { config, tunings } = inputs;
+  const target = combatantOf(pick, inputs, tunings[pick.id] ?? UNTUNED);
+  const attack = attackOf(
+    config,
+    rows.map((row) => [row, row.orders]),
+    target,
+  );
+  if (!attack) throw new Error(`${pick.name} is no defender`);
+  const { situation, attackers, defender } = attack;
+  const ids = { attackerIds: rows.map(({ id }) => id), defenderIds: [pick.id] };
+  const simulation = simulateInSteps(
+    { ...config, ...situation, ...ids },
+    attackers,
+    [defender],
+    rng,
+  );
   const results = yield* scaled(simulation, SIMULATED_SHARE);
 
   // The simulation has settled each attacker's phase, which costs more than solving it.
@@ -127,20 +119,21 @@ function* columnOf(
     hardest.score = scoreOf(together);
     exact &&= together.exact;
   }
-  return { column: { ...target, attackers, results, alone, hardest }, exact };
+  const notes = notesOn(pick, inputs);
+  return {
+    column: { ...target, profile: defender, notes, attack, results, alone, hardest },
+    exact,
+  };
 }
 
 /** Defenders draw from one generator in turn, so the results are those of one `simulate`. */
 export function* runTask(inputs: Inputs): Task<Run> {
-  const { config, tunings } = inputs;
-  const targets: Target[] = [];
-  for (const pick of inputs.defenders) {
-    const entrant = enterDefender(pick, inputs, tunings[pick.id] ?? UNTUNED);
-    targets.push({ ...entrant, notes: notesOn(pick, inputs) });
+  const { config, defenders: targets } = inputs;
+  const rows: Row[] = [];
+  for (const pick of inputs.attackers) {
+    rows.push(rowOf(pick, inputs));
     yield 0;
   }
-  const rows: Row[] = [];
-  for (const pick of inputs.attackers) rows.push(yield* rowOf(pick, inputs, targets));
 
   const run: Run = { inputs, rows, columns: [], assumed: assumedIn(inputs), exact: true };
   const rng = mulberry32(config.seed);
@@ -152,5 +145,6 @@ export function* runTask(inputs: Inputs): Task<Run> {
     run.columns.push(column);
     run.exact &&= exact;
   }
+  notePlans(run);
   return run;
 }

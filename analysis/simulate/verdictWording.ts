@@ -1,8 +1,9 @@
 // A run's verdicts in plain sentences.
 import { counted, formatCount, formatMean, formatRoi, formatWipe } from "../../utils/format";
+import { formatPoints } from "../../utils/statLines";
+import type { Verdict } from "../result/followUps";
 import { METRICS, ties } from "./metrics";
 import type { Column, Row, Run } from "./run";
-import { formatPoints } from "../../utils/statLines";
 import {
   type Buy,
   type Comparison,
@@ -15,11 +16,6 @@ import {
   toughnessOf,
   usuallySurvives,
 } from "./verdicts";
-
-export interface Verdict {
-  sentence: string;
-  small: string;
-}
 
 export type Topic = "Loadouts" | "Best buys" | "Hard targets" | "Toughness";
 
@@ -220,7 +216,7 @@ export function findingsOf(run: Run): Finding[] {
   return [loadouts, buys, struggles, toughness].flatMap((find) => find(run));
 }
 
-export function describeBasis({ exact }: Run): string {
+export function describeOdds({ exact }: Run): string {
   return exact
     ? "By exact odds, against a fresh unit."
     : "Against a fresh unit. Some odds are estimated, being too large to solve.";

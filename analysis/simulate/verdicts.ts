@@ -31,7 +31,7 @@ export function usuallySurvives({ hardest }: Column): boolean {
 
 export function isStruggle(column: Column): boolean {
   const { woundRoi, meanDamage } = column.hardest.score;
-  const { wounds } = targetLeft({ situation: {}, defender: column.profile });
+  const { wounds } = targetLeft(column.attack);
   const doesLittle = woundRoi === null ? meanDamage < BADLY_HURT * wounds : woundRoi < GOOD_TRADE;
   return usuallySurvives(column) && doesLittle;
 }
@@ -77,7 +77,7 @@ export function toughnessOf({ rows, columns }: Run): Toughness[] {
       .filter(({ cost, dealt }) => cost > 0 && dealt > 0);
     if (!defender.points || counted.length === 0) return [];
     const perWound = sum(counted.map(({ cost }) => cost)) / sum(counted.map(({ dealt }) => dealt));
-    const points = perWound * targetLeft({ situation: {}, defender }).wounds;
+    const points = perWound * targetLeft(column.attack).wounds;
     return { column, points, perPoint: points / defender.points };
   });
   return rated.sort((a, b) => b.perPoint - a.perPoint);

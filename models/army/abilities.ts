@@ -1,5 +1,6 @@
 // Which of its parts' abilities a unit has, and what each of them does there.
 import { type Ability, isCounted } from "../ability";
+import type { Modifier } from "../modifiers";
 import { nameKey } from "../names";
 import type { Kind } from "../profile";
 import type { Effects } from "../rules";
@@ -107,8 +108,15 @@ export function settledAbility({ ability, effects, on }: UnitAbility): Ability {
   return { ...ability, effects, when, enabled: on };
 }
 
-/** An ability that is always on, such as a modifier. */
-export function plainAbility(name: string, effects: Effects): Ability {
+/** An ability that is always on. */
+export function plainAbility(name: string, effects: Effects, origin?: Ability["origin"]): Ability {
   const always = { enabled: true, kind: null, weapons: [], against: null, when: null };
-  return { name, effects, ...always, text: "" };
+  return { name, effects, ...always, text: "", origin };
+}
+
+/** Each is an ability of its own, so that +1 and -1 to hit stay apart for Psychic. */
+export function abilitiesFrom(modifiers: readonly Modifier[] = []): Ability[] {
+  return modifiers.flatMap(({ label, effects }) =>
+    effects ? plainAbility(label, effects, "modifier") : [],
+  );
 }

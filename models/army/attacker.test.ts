@@ -1,6 +1,5 @@
 import {
   abilitiesOf,
-  plainAbility,
   resolveAttacker,
   survivingAttacker,
   weaponsLeft,
@@ -8,6 +7,7 @@ import {
   withCasualties,
 } from ".";
 import { losing, makeLeader, makePart, makeUnit } from "../../testing/army";
+import { modifiersIn } from "../modifiers";
 
 const counts = (unit, overlay) => weaponsLeft(unit, overlay).map(({ weapon }) => weapon.count);
 const names = (list) => list.map(({ name }) => name);
@@ -130,13 +130,13 @@ test("switches and modifiers reach their own role, and casualties outlive detach
     ...losing(makeUnit(squad, makeLeader("Captain")), [2]),
     switches: { [squad[0].weapons[0].id]: false },
     modifiers: {
-      attacker: [plainAbility("Order", { hitMod: 1 })],
-      defender: [plainAbility("Smoke", { cover: true })],
+      attacker: modifiersIn(["hitMod:1"]),
+      defender: modifiersIn(["fnp:5"]),
     },
   };
   expect(resolveAttacker(makeUnit(squad), overlay)).toMatchObject({
     weapons: [{ count: 3, enabled: false }],
-    abilities: [{ name: "Order" }],
+    abilities: [{ name: "+1 to hit", origin: "modifier" }],
   });
 });
 

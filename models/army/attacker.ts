@@ -1,13 +1,13 @@
 // From a unit to the attacker that the engine takes.
 import type { Ability } from "../ability";
 import type { Attacker } from "../profile";
-import { abilitiesOf, plainAbility, settledAbility } from "./abilities";
+import { abilitiesOf, plainAbility, settledAbility, abilitiesFrom } from "./abilities";
 import { attackingModels, linesLeft, livingParts, whatIsLeft, withCasualties } from "./casualties";
 import type { Part } from "./parts";
 import { type Overlay, type Unit, distinct, isPlain, mainProfile, sum } from "./unit";
 import { namesInUnit, weaponsLeft } from "./weapons";
 
-export function isDamaged(part: Part, overlay: Overlay): boolean {
+function isDamaged(part: Part, overlay: Overlay): boolean {
   const threshold = part.attacker?.damagedAt;
   if (!threshold || !part.defender) return false;
   const lines = linesLeft(part, overlay);
@@ -35,9 +35,11 @@ export function resolveAttacker(unit: Unit, overlay: Overlay = {}): Attacker | n
     .filter((part) => isDamaged(part, overlay))
     .map((part) => {
       const its = weapons.filter((each) => each.part === part).map(({ weapon }) => weapon.name);
-      return { ...plainAbility("Damaged", { hitMod: -1 }), weapons: living.length > 1 ? its : [] };
+      return {
+        ...plainAbility("Damaged", { hitMod: -1 }, "damaged"),
+        weapons: living.length > 1 ? its : [],
+      };
     });
-  const modifiers = (overlay.modifiers?.attacker ?? []).map((each) => aimed(each, unit.parts));
 
   return {
     ...main,
@@ -50,7 +52,7 @@ export function resolveAttacker(unit: Unit, overlay: Overlay = {}): Attacker | n
     weapons: weapons
       .filter(({ weapon }) => weapon.count > 0)
       .map(({ weapon }, order) => ({ ...weapon, attackerId: main.id, order })),
-    abilities: [...own, ...damaged, ...modifiers],
+    abilities: [...own, ...damaged, ...abilitiesFrom(overlay.modifiers?.attacker)],
   };
 }
 

@@ -73,3 +73,12 @@ export function withCasualties<T extends Overlay>(
   }
   return { ...overlay, casualties, corrections };
 }
+
+export function woundsOnHurtModel({ woundsLost, woundsPerModel }: LineLeft): number {
+  return woundsPerModel - (woundsLost % woundsPerModel);
+}
+
+export function woundsLostWith(line: LineLeft, models: number, onHurtModel: number): number {
+  const { woundsPerModel } = line;
+  return (line.models - models) * woundsPerModel + (models > 0 ? woundsPerModel - onHurtModel : 0);
+}

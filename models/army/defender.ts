@@ -1,7 +1,7 @@
 // From a unit to the defender that the engine takes.
 import type { Defender, Group } from "../profile";
 import { RULES, keysOn } from "../rules";
-import { type Reason, abilitiesOf, settledAbility } from "./abilities";
+import { type Reason, abilitiesOf, settledAbility, abilitiesFrom } from "./abilities";
 import { linesLeft, livingParts } from "./casualties";
 import { type Part, isCharacter, pointsOf } from "./parts";
 import { type Overlay, type Unit, distinct, isPlain, mainProfile, sum, totalPoints } from "./unit";
@@ -72,7 +72,7 @@ export function resolveDefender(unit: Unit, overlay: Overlay = {}): Target | nul
     ]),
     abilities: [
       ...abilities.filter(({ counted }) => counted).map(settledAbility),
-      ...(overlay.modifiers?.defender ?? []),
+      ...abilitiesFrom(overlay.modifiers?.defender),
     ],
   };
   for (const key of DEFENCES) defender[key] = front[key];

@@ -1,9 +1,24 @@
-export { type UnitAbility, abilitiesOf, isKeyOf, plainAbility } from "./abilities";
-export { isDamaged, resolveAttacker, survivingAttacker } from "./attacker";
-export { type LineLeft, type UnitLeft, linesLeft, whatIsLeft, withCasualties } from "./casualties";
+export { type UnitAbility, abilitiesFrom, abilitiesOf, isKeyOf } from "./abilities";
+export { resolveAttacker, survivingAttacker } from "./attacker";
+export {
+  type LineLeft,
+  type UnitLeft,
+  linesLeft,
+  whatIsLeft,
+  withCasualties,
+  woundsLostWith,
+  woundsOnHurtModel,
+} from "./casualties";
 export { resolveDefender } from "./defender";
 export { type Part, armyKey, isCharacter, rolesOf } from "./parts";
 export * from "./plans";
-export { type Correction, type Overlay, type Unit, loneUnit, mainProfile } from "./unit";
+export {
+  type Combatant,
+  type Correction,
+  type Overlay,
+  type Unit,
+  loneUnit,
+  mainProfile,
+} from "./unit";
 export { type Army, type Units, unitsOf } from "./units";
 export { weaponsLeft } from "./weapons";

@@ -1,5 +1,4 @@
 import {
-  plainAbility,
   planAttach,
   planCopyAbility,
   planDelete,
@@ -9,6 +8,7 @@ import {
   unitsOf,
 } from ".";
 import { makeLeader, makeLibrary, makePart } from "../../testing/army";
+import { plainAbility } from "./abilities";
 
 const NOW = "2027-02-01T00:00:00.000Z";
 const [squad, captain, guns] = [makePart("Squad"), makeLeader("Captain"), makePart("Guns")];

@@ -1,4 +1,4 @@
-import type { Ability } from "../ability";
+import type { Modifier } from "../modifiers";
 import { nameKey } from "../names";
 import type { Kind, Profile } from "../profile";
 import { type Part, partOf, pointsOf, rolesOf } from "./parts";
@@ -33,8 +33,16 @@ export interface Overlay {
   /** By weapon id. */
   corrections?: Readonly<Record<string, Correction>>;
   keywords?: readonly string[];
-  /** Further abilities for each role. */
-  modifiers?: Partial<Record<Kind, readonly Ability[]>>;
+  /** For each role. The resolver applies their effects, and the attack their circumstances. */
+  modifiers?: Partial<Record<Kind, readonly Modifier[]>>;
+}
+
+/** A unit as it stands in a game or a simulation. */
+export interface Combatant {
+  unit: Unit;
+  overlay: Overlay;
+  /** Takes the place of its profile's, where one unit is there several times. */
+  alias?: { id: string; name: string };
 }
 
 export function distinct(labels: readonly string[]): string[] {

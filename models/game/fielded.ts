@@ -1,7 +1,6 @@
 // A unit as it stands in a game, ready for the resolver.
-import type { Ability } from "../ability";
-import { type Overlay, type Unit, type Units, abilitiesOf, loneUnit, unitsOf } from "../army";
-import { type Modifier, type Owner, abilitiesFrom, modifiersIn } from "../modifiers";
+import { type Unit, type Units, abilitiesOf, loneUnit, unitsOf, type Combatant } from "../army";
+import { type Modifier, type Owner, modifiersIn, modifiersFor } from "../modifiers";
 import { nameKey } from "../names";
 import type { Library } from "../profile";
 import { type Game, type Held, type Pair, type Side, ledgerOf } from "./game";
@@ -12,32 +11,29 @@ export interface UnitRef {
   id: string;
 }
 
-export interface Fielded extends UnitRef {
-  unit: Unit;
-  overlay: Overlay;
-}
+export type Fielded = UnitRef & Combatant;
 
 /** Who has a modifier: a unit in one role, or an attacker against one target. */
-export type Holder = UnitRef &
+export type Recipient = UnitRef &
   ({ owner: Exclude<Owner, "pair"> } | { owner: "pair"; targetId: string });
 
 export function pairOf(game: Game, { side, id }: UnitRef, targetId: string): Pair | undefined {
   return ledgerOf(game, side).turn.pairs[id]?.[targetId];
 }
 
-function heldBy(game: Game, holder: Holder): Held | undefined {
-  return holder.owner === "pair"
-    ? pairOf(game, holder, holder.targetId)?.modifiers
-    : ledgerOf(game, holder.side).turn[holder.owner][holder.id];
+function heldBy(game: Game, recipient: Recipient): Held | undefined {
+  return recipient.owner === "pair"
+    ? pairOf(game, recipient, recipient.targetId)?.modifiers
+    : ledgerOf(game, recipient.side).turn[recipient.owner][recipient.id];
 }
 
-/** Those of its side, then its own. */
-export function modifiersOf(game: Game, holder: Holder): Modifier[] {
-  const own = heldBy(game, holder);
-  const sideWide = game.players[holder.side].sideWide[holder.owner];
-  if (!own) return modifiersIn(sideWide);
-  const ids = new Set([...sideWide, ...Object.keys(own)]);
-  return modifiersIn([...ids].filter((id) => own[id] !== false));
+export function modifiersOf(game: Game, recipient: Recipient): Modifier[] {
+  const own = heldBy(game, recipient) ?? {};
+  const [on, off] = [true, false].map((state) =>
+    Object.keys(own).filter((id) => own[id] === state),
+  );
+  const sideWide = game.players[recipient.side].sideWide[recipient.owner];
+  return modifiersIn(modifiersFor(sideWide, { on, off }));
 }
 
 /** The library with this side's attachments. */
@@ -69,9 +65,10 @@ export function fieldUnit(
     : unitsIn(game, library, side).unitOf(anyId);
   if (!unit) return undefined;
   const { id } = unit.parts[0];
-  const abilitiesAs = (owner: "attacker" | "target"): Ability[] =>
-    abilitiesFrom(modifiersOf(game, { side, id, owner }));
-  const modifiers = { attacker: abilitiesAs("attacker"), defender: abilitiesAs("target") };
+  const modifiers = {
+    attacker: modifiersOf(game, { side, id, owner: "attacker" }),
+    defender: modifiersOf(game, { side, id, owner: "target" }),
+  };
   const onBySide = abilityKeys(unit, game.players[side].sideAbilities);
   const switches = onBySide.reduce((own, key) => ({ [key]: true, ...own }), turn.switches);
   const added = [...new Set(unit.parts.flatMap((part) => keywords[part.id] ?? []))];

@@ -1,16 +1,10 @@
-import { type Reducer, createAction, createNextState } from "@reduxjs/toolkit";
+import { type Reducer, createAction } from "@reduxjs/toolkit";
+import { after, type Move } from "../../analysis/game/moves";
+import { followLibrary } from "../../analysis/game/moves/followLibrary";
 import { type Game, newGame } from "../../models/game";
 import { libraryReplaced, loaded } from "../events";
 import { noticeDismissed, undoable } from "../notice";
 import type { Thunk } from "../store";
-import { followLibrary } from "../../analysis/game/moves/followLibrary";
-
-/** A change to a draft of the game. Chips and pickers try a move out to say what it would do. */
-export type Move = (game: Game) => void;
-
-export function after(game: Game, move: Move): Game {
-  return createNextState(game, (draft) => void move(draft));
-}
 
 const gameChanged = createAction<Game>("game/changed");
 

@@ -73,7 +73,7 @@ export function AbilityCard(props: AbilityCardProps): ReactNode {
         <FormText name={`${name}.name`} label="Ability name" selectTextOnFocus {...focus} />
         <FormRules
           name={`${name}.effects`}
-          holder="effect"
+          site="effect"
           text={ability.text}
           startsChoosing={arriving}
           onFirstRule={() => setValue(`${name}.enabled`, true)}

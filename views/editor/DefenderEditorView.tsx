@@ -33,7 +33,7 @@ export function DefenderEditorView({ route }: ViewProps<"DefenderEditor">): Reac
         <View ref={top} collapsable={false} style={layout.sections}>
           <UnitFields next="save" />
           <StatFields stats={SAVE_STATS} />
-          <FormRules name="defences" holder="defender" />
+          <FormRules name="defences" site="defender" />
           <FormLabels
             name="keywords"
             label="Keywords"

@@ -7,9 +7,15 @@ import { Button } from "../../components/Button";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Page";
 import { byProfileKey, profileKey } from "../../models/names";
-import { type Draft, type Kind, type Library, schemaWithFreeName } from "../../models/profile";
+import {
+  type Draft,
+  type Kind,
+  type Library,
+  schemaWithFreeName,
+  profilesOf,
+} from "../../models/profile";
 import { saveProfile } from "../../state/profiles";
-import { profilesOf, takenNames } from "../../state/selectors";
+import { takenNames } from "../../state/selectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { EDITOR_OF, type EditorParams, useAppNavigation } from "../routes";
 import { ErrorAnchors, Reveal, offsetOfFirst } from "./ErrorAnchor";

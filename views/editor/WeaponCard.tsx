@@ -97,7 +97,7 @@ export function WeaponCard(props: WeaponCardProps): ReactNode {
           </View>
         </View>
         <StatFields at={`${name}.`} stats={statsOf(weapon)} />
-        <FormRules name={`${name}.rules`} holder="weapon">
+        <FormRules name={`${name}.rules`} site="weapon">
           <MeleeChip name={`${name}.kind`} />
         </FormRules>
         <View style={layout.wrap}>

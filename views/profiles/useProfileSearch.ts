@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { unitsOf } from "../../models/army";
-import type { Kind } from "../../models/profile";
-import { profilesOf } from "../../state/selectors";
+import { type Kind, profilesOf } from "../../models/profile";
 import { useAppSelector } from "../../state/store";
 import { findProfiles, tagsOf } from "../../utils/search";
 

@@ -1,8 +1,11 @@
 import type { ReactNode } from "react";
+import { groupLosses } from "../../analysis/result/breakdown";
+import type { Detail, ApplyPlan } from "../../analysis/result/detail";
+import type { FollowUps } from "../../analysis/result/followUps";
+import { rollsNoDice } from "../../analysis/result/resultWording";
 import { Group, Section } from "../../components/Group";
 import { StatRow } from "../../components/Rows";
 import { targetLeft } from "../../models/attack";
-import { rollsNoDice } from "../../analysis/result/resultWording";
 import { Attackers } from "./Attackers";
 import { Charts } from "./Charts";
 import { Means } from "./Means";
@@ -11,12 +14,16 @@ import { RerollPlans } from "./RerollPlans";
 import { Summary } from "./Summary";
 import { Verdicts } from "./Verdicts";
 import { Weapons } from "./Weapons";
-import { groupLosses } from "../../analysis/result/breakdown";
-import type { Detail } from "../../analysis/result/detail";
-import type { FollowUps } from "./useFollowUps";
 
 // Every plan of every attacker is solved with all the others, so the work grows as the square.
 const MOST_ADVISED = 8;
+
+interface BreakdownProps {
+  detail: Detail;
+  followUps: FollowUps;
+  /** Absent when no plan can be applied, as when the results are out of date. */
+  onApply?: ApplyPlan;
+}
 
 function GroupLosses({ detail }: { detail: Detail }): ReactNode {
   const rows = groupLosses(detail);
@@ -32,8 +39,8 @@ function GroupLosses({ detail }: { detail: Detail }): ReactNode {
   );
 }
 
-function CommandPoints({ detail }: { detail: Detail }): ReactNode {
-  const { attackers, before = [], applyPlan } = detail;
+function CommandPoints({ detail, onApply }: BreakdownProps): ReactNode {
+  const { attackers, before = [] } = detail;
   const advised = attackers.length <= MOST_ADVISED;
   const note = !advised
     ? `Worked out for up to ${MOST_ADVISED} attackers together, and for each one in its own result.`
@@ -42,13 +49,13 @@ function CommandPoints({ detail }: { detail: Detail }): ReactNode {
       : undefined;
   return (
     <Section title="Command-point re-roll" note={note}>
-      {advised && <RerollPlans attack={detail} onApply={applyPlan} />}
+      {advised && <RerollPlans attack={detail} onApply={onApply} />}
     </Section>
   );
 }
 
 /** The answer, then the weapons that give it, then the charts. */
-export function Breakdown(props: { detail: Detail; followUps: FollowUps }): ReactNode {
+export function Breakdown(props: BreakdownProps): ReactNode {
   const { detail, followUps } = props;
   const { attackers, outcome } = detail;
   const { models } = targetLeft(detail);
@@ -65,7 +72,7 @@ export function Breakdown(props: { detail: Detail; followUps: FollowUps }): Reac
         <Attackers detail={detail} />
       )}
       {happens && <Charts outcome={outcome} models={models} />}
-      {happens && <CommandPoints detail={detail} />}
+      {happens && <CommandPoints {...props} />}
       <NotCounted leftOut={detail.leftOut} />
     </>
   );

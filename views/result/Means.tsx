@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { roiByModels, type Outcome, describeSource } from "../../analysis/result/resultWording";
 import { Group } from "../../components/Group";
 import { StatRow } from "../../components/Rows";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { samplingMargin } from "../../utils/distribution";
 import { formatMean, formatRoi, formatWipe } from "../../utils/format";
-import { roiByModels } from "../../analysis/simulate/metrics";
-import { type Outcome, describeSource } from "../../analysis/result/resultWording";
 
 export function Means({ outcome }: { outcome: Outcome }): ReactNode {
   const { iterations, wipeChance, woundRoi } = outcome;

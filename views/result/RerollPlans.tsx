@@ -1,18 +1,26 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useState, useCallback } from "react";
 import { View } from "react-native";
+import { describeAdvice, planName } from "../../analysis/result/adviceWording";
+import type { ApplyPlan } from "../../analysis/result/detail";
+import {
+  planInUse,
+  ranked,
+  type Advice,
+  changeInUse,
+  adviseOnEach,
+  bestOf,
+} from "../../analysis/result/rerolls";
 import { Chip } from "../../components/Chip";
 import { Group } from "../../components/Group";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { layout } from "../../components/theme";
 import type { Attack } from "../../models/attack";
+import type { Kind } from "../../models/profile";
 import type { Situation } from "../../models/simulation";
+import { useLater } from "../../state/useLater";
 import { useLatest } from "../../state/useLatest";
-import { describeAdvice, planName } from "../../analysis/result/adviceWording";
 import { PlanRow } from "./PlanRow";
-import type { ApplyPlan } from "../../analysis/result/detail";
-import { otherHolders, planInUse, ranked } from "../../analysis/result/rerolls";
-import { type Advice, type Side, bestOf, useAdviceOnEach } from "./useAdvice";
 
 const FIRST_SHOWN = 3;
 
@@ -21,7 +29,7 @@ interface RerollPlansProps {
   /** Without it the plans can only be read. */
   onApply?: ApplyPlan;
   /** What each side's re-roll is called. */
-  names?: Record<Side, string>;
+  names?: Record<Kind, string>;
 }
 
 function Plans(props: RerollPlansProps & { all: Advice[]; place: number }): ReactNode {
@@ -33,12 +41,9 @@ function Plans(props: RerollPlansProps & { all: Advice[]; place: number }): Reac
   const [unfolded, setUnfolded] = useState(false);
   if (!unfolded && inUse && plans.indexOf(inUse) >= FIRST_SHOWN) setUnfolded(true);
   const folded = !unfolded && plans.length > FIRST_SHOWN + 1;
-  const holders = otherHolders(attack, all, place);
-  const ticked = inUse?.change ?? (holders.length === 0 ? advice.off : null);
+  const ticked = changeInUse(attack, all, place);
   const apply = (change: Situation): void => {
-    if (change === ticked) return;
-    for (const holder of holders) onApply?.(advice.off, holder);
-    onApply?.(change, attack.attackers[place]);
+    if (change !== ticked) onApply?.(change, attack.attackers[place]);
   };
 
   return (
@@ -68,7 +73,19 @@ function Plans(props: RerollPlansProps & { all: Advice[]; place: number }): Reac
   );
 }
 
-function SidePlans(props: RerollPlansProps & { side: Side }): ReactNode {
+function useAdviceOnEach(
+  { situation, attackers, defender }: Attack,
+  side: Kind,
+): Advice[] | undefined {
+  return useLater(
+    useCallback(
+      () => adviseOnEach({ situation, attackers, defender }, side),
+      [situation, attackers, defender, side],
+    ),
+  );
+}
+
+function SidePlans(props: RerollPlansProps & { side: Kind }): ReactNode {
   const { attack, onApply, names, side } = props;
   const fresh = useAdviceOnEach(attack, side);
   const all = useLatest(fresh);

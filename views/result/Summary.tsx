@@ -1,11 +1,16 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import {
+  assumedForAll,
+  attackersName,
+  describeShare,
+  targetLines,
+} from "../../analysis/result/breakdown";
+import type { Detail } from "../../analysis/result/detail";
+import { summarize } from "../../analysis/result/resultWording";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { targetLeft } from "../../models/attack";
-import { summarize } from "../../analysis/result/resultWording";
-import { assumedForAll, attackersName, describeShare, targetLines } from "../../analysis/result/breakdown";
-import type { Detail } from "../../analysis/result/detail";
 
 /** Who attacks whom, the answer in a sentence, and what it rests on. */
 export function Summary({ detail }: { detail: Detail }): ReactNode {
@@ -25,7 +30,7 @@ export function Summary({ detail }: { detail: Detail }): ReactNode {
         {summarize(detail.outcome, targetLeft(detail))}
       </Text>
       {share && <Text tone="muted">{share}</Text>}
-      <View style={styles.basis}>
+      <View style={styles.smallPrint}>
         <Text size="caption">{assumedForAll(detail).join(" · ")}</Text>
         <Text size="caption" tone="muted">
           {targetLines(detail).join("\n")}
@@ -35,4 +40,4 @@ export function Summary({ detail }: { detail: Detail }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ basis: { gap: 2 } });
+const styles = StyleSheet.create({ smallPrint: { gap: 2 } });

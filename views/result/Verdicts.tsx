@@ -1,34 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import type { Detail } from "../../analysis/result/detail";
+import { type Verdict, type FollowUps, verdictsOf } from "../../analysis/result/followUps";
 import { Group } from "../../components/Group";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { useLatest } from "../../state/useLatest";
-import { describeCopies, describeCopyChances, describeTrade } from "../../analysis/result/resultWording";
-import type { Verdict } from "../../analysis/simulate/verdictWording";
-import type { Detail } from "../../analysis/result/detail";
-import type { FollowUps } from "./useFollowUps";
-
-/** Of those that are worked out. */
-export function verdictsOf(detail: Detail, { copies, fightBack }: FollowUps): Verdict[] {
-  const { attackers, before = [], outcome, reply } = detail;
-  const verdicts: Verdict[] = [];
-  if (copies) {
-    const chances = describeCopyChances(copies, attackers[0].points);
-    verdicts.push({
-      sentence: describeCopies(copies),
-      small: before.length > 0 ? `${chances}, without the earlier attackers` : chances,
-    });
-  }
-  if (fightBack && reply) {
-    const trade = attackers.length === 1 && describeTrade(outcome, fightBack.solution);
-    verdicts.push({
-      sentence: fightBack.sentence,
-      small: `In melee, against ${reply.victim.name}${trade ? ` · ${trade}` : ""}`,
-    });
-  }
-  return verdicts;
-}
 
 export function VerdictRow({ sentence, small }: Verdict): ReactNode {
   return (

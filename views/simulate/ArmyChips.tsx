@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { armiesWith } from "../../analysis/armyLists";
 import { Chip, ChipStrip } from "../../components/Chip";
-import { armyKey, unitsOf } from "../../models/army";
-import type { Kind, Library, Profile } from "../../models/profile";
-import { profilesOf } from "../../state/selectors";
+import type { Kind } from "../../models/profile";
 import { removePicks } from "../../state/simulationPicks";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { usePicked } from "./usePicked";
@@ -11,21 +10,12 @@ import { usePicked } from "./usePicked";
 // Any further army can be found by its name in the chooser.
 const MOST_CHIPS = 60;
 
-function armiesWith(library: Library, kind: Kind): { name: string; units: Profile[] }[] {
-  const all = unitsOf(library);
-  const armies = new Map(
-    all.armies.map(({ name }) => [armyKey(name), { name, units: [] as Profile[] }]),
-  );
-  for (const unit of profilesOf(all, kind)) armies.get(armyKey(unit.army))?.units.push(unit);
-  return [...armies.values()].filter(({ units }) => units.length > 0).slice(0, MOST_CHIPS);
-}
-
 /** One tap chooses a whole army, with its leaders attached, and another takes it out. */
 export function ArmyChips({ kind }: { kind: Kind }): ReactNode {
   const dispatch = useAppDispatch();
   const library = useAppSelector((state) => state.library);
   const { picksAmong, missingAmong, add } = usePicked(kind);
-  const armies = armiesWith(library, kind);
+  const armies = armiesWith(library, kind).slice(0, MOST_CHIPS);
   if (armies.length === 0) return null;
   return (
     <ChipStrip>

@@ -1,5 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
+import type { Run } from "../../analysis/simulate/run";
+import {
+  type Finding,
+  type Topic,
+  describeOdds,
+  findingsOf,
+} from "../../analysis/simulate/verdictWording";
 import { Group } from "../../components/Group";
 import { GroupedList } from "../../components/GroupedList";
 import { Icon, type IconName } from "../../components/Icon";
@@ -7,8 +14,6 @@ import { Sheet } from "../../components/Sheet";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { SPACE, layout } from "../../components/theme";
-import type { Run } from "../../analysis/simulate/run";
-import { type Finding, type Topic, describeBasis, findingsOf } from "../../analysis/simulate/verdictWording";
 import { VerdictRow } from "../result/Verdicts";
 
 const ICONS: Record<Topic, IconName> = {
@@ -31,7 +36,7 @@ function VerdictList({ run, finding }: FindingProps): ReactNode {
       header={
         // Lets a browser's keyboard scroll a list that holds no control.
         <View tabIndex={Platform.OS === "web" ? 0 : undefined} style={styles.method}>
-          <Text tone="muted">{`${finding.method} ${describeBasis(run)}`}</Text>
+          <Text tone="muted">{`${finding.method} ${describeOdds(run)}`}</Text>
         </View>
       }
     />

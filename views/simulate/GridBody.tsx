@@ -8,11 +8,12 @@ import {
   StyleSheet,
   View,
 } from "react-native";
+import type { Grid } from "../../analysis/simulate/grid";
+import type { Cell } from "../../analysis/simulate/run";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { SPACE, layout } from "../../components/theme";
-import type { Grid } from "../../analysis/simulate/grid";
-import { type Cell, useAppNavigation } from "../routes";
+import { useAppNavigation } from "../routes";
 import { GridCell } from "./GridCell";
 import { GridName } from "./GridName";
 import { GAP, type GridSizes } from "./gridSizes";

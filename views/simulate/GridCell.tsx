@@ -1,10 +1,10 @@
 import { type ReactNode, memo } from "react";
 import { StyleSheet } from "react-native";
+import { COMBINED, type Grid } from "../../analysis/simulate/grid";
+import type { Cell } from "../../analysis/simulate/run";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { RADIUS, useTheme } from "../../components/theme";
-import { COMBINED, type Grid } from "../../analysis/simulate/grid";
-import type { Cell } from "../routes";
 import { GAP, type GridSizes } from "./gridSizes";
 
 /** Two lines of two. The grid's key has the same shape, with labels for figures. */

@@ -1,22 +1,15 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import type { UnitPick } from "../../analysis/simulate/picks";
+import { type Switch, switchesOf } from "../../analysis/simulate/switches";
 import { Button } from "../../components/Button";
 import { Group, Section } from "../../components/Group";
 import { Page } from "../../components/Page";
 import { ListRow } from "../../components/Rows";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
-import { MODIFIERS } from "../../models/modifiers";
-import type { UnitPick } from "../../analysis/simulate/picks";
-import {
-  type Tuning,
-  UNTUNED,
-  modifiersFor,
-  sideOf,
-  withSwitch,
-  withTap,
-} from "../../models/setup";
-import { type Switch, switchesOf } from "../../analysis/simulate/switches";
+import { MODIFIERS, modifiersFor } from "../../models/modifiers";
+import { type Tuning, UNTUNED, sideOf, withSwitch, withTap } from "../../models/setup";
 import { tuned } from "../../state/simulation";
 import { copyPick, removePicks, resetPick } from "../../state/simulationPicks";
 import { selectTuning } from "../../state/simulationSelectors";

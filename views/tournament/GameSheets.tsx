@@ -1,20 +1,22 @@
 import type { ReactNode } from "react";
+import { ROLE_NAMES, rerollNames, roleTitle } from "../../analysis/game/sides";
+import { type Table, pickedAs } from "../../analysis/game/table";
+import type { ApplyPlan } from "../../analysis/result/detail";
 import { Page } from "../../components/Page";
 import { Sheet, type SheetControl } from "../../components/Sheet";
 import { whatIsLeft } from "../../models/army";
 import type { Kind } from "../../models/profile";
 import { selectTable } from "../../state/game/selectors";
-import { type Table, pickedAs } from "../../analysis/game/table";
-import { useAppSelector } from "../../state/store";
+import { followPlanInGame } from "../../state/game/taps";
+import { useAppSelector, useAppDispatch } from "../../state/store";
 import { useLatest } from "../../state/useLatest";
 import { RerollPlans } from "../result/RerollPlans";
 import { Modifiers } from "./chips/Modifiers";
 import { FocusPicker, Picker } from "./pickers/Picker";
-import { ROLE_NAMES, rerollNames, roleTitle } from "../../analysis/game/sides";
 import { Leaders } from "./unit/Leaders";
 import { QuickUnitForm } from "./unit/QuickUnitForm";
 import { UnitSheet } from "./unit/UnitSheet";
-import { useGameDetail } from "./useGameDetail";
+import { useGameDetail } from "./useCard";
 
 type RoleSheet = "picker" | "casualties" | "leaders" | "quick" | "stats";
 export type SheetName = `${Kind} ${RoleSheet}` | "focus fire" | "modifiers" | "advice" | "new game";
@@ -25,13 +27,11 @@ interface GameSheetsProps {
 }
 
 function Advice(): ReactNode {
+  const dispatch = useAppDispatch();
+  const apply: ApplyPlan = (change, { id }) => dispatch(followPlanInGame(id, change));
   const detail = useLatest(useGameDetail());
   const names = rerollNames(useAppSelector((state) => state.game.attacking));
-  return (
-    <Page>
-      {detail && <RerollPlans attack={detail} onApply={detail.applyPlan} names={names} />}
-    </Page>
-  );
+  return <Page>{detail && <RerollPlans attack={detail} onApply={apply} names={names} />}</Page>;
 }
 
 /** Roughly what the strips need, so that the first one lies under the thumb. */

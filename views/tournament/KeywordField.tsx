@@ -1,17 +1,16 @@
 import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
+import { targetOf } from "../../analysis/attack";
 import { Chip, ChipStrip } from "../../components/Chip";
 import { Text } from "../../components/Text";
 import { Input } from "../../components/TextField";
 import { layout } from "../../components/theme";
-import { resolveDefender } from "../../models/army";
 import { nameKey } from "../../models/names";
-import { play } from "../../state/game";
 import { selectTable } from "../../state/game/selectors";
-import { keepingPhases, setKeywords } from "../../analysis/game/moves/units";
+import { giveTarget } from "../../state/game/taps";
 import { selectKeywords } from "../../state/selectors";
-import { type RootState, type Thunk, useAppDispatch, useAppSelector } from "../../state/store";
+import { type RootState, useAppDispatch, useAppSelector } from "../../state/store";
 import { keywordsReadBy, suggestKeywords } from "../../utils/keywords";
 
 const NONE: readonly string[] = [];
@@ -26,15 +25,7 @@ function suggestionsFor(state: RootState, query: string): readonly string[] {
 
 function ownedKeys(state: RootState): string[] {
   const { target } = selectTable(state);
-  const standing = target && resolveDefender(target.unit, target.overlay);
-  return standing?.defender.keywords.map(nameKey) ?? [];
-}
-
-function giveTarget(keywords: string[]): Thunk {
-  return (dispatch, getState) => {
-    const table = selectTable(getState());
-    if (table.target) dispatch(play(keepingPhases(table, setKeywords(table.target, keywords))));
-  };
+  return (target && targetOf(target))?.defender.keywords.map(nameKey) ?? [];
 }
 
 interface KeywordFieldProps {

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import type { Table } from "../../analysis/game/table";
 import { FigureRow } from "../../components/Figure";
 import { layout } from "../../components/theme";
-import type { Table } from "../../analysis/game/table";
 import { MISSING, formatMean, formatWipe } from "../../utils/format";
-import { useOutcome } from "../../analysis/game/outcome";
+import { useCard } from "./useCard";
 
 /** The card's figures, for sheets that cover the card. */
 export function LiveFigures({ table: { fight } }: { table: Table }): ReactNode {
-  const solution = useOutcome(fight?.attack)?.solution;
+  const solution = useCard(fight?.attack)?.solution;
   const pending = fight ? "…" : MISSING;
   return (
     <View style={layout.gutter}>

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { forcesIn } from "../../analysis/game/forces";
 import { Button } from "../../components/Button";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { GroupedList } from "../../components/GroupedList";
@@ -9,26 +10,7 @@ import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { unitsOf } from "../../models/army";
 import type { Force } from "../../models/game";
-import type { Library } from "../../models/profile";
 import { useAppSelector } from "../../state/store";
-import { counted } from "../../utils/format";
-import { distinctLabels, tagsOf } from "../../utils/search";
-import { formatPoints } from "../../utils/statLines";
-
-interface Choice {
-  force: Force;
-  about: string;
-}
-
-/** Armies, then tags. */
-export function forcesIn(library: Library): Choice[] {
-  const armies = unitsOf(library).armies.map(({ name, parts, points }): Choice => ({
-    force: { by: "army", name },
-    about: [counted(parts.length, "unit"), formatPoints(points)].filter(Boolean).join(" · "),
-  }));
-  const tags = distinctLabels([...tagsOf(library.attackers), ...tagsOf(library.defenders)]);
-  return [...armies, ...tags.map((name): Choice => ({ force: { by: "tag", name }, about: "Tag" }))];
-}
 
 interface NewGameProps {
   onStart: (mine: Force | null, theirs: Force | null, mirror?: boolean) => void;

@@ -1,45 +1,20 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { shallowEqual } from "react-redux";
+import { swap } from "../../analysis/game/moves/picks";
+import { wordsFor } from "../../analysis/game/pickWording";
+import { ROLE_NAMES } from "../../analysis/game/sides";
+import { canSwap } from "../../analysis/game/table";
 import { IconButton } from "../../components/Button";
 import { Group } from "../../components/Group";
 import { ListRow } from "../../components/Rows";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { SPACE, layout, useTheme } from "../../components/theme";
-import { mainProfile, whatIsLeft } from "../../models/army";
-import { linesStanding } from "../../models/attack";
-import { sideOf } from "../../models/game";
 import type { Kind } from "../../models/profile";
 import { play } from "../../state/game";
-import { swap } from "../../analysis/game/moves/picks";
 import { selectTable } from "../../state/game/selectors";
-import { type Table, canSwap, pickedAs } from "../../analysis/game/table";
 import { useAppDispatch, useAppSelector } from "../../state/store";
-import { strengthOf } from "../../analysis/game/cardWording";
-import { defenderLine } from "../../utils/statLines";
-import { ROLE_NAMES, WHOSE, roleTitle } from "../../analysis/game/sides";
-
-/** The stats of the models that take the next wound. */
-function targetStats({ target, fight }: Table): string | undefined {
-  const main = target && mainProfile(target.unit, "defender");
-  const front = fight && linesStanding(fight.attack).find(({ models }) => models > 0);
-  return main && defenderLine({ ...main, ...front?.line });
-}
-
-/** As plain text, so that a row is redrawn only when it changes. */
-function wordsFor(table: Table, kind: Kind) {
-  const { game, fight } = table;
-  const fielded = pickedAs(table, kind);
-  const role = roleTitle(game, kind);
-  if (!fielded)
-    return { subtitle: game.twoSided ? `${WHOSE[sideOf(game, kind)]} army` : undefined };
-  const [figure, what] = strengthOf(whatIsLeft(fielded.unit, fielded.overlay));
-  const place = fight && `${fight.fighters.indexOf(fight.inHand) + 1} of ${fight.fighters.length}`;
-  const asAttacker = fight && fight.fighters.length > 1 ? `${role} ${place}` : role;
-  const subtitle = kind === "attacker" ? asAttacker : (targetStats(table) ?? role);
-  return { name: fielded.unit.name, subtitle, figure, what };
-}
 
 interface PicksProps {
   onPick: (kind: Kind) => void;

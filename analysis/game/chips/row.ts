@@ -3,12 +3,12 @@ import { type Task, figureIn, measureFor } from "../../../engine";
 import { passesTest } from "../../../models/keywordTest";
 import { modifiersIn } from "../../../models/modifiers";
 import { nameKey } from "../../../models/names";
-import type { LiveTable } from "../table";
+import { cardOf } from "../card";
 import { changesAnything } from "../cardWording";
-import { outcomeOf } from "../outcome";
+import type { LiveTable } from "../table";
 import {
   type ModifierChip,
-  type Subject,
+  type GameChip,
   abilityChips,
   keyOf,
   modifiersThatAreOn,
@@ -44,21 +44,21 @@ function suits({ fight: { inHand } }: LiveTable, { modifier: { flag } }: Modifie
 }
 
 /** Those that change anything, by how far they move the big figure. */
-function* byWorth(table: LiveTable, subjects: Subject[]): Task<Subject[]> {
-  const { solution } = yield* outcomeOf(table.fight.attack);
+function* byWorth(table: LiveTable, chips: GameChip[]): Task<GameChip[]> {
+  const { solution } = yield* cardOf(table.fight.attack);
   const measure = measureFor(solution);
   const scored = [];
-  for (const subject of subjects) {
-    const toggle = toggleOf(table, subject);
+  for (const chip of chips) {
+    const toggle = toggleOf(table, chip);
     const next = toggle ? yield* solutionAfter(table, toggle.tap) : solution;
     const worth = Math.abs(figureIn(measure, next) - figureIn(measure, solution));
-    if (changesAnything(solution, next)) scored.push({ subject, worth });
+    if (changesAnything(solution, next)) scored.push({ chip, worth });
   }
-  return scored.sort((a, b) => b.worth - a.worth).map(({ subject }) => subject);
+  return scored.sort((a, b) => b.worth - a.worth).map(({ chip }) => chip);
 }
 
 /** What is on, the units' own abilities, then the most valuable others. */
-export function* chooseRow(table: LiveTable, places: number): Task<Subject[]> {
+export function* chooseRow(table: LiveTable, places: number): Task<GameChip[]> {
   const firesIndirectly = table.fight.inHand.attacker.weapons.some(
     ({ enabled, rules }) => enabled && rules.indirectFire,
   );
@@ -67,12 +67,30 @@ export function* chooseRow(table: LiveTable, places: number): Task<Subject[]> {
     [...FACTS, ...(firesIndirectly ? INDIRECT : [])].map(usual),
     COMMON.map(usual).filter((chip) => suits(table, chip)),
   ];
-  const row: Subject[] = modifiersThatAreOn(table);
+  const row: GameChip[] = modifiersThatAreOn(table);
   for (const tier of tiers) {
     if (row.length >= places) break;
     const taken = row.map(keyOf);
-    const others = tier.filter((subject) => !taken.includes(keyOf(subject)));
+    const others = tier.filter((chip) => !taken.includes(keyOf(chip)));
     row.push(...(yield* byWorth(table, others)));
   }
   return row.slice(0, places);
+}
+
+/** All that the row is chosen for. No tap on one of its chips changes this. */
+export function occasionOf(table: LiveTable, row: readonly GameChip[]): string {
+  const { inHand, target, attack } = table.fight;
+  const shown = row.map(keyOf);
+  const elsewhere = modifiersThatAreOn(table).filter((chip) => !shown.includes(keyOf(chip)));
+  const units = [inHand, target].map(({ side, id, unit }) => [side, id, unit.name]);
+  const { keywords } = attack.defender;
+  const sizes = [inHand.attacker.models, attack.situation.woundsLost];
+  return JSON.stringify([
+    table.ruleset,
+    units,
+    inHand.phase,
+    keywords,
+    sizes,
+    elsewhere.map(keyOf),
+  ]);
 }

@@ -1,13 +1,12 @@
 // Every chip that one unit can have, in sections for the More sheet.
-import { RULESETS } from "../../../engine";
 import { FURTHER_MODIFIERS, type Modifier } from "../../../models/modifiers";
-import type { LiveTable } from "../table";
 import { fold } from "../../../utils/search";
-import { inGroups, matchesQuery } from "../../modifierWording";
+import { inGroups, matchesQuery, namesIn } from "../../modifierWording";
+import type { LiveTable } from "../table";
 import {
   MAIN_CHIPS,
   type Role,
-  type Subject,
+  type GameChip,
   abilityChips,
   abilityOf,
   toggleOf,
@@ -16,15 +15,15 @@ import {
 
 export interface ChipSection {
   title: string;
-  subjects: Subject[];
+  chips: GameChip[];
 }
 
 function grouped(modifiers: Modifier[]): ChipSection[] {
-  return inGroups(modifiers).map(({ title, toggles }) => ({ title, subjects: toggles.map(usual) }));
+  return inGroups(modifiers).map(({ title, toggles }) => ({ title, chips: toggles.map(usual) }));
 }
 
 function heldBy(owner: Role, title: string, modifiers: Modifier[]): ChipSection {
-  return { title, subjects: modifiers.map((modifier) => ({ owner, modifier })) };
+  return { title, chips: modifiers.map((modifier) => ({ owner, modifier })) };
 }
 
 const DEFENCES = FURTHER_MODIFIERS.filter(({ owner }) => owner === "target");
@@ -48,20 +47,20 @@ const SECTIONS: Record<Role, ChipSection[]> = {
 };
 
 function sectionsOf(table: LiveTable, role: Role): ChipSection[] {
-  return [{ title: "Its abilities", subjects: abilityChips(table, role) }, ...SECTIONS[role]];
+  return [{ title: "Its abilities", chips: abilityChips(table, role) }, ...SECTIONS[role]];
 }
 
 /** A search looks at both units. */
 function found(table: LiveTable, roles: Role[], query: string): ChipSection[] {
-  const matches = (subject: Subject): boolean =>
-    "modifier" in subject
-      ? matchesQuery(subject.modifier, query, RULESETS[table.ruleset].names)
-      : fold(toggleOf(table, subject)?.label ?? "").includes(fold(query));
+  const matches = (chip: GameChip): boolean =>
+    "modifier" in chip
+      ? matchesQuery(chip.modifier, query, namesIn(table))
+      : fold(toggleOf(table, chip)?.label ?? "").includes(fold(query));
   return roles.map((role) => ({
     title: role === "attacker" ? "Attacker" : "Target",
-    subjects: [
+    chips: [
       ...MAIN_CHIPS.filter(({ owner }) => (owner === "target") === (role === "target")),
-      ...sectionsOf(table, role).flatMap(({ subjects }) => subjects),
+      ...sectionsOf(table, role).flatMap(({ chips }) => chips),
     ].filter(matches),
   }));
 }
@@ -74,12 +73,12 @@ export function modifierSections(
 ): ChipSection[] {
   const sections = query
     ? found(table, [role, role === "attacker" ? "target" : "attacker"], query)
-    : [{ title: "", subjects: MAIN_CHIPS }, ...sectionsOf(table, role)];
+    : [{ title: "", chips: MAIN_CHIPS }, ...sectionsOf(table, role)];
   if (!wholeSide) return sections;
-  const startsOff = (subject: Subject): boolean =>
-    "modifier" in subject || !abilityOf(table, subject)?.ability.enabled;
-  return sections.map(({ title, subjects }) => ({
+  const startsOff = (chip: GameChip): boolean =>
+    "modifier" in chip || !abilityOf(table, chip)?.ability.enabled;
+  return sections.map(({ title, chips }) => ({
     title,
-    subjects: subjects.filter(startsOff).map((subject) => ({ ...subject, wholeSide })),
+    chips: chips.filter(startsOff).map((chip) => ({ ...chip, wholeSide })),
   }));
 }

@@ -1,14 +1,13 @@
 // What a chip stands for, and what a tap on it does.
-import { RULESETS } from "../../../engine";
 import { type UnitAbility, abilitiesOf } from "../../../models/army";
-import { type Fielded, type Holder, modifiersOf } from "../../../models/game";
+import { type Fielded, type Recipient, modifiersOf } from "../../../models/game";
 import { MAIN_MODIFIERS, type Modifier, type Owner } from "../../../models/modifiers";
 import { nameKey } from "../../../models/names";
-import type { Move } from "../../../state/game";
+import { labelOf, namesIn } from "../../modifierWording";
+import type { Move } from "../moves";
 import { setModifier, setSideAbility, setSideWide } from "../moves/modifiers";
-import type { LiveTable } from "../table";
 import { keepingPhases, setSwitch } from "../moves/units";
-import { labelOf } from "../../modifierWording";
+import type { LiveTable } from "../table";
 
 export type Role = Exclude<Owner, "pair">;
 
@@ -25,7 +24,7 @@ interface AbilityChip {
   wholeSide?: boolean;
 }
 
-export type Subject = ModifierChip | AbilityChip;
+export type GameChip = ModifierChip | AbilityChip;
 
 interface Toggle {
   label: string;
@@ -37,15 +36,15 @@ export const usual = (modifier: Modifier): ModifierChip => ({ owner: modifier.ow
 
 export const MAIN_CHIPS = MAIN_MODIFIERS.map(usual);
 
-export function keyOf(subject: Subject): string {
-  return `${subject.owner} ${"modifier" in subject ? subject.modifier.id : subject.abilityKey}`;
+export function keyOf(chip: GameChip): string {
+  return `${chip.owner} ${"modifier" in chip ? chip.modifier.id : chip.abilityKey}`;
 }
 
 function unitFor({ fight }: LiveTable, owner: Owner): Fielded {
   return owner === "target" ? fight.target : fight.inHand;
 }
 
-function holderOf(table: LiveTable, owner: Owner): Holder {
+function recipientOf(table: LiveTable, owner: Owner): Recipient {
   const { side, id } = unitFor(table, owner);
   return owner === "pair"
     ? { side, id, owner, targetId: table.fight.target.id }
@@ -66,7 +65,7 @@ export function abilityOf(table: LiveTable, chip: AbilityChip): UnitAbility | un
   return abilitiesFor(table, chip.owner).find(({ key }) => key === chip.abilityKey);
 }
 
-export function abilityChips(table: LiveTable, owner: Role): Subject[] {
+export function abilityChips(table: LiveTable, owner: Role): GameChip[] {
   return abilitiesFor(table, owner).flatMap(({ key, counted }) =>
     counted ? { owner, abilityKey: key } : [],
   );
@@ -75,7 +74,7 @@ export function abilityChips(table: LiveTable, owner: Role): Subject[] {
 /** For the attacker in hand, its pair and the target. */
 export function modifiersThatAreOn(table: LiveTable): ModifierChip[] {
   return (["pair", "attacker", "target"] as const).flatMap((owner) =>
-    modifiersOf(table.game, holderOf(table, owner)).map((modifier) => ({ owner, modifier })),
+    modifiersOf(table.game, recipientOf(table, owner)).map((modifier) => ({ owner, modifier })),
   );
 }
 
@@ -85,22 +84,22 @@ function labelled(name: string, ...notes: (string | false)[]): string {
 
 export function modifierToggle(table: LiveTable, chip: ModifierChip): Toggle {
   const { owner, modifier, wholeSide } = chip;
-  const holder = holderOf(table, owner);
-  const onSide = table.game.players[holder.side].sideWide[owner].includes(modifier.id);
-  const on = wholeSide ? onSide : modifiersOf(table.game, holder).includes(modifier);
-  const name = labelOf(modifier, RULESETS[table.ruleset].names);
+  const recipient = recipientOf(table, owner);
+  const onSide = table.game.players[recipient.side].sideWide[owner].includes(modifier.id);
+  const on = wholeSide ? onSide : modifiersOf(table.game, recipient).includes(modifier);
+  const name = labelOf(modifier, namesIn(table));
   return {
     label: labelled(name, owner !== modifier.owner && owner, onSide && !wholeSide && "side"),
     on,
-    tap: keepingPhases(table, (wholeSide ? setSideWide : setModifier)(holder, modifier, !on)),
+    tap: keepingPhases(table, (wholeSide ? setSideWide : setModifier)(recipient, modifier, !on)),
   };
 }
 
 /** Undefined for an ability that has died with its bearer. */
-export function toggleOf(table: LiveTable, subject: Subject): Toggle | undefined {
-  if ("modifier" in subject) return modifierToggle(table, subject);
-  const { owner, abilityKey, wholeSide } = subject;
-  const held = abilityOf(table, subject);
+export function toggleOf(table: LiveTable, chip: GameChip): Toggle | undefined {
+  if ("modifier" in chip) return modifierToggle(table, chip);
+  const { owner, abilityKey, wholeSide } = chip;
+  const held = abilityOf(table, chip);
   if (!held) return undefined;
   const { name } = held.ability;
   const unit = unitFor(table, owner);

@@ -1,56 +1,59 @@
 // What a tap on a chip would be worth, found by trying it.
-import { RULESETS, type Solution, type Task, allowsStratagem } from "../../../engine";
-import { situationFor } from "../../../models/attack";
-import type { Modifier } from "../../../models/modifiers";
-import { type Move, after } from "../../../state/game";
-import { type LiveTable, tableOf } from "../table";
-import { weaponsMeetingASave } from "../../../state/rerolls";
+import { type Solution, type Task, allowsStratagem } from "../../../engine";
+import { type Modifier, SAVE_REROLL } from "../../../models/modifiers";
+import { cardOf } from "../card";
 import { changesAnything, describeWorth } from "../cardWording";
-import { outcomeOf } from "../outcome";
-import { type Subject, toggleOf } from "./toggles";
+import { type Move, after } from "../moves";
+import { type LiveTable, tableOf } from "../table";
+import { type GameChip, toggleOf, keyOf } from "./toggles";
 
+const NO_SAVE_TO_ROLL = "no save to roll";
 const RANGED_ONLY = ["halfRange", "overwatch", "indirect"];
 
-/** Why the rules rule a modifier out for the attacker in hand; null if they don't. */
-export function whyForbidden({ fight, ruleset }: LiveTable, { flag }: Modifier): string | null {
+/** Why a modifier does nothing for the attacker in hand, from a result in which it is on. */
+export function whyIdle(
+  { fight }: LiveTable,
+  { flag }: Modifier,
+  { played }: Solution,
+): string | null {
   const { attack, fighters, inHand } = fight;
   const shooters = fighters.filter(({ phase }) => phase !== "melee");
   if (flag === "inCover") return shooters.length > 0 ? null : "not in melee";
   if (flag && RANGED_ONLY.includes(flag)) return shooters.includes(inHand) ? null : "not in melee";
-  const { stratagemsOnce } = RULESETS[ruleset];
-  if (flag === "cpSaveReroll" && stratagemsOnce) {
-    const holder = fighters.find(({ attacker }) => attacker.situation?.cpSaveReroll);
-    return holder && holder !== inHand ? "already spent" : null;
+  if (flag !== "grenade" && flag !== "tankShock" && flag !== "cpSaveReroll") return null;
+  if (played[fighters.indexOf(inHand)].spent[flag]) return null;
+  if (flag !== "cpSaveReroll" && !allowsStratagem(flag, attack.situation, inHand.phase)) {
+    return `not in ${inHand.phase}`;
   }
-  if (flag !== "grenade" && flag !== "tankShock") return null;
-  if (!allowsStratagem(flag, attack.situation, inHand.phase)) return `not in ${inHand.phase}`;
-  const isSpent = fighters
-    .slice(0, fighters.indexOf(inHand))
-    .map(({ attacker }) => situationFor(attack.situation, attacker))
-    .some((earlier) => earlier[flag] && allowsStratagem(flag, earlier));
-  return isSpent && stratagemsOnce ? "already spent" : null;
-}
-
-function whyIdle(table: LiveTable, modifier: Modifier): string | null {
-  const { attack, inHand } = table.fight;
-  const meetsNoSave =
-    modifier.flag === "cpSaveReroll" && weaponsMeetingASave(attack, inHand.attacker).length === 0;
-  return whyForbidden(table, modifier) ?? (meetsNoSave ? "no save to roll" : null);
+  return played.some(({ spent }) => spent[flag]) ? "already spent" : NO_SAVE_TO_ROLL;
 }
 
 export function* solutionAfter(table: LiveTable, move: Move): Task<Solution> {
   const { fight } = tableOf({ ...table, game: after(table.game, move) });
-  return (yield* outcomeOf((fight ?? table.fight).attack)).solution;
+  return (yield* cardOf((fight ?? table.fight).attack)).solution;
 }
 
 /** What one tap would do to the big figure, or why it would do nothing. */
-export function* worthOf(table: LiveTable, subject: Subject): Task<string> {
-  const toggle = toggleOf(table, subject);
+export function* worthOf(table: LiveTable, chip: GameChip): Task<string> {
+  const toggle = toggleOf(table, chip);
   if (!toggle) return "";
-  const { solution, scale } = yield* outcomeOf(table.fight.attack);
+  const { solution, scale } = yield* cardOf(table.fight.attack);
   const next = yield* solutionAfter(table, toggle.tap);
-  const idle = "modifier" in subject && !changesAnything(solution, next);
-  return (
-    (idle && whyIdle(table, subject.modifier)) || describeWorth(scale, solution, next, toggle.on)
-  );
+  if (!("modifier" in chip) || changesAnything(solution, next)) {
+    return describeWorth(scale, solution, next, toggle.on);
+  }
+  const otherwise =
+    chip.modifier === SAVE_REROLL
+      ? NO_SAVE_TO_ROLL
+      : describeWorth(scale, solution, next, toggle.on);
+  return whyIdle(table, chip.modifier, toggle.on ? solution : next) ?? otherwise;
+}
+
+export function* worthsOf(
+  table: LiveTable,
+  row: readonly GameChip[],
+): Task<Record<string, string>> {
+  const worths: Record<string, string> = {};
+  for (const chip of row) worths[keyOf(chip)] = yield* worthOf(table, chip);
+  return worths;
 }

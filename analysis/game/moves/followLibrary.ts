@@ -1,5 +1,5 @@
 // Keeps a game true to the table when the profiles under it change.
-import type { Move } from "../../../state/game";
+import type { Move } from ".";
 import { type Part, armyKey, linesLeft, rolesOf, unitsOf } from "../../../models/army";
 import { sum } from "../../../models/army/unit";
 import type { Game, Ledger } from "../../../models/game";

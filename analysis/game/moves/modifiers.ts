@@ -1,11 +1,11 @@
 // Moves that switch modifiers and spend command points.
-import type { Move } from "../../../state/game";
+import type { Move } from ".";
 import { isKeyOf } from "../../../models/army";
 import {
   type Fielded,
   type Game,
   type Held,
-  type Holder,
+  type Recipient,
   type Pair,
   type Turn,
   type UnitRef,
@@ -13,12 +13,18 @@ import {
   ledgerOf,
   newPair,
 } from "../../../models/game";
-import { type Modifier, type Owner, modifiersIn, withoutSlot } from "../../../models/modifiers";
+import {
+  type Modifier,
+  type Owner,
+  modifiersIn,
+  withoutSlot,
+  SAVE_REROLL,
+} from "../../../models/modifiers";
 import { nameKey } from "../../../models/names";
-import { SAVE_REROLL } from "../../../models/setup";
 import type { Situation } from "../../../models/simulation";
-import { rerollsOnce } from "../../../state/rerolls";
+import { changesFor } from "../../result/rerolls";
 import type { LiveTable } from "../table";
+import { keepingPhases } from "./units";
 
 function pairIn(game: Game, { side, id }: UnitRef, targetId: string): Pair {
   const { pairs } = ledgerOf(game, side).turn;
@@ -27,25 +33,25 @@ function pairIn(game: Game, { side, id }: UnitRef, targetId: string): Pair {
   return pairs[id][targetId];
 }
 
-function heldIn(game: Game, holder: Holder): Held {
-  if (holder.owner === "pair") return pairIn(game, holder, holder.targetId).modifiers;
-  const byUnit = ledgerOf(game, holder.side).turn[holder.owner];
-  byUnit[holder.id] ??= {};
-  return byUnit[holder.id];
+function heldIn(game: Game, recipient: Recipient): Held {
+  if (recipient.owner === "pair") return pairIn(game, recipient, recipient.targetId).modifiers;
+  const byUnit = ledgerOf(game, recipient.side).turn[recipient.owner];
+  byUnit[recipient.id] ??= {};
+  return byUnit[recipient.id];
 }
 
-/** For this holder alone, whatever its side has. */
-export function setModifier(holder: Holder, modifier: Modifier, on: boolean): Move {
+/** For this recipient alone, whatever its side has. */
+export function setModifier(recipient: Recipient, modifier: Modifier, on: boolean): Move {
   return (game) => {
-    const held = heldIn(game, holder);
+    const held = heldIn(game, recipient);
     for (const { id, slot } of modifiersIn(Object.keys(held))) {
       if (id === modifier.id || (on && held[id] && slot === modifier.slot)) delete held[id];
     }
-    const sideWide = game.players[holder.side].sideWide[holder.owner];
+    const sideWide = game.players[recipient.side].sideWide[recipient.owner];
     if (on !== sideWide.includes(modifier.id)) held[modifier.id] = on;
     // No hidden hold lingers once the re-roll is switched.
-    if (holder.owner === "pair" && modifier.flag === "cpSaveReroll") {
-      pairIn(game, holder, holder.targetId).rerollWeaponId = null;
+    if (recipient.owner === "pair" && modifier.flag === "cpSaveReroll") {
+      pairIn(game, recipient, recipient.targetId).rerollWeaponId = null;
     }
   };
 }
@@ -56,14 +62,14 @@ function everyHeld(turn: Turn, owner: Owner): Held[] {
   return pairs.map(({ modifiers }) => modifiers);
 }
 
-/** For every unit of the holder's side in that role, with no exception left over. */
-export function setSideWide(holder: Holder, modifier: Modifier, on: boolean): Move {
+/** For every unit of the recipient's side in that role, with no exception left over. */
+export function setSideWide(recipient: Recipient, modifier: Modifier, on: boolean): Move {
   return (game) => {
-    const { sideWide } = game.players[holder.side];
-    const others = withoutSlot(sideWide[holder.owner], modifier);
-    sideWide[holder.owner] = on ? [...others, modifier.id] : others;
-    setModifier(holder, modifier, on)(game);
-    for (const held of everyHeld(ledgerOf(game, holder.side).turn, holder.owner)) {
+    const { sideWide } = game.players[recipient.side];
+    const others = withoutSlot(sideWide[recipient.owner], modifier);
+    sideWide[recipient.owner] = on ? [...others, modifier.id] : others;
+    setModifier(recipient, modifier, on)(game);
+    for (const held of everyHeld(ledgerOf(game, recipient.side).turn, recipient.owner)) {
       if (held[modifier.id] === false) delete held[modifier.id];
     }
   };
@@ -81,28 +87,16 @@ export function setSideAbility({ side, unit }: Fielded, name: string, on: boolea
   };
 }
 
-function setPlan(game: Game, { side, id }: UnitRef, targetId: string, plan: Situation): void {
-  const { cpSaveReroll, rerollWeaponId = null, cpAttackReroll = null } = plan;
-  const pair = pairIn(game, { side, id }, targetId);
-  if (cpSaveReroll === undefined) {
-    pair.cpAttackReroll = cpAttackReroll;
-  } else {
-    setModifier({ side, id, owner: "pair", targetId }, SAVE_REROLL, cpSaveReroll)(game);
-    pair.rerollWeaponId = rerollWeaponId;
-  }
-}
-
-/** `plan` is one of the engine's. Where there is one such re-roll in all, the others give it up. */
-export function followPlan(
-  { fight, ruleset }: LiveTable,
-  attacker: UnitRef,
-  plan: Situation,
-): Move {
-  const isSave = plan.cpSaveReroll !== undefined;
-  const rivals = rerollsOnce({ ruleset }) ? fight.fighters : [];
-  return (game) => {
-    for (const each of rivals)
-      setPlan(game, each, fight.target.id, isSave ? { cpSaveReroll: false } : {});
-    setPlan(game, attacker, fight.target.id, plan);
-  };
+/** `change` is that of one of the engine's plans. */
+export function followPlan(table: LiveTable, attackerId: string, change: Situation): Move {
+  const { attack, fighters, target } = table.fight;
+  const place = attack.attackers.findIndex(({ id }) => id === attackerId);
+  const changes = place < 0 ? [] : changesFor(attack.situation, fighters, fighters[place], change);
+  return keepingPhases(table, (game) => {
+    for (const [{ side, id }, { cpSaveReroll, ...aimed }] of changes) {
+      const pair = { side, id, owner: "pair", targetId: target.id } as const;
+      if (cpSaveReroll !== undefined) setModifier(pair, SAVE_REROLL, cpSaveReroll)(game);
+      Object.assign(pairIn(game, pair, target.id), aimed);
+    }
+  });
 }

@@ -1,5 +1,5 @@
 // Moves that choose who attacks whom.
-import type { Move } from "../../../state/game";
+import type { Move } from ".";
 import { type Game, MOST_ATTACKERS, type Player, otherSide, sideOf } from "../../../models/game";
 import type { Kind } from "../../../models/profile";
 

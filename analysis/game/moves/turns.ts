@@ -1,5 +1,5 @@
 // Moves that start a game or a turn.
-import type { Move } from "../../../state/game";
+import type { Move } from ".";
 import { type Force, newGame, newTurn } from "../../../models/game";
 
 /** A mirror match has two sides even without forces. */

@@ -1,5 +1,5 @@
 // Moves that record what has happened to one unit.
-import type { Move } from "../../../state/game";
+import type { Move } from ".";
 import {
   type Correction,
   type Part,
@@ -17,9 +17,9 @@ import {
   ledgerOf,
   quickProfile,
 } from "../../../models/game";
+import type { Table } from "../table";
 import { carryOver, replaceId } from "./followLibrary";
 import { focusFire, pick } from "./picks";
-import type { Table } from "../table";
 
 /** `woundsLost` has one number for each of the unit's stat lines. The destroyed leave focus fire. */
 export function takeCasualties({ side, id, unit, overlay }: Fielded, woundsLost: number[]): Move {

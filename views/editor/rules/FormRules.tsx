@@ -7,12 +7,12 @@ import { Text } from "../../../components/Text";
 import { FieldError } from "../../../components/TextField";
 import { layout } from "../../../components/theme";
 import { type ActiveRule, activeRules, rulesFrom, titleOf } from "../../../models/activeRules";
-import type { Holder, Rules } from "../../../models/rules";
+import type { RuleSite, Rules } from "../../../models/rules";
 import { ErrorAnchor, firstMessage } from "../ErrorAnchor";
 import { RuleChooser } from "./RuleChooser";
 import { readTyped, slotOf, withRules, without } from "./ruleEdits";
 
-const ADD: Record<Holder, string> = {
+const ADD: Record<RuleSite, string> = {
   weapon: "Add rule",
   effect: "Add effect",
   defender: "Add defence",
@@ -21,7 +21,7 @@ const ADD: Record<Holder, string> = {
 interface FormRulesProps {
   /** The path of an object of rules. */
   name: string;
-  holder: Holder;
+  site: RuleSite;
   /** Shown in the chooser. */
   text?: string;
   startsChoosing?: boolean;
@@ -32,7 +32,7 @@ interface FormRulesProps {
 
 /** The active rules as chips. One that is switched off stays in place, so a tap brings it back. */
 export function FormRules(props: FormRulesProps): ReactNode {
-  const { name, holder, text, startsChoosing = false, onFirstRule, children } = props;
+  const { name, site, text, startsChoosing = false, onFirstRule, children } = props;
   const { field, fieldState } = useController({ name });
   const [choosing, setChoosing] = useState(startsChoosing);
   const [seen, setSeen] = useState<ActiveRule[]>([]);
@@ -53,7 +53,7 @@ export function FormRules(props: FormRulesProps): ReactNode {
   };
   // However the sheet closes, what was typed in it is kept.
   const finish = (picked?: ActiveRule): void => {
-    const read = readTyped(typed.current, holder);
+    const read = readTyped(typed.current, site);
     typed.current = "";
     add(picked ? [...read.rules, picked] : read.rules);
     setReport(read.report);
@@ -69,18 +69,18 @@ export function FormRules(props: FormRulesProps): ReactNode {
           const toggle = (): void => (on ? switchOff(rule) : add([rule]));
           return <Chip key={slotOf(rule)} label={titleOf(rule)} on={on} onPress={toggle} />;
         })}
-        <Chip icon="Plus" label={ADD[holder]} onPress={() => setChoosing(true)} />
+        <Chip icon="Plus" label={ADD[site]} onPress={() => setChoosing(true)} />
       </View>
       {report !== "" && <Text role="alert">{report}</Text>}
       <FieldError message={error} />
       <Sheet
         open={choosing}
         onClose={() => finish()}
-        title={ADD[holder]}
-        height={holder === "defender" ? 420 : undefined}
+        title={ADD[site]}
+        height={site === "defender" ? 420 : undefined}
       >
         <RuleChooser
-          holder={holder}
+          site={site}
           active={active}
           text={text}
           onType={(next) => void (typed.current = next)}

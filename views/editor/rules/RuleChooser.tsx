@@ -9,7 +9,7 @@ import { Labelled, TextField } from "../../../components/TextField";
 import { layout } from "../../../components/theme";
 import { type ActiveRule, titleOf } from "../../../models/activeRules";
 import type { Step } from "../../../models/ruleRows";
-import { type Holder, type RuleKey, keysOn, rowOf } from "../../../models/rules";
+import { type RuleSite, type RuleKey, keysOn, rowOf } from "../../../models/rules";
 import { VALUE_INPUTS } from "./ValueInputs";
 import { offeredValues, readTyped } from "./ruleEdits";
 
@@ -22,7 +22,7 @@ const STEPS: Record<Step, string> = {
   damage: "Damage",
 };
 
-const EXAMPLES: Record<Holder, string> = {
+const EXAMPLES: Record<RuleSite, string> = {
   weapon: "Blast, Anti-Vehicle 4+, Torrent",
   effect: "+1 to hit, Feel No Pain 5+",
   defender: "Half Damage, -1 to hit",
@@ -37,7 +37,7 @@ function labelOf(key: RuleKey, keys: RuleKey[]): string {
 }
 
 interface RuleChooserProps {
-  holder: Holder;
+  site: RuleSite;
   active: ActiveRule[];
   /** The words that the rules are to match. */
   text?: string;
@@ -46,19 +46,19 @@ interface RuleChooserProps {
   onDone: (picked?: ActiveRule) => void;
 }
 
-/** A sheet's content: the rules that a holder can take, and a field for printed keywords. */
-export function RuleChooser({ holder, active, text, onType, onDone }: RuleChooserProps): ReactNode {
+/** A sheet's content: the rules that a site can take, and a field for printed keywords. */
+export function RuleChooser({ site, active, text, onType, onDone }: RuleChooserProps): ReactNode {
   const [typed, setTyped] = useState("");
   const [error, setError] = useState<string>();
   const [asked, setAsked] = useState<RuleKey>();
-  const keys: RuleKey[] = keysOn(holder);
+  const keys: RuleKey[] = keysOn(site);
   const rest = keys.filter(
     (key) => VALUE_INPUTS[rowOf(key).input] || !active.some((rule) => rule.key === key),
   );
   const choose = (key: RuleKey): void =>
     VALUE_INPUTS[rowOf(key).input] ? setAsked(key) : onDone(offeredValues(key)[0]);
   const submit = (): void => {
-    const { rules, report, unknown } = readTyped(typed, holder);
+    const { rules, report, unknown } = readTyped(typed, site);
     if (rules.length === 0 && unknown.length > 0) setError(report);
     else onDone();
   };
@@ -79,7 +79,7 @@ export function RuleChooser({ holder, active, text, onType, onDone }: RuleChoose
       {!!text && <Text tone="muted">{text}</Text>}
       <TextField
         label="Type or paste rules"
-        placeholder={EXAMPLES[holder]}
+        placeholder={EXAMPLES[site]}
         value={typed}
         error={error}
         enterKeyHint="done"

@@ -3,9 +3,9 @@ import { type ActiveRule, activeRules, rulesFrom, titleOf } from "../../../model
 import { nameKey } from "../../../models/names";
 import { readPrinted } from "../../../models/printedRules";
 import type { Anti } from "../../../models/ruleValues";
-import { type Holder, type RuleKey, keysOn, rowOf } from "../../../models/rules";
+import { type RuleSite, type RuleKey, keysOn, rowOf } from "../../../models/rules";
 
-/** A holder has one rule in each slot: Blast 2 takes the place of Blast. */
+/** A site has one rule in each slot: Blast 2 takes the place of Blast. */
 export function slotOf({ key, value }: ActiveRule): string {
   const { name, input } = rowOf(key);
   return input === "anti" ? `${name} ${nameKey((value as Anti[])[0].keyword)}` : name;
@@ -36,9 +36,9 @@ interface Typed {
   unknown: string[];
 }
 
-/** Reads printed keywords, and the titles of the holder's other rules. */
-export function readTyped(text: string, holder: Holder): Typed {
-  const keys: RuleKey[] = keysOn(holder);
+/** Reads printed keywords, and the titles of the site's other rules. */
+export function readTyped(text: string, site: RuleSite): Typed {
+  const keys: RuleKey[] = keysOn(site);
   const titled = new Map(keys.flatMap(offeredValues).map((rule) => [nameKey(titleOf(rule)), rule]));
   const printed = readPrinted(text);
   // "-1 to hit" is a modifier on a weapon, and a rule of its own on a defender.

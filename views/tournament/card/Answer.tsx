@@ -1,27 +1,14 @@
 import type { ReactNode } from "react";
+import { obstacleOn } from "../../../analysis/game/pickWording";
+import { isLive } from "../../../analysis/game/table";
 import { Button } from "../../../components/Button";
 import { Message } from "../../../components/Message";
-import { mainProfile, unitsOf } from "../../../models/army";
+import { unitsOf } from "../../../models/army";
 import { selectTable } from "../../../state/game/selectors";
-import { type Table, isDestroyed, isLive } from "../../../analysis/game/table";
 import { selectMissingKind } from "../../../state/selectors";
 import { useAppSelector } from "../../../state/store";
 import { GetStarted } from "../../profiles/GetStarted";
 import { ResultCard } from "./ResultCard";
-
-/** Why a unit that is picked gives no card. */
-function obstacleOn({ attacker, target }: Table): [title: string, text: string] | null {
-  if (target && isDestroyed(target)) return ["The target is destroyed", "Pick the next one below."];
-  if (attacker && isDestroyed(attacker))
-    return ["The attacker is destroyed", "Pick another below."];
-  if (attacker && !mainProfile(attacker.unit, "attacker")) {
-    return ["It has no weapons", `${attacker.unit.name} is only a defender. Pick an attacker.`];
-  }
-  if (target && !mainProfile(target.unit, "defender")) {
-    return ["It has no defence", `${target.unit.name} is only an attacker. Pick a target.`];
-  }
-  return null;
-}
 
 interface AnswerProps {
   onAdvice: () => void;

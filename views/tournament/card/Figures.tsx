@@ -1,18 +1,18 @@
 import { type ReactNode, useDeferredValue, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
+import type { Card } from "../../../analysis/game/card";
+import { headline, otherFigures } from "../../../analysis/game/cardWording";
+import { fatesOf } from "../../../analysis/game/fates";
+import type { Fight } from "../../../analysis/game/table";
+import { countsModels } from "../../../analysis/result/resultWording";
 import { AtLeastBars } from "../../../components/AtLeast";
 import { Text } from "../../../components/Text";
 import { SPACE } from "../../../components/theme";
-import type { Fight } from "../../../analysis/game/table";
-import { headline, otherFigures } from "../../../analysis/game/cardWording";
-import { countsModels } from "../../../analysis/result/resultWording";
-import type { TableOutcome } from "../../../analysis/game/outcome";
-import { fatesOf } from "../../../analysis/game/fates";
 
 const LEAST_CHART_HEIGHT = 84;
 
 /** Takes the height that the card has to spare, and gives way to the words when there is none. */
-function Chart({ outcome }: { outcome?: TableOutcome }): ReactNode {
+function Chart({ outcome }: { outcome?: Card }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const [fits, setFits] = useState(false);
   const byModels = outcome && countsModels(outcome.solution, outcome.left);
@@ -38,7 +38,7 @@ function Chart({ outcome }: { outcome?: TableOutcome }): ReactNode {
 
 interface FiguresProps {
   fight: Fight;
-  outcome?: TableOutcome;
+  outcome?: Card;
   size: "caption" | "body";
 }
 

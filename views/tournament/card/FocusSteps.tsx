@@ -1,16 +1,14 @@
 import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import type { Card } from "../../../analysis/game/card";
+import { bareFigure } from "../../../analysis/game/cardWording";
+import type { LiveTable } from "../../../analysis/game/table";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
 import { RADIUS, SPACE, layout, themed } from "../../../components/theme";
-import { play } from "../../../state/game";
-import { focusFire } from "../../../analysis/game/moves/picks";
-import { selectTable } from "../../../state/game/selectors";
-import type { LiveTable } from "../../../analysis/game/table";
-import { type Thunk, useAppDispatch } from "../../../state/store";
-import { bareFigure } from "../../../analysis/game/cardWording";
-import type { TableOutcome } from "../../../analysis/game/outcome";
 import { findBestOrder } from "../../../state/game/bestOrder";
+import { takeInHand } from "../../../state/game/taps";
+import { useAppDispatch } from "../../../state/store";
 
 function BestOrder(): ReactNode {
   const dispatch = useAppDispatch();
@@ -32,13 +30,6 @@ function BestOrder(): ReactNode {
       </Text>
     </Touch>
   );
-}
-
-function takeInHand(id: string): Thunk {
-  return (dispatch, getState) => {
-    const ids = selectTable(getState()).team.map((each) => each.id);
-    dispatch(play(focusFire(ids, id)));
-  };
 }
 
 interface StepProps {
@@ -72,7 +63,7 @@ function Step({ id, name, place, figure, inHand }: StepProps): ReactNode {
 
 interface FocusStepsProps {
   table: LiveTable;
-  outcome?: TableOutcome;
+  outcome?: Card;
 }
 
 /** The running figure after each attacker. A tap takes one in hand. */

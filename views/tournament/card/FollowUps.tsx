@@ -1,26 +1,17 @@
 // The card's two lines that are worked out after its figures are drawn.
 import { type ReactNode, useCallback } from "react";
 import { StyleSheet } from "react-native";
+import { fightBackLine, adviceLine } from "../../../analysis/game/card";
+import type { LiveTable } from "../../../analysis/game/table";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
 import { SPACE, layout, useTheme } from "../../../components/theme";
-import type { Task } from "../../../engine";
-import type { LiveTable } from "../../../analysis/game/table";
 import { useSteady } from "../../../state/useLater";
-import { describeAdvice } from "../../../analysis/result/adviceWording";
-import { adviseOnEach, bestOf } from "../../result/useAdvice";
-import { fightBackOf } from "../../result/useFightBack";
-import { rerollNames } from "../../../analysis/game/sides";
-import { replyOn } from "../useGameDetail";
 
 interface LineProps {
   table: LiveTable;
   size: "caption" | "body";
-}
-
-function* fightBackLine(table: LiveTable): Task<string | null> {
-  return (yield* fightBackOf(table.fight.attack, replyOn(table)))?.sentence ?? null;
 }
 
 export function FightBackLine({ table, size }: LineProps): ReactNode {
@@ -30,12 +21,6 @@ export function FightBackLine({ table, size }: LineProps): ReactNode {
       {value}
     </Text>
   ) : null;
-}
-
-function* adviceLine({ game, fight: { attack } }: LiveTable): Task<string> {
-  const forDefender = yield* adviseOnEach(attack, "defender");
-  const best = bestOf([...forDefender, ...(yield* adviseOnEach(attack, "attacker"))]);
-  return describeAdvice(best, rerollNames(game.attacking)[best.side]);
 }
 
 export function AdviceLine({

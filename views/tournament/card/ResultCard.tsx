@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import type { LiveTable } from "../../../analysis/game/table";
 import { Touch } from "../../../components/Touch";
 import { RADIUS, SPACE, useTheme } from "../../../components/theme";
-import type { LiveTable } from "../../../analysis/game/table";
 import { useAppNavigation } from "../../routes";
-import { useOutcome } from "../../../analysis/game/outcome";
+import { useCard } from "../useCard";
 import { useIsCramped } from "../useIsCramped";
-import { Basis } from "./SmallPrint";
 import { Figures } from "./Figures";
 import { FocusSteps } from "./FocusSteps";
 import { AdviceLine, FightBackLine } from "./FollowUps";
+import { SmallPrint } from "./SmallPrint";
 
 interface ResultCardProps {
   table: LiveTable;
@@ -22,7 +22,7 @@ export function ResultCard({ table, onAdvice }: ResultCardProps): ReactNode {
   const cramped = useIsCramped();
   const size = cramped ? "caption" : "body";
   const { fight } = table;
-  const outcome = useOutcome(fight.attack);
+  const outcome = useCard(fight.attack);
   return (
     <View style={[styles.card, { backgroundColor }]}>
       {/* Words that don't fit scroll in here, so that they never push the controls about. */}
@@ -44,7 +44,7 @@ export function ResultCard({ table, onAdvice }: ResultCardProps): ReactNode {
           {fight.fighters.some(({ phase }) => phase !== "shooting") && (
             <FightBackLine table={table} size={size} />
           )}
-          <Basis table={table} brief={cramped} />
+          <SmallPrint table={table} solution={outcome?.solution} brief={cramped} />
         </Touch>
         {fight.fighters.length > 1 && <FocusSteps table={table} outcome={outcome} />}
         <AdviceLine table={table} size={size} onPress={onAdvice} />

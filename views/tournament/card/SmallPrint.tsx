@@ -1,57 +1,31 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "../../../components/Text";
-import { type WeaponExplanation, explain } from "../../../engine";
-import { isDamaged } from "../../../models/army";
+import { smallPrintOf } from "../../../analysis/game/smallPrint";
 import type { LiveTable } from "../../../analysis/game/table";
-import { weaponLabel } from "../../../analysis/result/adviceWording";
-import { describeIdle } from "../../../analysis/game/cardWording";
-import { ruleTitle } from "../../../analysis/result/ruleWording";
-import { PHASE_NAMES, RULESET_NAMES } from "../../../analysis/modifierWording";
-import { abilitiesFor, modifierToggle, modifiersThatAreOn } from "../../../analysis/game/chips/toggles";
-import { whyForbidden } from "../../../analysis/game/chips/worth";
+import { PHASE_NAMES } from "../../../analysis/modifierWording";
+import { Text } from "../../../components/Text";
+import type { Solution } from "../../../engine";
 
-/** Everything that is switched on. A command point is named only while its weapon attacks. */
-function settingsOf(table: LiveTable, explained: WeaponExplanation[]): string[] {
-  const weapons = explained.map(({ weapon }) => weapon);
-  const nameOf = (weaponId?: string | null): string | undefined => {
-    const weapon = weapons.find(({ id }) => id === weaponId);
-    return weapon && weaponLabel(weapon, weapons);
-  };
-  const { rerollWeaponId, cpAttackReroll } = table.fight.inHand.attacker.situation ?? {};
-  const [held, rerolled] = [nameOf(rerollWeaponId), nameOf(cpAttackReroll?.weaponId)];
-  const modifiers = modifiersThatAreOn(table).map((chip) => {
-    const { label } = modifierToggle(table, chip);
-    if (chip.modifier.flag === "cpSaveReroll" && held) return `${label} held for ${held}`;
-    const why = whyForbidden(table, chip.modifier);
-    return why ? `${label}: ${why}` : label;
-  });
-  const reroll = rerolled ? [`Re-roll on a ${cpAttackReroll?.roll} roll of ${rerolled}`] : [];
-  const { unit, overlay } = table.fight.inHand;
-  const damaged = unit.parts.some((part) => isDamaged(part, overlay)) ? ["Damaged: -1 to hit"] : [];
-  return [`${RULESET_NAMES[table.ruleset]} rules`, ...damaged, ...modifiers, ...reroll];
+interface SmallPrintProps {
+  table: LiveTable;
+  solution?: Solution;
+  brief: boolean;
 }
 
-/** For the attacker in hand: its weapons, the Anti rules set off, and what is on and off. */
-export function Basis({ table, brief }: { table: LiveTable; brief: boolean }): ReactNode {
-  const { attack, fighters, inHand, target } = table.fight;
-  const { weapons } = explain(attack.situation, inHand.attacker, attack.defender);
-  const counted = weapons.map(({ weapon, copies }) => `${copies}× ${weapon.name}`).join(", ");
-  const anti = weapons.flatMap(({ notes }) =>
-    notes.filter((note) => note.rule === "anti" && !note.skipped).map(ruleTitle),
-  );
-  const idle = describeIdle([...abilitiesFor(table, "attacker"), ...abilitiesFor(table, "target")]);
+export function SmallPrint({ table, solution, brief }: SmallPrintProps): ReactNode {
+  const { fighters, inHand, target } = table.fight;
+  const { weapons, anti, settings } = smallPrintOf(table, solution);
   return (
-    <View style={styles.basis}>
+    <View style={styles.lines}>
       {!(brief && fighters.length > 1) && (
         <Text size="caption" numberOfLines={brief ? 1 : 2}>
           <Text size="caption" bold>{`${PHASE_NAMES[inHand.phase]}: `}</Text>
-          {counted || "no weapon attacks"}
+          {weapons || "no weapon attacks"}
         </Text>
       )}
-      {anti.length > 0 && (
+      {anti !== "" && (
         <Text size="caption" bold tone="accentText">
-          {`Sets off ${[...new Set(anti)].join(", ")}`}
+          {`Sets off ${anti}`}
         </Text>
       )}
       {!table.game.twoSided && inHand.id === target.id && (
@@ -60,10 +34,10 @@ export function Basis({ table, brief }: { table: LiveTable; brief: boolean }): R
         </Text>
       )}
       <Text size="caption" tone="muted">
-        {[...settingsOf(table, weapons), idle].filter(Boolean).join(" · ")}
+        {settings}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ basis: { gap: 2 } });
+const styles = StyleSheet.create({ lines: { gap: 2 } });

@@ -1,5 +1,9 @@
 import { type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { type ChipSection, modifierSections } from "../../../analysis/game/chips/sections";
+import { type Role, type GameChip, keyOf, toggleOf } from "../../../analysis/game/chips/toggles";
+import { worthOf } from "../../../analysis/game/chips/worth";
+import type { LiveTable } from "../../../analysis/game/table";
 import { Chip } from "../../../components/Chip";
 import { Section } from "../../../components/Group";
 import { GroupedList } from "../../../components/GroupedList";
@@ -9,26 +13,22 @@ import { Text } from "../../../components/Text";
 import { SearchField } from "../../../components/TextField";
 import { SPACE, layout } from "../../../components/theme";
 import { selectLiveTable } from "../../../state/game/selectors";
-import type { LiveTable } from "../../../analysis/game/table";
 import { useAppSelector } from "../../../state/store";
 import { useSteady } from "../../../state/useLater";
 import { RulesetChoice } from "../../RulesetChoice";
 import { LiveFigures } from "../LiveFigures";
 import { PhaseSwitch } from "./PhaseSwitch";
 import { ToggleChip } from "./ToggleChip";
-import { type ChipSection, modifierSections } from "../../../analysis/game/chips/sections";
-import { type Role, type Subject, keyOf, toggleOf } from "../../../analysis/game/chips/toggles";
-import { worthOf } from "../../../analysis/game/chips/worth";
 
 /** Works out its own worth, so that only the chips in view cost anything. */
-function SheetChip({ table, subject }: { table: LiveTable; subject: Subject }): ReactNode {
-  const toggle = toggleOf(table, subject);
-  const { value, fresh } = useSteady(useCallback(() => worthOf(table, subject), [table, subject]));
+function SheetChip({ table, chip }: { table: LiveTable; chip: GameChip }): ReactNode {
+  const toggle = toggleOf(table, chip);
+  const { value, fresh } = useSteady(useCallback(() => worthOf(table, chip), [table, chip]));
   return (
     <View aria-busy={!fresh} style={layout.fill}>
       {toggle && (
         <ToggleChip
-          subject={subject}
+          chip={chip}
           label={toggle.label}
           on={toggle.on}
           worth={value}
@@ -40,14 +40,14 @@ function SheetChip({ table, subject }: { table: LiveTable; subject: Subject }): 
 }
 
 /** A section cut into lines of chips, of which the first has the title. */
-function linesOf({ title, subjects }: ChipSection, perLine: number): ChipSection[] {
-  return Array.from({ length: Math.ceil(subjects.length / perLine) }, (_, line) => ({
+function linesOf({ title, chips }: ChipSection, perLine: number): ChipSection[] {
+  return Array.from({ length: Math.ceil(chips.length / perLine) }, (_, line) => ({
     title: line === 0 ? title : "",
-    subjects: subjects.slice(line * perLine, (line + 1) * perLine),
+    chips: chips.slice(line * perLine, (line + 1) * perLine),
   }));
 }
 
-const RULES_LINE: ChipSection = { title: "", subjects: [] };
+const RULES_LINE: ChipSection = { title: "", chips: [] };
 const standsAlone = (): boolean => true;
 
 function LiveModifiers({ table }: { table: LiveTable }): ReactNode {
@@ -78,10 +78,10 @@ function LiveModifiers({ table }: { table: LiveTable }): ReactNode {
           </Text>
         )}
         <View style={layout.columns}>
-          {line.subjects.map((subject) => (
-            <SheetChip key={keyOf(subject)} table={table} subject={subject} />
+          {line.chips.map((chip) => (
+            <SheetChip key={keyOf(chip)} table={table} chip={chip} />
           ))}
-          {line.subjects.length < perLine && <View style={layout.fill} />}
+          {line.chips.length < perLine && <View style={layout.fill} />}
         </View>
       </View>
     );

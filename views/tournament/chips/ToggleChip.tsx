@@ -1,22 +1,12 @@
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
+import type { GameChip } from "../../../analysis/game/chips/toggles";
 import { Chip } from "../../../components/Chip";
-import { play } from "../../../state/game";
-import { selectLiveTable } from "../../../state/game/selectors";
-import { type Thunk, useAppDispatch } from "../../../state/store";
-import { type Subject, toggleOf } from "../../../analysis/game/chips/toggles";
-
-/** Reads the table as it is at the tap, so that a chip that looks the same need not be redrawn. */
-function tapOn(subject: Subject): Thunk {
-  return (dispatch, getState) => {
-    const table = selectLiveTable(getState());
-    const toggle = table && toggleOf(table, subject);
-    if (toggle) dispatch(play(toggle.tap));
-  };
-}
+import { tapOn } from "../../../state/game/taps";
+import { useAppDispatch } from "../../../state/store";
 
 interface ToggleChipProps {
-  subject: Subject;
+  chip: GameChip;
   label: string;
   on: boolean;
   worth?: string;
@@ -25,7 +15,7 @@ interface ToggleChipProps {
 }
 
 export function ToggleChip(props: ToggleChipProps): ReactNode {
-  const { subject, label, on, worth = "…", fitted, style } = props;
+  const { chip, label, on, worth = "…", fitted, style } = props;
   const dispatch = useAppDispatch();
   return (
     <Chip
@@ -33,7 +23,7 @@ export function ToggleChip(props: ToggleChipProps): ReactNode {
       detail={worth}
       on={on}
       fitted={fitted}
-      onPress={() => dispatch(tapOn(subject))}
+      onPress={() => dispatch(tapOn(chip))}
       style={style}
     />
   );

@@ -1,16 +1,21 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import {
+  MAIN_CHIPS,
+  keyOf,
+  modifiersThatAreOn,
+  toggleOf,
+} from "../../../analysis/game/chips/toggles";
+import { type LiveTable, hasOtherPhase } from "../../../analysis/game/table";
+import { labelOf } from "../../../analysis/modifierWording";
 import { Chip, ChipStrip } from "../../../components/Chip";
 import { SPACE, layout } from "../../../components/theme";
 import { selectLiveTable } from "../../../state/game/selectors";
-import type { LiveTable } from "../../../analysis/game/table";
 import { selectStratagemNames } from "../../../state/selectors";
 import { useAppSelector } from "../../../state/store";
-import { labelOf } from "../../../analysis/modifierWording";
 import { useIsCramped } from "../useIsCramped";
-import { PhaseSwitch, hasOtherPhase } from "./PhaseSwitch";
+import { PhaseSwitch } from "./PhaseSwitch";
 import { ToggleChip } from "./ToggleChip";
-import { MAIN_CHIPS, keyOf, modifiersThatAreOn, toggleOf } from "../../../analysis/game/chips/toggles";
 import { useRow } from "./useRow";
 
 /** Three lines of three, less More. The phase switch takes two. */
@@ -55,8 +60,8 @@ function LiveRow({ table, onMore }: { table: LiveTable; onMore: () => void }): R
   const withPhase = !cramped && hasOtherPhase(inHand);
   const places = withPhase ? PLACES - 2 : PLACES;
   const row = useRow(table, places);
-  const subjects = row.subjects.slice(0, places);
-  const shown = subjects.map(keyOf);
+  const chips = row.chips.slice(0, places);
+  const shown = chips.map(keyOf);
   const hidden = modifiersThatAreOn(table).filter((chip) => !shown.includes(keyOf(chip)));
   const chipStyle = [cramped ? styles.inStrip : styles.third, row.choosing && styles.deaf];
   return (
@@ -66,13 +71,13 @@ function LiveRow({ table, onMore }: { table: LiveTable; onMore: () => void }): R
           <PhaseSwitch side={inHand.side} id={inHand.id} phase={inHand.phase} />
         </View>
       )}
-      {subjects.map((subject, at) => {
-        const toggle = toggleOf(table, subject);
+      {chips.map((chip, at) => {
+        const toggle = toggleOf(table, chip);
         return (
           toggle && (
             <ToggleChip
               key={shown[at]}
-              subject={subject}
+              chip={chip}
               label={toggle.label}
               on={toggle.on}
               worth={row.worths[shown[at]]}

@@ -1,29 +1,24 @@
 import { type ReactNode, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
+import {
+  type Question,
+  fieldCandidate,
+  fightWith,
+  kindFor,
+  solveFight,
+} from "../../../analysis/game/candidates";
+import { describeCasualties } from "../../../analysis/game/cardWording";
+import { figuresOf } from "../../../analysis/game/pickWording";
+import type { Fight } from "../../../analysis/game/table";
+import { PHASE_NAMES } from "../../../analysis/modifierWording";
 import { ListRow } from "../../../components/Rows";
 import { Text } from "../../../components/Text";
-import { type Solution, measureFor } from "../../../engine";
 import { whatIsLeft } from "../../../models/army";
 import type { Fielded, Ranking } from "../../../models/game";
 import { type Profile, isAttacker } from "../../../models/profile";
-import type { Fight } from "../../../analysis/game/table";
 import { useTask } from "../../../state/useTask";
-import { describeCasualties, figureText } from "../../../analysis/game/cardWording";
-import { counted, formatMean } from "../../../utils/format";
+import { counted } from "../../../utils/format";
 import { defenderLine } from "../../../utils/statLines";
-import { PHASE_NAMES } from "../../../analysis/modifierWording";
-import { type Question, fieldCandidate, fightWith, kindFor, solveFight } from "../../../analysis/game/candidates";
-
-/** Two figures: the one that says most, and the one that the rows are ranked by, which leads. */
-function figuresOf(solution: Solution, ranking: Ranking | null, running: boolean): string[] {
-  const byWipe = ranking === "wipe" || measureFor(solution) === "wipe";
-  const scales = byWipe ? (["wipe", "wounds"] as const) : (["wounds", "wipe"] as const);
-  const [telling, other] = scales.map((scale) => figureText(scale, solution));
-  const { woundPoints, exact } = solution;
-  if (ranking !== "points" || woundPoints === null) return [telling, other];
-  const points = `${exact ? "" : "~"}${formatMean(woundPoints, 0)} pts`;
-  return running ? [telling, points] : [points, telling];
-}
 
 interface PreviewProps {
   fight: Fight;

@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { describeRunning } from "../../../analysis/game/cardWording";
+import type { Move } from "../../../analysis/game/moves";
+import { focusFire, pick } from "../../../analysis/game/moves/picks";
+import { ROLE_NAMES } from "../../../analysis/game/sides";
 import { Button } from "../../../components/Button";
 import { Text } from "../../../components/Text";
 import { layout } from "../../../components/theme";
 import { MOST_ATTACKERS } from "../../../models/game";
 import type { Kind } from "../../../models/profile";
-import type { Move } from "../../../state/game";
-import { focusFire, pick } from "../../../analysis/game/moves/picks";
 import { selectTable } from "../../../state/game/selectors";
 import { useAppSelector } from "../../../state/store";
-import { describeRunning } from "../../../analysis/game/cardWording";
-import { useOutcome } from "../../../analysis/game/outcome";
-import { ROLE_NAMES } from "../../../analysis/game/sides";
+import { useCard } from "../useCard";
 import { UnitList } from "./UnitList";
 
 interface PickerProps {
@@ -35,7 +35,7 @@ export function Picker({ kind, onDone, onQuickUnit }: PickerProps): ReactNode {
 /** A sheet's content: adds attackers to the same target, and takes them off again. */
 export function FocusPicker({ onDone }: { onDone: () => void }): ReactNode {
   const { fight } = useAppSelector(selectTable);
-  const outcome = useOutcome(fight?.attack);
+  const outcome = useCard(fight?.attack);
   const ids = fight?.fighters.map(({ id }) => id) ?? [];
   const moveFor = (id: string): Move => {
     const others = ids.filter((other) => other !== id);

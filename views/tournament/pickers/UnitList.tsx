@@ -1,21 +1,22 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { type Purpose, kindFor } from "../../../analysis/game/candidates";
+import type { Move } from "../../../analysis/game/moves";
+import { filterBy, rankBy } from "../../../analysis/game/moves/picks";
+import { thenShooting } from "../../../analysis/game/moves/units";
 import { Chip } from "../../../components/Chip";
 import { GroupedList } from "../../../components/GroupedList";
 import { TagFilter } from "../../../components/TagFilter";
 import { SearchField } from "../../../components/TextField";
 import { layout } from "../../../components/theme";
-import { type Fielded, type Ranking } from "../../../models/game";
+import type { Fielded, Ranking } from "../../../models/game";
 import { hasMeleeWeapon } from "../../../models/profile";
-import { type Move, play } from "../../../state/game";
-import { filterBy, rankBy } from "../../../analysis/game/moves/picks";
+import { play } from "../../../state/game";
 import { selectTable } from "../../../state/game/selectors";
-import { thenShooting } from "../../../analysis/game/moves/units";
 import { useAppDispatch, useAppSelector } from "../../../state/store";
 import { tagsOf } from "../../../utils/search";
 import { NO_MATCH } from "../../profiles/useProfileSearch";
 import { CandidateRow } from "./CandidateRow";
-import { type Purpose, kindFor } from "../../../analysis/game/candidates";
 import { useCandidates } from "./useCandidates";
 
 interface UnitListProps {

@@ -1,10 +1,17 @@
 import { useCallback, useMemo, useState } from "react";
+import {
+  type Candidates,
+  type Question,
+  candidatesOf,
+  kindFor,
+  ranked,
+  rowsOf,
+} from "../../../analysis/game/candidates";
+import type { Table } from "../../../analysis/game/table";
 import { sideOf } from "../../../models/game";
 import type { Profile } from "../../../models/profile";
-import type { Table } from "../../../analysis/game/table";
 import { useTask } from "../../../state/useTask";
 import { findProfiles } from "../../../utils/search";
-import { type Candidates, type Question, candidatesOf, kindFor, ranked } from "../../../analysis/game/candidates";
 
 interface Listed extends Candidates {
   /** The table as the sheet opened on it, so that no row moves under the finger. */
@@ -20,7 +27,7 @@ export function useCandidates({ table, purpose, shooting }: Question, query: str
   const kind = kindFor(purpose);
   const [opening] = useState(table);
   const [candidates] = useState(() => candidatesOf(table, kind));
-  const { offered, outsiders, hasForce, recent, destroyed } = candidates;
+  const { offered, hasForce, recent } = candidates;
   const canRank = Boolean(kind === "attacker" ? opening.target : opening.attacker);
   const ranking = canRank ? table.game.ranking : null;
   const tag = hasForce ? null : table.game.players[sideOf(table.game, kind)].tag;
@@ -36,18 +43,10 @@ export function useCandidates({ table, purpose, shooting }: Question, query: str
       [opening, purpose, shooting, pool, ranking],
     ),
   );
-  const listed = { ...candidates, opening, tag, canRank };
-  if (!inOrder) return listed;
-
-  const matches = new Set(findProfiles(pool, query, null));
-  const withIds = (ids: string[]): Profile[] =>
-    ids.flatMap((id) => pool.find((profile) => profile.id === id) ?? []);
-  const first = [
-    ...withIds(purpose === "focus fire" ? candidates.attacking : []),
-    ...(ranking ? inOrder : withIds(recent)),
+  const leading = [
+    ...(purpose === "focus fire" ? candidates.attacking : []),
+    ...(ranking ? (inOrder?.map(({ id }) => id) ?? []) : recent),
   ];
-  const further = query.trim() ? findProfiles(outsiders, query, null) : [];
-  const all = [...new Set([...first.filter((each) => matches.has(each)), ...matches, ...further])];
-  const isGone = ({ id }: Profile): boolean => destroyed.has(id);
-  return { ...listed, rows: [...all.filter((each) => !isGone(each)), ...all.filter(isGone)] };
+  const rows = inOrder && rowsOf(candidates, pool, leading, query);
+  return { ...candidates, opening, tag, canRank, rows };
 }

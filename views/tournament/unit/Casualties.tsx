@@ -1,20 +1,11 @@
 import { Fragment, type ReactNode, useState } from "react";
+import { takeCasualties } from "../../../analysis/game/moves/units";
 import { NumberStrip } from "../../../components/NumberStrip";
 import { Text } from "../../../components/Text";
-import { type LineLeft, whatIsLeft } from "../../../models/army";
+import { whatIsLeft, woundsLostWith, woundsOnHurtModel } from "../../../models/army";
 import type { Fielded } from "../../../models/game";
 import { play } from "../../../state/game";
-import { takeCasualties } from "../../../analysis/game/moves/units";
 import { useAppDispatch } from "../../../state/store";
-
-function woundsOnHurtModel({ woundsLost, woundsPerModel }: LineLeft): number {
-  return woundsPerModel - (woundsLost % woundsPerModel);
-}
-
-function woundsLostWith(line: LineLeft, models: number, onHurtModel: number): number {
-  const { woundsPerModel } = line;
-  return (line.models - models) * woundsPerModel + (models > 0 ? woundsPerModel - onHurtModel : 0);
-}
 
 interface CasualtiesProps {
   fielded: Fielded;

@@ -1,40 +1,19 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { seeksSquad, partnersOf } from "../../../analysis/game/forces";
+import { attachLeader } from "../../../analysis/game/moves/units";
+import { pickedAs } from "../../../analysis/game/table";
 import { GroupedList } from "../../../components/GroupedList";
 import { ListRow } from "../../../components/Rows";
 import { Text } from "../../../components/Text";
 import { layout } from "../../../components/theme";
-import { type Part, armyKey, isCharacter, rolesOf } from "../../../models/army";
-import { type Fielded, unitsIn } from "../../../models/game";
+import { type Part, rolesOf } from "../../../models/army";
+import { unitsIn } from "../../../models/game";
 import type { Kind } from "../../../models/profile";
 import { play } from "../../../state/game";
 import { selectTable } from "../../../state/game/selectors";
-import { type Table, pickedAs } from "../../../analysis/game/table";
-import { attachLeader } from "../../../analysis/game/moves/units";
 import { useAppDispatch, useAppSelector } from "../../../state/store";
-import { sortedBy } from "../../../utils/search";
 import { profileLine } from "../../../utils/statLines";
-import { membersOf } from "../../../analysis/game/candidates";
-
-/** A character on its own looks for a squad; any other unit looks for leaders. */
-function seeksSquad({ unit: { parts } }: Fielded): boolean {
-  return parts.length === 1 && isCharacter(parts[0]);
-}
-
-/** Its own leaders first, then the likeliest partners. */
-function partnersOf({ game, library }: Table, fielded: Fielded): Part[] {
-  const { side, unit } = fielded;
-  const units = unitsIn(game, library, side);
-  const { force } = game.players[side];
-  const all = [...library.attackers, ...library.defenders];
-  const parts = (unit.army === null && force ? membersOf(force, all) : all)
-    .filter(({ army }) => armyKey(army) === armyKey(unit.army))
-    .flatMap(({ id }) => units.partOf(id) ?? []);
-  const place = (part: Part): number =>
-    unit.parts.includes(part) ? 0 : isCharacter(part) !== seeksSquad(fielded) ? 1 : 2;
-  const others = [...new Set(parts)].filter((part) => part !== unit.parts[0]);
-  return sortedBy(others, (part) => `${place(part)}${part.name}`);
-}
 
 /** A sheet's content: joins the picked unit with another, or parts them, for this game only. */
 export function Leaders({ kind, onDone }: { kind: Kind; onDone: () => void }): ReactNode {

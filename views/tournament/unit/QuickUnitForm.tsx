@@ -1,31 +1,24 @@
 import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { after } from "../../../analysis/game/moves";
+import { fieldQuickUnit } from "../../../analysis/game/moves/units";
+import { QUICK_STATS, recordFrom, openingOn } from "../../../analysis/game/quickStats";
+import { tableOf } from "../../../analysis/game/table";
 import { Button } from "../../../components/Button";
 import { Group } from "../../../components/Group";
 import { Page } from "../../../components/Page";
 import { StepperRow } from "../../../components/Stepper";
 import { FieldError, Input } from "../../../components/TextField";
 import { layout } from "../../../components/theme";
-import {
-  type QuickUnit,
-  kindOfQuick,
-  ledgerOf,
-  refusalOfQuick,
-  sideOf,
-} from "../../../models/game";
+import { type QuickUnit, refusalOfQuick } from "../../../models/game";
 import { LIMITS } from "../../../models/limits";
-import { freeName, nameKey } from "../../../models/names";
 import type { Kind } from "../../../models/profile";
-import { after, play } from "../../../state/game";
+import { play } from "../../../state/game";
 import { saveQuickUnit } from "../../../state/game/quickUnits";
 import { selectTable } from "../../../state/game/selectors";
-import { type Table, pickedAs, quickUnitOf, tableOf } from "../../../analysis/game/table";
-import { fieldQuickUnit } from "../../../analysis/game/moves/units";
 import { useAppDispatch, useAppSelector } from "../../../state/store";
 import { LiveFigures } from "../LiveFigures";
-import { ROLE_NAMES } from "../../../analysis/game/sides";
-import { QUICK_STATS, recordFrom, statsFrom } from "../../../analysis/game/quickStats";
 
 interface QuickUnitFormProps {
   role: Kind;
@@ -34,27 +27,12 @@ interface QuickUnitFormProps {
   onDone: () => void;
 }
 
-function openingOn(table: Table, role: Kind, editing: boolean) {
-  const side = sideOf(table.game, role);
-  const picked = editing ? pickedAs(table, role) : undefined;
-  const known = picked && quickUnitOf(table, picked);
-  const kind = known ? kindOfQuick(known) : role;
-  const taken = new Set(ledgerOf(table.game, side).quick.map(({ record }) => nameKey(record.name)));
-  const unnamed = known?.record.name ?? freeName(`Quick ${ROLE_NAMES[kind]}`, taken);
-  return {
-    side,
-    kind,
-    unnamed,
-    id: known?.id ?? randomUUID(),
-    stats: statsFrom(kind, known?.record),
-  };
-}
-
 /** A sheet's content: a unit that was never entered. The game has it only after Use or Save. */
 export function QuickUnitForm({ role, editing, onDone }: QuickUnitFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const table = useAppSelector(selectTable);
-  const [{ side, kind, id, unnamed, ...opening }] = useState(() => openingOn(table, role, editing));
+  const [{ side, kind, unnamed, ...opening }] = useState(() => openingOn(table, role, editing));
+  const [id] = useState(() => opening.id ?? randomUUID());
   const [stats, setStats] = useState(opening.stats);
   const [name, setName] = useState("");
   const [error, setError] = useState<string>();

@@ -1,14 +1,15 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { after } from "../../../analysis/game/moves";
+import { restore, takeCasualties } from "../../../analysis/game/moves/units";
+import { pickedAs, quickUnitOf } from "../../../analysis/game/table";
 import { Button } from "../../../components/Button";
 import { Page } from "../../../components/Page";
 import { layout } from "../../../components/theme";
 import { whatIsLeft } from "../../../models/army";
 import type { Kind } from "../../../models/profile";
-import { after, play } from "../../../state/game";
+import { play } from "../../../state/game";
 import { selectTable } from "../../../state/game/selectors";
-import { pickedAs, quickUnitOf } from "../../../analysis/game/table";
-import { restore, takeCasualties } from "../../../analysis/game/moves/units";
 import { useAppDispatch, useAppSelector } from "../../../state/store";
 import { LiveFigures } from "../LiveFigures";
 import { Casualties } from "./Casualties";

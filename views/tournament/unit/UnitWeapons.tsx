@@ -1,5 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import type { Move } from "../../../analysis/game/moves";
+import { correctCount, keepingPhases, setSwitch } from "../../../analysis/game/moves/units";
+import type { Table } from "../../../analysis/game/table";
+import { weaponLabel } from "../../../analysis/result/adviceWording";
 import { Group, Section } from "../../../components/Group";
 import { ListRow } from "../../../components/Rows";
 import { StepperRow } from "../../../components/Stepper";
@@ -7,11 +11,8 @@ import { layout } from "../../../components/theme";
 import { weaponsLeft } from "../../../models/army";
 import type { Fielded } from "../../../models/game";
 import { RANGES } from "../../../models/limits";
-import { type Move, play } from "../../../state/game";
-import type { Table } from "../../../analysis/game/table";
-import { correctCount, keepingPhases, setSwitch } from "../../../analysis/game/moves/units";
+import { play } from "../../../state/game";
 import { useAppDispatch } from "../../../state/store";
-import { weaponLabel } from "../../../analysis/result/adviceWording";
 
 const COUNTS = { min: 0, max: RANGES.weaponCount.max };
 

@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { shareAsync } from "expo-sharing";
 import { disk } from "expo-sqlite";
 import * as fc from "fast-check";
+import { pick } from "../analysis/game/moves/picks";
 import { kindOf } from "../models/profile";
 import { sampleProfiles } from "../models/samples";
 import { library } from "../testing/arbitraries";
@@ -12,7 +13,6 @@ import { withoutIds } from "../transfer/records";
 import { deleteAllData, exportProfiles, pickImport } from "./data";
 import { settingsChanged } from "./events";
 import { play } from "./game";
-import { pick } from "../analysis/game/moves/picks";
 import {
   addSamples,
   changeLibrary,

@@ -1,0 +1,61 @@
+// The result of the attack on the table, worked out once for the card, the chips and the sheets.
+import { type Solution, type Task, measureFor, solveRunning, type Reply } from "../../engine";
+import { type Attack, targetLeft } from "../../models/attack";
+import { replyOf } from "../attack";
+import { describeAdvice } from "../result/adviceWording";
+import { type Detail, detailOf, leftOutIn } from "../result/detail";
+import { fightBackOf } from "../result/followUps";
+import { adviseOnEach, bestOf } from "../result/rerolls";
+import { describeFightBack } from "../result/resultWording";
+import { type Left, type Scale, scaleOf } from "./cardWording";
+import { rerollNames } from "./sides";
+import type { LiveTable } from "./table";
+
+export interface Card {
+  /** After each attacker in turn. */
+  running: Solution[];
+  solution: Solution;
+  left: Left;
+  scale: Scale;
+}
+
+const known = new WeakMap<Attack, Card>();
+
+export function* cardOf(attack: Attack): Task<Card> {
+  let card = known.get(attack);
+  if (card) return card;
+  const running = yield* solveRunning(attack.situation, attack.attackers, attack.defender);
+  const solution = running[running.length - 1];
+  const left = targetLeft(attack);
+  card = { running, solution, left, scale: scaleOf(measureFor(solution), solution, left) };
+  known.set(attack, card);
+  return card;
+}
+
+/** The survivors strike the attacker in hand, or failing that the last one in melee. */
+function replyOn({ ruleset, fight: { inHand, fighters, target } }: LiveTable): Reply | null {
+  const victim = inHand.phase === "shooting" ? fighters[fighters.length - 1] : inHand;
+  return victim.phase === "shooting" ? null : replyOf(victim, target, ruleset);
+}
+
+export function detailOfCard(table: LiveTable, { running }: Card): Detail {
+  const { attack, fighters, target } = table.fight;
+  return {
+    ...detailOf(attack, running),
+    leftOut: leftOutIn(fighters, target),
+    reply: replyOn(table),
+  };
+}
+
+export function* fightBackLine(table: LiveTable): Task<string | null> {
+  const { attack } = table.fight;
+  const { running } = yield* cardOf(attack);
+  const struck = yield* fightBackOf({ ...detailOf(attack, running), reply: replyOn(table) });
+  return struck && describeFightBack(struck);
+}
+
+export function* adviceLine({ game, fight: { attack } }: LiveTable): Task<string> {
+  const forDefender = yield* adviseOnEach(attack, "defender");
+  const best = bestOf([...forDefender, ...(yield* adviseOnEach(attack, "attacker"))]);
+  return describeAdvice(best, rerollNames(game.attacking)[best.side]);
+}

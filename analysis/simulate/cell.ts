@@ -1,0 +1,30 @@
+// One cell of the grid as Result Detail shows it.
+import { asPlayed, replyOf } from "../attack";
+import { MOST_LISTED } from "../result/breakdown";
+import { type Detail, outcomeOfResult, leftOutIn } from "../result/detail";
+import type { Run, Cell } from "./run";
+
+/** Null when the run has no such cell. */
+export function detailOfCell(run: Run, { attackerId, defenderId }: Cell): Detail | null {
+  const { config } = run.inputs;
+  const column = run.columns.find(({ id }) => id === defenderId);
+  const place = column?.results.findIndex((each) => each.attackerId === attackerId) ?? -1;
+  if (!column || place < 0) return null;
+  const { attack, results } = column;
+  const result = results[place];
+  const combined = attackerId === null;
+  const rows = combined ? run.rows : [run.rows[place]];
+  const team = attack.attackers.map((each, at) =>
+    asPlayed(each, combined ? result.played[at] : results[at].played[0]),
+  );
+  return {
+    ...attack,
+    attackers: combined ? team : [team[place]],
+    outcome: outcomeOfResult(result, config.iterations),
+    before: config.sharedPool && !combined ? team.slice(0, place) : [],
+    shares: result.shares,
+    leftOut: leftOutIn(rows.slice(0, MOST_LISTED), column),
+    // Of several attackers, none is the one that the survivors would strike.
+    reply: combined ? null : replyOf(rows[0], column, config.ruleset),
+  };
+}
