@@ -94,6 +94,7 @@ interface Stored {
   id: string;
   createdAt: string;
   updatedAt: string;
+  abilities: Ability[];
 }
 
 export type Attacker = Omit<AttackerDraft, keyof Stored | "weapons"> &

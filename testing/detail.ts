@@ -3,7 +3,7 @@ import { type Detail, detailOf, leftOutIn } from "../analysis/result/detail";
 import { finish, solveRunning } from "../engine";
 import type { Overlay } from "../models/army";
 import type { Situation } from "../models/simulation";
-import { Unit } from "./roller/unit";
+import { Unit } from "../models/army";
 
 /** The exact result of units at full strength against one target. */
 export function makeDetail(

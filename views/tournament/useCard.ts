@@ -6,7 +6,7 @@ import type { Attack } from "../../models/attack";
 import { selectLiveTable } from "../../state/game/selectors";
 import { useAppSelector } from "../../state/store";
 import { useTask } from "../../state/useTask";
-import type { Card } from "../editor/useCards";
+import type { Card } from "../../analysis/game/card";
 
 function* cardIfAny(attack?: Attack): Task<Card | undefined> {
   return attack && (yield* cardOf(attack));
