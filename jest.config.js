@@ -47,6 +47,7 @@ module.exports = {
       displayName: "state",
       testMatch: ["<rootDir>/{analysis,state,storage}/**/*.test.ts"],
       setupFilesAfterEnv: [STORAGE],
+      moduleNameMapper: { "^react-native$": "<rootDir>/testing/platform.js" },
     },
     onPhone("ios"),
     onPhone("android"),

@@ -1,5 +1,5 @@
 // The one road from units to what the engine takes, for Simulate and a game alike.
-import type { Reply } from "../engine";
+import type { Reply, Played } from "../engine";
 import {
   type Combatant,
   resolveAttacker,

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { abilitySchema } from "./ability";
+import { type Ability, abilitySchema } from "./ability";
 import {
   field,
   flag,

@@ -1,7 +1,8 @@
 // What earlier releases stored must open whole.
 import { disk } from "expo-sqlite";
 import { readFileSync } from "node:fs";
-import { finish, mulberry32, simulate } from "../engine";
+import { startGame } from "../analysis/game/moves/turns";
+import { mulberry32, simulate } from "../engine";
 import { offerFile } from "../testing/fileSystem";
 import { runAfter } from "../testing/simulation";
 import { launch } from "../testing/store";
@@ -9,9 +10,7 @@ import { withoutIds } from "../transfer/records";
 import { pickImport } from "./data";
 import { play } from "./game";
 import { selectTable } from "./game/selectors";
-import { startGame } from "../analysis/game/moves/turns";
 import { importProfiles } from "./profiles";
-import { withUsableRerolls } from "./rerolls";
 import { selectConfig, selectPicks } from "./simulationSelectors";
 
 const read = (name) => readFileSync(`fixtures/released/v1/${name}`);
@@ -107,8 +106,7 @@ test("the first release's set-up gives the same results, with every modifier and
   const team = old.attackerIds.map((id) => attackers.find((each) => each.id === id));
   const direct = old.defenderIds.flatMap((id) => {
     const defender = defenders.find((each) => each.id === id);
-    const usable = finish(withUsableRerolls({ situation: old, attackers: team, defender }));
-    return simulate({ ...old, defenderIds: [id] }, usable, [defender], rng);
+    return simulate({ ...old, defenderIds: [id] }, team, [defender], rng);
   });
   expect(columns.flatMap(({ results }) => results)).toEqual(direct);
 });

@@ -1,9 +1,8 @@
 import { attackOf, replyOf } from "../analysis/attack";
 import { type Detail, detailOf, leftOutIn } from "../analysis/result/detail";
 import { finish, solveRunning } from "../engine";
-import type { Overlay } from "../models/army";
+import { type Overlay, Unit } from "../models/army";
 import type { Situation } from "../models/simulation";
-import { Unit } from "../models/army";
 
 /** The exact result of units at full strength against one target. */
 export function makeDetail(

@@ -209,7 +209,7 @@ class Referee {
     const keywords = [...living.flatMap((part) => part.body.keywords), ...added];
     const groups = leaders.map((leader) => ({ ...leader, character: true }));
     return {
-      shared: { ...flags, ruleset: this.ruleset, woundsLost: { target: this.lostBy("target") } },
+      shared: { ...flags, ruleset: this.ruleset, saveRerollWaits: true, woundsLost: { target: this.lostBy("target") } },
       defender: { ...body, id: "target", keywords, groups, abilities },
     };
   }

@@ -1,12 +1,11 @@
 import { useCallback, useMemo } from "react";
-import { cardOf, detailOfCard } from "../../analysis/game/card";
+import { cardOf, detailOfCard, type Card } from "../../analysis/game/card";
 import type { Detail } from "../../analysis/result/detail";
 import type { Task } from "../../engine";
 import type { Attack } from "../../models/attack";
 import { selectLiveTable } from "../../state/game/selectors";
 import { useAppSelector } from "../../state/store";
 import { useTask } from "../../state/useTask";
-import type { Card } from "../../analysis/game/card";
 
 function* cardIfAny(attack?: Attack): Task<Card | undefined> {
   return attack && (yield* cardOf(attack));
