@@ -14,7 +14,6 @@ export { explain, type Explanation, type WeaponExplanation } from "./explain/exp
 export { fightBack, type Reply } from "./questions/fightBack";
 export type { Circumstance, Note, SkipReason } from "./explain/notes";
 export { bestOrder } from "./questions/order";
-export { settleAttack } from "./setup/stratagems";
 export { mulberry32 } from "./maths/random";
 export { allowsStratagem } from "./rules/mortals";
 export { RULESETS } from "./rules/rulesets";

@@ -1,4 +1,4 @@
-import { finish, mulberry32, settleAttack, simulate, solve, solveTogether } from ".";
+import { mulberry32, simulate, solve, solveTogether } from ".";
 import { makeAttacker, makeDefender } from "../testing/profiles";
 
 const rifle = { name: "rifle" };
@@ -13,7 +13,7 @@ function armedWith(weapons) {
 }
 
 const spending = (key, situation, team) =>
-  finish(settleAttack(situation, team, armoured)).map(({ spent }) => spent[key]);
+  solveTogether(situation, team, armoured).played.map(({ spent }) => spent[key]);
 
 test("a result names the phase and the weapons that attacked, in the order of its stages", () => {
   const attacker = armedWith([sword, rifle]);
@@ -57,7 +57,7 @@ test("a stratagem goes to the first attacker that can use it, and every result s
   expect(spending("tankShock", situation, team)).toEqual([true, false, false]);
   expect(spending("cpAttackReroll", situation, team)).toEqual([null, cpAttackReroll, null]);
 
-  const played = finish(settleAttack(situation, team, armoured));
+  const played = solveTogether(situation, team, armoured).played;
   expect(solveTogether(situation, team, armoured).played).toEqual(played);
   const ids = { attackerIds: team.map(({ id }) => id), defenderIds: [armoured.id] };
   const cells = simulate(

@@ -13,11 +13,6 @@ export type WeaponInput = Needing<
 
 export type AbilityInput = Needing<Ability, "name">;
 
-export type SituationInput = Situation & {
-  /** Where there is one save re-roll in all, it passes over attackers that allow no save. */
-  saveRerollWaits?: boolean;
-};
-
 type Body = "name" | "models" | "toughness";
 export type GroupInput = Needing<Group, Body | "save" | "woundsPerModel">;
 

@@ -16,8 +16,11 @@ export interface Attack {
 
 export type Against = Omit<Attack, "attackers">;
 
-export function situationFor(shared: Situation, { situation }: Attacking): Situation {
-  return { ...shared, ...situation };
+export function situationFor(
+  shared: Situation,
+  { situation }: Pick<Attacking, "situation">,
+): Situation {
+  return situation ? { ...shared, ...situation } : shared;
 }
 
 /** A stat line of the target as the attack starts. */

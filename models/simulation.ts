@@ -20,6 +20,8 @@ export interface Situation {
   tankShock?: boolean;
   cpSaveReroll?: boolean;
   rerollWeaponId?: string | null;
+  /** Where there is one save re-roll in all, it passes over attackers that allow no save. */
+  saveRerollWaits?: boolean;
   cpAttackReroll?: AttackReroll | null;
   halfRange?: boolean;
   stationary?: boolean;

@@ -106,7 +106,7 @@ test("the first release's set-up gives the same results, with every modifier and
   const team = old.attackerIds.map((id) => attackers.find((each) => each.id === id));
   const direct = old.defenderIds.flatMap((id) => {
     const defender = defenders.find((each) => each.id === id);
-    return simulate({ ...old, defenderIds: [id] }, team, [defender], rng);
+    return simulate({ ...old, defenderIds: [id], saveRerollWaits: true }, team, [defender], rng);
   });
   expect(columns.flatMap(({ results }) => results)).toEqual(direct);
 });

@@ -14,7 +14,7 @@ type Failure = { reason: string; ofRoster: boolean };
 type ImportFile = { name: string } & (Read | Failure);
 
 /** One step of an import. It gives several files where it is itself a ZIP, as a `.rosz` is. */
-type Step = () => Promise<ImportFile[]>;
+type Reader = () => Promise<ImportFile[]>;
 
 function read(bytes: Uint8Array, onRoster?: () => void): Read {
   const content = contentOf(bytes);
@@ -47,7 +47,7 @@ async function readEntry(entry: Entry, allowance: Allowance, outer = ""): Promis
   }
 }
 
-export async function stepsOf(bytes: Uint8Array): Promise<Step[]> {
+export async function stepsOf(bytes: Uint8Array): Promise<Reader[]> {
   checkFileSize(bytes.length);
   if (!isZip(bytes)) {
     createCrowdingCheck(bytes.length)(bytes);

@@ -1,4 +1,4 @@
-import { RULESETS, adviseReroll, copiesToWipe, explain, finish, solve } from "../../engine";
+import { adviseReroll, copiesToWipe, explain, finish, solve } from "../../engine";
 import { plainAbility } from "../../models/army/abilities";
 import { MODIFIERS, situationFrom } from "../../models/modifiers";
 import { makeAttacker, makeDefender } from "../../testing/profiles";
@@ -36,7 +36,7 @@ test("a unit with no weapon in the phase is told that, and nothing about saves",
 test("every circumstance is among the assumptions, by its rule set's name", () => {
   const flags = MODIFIERS.filter(({ flag }) => flag);
   const situation = { ...situationFrom(flags), ruleset: "eleventh", boosts: { hitMod: 1 } };
-  const assumed = assumptionsOf(situation, RULESETS.eleventh.names);
+  const assumed = assumptionsOf(situation);
   expect(assumed).toHaveLength(flags.length + 3);
   expect(assumed).toEqual(
     expect.arrayContaining(["11th edition rules", "All weapons", "Explosives", "+1 to hit"]),
@@ -48,7 +48,7 @@ test("a re-roll is tied to a weapon only where that weapon is there", () => {
   const [{ id }] = weapons;
   const cpAttackReroll = { roll: "wound", weaponId: id };
   const situation = { cpSaveReroll: true, rerollWeaponId: id, cpAttackReroll };
-  const assumed = (among) => assumptionsOf(situation, RULESETS.classic.names, among).slice(2);
+  const assumed = (among) => assumptionsOf(situation, among).slice(2);
   expect(assumed(weapons)).toEqual([
     "Save re-roll held for Rifle",
     "Command re-roll on a wound roll of Rifle",

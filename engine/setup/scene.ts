@@ -1,6 +1,6 @@
 // Gathers what reaches each weapon, and fills in every default. Past this point no rule is absent.
 import type { Condition } from "../../models/ability";
-import { type Attacking, situationFor } from "../../models/attack";
+import { situationFor } from "../../models/attack";
 import { passesTest } from "../../models/keywordTest";
 import { nameKey } from "../../models/names";
 import { type RuleKey, type Rules, NO_RULES, keysOn, rowOf } from "../../models/rules";
@@ -71,7 +71,7 @@ export function rulesetOf({ ruleset = "classic" }: Situation): Differences {
 }
 
 export function setScene(shared: Situation, attacker: AttackerInput, target: Target): Scene {
-  const situation = attacker.situation ? situationFor(shared, attacker as Attacking) : shared;
+  const situation = situationFor(shared, attacker);
   const { defender } = target;
   const grants: Grant[] = [];
   const scene: Scene = {
@@ -127,7 +127,7 @@ export function mayHavePrecision(
   attacker: AttackerInput,
   others: AbilityInput[] = [],
 ): boolean {
-  const { sparePrecision, boosts } = situationFor(shared, attacker as Attacking);
+  const { sparePrecision, boosts } = situationFor(shared, attacker);
   const grants = ({ effects }: AbilityInput): boolean => effects?.precision === true;
   if (sparePrecision) return false;
   return (

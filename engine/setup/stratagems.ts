@@ -1,14 +1,10 @@
 // Who gets the stratagems when several attackers share one target.
-import type { Situation } from "../../models/simulation";
-import type { AttackerInput, DefenderInput, Played, SituationInput, Task } from "../types";
-import { armTeam } from "./arm";
 import {
   type Matchup,
   type Spending,
   type Wargear,
   aloneWith,
   matchupOf,
-  playedIn,
   saveRerollHeldFor,
 } from "./matchup";
 import { canRerollSave } from "./rerolls";
@@ -19,7 +15,7 @@ function saveRerollPlace(team: Wargear[], spendings: Spending[]): number {
     (spending, place) => spending.cpSaveReroll && saveRerollHeldFor(team[place], spending),
   );
   if (holder >= 0) return holder;
-  const { saveRerollWaits }: SituationInput = team[0].scene.situation;
+  const { saveRerollWaits } = team[0].scene.situation;
   return spendings.findIndex(
     ({ cpSaveReroll }, place) =>
       cpSaveReroll && (!saveRerollWaits || team[place].volleys.some(canRerollSave)),
@@ -40,13 +36,4 @@ export function sharePool(team: Wargear[], changed?: Spending[]): Matchup[] {
     if (matchup.attackReroll) spent.cpAttackReroll = null;
     return matchup;
   });
-}
-
-/** The `played` of the attackers' combined result, without solving. */
-export function* settleAttack(
-  situation: Situation,
-  attackers: readonly AttackerInput[],
-  defender: DefenderInput,
-): Task<Played[]> {
-  return sharePool(yield* armTeam(situation, attackers, defender)).map(playedIn);
 }

@@ -6,10 +6,10 @@ import { keepOneRuleset } from "./3-ruleset";
 import { giveTheGameSides } from "./4-game";
 import { listModifiers } from "./5-simulation";
 
-type Step = (connection: SQLiteDatabase) => Promise<void>;
+type Migration = (connection: SQLiteDatabase) => Promise<void>;
 
 // Step N takes a database to version N. Never edit a released one; add another.
-export const STEPS: readonly Step[] = [
+export const STEPS: readonly Migration[] = [
   createTables,
   addArmies,
   keepOneRuleset,

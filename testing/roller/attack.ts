@@ -41,9 +41,6 @@ function meetsSave(fight: Fight, weapon: Weapon, unit: Unit): boolean {
   return isSaveable && living.some(({ index }) => saveOn[index] <= 6);
 }
 
-const waits = (situation: Situation & { saveRerollWaits?: boolean }): boolean =>
-  !!situation.saveRerollWaits;
-
 function withUsableHold(fight: ArmedFight, unit: Unit): ArmedFight {
   const held = fight.weapons.find(({ id }) => id === fight.situation.rerollWeaponId);
   if (held && meetsSave(fight, held, unit)) return fight;
@@ -64,7 +61,8 @@ export function shareStratagems(planned: ArmedFight[], unit: Unit): ArmedFight[]
     saving.find(({ situation }) => situation.rerollWeaponId) ??
     saving.find(
       (fight) =>
-        !waits(fight.situation) || fight.weapons.some((weapon) => meetsSave(fight, weapon, unit)),
+        !fight.situation.saveRerollWaits ||
+        fight.weapons.some((weapon) => meetsSave(fight, weapon, unit)),
     );
   const commander = fights.find((fight) => has(fight, fight.situation.cpAttackReroll?.weaponId));
   return fights.map((fight) => {

@@ -6,7 +6,7 @@ import { type Offset, SCROLL_STEP } from "./gridSizes";
 // Long enough for a new grid to be laid out, so that there is somewhere to scroll to.
 const LAYOUT_MS = 50;
 
-type Part = "setup" | "overview" | "scrolled";
+type Region = "setup" | "overview" | "scrolled";
 
 interface PageScroll {
   page: ScrollViewProps & { ref: Ref<ScrollView> };
@@ -39,13 +39,13 @@ export function usePageScroll(): PageScroll {
   }, [reveal]);
 
   const inSteps = (distance: number): number => Math.floor(distance / SCROLL_STEP) * SCROLL_STEP;
-  const measure = (part: Part, size: number): void => {
+  const measure = (part: Region, size: number): void => {
     measures.current[part] = size;
     const { setup, overview, scrolled } = measures.current;
     // Rows are drawn ahead for the results' first screen, however far above it the page stands.
     startTransition(() => setDown(inSteps(Math.max(0, scrolled - setup) - overview)));
   };
-  const laidOut = (part: Part, { nativeEvent: { layout } }: LayoutChangeEvent): void => {
+  const laidOut = (part: Region, { nativeEvent: { layout } }: LayoutChangeEvent): void => {
     // A browser reports no height for a hidden screen.
     if (layout.height > 0) measure(part, layout.height);
   };

@@ -2,7 +2,7 @@
 import type { Condition } from "../../../models/ability";
 import type { Effects } from "../../../models/rules";
 import type { Gift, Limits, Meaning, Subject, Who } from "./phrase";
-import { type Part, scan } from "./scan";
+import { type Piece, scan } from "./scan";
 
 interface Frame {
   subject: Subject | null;
@@ -91,7 +91,7 @@ function isLimit(meaning: Meaning | null): boolean {
 }
 
 /** A sentence with no subject of its own goes on from the last one. */
-function openingFrame(reading: Reading, parts: Part[]): Frame {
+function openingFrame(reading: Reading, parts: Piece[]): Frame {
   const { base } = reading;
   const meanings = parts.map(({ meaning }) => meaning);
   const first = meanings.find((meaning) => meaning?.subject ?? meaning?.gifts);
@@ -108,7 +108,7 @@ function openingFrame(reading: Reading, parts: Part[]): Frame {
   return base;
 }
 
-function readParts(reading: Reading, parts: Part[]): Clause[] {
+function readParts(reading: Reading, parts: Piece[]): Clause[] {
   const clauses: Clause[] = [];
   let frame = openingFrame(reading, parts);
   let isNewSubject = false;

@@ -6,7 +6,7 @@ import type { Meaning } from "./phrase";
 import { ROLLS } from "./rolls";
 import { SUBJECTS } from "./subjects";
 
-export interface Part {
+export interface Piece {
   /** Null for words that were not understood. */
   meaning: Meaning | null;
   /** Whether "and" sets it off from the part before. */
@@ -31,8 +31,8 @@ function find(search: RegExp, sentence: string, from: number): RegExpExecArray |
   return null;
 }
 
-export function scan(sentence: string): Part[] {
-  const parts: Part[] = [];
+export function scan(sentence: string): Piece[] {
+  const parts: Piece[] = [];
   const ahead = SEARCHES.map((search) => find(search, sentence, 0));
   for (let from = 0; from < sentence.length;) {
     let first = -1;
