@@ -1,15 +1,16 @@
 // The one road from units to what the engine takes, for Simulate and a game alike.
-import type { Reply, Played } from "../engine";
+import type { Played, Reply } from "../engine";
 import {
   type Combatant,
+  mainProfile,
   resolveAttacker,
   resolveDefender,
-  mainProfile,
   survivingAttacker,
 } from "../models/army";
-import { type Attacking, type Against, type Attack, targetLeft } from "../models/attack";
+import { type Against, type Attack, type Attacking, targetLeft } from "../models/attack";
+import { memoized } from "../models/memo";
 import { type Modifier, situationFrom } from "../models/modifiers";
-import type { Situation, Ruleset } from "../models/simulation";
+import type { Ruleset, Situation } from "../models/simulation";
 
 /** What an attacker is told for one attack. */
 export interface Orders extends Pick<Situation, "phase" | "rerollWeaponId" | "cpAttackReroll"> {
@@ -17,24 +18,15 @@ export interface Orders extends Pick<Situation, "phase" | "rerollWeaponId" | "cp
   modifiers?: readonly Modifier[];
 }
 
-// A grid or a picker pairs each unit with many others.
-function once<T>(resolve: (combatant: Combatant) => T): (combatant: Combatant) => T {
-  const known = new WeakMap<Combatant, T>();
-  return (combatant) => {
-    if (!known.has(combatant)) known.set(combatant, resolve(combatant));
-    return known.get(combatant) as T;
-  };
-}
-
 /** Null if nothing of it can attack. */
-export const attackerOf = once(({ unit, overlay, alias }): Attacking | null => {
+export const attackerOf = memoized(({ unit, overlay, alias }: Combatant): Attacking | null => {
   const attacker = resolveAttacker(unit, overlay);
   const situation = situationFrom(overlay.modifiers?.attacker ?? []);
   return attacker && { ...attacker, ...alias, situation };
 });
 
 /** Null if it is no defender. */
-export const targetOf = once(({ unit, overlay, alias }): Against | null => {
+export const targetOf = memoized(({ unit, overlay, alias }: Combatant): Against | null => {
   const resolved = resolveDefender(unit, overlay);
   if (!resolved) return null;
   const defender = { ...resolved.defender, ...alias, ownName: mainProfile(unit, "defender")?.name };

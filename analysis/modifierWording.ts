@@ -1,20 +1,17 @@
 // The modifiers as chips, for Simulate and Tournament Mode alike: their groups, names and search.
 import { RULESETS } from "../engine";
 import type { Modifier } from "../models/modifiers";
-import type { Phase, Ruleset, Situation } from "../models/simulation";
+import type { Phase, Ruleset } from "../models/simulation";
 import { fold } from "../utils/search";
 
-/** A rule set's `names`. */
-export type StratagemNames = Readonly<Record<"grenade" | "tankShock", string>>;
-
 /** A stratagem goes by its rule set's name. */
-export function labelOf({ flag, label }: Modifier, names: StratagemNames): string {
-  return flag === "grenade" || flag === "tankShock" ? names[flag] : label;
+export function labelOf({ flag, label }: Modifier, ruleset: Ruleset = "classic"): string {
+  return flag === "grenade" || flag === "tankShock" ? RULESETS[ruleset].names[flag] : label;
 }
 
 /** By the name shown, or by the classic one. */
-export function matchesQuery(modifier: Modifier, query: string, names: StratagemNames): boolean {
-  const text = fold(`${labelOf(modifier, names)} ${modifier.label}`);
+export function matchesQuery(modifier: Modifier, query: string, ruleset: Ruleset): boolean {
+  const text = fold(`${labelOf(modifier, ruleset)} ${modifier.label}`);
   return fold(query)
     .split(/\s+/)
     .every((word) => text.includes(word));
@@ -51,7 +48,3 @@ export const RULESET_NAMES: Record<Ruleset, string> = {
   classic: "Classic",
   eleventh: "11th edition",
 };
-
-export function namesIn({ ruleset = "classic" }: Situation): StratagemNames {
-  return RULESETS[ruleset].names;
-}

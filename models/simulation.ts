@@ -1,3 +1,4 @@
+import { z } from "zod";
 import type { Effects } from "./rules";
 
 export type Ruleset = "classic" | "eleventh";
@@ -8,10 +9,11 @@ export type Phase = "all" | "shooting" | "melee" | "stronger";
 export type Boosts = Omit<Effects, "mortalWounds">;
 
 /** The attacker's command point: one roll of one weapon. */
-export interface AttackReroll {
-  roll: "hit" | "wound" | "damage";
-  weaponId: string;
-}
+export const attackReroll = z.object({
+  roll: z.enum(["hit", "wound", "damage"]),
+  weaponId: z.string(),
+});
+export type AttackReroll = z.output<typeof attackReroll>;
 
 /** The circumstances of an attack. Whatever is absent is off, `classic` or `all`. */
 export interface Situation {

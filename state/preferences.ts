@@ -1,8 +1,9 @@
 // What each saved preference must look like. Keys that a schema doesn't name are kept unchecked.
 import { z } from "zod";
 import { gameSchema } from "../models/game";
-import { RANGES, type Range } from "../models/limits";
+import { type Range, RANGES } from "../models/limits";
 import { FIGURES, PHASES } from "../models/setup";
+import { attackReroll } from "../models/simulation";
 import type { Preferences } from "./events";
 
 const within = ({ min, max }: Range) => z.int().min(min).max(max);
@@ -20,9 +21,7 @@ const tuning = z.looseObject({
   switches: z.record(z.string(), z.boolean()),
   phase: z.enum(PHASES).nullable(),
   rerollWeaponId: z.string().nullable(),
-  cpAttackReroll: z
-    .object({ roll: z.enum(["hit", "wound", "damage"]), weaponId: z.string() })
-    .nullable(),
+  cpAttackReroll: attackReroll.nullable(),
 });
 
 const simulation = z.looseObject({

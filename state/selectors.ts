@@ -1,6 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { attachmentNotes } from "../analysis/armyLists";
-import { type StratagemNames, namesIn } from "../analysis/modifierWording";
 import { armyKey, unitsOf } from "../models/army";
 import { nameKey } from "../models/names";
 import { type Kind, type Library, type Profile, isAttacker, profilesOf } from "../models/profile";
@@ -58,8 +57,4 @@ export const selectKeywords = derive([(state) => state.library], (library) =>
 
 export function selectRuleset(state: RootState): Ruleset {
   return state.settings.ruleset;
-}
-
-export function selectStratagemNames(state: RootState): StratagemNames {
-  return namesIn(state.settings);
 }

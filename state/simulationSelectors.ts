@@ -61,16 +61,15 @@ export const selectInputs = derive(
     selectConfig,
     (state) => state.simulation.modifiers,
     (state) => state.simulation.abilities,
-    selectPhase,
     (state) => state.simulation.tunings,
     PICKS.attacker,
     PICKS.defender,
   ],
-  (config, modifiers, abilities, phase, tunings, attackers, defenders): Inputs => ({
+  (config, modifiers, abilities, tunings, attackers, defenders): Inputs => ({
     config,
     modifiers,
     abilities,
-    phase,
+    phase: config.phase,
     tunings,
     attackers,
     defenders,

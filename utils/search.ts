@@ -1,3 +1,4 @@
+import { memoized } from "../models/memo";
 import type { Profile } from "../models/profile";
 
 const APOSTROPHES = /['‘’‛ʼ′`´]/g;
@@ -18,17 +19,7 @@ export function sortedBy<T>(items: readonly T[], label: (item: T) => string): T[
     .map(({ item }) => item);
 }
 
-/** Caches by the list itself, which the store replaces whenever a profile changes. */
-function perList<T>(derive: (profiles: readonly Profile[]) => T) {
-  const cache = new WeakMap<readonly Profile[], T>();
-  return (profiles: readonly Profile[]): T => {
-    const value = cache.get(profiles) ?? derive(profiles);
-    cache.set(profiles, value);
-    return value;
-  };
-}
-
-const searchTexts = perList((profiles) =>
+const searchTexts = memoized((profiles: readonly Profile[]) =>
   profiles.map((profile) =>
     fold(`${profile.name}\n${profile.tags.join("\n")}\n${profile.army ?? ""}`),
   ),
@@ -40,7 +31,7 @@ export function distinctLabels(labels: Iterable<string>): string[] {
   return sortedBy([...byKey.values()], (label) => label);
 }
 
-export const tagsOf = perList((profiles) =>
+export const tagsOf = memoized((profiles: readonly Profile[]) =>
   distinctLabels(profiles.flatMap((profile) => profile.tags)),
 );
 

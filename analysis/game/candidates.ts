@@ -1,10 +1,10 @@
 // The units that a picker offers, and their order.
-import { type Solution, type Task, solveTogetherInSteps } from "../../engine";
+import type { Task } from "../../engine";
 import { mainProfile } from "../../models/army";
 import {
   type Fielded,
-  MOST_ATTACKERS,
   type Ranking,
+  MOST_ATTACKERS,
   fieldUnit,
   kindOfQuick,
   ledgerOf,
@@ -15,6 +15,7 @@ import {
 } from "../../models/game";
 import { type Kind, type Profile, profilesOf } from "../../models/profile";
 import { findProfiles } from "../../utils/search";
+import { cardOf } from "./card";
 import { membersOf } from "./forces";
 import { after } from "./moves";
 import { setPhase } from "./moves/units";
@@ -101,12 +102,6 @@ export function fightWith({ table, purpose, shooting }: Question, unit?: Fielded
   return target ? fightOf({ ...table, game }, [...others, unit], target) : null;
 }
 
-export function* solveFight(fight: Fight | null): Task<Solution | null> {
-  if (!fight) return null;
-  const { situation, attackers, defender } = fight.attack;
-  return yield* solveTogetherInSteps(situation, attackers, defender);
-}
-
 /** Most first. Wounds settle a tie, and stand in for missing points. */
 export function* ranked(
   question: Question,
@@ -118,7 +113,7 @@ export function* ranked(
   for (const profile of profiles) {
     const unit = fieldCandidate(question.table, kindFor(question.purpose), profile.id);
     const fight = fightWith(question, unit);
-    const solution = yield* solveFight(fight);
+    const solution = fight && (yield* cardOf(fight.attack)).solution;
     const figure = solution?.[ranking === "wipe" ? "wipeChance" : "woundPoints"] ?? -1;
     scored.push({ profile, figure, wounds: solution?.meanDamage ?? -1 });
   }

@@ -48,9 +48,7 @@ export function detailOfCard(table: LiveTable, { running }: Card): Detail {
 }
 
 export function* fightBackLine(table: LiveTable): Task<string | null> {
-  const { attack } = table.fight;
-  const { running } = yield* cardOf(attack);
-  const struck = yield* fightBackOf({ ...detailOf(attack, running), reply: replyOn(table) });
+  const struck = yield* fightBackOf(detailOfCard(table, yield* cardOf(table.fight.attack)));
   return struck && describeFightBack(struck);
 }
 

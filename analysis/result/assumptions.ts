@@ -6,7 +6,7 @@ import type { Situation } from "../../models/simulation";
 import type { Weapon } from "../../models/weapon";
 import { describeAbility } from "../../utils/abilityWording";
 import { ruleTitles } from "../../utils/statLines";
-import { PHASE_NAMES, RULESET_NAMES, labelOf, namesIn } from "../modifierWording";
+import { PHASE_NAMES, RULESET_NAMES, labelOf } from "../modifierWording";
 
 type Named = Pick<Weapon, "id" | "name">;
 
@@ -22,7 +22,7 @@ export function modifiersOn(situation: Situation, weapons: readonly Named[] = []
     ...MODIFIERS.filter(({ flag }) => flag && situation[flag]).map((each) =>
       each.flag === "cpSaveReroll" && held
         ? `${each.label} held for ${held.name}`
-        : labelOf(each, namesIn(situation)),
+        : labelOf(each, situation.ruleset),
     ),
     ...(rerolled ? [`Command re-roll on a ${cpAttackReroll?.roll} roll of ${rerolled.name}`] : []),
     ...ruleTitles(boosts),
@@ -32,11 +32,8 @@ export function modifiersOn(situation: Situation, weapons: readonly Named[] = []
 /** The rule set, the phase, then `modifiersOn`. */
 export function assumptionsOf(situation: Situation, weapons: readonly Named[] = []): string[] {
   const { ruleset = "classic", phase = "all" } = situation;
-  return [
-    `${RULESET_NAMES[ruleset]} rules`,
-    PHASE_NAMES[phase],
-    ...modifiersOn(situation, weapons),
-  ];
+  const rules = `${RULESET_NAMES[ruleset]} rules`;
+  return [rules, PHASE_NAMES[phase], ...modifiersOn(situation, weapons)];
 }
 
 /** A resolved unit's abilities and modifiers that are on: "Fury (+1 to wound · melee)". */

@@ -1,18 +1,18 @@
 // What a result rests on, in words for the screen and for sharing alike.
-import { type Explanation, type Figures, allowsStratagem } from "../../engine";
+import { type Explanation, type Figures, RULESETS, allowsStratagem } from "../../engine";
 import {
+  type Against,
   type Attack,
   type Attacking,
   linesStanding,
   situationFor,
-  type Against,
 } from "../../models/attack";
 import type { Profile } from "../../models/profile";
 import type { Phase, Situation } from "../../models/simulation";
 import { describeAbility } from "../../utils/abilityWording";
 import { counted } from "../../utils/format";
 import { defenderLine } from "../../utils/statLines";
-import { PHASE_NAMES, namesIn } from "../modifierWording";
+import { PHASE_NAMES } from "../modifierWording";
 import { assumptionsOf } from "./assumptions";
 import type { Detail } from "./detail";
 import { describeGroupLosses } from "./resultWording";
@@ -76,7 +76,7 @@ export function mortalsMissed(shared: Situation, attacker: Attacking, figures: F
     .filter((key) => situation[key] && !figures.played[0].spent[key])
     .map((key) => {
       const allowed = allowsStratagem(key, situation, figures.phase ?? undefined);
-      return `${namesIn(situation)[key]}: ${allowed ? "spent by an earlier attacker" : "not in this phase"}`;
+      return `${RULESETS[situation.ruleset ?? "classic"].names[key]}: ${allowed ? "spent by an earlier attacker" : "not in this phase"}`;
     });
   const abilities = attacker.abilities
     .filter(({ enabled, effects }) => enabled && effects.mortalWounds)

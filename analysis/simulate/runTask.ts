@@ -9,8 +9,8 @@ import {
 } from "../../engine";
 import { MODIFIERS, SAVE_REROLL } from "../../models/modifiers";
 import { UNTUNED } from "../../models/setup";
-import { attackerOf, attackOf } from "../attack";
-import { namesIn, labelOf } from "../modifierWording";
+import { attackOf, attackerOf } from "../attack";
+import { labelOf } from "../modifierWording";
 import { assumptionsOf, modifiersOn } from "../result/assumptions";
 import { type UnitPick, combatantOf } from "./picks";
 import type { Column, Inputs, Row, Run, Score } from "./run";
@@ -22,7 +22,7 @@ import { hardestHitters } from "./verdicts";
 const SIMULATED_SHARE = 0.7;
 
 function notesOn(pick: UnitPick, inputs: Inputs): string[] {
-  return describeTuning(pick, inputs.tunings[pick.id] ?? UNTUNED, inputs, namesIn(inputs.config));
+  return describeTuning(pick, inputs.tunings[pick.id] ?? UNTUNED, inputs, inputs.config.ruleset);
 }
 
 function assumedIn(inputs: Inputs): string[] {
@@ -30,7 +30,7 @@ function assumedIn(inputs: Inputs): string[] {
   const on = MODIFIERS.filter(({ id }) => modifiers.includes(id));
   return [
     ...assumptionsOf(config),
-    ...on.map((each) => labelOf(each, namesIn(config))),
+    ...on.map((each) => labelOf(each, config.ruleset)),
     ...abilitiesForAll([...attackers, ...defenders], abilities).map(({ name, forAll = true }) =>
       describeSwitch(name, forAll),
     ),
@@ -81,20 +81,13 @@ function* columnOf(
 ): Task<{ column: Column; exact: boolean }> {
   const { config, tunings } = inputs;
   const target = combatantOf(pick, inputs, tunings[pick.id] ?? UNTUNED);
-  const attack = attackOf(
-    config,
-    rows.map((row) => [row, row.orders]),
-    target,
-  );
+  const team = rows.map((row) => [row, row.orders] as const);
+  const attack = attackOf(config, team, target);
   if (!attack) throw new Error(`${pick.name} is no defender`);
   const { situation, attackers, defender } = attack;
   const ids = { attackerIds: rows.map(({ id }) => id), defenderIds: [pick.id] };
-  const simulation = simulateInSteps(
-    { ...config, ...situation, ...ids },
-    attackers,
-    [defender],
-    rng,
-  );
+  const whole = { ...config, ...situation, ...ids };
+  const simulation = simulateInSteps(whole, attackers, [defender], rng);
   const results = yield* scaled(simulation, SIMULATED_SHARE);
 
   // The simulation has settled each attacker's phase, which costs more than solving it.
@@ -114,8 +107,8 @@ function* columnOf(
   const places = hardestHitters(alone);
   const hardest = { rows: places.map((place) => rows[place]), score: alone[places[0]] };
   if (places.length > 1) {
-    const team = places.map((place) => settled[place]);
-    const together = yield* solveTogetherInSteps(situation, team, defender);
+    const hitters = places.map((place) => settled[place]);
+    const together = yield* solveTogetherInSteps(situation, hitters, defender);
     hardest.score = scoreOf(together);
     exact &&= together.exact;
   }

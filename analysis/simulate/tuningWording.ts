@@ -1,9 +1,10 @@
 // How one chosen unit differs from the others, in words.
 import { modifiersIn } from "../../models/modifiers";
-import type { UnitPick } from "./picks";
 import { type ForAll, type Tuning, UNTUNED } from "../../models/setup";
+import type { Ruleset } from "../../models/simulation";
+import { PHASE_NAMES, labelOf } from "../modifierWording";
+import type { UnitPick } from "./picks";
 import { switchesOf } from "./switches";
-import { PHASE_NAMES, type StratagemNames, labelOf } from "../modifierWording";
 
 export function describeSwitch(name: string, on: boolean): string {
   return on ? name : `No ${name}`;
@@ -14,7 +15,7 @@ export function describeTuning(
   pick: UnitPick,
   tuning: Tuning,
   forAll: ForAll,
-  names: StratagemNames,
+  ruleset: Ruleset,
 ): string[] {
   if (tuning === UNTUNED) return [];
   const added = modifiersIn(tuning.on.filter((id) => !forAll.modifiers.includes(id)));
@@ -23,8 +24,8 @@ export function describeTuning(
   );
   return [
     ...(tuning.phase && tuning.phase !== forAll.phase ? [PHASE_NAMES[tuning.phase]] : []),
-    ...added.map((each) => labelOf(each, names)),
-    ...dropped.map((each) => describeSwitch(labelOf(each, names), false)),
+    ...added.map((each) => labelOf(each, ruleset)),
+    ...dropped.map((each) => describeSwitch(labelOf(each, ruleset), false)),
     ...switchesOf(pick, forAll, tuning)
       .filter(({ on, usually }) => on !== usually)
       .sort((a, b) => Number(b.on) - Number(a.on))

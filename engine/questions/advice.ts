@@ -116,7 +116,7 @@ function* advise(
   situation: Situation,
   attacker: AttackerInput,
   defender: DefenderInput,
-  team: readonly AttackerInput[],
+  team: readonly AttackerInput[] = [attacker],
 ): Task<RerollAdvice> {
   // Where there is only one such re-roll in all, the other attackers go without.
   const forOthers = rulesetOf(situation).stratagemsOnce ? off : {};
@@ -179,21 +179,7 @@ const ATTACKER: Spender = {
 };
 
 /** The defender's save re-roll against `attacker`. Outcomes are those of the `team` that it is in. */
-export function adviseReroll(
-  situation: Situation,
-  attacker: AttackerInput,
-  defender: DefenderInput,
-  team: readonly AttackerInput[] = [attacker],
-): Task<RerollAdvice> {
-  return advise(DEFENDER, situation, attacker, defender, team);
-}
+export const adviseReroll = advise.bind(null, DEFENDER);
 
 /** As `adviseReroll`, for the attacker's one re-roll. */
-export function adviseAttackReroll(
-  situation: Situation,
-  attacker: AttackerInput,
-  defender: DefenderInput,
-  team: readonly AttackerInput[] = [attacker],
-): Task<RerollAdvice> {
-  return advise(ATTACKER, situation, attacker, defender, team);
-}
+export const adviseAttackReroll = advise.bind(null, ATTACKER);

@@ -1,4 +1,5 @@
 // Pairs each attacker with the defender of the same name and army.
+import { memoized } from "../memo";
 import { nameKey, profileKey } from "../names";
 import { type Attacker, type Defender, type Library, type Profile, isAttacker } from "../profile";
 
@@ -42,7 +43,7 @@ export function pointsOf({ attacker, defender }: Part): number | null {
   return attacker?.points ?? defender?.points ?? null;
 }
 
-function pairUp({ attackers, defenders }: Library): Parts {
+export const partsOf = memoized(({ attackers, defenders }: Library): Parts => {
   const byKey = new Map<string, Part>();
   const byId = new Map<string, Part>();
   const add = (profile: Profile): void => {
@@ -62,12 +63,4 @@ function pairUp({ attackers, defenders }: Library): Parts {
   attackers.forEach(add);
   defenders.forEach(add);
   return { byKey, byId };
-}
-
-const cache = new WeakMap<Library, Parts>();
-
-export function partsOf(library: Library): Parts {
-  const parts = cache.get(library) ?? pairUp(library);
-  cache.set(library, parts);
-  return parts;
-}
+});

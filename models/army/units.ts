@@ -1,4 +1,5 @@
 // A library seen as units. Each piece is worked out when it is first asked for.
+import { memoized } from "../memo";
 import type { Attacker, Defender, Kind, Library, Profile } from "../profile";
 import { type Attachments, hostsOf, joinedParts, refusalToLead } from "./attachments";
 import { resolveAttacker } from "./attacker";
@@ -108,12 +109,11 @@ function index(library: Library, attachments: Attachments): Units {
 }
 
 const AS_STORED: Attachments = {};
-const cache = new WeakMap<Library, WeakMap<Attachments, Units>>();
+const indexes = memoized((library: Library) =>
+  memoized((links: Attachments) => index(library, links)),
+);
 
 /** The same object for the same arguments, so it can be called in a selector. */
 export function unitsOf(library: Library, attachments: Attachments = AS_STORED): Units {
-  const byAttachments = cache.get(library) ?? new WeakMap<Attachments, Units>();
-  const units = byAttachments.get(attachments) ?? index(library, attachments);
-  cache.set(library, byAttachments.set(attachments, units));
-  return units;
+  return indexes(library)(attachments);
 }

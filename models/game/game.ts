@@ -2,6 +2,7 @@
 // A unit goes by the id of its first part.
 import { z } from "zod";
 import type { Kind } from "../profile";
+import { attackReroll } from "../simulation";
 import { quickUnitSchema } from "./quick";
 
 const id = z.string();
@@ -16,7 +17,7 @@ const held = byId(z.boolean());
 const pair = z.object({
   modifiers: held,
   rerollWeaponId: id.nullable(),
-  cpAttackReroll: z.object({ roll: z.enum(["hit", "wound", "damage"]), weaponId: id }).nullable(),
+  cpAttackReroll: attackReroll.nullable(),
 });
 
 /** What Next turn clears. */

@@ -1,6 +1,7 @@
 // Units that live only in a game.
 import { z } from "zod";
 import { isRecord } from "../fields";
+import { memoized } from "../memo";
 import { type Kind, type Profile, attackerSchema, defenderSchema } from "../profile";
 import { toAttacker, toDefender } from "../stamp";
 
@@ -28,18 +29,10 @@ function schemaOf(unit: QuickUnit): typeof attackerSchema | typeof defenderSchem
   return kindOfQuick(unit) === "attacker" ? attackerSchema : defenderSchema;
 }
 
-const profiles = new WeakMap<QuickUnit, Profile>();
-
-function build(unit: QuickUnit): Profile {
+export const quickProfile = memoized((unit: QuickUnit): Profile => {
   const draft = schemaOf(unit).parse(unit.record);
   // The same ids each time: the unit's own, then its weapons'.
   let issued = 0;
   const stamp = { newId: () => (issued++ === 0 ? unit.id : `${unit.id}/${issued}`), now: "" };
   return "weapons" in draft ? toAttacker(draft, stamp) : toDefender(draft, stamp);
-}
-
-export function quickProfile(unit: QuickUnit): Profile {
-  const profile = profiles.get(unit) ?? build(unit);
-  profiles.set(unit, profile);
-  return profile;
-}
+});

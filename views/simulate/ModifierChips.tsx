@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { inGroups, labelOf } from "../../analysis/modifierWording";
 import { Chip } from "../../components/Chip";
 import { Section } from "../../components/Group";
 import { layout } from "../../components/theme";
 import type { Modifier } from "../../models/modifiers";
-import { selectStratagemNames } from "../../state/selectors";
+import { selectRuleset } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
-import { inGroups, labelOf } from "../../analysis/modifierWording";
 
 interface ModifierChipsProps {
   modifiers: readonly Modifier[];
@@ -17,13 +17,13 @@ interface ModifierChipsProps {
 
 export function ModifierChips(props: ModifierChipsProps & { children?: ReactNode }): ReactNode {
   const { modifiers, on, onTap, children } = props;
-  const names = useAppSelector(selectStratagemNames);
+  const ruleset = useAppSelector(selectRuleset);
   return (
     <View style={layout.wrap}>
       {modifiers.map((modifier) => (
         <Chip
           key={modifier.id}
-          label={labelOf(modifier, names)}
+          label={labelOf(modifier, ruleset)}
           on={on.includes(modifier.id)}
           onPress={() => onTap(modifier)}
         />

@@ -1,12 +1,12 @@
 // Every chip that one unit can have, in sections for the More sheet.
-import { FURTHER_MODIFIERS, type Modifier } from "../../../models/modifiers";
+import { type Modifier, FURTHER_MODIFIERS } from "../../../models/modifiers";
 import { fold } from "../../../utils/search";
-import { inGroups, matchesQuery, namesIn } from "../../modifierWording";
+import { inGroups, matchesQuery } from "../../modifierWording";
 import type { LiveTable } from "../table";
 import {
-  MAIN_CHIPS,
-  type Role,
   type GameChip,
+  type Role,
+  MAIN_CHIPS,
   abilityChips,
   abilityOf,
   toggleOf,
@@ -54,7 +54,7 @@ function sectionsOf(table: LiveTable, role: Role): ChipSection[] {
 function found(table: LiveTable, roles: Role[], query: string): ChipSection[] {
   const matches = (chip: GameChip): boolean =>
     "modifier" in chip
-      ? matchesQuery(chip.modifier, query, namesIn(table))
+      ? matchesQuery(chip.modifier, query, table.ruleset)
       : fold(toggleOf(table, chip)?.label ?? "").includes(fold(query));
   return roles.map((role) => ({
     title: role === "attacker" ? "Attacker" : "Target",

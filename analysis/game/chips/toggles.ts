@@ -1,9 +1,9 @@
 // What a chip stands for, and what a tap on it does.
 import { type UnitAbility, abilitiesOf } from "../../../models/army";
 import { type Fielded, type Recipient, modifiersOf } from "../../../models/game";
-import { MAIN_MODIFIERS, type Modifier, type Owner } from "../../../models/modifiers";
+import { type Modifier, type Owner, MAIN_MODIFIERS } from "../../../models/modifiers";
 import { nameKey } from "../../../models/names";
-import { labelOf, namesIn } from "../../modifierWording";
+import { labelOf } from "../../modifierWording";
 import type { Move } from "../moves";
 import { setModifier, setSideAbility, setSideWide } from "../moves/modifiers";
 import { keepingPhases, setSwitch } from "../moves/units";
@@ -51,14 +51,9 @@ function recipientOf(table: LiveTable, owner: Owner): Recipient {
     : { side, id, owner };
 }
 
-const abilities = new WeakMap<Fielded, UnitAbility[]>();
-
 export function abilitiesFor(table: LiveTable, owner: Role): UnitAbility[] {
-  const fielded = unitFor(table, owner);
-  const kind = owner === "target" ? "defender" : "attacker";
-  const all = abilities.get(fielded) ?? abilitiesOf(fielded.unit, kind, fielded.overlay);
-  abilities.set(fielded, all);
-  return all;
+  const { unit, overlay } = unitFor(table, owner);
+  return abilitiesOf(unit, owner === "target" ? "defender" : "attacker", overlay);
 }
 
 export function abilityOf(table: LiveTable, chip: AbilityChip): UnitAbility | undefined {
@@ -87,7 +82,7 @@ export function modifierToggle(table: LiveTable, chip: ModifierChip): Toggle {
   const recipient = recipientOf(table, owner);
   const onSide = table.game.players[recipient.side].sideWide[owner].includes(modifier.id);
   const on = wholeSide ? onSide : modifiersOf(table.game, recipient).includes(modifier);
-  const name = labelOf(modifier, namesIn(table));
+  const name = labelOf(modifier, table.ruleset);
   return {
     label: labelled(name, owner !== modifier.owner && owner, onSide && !wholeSide && "side"),
     on,

@@ -39,14 +39,10 @@ export function* worthOf(table: LiveTable, chip: GameChip): Task<string> {
   if (!toggle) return "";
   const { solution, scale } = yield* cardOf(table.fight.attack);
   const next = yield* solutionAfter(table, toggle.tap);
-  if (!("modifier" in chip) || changesAnything(solution, next)) {
-    return describeWorth(scale, solution, next, toggle.on);
-  }
-  const otherwise =
-    chip.modifier === SAVE_REROLL
-      ? NO_SAVE_TO_ROLL
-      : describeWorth(scale, solution, next, toggle.on);
-  return whyIdle(table, chip.modifier, toggle.on ? solution : next) ?? otherwise;
+  const worth = describeWorth(scale, solution, next, toggle.on);
+  if (!("modifier" in chip) || changesAnything(solution, next)) return worth;
+  const why = whyIdle(table, chip.modifier, toggle.on ? solution : next);
+  return why ?? (chip.modifier === SAVE_REROLL ? NO_SAVE_TO_ROLL : worth);
 }
 
 export function* worthsOf(

@@ -11,7 +11,7 @@ import { labelOf } from "../../../analysis/modifierWording";
 import { Chip, ChipStrip } from "../../../components/Chip";
 import { SPACE, layout } from "../../../components/theme";
 import { selectLiveTable } from "../../../state/game/selectors";
-import { selectStratagemNames } from "../../../state/selectors";
+import { selectRuleset } from "../../../state/selectors";
 import { useAppSelector } from "../../../state/store";
 import { useIsCramped } from "../useIsCramped";
 import { PhaseSwitch } from "./PhaseSwitch";
@@ -99,7 +99,7 @@ interface ToggleRowProps {
 
 export function ToggleRow({ onMore, onNeedPair }: ToggleRowProps): ReactNode {
   const table = useAppSelector(selectLiveTable);
-  const names = useAppSelector(selectStratagemNames);
+  const ruleset = useAppSelector(selectRuleset);
   const cramped = useIsCramped();
   if (table) return <LiveRow table={table} onMore={onMore} />;
   return (
@@ -107,7 +107,7 @@ export function ToggleRow({ onMore, onNeedPair }: ToggleRowProps): ReactNode {
       {MAIN_CHIPS.map(({ modifier }) => (
         <Chip
           key={modifier.id}
-          label={labelOf(modifier, names)}
+          label={labelOf(modifier, ruleset)}
           on={false}
           fitted={!cramped}
           onPress={onNeedPair}

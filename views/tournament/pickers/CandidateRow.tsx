@@ -1,11 +1,10 @@
-import { type ReactNode, useCallback } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   type Question,
   fieldCandidate,
   fightWith,
   kindFor,
-  solveFight,
 } from "../../../analysis/game/candidates";
 import { describeCasualties } from "../../../analysis/game/cardWording";
 import { figuresOf } from "../../../analysis/game/pickWording";
@@ -16,9 +15,9 @@ import { Text } from "../../../components/Text";
 import { whatIsLeft } from "../../../models/army";
 import type { Fielded, Ranking } from "../../../models/game";
 import { type Profile, isAttacker } from "../../../models/profile";
-import { useTask } from "../../../state/useTask";
 import { counted } from "../../../utils/format";
 import { defenderLine } from "../../../utils/statLines";
+import { useCard } from "../useCard";
 
 interface PreviewProps {
   fight: Fight;
@@ -28,7 +27,7 @@ interface PreviewProps {
 }
 
 function Preview({ fight, ranking, running }: PreviewProps): ReactNode {
-  const solution = useTask(useCallback(() => solveFight(fight), [fight]));
+  const solution = useCard(fight.attack)?.solution;
   const [first, second] = solution ? figuresOf(solution, ranking, running) : ["…", " "];
   return (
     <View style={styles.preview}>
