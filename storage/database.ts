@@ -24,6 +24,12 @@ function rowOf(profile: Profile): ProfileRow {
   return { id: profile.id, kind: kindOf(profile), body: JSON.stringify(profile) };
 }
 
+/** Overwriting misses the copies that SQLite leaves as it moves rows, so the file is rebuilt. */
+async function scrub(connection: SQLiteDatabase): Promise<void> {
+  // Without room to rebuild, the deletion itself still stands.
+  await connection.execAsync("VACUUM").catch(() => undefined);
+}
+
 /** The app's one connection, opened on first use. */
 export class Database {
   private connection: SQLiteDatabase | null = null;
@@ -36,7 +42,10 @@ export class Database {
 
   private async upToDate(): Promise<SQLiteDatabase> {
     const connection = await this.asItIs();
-    if (!this.isMigrated) await migrate(connection);
+    if (!this.isMigrated) {
+      await connection.execAsync("PRAGMA secure_delete = ON");
+      await migrate(connection);
+    }
     this.isMigrated = true;
     return connection;
   }
@@ -77,6 +86,7 @@ export class Database {
         }
       });
       onDone(change);
+      if (deleteIds.length > 0) await scrub(connection);
       return change;
     });
   }
@@ -110,6 +120,7 @@ export class Database {
         await inTransaction(connection, () =>
           connection.execAsync("DELETE FROM profiles; DELETE FROM preferences;"),
         );
+        await connection.execAsync("VACUUM");
       } catch {
         // The file is damaged or too new, or storage has no room for a transaction.
         await this.connection?.closeAsync();

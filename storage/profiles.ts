@@ -9,9 +9,11 @@ import {
   defenderSchema,
   isAttacker,
 } from "../models/profile";
-import { soundnessCheck } from "./soundness";
+import { DAMAGED, soundnessCheck } from "./soundness";
 import { type ProfileRow, parsed } from "./sql";
 
+// Even of the largest profiles, this many stay far below the longest string that Hermes allows.
+const ROWS_PER_PAGE = 500;
 const ROWS_PER_RESCUE = 200;
 
 /** A row that can't be used. It stays in the database until the user discards it. */
@@ -31,13 +33,13 @@ function hasId(value: unknown): value is Record<string, unknown> {
 }
 
 function soundProfileCheck(): IsProfile {
-  const isSoundAttacker = soundnessCheck(attackerSchema);
-  const isSoundDefender = soundnessCheck(defenderSchema);
+  const checkAttacker = soundnessCheck(attackerSchema);
+  const checkDefender = soundnessCheck(defenderSchema);
   return (value): value is Profile =>
     hasId(value) &&
     (Array.isArray(value.weapons)
-      ? value.weapons.every(hasId) && isSoundAttacker(value)
-      : isSoundDefender(value));
+      ? value.weapons.every(hasId) && checkAttacker(value) !== DAMAGED
+      : checkDefender(value) !== DAMAGED);
 }
 
 function libraryOf(profiles: Profile[]): Library {
@@ -67,21 +69,45 @@ function sorted(rows: ProfileRow[], isProfile: IsProfile): StoredProfiles {
 
 const COLUMNS = "id, kind, CAST(body AS TEXT) AS body";
 
+const PAGE = `FROM profiles WHERE rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_PAGE}`;
+
+function joined(parts: StoredProfiles[]): StoredProfiles {
+  return {
+    library: {
+      attackers: parts.flatMap(({ library }) => library.attackers),
+      defenders: parts.flatMap(({ library }) => library.defenders),
+    },
+    setAside: parts.flatMap(({ setAside }) => setAside),
+  };
+}
+
 export async function readProfiles(connection: SQLiteDatabase): Promise<StoredProfiles> {
   const isProfile = soundProfileCheck();
-  // One row of JSON crosses into JavaScript much faster than thousands of rows.
-  const all = await connection.getFirstAsync<{ ids: string | null; bodies: string | null }>(
-    "SELECT group_concat(id) AS ids, group_concat(body) AS bodies FROM profiles",
-  );
-  const values = parsed(`[${all?.bodies ?? ""}]`);
-  if (
-    Array.isArray(values) &&
-    values.every(isProfile) &&
-    values.map(({ id }) => id).join() === (all?.ids ?? "")
-  ) {
-    return { library: libraryOf(values), setAside: [] };
+  const parts: StoredProfiles[] = [];
+  for (let after = 0; ;) {
+    // One row of JSON crosses into JavaScript much faster than hundreds of rows.
+    const page = await connection.getFirstAsync<{
+      last: number | null;
+      ids: string;
+      bodies: string;
+    }>(
+      `SELECT max(place) AS last, group_concat(id) AS ids, group_concat(body) AS bodies
+       FROM (SELECT rowid AS place, id, body ${PAGE})`,
+      after,
+    );
+    if (!page?.last) return joined(parts);
+    const values = parsed(`[${page.bodies}]`);
+    const isWhole =
+      Array.isArray(values) &&
+      values.every(isProfile) &&
+      values.map(({ id }) => id).join() === page.ids;
+    parts.push(
+      isWhole
+        ? { library: libraryOf(values), setAside: [] }
+        : sorted(await connection.getAllAsync(`SELECT ${COLUMNS} ${PAGE}`, after), isProfile),
+    );
+    after = page.last;
   }
-  return sorted(await connection.getAllAsync(`SELECT ${COLUMNS} FROM profiles`), isProfile);
 }
 
 type PlacedRow = ProfileRow & { place: number };
@@ -131,10 +157,5 @@ export async function rescueProfiles(connection: SQLiteDatabase): Promise<Stored
   const failure = await walk(connection, FORWARDS, keep);
   if (failure) await walk(connection, BACKWARDS, keep);
   if (failure && seen.size === 0) throw failure.error;
-  return {
-    library: libraryOf(
-      parts.flatMap(({ library }) => [...library.attackers, ...library.defenders]),
-    ),
-    setAside: parts.flatMap(({ setAside }) => setAside),
-  };
+  return joined(parts);
 }

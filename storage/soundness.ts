@@ -3,7 +3,10 @@
 import { z } from "zod";
 import { isRecord } from "../models/fields";
 
-type Check = (value: unknown) => boolean;
+export const DAMAGED = Symbol("damaged");
+
+/** Gives the value as its schema spells it, so that "d6" is "D6", or else `DAMAGED`. */
+type Check = (value: unknown) => unknown;
 type Schema = z.core.$ZodType;
 
 function typeOf(value: unknown): string {
@@ -18,9 +21,9 @@ function innermost(schema: Schema): Schema {
 }
 
 /** Schemas fill in what is missing and read "3" as 3, so the output must have the value's type. */
-function comesThrough(schema: Schema, value: unknown): boolean {
+function outputOf(schema: Schema, value: unknown): unknown {
   const result = z.safeParse(schema, value);
-  return result.success && typeOf(result.data) === typeOf(value);
+  return result.success && typeOf(result.data) === typeOf(value) ? result.data : DAMAGED;
 }
 
 function objectCheck(schema: Schema, shape: Record<string, Schema>): Check {
@@ -33,27 +36,31 @@ function objectCheck(schema: Schema, shape: Record<string, Schema>): Check {
     return isRecord(data) && data[key] === record[key];
   };
   return (record) => {
-    if (!isRecord(record)) return false;
+    if (!isRecord(record)) return DAMAGED;
     for (let index = 0; index < fields.length; index++) {
-      const field = fields[index];
-      const value = record[field.key];
-      if (field.known.has(value)) continue;
-      if (!field.check(value) && !fitsItsRecord(record, field.key)) return false;
-      if (typeof value !== "object" || value === null) field.known.add(value);
+      const { key, check, known } = fields[index];
+      const value = record[key];
+      if (known.has(value)) continue;
+      const sound = check(value);
+      if (sound === DAMAGED && !fitsItsRecord(record, key)) return DAMAGED;
+      if (sound !== DAMAGED && sound !== value) record[key] = sound;
+      else if (typeof value !== "object" || value === null) known.add(value);
     }
-    return true;
+    return record;
   };
 }
 
-/** The check remembers the values that it has passed, so make a new one for each load. */
+/** The check mends spelling in place. It remembers what it has passed, so make one for each load. */
 export function soundnessCheck(schema: Schema): Check {
   const known = new Set<string>();
   const whole: Check = (value) => {
-    if (typeof value !== "object") return comesThrough(schema, value);
+    if (typeof value !== "object") return outputOf(schema, value);
     const text = JSON.stringify(value);
-    if (!known.has(text) && !comesThrough(schema, value)) return false;
+    if (known.has(text)) return value;
+    const output = outputOf(schema, value);
+    if (JSON.stringify(output) !== text) return output;
     known.add(text);
-    return true;
+    return value;
   };
   const inner = innermost(schema);
   if (inner instanceof z.ZodObject) {
@@ -62,8 +69,11 @@ export function soundnessCheck(schema: Schema): Check {
   }
   if (inner instanceof z.ZodArray) {
     const check = soundnessCheck(inner.element);
-    return (value) =>
-      Array.isArray(value) && value.length > 0 ? value.every(check) : whole(value);
+    return (value) => {
+      if (!Array.isArray(value) || value.length === 0) return whole(value);
+      // Such lists hold records, which are mended in place.
+      return value.some((item) => check(item) === DAMAGED) ? DAMAGED : value;
+    };
   }
   return whole;
 }
