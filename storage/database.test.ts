@@ -2,6 +2,7 @@ import { disk } from "expo-sqlite";
 import { deleteAllData } from "../state/data";
 import { deleteProfile } from "../state/profiles";
 import { makeAttacker, makeDefender } from "../testing/profiles";
+import { launch } from "../testing/store";
 
 const inFile = (text) => Buffer.from(disk.database.export()).includes(text);
 const many = (count) =>

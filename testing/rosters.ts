@@ -1,4 +1,7 @@
 // Builds rosters of invented units, in the shape of a list builder's JSON.
+import { type Roster, readRosterJson } from "../transfer/roster";
+import { parseRosterXml } from "../transfer/roster/xml";
+
 type Raw = Record<string, unknown>;
 
 export function profile(
@@ -60,4 +63,8 @@ export function squad(name: string, selections: Raw[], more: Raw = {}): Raw {
 export function roster(selections: Raw[], edition = 10): { roster: Raw } {
   const gameSystemName = `Warhammer 40,000 ${edition}th Edition`;
   return { roster: { name: "Test army", gameSystemName, forces: [{ selections }] } };
+}
+
+export function readRosterXml(text: string): Roster {
+  return readRosterJson(parseRosterXml(text));
 }

@@ -39,7 +39,7 @@ async function main(): Promise<void> {
     for (const { unit, text } of remarks) console.log(`  ${unit}: ${text}`);
   }
   for (const name of renamed) console.log(`Name used twice; kept as "${name}"`);
-  for (const { name, place, reason } of invalid) {
+  for (const { name, place, reason } of [...invalid, ...reading.skipped]) {
     console.log(`${name} (${place})\n${reason.replace(/^/gm, "  ")}`);
   }
 }

@@ -22,7 +22,7 @@ function zipOf(files) {
 const read = async (files) => readImport(await zipOf(files));
 
 test("a ZIP gives its rosters under any name, its profiles, and what could not be read", async () => {
-  const { rosters, attackers, invalid } = await read({
+  const { rosters, attackers, invalid, skipped } = await read({
     "a.json": list("A"),
     "b.rosz": await zipOf({ "any name": list("B") }),
     "c.txt": Buffer.from(`\ufeff${list("C")}`, "utf16le"),
@@ -31,16 +31,40 @@ test("a ZIP gives its rosters under any name, its profiles, and what could not b
     "profiles.json": clean,
     "ships.rosz": await zipOf({ "ships.ros": OTHER_GAME }),
     "deep.rosz": await zipOf({ "deeper.zip": await zipOf({ "f.ros": list("F") }) }),
-    "set-aside.txt": clean,
+    "deepest.zip": await zipOf({
+      "b.zip": await zipOf({ "c.zip": await zipOf({ "g.ros": list("G") }) }),
+    }),
+    "notes.txt": "Bring dice",
     "photo.jpg": Buffer.of(0xff, 0xd8, 0xff),
     "letter.docx": await zipOf({ "document.xml": "<document/>" }),
   });
-  expect(rosters.map(({ name }) => name)).toEqual([..."ABCDE"]);
+  expect(rosters.map(({ name }) => name)).toEqual([..."ABCDEF"]);
   expect(attackers).toHaveLength(1);
   expect(invalid.map(({ name, reason }) => [name, reason])).toEqual([
-    ["ships.rosz", expect.stringContaining("Sea Battles")],
-    ["deep.rosz", "It holds no roster."],
+    ["e.bin/settings.json", expect.stringContaining("not a profile file")],
+    ["ships.rosz/ships.ros", expect.stringContaining("Sea Battles")],
   ]);
+  expect(skipped.map(({ name }) => name)).toEqual([
+    "deepest.zip",
+    "notes.txt",
+    "photo.jpg",
+    "letter.docx",
+  ]);
+});
+
+test.each([
+  ["profiles.json.txt", async () => clean],
+  ["backup.zip", async () => writeExport(await readImport(clean))],
+])("%s beside a roster is read", async (name, content) => {
+  const file = await read({ "a.json": list("A"), [name]: await content() });
+  expect([file.rosters.length, file.attackers.length, file.skipped]).toEqual([1, 1, []]);
+});
+
+test("a compression that can't be unpacked is not called damage", async () => {
+  const zip = await zipOf({ "a.json": clean });
+  const BZIP2 = 12;
+  zip.writeUInt16LE(BZIP2, zip.indexOf("PK\x01\x02") + 10);
+  await expect(readImport(zip)).rejects.toThrow("a compression that the app can’t unpack");
 });
 
 test("a ZIP of nothing but refused rosters is refused with their causes", async () => {

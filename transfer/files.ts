@@ -1,20 +1,23 @@
 // From a picked file to the profile files and rosters in it.
 import { messageOf } from "../utils/format";
-import { contentOf, startsAsRoster } from "./content";
+import { contentOf } from "./content";
 import { createCrowdingCheck } from "./crowding";
 import { type Records, readDocument } from "./document";
-import { ImportRefused, TooLarge, checkFileSize } from "./limits";
+import { ImportRefused, MAX_ZIP_DEPTH, TooLarge, checkFileSize } from "./limits";
 import type { Roster } from "./roster/types";
 import { type Allowance, type Entry, fullAllowance, isZip, listEntries } from "./zip";
 
 type Read = { records: Records } | { roster: Roster };
-type Failure = { reason: string; ofRoster: boolean };
+/** A `stray` file never claimed to be for the app, as a picture or a note. */
+type Failure = { reason: string; kind: "roster" | "json" | "stray" };
 
 /** `name` is its path in the ZIP, or empty for a file that was picked by itself. */
 type ImportFile = { name: string } & (Read | Failure);
 
 /** One step of an import. It gives several files where it is itself a ZIP, as a `.rosz` is. */
 type Reader = () => Promise<ImportFile[]>;
+
+const TOO_DEEP = `It lies within ${MAX_ZIP_DEPTH} ZIPs. Unpack it first.`;
 
 function read(bytes: Uint8Array, onRoster?: () => void): Read {
   const content = contentOf(bytes);
@@ -23,27 +26,28 @@ function read(bytes: Uint8Array, onRoster?: () => void): Read {
   return { roster: content.readRoster() };
 }
 
-/** A ZIP within a ZIP is opened for its rosters alone, and no deeper. */
-async function readEntry(entry: Entry, allowance: Allowance, outer = ""): Promise<ImportFile[]> {
-  const name = outer || entry.name;
-  const expected = outer && entry.expected === "json" ? null : entry.expected;
-  let ofRoster = expected === "roster";
+async function readEntry(
+  entry: Entry,
+  allowance: Allowance,
+  outer: string[],
+): Promise<ImportFile[]> {
+  const path = [...outer, entry.name];
+  const name = path.join("/");
+  let kind: Failure["kind"] = entry.expected ?? "stray";
   try {
     const bytes = await entry.read();
-    if (isZip(bytes) && !outer) {
-      const files: ImportFile[] = [];
-      for (const inner of await listEntries(bytes, allowance)) {
-        files.push(...(await readEntry(inner, allowance, name)));
-      }
-      if (files.length === 0) throw new ImportRefused("It holds no roster.");
-      return files;
+    if (!isZip(bytes)) return [{ name, ...read(bytes, () => (kind = "roster")) }];
+    if (path.length >= MAX_ZIP_DEPTH) throw new ImportRefused(TOO_DEEP);
+    const files: ImportFile[] = [];
+    for (const inner of await listEntries(bytes, allowance)) {
+      files.push(...(await readEntry(inner, allowance, path)));
     }
-    if (!expected && !startsAsRoster(bytes)) return [];
-    ofRoster ||= !expected;
-    return [{ name, ...read(bytes, () => (ofRoster = true)) }];
+    // A document or a spreadsheet is a ZIP too, and its parts are not worth naming.
+    if (files.some((file) => !("kind" in file) || file.kind !== "stray")) return files;
+    throw new ImportRefused("It holds no profile file and no roster.");
   } catch (error) {
     if (error instanceof TooLarge) throw error;
-    return expected || ofRoster ? [{ name, reason: messageOf(error), ofRoster }] : [];
+    return [{ name, reason: messageOf(error), kind }];
   }
 }
 
@@ -55,5 +59,5 @@ export async function stepsOf(bytes: Uint8Array): Promise<Reader[]> {
   }
   const allowance = fullAllowance();
   const entries = await listEntries(bytes, allowance);
-  return entries.map((entry) => () => readEntry(entry, allowance));
+  return entries.map((entry) => () => readEntry(entry, allowance, []));
 }

@@ -3,6 +3,8 @@ const MB = 1024 * 1024;
 export const FORMAT_VERSION = 1;
 export const MAX_FILE_BYTES = 10 * MB;
 export const MAX_ZIP_FILES = 5_000;
+/** Enough for a .rosz in a ZIP that a mail program has zipped again. */
+export const MAX_ZIP_DEPTH = 3;
 /** Version 1.0 of the app exported 5,000 profiles to a file, however large they were. */
 export const MAX_ENTRY_BYTES = 100 * MB;
 export const MAX_UNPACKED_BYTES = 500 * MB;

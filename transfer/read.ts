@@ -6,7 +6,7 @@ import {
   attackerSchema,
   defenderSchema,
 } from "../models/profile";
-import { formatCount } from "../utils/format";
+import { firstLines, formatCount } from "../utils/format";
 import { createPacer } from "../utils/pacing";
 import type { Records } from "./document";
 import { stepsOf } from "./files";
@@ -27,6 +27,8 @@ export interface Invalid {
 
 interface Found extends Drafts {
   invalid: Invalid[];
+  /** Files in a ZIP that are neither profiles nor a roster, and were not named as such. */
+  skipped: Invalid[];
   /** Their units are not among the drafts, as each army has yet to be given its name. */
   rosters: Roster[];
 }
@@ -84,11 +86,11 @@ async function checkRecords(
 }
 
 /** For a ZIP with no profile file and no roster that can be read, such as another game's `.rosz`. */
-function refusalOf(failures: Invalid[]): ImportRefused {
-  if (failures.length === 0) return new ImportRefused("The ZIP holds no .json file and no roster.");
-  if (failures.length === 1) return new ImportRefused(failures[0].reason);
-  const causes = failures.slice(0, MAX_CAUSES).map(({ name, reason }) => `${name}: ${reason}`);
-  return new ImportRefused(["No roster in the ZIP can be imported.", ...causes].join("\n\n"));
+function refusalOf({ invalid, skipped }: Found): ImportRefused {
+  if (invalid.length === 1) return new ImportRefused(invalid[0].reason);
+  const causes = [...invalid, ...skipped].map(({ name, reason }) => `${name}: ${reason}`);
+  const lead = "The ZIP holds no .json file of profiles and no roster that can be imported.";
+  return new ImportRefused([lead, ...firstLines(causes, MAX_CAUSES)].join("\n\n"));
 }
 
 /** Reads profiles and rosters, alone or in a ZIP. Throws only `ImportRefused` for a bad file. */
@@ -99,7 +101,7 @@ export async function readImport(
 ): Promise<Reading> {
   const steps = await stepsOf(bytes);
   const pace = createPacer();
-  const found: Found = { attackers: [], defenders: [], invalid: [], rosters: [] };
+  const found: Found = { attackers: [], defenders: [], invalid: [], skipped: [], rosters: [] };
   let metProfileFile = false;
 
   for (const [index, step] of steps.entries()) {
@@ -115,13 +117,18 @@ export async function readImport(
         metProfileFile = true;
         await checkRecords(file.name, file.records, found, advance);
       } else {
-        metProfileFile ||= !file.ofRoster;
-        found.invalid.push({ name: file.name, place: "file in the ZIP", reason: file.reason });
+        metProfileFile ||= file.kind === "json";
+        const { name, reason, kind } = file;
+        found[kind === "stray" ? "skipped" : "invalid"].push({
+          name,
+          place: "file in the ZIP",
+          reason,
+        });
       }
       checkCounts(found);
     }
   }
-  if (!metProfileFile && found.rosters.length === 0) throw refusalOf(found.invalid);
+  if (!metProfileFile && found.rosters.length === 0) throw refusalOf(found);
 
   const attackers = await settleRepeats(found.attackers, library?.attackers);
   const defenders = await settleRepeats(found.defenders, library?.defenders);
@@ -129,6 +136,7 @@ export async function readImport(
     attackers: attackers.drafts,
     defenders: defenders.drafts,
     invalid: found.invalid,
+    skipped: found.skipped,
     rosters: found.rosters,
     repeats: attackers.repeats + defenders.repeats,
     renamed: [...attackers.renamed, ...defenders.renamed],

@@ -47,7 +47,7 @@ async function writeParts(
   closePart();
 }
 
-/** A ZIP of the library. `extraFiles` go in as they are; import reads only those named `.json`. */
+/** A ZIP of the library. `extraFiles` go in as they are. */
 export async function writeExport(
   { attackers, defenders }: Library,
   onProgress?: (share: number) => void,

@@ -16,7 +16,7 @@ import { drain } from "./stream";
 /** A file to import. One in a ZIP is unpacked when it is read, so that only one is in memory. */
 export interface Entry {
   name: string;
-  /** What its name promises. Its content decides, but only a broken promise is reported. */
+  /** What its name promises. Its content decides, but only a broken promise counts as invalid. */
   expected: "json" | "roster" | null;
   read: () => Promise<Uint8Array>;
 }
@@ -86,25 +86,32 @@ function checkSizes(files: Packed[], allowance: Allowance): void {
   }
 }
 
-/** The files of a ZIP that may hold profiles or a roster. */
+function causeOf(message: string): string {
+  if (/encrypted/i.test(message)) return "the ZIP has a password.";
+  return /compression/i.test(message)
+    ? "the ZIP uses a compression that the app can’t unpack. Zip it again with Deflate, the usual one."
+    : "the ZIP is damaged or cut short.";
+}
+
+/** The files of a ZIP, but for the metadata that macOS adds. */
 export async function listEntries(bytes: Uint8Array, allowance: Allowance): Promise<Entry[]> {
   const zip = await JSZip.loadAsync(bytes).catch((error: unknown) => {
-    const locked = /encrypted/i.test(messageOf(error));
-    throw unreadable(locked ? "the ZIP has a password." : "the ZIP is damaged or cut short.");
+    throw unreadable(causeOf(messageOf(error)));
   });
   const files = zip.filter((_, file) => !file.dir) as Packed[];
   allowance.files -= files.length;
   if (allowance.files < 0) {
     throw new TooLarge(`The ZIP holds more than ${formatCount(MAX_ZIP_FILES)} files.`);
   }
-  const wanted = files.filter(
-    (file) =>
-      !MAC_METADATA.test(file.name) && (expectedOf(file) || statedSize(file) <= MAX_FILE_BYTES),
-  );
-  checkSizes(wanted, allowance);
-  return wanted.map((file) => ({
+  const members = files.filter((file) => !MAC_METADATA.test(file.name));
+  // A film beside a roster must not end the import.
+  const isOpened = (file: Packed): boolean =>
+    !!expectedOf(file) || statedSize(file) <= MAX_FILE_BYTES;
+  checkSizes(members.filter(isOpened), allowance);
+  const unopened = `It is over ${megabytes(MAX_FILE_BYTES)}. If it holds profiles, name it .json.`;
+  return members.map((file) => ({
     name: file.name,
     expected: expectedOf(file),
-    read: () => inflate(file),
+    read: () => (isOpened(file) ? inflate(file) : Promise.reject(new Error(unopened))),
   }));
 }

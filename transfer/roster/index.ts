@@ -1,11 +1,10 @@
-// Reads a list builder's roster as one army. Both readers throw `ImportRefused`.
+// Reads a list builder's roster as one army. It throws `ImportRefused`.
 import { isRecord } from "../../models/fields";
 import { readArmy } from "./army";
 import { editionOf } from "./edition";
 import { refused } from "./refusals";
 import { readTree, textOf } from "./tree";
 import type { Roster } from "./types";
-import { parseRosterXml } from "./xml";
 
 export type { Roster };
 
@@ -15,8 +14,4 @@ export function readRosterJson(json: unknown): Roster {
   if (!isRecord(roster)) throw refused("This file holds no roster that a list builder wrote.");
   const edition = editionOf(textOf(roster.gameSystemId), textOf(roster.gameSystemName));
   return readArmy(readTree(roster), edition);
-}
-
-export function readRosterXml(text: string): Roster {
-  return readRosterJson(parseRosterXml(text));
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
-import { readRosterJson, readRosterXml } from ".";
-import { model, roster } from "../../testing/rosters";
+import { readRosterJson } from ".";
+import { model, readRosterXml, roster } from "../../testing/rosters";
 import { ImportRefused, TooLarge } from "../limits";
 import { textListRefusal } from "./textList";
 
@@ -29,6 +29,13 @@ test.each([
 ])("XML refusal %# names its cause", (text, cause) => {
   expect(() => readRosterXml(text)).toThrow(ImportRefused);
   expect(() => readRosterXml(text)).toThrow(cause);
+});
+
+test.each([
+  xml.replace(/<(\/?)(?=[a-z])/g, "<$1bs:"),
+  xml.replace("<roster", "<!-- saved from <catalogue> --><roster"),
+])("XML %# with a namespace prefix or a comment is the same roster", (text) => {
+  expect(readRosterXml(text)).toEqual(readRosterXml(xml));
 });
 
 test("XML's own entities are decoded once", () => {

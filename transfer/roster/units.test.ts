@@ -1,7 +1,17 @@
 import { readFileSync } from "node:fs";
-import { readRosterJson, readRosterXml } from ".";
+import { readRosterJson } from ".";
 import { attackerSchema, defenderSchema } from "../../models/profile";
-import { ability, gear, gun, keywords, line, model, roster, squad } from "../../testing/rosters";
+import {
+  ability,
+  gear,
+  gun,
+  keywords,
+  line,
+  model,
+  readRosterXml,
+  roster,
+  squad,
+} from "../../testing/rosters";
 
 const fixture = (name) => readFileSync(`${__dirname}/../../fixtures/rosters/${name}`, "utf8");
 const tenth = readRosterJson(JSON.parse(fixture("harbour-watch-10e.json")));

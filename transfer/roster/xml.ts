@@ -8,7 +8,11 @@ import { MAX_DEPTH, nestedTooDeeply, tooLarge } from "./tree";
 /** A 2,000-point roster has about 3,000 tags and 300,000 characters. */
 const MAX_TAGS = 50_000;
 const MAX_LENGTH = 10 * 1024 * 1024;
+const HAS_DOCTYPE = "This XML declares a DOCTYPE or entities, which no list builder's roster does.";
 const CUT_SHORT = "the roster is cut short. Export it again.";
+
+const OPENS = /<(?:[\w.-]+:)?roster(?:\s[^<>]*)?(?<!\/)>/;
+const CLOSES = /<\/(?:[\w.-]+:)?roster\s*>/;
 
 // Catalogue ids and page numbers are most of a file, and nothing reads them.
 const UNREAD_ATTRIBUTES =
@@ -21,22 +25,7 @@ function checkSize(text: string): void {
   if (tags > MAX_TAGS || text.length > MAX_LENGTH) throw tooLarge();
 }
 
-function checkKind(text: string): void {
-  // Without a DOCTYPE there are no entities but XML's own, each shorter than its name.
-  if (/<!(DOCTYPE|ENTITY)/i.test(text) && /<roster[\s>]/.test(text)) {
-    throw refused("This XML declares a DOCTYPE or entities, which no list builder's roster does.");
-  }
-  const root = /<([A-Za-z][\w:.-]*)/.exec(text)?.[1];
-  if (root === "catalogue" || root === "gameSystem") {
-    throw refused("This is a list builder's data file, not an army list.");
-  }
-  if (root !== "roster") throw refused("This XML is not a roster.");
-  if (!text.includes("</roster") && !/<roster[^<>]*\/>/.test(text)) throw unreadable(CUT_SHORT);
-}
-
-export function parseRosterXml(text: string): unknown {
-  checkSize(text);
-  checkKind(text);
+function parse(text: string): Record<string, unknown> {
   const parser = new XMLParser({
     ignoreAttributes: false,
     attributeNamePrefix: "",
@@ -45,13 +34,30 @@ export function parseRosterXml(text: string): unknown {
     // Turns on numeric references, such as &#8217;.
     htmlEntities: true,
     jPath: false,
+    removeNSPrefix: true,
     maxNestedTags: 2 * MAX_DEPTH + 10,
   });
   try {
-    return parser.parse(text.replace(UNREAD_ATTRIBUTES, ""));
+    return parser.parse(text.replace(UNREAD_ATTRIBUTES, "")) as Record<string, unknown>;
   } catch (error) {
     const message = messageOf(error);
     if (/nested/i.test(message)) throw nestedTooDeeply();
     throw unreadable(`it is not valid XML (${message.slice(0, 100)}).`);
   }
+}
+
+export function parseRosterXml(text: string): unknown {
+  checkSize(text);
+  if (OPENS.test(text)) {
+    // Without a DOCTYPE there are no entities but XML's own, each shorter than its name.
+    if (/<!(DOCTYPE|ENTITY)/i.test(text)) throw refused(HAS_DOCTYPE);
+    // The library closes open tags by itself, which would give half an army.
+    if (!CLOSES.test(text)) throw unreadable(CUT_SHORT);
+  } else if (/<!ENTITY/i.test(text)) throw refused(HAS_DOCTYPE);
+  const root = parse(text);
+  if ("catalogue" in root || "gameSystem" in root) {
+    throw refused("This is a list builder's data file, not an army list.");
+  }
+  if (!("roster" in root)) throw refused("This XML is not a roster.");
+  return root;
 }

@@ -51,10 +51,11 @@ export function ImportPreview({
   onChoose,
   children,
 }: ImportPreviewProps): ReactNode {
-  const { renamed, invalid } = file;
+  const { renamed, invalid, skipped } = file;
+  const passedOver = skipped.length > 0 ? [...invalid, ...skipped] : invalid;
   const hasRosters = file.rosters.length > 0;
   const hasAny = hasRosters || holdsProfiles(file);
-  if (hasRosters && !holdsProfiles(file) && invalid.length === 0) return <Page>{children}</Page>;
+  if (hasRosters && !holdsProfiles(file) && passedOver.length === 0) return <Page>{children}</Page>;
   const header = (
     <View style={[layout.sections, styles.header]}>
       {children}
@@ -91,12 +92,12 @@ export function ImportPreview({
           <NameList lead="Kept as:" items={renamed} renderName={String} />
         </Section>
       )}
-      {invalid.length > 0 && (
+      {passedOver.length > 0 && (
         <Section title={hasAny ? "These will be skipped" : "What to correct"} />
       )}
     </View>
   );
-  return <GroupedList items={invalid} renderRow={renderInvalid} header={header} />;
+  return <GroupedList items={passedOver} renderRow={renderInvalid} header={header} />;
 }
 
 const styles = StyleSheet.create({ header: { paddingBottom: SPACE.sm } });
