@@ -1,4 +1,5 @@
 // A weapon's rules, an ability's effects or a defender's defences as a list, as players name them.
+import type { Favoured } from "./ruleRows";
 import { RULES, RULE_KEYS, type RuleKey, type Rules, rowOf } from "./rules";
 
 /** One rule with its value. Each Anti rule is one of its own, and Blast 2 stands for Blast too. */
@@ -32,4 +33,15 @@ export function rulesFrom(active: readonly ActiveRule[]): Partial<Rules> {
 
 export function titleOf({ key, value }: ActiveRule): string {
   return rowOf(key).title(value);
+}
+
+/** The role in which an effect acts for the unit that has it. */
+export function roleFor({ key, value }: ActiveRule): Favoured {
+  return rowOf(key).favours(value);
+}
+
+/** An effect as its holder reads it: "+1 to hit", but "-1 to enemy hit rolls". */
+export function titleOn(rule: ActiveRule, holder: Favoured = roleFor(rule)): string {
+  const row = rowOf(rule.key);
+  return row.changes === holder ? row.title(rule.value) : row.enemyTitle(rule.value);
 }

@@ -25,6 +25,8 @@ const USAGE = [
 export type Usage = (typeof USAGE)[number];
 
 const ANTI = /^anti[\s-]+(\S.*?) ?(\d ?\+?)$/i;
+/** "Anti-Monster, Vehicle 2+" is one rule, in spite of its comma. */
+const ANTI_LIST = /\banti[ -][a-z -]{1,30}(?:,(?! ?anti)[a-z -]{1,30}){1,4}\d ?\+/gi;
 
 function spelling(text: string): string {
   return text
@@ -62,7 +64,10 @@ function readRule(keyword: string): ActiveRule | undefined {
 
 export function readPrinted(line: string): Printed {
   const printed: Printed = { rules: [], usage: [], unknown: [] };
-  for (const part of line.replace(/[‐‑–−]/g, "-").split(/[,;\n[\]]/)) {
+  const text = line
+    .replace(/[‐‑–−]/g, "-")
+    .replace(ANTI_LIST, (list) => list.replace(/, ?(?:or )?/gi, "/"));
+  for (const part of text.split(/[,;\n[\]]/)) {
     const keyword = part.replace(/[*^]/g, "").replace(/\s+/g, " ").trim();
     if (keyword === "" || keyword === "-") continue;
     const [name, condition = ""] = keyword.split(":");

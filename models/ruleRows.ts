@@ -19,6 +19,10 @@ export interface RuleRow<T> {
   /** The rule without a value, such as "Sustained Hits". */
   name: string;
   title(value: T): string;
+  /** Whose roll or stat it changes. */
+  changes: Favoured;
+  /** Its title on a unit whose enemy's roll or stat it changes. */
+  enemyTitle(value: T): string;
   /** What it does when it applies. */
   meaning(value: T): string;
   favours(value: T): Favoured;
@@ -32,6 +36,7 @@ type Words<T> = string | ((value: T) => string);
 
 interface Description<T> extends Pick<RuleRow<T>, "step" | "name" | "printed"> {
   title?: (value: T) => string;
+  enemyTitle?: (value: T) => string;
   meaning: Words<T>;
   favours?: Favoured;
 }
@@ -40,8 +45,11 @@ type Behaviour<T> = Pick<RuleRow<T>, "off" | "schema" | "input" | "values" | "co
 
 export function row<T>(description: Description<T>, behaviour: Behaviour<T>): RuleRow<T> {
   const { name, meaning, favours = "attacker" } = description;
+  const { title = (value: T) => `${name} ${String(value)}` } = description;
   return {
-    title: (value) => `${name} ${String(value)}`,
+    title,
+    enemyTitle: (value) => `Enemy gets ${title(value)}`,
+    changes: favours,
     ...description,
     ...behaviour,
     meaning: typeof meaning === "string" ? () => meaning : meaning,

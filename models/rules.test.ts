@@ -1,5 +1,5 @@
 import { abilitySchema } from "./ability";
-import { activeRules, rulesFrom, titleOf } from "./activeRules";
+import { activeRules, rulesFrom, titleOf, titleOn } from "./activeRules";
 import { whole } from "./fields";
 import { passesTest } from "./keywordTest";
 import { RANGES } from "./limits";
@@ -54,6 +54,12 @@ test.each([
   ["non-MONSTER/VEHICLE", false],
   ["Non-Fly", true],
   ["MONSTER", false],
+  ["MONSTER or VEHICLE", true],
+  ["monster, vehicle", true],
+  ["FLY, MONSTER, or VEHICLE", true],
+  ["not against MONSTER or VEHICLE", false],
+  ["non-MONSTER, non-VEHICLE", false],
+  ["not FLY", true],
 ])("a walking vehicle against the test %s", (keywordTest, passes) => {
   expect(passesTest(keywordTest, ["vehicle", "walker"])).toBe(passes);
 });
@@ -75,4 +81,20 @@ test("a name pasted with a tab or a line break reads as one line", () => {
 test("whole numbers take thousands separators, but no decimal comma", () => {
   expect(whole(RANGES.iterations)(" 25,000 ")).toBe(25_000);
   expect(whole(RANGES.points)("2,5")).toHaveProperty("message");
+});
+
+test.each(["Anti-Monster or Vehicle 2+", "Anti-Monster, Vehicle 2+"])("%s is one rule", (text) => {
+  expect(readPrinted(`Blast, ${text}, Melta 2`).rules.map(titleOf)).toEqual([
+    "Blast",
+    "Anti-Monster/Vehicle 2+",
+    "Melta 2",
+  ]);
+});
+
+test("an effect says whose roll it changes", () => {
+  expect(titleOf({ key: "apMod", value: -1 })).toBe("Worse attacker AP");
+  expect(titleOn({ key: "apMod", value: -1 })).toBe("Worse enemy AP");
+  expect(titleOn({ key: "hitMod", value: -1 })).toBe("-1 to enemy hit rolls");
+  expect(titleOn({ key: "hitMod", value: -1 }, "attacker")).toBe("-1 to hit");
+  expect(titleOn({ key: "fnp", value: 5 }, "attacker")).toBe("Enemy gets Feel No Pain 5+");
 });

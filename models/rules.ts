@@ -28,18 +28,24 @@ const WEAPON = ["weapon"] as const;
 const EFFECT = ["effect"] as const;
 const EITHER = ["weapon", "effect"] as const;
 
-const signed = (what: string) => (value: number) => `${value > 0 ? "+" : ""}${value} ${what}`;
-const improved = (what: string) => (value: number) =>
+const signed = (value: number, what: string): string => `${value > 0 ? "+" : ""}${value} ${what}`;
+const improved = (value: number, what: string): string =>
   `${value > 0 ? "Better" : "Worse"} ${what}${Math.abs(value) > 1 ? ` by ${Math.abs(value)}` : ""}`;
+
+/** A bonus is its holder's own. A penalty comes from the other side, so it says whose stat it is. */
+function titles(words: typeof signed, whose: "attacker" | "target", stat: string) {
+  return {
+    title: (value: number) => words(value, value < 0 ? `${whose} ${stat}` : stat),
+    enemyTitle: (value: number) => words(value, `enemy ${stat}`),
+  };
+}
 
 function modifier(roll: "hit" | "wound"): RuleRow<number> {
   const name = roll === "hit" ? "Hit modifier" : "Wound modifier";
   const meaning = `changes the ${roll} roll`;
-  return change(
-    { step: roll, name, title: signed(`to ${roll}`), meaning },
-    RANGES.modifier,
-    [1, -1],
-  );
+  const title = (value: number): string => signed(value, `to ${roll}`);
+  const enemyTitle = (value: number): string => signed(value, `to enemy ${roll} rolls`);
+  return change({ step: roll, name, title, enemyTitle, meaning }, RANGES.modifier, [1, -1]);
 }
 
 function reroll(roll: "hit" | "wound"): RuleRow<Reroll> {
@@ -63,14 +69,14 @@ export const RULES = {
     { step: "attacks", name: "Rapid Fire", meaning: "extra attacks at half range" },
     { off: null, schema: field(orDefault(dice, null)), input: "dice", values: ["1", "2", "3", "D3", "D6"], combine: (held, added) => held ?? added },
   )),
-  attacksMod: on(EFFECT, change({ step: "attacks", name: "Attacks", title: signed("Attacks"), meaning: "for each weapon" }, RANGES.largeChange, [1, 2, -1])),
+  attacksMod: on(EFFECT, change({ step: "attacks", name: "Attacks", ...titles(signed, "attacker", "Attacks"), meaning: "for each weapon" }, RANGES.largeChange, [1, 2, -1])),
   indirectFire: on(WEAPON, onOff({ step: "attacks", name: "Indirect Fire", meaning: "can attack an unseen target" })),
 
   autoHits: on(WEAPON, onOff({ step: "hit", name: "Auto Hits", meaning: "every attack hits, none critically", printed: ["auto hits", "torrent"] })),
   heavy: on(WEAPON, onOff({ step: "hit", name: "Heavy", meaning: "+1 to hit while stationary" })),
   psychic: on(WEAPON, onOff({ step: "hit", name: "Psychic", meaning: "ignores cover and penalties to hit" })),
   hitMod: on(EITHER, modifier("hit")),
-  skillMod: on(EFFECT, change({ step: "hit", name: "Skill", title: improved("skill"), meaning: "changes the hit roll, outside the ±1 cap" }, RANGES.smallChange, [1, -1])),
+  skillMod: on(EFFECT, change({ step: "hit", name: "Skill", ...titles(improved, "attacker", "skill"), meaning: "changes the hit roll, outside the ±1 cap" }, RANGES.smallChange, [1, -1])),
   rerollHits: on(EITHER, reroll("hit")),
   stealth: on(EFFECT, onOff({ step: "hit", name: "Stealth", meaning: "protects against ranged attacks", favours: "defender" })),
   minusOneToHit: on(["defender"], onOff({ step: "hit", name: "-1 to hit", meaning: "changes the hit roll", favours: "defender" })),
@@ -84,8 +90,8 @@ export const RULES = {
 
   lance: on(WEAPON, onOff({ step: "wound", name: "Lance", meaning: "+1 to wound after a charge" })),
   woundMod: on(EITHER, modifier("wound")),
-  strengthMod: on(EFFECT, change({ step: "wound", name: "Strength", title: signed("Strength"), meaning: "changes the wound roll" }, RANGES.largeChange, [1, 2, -1])),
-  toughnessMod: on(EFFECT, change({ step: "wound", name: "Toughness", title: signed("Toughness"), meaning: "changes the wound roll", favours: "defender" }, RANGES.smallChange, [1, -1])),
+  strengthMod: on(EFFECT, change({ step: "wound", name: "Strength", ...titles(signed, "attacker", "Strength"), meaning: "changes the wound roll" }, RANGES.largeChange, [1, 2, -1])),
+  toughnessMod: on(EFFECT, change({ step: "wound", name: "Toughness", ...titles(signed, "target", "Toughness"), meaning: "changes the wound roll", favours: "defender" }, RANGES.smallChange, [1, -1])),
   rerollWounds: on(EITHER, reroll("wound")),
   twinLinked: on(WEAPON, onOff({ step: "wound", name: "Twin-Linked", meaning: "re-rolls failed wounds" })),
   criticalWoundOn: on(EFFECT, threshold({ step: "wound", name: "Critical wounds on", meaning: "more wounds are critical" }, 6)),
@@ -98,14 +104,14 @@ export const RULES = {
   minusOneToWoundIfStronger: on(EFFECT, onOff({ step: "wound", name: "-1 to wound if S > T", meaning: "changes the wound roll", favours: "defender" })),
 
   precision: on(EITHER, onOff({ step: "save", name: "Precision", meaning: "wounds go to a character first" })),
-  apMod: on(EFFECT, change({ step: "save", name: "AP", title: improved("AP"), meaning: "changes the save" }, RANGES.smallChange, [1, 2, -1])),
-  saveMod: on(EFFECT, change({ step: "save", name: "Armour save", title: improved("save"), meaning: "changes the save", favours: "defender" }, RANGES.smallChange, [1, -1])),
+  apMod: on(EFFECT, change({ step: "save", name: "AP", ...titles(improved, "attacker", "AP"), meaning: "changes the save" }, RANGES.smallChange, [1, 2, -1])),
+  saveMod: on(EFFECT, change({ step: "save", name: "Armour save", ...titles(improved, "target", "save"), meaning: "changes the save", favours: "defender" }, RANGES.smallChange, [1, -1])),
   cover: on(EFFECT, onOff({ step: "save", name: "Cover", meaning: "protects against ranged attacks", favours: "defender" })),
   ignoresCover: on(EITHER, onOff({ step: "save", name: "Ignores Cover", meaning: "the target gets no cover" })),
   invuln: on(EFFECT, threshold({ step: "save", name: "Invulnerable save", title: (roll) => `Invulnerable ${roll}++`, meaning: "better than the armour save", favours: "defender" }, null)),
 
   melta: on(WEAPON, change({ step: "damage", name: "Melta", meaning: (damage) => `+${damage} damage at half range` }, RANGES.extraDamage, [1, 2, 3, 4, 5, 6])),
-  damageMod: on(EFFECT, change({ step: "damage", name: "Damage", title: signed("Damage"), meaning: "for each unsaved wound" }, RANGES.extraDamage, [1, 2])),
+  damageMod: on(EFFECT, change({ step: "damage", name: "Damage", ...titles(signed, "attacker", "Damage"), meaning: "for each unsaved wound" }, RANGES.extraDamage, [1, 2])),
   rerollDamage: on(EFFECT, onOff({ step: "damage", name: "Re-roll damage", meaning: "when the roll is below its mean" })),
   halfDamage: on(["effect", "defender"], onOff({ step: "damage", name: "Half Damage", meaning: "halved, rounding up", favours: "defender" })),
   minusOneDamage: on(["effect", "defender"], onOff({ step: "damage", name: "-1 Damage", meaning: "to no less than 1", favours: "defender" })),

@@ -1,7 +1,8 @@
 // An ability in one line, the same on every screen.
 import { type Ability, type Condition, isCounted } from "../models/ability";
+import { activeRules, titleOf, titleOn } from "../models/activeRules";
 import { isNegated, keywordsIn } from "../models/keywordTest";
-import { ruleTitles } from "./statLines";
+import type { Kind } from "../models/profile";
 
 const NOT_COUNTED = "Not counted";
 
@@ -18,12 +19,17 @@ export function describeAgainst(test: string): string {
   return `${isNegated(test) ? "not " : ""}against ${keywords.join(" or ")}`;
 }
 
-/** Its effects and conditions: "+1 to wound · melee · after a charge". */
-export function describeAbility(ability: Ability): string {
+/**
+ * Its effects and conditions: "+1 to wound · melee · after a charge". With the role that
+ * holds it, an effect on the other side's rolls says "enemy".
+ */
+export function describeAbility(ability: Ability, holder?: Kind): string {
   if (!isCounted(ability)) return NOT_COUNTED;
   const { effects, kind, weapons, against, when } = ability;
   return [
-    ruleTitles(effects).join(", "),
+    activeRules(effects)
+      .map((rule) => (holder ? titleOn(rule, holder) : titleOf(rule)))
+      .join(", "),
     kind,
     weapons.join(", "),
     against && describeAgainst(against),

@@ -61,7 +61,7 @@ test("a clash in either role is refused", () => {
 test("saving keeps both roles' attachment in step", () => {
   const leads = (before, profile) => planSave(before, profile, NOW).write.map((each) => each.leads);
   expect(leads(library, { ...captain[1], leads: null })).toEqual([null, null]);
-  expect(leads(library, { ...captain[1], points: 5 })).toEqual(["Squad"]);
+  expect(leads(library, { ...captain[1], tags: ["Hero"] })).toEqual(["Squad"]);
   expect(leads(makeLibrary(squad, captain[0]), { ...captain[1], leads: null })).toEqual(["Squad"]);
   expect(() => leads(library, { ...squad[0], leads: "Captain" })).toThrow("leading itself");
 });

@@ -2,8 +2,9 @@
 import type { Ability } from "../ability";
 import { LIMITS } from "../limits";
 import { nameKey, profileKey } from "../names";
-import { type Kind, type Library, type Profile, isAttacker, kindOf } from "../profile";
+import { type Kind, type Library, type Profile, isAttacker, kindOf, profilesOf } from "../profile";
 import { storedHost } from "./attachments";
+import { inStep } from "./otherRole";
 import { type Part, armyKey, partsOf, rolesOf } from "./parts";
 import { unitsOf } from "./units";
 
@@ -55,33 +56,63 @@ function refuseLoop(library: Library, write: Profile[], id: string): void {
   }
 }
 
+type Naming = Pick<Profile, "name" | "army"> & { id?: string };
+
+/** The unit's stored roles, and those of another unit that has the name that it is to take. */
+function rolesMeeting(library: Library, naming: Naming): { roles: Profile[]; met: Profile[] } {
+  const { byId, byKey } = partsOf(library);
+  const before = byId.get(naming.id ?? "");
+  const namesake = byKey.get(profileKey(naming));
+  return {
+    roles: before ? rolesOf(before) : [],
+    met: namesake && namesake !== before ? rolesOf(namesake) : [],
+  };
+}
+
+/** The role in which the name is taken, be it the one that is saved or the one that follows it. */
+export function clashingRole(library: Library, kind: Kind, naming: Naming): Kind | undefined {
+  const { roles, met } = rolesMeeting(library, naming);
+  return [kind, ...roles.map(kindOf)].find((role) => met.map(kindOf).includes(role));
+}
+
+/** The other role that a profile will have once it is saved. */
+export function otherRoleOnSave(library: Library, kind: Kind, naming: Naming): Profile | undefined {
+  const { roles, met } = rolesMeeting(library, naming);
+  return [...roles, ...met].find((role) => kindOf(role) !== kind);
+}
+
 /**
  * Writes a new or edited profile, first in the plan. Its other role follows its name, army and
- * attachment, and its leaders follow a new name. Moving to another army ends its attachments.
+ * attachment, and is kept `inStep`. Its leaders follow a new name. Moving to another army ends its
+ * attachments.
  */
 export function planSave(library: Library, profile: Profile, now: string): Plan {
   const { id, name, army } = profile;
-  const { byId, byKey } = partsOf(library);
-  const before = byId.get(id);
-  const roles = before ? rolesOf(before) : [];
-  const namesake = byKey.get(profileKey(profile));
-  const met = namesake && namesake !== before ? rolesOf(namesake) : [];
-  const clash = met.find((other) => [profile, ...roles].map(kindOf).includes(kindOf(other)));
-  if (clash) {
-    throw new Error(`another ${kindOf(clash)}${army === null ? "" : ` in ${army}`} has this name`);
-  }
+  const kind = kindOf(profile);
+  const clash = clashingRole(library, kind, profile);
+  if (clash) throw new Error(`another ${clash}${army === null ? "" : ` in ${army}`} has this name`);
 
+  const before = partsOf(library).byId.get(id);
+  const { roles, met } = rolesMeeting(library, profile);
   const moved = before !== undefined && armyKey(before.army) !== armyKey(army);
   const partners = [...roles.filter((role) => role.id !== id), ...met];
-  const setsLeads = profile.leads !== (before?.[kindOf(profile)]?.leads ?? null);
+  const setsLeads = profile.leads !== (before?.[kind]?.leads ?? null);
   const inherited = (moved ? met : [profile, ...partners]).find((role) => role.leads)?.leads;
   const leads = setsLeads ? profile.leads : (inherited ?? null);
   const leaders = before
     ? leaderProfiles(library, [before]).filter((each) => !roles.includes(each))
     : [];
+  const [partner] = partners;
+  // A duplicate shares its abilities with its original, and is no edit.
+  const isCopy =
+    !before && profilesOf(library, kind).some((each) => each.abilities === profile.abilities);
+  const [saved, other] =
+    partner && !isCopy ? inStep(profile, partner, before?.[kind]) : [profile, partner];
   const write = [
-    { ...profile, leads },
-    ...changed(partners, { name, army, leads }, now),
+    { ...saved, leads },
+    ...(other === partner
+      ? changed(partners, { name, army, leads }, now)
+      : [{ ...other, name, army, leads, updatedAt: now }]),
     ...changed(
       leaders.filter((each) => !met.includes(each)),
       { leads: moved ? null : name },

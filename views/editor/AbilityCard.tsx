@@ -1,68 +1,66 @@
 import { type ReactNode, useContext, useRef, useState } from "react";
-import { useController, useFormContext, useWatch } from "react-hook-form";
+import { useFormContext, useWatch } from "react-hook-form";
 import { View } from "react-native";
+import { straysNote } from "../../analysis/roleWording";
 import { Button } from "../../components/Button";
-import { Chip } from "../../components/Chip";
-import { Labelled } from "../../components/TextField";
-import { layout } from "../../components/theme";
+import { Text } from "../../components/Text";
 import { type Ability, isCounted } from "../../models/ability";
-import { nameKey } from "../../models/names";
+import { type ActiveRule, activeRules, roleFor } from "../../models/activeRules";
+import { strayEffects } from "../../models/army/effectRoles";
 import type { Kind } from "../../models/profile";
 import type { WeaponKind } from "../../models/weapon";
 import { CONDITION_NAMES, describeAbility } from "../../utils/abilityWording";
 import { Reveal } from "./ErrorAnchor";
 import { Fold } from "./Fold";
+import { OwnWeapons } from "./OwnWeapons";
 import { FormAgainst, FormFlag, FormLabels, FormOption, FormText } from "./fields";
-import { type WeaponLink, linkedName } from "./formValues";
+import { type WeaponLink, withLinksRead } from "./formValues";
 import { FormRules } from "./rules/FormRules";
+import type { Terms } from "./rules/readSentence";
 import type { Card } from "./useCards";
 
 const KINDS: Record<WeaponKind, string> = { ranged: "ranged attacks", melee: "melee attacks" };
 
-function OwnWeapons({ name }: { name: string }): ReactNode {
-  const { field, fieldState } = useController({ name });
-  const weapons = useWatch({ name: "weapons" }) as WeaponLink[];
-  const links = (field.value ?? []) as WeaponLink[];
-  const keyOf = (link: WeaponLink): string => nameKey(linkedName(link, weapons));
-  // A name that no weapon has any more is offered too, so that it can be taken off.
-  const offered = new Map([...weapons, ...links].map((link) => [keyOf(link), link]));
-  return (
-    <Labelled label="Only with these weapons" error={fieldState.error?.message}>
-      <View style={layout.wrap}>
-        {[...offered].map(([key, link]) => {
-          const label = linkedName(link, weapons);
-          const others = links.filter((each) => keyOf(each) !== key);
-          const on = others.length < links.length;
-          const toggle = (): void =>
-            field.onChange(on ? others : [...links, { id: link.id, name: label }]);
-          return <Chip key={key} label={label} on={on} onPress={toggle} />;
-        })}
-      </View>
-    </Labelled>
-  );
-}
-
 interface AbilityCardProps extends Card {
-  kind: Kind;
+  /** The role whose form it is in. Without one it stands in any form, and names no weapons. */
+  kind?: Kind;
   /** The editor was opened to choose its effects. */
-  wanted: boolean;
+  wanted?: boolean;
 }
 
 export function AbilityCard(props: AbilityCardProps): ReactNode {
   const { name, index, kind, open, onOpen, focus, onRemove } = props;
-  const ability = useWatch({ name }) as Ability | undefined;
-  const { getValues, setValue } = useFormContext();
+  const typed = useWatch({ name }) as Ability | undefined;
+  const { getValues, setValue, formState } = useFormContext();
   const reveal = useContext(Reveal);
   const view = useRef<View>(null);
   const [arriving, setArriving] = useState(props.wanted);
-  if (!ability) return null;
-  const title = ability.name.trim() || `Ability ${index + 1}`;
-  const weapons = (ability.weapons as (string | WeaponLink)[])
-    .map((each) =>
-      typeof each === "string" ? each : linkedName(each, getValues("weapons") as WeaponLink[]),
-    )
-    .filter(Boolean);
-  const summary = `${ability.enabled || !isCounted(ability) ? "" : "Off · "}${describeAbility({ ...ability, weapons })}`;
+  if (!typed) return null;
+  const title = typed.name.trim() || `Ability ${index + 1}`;
+  const ability: Ability =
+    kind === "attacker"
+      ? withLinksRead(
+          { ...typed, weapons: getValues(`${name}.weapons`) as WeaponLink[] },
+          getValues("weapons") as WeaponLink[],
+        )
+      : { ...typed, weapons: typed.weapons.filter(Boolean) };
+
+  const stored = (formState.defaultValues?.abilities ?? []) as Ability[];
+  const strays =
+    (kind && strayEffects(getValues("abilities") as Ability[], kind, stored)[index]) ?? [];
+  const movesWhole = strays.length > 0 && strays.length === activeRules(ability.effects).length;
+  const role = movesWhole ? roleFor(strays[0]) : kind;
+  const hasLimits = ability.weapons.length > 0 || !!ability.against;
+  // An effect that is not on reads as it would once added.
+  const holderOf = (rule: ActiveRule): Kind | undefined =>
+    rule.key in ability.effects && !strays.some(({ key }) => key === rule.key) ? kind : undefined;
+  const described = describeAbility(ability, strays.length > 0 && !movesWhole ? undefined : role);
+  const summary = `${ability.enabled || !isCounted(ability) ? "" : "Off · "}${described}`;
+
+  const start = (terms: Terms): void =>
+    Object.entries(terms).forEach(
+      ([key, value]) => value !== null && setValue(`${name}.${key}`, value),
+    );
   const arrive = (): void => {
     if (arriving && view.current) reveal(view.current);
     setArriving(false);
@@ -75,21 +73,26 @@ export function AbilityCard(props: AbilityCardProps): ReactNode {
           name={`${name}.effects`}
           site="effect"
           text={ability.text}
+          holderOf={holderOf}
           startsChoosing={arriving}
-          onFirstRule={() => setValue(`${name}.enabled`, true)}
+          onFirstRule={start}
         >
           <FormFlag name={`${name}.enabled`} label="Starts on" />
         </FormRules>
+        {strays.length > 0 && (
+          <Text role="alert" size="caption" tone="accentText">
+            {straysNote(strays, hasLimits && !movesWhole)}
+          </Text>
+        )}
         <FormOption name={`${name}.kind`} label="Only for" options={KINDS} />
         <FormOption name={`${name}.when`} label="Only" options={CONDITION_NAMES} />
-        {kind === "attacker" ? (
-          <OwnWeapons name={`${name}.weapons`} />
-        ) : (
+        {kind === "attacker" && !movesWhole && <OwnWeapons name={`${name}.weapons`} />}
+        {kind === "defender" && !movesWhole && (
           <FormLabels name={`${name}.weapons`} label="Only against weapons named" />
         )}
         <FormAgainst
           name={`${name}.against`}
-          {...(kind === "defender" && { label: "Only if this unit is" })}
+          {...(role === "defender" && { label: "Only if this unit is" })}
         />
         <FormText name={`${name}.text`} label="Text" multiline autoCorrect />
         <Button kind="danger" label="Remove ability" onPress={() => onRemove(title)} />

@@ -7,6 +7,7 @@ import { SortableList } from "../../components/SortableList";
 import { FieldError } from "../../components/TextField";
 import { SPACE, layout } from "../../components/theme";
 import { LIMITS } from "../../models/limits";
+import type { Attacker } from "../../models/profile";
 import { selectAttackersById, selectProfile } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
 import type { ViewProps } from "../routes";
@@ -18,6 +19,7 @@ import { WeaponCard } from "./WeaponCard";
 import { FormLabels, FormText } from "./fields";
 import { attackerValues, newWeapon } from "./formValues";
 import { useCards } from "./useCards";
+import { useCountsFollowModels } from "./useCountsFollowModels";
 
 type List = FlatList<{ id: string }>;
 
@@ -25,9 +27,11 @@ interface AttackerFieldsProps {
   list: Ref<List>;
   top: Ref<View>;
   ability?: number;
+  stored?: Attacker;
 }
 
-function AttackerFields({ list, top, ability }: AttackerFieldsProps): ReactNode {
+function AttackerFields({ list, top, ability, stored }: AttackerFieldsProps): ReactNode {
+  useCountsFollowModels(stored);
   const { items, cardAt, add, move } = useCards("weapons", (_, count) => count === 1);
   const { weapons: problem } = useFormState().errors;
   const error = (problem?.root?.message ?? problem?.message) as string | undefined;
@@ -85,7 +89,7 @@ export function AttackerEditorView({ route }: ViewProps<"AttackerEditor">): Reac
       contentTop={top}
       scrollTo={(offset) => list.current?.scrollToOffset({ offset })}
     >
-      <AttackerFields list={list} top={top} ability={ability} />
+      <AttackerFields list={list} top={top} ability={ability} stored={stored} />
     </Editor>
   );
 }

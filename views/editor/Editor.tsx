@@ -1,26 +1,23 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, type RefObject, useEffect, useRef, useState } from "react";
-import { type FieldValues, FormProvider, type Resolver, useForm } from "react-hook-form";
+import { type FieldValues, FormProvider, useForm } from "react-hook-form";
 import { Keyboard, type View } from "react-native";
-import type { z } from "zod";
+import { giftsNote } from "../../analysis/roleWording";
 import { Button } from "../../components/Button";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Page";
-import { byProfileKey, profileKey } from "../../models/names";
-import {
-  type Draft,
-  type Kind,
-  type Library,
-  schemaWithFreeName,
-  profilesOf,
-} from "../../models/profile";
+import { Text } from "../../components/Text";
+import { SPACE, layout } from "../../components/theme";
+import type { Ability } from "../../models/ability";
+import { otherRoleOnSave } from "../../models/army";
+import { sortByRole } from "../../models/army/effectRoles";
+import { type Draft, type Kind, profilesOf } from "../../models/profile";
 import { saveProfile } from "../../state/profiles";
-import { takenNames } from "../../state/selectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { EDITOR_OF, type EditorParams, useAppNavigation } from "../routes";
 import { ErrorAnchors, Reveal, offsetOfFirst } from "./ErrorAnchor";
 import { FormGuard } from "./FormGuard";
-import { toSchemaInput } from "./formValues";
+import { withAbilities } from "./formValues";
+import { resolverFor } from "./resolverFor";
 import { useKeyboardShown } from "./useKeyboardShown";
 
 // Long enough for folds that hold an error to open and be laid out.
@@ -31,24 +28,12 @@ const OTHER_ROLE = {
   defender: { kind: "attacker", label: "Save and add its weapons" },
 } as const;
 
-function resolverFor(
-  library: Library,
-  kind: Kind,
-  id?: string,
-): Resolver<FieldValues, unknown, Draft> {
-  return (values, context, options) => {
-    const schema = schemaWithFreeName(
-      kind,
-      takenNames(library, kind, values.army as string | null, id),
-    );
-    const resolve = zodResolver(schema as z.ZodType<Draft, FieldValues>);
-    return resolve(toSchemaInput(values), context, options);
-  };
-}
+/** `gifts` are abilities that the unit's other role was given before this one existed. */
+type Arrival = EditorParams & { gifts?: Ability[] };
 
 interface EditorProps {
   kind: Kind;
-  params: EditorParams;
+  params: Arrival;
   initialValues: () => FieldValues;
   /** A view at the very top of the scrolling content. */
   contentTop: RefObject<View | null>;
@@ -59,15 +44,15 @@ interface EditorProps {
 /** The form around both editors: checking, saving, and going on to the unit's other role. */
 export function Editor(props: EditorProps): ReactNode {
   const { kind, params, initialValues, contentTop, scrollTo, children } = props;
-  const { id, otherRoleOf } = params;
+  const { id, otherRoleOf, gifts = [] } = params;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const library = useAppSelector((state) => state.library);
   const [resolver] = useState(() => resolverFor(library, kind, id));
-  const [defaultValues] = useState(initialValues);
+  const [defaultValues] = useState(() => withAbilities(initialValues(), kind, gifts));
   const form = useForm({ resolver, defaultValues, shouldFocusError: false });
   const [anchors] = useState(() => new Set<View>());
-  const [saved, setSaved] = useState<{ next?: EditorParams }>();
+  const [saved, setSaved] = useState<{ next?: Arrival }>();
   const scrollTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const typing = useKeyboardShown();
   const other = OTHER_ROLE[kind];
@@ -86,19 +71,32 @@ export function Editor(props: EditorProps): ReactNode {
   };
   const save = (goesOn: boolean): Promise<unknown> => {
     const store = async (draft: Draft): Promise<void> => {
-      const savedId = await dispatch(saveProfile(draft, id));
+      const existing = otherRoleOnSave(library, kind, { ...draft, id });
+      const stored = profilesOf(library, kind).find((each) => each.id === id);
+      // Effects for a role that doesn't exist yet need its stats, so its editor opens with them.
+      const sorted = sortByRole(draft.abilities, kind, stored?.abilities);
+      const handsOn = !existing && sorted.other.length > 0;
+      const savedId = await dispatch(
+        saveProfile(handsOn ? { ...draft, abilities: sorted.own } : draft, id),
+      );
       if (savedId === null) return;
-      const existing = byProfileKey(profilesOf(library, other.kind)).get(profileKey(draft));
-      const next = existing ? { id: existing.id } : { otherRoleOf: savedId };
-      setSaved(goesOn ? { next } : {});
+      const next = existing ? { id: existing.id } : { otherRoleOf: savedId, gifts: sorted.other };
+      setSaved(goesOn || handsOn ? { next } : {});
     };
     return form.handleSubmit(store, () => showFirst(anchors))();
   };
 
   const header = (
-    <Header title={`${id ? "Edit" : "New"} ${kind}`} onBack={navigation.goBack}>
-      <Button kind="primary" label="Save" disabled={!!saved} onPress={() => save(false)} />
-    </Header>
+    <>
+      <Header title={`${id ? "Edit" : "New"} ${kind}`} onBack={navigation.goBack}>
+        <Button kind="primary" label="Save" disabled={!!saved} onPress={() => save(false)} />
+      </Header>
+      {gifts.length > 0 && !typing && (
+        <Text role="alert" numberOfLines={4} style={[layout.gutter, { paddingBottom: SPACE.sm }]}>
+          {giftsNote(gifts, kind)}
+        </Text>
+      )}
+    </>
   );
   const footer = !id && !otherRoleOf && !typing && (
     <Button label={other.label} disabled={!!saved} onPress={() => save(true)} />
@@ -109,7 +107,7 @@ export function Editor(props: EditorProps): ReactNode {
         <Reveal value={(view) => showFirst(new Set([view]))}>
           <ErrorAnchors value={anchors}>{children}</ErrorAnchors>
         </Reveal>
-        <FormGuard kind={kind} saved={!!saved} />
+        <FormGuard kind={kind} saved={!!saved} startsChanged={gifts.length > 0} />
       </FormProvider>
     </Screen>
   );

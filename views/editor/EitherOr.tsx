@@ -6,6 +6,7 @@ import { Labelled } from "../../components/TextField";
 import { layout } from "../../components/theme";
 import { freeName, nameKey } from "../../models/names";
 import type { Weapon } from "../../models/weapon";
+import { sharedChoice } from "./formValues";
 
 /** Puts other weapons in one `choice` with the weapon at `index`, or takes them out. */
 export function EitherOr({ index }: { index: number }): ReactNode {
@@ -22,11 +23,9 @@ export function EitherOr({ index }: { index: number }): ReactNode {
       const shared = choices[index] ?? choices[other] ?? freeName("Either/or", new Set(keys));
       choices[index] = choices[other] = shared;
     }
-    const after = choices.map((choice) => nameKey(choice ?? ""));
-    choices.forEach((choice, at) => {
-      const alone = after.indexOf(after[at]) === after.lastIndexOf(after[at]);
-      setValue(`weapons.${at}.choice`, alone ? null : choice);
-    });
+    choices.forEach((choice, at) =>
+      setValue(`weapons.${at}.choice`, sharedChoice(choice, choices)),
+    );
   };
 
   return (

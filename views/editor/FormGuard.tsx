@@ -6,8 +6,15 @@ import type { Kind } from "../../models/profile";
 import { useAppNavigation } from "../routes";
 import { fingerprint } from "./formValues";
 
+interface FormGuardProps {
+  kind: Kind;
+  saved: boolean;
+  /** It opened with something that is stored nowhere else. */
+  startsChanged: boolean;
+}
+
 /** Follows every key, so that the form need not: asks before changes are dropped, and keeps errors true. */
-export function FormGuard({ kind, saved }: { kind: Kind; saved: boolean }): ReactNode {
+export function FormGuard({ kind, saved, startsChanged }: FormGuardProps): ReactNode {
   const navigation = useAppNavigation();
   const { trigger, getValues } = useFormContext();
   const { isSubmitted } = useFormState();
@@ -16,7 +23,9 @@ export function FormGuard({ kind, saved }: { kind: Kind; saved: boolean }): Reac
   const [initial] = useState(current);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(current !== initial && !saved, ({ data }) => setLeaving(data.action));
+  usePreventRemove((startsChanged || current !== initial) && !saved, ({ data }) =>
+    setLeaving(data.action),
+  );
   // One field can put another right: Auto Hits the skill, or the army the name.
   useEffect(() => {
     if (isSubmitted && !saved) void trigger();

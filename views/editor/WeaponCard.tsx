@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { get, useController, useFormState, useWatch } from "react-hook-form";
+import { get, useController, useFormContext, useFormState, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { Button, IconButton } from "../../components/Button";
 import { Chip } from "../../components/Chip";
@@ -11,6 +11,7 @@ import { EitherOr } from "./EitherOr";
 import { Fold, NEEDS_CORRECTING } from "./Fold";
 import { type Stat, StatFields, asRoll } from "./StatFields";
 import { FormAgainst, FormFlag, FormText } from "./fields";
+import { sharedChoice } from "./formValues";
 import { FormRules } from "./rules/FormRules";
 import type { Card } from "./useCards";
 import { useOpenOnError, useUnfolded } from "./useUnfolded";
@@ -54,11 +55,13 @@ interface WeaponCardProps extends Card {
 export function WeaponCard(props: WeaponCardProps): ReactNode {
   const { name, index, count, open, onOpen, focus, onMove, onRemove } = props;
   const weapon = useWatch({ name }) as Weapon | undefined;
+  const { getValues } = useFormContext();
   const more = useUnfolded();
   useOpenOnError(!!get(useFormState().errors, `${name}.against`), more);
   if (!weapon) return null;
   const title = weapon.name.trim() || `Weapon ${index + 1}`;
-  const { marks, summary } = folded(weapon);
+  const choices = (getValues("weapons") as Weapon[]).map(({ choice }) => choice);
+  const { marks, summary } = folded({ ...weapon, choice: sharedChoice(weapon.choice, choices) });
   const arrow = (icon: "ArrowUp" | "ArrowDown", way: string, to: number): ReactNode => (
     <IconButton
       kind="plain"

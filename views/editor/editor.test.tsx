@@ -7,7 +7,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import App from "../../App";
 import { SheetHost } from "../../components/Sheet";
-import { titleOf } from "../../models/activeRules";
+import { rulesFrom, titleOf } from "../../models/activeRules";
 import { attackerSchema, defenderSchema } from "../../models/profile";
 import { keysOn } from "../../models/rules";
 import { duplicateProfile, saveProfile } from "../../state/profiles";
@@ -15,7 +15,8 @@ import { see, tap, type } from "../../testing/screens";
 import { launch } from "../../testing/store";
 import { AttackerEditorView } from "./AttackerEditorView";
 import { attackerValues, defenderValues, toSchemaInput } from "./formValues";
-import { offeredValues, readTyped } from "./rules/ruleEdits";
+import { readTyped } from "./rules/readTyped";
+import { offeredValues } from "./rules/ruleEdits";
 
 const stored = async () => (await launch()).getState().library;
 
@@ -137,7 +138,7 @@ test("a new unit goes on to its defence, with a stat line and an ability", async
   await tap("Feel No Pain…");
   await tap("Feel No Pain 5+");
   await tap("Save");
-  await see("1 model · 1 weapon");
+  await see("2 models · 1 weapon");
   expect((await stored()).defenders).toMatchObject([
     {
       name: "Guard",
@@ -190,4 +191,83 @@ test("opened on an ability, it asks for its effects, and the first one switches 
       { enabled: true, effects: { lethalHits: true } },
     ]),
   );
+});
+
+test.each([
+  ["re-roll wound rolls of 1", { rerollWounds: "ones" }, {}],
+  ["Lethal Hits, re-roll wound rolls of 1", { lethalHits: true, rerollWounds: "ones" }, {}],
+  ["subtract 1 from the hit roll", { hitMod: -1 }, {}],
+  ["4+ invulnerable save", { invuln: 4 }, {}],
+  ["Twin-linked, Worse enemy AP", { rerollWounds: "failed", apMod: -1 }, {}],
+  [
+    "Each time this model makes a melee attack, add 1 to the Wound roll.",
+    { woundMod: 1 },
+    { kind: "melee" },
+  ],
+])("Add effect reads %s", (text, effects, terms) => {
+  const read = readTyped(text, "effect", true);
+  expect(rulesFrom(read.rules)).toEqual(effects);
+  expect(read).toMatchObject({ report: "", terms: { enabled: true, kind: null, ...terms } });
+});
+
+async function editAlone(fields, defenders = []) {
+  await launch({ attackers: [attacker({ abilities: [], ...fields })], defenders });
+  render(<App />);
+  await tap(/^Squad/);
+  await tap("Edit");
+}
+
+test("Feel No Pain on a unit with no defence yet opens it, and is saved there", async () => {
+  await editAlone();
+  await tap("Add ability");
+  await tap("Add effect");
+  await tap("Feel No Pain…");
+  await tap("Feel No Pain 5+");
+  await tap("Save");
+  await see("New defender");
+  await tap("Back");
+  await tap("Keep editing");
+  await tap("Save");
+  await waitFor(() => expect(screen.queryByText("New defender")).toBeNull());
+  expect(await stored()).toMatchObject({
+    attackers: [{ abilities: [] }],
+    defenders: [{ name: "Squad", models: 5, abilities: [{ effects: { fnp: 5 } }] }],
+  });
+});
+
+test("weapon counts follow Models, and nothing points at a removed weapon", async () => {
+  const weapons = [
+    { name: "Rifle", ...STATS, count: 10, choice: "Gun" },
+    { name: "Blade", ...STATS, kind: "melee", choice: "Gun" },
+  ];
+  const aimed = (name, ...only) => ({ name, effects: { hitMod: 1 }, weapons: only });
+  await editAlone({
+    models: 10,
+    weapons,
+    abilities: [aimed("Duel", "Blade"), aimed("Drill", "Blade", "Rifle")],
+  });
+  await type("Models", "1");
+  await type("Models", "5");
+  await tap(/^Blade/);
+  await tap("Remove");
+  await tap("Save");
+  await waitFor(() => expect(screen.queryByText("Edit attacker")).toBeNull());
+  expect((await stored()).attackers[0]).toMatchObject({
+    weapons: [{ count: 5, choice: null }],
+    abilities: [
+      { enabled: false, weapons: [] },
+      { enabled: true, weapons: ["Rifle"] },
+    ],
+  });
+});
+
+test("the form names a clash in the other role, and a keyword that no profile has", async () => {
+  await editAlone({}, [defender(), defender({ name: "Wall", keywords: ["Vehicle"] })]);
+  await tap(/^Rifle/);
+  await tap("More");
+  await type("Only against", "VEHICLES");
+  await see("No profile has the keyword VEHICLES. Did you mean VEHICLE?");
+  await type("Name", "wall");
+  await tap("Save");
+  await see("Another defender has this name, and this unit is a defender too");
 });

@@ -1,12 +1,13 @@
 // Inputs bound to the surrounding form by name. The schema reads the typed text on Save.
 import type { ReactNode } from "react";
-import { useController, useFormContext } from "react-hook-form";
+import { useController, useFormContext, useWatch } from "react-hook-form";
 import { type TextInputProps, View } from "react-native";
 import { IconButton } from "../../components/Button";
 import { Chip } from "../../components/Chip";
 import { Labelled, TextField } from "../../components/TextField";
 import { layout } from "../../components/theme";
 import { ErrorAnchor } from "./ErrorAnchor";
+import { KeywordNote } from "./KeywordNote";
 
 interface FieldProps {
   name: string;
@@ -60,9 +61,13 @@ export function FormAgainst({
   name: string;
   label?: string;
 }): ReactNode {
-  const placeholder = "MONSTER/VEHICLE, or non-FLY";
+  const test = useWatch({ name }) as string | null | undefined;
+  const placeholder = "MONSTER or VEHICLE";
   return (
-    <FormText name={name} label={label} autoCapitalize="characters" placeholder={placeholder} />
+    <>
+      <FormText name={name} label={label} autoCapitalize="characters" placeholder={placeholder} />
+      <KeywordNote tests={test ? [test] : []} />
+    </>
   );
 }
 

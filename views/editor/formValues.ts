@@ -14,6 +14,7 @@ import {
   modelCount,
 } from "../../models/profile";
 import { keysOn } from "../../models/rules";
+import type { Weapon } from "../../models/weapon";
 
 /** A weapon that an ability reaches. By its `id` it is followed through a rename. */
 export interface WeaponLink {
@@ -23,6 +24,33 @@ export interface WeaponLink {
 
 export function linkedName(link: WeaponLink, weapons: WeaponLink[]): string {
   return (weapons.find(({ id }) => id === link.id) ?? link).name;
+}
+
+/** Whether its weapon was removed in this form, and no other has the name. */
+export function isRemoved(link: WeaponLink, weapons: WeaponLink[]): boolean {
+  return (
+    link.id !== undefined &&
+    !weapons.some(({ id, name }) => id === link.id || nameKey(name) === nameKey(link.name))
+  );
+}
+
+/** Without the weapons that were removed. If it had no others it goes off, or it would reach them all. */
+export function withLinksRead<T extends { enabled: boolean }>(
+  ability: T & { weapons: WeaponLink[] },
+  weapons: WeaponLink[],
+): Omit<T, "weapons"> & { weapons: string[] } {
+  const left = ability.weapons.filter((link) => !isRemoved(link, weapons));
+  const enabled = ability.enabled && (left.length > 0 || ability.weapons.length === 0);
+  return { ...ability, enabled, weapons: left.map((link) => linkedName(link, weapons)) };
+}
+
+/** A weapon's either/or label, unless no other weapon shares it. */
+export function sharedChoice(
+  choice: string | null,
+  all: readonly (string | null)[],
+): string | null {
+  const sharing = all.filter((each) => each && nameKey(each) === nameKey(choice ?? ""));
+  return sharing.length > 1 ? choice : null;
 }
 
 /** As `FormLabels` holds a list. */
@@ -75,6 +103,20 @@ export function defenderValues(stored?: Defender, other?: Profile): FieldValues 
   };
 }
 
+/** Adds abilities that name no weapons. */
+export function withAbilities(
+  values: FieldValues,
+  kind: Kind,
+  added: readonly Ability[],
+): FieldValues {
+  const weapons = kind === "attacker" ? [] : typable([]);
+  const abilities = [
+    ...(values.abilities as object[]),
+    ...added.map((each) => ({ ...each, weapons })),
+  ];
+  return { ...values, abilities };
+}
+
 /** A file must state a save, but in a form an empty one is none, as its neighbours are. */
 function withSave(line: FieldValues): FieldValues {
   return line.save === "" ? { ...line, save: NO_SAVE } : line;
@@ -85,11 +127,11 @@ export function toSchemaInput({ defences, ...values }: FieldValues): FieldValues
     const groups = (values.groups as FieldValues[]).map(withSave);
     return { ...withSave(values), ...(defences as object), groups };
   }
-  const abilities = (values.abilities as { weapons: WeaponLink[] }[]).map((ability) => ({
-    ...ability,
-    weapons: ability.weapons.map((link) => linkedName(link, values.weapons as WeaponLink[])),
-  }));
-  return { ...values, abilities };
+  const typed = values.weapons as Weapon[];
+  const choices = typed.map(({ choice }) => choice);
+  const weapons = typed.map((each) => ({ ...each, choice: sharedChoice(each.choice, choices) }));
+  const linked = values.abilities as { enabled: boolean; weapons: WeaponLink[] }[];
+  return { ...values, weapons, abilities: linked.map((each) => withLinksRead(each, typed)) };
 }
 
 /** Equal for two forms that would save the same profile, however their values were typed. */

@@ -46,7 +46,7 @@ function AbilityRow({ profile, index }: { profile: Profile; index: number }): Re
     <View>
       <ListRow
         title={name}
-        subtitle={describeAbility(ability)}
+        subtitle={describeAbility(ability, kind)}
         subtitleLines={8}
         leading={open ? "ChevronUp" : "ChevronDown"}
         expanded={open}

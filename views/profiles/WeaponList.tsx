@@ -20,9 +20,15 @@ function inSets(weapons: readonly Weapon[]): Weapon[][] {
   return [...sets.values()];
 }
 
-function WeaponStats({ weapon, models }: { weapon: Weapon; models: number }): ReactNode {
+function WeaponStats({ weapon, attacker }: { weapon: Weapon; attacker: Attacker }): ReactNode {
+  const { models, weapons } = attacker;
   const { name, count, enabled, kind, skill, against } = weapon;
   const rules = [...ruleTitles(weapon.rules), ...(against ? [describeAgainst(against)] : [])];
+  // The bracket can't reach the other kind's list.
+  const rivals =
+    inSets(weapons)
+      .find((set) => set.includes(weapon))
+      ?.filter((each) => each.kind !== kind) ?? [];
   const tone = enabled ? "text" : "muted";
   return (
     <View accessible testID="weapon" style={layout.padded}>
@@ -47,6 +53,13 @@ function WeaponStats({ weapon, models }: { weapon: Weapon; models: number }): Re
         ]}
       />
       {rules.length > 0 && <Text tone={enabled ? "accentText" : "muted"}>{rules.join(", ")}</Text>}
+      {rivals.length > 0 && (
+        <Text
+          size="caption"
+          bold
+          tone="accentText"
+        >{`Either this or ${rivals.map((each) => `${each.name} (${each.kind})`).join(" or ")}`}</Text>
+      )}
     </View>
   );
 }
@@ -72,7 +85,7 @@ export function WeaponList({ attacker }: { attacker: Attacker }): ReactNode {
                       {at === 0 ? "Either" : "or"}
                     </Text>
                   )}
-                  <WeaponStats weapon={weapon} models={attacker.models} />
+                  <WeaponStats weapon={weapon} attacker={attacker} />
                 </View>
               ))}
               {set.length > 1 && <View style={styles.bracket} />}

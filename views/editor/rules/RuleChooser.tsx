@@ -7,11 +7,12 @@ import { Page } from "../../../components/Page";
 import { Text } from "../../../components/Text";
 import { Labelled, TextField } from "../../../components/TextField";
 import { layout } from "../../../components/theme";
-import { type ActiveRule, titleOf } from "../../../models/activeRules";
+import { type ActiveRule, titleOf, titleOn } from "../../../models/activeRules";
 import type { Step } from "../../../models/ruleRows";
 import { type RuleSite, type RuleKey, keysOn, rowOf } from "../../../models/rules";
 import { VALUE_INPUTS } from "./ValueInputs";
-import { offeredValues, readTyped } from "./ruleEdits";
+import { readTyped } from "./readTyped";
+import { offeredValues } from "./ruleEdits";
 
 const STEPS: Record<Step, string> = {
   attacks: "Attacks",
@@ -24,7 +25,7 @@ const STEPS: Record<Step, string> = {
 
 const EXAMPLES: Record<RuleSite, string> = {
   weapon: "Blast, Anti-Vehicle 4+, Torrent",
-  effect: "+1 to hit, Feel No Pain 5+",
+  effect: "Re-roll wound rolls of 1",
   defender: "Half Damage, -1 to hit",
 };
 
@@ -68,7 +69,11 @@ export function RuleChooser({ site, active, text, onType, onDone }: RuleChooserP
     return (
       <Page key={asked}>
         <Section title={rowOf(asked).name}>
-          <ValueInput rule={asked} onPick={onDone} />
+          <ValueInput
+            rule={asked}
+            titleOf={site === "effect" ? titleOn : titleOf}
+            onPick={onDone}
+          />
         </Section>
         <Button icon="ChevronLeft" label="Choose another" onPress={() => setAsked(undefined)} />
       </Page>

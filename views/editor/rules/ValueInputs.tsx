@@ -5,17 +5,18 @@ import { Button } from "../../../components/Button";
 import { Chip } from "../../../components/Chip";
 import { FieldError, TextField } from "../../../components/TextField";
 import { layout } from "../../../components/theme";
-import { type ActiveRule, isOn, titleOf } from "../../../models/activeRules";
+import { type ActiveRule, isOn } from "../../../models/activeRules";
 import type { RuleRow } from "../../../models/ruleRows";
 import { type RuleKey, rowOf } from "../../../models/rules";
 import { offeredValues } from "./ruleEdits";
 
 interface ValueProps {
   rule: RuleKey;
+  titleOf: (rule: ActiveRule) => string;
   onPick: (rule: ActiveRule) => void;
 }
 
-function Values({ rule, onPick }: ValueProps): ReactNode {
+function Values({ rule, titleOf, onPick }: ValueProps): ReactNode {
   return (
     <View style={layout.wrap}>
       {offeredValues(rule).map((each) => (
@@ -29,7 +30,7 @@ type Texts = Record<string, string>;
 
 /** A form whose `labels` are keyed as the value's own fields are, so that errors find theirs. */
 function typedForm(labels: Texts, start: Texts, toValue: (texts: Texts) => unknown) {
-  return function TypedValue({ rule, onPick }: ValueProps): ReactNode {
+  return function TypedValue({ rule, titleOf, onPick }: ValueProps): ReactNode {
     const [texts, setTexts] = useState(start);
     const [problem, setProblem] = useState<{ at?: PropertyKey; message: string }>();
     const add = (): void => {
@@ -40,7 +41,7 @@ function typedForm(labels: Texts, start: Texts, toValue: (texts: Texts) => unkno
     };
     return (
       <>
-        {rowOf(rule).values.length > 0 && <Values rule={rule} onPick={onPick} />}
+        {rowOf(rule).values.length > 0 && <Values rule={rule} titleOf={titleOf} onPick={onPick} />}
         {Object.entries(labels).map(([part, label]) => (
           <TextField
             key={part}
