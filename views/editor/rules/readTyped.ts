@@ -49,8 +49,9 @@ export function readTyped(text: string, site: RuleSite, setsTerms = false): Type
   const unknown = untitled.filter((_, at) => phrases[at]?.length === 0);
 
   const worded = [...whole, ...phrases.flat()];
-  const terms =
-    setsTerms && worded.length > 0 && printed.rules.length === 0 ? termsOf(worded[0]) : ALWAYS;
+  const named = printed.unknown.flatMap((word) => titled.get(nameKey(word)) ?? []);
+  const isAllWorded = worded.length > 0 && printed.rules.length + named.length === 0;
+  const terms = setsTerms && isAllWorded ? termsOf(worded[0]) : ALWAYS;
   const fits = (ability: Ability): boolean =>
     JSON.stringify(termsOf(ability)) === JSON.stringify(terms);
   const read = [
@@ -65,10 +66,7 @@ export function readTyped(text: string, site: RuleSite, setsTerms = false): Type
   ].map((rule) => ({ ...rule, ...titled.get(nameKey(titleOf(rule))) }));
   const held = read.filter(({ key }) => keys.includes(key));
   return {
-    rules: [
-      ...held.filter(({ against }) => !against),
-      ...printed.unknown.flatMap((word) => titled.get(nameKey(word)) ?? []),
-    ],
+    rules: [...held.filter(({ against }) => !against), ...named],
     terms,
     report: reportOf({
       "Not understood": unknown,
