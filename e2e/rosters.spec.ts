@@ -66,6 +66,25 @@ test("an updated list says what changes, and one tap keeps both instead", async 
   await expect(app.button(/^Walker/)).toHaveCount(0);
 });
 
+test("a renamed unit is deleted only by a tick, and Undo brings it back", async ({ app }) => {
+  await app.importRoster(rosterFile("Patrol", UNITS));
+  await app.button(/^Walker/).click();
+  await app.tap("Edit");
+  await app.fill({ Name: "Old Stomper" });
+  await app.tap("Save");
+  await app.tap(/back/i);
+  await app.previewRoster(rosterFile("Patrol", UNITS.slice(0, 3)));
+  await expect(app.text(/will be deleted/)).toHaveCount(0);
+  await app.role("checkbox", /^Delete Old Stomper/).click();
+  await expect(app.text(/will be deleted: Old Stomper$/)).toBeVisible();
+  await app.tap("Confirm import");
+  await expect(app.text("Updated Patrol: 1 gone")).toBeVisible();
+  await app.tap("Undo");
+  await expect(app.text("The update was undone")).toBeVisible();
+  await app.tap("Done");
+  await expect(app.button(/^Old Stomper/)).toBeVisible();
+});
+
 test("guesses come first, and a folded roster says that it has some", async ({ app }) => {
   const patrol = rosterFile("Patrol", [...UNITS, { name: "Tinkers", keywords: "Wobbly" }]);
   await app.previewRoster(

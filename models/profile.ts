@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { type Ability, abilitySchema } from "./ability";
+import type { ArmyRecord } from "./army/record";
 import {
   field,
   flag,
@@ -106,6 +107,7 @@ export type Kind = "attacker" | "defender";
 export interface Library {
   attackers: readonly Attacker[];
   defenders: readonly Defender[];
+  armyRecords?: readonly ArmyRecord[];
 }
 
 export interface Drafts {

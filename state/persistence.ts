@@ -41,9 +41,10 @@ export function loadStoredData(): Thunk<Promise<void>> {
       else damaged.push(key);
     }
     const profiles = await database.readProfiles();
+    const library = { ...profiles.library, armyRecords: await database.readArmyRecords() };
     // A set-up that starts again takes the user's default iterations.
     if (damaged.length > 0 && preferences.settings) dispatch(settingsChanged(preferences.settings));
-    dispatch(loaded({ ...preferences, ...profiles }));
+    dispatch(loaded({ ...preferences, ...profiles, library }));
     const report = damageReport(profiles.setAside, damaged);
     if (report) dispatch(warned(report));
     // If this fails too, the next launch only says so again.

@@ -1,6 +1,7 @@
 // Changes to the library. Each reaches the database first, so a failed write changes nothing.
 import { randomUUID } from "expo-crypto";
 import { type Plan, planDelete, planSave } from "../models/army";
+import { withRecordsInStep } from "../models/army/record";
 import { freeName } from "../models/names";
 import { type Draft, type Drafts, type Library, type Profile, kindOf } from "../models/profile";
 import { sampleProfiles } from "../models/samples";
@@ -37,8 +38,9 @@ export function changeLibrary<Change extends LibraryChange>(
       dispatch(libraryReplaced([before, getState().library]));
       dispatch(recovered(TOPIC));
     };
+    const planned = (): Change => withRecordsInStep(getState().library, plan(getState().library));
     try {
-      return await database.changeProfiles(() => plan(getState().library), apply, onProgress);
+      return await database.changeProfiles(planned, apply, onProgress);
     } catch (error) {
       dispatch(failed(failure, error, TOPIC));
       return null;

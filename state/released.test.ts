@@ -4,6 +4,7 @@ import { readFileSync } from "node:fs";
 import { startGame } from "../analysis/game/moves/turns";
 import { mulberry32, simulate } from "../engine";
 import { offerFile } from "../testing/fileSystem";
+import { Player } from "../testing/game";
 import { runAfter } from "../testing/simulation";
 import { launch } from "../testing/store";
 import { withoutIds } from "../transfer/records";
@@ -13,7 +14,7 @@ import { selectTable } from "./game/selectors";
 import { importProfiles } from "./profiles";
 import { selectConfig, selectPicks } from "./simulationSelectors";
 
-const read = (name) => readFileSync(`fixtures/released/v1/${name}`);
+const read = (name, release = "v1") => readFileSync(`fixtures/released/${release}/${name}`);
 const expected = JSON.parse(read("expected.json"));
 const bodies = (sql) => disk.database.exec(sql)[0].values.map(([body]) => JSON.parse(body));
 const preference = (key) => bodies(`SELECT body FROM preferences WHERE key = '${key}'`)[0];
@@ -68,12 +69,35 @@ describe("the first release's three rule sets become one", () => {
   });
 });
 
-test("the first release's export imports as the same profiles", async () => {
+test("the second release's data opens whole, with its card, at each launch", async () => {
+  await disk.wipe(read("database.sqlite", "v2"));
+  const { card, ruleset, ...counts } = JSON.parse(read("expected.json", "v2"));
+  const profiles = bodies("SELECT body FROM profiles");
+  const [settings, simulation, game] = ["settings", "simulation", "game"].map(preference);
+  for (let time = 0; time < 2; time++) {
+    const player = await Player.start();
+    const state = player.store.getState();
+    const { attackers, defenders } = state.library;
+    expect(state).toMatchObject({ notice: null, setAside: [], settings, simulation, game });
+    expect(state.settings.ruleset).toBe(ruleset);
+    expect([attackers.length, defenders.length]).toEqual([counts.attackers, counts.defenders]);
+    for (const old of profiles) {
+      expect([...attackers, ...defenders].find(({ id }) => id === old.id)).toMatchObject(old);
+    }
+    const { attacker, target } = player.table;
+    expect([attacker.unit.name, target.unit.name]).toEqual([card.attacker, card.target]);
+    expect(player.card.meanDamage).toBeCloseTo(card.meanDamage, 2);
+    expect(player.card.meanSlain).toBeCloseTo(card.meanSlain, 2);
+  }
+});
+
+test.each(["v1", "v2"])("the export of %s imports as the same profiles", async (release) => {
+  await disk.wipe(read("database.sqlite", release));
   const contents = ({ attackers, defenders }) => [...attackers, ...defenders].map(withoutIds);
   const stored = (await launch()).getState().library;
   await disk.wipe();
   const store = await launch();
-  offerFile(read("export.zip"));
+  offerFile(read("export.zip", release));
   const file = await pickImport(store.getState().library, () => {});
   expect(file.invalid).toEqual([]);
   await store.dispatch(importProfiles(file, "skip"));

@@ -1,16 +1,34 @@
+import type { Library } from "../models/profile";
 import type { ArmyChoice, Arrivals } from "../transfer/armies/choices";
 import { type ImportPlan, planImport } from "../transfer/armies/plan";
 import type { OnDuplicate } from "../transfer/merge";
 import { settingsChanged } from "./events";
-import { succeeded } from "./notice";
+import { play } from "./game";
+import { succeeded, undoable } from "./notice";
 import { IMPORT_FAILED, changeLibrary, stampNow } from "./profiles";
-import type { Thunk } from "./store";
+import { configChanged } from "./simulation";
+import type { RootState, Thunk } from "./store";
+import { planUndo } from "./undo";
 
 interface ImportChoices {
   /** One for each roster. */
   armies: ArmyChoice[];
   onDuplicate: OnDuplicate;
   useEleventh: boolean;
+}
+
+/** Casualties and picks went with the deleted units, so they come back too, unless play went on. */
+function undoImport(before: RootState, after: RootState): Thunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { game, simulation } = getState();
+    const plan = planUndo(before.library, after.library);
+    if (!(await dispatch(changeLibrary(plan, "That could not be undone")))) return;
+    if (game === after.game) dispatch(play((draft) => void Object.assign(draft, before.game)));
+    if (simulation === after.simulation) dispatch(configChanged(before.simulation));
+    const { ruleset } = before.settings;
+    if (ruleset !== after.settings.ruleset) dispatch(settingsChanged({ ruleset }));
+    dispatch(succeeded("The update was undone"));
+  };
 }
 
 /** As `importProfiles`, for a file that holds rosters. Gives null if it failed. */
@@ -20,17 +38,21 @@ export function importRosters(
   onProgress?: (share: number) => void,
   shouldReport?: () => boolean,
 ): Thunk<Promise<ImportPlan | null>> {
-  return async (dispatch) => {
-    const plan = await dispatch(
-      changeLibrary(
-        (library) => planImport(file, choices, library, stampNow()),
-        IMPORT_FAILED,
-        onProgress,
-      ),
-    );
+  return async (dispatch, getState) => {
+    let before = getState();
+    const planned = (library: Library): ImportPlan => {
+      before = getState();
+      return planImport(file, choices, library, stampNow());
+    };
+    const plan = await dispatch(changeLibrary(planned, IMPORT_FAILED, onProgress));
     if (!plan) return null;
     if (choices.useEleventh) dispatch(settingsChanged({ ruleset: "eleventh" }));
-    if (shouldReport?.()) dispatch(succeeded(plan.reports.slice(0, 2).join(". ")));
+    const report = plan.reports.slice(0, 2).join(". ");
+    const updated = choices.armies.filter(({ updates }) => updates);
+    if (updated.length > 0) {
+      const text = updated.length === 1 ? "Army updated" : "Armies updated";
+      dispatch(undoable(shouldReport?.() ? report : text, undoImport(before, getState())));
+    } else if (shouldReport?.()) dispatch(succeeded(report));
     return plan;
   };
 }

@@ -1,5 +1,7 @@
 import { type SQLiteDatabase, deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import type { ArmyRecord, LibraryChange } from "../models/army/record";
 import { type Profile, kindOf } from "../models/profile";
+import { readArmyRecords, writeArmyRecords } from "./armyRecords";
 import { migrate } from "./migrations";
 import { type StoredProfiles, readProfiles, rescueProfiles } from "./profiles";
 import {
@@ -14,11 +16,7 @@ import {
 
 const FILE_NAME = "wargame-calculator.db";
 
-export interface LibraryChange {
-  /** Added, or put in the place of those with the same ids. */
-  write?: readonly Profile[];
-  deleteIds?: readonly string[];
-}
+export type { LibraryChange };
 
 function rowOf(profile: Profile): ProfileRow {
   return { id: profile.id, kind: kindOf(profile), body: JSON.stringify(profile) };
@@ -61,6 +59,10 @@ export class Database {
     return this.inTurn(async () => readProfiles(await this.upToDate()));
   }
 
+  readArmyRecords(): Promise<ArmyRecord[]> {
+    return this.inTurn(async () => readArmyRecords(await this.upToDate()));
+  }
+
   /** For when `readProfiles` fails: whatever can be read, with nothing written. */
   rescueProfiles(): Promise<StoredProfiles> {
     return this.inTurn(async () => rescueProfiles(await this.asItIs()));
@@ -78,6 +80,7 @@ export class Database {
       const { write = [], deleteIds = [] } = change;
       await inTransaction(connection, async () => {
         await deleteRows(connection, deleteIds);
+        await writeArmyRecords(connection, change);
         let written = 0;
         for (const batch of batchesOf(write)) {
           await writeRows(connection, batch.map(rowOf));
@@ -118,7 +121,9 @@ export class Database {
       try {
         const connection = await this.upToDate();
         await inTransaction(connection, () =>
-          connection.execAsync("DELETE FROM profiles; DELETE FROM preferences;"),
+          connection.execAsync(
+            "DELETE FROM profiles; DELETE FROM armies; DELETE FROM preferences;",
+          ),
         );
         await connection.execAsync("VACUUM");
       } catch {

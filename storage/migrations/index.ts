@@ -5,6 +5,7 @@ import { addArmies } from "./2-armies";
 import { keepOneRuleset } from "./3-ruleset";
 import { giveTheGameSides } from "./4-game";
 import { listModifiers } from "./5-simulation";
+import { addArmyRecords } from "./6-army-records";
 
 type Migration = (connection: SQLiteDatabase) => Promise<void>;
 
@@ -15,6 +16,7 @@ export const STEPS: readonly Migration[] = [
   keepOneRuleset,
   giveTheGameSides,
   listModifiers,
+  addArmyRecords,
 ];
 
 export async function migrate(connection: SQLiteDatabase, steps = STEPS): Promise<void> {

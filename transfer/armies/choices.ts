@@ -1,9 +1,11 @@
 // Which army each roster becomes: a new one, or a stored one that it updates.
 import { armyKey, unitsOf } from "../../models/army";
+import { recordOf } from "../../models/army/record";
 import { Refusal, readName } from "../../models/fields";
 import { freeName, nameKey, splitNumber } from "../../models/names";
 import type { Draft, Drafts, Library } from "../../models/profile";
 import type { Roster } from "../roster/types";
+import { datasheetOf } from "./match";
 import { byUnit } from "./units";
 import { updateOf } from "./update";
 
@@ -11,6 +13,8 @@ export interface ArmyChoice {
   name: string;
   /** Whether it is meant to take the place of the stored army of that name. */
   updates: boolean;
+  /** The ids of the update's offers that the player has ticked. */
+  ticked?: string[];
 }
 
 export interface Suggestion extends ArmyChoice {
@@ -57,11 +61,20 @@ export function unusedName(
 
 /** The stored army with its title, or a numbered copy of that, or else with much the same units. */
 function likestArmy(roster: Roster, library: Library) {
-  const units = byUnit(roster);
+  const arrived = byUnit(roster);
+  const datasheets = roster.units
+    .filter(({ name }) => arrived.has(nameKey(name)))
+    .map(({ datasheet }) => datasheetOf(datasheet));
   const titleOf = (name: string): string => nameKey(splitNumber(name).stem);
   const likes = unitsOf(library).armies.map(({ name, parts, points }) => {
-    const shared = parts.filter((part) => units.has(nameKey(part.name))).length;
-    const share = shared / Math.max(parts.length, units.size);
+    // The record knows the list's units, whatever the player has renamed, added or deleted.
+    const last = recordOf(library, name)?.units.map(({ datasheet }) => datasheet);
+    const unmet = last ?? parts.map((part) => datasheetOf(splitNumber(part.name).stem));
+    const most = Math.max(unmet.length, datasheets.length);
+    const shared = datasheets.filter(
+      (each) => unmet.includes(each) && unmet.splice(unmet.indexOf(each), 1),
+    );
+    const share = shared.length / most;
     const sameTitle = titleOf(name) === titleOf(roster.name);
     const isExact = nameKey(name) === nameKey(roster.name);
     const tieBreak = (isExact ? 0.002 : 0) + (points === roster.points ? 0.004 : 0);
@@ -84,8 +97,10 @@ function hasStockTitle({ name, defenders }: Roster): boolean {
 function isPlainlySame(roster: Roster, army: string, share: number, library: Library): boolean {
   if (!hasStockTitle(roster)) return share >= SAME_LIST;
   // An opponent with the same faction has this title too, and many of the same units.
-  const { added, changed, gone } = updateOf(named(roster, army), library);
-  return added.length + changed.length + gone.length === 0;
+  const { added, changed, gone, offers } = updateOf(named(roster, army), library);
+  return (
+    added.length + changed.length + gone.length === 0 && offers.every((offer) => offer.isStanding)
+  );
 }
 
 /** A roster updates an army by default only where it is plainly the same list. */

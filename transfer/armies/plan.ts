@@ -1,3 +1,4 @@
+import type { ArmyRecord } from "../../models/army/record";
 import type { Library, Profile } from "../../models/profile";
 import type { Stamp } from "../../models/stamp";
 import { counted } from "../../utils/format";
@@ -9,6 +10,7 @@ import { describeUpdate, updateOf } from "./update";
 export interface ImportPlan {
   write: Profile[];
   deleteIds: string[];
+  armyRecords: ArmyRecord[];
   /** How many of the written come from profile files. */
   fromFiles: number;
   /** A sentence on each army. */
@@ -25,11 +27,18 @@ export function planImport(
   const error = nameErrors(armies, file, library).find(Boolean);
   if (error) throw new Error(error);
   const write = profilesToWrite(file, library, onDuplicate, stamp);
-  const plan: ImportPlan = { write, deleteIds: [], fromFiles: write.length, reports: [] };
-  armies.forEach(({ name, updates }, index) => {
+  const plan: ImportPlan = {
+    write,
+    deleteIds: [],
+    armyRecords: [],
+    fromFiles: write.length,
+    reports: [],
+  };
+  armies.forEach(({ name, updates, ticked }, index) => {
     const roster = named(file.rosters[index], name);
-    const update = updateOf(roster, library);
-    plan.write = plan.write.concat(profilesToWrite(update, library, "replace", stamp));
+    const update = updateOf(roster, library, ticked, stamp);
+    plan.armyRecords.push(update.record);
+    plan.write = plan.write.concat(update.write);
     plan.deleteIds = plan.deleteIds.concat(update.deleteIds);
     plan.reports.push(
       updates

@@ -2,6 +2,7 @@
 import { armyKey } from "../../models/army";
 import { nameKey } from "../../models/names";
 import type { AttackerDraft, DefenderDraft, Draft, Library } from "../../models/profile";
+import { withoutIds } from "../records";
 
 export interface Roles<A extends Draft = AttackerDraft, D extends Draft = DefenderDraft> {
   name: string;
@@ -36,6 +37,15 @@ export function profilesIn({ attackers, defenders }: Library, army: string): Lib
   const belongs = (profile: Draft): boolean =>
     profile.army !== null && armyKey(profile.army) === key;
   return { attackers: attackers.filter(belongs), defenders: defenders.filter(belongs) };
+}
+
+export const KINDS = ["attacker", "defender"] as const;
+
+/** A profile without its ids, dates and place among others, which are not merged. */
+export function bodyOf<D extends Draft>(profile: D): D {
+  const { createdAt, updatedAt, ...body }: Draft = withoutIds(profile);
+  if ("weapons" in body) body.weapons = body.weapons.map((weapon) => ({ ...weapon, order: null }));
+  return { ...body, name: "", army: null, leads: null } as D;
 }
 
 /** An import leaves `updatedAt` alone, so it tells whether the player has touched a profile. */

@@ -1,99 +1,86 @@
 // Lays a roster over the stored army of its name, which for a new army is nothing.
-import type { Ability } from "../../models/ability";
-import { LIMITS } from "../../models/limits";
-import { nameKey } from "../../models/names";
-import type { Draft, Drafts, Library, Profile } from "../../models/profile";
+import { type ArmyRecord, recordOf } from "../../models/army/record";
+import { type Library, type Profile, isAttacker } from "../../models/profile";
+import type { Stamp } from "../../models/stamp";
 import type { Roster } from "../roster/types";
-import { armyWide, mergeAbilities, withCopies } from "./abilities";
-import { mergeAttachments } from "./attachments";
+import { mergeAttachments, stays } from "./attachments";
+import { type Built, entriesOf, namesOf, profilesOf } from "./build";
 import { differences } from "./differences";
-import { byUnit, leadsOf, profilesIn } from "./units";
+import { matchUnits } from "./match";
+import { type Offer, outcomeOf } from "./outcome";
+import { armyWide } from "./roles";
+import { KINDS, profilesIn } from "./units";
 
-/** The drafts are the whole army as it will be. */
-export interface ArmyUpdate extends Drafts {
+/** The profiles are the whole army as it will be. */
+export interface ArmyUpdate extends Library {
+  write: Profile[];
   deleteIds: string[];
+  record: ArmyRecord;
   /** The names of units. */
   added: string[];
   gone: string[];
   changed: { name: string; what: string[] }[];
-  /** Where the player's choices and the list disagree. */
+  offers: Offer[];
+  /** What the reader guessed, and where the player's choices and the list disagree. */
   remarks: Roster["remarks"];
 }
 
-function carryOver<D extends Draft>(
-  draft: D,
-  stored: Profile | undefined,
-  copies: Ability[],
-  note: (text: string) => void,
-): D {
-  if (!stored) return { ...draft, abilities: withCopies(draft.abilities, copies) };
-  const { abilities, leads, createdAt, updatedAt } = stored;
-  const refitted = differences(stored, { ...draft, abilities, leads }).length > 0;
-  const tags = new Map([...draft.tags, ...stored.tags].map((tag) => [nameKey(tag), tag]));
-  return {
-    ...draft,
-    ...("notes" in stored && stored.notes !== "" && { notes: stored.notes }),
-    tags: [...tags.values()].slice(-LIMITS.labels),
-    abilities: mergeAbilities(draft.abilities, stored, { copies, refitted, note }),
-    createdAt,
-    updatedAt,
-  };
+const UNSAVED: Stamp = { newId: () => "", now: "" };
+
+function changesTo({ stored, profiles, name }: Built): string[] {
+  if (!stored) return [];
+  const what = KINDS.flatMap((kind) => {
+    const [old, next] = [stored[kind], profiles[kind]];
+    if (!next || old === next) return [];
+    return old ? differences(old, next) : [kind === "attacker" ? "weapons" : "stats"];
+  });
+  return [...new Set(name === stored.name ? what : [`name (was ${stored.name})`, ...what])];
 }
 
-export function updateOf(roster: Roster, library: Library): ArmyUpdate {
+export function updateOf(
+  roster: Roster,
+  library: Library,
+  ticked: readonly string[] = [],
+  stamp = UNSAVED,
+): ArmyUpdate {
   const army = profilesIn(library, roster.name);
-  const [listed, stored] = [byUnit(roster), byUnit(army)];
-  // The player may have typed in a unit that the file gets wrong, or a role that it lacks.
-  const faulty = new Set(roster.invalid.map(({ name }) => nameKey(name)));
-  const stays = (key: string): boolean => listed.has(key) || faulty.has(key);
-  const after = new Map([...[...stored].filter(([key]) => stays(key)), ...listed]);
-  const hosts = mergeAttachments({ edition: roster.edition, listed, stored, after });
-  const remarks: Roster["remarks"] = [];
-
-  function merged<D extends Draft>(drafts: D[], profiles: readonly (D & Profile)[]): D[] {
-    const copies = armyWide(profiles, drafts);
-    const unlisted = new Map(profiles.map((profile) => [nameKey(profile.name), profile]));
-    const carried = drafts.map((draft) => {
-      const match = unlisted.get(nameKey(draft.name));
-      unlisted.delete(nameKey(draft.name));
-      return carryOver(draft, match, copies, (text) => remarks.push({ unit: draft.name, text }));
-    });
-    const kept = [...unlisted].flatMap(([key, profile]) => (stays(key) ? [profile] : []));
-    return [...carried, ...kept].map((each) => ({
-      ...each,
-      leads: hosts.get(nameKey(each.name)) ?? null,
-    }));
-  }
-  const attackers = merged(roster.attackers, army.attackers);
-  const defenders = merged(roster.defenders, army.defenders);
-
-  for (const [key, unit] of listed) {
-    const offered = leadsOf(unit);
-    if (offered !== null && stored.has(key) && nameKey(offered) !== nameKey(hosts.get(key) ?? "")) {
-      remarks.push({
-        unit: unit.name,
-        text: `Stays as you have it. In the list it leads ${offered}.`,
-      });
-    }
-  }
-  const changed = [...byUnit({ attackers, defenders })].flatMap(([key, unit]) => {
-    const before = stored.get(key);
-    const what = (["attacker", "defender"] as const).flatMap((kind) => {
-      const [old, next] = [before?.[kind], unit[kind]];
-      if (!before || !next) return [];
-      return old ? differences(old, next) : [kind === "attacker" ? "weapons" : "stats"];
-    });
-    return what.length > 0 ? [{ name: unit.name, what: [...new Set(what)] }] : [];
+  const record = recordOf(library, roster.name);
+  const matches = matchUnits(roster, army, record);
+  const before = [...army.attackers, ...army.defenders];
+  const copies = {
+    attacker: armyWide(matches, "attacker"),
+    defender: armyWide(matches, "defender"),
+  };
+  const setting = { hasRecord: !!record, profiles: before, copies, ticked };
+  const outcomes = matches.map((match) => outcomeOf(match, setting));
+  const hosts = mergeAttachments(outcomes, roster.edition);
+  const names = namesOf(outcomes.filter(stays));
+  const armyName = before[0]?.army ?? roster.name;
+  const units = outcomes.map((unit): Built => {
+    const name = names.get(unit) ?? unit.stored?.name ?? "";
+    const host = hosts.get(unit);
+    const place = { name, army: armyName, leads: (host && names.get(host)) ?? null };
+    return { ...unit, name, profiles: profilesOf(unit, place, stamp) };
   });
-  const gone = [...stored].flatMap(([key, unit]) => (stays(key) ? [] : [unit]));
+  const after = units.flatMap(({ profiles }) => Object.values(profiles));
+  const gone = units.flatMap((unit) => (stays(unit) ? [] : (unit.stored ?? [])));
+  const byListedName = new Map(units.map(({ listed, name }) => [listed?.unit.name, name]));
   return {
-    attackers,
-    defenders,
+    attackers: after.filter(isAttacker),
+    defenders: after.filter((profile) => "save" in profile),
+    write: after.filter((profile) => !before.includes(profile)),
     deleteIds: gone.flatMap(({ roles }) => roles.map(({ id }) => id)),
-    added: [...listed].flatMap(([key, { name }]) => (stored.has(key) ? [] : [name])),
+    record: { ...record, id: record?.id ?? stamp.newId(), army: armyName, units: entriesOf(units) },
+    added: units.filter((unit) => stays(unit) && !unit.stored).map(({ name }) => name),
     gone: gone.map(({ name }) => name),
-    changed,
-    remarks,
+    changed: units
+      .map((unit) => ({ name: unit.name, what: changesTo(unit) }))
+      .filter(({ what }) => what.length > 0),
+    offers: units.flatMap(({ offers }) => offers),
+    remarks: [
+      ...roster.remarks.map(({ unit, text }) => ({ unit: byListedName.get(unit) || unit, text })),
+      ...units.flatMap(({ name, remarks }) => remarks.map((text) => ({ unit: name, text }))),
+    ],
   };
 }
 

@@ -81,10 +81,13 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
   const army = clipped(tree.name.replace(/\s+/g, " "), LIMITS.nameLength) || "Imported army";
   const remarks: Roster["remarks"] = [];
   const invalid: Roster["invalid"] = [];
+  const units: Roster["units"] = [];
   const arrived: Arrived[] = [];
   const taken = new Set<string>();
   for (const { unit, armyRules } of listed) {
-    const name = freeName(clipped(unit.name, LIMITS.nameLength) || "Unit", taken);
+    const datasheet = clipped(unit.name, LIMITS.nameLength) || "Unit";
+    const name = freeName(datasheet, taken);
+    units.push({ name, datasheet, fileId: unit.id });
     taken.add(nameKey(name));
     const said = new Set<string>();
     const remark: Remark = (text) => {
@@ -112,6 +115,7 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
     points: Math.round(tree.points ?? 0) || summed || null,
     attackers: arrived.flatMap(({ attacker }) => attacker ?? []),
     defenders: arrived.flatMap(({ defender }) => defender ?? []),
+    units,
     remarks,
     invalid,
   };

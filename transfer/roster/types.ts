@@ -7,6 +7,8 @@ export interface Roster extends Drafts {
   name: string;
   edition: Edition;
   points: number | null;
+  /** Every unit, also the invalid. `name` is `datasheet`, numbered where there are several. */
+  units: { name: string; datasheet: string; fileId: string }[];
   /** What was guessed or left out. */
   remarks: { unit: string; text: string }[];
   /** Units that did not arrive. */

@@ -13,6 +13,7 @@ import type { Roster } from "../../transfer/roster/types";
 import { counted } from "../../utils/format";
 import { formatPoints } from "../../utils/statLines";
 import { InvalidRow } from "./InvalidRow";
+import { RosterOffers } from "./RosterOffers";
 import { RosterUnits } from "./RosterUnits";
 
 const NO_PROFILES = { attackers: [], defenders: [] };
@@ -36,7 +37,8 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
   const [unfolded, setUnfolded] = useState(false);
   const offered = storedArmy(library, choice.name) ?? choice.likeArmy;
   const asNew = updateOf(roster, NO_PROFILES);
-  const asUpdate = offered === null ? null : updateOf(named(roster, offered), library);
+  const asUpdate =
+    offered === null ? null : updateOf(named(roster, offered), library, choice.ticked);
   const update = (choice.updates && asUpdate) || asNew;
   const listed = byUnit(roster);
   const units = counted(listed.size, "unit");
@@ -50,7 +52,7 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
         value={choice.name}
         error={error}
         // A player who types a name means a new army, and must not overwrite one unawares.
-        onChangeText={(name) => onChange({ ...choice, name, updates: false })}
+        onChangeText={(name) => onChange({ ...choice, name, updates: false, ticked: [] })}
       />
       {offered !== null && asUpdate && (
         <Group>
@@ -62,15 +64,21 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
           />
           <ListRow
             title={`Update ${offered}`}
-            subtitle={`Units: ${describeUpdate(asUpdate)}. Your leaders and ability choices stay.`}
+            subtitle={`Units: ${describeUpdate(asUpdate)}. Only what the list changed will change.`}
+            subtitleLines={4}
             checked={choice.updates}
-            onPress={() => onChange({ name: offered, updates: true, likeArmy: offered })}
+            onPress={() => onChange({ ...choice, name: offered, updates: true, likeArmy: offered })}
           />
         </Group>
       )}
       {update.gone.length > 0 && (
-        <Warning text={`Gone from the list, and will be deleted: ${update.gone.join(", ")}`} />
+        <Warning text={`Not in the list, and will be deleted: ${update.gone.join(", ")}`} />
       )}
+      <RosterOffers
+        offers={update.offers}
+        ticked={choice.ticked}
+        onChange={(ticked) => onChange({ ...choice, ticked })}
+      />
       {children}
       {roster.invalid.length > 0 && (
         <Group>
@@ -84,7 +92,7 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
         </Group>
       )}
       {unfolded || position === null ? (
-        <RosterUnits roster={roster} update={update} updates={choice.updates} />
+        <RosterUnits update={update} updates={choice.updates} />
       ) : (
         <Button
           label={noted > 0 ? `Show ${units}, ${noted} with notes` : `Show ${units}`}

@@ -7,7 +7,6 @@ import { nameKey } from "../../models/names";
 import { modelCount } from "../../models/profile";
 import { type Roles, byUnit, leadsOf } from "../../transfer/armies/units";
 import type { ArmyUpdate } from "../../transfer/armies/update";
-import type { Roster } from "../../transfer/roster/types";
 import { counted } from "../../utils/format";
 import { formatPoints } from "../../utils/statLines";
 
@@ -52,19 +51,18 @@ function UnitRow({ unit, change, remarks }: UnitRowProps): ReactNode {
 }
 
 interface RosterUnitsProps {
-  roster: Roster;
   update: ArmyUpdate;
   updates: boolean;
 }
 
 /** The army as it will be. What an update touches comes first, then what was guessed. */
-export function RosterUnits({ roster, update, updates }: RosterUnitsProps): ReactNode {
+export function RosterUnits({ update, updates }: RosterUnitsProps): ReactNode {
   const units = byUnit(update);
   const changes = new Map([
     ...(updates ? update.added : []).map((name) => [name, "New"] as const),
     ...update.changed.map(({ name, what }) => [name, `Changed: ${what.join(", ")}`] as const),
   ]);
-  const remarks = [...roster.remarks, ...update.remarks];
+  const { remarks } = update;
   const noted = new Map<string, Set<string>>();
   for (const { unit, text } of remarks) {
     noted.set(nameKey(unit), new Set(noted.get(nameKey(unit))).add(text));
