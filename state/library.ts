@@ -1,10 +1,10 @@
 import type { Reducer } from "@reduxjs/toolkit";
-import { recordsAfter } from "../models/army/record";
+import { type ArmyRecord, recordsAfter } from "../models/army/record";
 import { type Defender, type Library, type Profile, isAttacker } from "../models/profile";
 import { sortedBy } from "../utils/search";
 import { libraryChanged, loaded } from "./events";
 
-const EMPTY: Library = { attackers: [], defenders: [], armyRecords: [] };
+const EMPTY: Library = { attackers: [], defenders: [] };
 
 function without<T extends Profile>(stored: readonly T[], ids: Set<string>): readonly T[] {
   const kept = stored.filter(({ id }) => !ids.has(id));
@@ -16,11 +16,19 @@ function merged<T extends Profile>(stored: readonly T[], written: readonly T[]):
   return sortedBy([...stored, ...written], (profile) => profile.name);
 }
 
+function holding(armyRecords: readonly ArmyRecord[]): Pick<Library, "armyRecords"> {
+  return armyRecords.length > 0 ? { armyRecords } : {};
+}
+
 // A plain reducer, because Immer would walk and freeze thousands of profiles on each change.
 export const libraryReducer: Reducer<Library> = (library = EMPTY, action) => {
   if (loaded.match(action)) {
     const { attackers, defenders, armyRecords = [] } = action.payload.library;
-    return { attackers: merged([], attackers), defenders: merged([], defenders), armyRecords };
+    return {
+      attackers: merged([], attackers),
+      defenders: merged([], defenders),
+      ...holding(armyRecords),
+    };
   }
   if (libraryChanged.match(action)) {
     const { write = [], deleteIds = [] } = action.payload;
@@ -29,7 +37,7 @@ export const libraryReducer: Reducer<Library> = (library = EMPTY, action) => {
     return {
       attackers: merged(without(library.attackers, gone), write.filter(isAttacker)),
       defenders: merged(without(library.defenders, gone), defenders),
-      armyRecords: recordsAfter(library, action.payload),
+      ...holding(recordsAfter(library, action.payload)),
     };
   }
   return library;

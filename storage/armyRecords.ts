@@ -24,8 +24,8 @@ export async function readArmyRecords(connection: SQLiteDatabase): Promise<ArmyR
   const records: ArmyRecord[] = [];
   const deleteRecordIds: string[] = [];
   for (const { id, body } of rows) {
-    const record = parsed(body) as ArmyRecord;
-    if (isSound(record) && record.id === id) records.push(record);
+    const record = parsed(body) as ArmyRecord | undefined;
+    if (record?.id === id && isSound(record)) records.push(record);
     else deleteRecordIds.push(id);
   }
   // If storage is full, the next launch tries again.

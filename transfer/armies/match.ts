@@ -2,7 +2,6 @@
 import type { ArmyRecord, ListedUnit } from "../../models/army/record";
 import { nameKey, splitNumber } from "../../models/names";
 import type { Attacker, Defender, Library } from "../../models/profile";
-import { canonical } from "../records";
 import type { Roster } from "../roster/types";
 import { factsOf, hashOf, likeness, pairUp } from "./pairing";
 import { type Roles, bodyOf, byUnit, isEdited } from "./units";
@@ -47,7 +46,7 @@ function arrivalsOf(roster: Roster): Arrival[] {
       printedName: datasheet,
       fileId: isUnique ? hashOf(fileId) : null,
       datasheet: datasheetOf(datasheet),
-      content: hashOf(canonical(bodiesOf(unit))),
+      content: hashOf(JSON.stringify(bodiesOf(unit))),
     };
   });
 }

@@ -17,7 +17,15 @@ export interface Conflicts {
 /** Choices about a thing, which mean nothing once it is gone. */
 const MARKS = { enabled: undefined, choice: undefined, weapons: undefined };
 
-export const isSame = (a: unknown, b: unknown): boolean => a === b || canonical(a) === canonical(b);
+export function isSame(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  if (Array.isArray(a) && Array.isArray(b)) {
+    return a.length === b.length && a.every((item, at) => isSame(item, b[at]));
+  }
+  return (
+    isRecord(a) && isRecord(b) && Object.keys({ ...a, ...b }).every((key) => isSame(a[key], b[key]))
+  );
+}
 
 const isNamed = (item: unknown): item is Named => isRecord(item) && typeof item.name === "string";
 

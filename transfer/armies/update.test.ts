@@ -107,7 +107,10 @@ describe("an update", () => {
     const detached = attached(first, "A", null);
     expect(unit(imported(detached, led({ A: { leads: "B" } })), "A").leads).toBeNull();
     expect(updateOf(led({ A: { leads: "B" } }), detached).remarks[0].text).toContain("leads B");
-    const looped = imported(attached(first, "A", "C"), led({ C: { leads: "A" } }));
+    const looped = imported(
+      attached(first, "A", "C"),
+      led({ A: { leads: "B" }, C: { leads: "A" } }),
+    );
     expect([unit(looped, "A").leads, unit(looped, "C").leads]).toEqual(["C", null]);
   });
 
