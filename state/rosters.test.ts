@@ -37,10 +37,10 @@ test("a record forgets a deleted unit's name", async () => {
   expect(libraryOf(await launch()).armyRecords).toHaveLength(1);
 });
 
-test.each(["{", "null", '{"units":[{}]}'])(
+test.each(["{", "null", '{"id":"a","army":"Patrol","units":[{}]}'])(
   "the damaged record %s costs no profile",
   async (body) => {
-    disk.database.run("UPDATE armies SET body = ?", [body]);
+    disk.database.run("UPDATE armies SET id = 'a', body = ?", [body]);
     expect(libraryOf(await launch())).toEqual({ ...libraryOf(store), armyRecords: undefined });
     expect(records()).toEqual([]);
   },

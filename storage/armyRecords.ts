@@ -1,6 +1,6 @@
 import type { SQLiteDatabase } from "expo-sqlite";
 import { type ArmyRecord, type LibraryChange, armyRecordSchema } from "../models/army/record";
-import { soundnessCheck } from "./soundness";
+import { DAMAGED, soundnessCheck } from "./soundness";
 import { parsed, run } from "./sql";
 
 export async function writeArmyRecords(
@@ -20,12 +20,12 @@ export async function readArmyRecords(connection: SQLiteDatabase): Promise<ArmyR
     "SELECT id, CAST(body AS TEXT) AS body FROM armies",
   );
   if (rows.length === 0) return [];
-  const isSound = soundnessCheck(armyRecordSchema);
+  const check = soundnessCheck(armyRecordSchema);
   const records: ArmyRecord[] = [];
   const deleteRecordIds: string[] = [];
   for (const { id, body } of rows) {
     const record = parsed(body) as ArmyRecord | undefined;
-    if (record?.id === id && isSound(record)) records.push(record);
+    if (record?.id === id && check(record) !== DAMAGED) records.push(record);
     else deleteRecordIds.push(id);
   }
   // If storage is full, the next launch tries again.
