@@ -12,14 +12,16 @@ import { CrashView } from "./views/CrashView";
 import { Navigator } from "./views/Navigator";
 import { NoticeHost } from "./views/NoticeBanner";
 import { StartUp } from "./views/StartUp";
+import { useOpenedFile } from "./views/useOpenedFile";
 
 /** Mounted anew after Delete all data, so that no search, tag or failure screen outlives it. */
 function Screens(): ReactNode {
   const deletions = useAppSelector((state) => state.deletions);
+  const opened = useOpenedFile();
   return (
     <ErrorBoundary key={deletions} FallbackComponent={CrashView}>
       <StartUp>
-        <Navigator />
+        <Navigator opened={opened} />
       </StartUp>
     </ErrorBoundary>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "./Button";
 import { Text } from "./Text";
+import { useIsCovered } from "./covered";
 import { RADIUS, SPACE, layout, useTheme } from "./theme";
 
 interface ConfirmDialogProps {
@@ -20,6 +21,7 @@ interface ConfirmDialogProps {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { title, message, confirmLabel, cancelLabel = "Cancel", onConfirm, onClose } = props;
   const theme = useTheme();
+  const isCovered = useIsCovered();
   const ways = [
     { label: confirmLabel, onConfirm },
     ...(props.alternative ? [props.alternative] : []),
@@ -31,6 +33,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   return (
     <Modal
       transparent
+      visible={!isCovered}
       aria-label={title}
       statusBarTranslucent
       navigationBarTranslucent

@@ -10,8 +10,8 @@ import {
 } from "react";
 import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 import { GroupItem } from "./Group";
-import { KEYBOARD_AWARE } from "./Page";
 import { Text } from "./Text";
+import { useKeyboardAware } from "./keyboard";
 import { MAX_WIDTH, ROW_HEIGHT, SPACE } from "./theme";
 
 interface GroupedListProps<T> {
@@ -56,6 +56,7 @@ function Row({ index, children }: { index: number; children: ReactNode }): React
 /** A group of any length; only the rows in view are drawn. */
 export function GroupedList<T>(props: GroupedListProps<T>): ReactNode {
   const { items, renderRow, isHeading, emptyText, header, scrollKey } = props;
+  const keyboardAware = useKeyboardAware();
   const list = useRef<FlashListRef<T>>(null);
   // FlashList also asks about rows that have just left the list, and then has no item to give.
   const typeOf = (item?: T): string =>
@@ -86,7 +87,7 @@ export function GroupedList<T>(props: GroupedListProps<T>): ReactNode {
         <IsRow value={isRow}>
           <FlashList
             CellRendererComponent={Cell}
-            {...KEYBOARD_AWARE}
+            {...keyboardAware}
             ref={list}
             data={items}
             drawDistance={2 * ROW_HEIGHT}

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from "react";
 import {
   KeyboardAvoidingView,
   Platform,
@@ -8,6 +8,7 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useKeyboardAware, useRevealing } from "./keyboard";
 import { SPACE, layout, useTheme } from "./theme";
 
 interface ScreenProps {
@@ -37,19 +38,17 @@ export function Screen({ header, footer, inTab, children }: ScreenProps): ReactN
   );
 }
 
-/** For any scrolling list that holds text fields. */
-export const KEYBOARD_AWARE = {
-  automaticallyAdjustKeyboardInsets: true,
-  keyboardShouldPersistTaps: "handled",
-  // A browser would drop the focus on any scroll, also one that reveals the focused field.
-  keyboardDismissMode: Platform.OS === "web" ? "none" : "on-drag",
-} as const satisfies ScrollViewProps;
-
 export function Page(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
-  const { contentContainerStyle, ...rest } = props;
+  const { ref, contentContainerStyle, ...rest } = props;
+  const page = useRef<ScrollView>(null);
+  useImperativeHandle(ref, () => page.current as ScrollView);
+  const keyboardAware = useKeyboardAware();
+  const revealing = useRevealing(page);
   return (
     <ScrollView
-      {...KEYBOARD_AWARE}
+      ref={page}
+      {...keyboardAware}
+      {...revealing}
       // Lets a browser's keyboard scroll a page that holds no control.
       tabIndex={Platform.OS === "web" ? 0 : undefined}
       contentContainerStyle={[layout.gutter, styles.content, contentContainerStyle]}

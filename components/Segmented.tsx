@@ -2,6 +2,7 @@ import SegmentedControl from "@react-native-segmented-control/segmented-control"
 import type { ReactNode } from "react";
 import { Platform, View, useWindowDimensions } from "react-native";
 import { BAR_TEXT_SCALE } from "./Text";
+import { STRAY_TAP_SHIELD } from "./strayTaps";
 import { TOUCH_SIZE, useTheme } from "./theme";
 
 type Options<T> = readonly (readonly [value: T, label: string])[];
@@ -27,7 +28,7 @@ export function Segmented<T>({ label, options, value, onChange }: SegmentedProps
   const selected = options.findIndex((option) => option[0] === value);
   return (
     // In a browser the segments don't say which is selected, so the group does.
-    <View role="group" aria-label={`${label}: ${labels[selected]}`}>
+    <View {...STRAY_TAP_SHIELD} role="group" aria-label={`${label}: ${labels[selected]}`}>
       <SegmentedControl
         values={labels}
         // On Android the library reads a segment's test id out as its label. Its types lack the prop.

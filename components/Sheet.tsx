@@ -1,18 +1,12 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-  BottomSheetModal,
-  BottomSheetModalProvider,
-  useBottomSheet,
-} from "@gorhom/bottom-sheet";
+import { BottomSheetModal, BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { type ReactNode, createContext, useContext, useEffect, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./Button";
+import { Backdrop, Background, Container, Handle } from "./SheetParts";
 import { Text } from "./Text";
-import { Touch } from "./Touch";
-import { MAX_WIDTH, SPACE, layout, useTheme } from "./theme";
+import { useIsCovered } from "./covered";
+import { MAX_WIDTH, SPACE, layout } from "./theme";
 import { useBackButton } from "./useBackButton";
 
 const CountSheets = createContext<(change: number) => void>(() => undefined);
@@ -30,38 +24,6 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
         </View>
       </BottomSheetModalProvider>
     </CountSheets>
-  );
-}
-
-// The library's own press would let a double tap close the sheet that it has just opened.
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  const sheet = useBottomSheet();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      pressBehavior="none"
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-    >
-      <Touch aria-label="Close sheet" onPress={() => sheet.close()} style={layout.fill} />
-    </BottomSheetBackdrop>
-  );
-}
-
-// The library's own background and handle announce themselves as sliders.
-function Background({ style }: BottomSheetBackgroundProps): ReactNode {
-  const { page, line } = useTheme();
-  return <View style={[style, styles.panel, { backgroundColor: page, borderColor: line }]} />;
-}
-
-function Handle(): ReactNode {
-  return (
-    <View style={[layout.centred, styles.handle]}>
-      <View style={[styles.grip, { backgroundColor: useTheme().line }]} />
-    </View>
   );
 }
 
@@ -88,23 +50,28 @@ function Panel({ open, onClose, title, height = 720, children }: SheetProps): Re
   const room = window.height - insets.top - bottomInset - SPACE.lg;
   const fitted = Math.min(height * window.fontScale + insets.bottom, room);
   const shown = useRef(false);
+  const isCovered = useIsCovered();
+  const isInSight = open && !isCovered;
 
-  useBackButton(open, onClose);
+  useBackButton(isInSight, onClose);
+  useEffect(() => {
+    if (!isInSight) return undefined;
+    countSheets(1);
+    return () => countSheets(-1);
+  }, [isInSight, countSheets]);
   useEffect(() => {
     if (!open) return undefined;
     const sheet = modal.current;
     Keyboard.dismiss();
     sheet?.present();
     shown.current = true;
-    countSheets(1);
     return () => {
       Keyboard.dismiss();
       // Dismissing a sheet that a swipe has closed already would keep it from opening again.
       if (shown.current) sheet?.dismiss();
       shown.current = false;
-      countSheets(-1);
     };
-  }, [open, countSheets]);
+  }, [open]);
 
   const onDismiss = (): void => {
     if (!shown.current) return;
@@ -127,6 +94,7 @@ function Panel({ open, onClose, title, height = 720, children }: SheetProps): Re
       bottomInset={bottomInset}
       keyboardBlurBehavior="restore"
       style={detached && { marginHorizontal: (window.width - MAX_WIDTH) / 2 }}
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -164,13 +132,5 @@ export function Sheet(props: SheetProps): ReactNode {
 const ANIMATION = { duration: 200 };
 
 const styles = StyleSheet.create({
-  panel: {
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderRadius: 0,
-    borderTopLeftRadius: SPACE.lg,
-    borderTopRightRadius: SPACE.lg,
-  },
-  handle: { height: 20 },
-  grip: { width: 36, height: 4, borderRadius: 2 },
   title: { paddingRight: SPACE.xs, paddingBottom: SPACE.xs },
 });

@@ -3,8 +3,8 @@ import { type FlatList, Platform, StyleSheet, type ViewStyle } from "react-nativ
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import ReorderableList, { useReorderableDrag } from "react-native-reorderable-list";
 import { Icon } from "./Icon";
-import { KEYBOARD_AWARE } from "./Page";
 import { Touch } from "./Touch";
+import { useKeyboardAware } from "./keyboard";
 import { layout } from "./theme";
 
 const IS_WEB = Platform.OS === "web";
@@ -40,12 +40,13 @@ function useRemeasuring(arrangement: string): ViewStyle | undefined {
 /** A page of rows of any height, all mounted, each moved by a `DragHandle` inside it. */
 export function SortableList<T extends { id: string }>(props: SortableListProps<T>): ReactNode {
   const { ref, items, renderRow, onMove, header, footer } = props;
+  const keyboardAware = useKeyboardAware();
   const [pan] = useState(verticalPan);
   const [height, setHeight] = useState(0);
   const remeasuring = useRemeasuring(`${height} ${items.map(({ id }) => id).join()}`);
   return (
     <ReorderableList
-      {...KEYBOARD_AWARE}
+      {...keyboardAware}
       ref={ref}
       data={items}
       keyExtractor={({ id }) => id}

@@ -4,6 +4,7 @@ import { IconButton } from "./Button";
 import { Icon } from "./Icon";
 import { PlatformInput } from "./PlatformInput";
 import { MAX_TEXT_SCALE, Text } from "./Text";
+import { STRAY_TAP_SHIELD } from "./strayTaps";
 import { RADIUS, SPACE, TOUCH_SIZE, layout, useTheme } from "./theme";
 
 interface InputProps extends TextInputProps {
@@ -22,7 +23,10 @@ export function Input({ label, compact, invalid, before, after, ...rest }: Input
   const [focused, setFocused] = useState(false);
   const borderColor = invalid ? theme.dangerText : focused ? theme.accentText : theme.surface;
   return (
-    <View style={[styles.box, { backgroundColor: theme.surface, borderColor }]}>
+    <View
+      {...STRAY_TAP_SHIELD}
+      style={[styles.box, { backgroundColor: theme.surface, borderColor }]}
+    >
       {before && <View style={styles.before}>{before}</View>}
       <PlatformInput
         aria-label={label}

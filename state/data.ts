@@ -1,44 +1,81 @@
 // The user's data as a whole: files in, files out, and deleting it all.
 import type { Army } from "../models/army";
 import type { Library } from "../models/profile";
-import { deleteSharedZip, readPicked, shareZip } from "../storage/files";
+import { type ReadFile, deleteOwnCopies, readOpened, readPicked, shareZip } from "../storage/files";
 import { pickDocument } from "../storage/picker";
 import { checkFileSize } from "../transfer/limits";
 import { type Reading, readImport } from "../transfer/read";
 import { writeExports } from "../transfer/write";
 import { everythingDeleted } from "./events";
-import { failed, recovered, succeeded, warned } from "./notice";
+import { failed, offered, recovered, succeeded } from "./notice";
 import { cancelRun } from "./run";
 import { selectIsEmpty } from "./selectors";
 import { setAsideText } from "./setAside";
 import type { RootState, Thunk } from "./store";
 
+export { watchOpenedFiles } from "../storage/incoming";
+
 const EXPORT_NAME = "wargame-profiles";
-const ARMY_EXPORT_NAME = "wargame-army";
+/** In letters, of up to four bytes each; a file's name holds 255. */
+const LONGEST_STEM = 60;
 const EXPORT_FAILED = "The export failed";
 
 export interface PickedImport extends Reading {
   fileName: string;
 }
 
+type OnProgress = (share: number) => void;
+
+async function importOf(
+  file: ReadFile,
+  library: Library,
+  onProgress: OnProgress,
+): Promise<PickedImport> {
+  return { ...(await readImport(file.bytes, library, onProgress)), fileName: file.name };
+}
+
 /** Null when the user cancels the picker. Throws if the file is refused. */
 export async function pickImport(
   library: Library,
-  onProgress: (share: number) => void,
+  onProgress: OnProgress,
 ): Promise<PickedImport | null> {
   const asset = await pickDocument();
   if (!asset) return null;
   onProgress(0);
-  const reading = await readImport(await readPicked(asset, checkFileSize), library, onProgress);
-  return { ...reading, fileName: asset.name };
+  return importOf(await readPicked(asset, checkFileSize), library, onProgress);
 }
 
-function zipName(stem: string, index: number): string {
-  return index === 0 ? `${stem}.zip` : `${stem}-${index + 1}.zip`;
+/** Reads a file that another app has handed over. Throws if it is refused. */
+export async function openImport(
+  uri: string,
+  library: Library,
+  onProgress: OnProgress,
+): Promise<PickedImport> {
+  onProgress(0);
+  return importOf(await readOpened(uri, checkFileSize), library, onProgress);
 }
 
-async function shareEach(stem: string, zips: Uint8Array[]): Promise<void> {
-  for (const [index, bytes] of zips.entries()) await shareZip(zipName(stem, index), bytes);
+/** Without the spaces and signs that a file system or an address would read as its own. */
+function stemOf(armyName: string): string {
+  const words = armyName.match(/[\w\u00a1-\uffff]+/g) ?? ["army"];
+  return [...words.join("-")].slice(0, LONGEST_STEM).join("");
+}
+
+/** A cancelled share sheet ends like any other, so each further file waits for a tap. */
+function shareFrom(index: number, stem: string, zips: Uint8Array[]): Thunk<Promise<void>> {
+  return async (dispatch) => {
+    const { length } = zips;
+    const name = length === 1 ? stem : `${stem}-${index + 1}-of-${length}`;
+    try {
+      await shareZip(`${name}.zip`, zips[index]);
+    } catch (error) {
+      dispatch(failed(EXPORT_FAILED, error));
+      return;
+    }
+    if (index + 1 === length) return;
+    const text = `That was file ${index + 1} of ${length}. Keep them all.`;
+    dispatch(offered(text, "Next file", shareFrom(index + 1, stem, zips)));
+  };
 }
 
 export function hasLoadedProfiles(state: RootState): boolean {
@@ -46,7 +83,7 @@ export function hasLoadedProfiles(state: RootState): boolean {
 }
 
 /** Also works when the stored data would not open, with whatever can be read of it. */
-export function exportProfiles(onProgress?: (share: number) => void): Thunk<Promise<void>> {
+export function exportProfiles(onProgress?: OnProgress): Thunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {
     dispatch(recovered(EXPORT_FAILED));
     try {
@@ -58,22 +95,20 @@ export function exportProfiles(onProgress?: (share: number) => void): Thunk<Prom
         setAside.length > 0 ? [{ name: "set-aside.txt", text: setAsideText(setAside) }] : [];
       const zips = await writeExports(library, onProgress, extras);
       onProgress?.(1);
-      if (zips.length > 1)
-        dispatch(warned(`This export comes as ${zips.length} files. Keep them all.`));
-      await shareEach(EXPORT_NAME, zips);
+      await dispatch(shareFrom(0, EXPORT_NAME, zips));
     } catch (error) {
       dispatch(failed(EXPORT_FAILED, error));
     }
   };
 }
 
-export function exportArmy({ parts }: Army): Thunk<Promise<void>> {
+export function exportArmy({ name, parts }: Army): Thunk<Promise<void>> {
   return async (dispatch) => {
     dispatch(recovered(EXPORT_FAILED));
     try {
       const attackers = parts.flatMap(({ attacker }) => attacker ?? []);
       const defenders = parts.flatMap(({ defender }) => defender ?? []);
-      await shareEach(ARMY_EXPORT_NAME, await writeExports({ attackers, defenders }));
+      await dispatch(shareFrom(0, stemOf(name), await writeExports({ attackers, defenders })));
     } catch (error) {
       dispatch(failed(EXPORT_FAILED, error));
     }
@@ -83,9 +118,7 @@ export function exportArmy({ parts }: Army): Thunk<Promise<void>> {
 export function deleteAllData(): Thunk<Promise<void>> {
   return async (dispatch, _, { database }) => {
     try {
-      for (const stem of [EXPORT_NAME, ARMY_EXPORT_NAME]) {
-        for (let index = 0; deleteSharedZip(zipName(stem, index));) index++;
-      }
+      deleteOwnCopies();
       await database.deleteEverything(() => {
         dispatch(cancelRun());
         dispatch(everythingDeleted());

@@ -8,6 +8,7 @@ export type Undo = UnknownAction | Thunk<unknown>;
 export type Notice =
   | { tone: "success"; text: string }
   | { tone: "undo"; text: string; undo: Undo }
+  | { tone: "offer"; text: string; label: string; accept: Thunk<unknown> }
   | { tone: "error"; text: string; topic?: string };
 
 // As SQLite, Android and iOS put it.
@@ -36,6 +37,11 @@ export function undoable(text: string, undo: Undo): UnknownAction {
   return shown({ tone: "undo", text, undo });
 }
 
+/** A next step, which stays until it is taken or dismissed. */
+export function offered(text: string, label: string, accept: Thunk<unknown>): UnknownAction {
+  return shown({ tone: "offer", text, label, accept });
+}
+
 export function failed(what: string, error: unknown, topic = what): UnknownAction {
   return shown({ tone: "error", text: `${what} (${reasonOf(error)})`, topic });
 }
@@ -51,6 +57,15 @@ export function undoLast(): Thunk {
     if (notice?.tone !== "undo") return;
     dispatch(noticeDismissed());
     dispatch(notice.undo);
+  };
+}
+
+export function acceptOffer(): Thunk {
+  return (dispatch, getState) => {
+    const { notice } = getState();
+    if (notice?.tone !== "offer") return;
+    dispatch(noticeDismissed());
+    dispatch(notice.accept);
   };
 }
 

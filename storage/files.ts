@@ -1,23 +1,54 @@
 import type { DocumentPickerAsset } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
-/** `checkSize` can throw to refuse the file before it is read. */
-export async function readPicked(
-  asset: DocumentPickerAsset,
-  checkSize: (bytes: number) => void,
-): Promise<Uint8Array> {
-  const file = new File(asset.uri);
+/** Can throw to refuse a file before it is read. */
+type CheckSize = (bytes: number) => void;
+
+export interface ReadFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+async function readOnce(file: File, isCopy: boolean, checkSize: CheckSize): Promise<Uint8Array> {
+  if (!file.exists)
+    throw new Error("The file can’t be reached. Save it on this phone, and choose it here.");
   try {
-    checkSize(asset.size ?? file.size);
+    checkSize(file.size);
     return await file.bytes();
   } finally {
-    // On iOS this is the picker's copy. On Android it is the user's own file.
-    if (Platform.OS === "ios" && file.exists) file.delete();
+    if (isCopy) file.delete();
   }
 }
 
+export async function readPicked(
+  asset: DocumentPickerAsset,
+  checkSize: CheckSize,
+): Promise<ReadFile> {
+  // On iOS this is the picker's copy. On Android it is the user's own file.
+  const bytes = await readOnce(new File(asset.uri), Platform.OS === "ios", checkSize);
+  return { name: asset.name, bytes };
+}
+
+/** Whether iOS copied it into an inbox of this app. Any other file is the user's own. */
+function isInInbox({ uri }: File): boolean {
+  const plain = (address: string): string => address.replace("file:///private/", "file:///");
+  const home = plain(Paths.document.parentDirectory.uri);
+  const path = plain(uri);
+  return (
+    path.startsWith(home) && /^(Documents\/|tmp\/[^/]+-)Inbox\/[^/]+$/.test(path.slice(home.length))
+  );
+}
+
+export async function readOpened(uri: string, checkSize: CheckSize): Promise<ReadFile> {
+  const file = new File(uri);
+  // Android's addresses often end in a number instead.
+  const name = /\.[a-z]+$/i.test(file.name) ? file.name : "Opened file";
+  return { name, bytes: await readOnce(file, Platform.OS === "ios" && isInInbox(file), checkSize) };
+}
+
+/** Ends when the sheet closes. Neither system tells whether it was cancelled. */
 export async function shareZip(name: string, bytes: Uint8Array): Promise<void> {
   // The file stays, as Android's receiving app may read it after the sheet has closed.
   const file = new File(Paths.cache, name);
@@ -26,10 +57,9 @@ export async function shareZip(name: string, bytes: Uint8Array): Promise<void> {
   await shareAsync(file.uri, { mimeType: "application/zip", UTI: "public.zip-archive" });
 }
 
-/** False if there was none. */
-export function deleteSharedZip(name: string): boolean {
-  const file = new File(Paths.cache, name);
-  const { exists } = file;
-  if (exists) file.delete();
-  return exists;
+/** Exports, and opened files that were never read. */
+export function deleteOwnCopies(): void {
+  const inbox = new Directory(Paths.document, "Inbox");
+  const exported = Paths.cache.list().filter(({ name }) => name.endsWith(".zip"));
+  for (const copy of [...exported, ...(inbox.exists ? inbox.list() : [])]) copy.delete();
 }

@@ -1,11 +1,14 @@
 import type * as Native from "./files";
 
-export const readPicked: typeof Native.readPicked = async ({ file, uri }, checkSize) => {
+export const readPicked: typeof Native.readPicked = async ({ file, name, uri }, checkSize) => {
   URL.revokeObjectURL(uri);
   if (!file) throw new Error("The browser gave no file");
   checkSize(file.size);
-  return new Uint8Array(await file.arrayBuffer());
+  return { name, bytes: new Uint8Array(await file.arrayBuffer()) };
 };
+
+export const readOpened: typeof Native.readOpened = () =>
+  Promise.reject(new Error("A browser opens files only through its picker"));
 
 export const shareZip: typeof Native.shareZip = (name, bytes) => {
   const link = document.createElement("a");
@@ -18,4 +21,4 @@ export const shareZip: typeof Native.shareZip = (name, bytes) => {
 };
 
 /** A download belongs to the user; the app keeps no copy. */
-export const deleteSharedZip: typeof Native.deleteSharedZip = () => false;
+export const deleteOwnCopies: typeof Native.deleteOwnCopies = () => undefined;

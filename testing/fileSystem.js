@@ -2,9 +2,29 @@
 const files = new Map();
 const USERS_FILE = "content://documents/units";
 
+const HOME = "file:///var/app/";
+
+class Directory {
+  constructor(...parts) {
+    this.uri = parts.map((part) => (part.uri ?? part).replace(/\/?$/, "/")).join("");
+  }
+  get parentDirectory() {
+    return new Directory(this.uri.replace(/[^/]+\/$/, ""));
+  }
+  get exists() {
+    return this.list().length > 0;
+  }
+  list() {
+    return [...files.keys()].filter((uri) => uri.startsWith(this.uri)).map((uri) => new File(uri));
+  }
+}
+
 class File {
   constructor(...parts) {
-    this.uri = parts.join("/");
+    this.uri = parts.map((part) => part.uri ?? part).join("");
+  }
+  get name() {
+    return decodeURIComponent(this.uri).split("/").at(-1);
   }
   get exists() {
     return files.has(this.uri);
@@ -42,4 +62,6 @@ function offerFile(bytes, name = "units") {
   });
 }
 
-module.exports = { File, Paths: { cache: "file:///cache" }, USERS_FILE, files, offerFile };
+const Paths = { cache: new Directory("file:///cache"), document: new Directory(HOME, "Documents") };
+
+module.exports = { Directory, File, Paths, USERS_FILE, files, offerFile };

@@ -55,3 +55,41 @@ test("the iOS privacy manifest declares no tracking, no data, and the libraries'
   expect(manifest).toMatchObject({ NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] });
   expect(declared).toEqual(expect.arrayContaining(reasons));
 });
+
+const { infoPlist, entitlements } = release._internal.modResults.ios;
+
+test("an iOS build has the scene life cycle, without which iOS 27 ends it at launch", () => {
+  const scenes = infoPlist.UIApplicationSceneManifest.UISceneConfigurations;
+  const [{ UISceneDelegateClassName: delegate }] = scenes.UIWindowSceneSessionRoleApplication;
+  expect(filesOfPackages("ios/AppDelegates/ExpoAppSceneDelegate.swift")).toContain(
+    `@objc(${delegate})`,
+  );
+});
+
+test("iOS opens copies of rosters, JSON and ZIPs, with no extension or permission", () => {
+  const [{ LSItemContentTypes: opened }] = infoPlist.CFBundleDocumentTypes;
+  const extensions = infoPlist.UTImportedTypeDeclarations.filter((type) =>
+    opened.includes(type.UTTypeIdentifier),
+  ).flatMap((type) => type.UTTypeTagSpecification["public.filename-extension"]);
+  expect(extensions).toEqual(["ros", "rosz"]);
+  expect(opened).toEqual(expect.arrayContaining(["public.json", "public.zip-archive"]));
+  expect(infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
+  expect(Object.keys(infoPlist).filter((key) => /UsageDescription|AppGroup/.test(key))).toEqual([]);
+  expect(entitlements).toEqual({});
+});
+
+test("Android's one activity takes files that are opened or shared", () => {
+  const { manifest, strings } = release._internal.modResults.android;
+  const [activity] = manifest.manifest.application[0].activity;
+  const valuesOf = (action, key) =>
+    activity["intent-filter"]
+      .filter((filter) => namesOf(filter.action.map(({ $ }) => $))[0].endsWith(`.${action}`))
+      .flatMap(({ data }) => data.flatMap(({ $ }) => $[`android:${key}`] ?? []));
+  const types = ["application/json", "application/zip", "application/octet-stream"];
+  expect(valuesOf("VIEW", "mimeType")).toEqual(expect.arrayContaining(types));
+  expect(valuesOf("VIEW", "scheme")).toEqual(["content"]);
+  expect(valuesOf("SEND", "mimeType")).toEqual(valuesOf("VIEW", "mimeType"));
+  expect(activity.$["android:launchMode"]).toBe("singleTask");
+  // Without it, expo-sharing announces no share.
+  expect(strings.resources.string.map(({ $ }) => $.name)).toContain("share_into_scheme");
+});

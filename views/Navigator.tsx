@@ -1,24 +1,32 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useState } from "react";
+import { Keyboard } from "react-native";
 import { SheetHost } from "../components/Sheet";
-import { StrayTapShield } from "../components/StrayTapShield";
+import { Covered } from "../components/covered";
+import { useStrayClickShield } from "../components/strayTaps";
 import { useTheme } from "../components/theme";
 import { screenLeft } from "../state/notice";
 import { useAppDispatch, useAppSelector } from "../state/store";
 import { HomeView } from "./HomeView";
+import { ResultView } from "./ResultView";
 import { StayAwake } from "./StayAwake";
 import { AttackerEditorView } from "./editor/AttackerEditorView";
 import { DefenderEditorView } from "./editor/DefenderEditorView";
 import { ImportView } from "./import/ImportView";
 import { ProfileView } from "./profiles/ProfileView";
-import { ResultView } from "./ResultView";
 import type { Routes } from "./routes";
+import type { OpenedFile } from "./useOpenedFile";
 
 const Stack = createNativeStackNavigator<Routes>();
 
 /** `getComponent` leaves a screen’s modules unloaded until it first opens. */
-export function Navigator(): ReactNode {
+export function Navigator({ opened }: { opened: OpenedFile | null }): ReactNode {
   const dispatch = useAppDispatch();
   const { page, line } = useTheme();
   const tournamentMode = useAppSelector((state) => state.settings.tournamentMode);
@@ -26,14 +34,35 @@ export function Navigator(): ReactNode {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: page, card: page, border: line },
   };
+  const navigation = useNavigationContainerRef<Routes>();
+  const [isReady, setIsReady] = useState(false);
+  const [isImporting, setIsImporting] = useState(false);
+  useStrayClickShield();
+
+  // An opened file goes on top of whatever the player was doing, which is there again afterwards.
+  useEffect(() => {
+    if (!isReady || !opened) return;
+    const action = navigation.getCurrentRoute()?.name === "Import" ? "replace" : "push";
+    Keyboard.dismiss();
+    navigation.dispatch(StackActions[action]("Import", { uri: opened.uri }));
+    opened.onShown();
+  }, [isReady, opened, navigation]);
+
+  const onStateChange = (): void => {
+    setIsImporting(navigation.getCurrentRoute()?.name === "Import");
+    dispatch(screenLeft());
+  };
+
   return (
     <NavigationContainer
+      ref={navigation}
       theme={theme}
       documentTitle={{ enabled: false }}
-      onStateChange={() => dispatch(screenLeft())}
+      onReady={() => setIsReady(true)}
+      onStateChange={onStateChange}
     >
       {tournamentMode && <StayAwake />}
-      <StrayTapShield>
+      <Covered value={isImporting}>
         <SheetHost>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Home" component={HomeView} />
@@ -44,7 +73,7 @@ export function Navigator(): ReactNode {
             <Stack.Screen name="Result" getComponent={() => ResultView} />
           </Stack.Navigator>
         </SheetHost>
-      </StrayTapShield>
+      </Covered>
     </NavigationContainer>
   );
 }

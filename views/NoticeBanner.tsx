@@ -13,15 +13,15 @@ import { Icon } from "../components/Icon";
 import { BAR_TEXT_SCALE, MaxTextScale, Text } from "../components/Text";
 import { Touch } from "../components/Touch";
 import { RADIUS, SPACE, TOUCH_SIZE, layout, useTheme } from "../components/theme";
-import { type Notice, noticeDismissed, undoLast } from "../state/notice";
+import { type Notice, acceptOffer, noticeDismissed, undoLast } from "../state/notice";
 import { useAppDispatch, useAppSelector } from "../state/store";
 
-const SHOWN_MS = { success: 2_500, undo: 8_000, error: null };
+const SHOWN_MS = { success: 2_500, undo: 8_000, offer: null, error: null };
 const HEADER_ROOM = 56;
 /** For a pinned button and the tab bar. */
 const FOOTER_ROOM = 128;
 
-/** An error stays until it is tapped or put right; the others go by themselves. */
+/** An error or an offer stays until it is tapped or put right; the others go by themselves. */
 function Banner({ notice }: { notice: Notice }): ReactNode {
   const dispatch = useAppDispatch();
   const { successFill, accentFill, dangerFill } = useTheme();
@@ -35,7 +35,12 @@ function Banner({ notice }: { notice: Notice }): ReactNode {
     return () => clearTimeout(timer);
   }, [notice, dispatch]);
 
-  const backgroundColor = { success: successFill, undo: accentFill, error: dangerFill }[tone];
+  const backgroundColor = {
+    success: successFill,
+    undo: accentFill,
+    offer: accentFill,
+    error: dangerFill,
+  }[tone];
   const style = [
     layout.row,
     styles.banner,
@@ -43,12 +48,27 @@ function Banner({ notice }: { notice: Notice }): ReactNode {
     { backgroundColor },
   ];
   const label = (
-    <Text bold tone="onFill" numberOfLines={tone === "error" ? 6 : 3} style={styles.text}>
+    <Text bold tone="onFill" numberOfLines={SHOWN_MS[tone] === null ? 6 : 3} style={styles.text}>
       {text}
     </Text>
   );
+  const dismiss = (): unknown => dispatch(noticeDismissed());
+  if (notice.tone === "offer") {
+    return (
+      <View style={style}>
+        {label}
+        <Touch onPress={() => dispatch(acceptOffer())} style={layout.centred}>
+          <Text size="large" bold tone="onFill">
+            {notice.label}
+          </Text>
+        </Touch>
+        <Touch aria-label="Dismiss" onPress={dismiss} style={[layout.centred, styles.atEdge]}>
+          <Icon name="X" tone="onFill" />
+        </Touch>
+      </View>
+    );
+  }
   if (tone === "error") {
-    const dismiss = (): unknown => dispatch(noticeDismissed());
     return (
       <Touch onPress={dismiss} accessibilityHint="Dismisses the message" style={style}>
         {label}
@@ -117,6 +137,7 @@ const styles = StyleSheet.create({
   frame: { pointerEvents: "box-none" },
   // A sheet can have any height, so a banner that stays leaves the column of its Close free.
   clearOfClose: { marginRight: TOUCH_SIZE + SPACE.xs - SPACE.lg },
+  atEdge: { marginRight: -SPACE.md },
   passive: { pointerEvents: "none" },
   banner: { minHeight: TOUCH_SIZE, borderRadius: RADIUS.md, paddingHorizontal: SPACE.md },
   text: { flex: 1, marginVertical: SPACE.sm, pointerEvents: "none" },

@@ -6,8 +6,16 @@ import { shareAsync } from "expo-sharing";
 import { disk } from "expo-sqlite";
 import JSZip from "jszip";
 import { readFileSync } from "node:fs";
-import { DeviceEventEmitter, Dimensions, Platform, StyleSheet } from "react-native";
+import {
+  DeviceEventEmitter,
+  Dimensions,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+} from "react-native";
 import App from "../App";
+import { admitPress } from "../components/secondTap";
 import { sampleProfiles } from "../models/samples";
 import { File, USERS_FILE, files, offerFile } from "../testing/fileSystem";
 import { PHONE, backButton, field, find, layOut, see, tab, tap, type } from "../testing/screens";
@@ -85,6 +93,53 @@ describe("the keyboard", () => {
     await waitFor(() => expect(top()).toBe(resting - KEYBOARD_HEIGHT));
     await keyboard("Hide");
     await waitFor(() => expect(top()).toBe(resting));
+  });
+
+  test("is not made room for again by the page in a sheet", async () => {
+    await withSamples();
+    await tap("Options for Ashen Host");
+    const page = around(await field("Army name")).find(({ type }) => type === "RCTScrollView");
+    expect(page.props.automaticallyAdjustKeyboardInsets).toBe(false);
+  });
+
+  test.each([
+    ["in sight stays", 20, 0, []],
+    ["low in the page is revealed", 500, 0, [{ y: 276, animated: false }]],
+    ["that the player has scrolled to stays", 500, 400, []],
+  ])("shrinks a sheet, where a field %s", async (_, top, scrolled, scrolls) => {
+    await withSamples();
+    await tap("Options for Ashen Host");
+    const page = around(await field("Army name")).find(({ type }) => type === ScrollView);
+    const content = {};
+    page.props.innerViewRef.current = content;
+    jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValue({
+      measureLayout: (within, answer) => within === content && answer(0, top, 358, 44),
+    });
+    page.props.onScroll({ nativeEvent: { contentOffset: { y: scrolled } } });
+    page.props.onLayout({ nativeEvent: { layout: { height: 300 } } });
+    expect(page.instance.scrollTo.mock.calls.flat()).toEqual(scrolls);
+  });
+});
+
+describe("a touch right after a tap", () => {
+  const touch = { nativeEvent: { pageX: 100, pageY: 300, timestamp: 1_000 } };
+  const isTakenAbove = (node) =>
+    around(node.parent).some(({ props }) => props.onStartShouldSetResponderCapture?.(touch));
+
+  beforeEach(async () => {
+    await withSamples();
+    await tab("Settings");
+    admitPress({ nativeEvent: { ...touch.nativeEvent, timestamp: 900 } });
+  });
+
+  test("can scroll, since no view above a list takes it", () => {
+    const lists = screen.UNSAFE_getAllByType(ScrollView);
+    expect(lists.length).toBeGreaterThan(1);
+    expect(lists.filter(isTakenAbove)).toEqual([]);
+  });
+
+  test("does not reach a field", async () => {
+    expect(isTakenAbove(await field("Default iterations"))).toBe(true);
   });
 });
 

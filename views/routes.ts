@@ -21,7 +21,8 @@ export type Routes = {
   Profile: { id: string };
   AttackerEditor: EditorParams;
   DefenderEditor: EditorParams;
-  Import: undefined;
+  /** With the address of a file that another app has handed over; otherwise the picker opens. */
+  Import: { uri: string } | undefined;
   /** Without a cell, it shows Tournament Mode's result. */
   Result: { cell?: Cell };
 };

@@ -20,9 +20,9 @@ const MESSAGES = {
   done: { icon: "CircleCheck", title: "Import finished" },
 } as const;
 
-export function ImportView({ navigation }: ViewProps<"Import">): ReactNode {
+export function ImportView({ navigation, route }: ViewProps<"Import">): ReactNode {
   const library = useAppSelector((state) => state.library);
-  const { step, busy, choose, change, confirm } = useImport();
+  const { step, busy, choose, change, confirm } = useImport(route.params?.uri);
   const isPreview = step.name === "preview";
   const errors = isPreview ? nameErrors(step.armies, step.file, library) : [];
   const canConfirm = isPreview && (holdsProfiles(step.file) || step.armies.length > 0);

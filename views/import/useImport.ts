@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { type PickedImport, pickImport } from "../../state/data";
+import { type PickedImport, openImport, pickImport } from "../../state/data";
 import { importProfiles } from "../../state/profiles";
 import { importRosters } from "../../state/rosters";
 import { useAppDispatch, useAppSelector } from "../../state/store";
@@ -46,8 +46,8 @@ function report({ file, matches }: Preview, written: number): string {
     .join(", ");
 }
 
-/** The steps of an import, from the picker, which opens at once, to the report. */
-export function useImport() {
+/** The steps of an import, from the opened file or the picker, which opens at once, to the report. */
+export function useImport(openedUri?: string) {
   const dispatch = useAppDispatch();
   const library = useAppSelector((state) => state.library);
   const [step, setStep] = useState<Step>(START);
@@ -59,8 +59,11 @@ export function useImport() {
     return () => void (hasLeft.current = true);
   }, []);
 
-  const read = async (): Promise<void> => {
-    const file = await pickImport(library, (share) => setBusy({ label: "Reading", share }));
+  const read = async (uri?: string): Promise<void> => {
+    const showProgress = (share: number): void => setBusy({ label: "Reading", share });
+    const file = await (uri
+      ? openImport(uri, library, showProgress)
+      : pickImport(library, showProgress));
     if (!file) return;
     picks.current += 1;
     setStep({
@@ -73,13 +76,14 @@ export function useImport() {
       useEleventh: file.rosters.some(({ edition }) => edition === 11),
     });
   };
-  const choose = async (): Promise<void> => {
-    await read().catch((error: unknown) => setStep({ name: "refused", text: messageOf(error) }));
+  const show = async (uri?: string): Promise<void> => {
+    await read(uri).catch((error: unknown) => setStep({ name: "refused", text: messageOf(error) }));
     setBusy(null);
   };
+  const choose = (): Promise<void> => show();
   const hasOpened = useRef(false);
   useEffect(() => {
-    if (!hasOpened.current) void choose();
+    if (!hasOpened.current) void show(openedUri);
     hasOpened.current = true;
   });
 
