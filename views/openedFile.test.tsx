@@ -44,6 +44,7 @@ async function start(url = null) {
     return { remove: () => listeners.delete(listener) };
   });
   render(<App />);
+  await act(Linking.getInitialURL);
 }
 
 describe.each([["opened", viewed], ...(IS_IOS ? [] : [["shared", shared]])])(
