@@ -8,8 +8,10 @@ const ROLES: Record<Kind, { when: string; holder: string }> = {
   defender: { when: "is attacked", holder: "defence" },
 };
 
+const them = (rules: readonly ActiveRule[]): string => (rules.length > 1 ? "them" : "it");
+
 function actsWhen(rules: readonly ActiveRule[], role: Kind): string {
-  const titles = rules.map((rule) => titleOn(rule)).join(", ");
+  const titles = rules.map((rule) => titleOn(rule)).join(" and ");
   return `${titles} ${rules.length > 1 ? "count" : "counts"} when this unit ${ROLES[role].when}`;
 }
 
@@ -17,10 +19,10 @@ function actsWhen(rules: readonly ActiveRule[], role: Kind): string {
 export function straysNote(strays: readonly ActiveRule[], losesLimits: boolean): string {
   const role = roleFor(strays[0]);
   const limits = losesLimits ? ", without the weapons and keywords below" : "";
-  return `${actsWhen(strays, role)}. Save puts that with its ${ROLES[role].holder}${limits}.`;
+  return `${actsWhen(strays, role)}. Save puts ${them(strays)} with its ${ROLES[role].holder}${limits}.`;
 }
 
 export function giftsNote(gifts: readonly Ability[], role: Kind): string {
   const rules = gifts.flatMap(({ effects }) => activeRules(effects));
-  return `${actsWhen(rules, role)}. Enter its ${ROLES[role].holder} and save to keep that.`;
+  return `${actsWhen(rules, role)}. Enter its ${ROLES[role].holder} and save to keep ${them(rules)}.`;
 }
