@@ -32,7 +32,7 @@ test("a roster, an opponent's of the same title, and then an update", async () =
   offer("New Roster", [{ name: "Wardens", points: 120 }, "Marshal"]);
   await tap("Next roster");
   await tap(/Update New Roster/, "checkbox");
-  await see("Gone from the list, and will be deleted: Scouts");
+  await see("Not in the list, and will be deleted: Scouts");
   await tap("Confirm import");
   await see("Updated New Roster: 1 changed, 1 gone");
 
