@@ -1,11 +1,14 @@
 import {
+  BottomTabBar,
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "../components/Icon";
 import { BAR_TEXT_SCALE, Text, type Tone } from "../components/Text";
+import { STRAY_TAP_SHIELD } from "../components/strayTaps";
 import { useAppSelector } from "../state/store";
 import { SettingsView } from "./SettingsView";
 import { ProfileListView } from "./profiles/ProfileListView";
@@ -43,6 +46,11 @@ export function HomeView(): ReactNode {
   if (tournamentMode) return <TournamentView />;
   return (
     <Tab.Navigator
+      tabBar={(props) => (
+        <View {...STRAY_TAP_SHIELD}>
+          <BottomTabBar {...props} />
+        </View>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: "below-icon",

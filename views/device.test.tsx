@@ -138,7 +138,8 @@ describe("a touch right after a tap", () => {
     expect(lists.filter(isTakenAbove)).toEqual([]);
   });
 
-  test("does not reach a field", async () => {
+  test("does not reach a field or the tab bar", async () => {
+    expect(isTakenAbove(await field("Simulate"))).toBe(true);
     expect(isTakenAbove(await field("Default iterations"))).toBe(true);
   });
 });

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 import type { Cell } from "../analysis/simulate/run";
+import type { Ability } from "../models/ability";
 
 export type Tabs = Record<"Attackers" | "Defenders" | "Simulate" | "Settings", undefined>;
 
@@ -14,6 +15,8 @@ export interface EditorParams {
   otherRoleOf?: string;
   /** Opens on the effects of the ability at this index. */
   ability?: number;
+  /** What the unit's other role was given before this one existed. */
+  gifts?: Ability[];
 }
 
 export type Routes = {

@@ -1,7 +1,7 @@
 // What a result takes for granted, in words.
 import { isCounted } from "../../models/ability";
 import { MODIFIERS } from "../../models/modifiers";
-import type { Profile } from "../../models/profile";
+import { type Profile, kindOf } from "../../models/profile";
 import type { Situation } from "../../models/simulation";
 import type { Weapon } from "../../models/weapon";
 import { describeAbility } from "../../utils/abilityWording";
@@ -37,11 +37,11 @@ export function assumptionsOf(situation: Situation, weapons: readonly Named[] = 
 }
 
 /** A resolved unit's abilities and modifiers that are on: "Fury (+1 to wound · melee)". */
-export function abilitiesOn({ abilities }: Pick<Profile, "abilities">): string[] {
-  return abilities
+export function abilitiesOn(profile: Profile): string[] {
+  return profile.abilities
     .filter((ability) => ability.enabled && isCounted(ability))
     .map((ability) => {
-      const effects = describeAbility(ability);
-      return effects === ability.name ? effects : `${ability.name} (${effects})`;
+      const effects = describeAbility(ability, kindOf(profile));
+      return describeAbility(ability) === ability.name ? effects : `${ability.name} (${effects})`;
     });
 }

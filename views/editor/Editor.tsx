@@ -1,19 +1,18 @@
 import { type ReactNode, type RefObject, useEffect, useRef, useState } from "react";
 import { type FieldValues, FormProvider, useForm } from "react-hook-form";
-import { Keyboard, type View } from "react-native";
+import { type View, Keyboard } from "react-native";
 import { giftsNote } from "../../analysis/roleWording";
 import { Button } from "../../components/Button";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Page";
 import { Text } from "../../components/Text";
 import { SPACE, layout } from "../../components/theme";
-import type { Ability } from "../../models/ability";
 import { otherRoleOnSave } from "../../models/army";
 import { sortByRole } from "../../models/army/effectRoles";
 import { type Draft, type Kind, profilesOf } from "../../models/profile";
 import { saveProfile } from "../../state/profiles";
 import { useAppDispatch, useAppSelector } from "../../state/store";
-import { EDITOR_OF, type EditorParams, useAppNavigation } from "../routes";
+import { type EditorParams, EDITOR_OF, useAppNavigation } from "../routes";
 import { ErrorAnchors, Reveal, offsetOfFirst } from "./ErrorAnchor";
 import { FormGuard } from "./FormGuard";
 import { withAbilities } from "./formValues";
@@ -28,12 +27,9 @@ const OTHER_ROLE = {
   defender: { kind: "attacker", label: "Save and add its weapons" },
 } as const;
 
-/** `gifts` are abilities that the unit's other role was given before this one existed. */
-type Arrival = EditorParams & { gifts?: Ability[] };
-
 interface EditorProps {
   kind: Kind;
-  params: Arrival;
+  params: EditorParams;
   initialValues: () => FieldValues;
   /** A view at the very top of the scrolling content. */
   contentTop: RefObject<View | null>;
@@ -52,7 +48,7 @@ export function Editor(props: EditorProps): ReactNode {
   const [defaultValues] = useState(() => withAbilities(initialValues(), kind, gifts));
   const form = useForm({ resolver, defaultValues, shouldFocusError: false });
   const [anchors] = useState(() => new Set<View>());
-  const [saved, setSaved] = useState<{ next?: Arrival }>();
+  const [saved, setSaved] = useState<{ next?: EditorParams }>();
   const scrollTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const typing = useKeyboardShown();
   const other = OTHER_ROLE[kind];
