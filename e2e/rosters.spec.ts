@@ -72,6 +72,7 @@ test("a renamed unit is deleted only by a tick, and Undo brings it back", async 
   await app.tap("Edit");
   await app.fill({ Name: "Old Stomper" });
   await app.tap("Save");
+  await expect(app.role("heading", "Old Stomper")).toBeVisible();
   await app.tap("Back");
   await app.previewRoster(rosterFile("Patrol", UNITS.slice(0, 3)));
   await expect(app.text(/will be deleted/)).toHaveCount(0);

@@ -58,24 +58,28 @@ export function profilesOf(
 }
 
 export function entriesOf(units: Built[]): ListedUnit[] {
-  const kept = units.filter((unit) => unit.listed ?? (unit.last && stays(unit)));
-  return kept.map((unit) => {
+  const kept = units.flatMap((unit) => {
+    const known = unit.listed ?? (stays(unit) ? unit.last : undefined);
+    return known ? { unit, known } : [];
+  });
+  return kept.map(({ unit, known: { fileId, datasheet, content } }) => {
     const { last, listed, stored, followed, profiles } = unit;
-    const { fileId, datasheet, content } = (listed ?? last)!;
     const [ids, said] = [{ ...last?.ids }, { ...last?.said }];
     // The name that the app gave it, which tells whether the player has given it another.
     const given = (said.defender ?? said.attacker)?.name;
     const unnamed =
       last || !stored || bearsName(stored.name, datasheet) ? unit.name : listed?.unit.name;
     const name = given !== undefined && given !== stored?.name ? given : unnamed;
-    for (const kind of followed) {
+    for (const kind of KINDS) {
+      const draft = followed[kind];
+      if (!draft) continue;
       ids[kind] = profiles[kind]?.id;
-      Object.assign(said, { [kind]: { ...bodyOf(listed!.unit[kind]!), name } });
+      Object.assign(said, { [kind]: { ...bodyOf(draft), name } });
     }
     const host = listed?.unit.roles.length
       ? hostIn(units, unit, (each) => each.listed?.unit)
       : units[last?.leads ?? -1];
-    const place = kept.findIndex((each) => each === host);
+    const place = kept.findIndex((each) => each.unit === host);
     return { fileId, datasheet, content, leads: place < 0 ? null : place, ids, said };
   });
 }

@@ -13,7 +13,9 @@ const WORDS: Record<string, string> = {
 /** The things that a list has gained and lost, as " (adds Maul; drops Knife)". */
 function comings(old: unknown, next: unknown): string {
   const [before, after] = [old, next].map((list) =>
-    Array.isArray(list) ? list.map((item): string => item.name ?? item) : [],
+    Array.isArray(list)
+      ? list.map((item: string | { name: string }) => (typeof item === "string" ? item : item.name))
+      : [],
   );
   const only = (word: string, names: string[], others: string[]): string | [] => {
     const found = new Set(names.filter((name) => !others.includes(name)));

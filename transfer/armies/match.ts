@@ -9,7 +9,7 @@ import { type Roles, bodyOf, byUnit, isEdited } from "./units";
 /** How alike two units with different names must be to count as one. */
 const RENAMED = 0.75;
 
-export type StoredUnit = Roles<Attacker, Defender>;
+type StoredUnit = Roles<Attacker, Defender>;
 
 export interface Arrival extends Pick<ListedUnit, "fileId" | "datasheet" | "content"> {
   /** It has no roles if the file gets it wrong. */
@@ -70,8 +70,11 @@ export function matchUnits(roster: Roster, army: Library, record?: ArmyRecord): 
   const olds: Match[] = record ? recorded(record, units) : units.map((stored) => ({ stored }));
   const arrivals = arrivalsOf(roster);
   const facts = new Map<ListedUnit["said"] | undefined, Set<string>>();
-  const factsIn = (roles?: ListedUnit["said"]): Set<string> =>
-    facts.get(roles) ?? facts.set(roles, factsOf(bodiesOf(roles))).get(roles)!;
+  const factsIn = (roles?: ListedUnit["said"]): Set<string> => {
+    const found = facts.get(roles) ?? factsOf(bodiesOf(roles));
+    facts.set(roles, found);
+    return found;
+  };
   const alike = ({ last, stored }: Match, { unit }: Arrival): number =>
     likeness(factsIn(last?.said ?? stored), factsIn(unit));
   const pairs = new Map<Match, Arrival>();

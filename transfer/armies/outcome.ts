@@ -28,8 +28,8 @@ export interface Setting {
 export interface Outcome extends Match {
   /** Its roles from now on. With none, it is not in the army. */
   bodies: Partial<Record<Kind, Draft>>;
-  /** The roles for which the record takes what the list now says. */
-  followed: Kind[];
+  /** What the list now says, for each role that has taken its changes. */
+  followed: Partial<Record<Kind, Draft>>;
   /** Whether, without a record, its differences from the list count as the player's. */
   isDoubted: boolean;
   offers: Offer[];
@@ -83,7 +83,7 @@ export function outcomeOf(match: Match, setting: Setting): Outcome {
   const outcome: Outcome = {
     ...match,
     bodies: {},
-    followed: [],
+    followed: {},
     isDoubted: false,
     offers: [],
     remarks: [],
@@ -108,7 +108,7 @@ export function outcomeOf(match: Match, setting: Setting): Outcome {
     if (!theirs || (!mine && staysDeleted(kind))) continue;
     if (!mine) {
       bodies[kind] = withCopies(theirs, setting.copies[kind]);
-      followed.push(kind);
+      followed[kind] = theirs;
       continue;
     }
     const guess = (): Draft =>
@@ -125,7 +125,7 @@ export function outcomeOf(match: Match, setting: Setting): Outcome {
     });
     if (merged) {
       bodies[kind] = merged;
-      followed.push(kind);
+      followed[kind] = theirs;
       remarks.push(...losses);
     } else
       remarks.push(`Its ${kind} stays as you have it: the list’s changes don’t fit with yours.`);

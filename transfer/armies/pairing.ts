@@ -25,10 +25,11 @@ export function pairUp<A, B>(
 /** Each plain value with its path. Empty ones are left out, since nearly all things share them. */
 export function factsOf(value: unknown, path = "", facts = new Set<string>()): Set<string> {
   if (Array.isArray(value)) {
-    for (const item of value) factsOf(item, `${path}/${isRecord(item) ? item.name : ""}`, facts);
+    for (const item of value)
+      factsOf(item, `${path}/${isRecord(item) ? String(item.name) : ""}`, facts);
   } else if (isRecord(value)) {
     for (const key in value) factsOf(value[key], `${path}.${key}`, facts);
-  } else if (value) facts.add(`${path}=${value}`);
+  } else if (value) facts.add(`${path}=${JSON.stringify(value)}`);
   return facts;
 }
 

@@ -94,17 +94,17 @@ export function threeWay<T>(
   // A test of keywords has one meaning as a whole.
   if (all.every(isRecord) && path.at(-1) !== "against") {
     const keys = [...new Set(all.flatMap((each) => Object.keys(each)))];
-    const fields = keys.map((key) => [
+    const fields = keys.map((key): [string, unknown] => [
       key,
       threeWay(all[0][key], all[1][key], all[2][key], conflicts, [...path, key]),
     ]);
-    return Object.fromEntries(fields.filter(([, value]) => value !== undefined));
+    return Object.fromEntries(fields.filter(([, value]) => value !== undefined)) as T;
   }
   if (all.every((each) => each === undefined || Array.isArray(each))) {
-    const lists = all.map((each) => each ?? []);
-    if (lists.flat().every(isNamed)) return mergeNamed(lists, path, conflicts) as T;
+    const lists = all.map((each): unknown[] => each ?? []);
+    if (lists.every((list) => list.every(isNamed))) return mergeNamed(lists, path, conflicts) as T;
     // Further in, a list is one value: an ability that names no weapon reaches them all.
-    if (path.length === 1) return mergeLabels(lists) as T;
+    if (path.length === 1) return mergeLabels(lists as string[][]) as T;
   }
   conflicts.overruled(path);
   return theirs;

@@ -1,4 +1,5 @@
 import { planCopyAbility, planDelete, planRenameArmy, planSave } from "../../models/army";
+import { groupSchema } from "../../models/profile";
 import {
   EMPTY,
   LATER,
@@ -224,6 +225,14 @@ describe("the player's work", () => {
     const dropped = roster("Mine", plain("AB"));
     expect(switches(imported(own, dropped), "A")).toEqual({ Mine: false });
     expect(switches(withTicks(own, dropped), "A")).toEqual({});
+  });
+
+  test("an added stat line stays when the list changes the unit", () => {
+    const line = { name: "Boss", models: 1, toughness: 5, save: 2, woundsPerModel: 4 };
+    const groups = [groupSchema.parse(line)];
+    const library = applied(first, { write: [{ ...first.defenders[1], groups }] });
+    const after = imported(library, roster("Mine", { A: {}, B: { points: 90 } }));
+    expect(after.defenders[1]).toEqual({ ...library.defenders[1], points: 90 });
   });
 
   test("where both changed one value, the preview says that the list's wins", () => {
