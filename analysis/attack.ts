@@ -10,7 +10,8 @@ import {
 import { type Against, type Attack, type Attacking, targetLeft } from "../models/attack";
 import { memoized } from "../models/memo";
 import { type Modifier, situationFrom } from "../models/modifiers";
-import type { Ruleset, Situation } from "../models/simulation";
+import type { Ruleset } from "../models/rulesets";
+import type { Situation } from "../models/simulation";
 
 /** What an attacker is told for one attack. */
 export interface Orders extends Pick<Situation, "phase" | "rerollWeaponId" | "cpAttackReroll"> {

@@ -1,7 +1,7 @@
 // The modifiers as chips, for Simulate and Tournament Mode alike: their groups, names and search.
-import { RULESETS } from "../engine";
 import type { Modifier } from "../models/modifiers";
-import type { Phase, Ruleset } from "../models/simulation";
+import { type Ruleset, RULESETS } from "../models/rulesets";
+import type { Phase } from "../models/simulation";
 import { fold } from "../utils/search";
 
 /** A stratagem goes by its rule set's name. */
@@ -42,9 +42,4 @@ export const PHASE_NAMES: Record<Phase, string> = {
   melee: "Melee",
   all: "All weapons",
   stronger: "Stronger phase",
-};
-
-export const RULESET_NAMES: Record<Ruleset, string> = {
-  classic: "Classic",
-  eleventh: "11th edition",
 };

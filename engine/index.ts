@@ -16,7 +16,6 @@ export type { Circumstance, Note, SkipReason } from "./explain/notes";
 export { bestOrder } from "./questions/order";
 export { mulberry32 } from "./maths/random";
 export { allowsStratagem } from "./rules/mortals";
-export { RULESETS } from "./rules/rulesets";
 export { simulate, simulateInSteps } from "./questions/simulate";
 export {
   estimate,

@@ -1,5 +1,5 @@
 import type { Ability } from "../models/ability";
-import type { Attacker, Defender, Group } from "../models/profile";
+import type { Attacker, Defending } from "../models/profile";
 import type { AttackReroll, Phase, Situation } from "../models/simulation";
 import type { Weapon, WeaponRules } from "../models/weapon";
 
@@ -14,7 +14,7 @@ export type WeaponInput = Needing<
 export type AbilityInput = Needing<Ability, "name">;
 
 type Body = "name" | "models" | "toughness";
-export type GroupInput = Needing<Group, Body | "save" | "woundsPerModel">;
+export type GroupInput = Needing<Defending["groups"][number], Body | "save" | "woundsPerModel">;
 
 export type AttackerInput = Needing<Omit<Attacker, "weapons" | "abilities">, "id" | Body> & {
   weapons: WeaponInput[];
@@ -24,7 +24,7 @@ export type AttackerInput = Needing<Omit<Attacker, "weapons" | "abilities">, "id
 };
 
 export type DefenderInput = Needing<
-  Omit<Defender, "groups" | "abilities">,
+  Omit<Defending, "groups" | "abilities">,
   "id" | Body | "save" | "woundsPerModel"
 > & { groups?: GroupInput[]; abilities?: AbilityInput[] };
 

@@ -24,8 +24,11 @@ export const abilitySchema = z.strictObject(
 );
 
 export type Ability = z.output<typeof abilitySchema> & {
-  /** Set by the resolver on one that stands on no profile. It is never stored. */
+  /** These are the resolver's, and never stored. One with an origin stands on no profile. */
   origin?: "modifier" | "damaged";
+  /** It holds while each list of the target's stat lines has a living model, and once these are dead. */
+  whileAlive?: number[][];
+  onceDead?: number[];
 };
 
 /** An ability without effects is kept for its text alone. */

@@ -1,6 +1,6 @@
 // An attack as the resolver gives it, from a game or a simulation alike.
 import { sum } from "./army/unit";
-import type { Attacker, Defender, Group } from "./profile";
+import type { Attacker, Defending, Group } from "./profile";
 import type { Situation } from "./simulation";
 
 /** Its own `situation` lies over the one that all attackers share. */
@@ -10,8 +10,7 @@ export type Attacking = Attacker & { situation?: Situation };
 export interface Attack {
   situation: Situation;
   attackers: readonly Attacking[];
-  /** `ownName` is that of its first stat line, where the whole unit goes by another. */
-  defender: Defender & { ownName?: string };
+  defender: Defending;
 }
 
 export type Against = Omit<Attack, "attackers">;

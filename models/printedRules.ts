@@ -14,14 +14,7 @@ interface Printed {
   unknown: string[];
 }
 
-const USAGE = [
-  "pistol",
-  "close quarters",
-  "assault",
-  "hazardous",
-  "one shot",
-  "extra attacks",
-] as const;
+const USAGE = ["pistol", "close quarters", "assault", "one shot", "extra attacks"] as const;
 export type Usage = (typeof USAGE)[number];
 
 const ANTI = /^anti[\s-]+(\S.*?) ?(\d ?\+?)$/i;

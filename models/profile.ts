@@ -101,6 +101,21 @@ interface Stored {
 export type Attacker = Omit<AttackerDraft, keyof Stored | "weapons"> &
   Stored & { weapons: Weapon[] };
 export type Defender = Omit<DefenderDraft, keyof Stored> & Stored;
+
+/** A defender as the resolver gives it. Its stat lines are numbered in list order, its own being 0. */
+export interface Defending extends Defender {
+  /** A `leader`'s lines, its retinue's too, set the unit's Toughness only once the squad is dead. */
+  groups: (Group & { leader?: boolean })[];
+  /** The name of its own stat line, where the whole unit goes by another. */
+  ownName?: string;
+  /** The keywords that last only while one of these lines lives. */
+  keywordLines?: Record<string, number[]>;
+  /** It comes first among the unhurt non-characters. */
+  hitFirst?: number;
+  /** It comes first among the characters. */
+  precisionAt?: number;
+}
+
 export type Profile = Attacker | Defender;
 export type Kind = "attacker" | "defender";
 

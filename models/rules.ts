@@ -75,6 +75,7 @@ export const RULES = {
   autoHits: on(WEAPON, onOff({ step: "hit", name: "Auto Hits", meaning: "every attack hits, none critically", printed: ["auto hits", "torrent"] })),
   heavy: on(WEAPON, onOff({ step: "hit", name: "Heavy", meaning: "+1 to hit while stationary" })),
   psychic: on(WEAPON, onOff({ step: "hit", name: "Psychic", meaning: "ignores cover and penalties to hit" })),
+  ignoresHitPenalties: on(EFFECT, onOff({ step: "hit", name: "Ignores hit penalties", meaning: "no skill or hit modifier is for the worse" })),
   hitMod: on(EITHER, modifier("hit")),
   skillMod: on(EFFECT, change({ step: "hit", name: "Skill", ...titles(improved, "attacker", "skill"), meaning: "changes the hit roll, outside the ±1 cap" }, RANGES.smallChange, [1, -1])),
   rerollHits: on(EITHER, reroll("hit")),
@@ -82,6 +83,7 @@ export const RULES = {
   minusOneToHit: on(["defender"], onOff({ step: "hit", name: "-1 to hit", meaning: "changes the hit roll", favours: "defender" })),
 
   criticalHitOn: on(EITHER, threshold({ step: "critical", name: "Critical hits on", meaning: "more hits are critical" }, 6)),
+  hitsAreCritical: on(EFFECT, onOff({ step: "critical", name: "Every hit is critical", meaning: "each hit roll that succeeds" })),
   lethalHits: on(EITHER, onOff({ step: "critical", name: "Lethal Hits", meaning: "critical hits wound without a roll" })),
   sustainedHits: on(EITHER, ranked<SustainedHits>(
     { step: "critical", name: "Sustained Hits", meaning: "extra hits for each critical hit" },
@@ -110,6 +112,7 @@ export const RULES = {
   ignoresCover: on(EITHER, onOff({ step: "save", name: "Ignores Cover", meaning: "the target gets no cover" })),
   invuln: on(EFFECT, threshold({ step: "save", name: "Invulnerable save", title: (roll) => `Invulnerable ${roll}++`, meaning: "better than the armour save", favours: "defender" }, null)),
 
+  hazardous: on(WEAPON, onOff({ step: "damage", name: "Hazardous", meaning: "it can hurt its own unit" })),
   melta: on(WEAPON, change({ step: "damage", name: "Melta", meaning: (damage) => `+${damage} damage at half range` }, RANGES.extraDamage, [1, 2, 3, 4, 5, 6])),
   damageMod: on(EFFECT, change({ step: "damage", name: "Damage", ...titles(signed, "attacker", "Damage"), meaning: "for each unsaved wound" }, RANGES.extraDamage, [1, 2])),
   rerollDamage: on(EFFECT, onOff({ step: "damage", name: "Re-roll damage", meaning: "when the roll is below its mean" })),

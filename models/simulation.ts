@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { Effects } from "./rules";
+import type { Ruleset } from "./rulesets";
 
-export type Ruleset = "classic" | "eleventh";
 /** "stronger" plays whichever of shooting and melee removes more wounds from the target. */
 export type Phase = "all" | "shooting" | "melee" | "stronger";
 
@@ -50,11 +50,14 @@ export interface SimConfig extends Situation {
 export interface Settings {
   defaultIterations: number;
   ruleset: Ruleset;
+  /** Whether the player picked it, and not an import. */
+  rulesetChosen: boolean;
   tournamentMode: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   defaultIterations: 10_000,
   ruleset: "classic",
+  rulesetChosen: false,
   tournamentMode: false,
 };

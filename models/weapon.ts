@@ -40,6 +40,8 @@ export const weaponSchema = z.preprocess(
       name: field(requiredText(LIMITS.weaponNameLength, "Enter a name")),
       kind: field(orDefault(oneOf(WEAPON_KINDS), "ranged" as const)),
       count: field(orDefault(whole(RANGES.weaponCount), null)),
+      /** The stat line of its unit that carries it, the defender's own being 0. Null: any model. */
+      line: field(orDefault(whole({ min: 0, max: LIMITS.groups }), null)),
       enabled: field(flag(true)),
       choice: field(optionalText(LIMITS.weaponNameLength)),
       against: field(orDefault(keywordTest, null)),

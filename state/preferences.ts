@@ -2,6 +2,7 @@
 import { z } from "zod";
 import { gameSchema } from "../models/game";
 import { type Range, RANGES } from "../models/limits";
+import { RULESET_KEYS } from "../models/rulesets";
 import { FIGURES, PHASES } from "../models/setup";
 import { attackReroll } from "../models/simulation";
 import type { Preferences } from "./events";
@@ -11,7 +12,8 @@ const texts = z.array(z.string());
 
 const settings = z.looseObject({
   defaultIterations: within(RANGES.iterations),
-  ruleset: z.enum(["classic", "eleventh"]),
+  ruleset: z.enum(RULESET_KEYS),
+  rulesetChosen: z.boolean(),
   tournamentMode: z.boolean(),
 });
 

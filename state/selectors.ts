@@ -3,7 +3,7 @@ import { attachmentNotes } from "../analysis/armyLists";
 import { armyKey, unitsOf } from "../models/army";
 import { nameKey } from "../models/names";
 import { type Kind, type Library, type Profile, isAttacker, profilesOf } from "../models/profile";
-import type { Ruleset } from "../models/simulation";
+import type { Ruleset } from "../models/rulesets";
 import { knownKeywords } from "../utils/keywords";
 import type { RootState } from "./store";
 

@@ -19,6 +19,8 @@ const EFFECT_VALUES: { [K in keyof Effects]-?: readonly Effects[K][] } = {
   skillMod: [-2, -1, 1, 2],
   rerollHits: ["ones", "failed", "nonCritical"],
   stealth: ON,
+  ignoresHitPenalties: ON,
+  hitsAreCritical: ON,
   criticalHitOn: [2, 4, 5],
   lethalHits: ON,
   sustainedHits: [1, 2, 3, "D3"],

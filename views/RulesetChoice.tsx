@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
 import { Section } from "../components/Group";
-import { Segmented, optionsOf } from "../components/Segmented";
+import { Segmented } from "../components/Segmented";
+import { RULESETS, RULESET_KEYS } from "../models/rulesets";
 import { settingsChanged } from "../state/events";
 import { selectRuleset } from "../state/selectors";
 import { useAppDispatch, useAppSelector } from "../state/store";
-import { RULESET_NAMES } from "../analysis/modifierWording";
 
 const TITLE = "Rule set";
-const MEANINGS = [
-  "One setting for the whole app.",
-  "Classic: cover improves the save, and Devastating Wounds carry over.",
-  "11th edition: cover worsens the attacker’s skill, and Devastating Wounds harm one model.",
-].join("\n");
+const MEANINGS = Object.values(RULESETS)
+  .map(({ name, purpose }) => `${name}: ${purpose}.`)
+  .join("\n");
+// Three full names don't fit a small phone.
+const OPTIONS = RULESET_KEYS.map((key) => [key, RULESETS[key].name.split(" ")[0]] as const);
 
 export function RulesetChoice(): ReactNode {
   const dispatch = useAppDispatch();
@@ -19,9 +19,9 @@ export function RulesetChoice(): ReactNode {
     <Section title={TITLE} note={MEANINGS}>
       <Segmented
         label={TITLE}
-        options={optionsOf(RULESET_NAMES)}
+        options={OPTIONS}
         value={useAppSelector(selectRuleset)}
-        onChange={(ruleset) => dispatch(settingsChanged({ ruleset }))}
+        onChange={(ruleset) => dispatch(settingsChanged({ ruleset, rulesetChosen: true }))}
       />
     </Section>
   );

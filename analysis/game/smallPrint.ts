@@ -1,11 +1,11 @@
 // What the card rests on, for the attacker in hand.
-import { type WeaponInput, type Solution, explain } from "../../engine";
+import { type Solution, type WeaponInput, explain } from "../../engine";
 import { SAVE_REROLL } from "../../models/modifiers";
-import { RULESET_NAMES } from "../modifierWording";
+import { RULESETS } from "../../models/rulesets";
 import { weaponLabel } from "../result/adviceWording";
 import { ruleTitle } from "../result/ruleWording";
 import { describeIdle } from "./cardWording";
-import { modifiersThatAreOn, modifierToggle, abilitiesFor } from "./chips/toggles";
+import { abilitiesFor, modifierToggle, modifiersThatAreOn } from "./chips/toggles";
 import { whyIdle } from "./chips/worth";
 import type { LiveTable } from "./table";
 
@@ -34,7 +34,7 @@ function settingsOf(table: LiveTable, weapons: WeaponInput[], solution?: Solutio
   const reroll = rerolled ? [`Re-roll on a ${cpAttackReroll?.roll} roll of ${rerolled}`] : [];
   const isDamaged = inHand.attacker.abilities.some(({ origin }) => origin === "damaged");
   const damaged = isDamaged ? ["Damaged: -1 to hit"] : [];
-  return [`${RULESET_NAMES[table.ruleset]} rules`, ...damaged, ...modifiers, ...reroll];
+  return [`${RULESETS[table.ruleset].name} rules`, ...damaged, ...modifiers, ...reroll];
 }
 
 export function smallPrintOf(table: LiveTable, solution?: Solution): SmallPrint {

@@ -10,13 +10,13 @@ import {
   fieldUnit,
   ledgerOf,
   modifiersOf,
+  newPair,
   otherSide,
   pairOf,
-  newPair,
 } from "../../models/game";
 import type { Kind, Library } from "../../models/profile";
-import type { Ruleset } from "../../models/simulation";
-import { type Orders, attackerOf, attackOf } from "../attack";
+import type { Ruleset } from "../../models/rulesets";
+import { type Orders, attackOf, attackerOf } from "../attack";
 
 interface Setting {
   game: Game;

@@ -2,11 +2,12 @@
 import { isCounted } from "../../models/ability";
 import { MODIFIERS } from "../../models/modifiers";
 import { type Profile, kindOf } from "../../models/profile";
+import { RULESETS } from "../../models/rulesets";
 import type { Situation } from "../../models/simulation";
 import type { Weapon } from "../../models/weapon";
 import { describeAbility } from "../../utils/abilityWording";
 import { ruleTitles } from "../../utils/statLines";
-import { PHASE_NAMES, RULESET_NAMES, labelOf } from "../modifierWording";
+import { PHASE_NAMES, labelOf } from "../modifierWording";
 
 type Named = Pick<Weapon, "id" | "name">;
 
@@ -32,7 +33,7 @@ export function modifiersOn(situation: Situation, weapons: readonly Named[] = []
 /** The rule set, the phase, then `modifiersOn`. */
 export function assumptionsOf(situation: Situation, weapons: readonly Named[] = []): string[] {
   const { ruleset = "classic", phase = "all" } = situation;
-  const rules = `${RULESET_NAMES[ruleset]} rules`;
+  const rules = `${RULESETS[ruleset].name} rules`;
   return [rules, PHASE_NAMES[phase], ...modifiersOn(situation, weapons)];
 }
 

@@ -1,5 +1,5 @@
 // What a result rests on, in words for the screen and for sharing alike.
-import { type Explanation, type Figures, RULESETS, allowsStratagem } from "../../engine";
+import { type Explanation, type Figures, allowsStratagem } from "../../engine";
 import {
   type Against,
   type Attack,
@@ -8,6 +8,7 @@ import {
   situationFor,
 } from "../../models/attack";
 import type { Profile } from "../../models/profile";
+import { RULESETS } from "../../models/rulesets";
 import type { Phase, Situation } from "../../models/simulation";
 import { describeAbility } from "../../utils/abilityWording";
 import { counted } from "../../utils/format";

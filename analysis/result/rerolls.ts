@@ -1,15 +1,15 @@
 // Command-point plans: the advice, which are in use, and what following one changes.
 import {
-  type RerollPlan,
-  figureIn,
   type RerollAdvice,
+  type RerollPlan,
   type Task,
   adviseAttackReroll,
   adviseReroll,
-  RULESETS,
+  figureIn,
 } from "../../engine";
 import { type Attack, type Attacking, situationFor } from "../../models/attack";
 import type { Kind } from "../../models/profile";
+import { RULESETS } from "../../models/rulesets";
 import type { Situation } from "../../models/simulation";
 
 /** The advice on one attacker's dice. Its outcomes are those of all the attackers together. */

@@ -1,7 +1,7 @@
 // How one chosen unit differs from the others, in words.
 import { modifiersIn } from "../../models/modifiers";
+import type { Ruleset } from "../../models/rulesets";
 import { type ForAll, type Tuning, UNTUNED } from "../../models/setup";
-import type { Ruleset } from "../../models/simulation";
 import { PHASE_NAMES, labelOf } from "../modifierWording";
 import type { UnitPick } from "./picks";
 import { switchesOf } from "./switches";

@@ -4,9 +4,9 @@ import { situationFor } from "../../models/attack";
 import { passesTest } from "../../models/keywordTest";
 import { nameKey } from "../../models/names";
 import { type RuleKey, type Rules, NO_RULES, keysOn, rowOf } from "../../models/rules";
+import { type Differences, RULESETS } from "../../models/rulesets";
 import type { Situation } from "../../models/simulation";
 import { WORK_LIMIT } from "../exact/work";
-import { type Differences, RULESETS } from "../rules/rulesets";
 import { type Target, keywordKeys } from "../target/target";
 import type { AbilityInput, AttackerInput, WeaponInput } from "../types";
 

@@ -1,4 +1,5 @@
 import type { SQLiteDatabase } from "expo-sqlite";
+import { reshapePreference, reshapeProfiles } from "./reshape";
 
 function createArmiesTable(connection: SQLiteDatabase): Promise<void> {
   return connection.execAsync(
@@ -6,6 +7,27 @@ function createArmiesTable(connection: SQLiteDatabase): Promise<void> {
   );
 }
 
+function giveWeaponsCarriers(connection: SQLiteDatabase): Promise<void> {
+  return reshapeProfiles<{ weapons: { rules: object }[] }>(connection, "attacker", (attacker) => ({
+    ...attacker,
+    weapons: attacker.weapons.map((weapon) => ({
+      ...weapon,
+      line: null,
+      rules: { ...weapon.rules, hazardous: false },
+    })),
+  }));
+}
+
+/** Classic was the default, so only the other rule set can be told for a choice. */
+function noteChosenRuleset(connection: SQLiteDatabase): Promise<void> {
+  return reshapePreference<{ ruleset: string }>(connection, "settings", (settings) => ({
+    ...settings,
+    rulesetChosen: settings.ruleset !== "classic",
+  }));
+}
+
 export async function addArmyRecords(connection: SQLiteDatabase): Promise<void> {
   await createArmiesTable(connection);
+  await giveWeaponsCarriers(connection);
+  await noteChosenRuleset(connection);
 }

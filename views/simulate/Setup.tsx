@@ -1,17 +1,17 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { abilitiesForAll } from "../../analysis/simulate/switches";
 import { Group } from "../../components/Group";
 import { ListRow } from "../../components/Rows";
 import { Sheet } from "../../components/Sheet";
 import { layout } from "../../components/theme";
 import { MAIN_MODIFIERS, MODIFIERS } from "../../models/modifiers";
 import type { Kind } from "../../models/profile";
-import { abilitiesForAll } from "../../analysis/simulate/switches";
+import { RULESETS } from "../../models/rulesets";
 import { configChanged, modifierTapped } from "../../state/simulation";
 import { selectHasMelee, selectInputs, selectPicks } from "../../state/simulationSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { counted, formatCount } from "../../utils/format";
-import { RULESET_NAMES } from "../../analysis/modifierWording";
 import { AbilityChip } from "./AbilityChip";
 import { ArmyChips } from "./ArmyChips";
 import { ModifierChips } from "./ModifierChips";
@@ -82,7 +82,7 @@ export function Setup({ onPick }: SetupProps): ReactNode {
         <ListRow
           leading="SlidersHorizontal"
           title="More options"
-          subtitle={`${RULESET_NAMES[ruleset]} rules · ${formatCount(iterations)} iterations · seed ${seed}`}
+          subtitle={`${RULESETS[ruleset].name} rules · ${formatCount(iterations)} iterations · seed ${seed}`}
           trailing="ChevronRight"
           onPress={() => setOptionsOpen(true)}
         />
