@@ -1,5 +1,6 @@
 // Any valid profile, as fast-check arbitraries of file records.
 const fc = require("fast-check");
+const { CONDITIONS } = require("../models/ability");
 
 const range = (min, max) => fc.integer({ min, max });
 const optional = (arbitrary) => fc.option(arbitrary, { nil: null });
@@ -25,6 +26,7 @@ const weapon = record({
   choice: optional(text(100)),
   against,
   count: optional(range(1, 100)),
+  line: optional(range(0, 7)),
   enabled: fc.boolean(),
   attacks: dice,
   skill: range(2, 6),
@@ -33,7 +35,7 @@ const weapon = record({
   damage: dice,
   rules: record({
     ...flags("lethalHits", "devastatingWounds", "autoHits", "blast", "twinLinked"),
-    ...flags("ignoresCover", "heavy", "lance", "precision", "psychic", "indirectFire"),
+    ...flags("ignoresCover", "heavy", "lance", "precision", "psychic", "indirectFire", "hazardous"),
     sustainedHits: fc.constantFrom(0, 1, 2, 3, "D3"),
     hitMod: range(-1, 1),
     woundMod: range(-1, 1),
@@ -61,6 +63,7 @@ const EFFECTS = {
   ...alike(["lethalHits", "devastatingWounds", "ignoresCover", "precision"], fc.constant(true)),
   ...alike(["cover", "stealth", "minusOneDamage", "halfDamage"], fc.constant(true)),
   ...alike(["minusOneToWoundIfStronger", "rerollDamage"], fc.constant(true)),
+  ...alike(["ignoresHitPenalties", "hitsAreCritical"], fc.constant(true)),
   damageMod: range(1, 6),
   sustainedHits: fc.constantFrom(1, 2, 3, "D3"),
   mortalWounds: record({ dice: range(1, 100), on: range(1, 6), each: dice }),
@@ -77,7 +80,7 @@ const ability = record({
   kind: optional(kind),
   weapons: texts(100),
   against,
-  when: optional(fc.constantFrom("charged", "stationary", "halfRange", "leading")),
+  when: optional(fc.constantFrom(...CONDITIONS)),
   text: fc.string({ unit: "binary" }),
 });
 

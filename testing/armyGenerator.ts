@@ -1,8 +1,9 @@
 // Seeded random fights with leaders, abilities, either/or weapons and command points. They have a
 // stream of their own, so that the benchmark's units stay the same.
-import { CONDITIONS } from "../models/ability";
-import type { Attacker, Defender } from "../models/profile";
+import { type Ability, CONDITIONS } from "../models/ability";
+import type { Attacker, Defender, Defending } from "../models/profile";
 import type { Effects } from "../models/rules";
+import { RULESET_KEYS } from "../models/rulesets";
 import type { Situation } from "../models/simulation";
 import { WEAPON_KINDS } from "../models/weapon";
 import { Generator } from "./generators";
@@ -10,6 +11,7 @@ import { type Scenario, makeAttacker, makeDefender, makeScenario } from "./profi
 import type { SituatedAttacker } from "./roller";
 
 const KEYWORD_TESTS = ["infantry", "VEHICLE", "Monster/Vehicle", "non-MONSTER/VEHICLE", "Non-Fly"];
+const TARGET_CONDITIONS = CONDITIONS.filter((when) => when.startsWith("target"));
 const ON = [true] as const;
 
 // Every effect must be here, so a new one can't escape the property tests.
@@ -77,7 +79,7 @@ export class ArmyGenerator extends Generator {
       kind: this.rule(WEAPON_KINDS),
       weapons: this.rare([["Weapon 1"], ["Weapon 2", "Weapon 3"]]),
       against: this.rare(KEYWORD_TESTS),
-      when: this.rare(CONDITIONS),
+      when: this.pick([this.rule(CONDITIONS), this.rule(TARGET_CONDITIONS)]),
     }));
   }
 
@@ -91,12 +93,20 @@ export class ArmyGenerator extends Generator {
       against: this.rare([null, ...KEYWORD_TESTS]),
       rules: {
         ...rules,
-        ...this.flags("precision", "psychic"),
+        ...this.flags("precision", "psychic", "hazardous"),
         indirectFire: this.pick([true, false]),
         anti: rules.anti.map((anti) => ({ ...anti, keyword: this.pick(KEYWORD_TESTS) })),
       },
     }));
-    return makeAttacker(armed, {
+    const original = this.pick(armed);
+    const twins = this.several([0, 0, 1], () => ({
+      ...original,
+      name: "Twin",
+      attacks: this.pick(["1", "3", "D6"]),
+      count: this.pick([1, 2, 5]),
+      choice: null,
+    }));
+    return makeAttacker([...armed, ...twins], {
       models,
       toughness,
       points: this.pick([60, 100, 100, 150, 220, 0, null]),
@@ -128,6 +138,41 @@ export class ArmyGenerator extends Generator {
     });
   }
 
+  /** Some of its lines' numbers, and at least one. */
+  private linesOf({ groups }: Defender): number[] {
+    const all = [0, ...groups.map((_, index) => index + 1)];
+    return [...new Set(this.several([1, 1, 2], () => this.pick(all)))];
+  }
+
+  /** As the resolver ties abilities to the target's stat lines. */
+  private tied<T extends { abilities: Ability[] }>(profile: T, target: Defender): T {
+    if (target.groups.length === 0) return profile;
+    const abilities = profile.abilities.map((ability) => ({
+      ...ability,
+      ...this.rule([{ whileAlive: this.several([1, 2], () => this.linesOf(target)) }]),
+      ...this.rule([{ onceDead: this.linesOf(target) }]),
+    }));
+    return { ...profile, abilities };
+  }
+
+  /** With what only the resolver sets. */
+  private resolved(defender: Defender): Defending {
+    if (defender.groups.length === 0) return defender;
+    const groups = defender.groups.map((group) => ({ ...group, leader: this.pick([true, false]) }));
+    const among = (characters: boolean): number[] =>
+      [{ character: false }, ...groups].flatMap(({ character }, index) =>
+        character === characters ? index : [],
+      );
+    const fleeting = { [this.pick(defender.keywords)]: this.linesOf(defender) };
+    return {
+      ...this.tied(defender, defender),
+      groups,
+      keywordLines: this.pick([undefined, fleeting]),
+      hitFirst: this.pick([undefined, among(false).at(-1)]),
+      precisionAt: this.pick([undefined, among(true).at(-1)]),
+    };
+  }
+
   private woundsLost(defender: Defender): number | number[] {
     const byLine = [defender, ...defender.groups].map(({ models, woundsPerModel }) => {
       const pool = models * woundsPerModel;
@@ -148,7 +193,7 @@ export class ArmyGenerator extends Generator {
       overwatch: this.rare(ON),
       indirect: this.rare(ON),
       sparePrecision: this.rare(ON),
-      phase: this.rule(["all", "shooting", "shooting", "melee"] as const),
+      phase: this.rule(["all", "shooting", "shooting", "melee", "stronger"] as const),
       boosts: this.rule([this.effects(EFFECT_KEYS.filter((key) => key !== "mortalWounds"))]),
       rerollWeaponId: this.rule(weapons)?.id,
       cpAttackReroll: this.pick([undefined, { roll, weaponId }]),
@@ -156,11 +201,11 @@ export class ArmyGenerator extends Generator {
   }
 
   armyScenario(attackerCount: number): Scenario {
-    const attackers = this.several([attackerCount], () => this.armyAttacker());
-    const defender = this.armyDefender();
+    const defender = this.resolved(this.armyDefender());
+    const attackers = this.several([attackerCount], () => this.tied(this.armyAttacker(), defender));
     return makeScenario(attackers, [defender], {
       ...this.circumstances(attackers),
-      ruleset: this.pick(["classic", "eleventh"] as const),
+      ruleset: this.pick(RULESET_KEYS),
       woundsLost: this.rule([{ [defender.id]: this.woundsLost(defender) }]),
     });
   }

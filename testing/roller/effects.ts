@@ -1,6 +1,6 @@
 // Which effects reach an attack, and what several of them come to together.
 import type { Ability } from "../../models/ability";
-import type { Attacker, Defender } from "../../models/profile";
+import type { Attacker, Defender, Defending } from "../../models/profile";
 import type { Effects } from "../../models/rules";
 import type { Situation } from "../../models/simulation";
 import type { Weapon } from "../../models/weapon";
@@ -9,7 +9,12 @@ import { sum } from "./dice";
 export interface Fight {
   situation: Situation;
   attacker: Attacker;
-  defender: Defender;
+  defender: Defending;
+}
+
+/** A fight with its phase and its either/or weapons settled. */
+export interface ArmedFight extends Fight {
+  weapons: Weapon[];
 }
 
 type KeyOf<T> = {
@@ -19,7 +24,8 @@ type KeyOf<T> = {
 /** No D6 shows this. */
 export const NEVER = 7;
 
-const same = (a: string, b: string): boolean => a.trim().toUpperCase() === b.trim().toUpperCase();
+export const same = (a: string, b: string): boolean =>
+  a.trim().toUpperCase() === b.trim().toUpperCase();
 
 export function targets(test: string | null, { keywords }: Defender): boolean {
   if (test === null) return true;
@@ -28,11 +34,12 @@ export function targets(test: string | null, { keywords }: Defender): boolean {
   return wanted.some((one) => keywords.some((keyword) => same(keyword, one))) !== negated;
 }
 
-/** The resolver settles "leading"; an ability that still waits for it is not in play. */
+/** The resolver and `asItStands` settle the other conditions; what still waits is not in play. */
 export function abilitiesInPlay({ situation, attacker, defender }: Fight): Ability[] {
+  const met = (["charged", "stationary", "halfRange"] as const).filter((key) => situation[key]);
   return [...attacker.abilities, ...defender.abilities].filter(
     ({ enabled, against, when }) =>
-      enabled && targets(against, defender) && (!when || (when !== "leading" && situation[when])),
+      enabled && targets(against, defender) && (!when || met.some((key) => key === when)),
   );
 }
 

@@ -2,6 +2,7 @@
 import type { Group } from "../../models/profile";
 import type { Weapon } from "../../models/weapon";
 import { FACES, clamp, readDice, sum } from "./dice";
+import { isEleventh, isSinceTenth } from "./editions";
 import { type Fight, NEVER, Sources, targets } from "./effects";
 
 export type Result = "fails" | "passes" | "critical";
@@ -27,13 +28,13 @@ function isRerolled(
 
 function isInCover({ situation }: Fight, weapon: Weapon, sources: Sources): boolean {
   if (weapon.kind === "melee" || sources.any("ignoresCover")) return false;
-  const isHidden = situation.ruleset === "eleventh" && sources.any("stealth");
+  const isHidden = isEleventh(situation) && sources.any("stealth");
   return !!situation.inCover || !!situation.indirect || sources.any("cover") || isHidden;
 }
 
 function hitTest(fight: Fight, weapon: Weapon, sources: Sources): Test {
   const { situation } = fight;
-  const eleventh = situation.ruleset === "eleventh";
+  const eleventh = isEleventh(situation);
   const isRanged = weapon.kind === "ranged";
   const overwatch = isRanged && situation.overwatch;
   const indirect = isRanged && situation.indirect;
@@ -44,8 +45,8 @@ function hitTest(fight: Fight, weapon: Weapon, sources: Sources): Test {
   if (!eleventh && isRanged && sources.any("stealth")) hitMods.push(-1);
   if (!eleventh && indirect) hitMods.push(-1);
   if (eleventh && isInCover(fight, weapon, sources)) skillMods.push(-1);
-  const felt = (mods: number[]): number =>
-    sum(mods.filter((mod) => mod > 0 || !(eleventh && weapon.rules.psychic)));
+  const ignoresPenalties = sources.any("ignoresHitPenalties") || (eleventh && weapon.rules.psychic);
+  const felt = (mods: number[]): number => sum(mods.filter((mod) => mod > 0 || !ignoresPenalties));
   const modifier = clamp(felt(hitMods), -1, 1);
   const skill = clamp((weapon.skill ?? 6) - felt(skillMods), 2, 6);
 
@@ -55,14 +56,16 @@ function hitTest(fight: Fight, weapon: Weapon, sources: Sources): Test {
   const resultOf = (face: number, added: number): Result => {
     if (face <= failsUpTo) return "fails";
     if (face >= Math.min(6, sources.lowest("criticalHitOn"))) return "critical";
-    return face + added >= skill ? "passes" : "fails";
+    if (face + added < skill) return "fails";
+    return sources.any("hitsAreCritical") ? "critical" : "passes";
   };
 
   const allowsRerolls = !(eleventh && (overwatch || indirect));
   const reroll = allowsRerolls ? sources.reroll("rerollHits") : undefined;
   const results = FACES.map((face) => resultOf(face, modifier));
   const rerolled = results.map((result, index) => {
-    const misses = result === "fails" && (eleventh || resultOf(index + 1, 0) === "fails");
+    const misses =
+      result === "fails" && (isSinceTenth(situation) || resultOf(index + 1, 0) === "fails");
     return isRerolled(reroll, index + 1, result, misses);
   });
   return { results, rerolled, allowsRerolls };
@@ -110,9 +113,7 @@ function saveTarget(
   const ap = Math.max(0, weapon.ap + sources.total("apMod"));
   const armour = clamp(line.save - sources.total("saveMod"), 2, 7);
   const coverHelps =
-    fight.situation.ruleset !== "eleventh" &&
-    isInCover(fight, weapon, sources) &&
-    !(armour <= 3 && ap === 0);
+    !isEleventh(fight.situation) && isInCover(fight, weapon, sources) && !(armour <= 3 && ap === 0);
   const invuln = Math.min(line.invuln ?? NEVER, sources.lowest("invuln"));
   return Math.max(2, Math.min(armour + ap - +coverHelps, invuln));
 }
@@ -125,14 +126,22 @@ export function prepareGun(fight: Fight, weapon: Weapon) {
   return {
     id: weapon.id,
     kind: weapon.kind,
-    copies: weapon.count ?? attacker.models,
-    attacks: readDice(weapon.attacks),
-    attacksMod: sources.total("attacksMod"),
-    rapidFire: readDice((situation.halfRange && rules.rapidFire) || "0"),
-    blast: rules.blast ? rules.blastAttacks : 0,
+    shots: {
+      copies: weapon.count ?? attacker.models,
+      attacks: readDice(weapon.attacks),
+      attacksMod: sources.total("attacksMod"),
+      rapidFire: readDice((situation.halfRange && rules.rapidFire) || "0"),
+      blast: rules.blast ? rules.blastAttacks : 0,
+    },
+    /** Rows are identical only if these are, even where the dice would mean the same. */
+    stats: [
+      rules.autoHits ? null : weapon.skill,
+      Math.max(1, weapon.strength + sources.total("strengthMod")),
+      Math.max(0, weapon.ap + sources.total("apMod")),
+    ],
     hit: rules.autoHits ? null : hitTest(fight, weapon, sources),
-    lethal: sources.any("lethalHits"),
-    sustained: readDice(sources.sustainedHits()),
+    lethal: !rules.autoHits && sources.any("lethalHits"),
+    sustained: readDice(rules.autoHits ? "0" : sources.sustainedHits()),
     /** By the unit's toughness. */
     wound: Object.fromEntries(
       lines.map(({ toughness }) => [toughness, woundTest(fight, weapon, sources, toughness)]),

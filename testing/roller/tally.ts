@@ -1,6 +1,7 @@
 // Plays attacks many times and records what they did.
-import { type ArmedFight, prepareAttack } from "./attack";
+import { prepareAttack } from "./attack";
 import type { Rng } from "./dice";
+import type { ArmedFight } from "./effects";
 import { Histogram, Measure } from "./measure";
 import type { Unit } from "./unit";
 import type { Stages } from "./volley";

@@ -1,7 +1,9 @@
 // The defending unit: its stat lines, who takes the next wound, and what each has lost.
-import type { Defender, Group } from "../../models/profile";
+import type { Defending } from "../../models/profile";
 import { type Rng, successes, sum } from "./dice";
 import { NEVER } from "./effects";
+
+type Group = Defending["groups"][number];
 
 export class Line {
   readonly pool: number;
@@ -36,7 +38,7 @@ export class Line {
   }
 }
 
-function linesOf(defender: Defender): Line[] {
+function linesOf(defender: Defending): Line[] {
   const groups: Group[] = [{ ...defender, character: false, points: null }, ...defender.groups];
   const rest = (defender.points ?? 0) - sum(groups.map(({ points }) => points ?? 0));
   const unpriced = sum(groups.map(({ points, models }) => (points === null ? models : 0)));
@@ -54,7 +56,7 @@ export class Unit {
   private readonly order: Line[];
   private readonly lostAtStart: number[];
 
-  constructor(defender: Defender, woundsLost: number | number[] = 0) {
+  constructor(defender: Defending, woundsLost: number | number[] = 0) {
     this.lines = linesOf(defender);
     let left = Array.isArray(woundsLost) ? 0 : woundsLost;
     for (const line of [...this.lines].sort(charactersLast)) {
@@ -65,8 +67,15 @@ export class Unit {
       left -= line.lost;
     }
     this.lostAtStart = this.lines.map((line) => line.lost);
+    const isAimedAt = (line: Line) => line.stats.character && line.index === defender.precisionAt;
+    const isInFront = (line: Line) => !line.stats.character && line.index === defender.hitFirst;
     this.order = [...this.lines].sort(
-      (a, b) => +a.isAlive - +b.isAlive || charactersLast(a, b) || +b.isHurt - +a.isHurt,
+      (a, b) =>
+        +a.isAlive - +b.isAlive ||
+        charactersLast(a, b) ||
+        +isAimedAt(b) - +isAimedAt(a) ||
+        +b.isHurt - +a.isHurt ||
+        +isInFront(b) - +isInFront(a),
     );
   }
 
@@ -88,22 +97,38 @@ export class Unit {
     return this.lines.reduce((alive, line) => alive + line.stats.models - line.slain, 0);
   }
 
+  /** What it has left, and had at full strength: in models, or for a lone model in wounds. */
+  private get strength(): [left: number, full: number] {
+    const models = this.lines.reduce((total, line) => total + line.stats.models, 0);
+    const [{ pool, lost }] = this.lines;
+    return models > 1 ? [this.modelsAlive, models] : [pool - lost, pool];
+  }
+
+  get isBelowStarting(): boolean {
+    const [left, full] = this.strength;
+    return left < full;
+  }
+
+  get isBelowHalf(): boolean {
+    const [left, full] = this.strength;
+    return left < full / 2;
+  }
+
   get toughness(): number {
     return this.toughnessAt(this.current);
   }
 
   /** Once those before `first` are dead. */
   toughnessAt(first: Line): number {
-    const { stats } = first;
-    return this.order
-      .slice(this.order.indexOf(first))
-      .reduce(
-        (highest, line) =>
-          line.isAlive && line.stats.character === stats.character
-            ? Math.max(highest, line.stats.toughness)
-            : highest,
-        stats.toughness,
-      );
+    let squad = 0;
+    let leaders = 0;
+    for (const line of this.order.slice(this.order.indexOf(first))) {
+      const { toughness, character, leader } = line.stats;
+      if (!line.isAlive && line !== first) continue;
+      if (character || leader) leaders = Math.max(leaders, toughness);
+      else squad = Math.max(squad, toughness);
+    }
+    return squad || leaders;
   }
 
   /** Mortal wounds that carry over. Gives how many got past Feel No Pain. */
