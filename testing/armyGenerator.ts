@@ -6,53 +6,13 @@ import type { Effects } from "../models/rules";
 import { RULESET_KEYS } from "../models/rulesets";
 import type { Situation } from "../models/simulation";
 import { WEAPON_KINDS } from "../models/weapon";
+import { EFFECT_KEYS, EFFECT_VALUES, ON } from "./effectValues";
 import { Generator } from "./generators";
 import { type Scenario, makeAttacker, makeDefender, makeScenario } from "./profiles";
 import type { SituatedAttacker } from "./roller";
 
 const KEYWORD_TESTS = ["infantry", "VEHICLE", "Monster/Vehicle", "non-MONSTER/VEHICLE", "Non-Fly"];
 const TARGET_CONDITIONS = CONDITIONS.filter((when) => when.startsWith("target"));
-const ON = [true] as const;
-
-// Every effect must be here, so a new one can't escape the property tests.
-const EFFECT_VALUES: { [K in keyof Effects]-?: readonly Effects[K][] } = {
-  attacksMod: [-2, -1, 1, 2],
-  hitMod: [-1, 1],
-  skillMod: [-2, -1, 1, 2],
-  rerollHits: ["ones", "failed", "nonCritical"],
-  stealth: ON,
-  ignoresHitPenalties: ON,
-  hitsAreCritical: ON,
-  criticalHitOn: [2, 4, 5],
-  lethalHits: ON,
-  sustainedHits: [1, 2, 3, "D3"],
-  woundMod: [-1, 1],
-  strengthMod: [-4, -1, 1, 2],
-  toughnessMod: [-3, -1, 1],
-  rerollWounds: ["ones", "failed", "nonCritical"],
-  criticalWoundOn: [2, 4, 5],
-  devastatingWounds: ON,
-  minusOneToWoundIfStronger: ON,
-  precision: ON,
-  apMod: [-2, -1, 1],
-  saveMod: [-1, 1, 2],
-  cover: ON,
-  ignoresCover: ON,
-  invuln: [3, 4, 6],
-  damageMod: [1, 2, 4],
-  rerollDamage: ON,
-  halfDamage: ON,
-  minusOneDamage: ON,
-  fnp: [4, 5, 6],
-  mortalFnp: [3, 4, 6],
-  mortalWounds: [
-    { dice: 1, on: 2, each: "D3" },
-    { dice: 1, on: 1, each: "2" },
-    { dice: 4, on: 4, each: "1" },
-    { dice: 2, on: 5, each: "D6+1" },
-  ],
-};
-const EFFECT_KEYS = Object.keys(EFFECT_VALUES) as (keyof Effects)[];
 
 export class ArmyGenerator extends Generator {
   private several<T>(counts: number[], make: () => T): T[] {
