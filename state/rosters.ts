@@ -1,4 +1,5 @@
 import type { Library } from "../models/profile";
+import type { Ruleset } from "../models/rulesets";
 import type { ArmyChoice, Arrivals } from "../transfer/armies/choices";
 import { type ImportPlan, planImport } from "../transfer/armies/plan";
 import type { OnDuplicate } from "../transfer/merge";
@@ -14,11 +15,16 @@ interface ImportChoices {
   /** One for each roster. */
   armies: ArmyChoice[];
   onDuplicate: OnDuplicate;
-  useEleventh: boolean;
+  /** The rule set to change to. That is no choice of the player's own, so `rulesetChosen` stays. */
+  ruleset: Ruleset | null;
 }
 
 /** Casualties and picks went with the deleted units, so they come back too, unless play went on. */
-function undoImport(before: RootState, after: RootState): Thunk<Promise<void>> {
+function undoImport(
+  before: RootState,
+  after: RootState,
+  onUndone?: () => void,
+): Thunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { game, simulation } = getState();
     const plan = planUndo(before.library, after.library);
@@ -26,7 +32,9 @@ function undoImport(before: RootState, after: RootState): Thunk<Promise<void>> {
     if (game === after.game) dispatch(play((draft) => void Object.assign(draft, before.game)));
     if (simulation === after.simulation) dispatch(configChanged(before.simulation));
     const { ruleset } = before.settings;
-    if (ruleset !== after.settings.ruleset) dispatch(settingsChanged({ ruleset }));
+    if (getState().settings.ruleset === after.settings.ruleset)
+      dispatch(settingsChanged({ ruleset }));
+    onUndone?.();
     dispatch(succeeded("The update was undone"));
   };
 }
@@ -37,6 +45,7 @@ export function importRosters(
   choices: ImportChoices,
   onProgress?: (share: number) => void,
   shouldReport?: () => boolean,
+  onUndone?: () => void,
 ): Thunk<Promise<ImportPlan | null>> {
   return async (dispatch, getState) => {
     let before = getState();
@@ -46,12 +55,14 @@ export function importRosters(
     };
     const plan = await dispatch(changeLibrary(planned, IMPORT_FAILED, onProgress));
     if (!plan) return null;
-    if (choices.useEleventh) dispatch(settingsChanged({ ruleset: "eleventh" }));
+    if (choices.ruleset) dispatch(settingsChanged({ ruleset: choices.ruleset }));
     const report = plan.reports.slice(0, 2).join(". ");
     const updated = choices.armies.filter(({ updates }) => updates);
     if (updated.length > 0) {
       const text = updated.length === 1 ? "Army updated" : "Armies updated";
-      dispatch(undoable(shouldReport?.() ? report : text, undoImport(before, getState())));
+      dispatch(
+        undoable(shouldReport?.() ? report : text, undoImport(before, getState(), onUndone)),
+      );
     } else if (shouldReport?.()) dispatch(succeeded(report));
     return plan;
   };

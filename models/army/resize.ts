@@ -1,11 +1,13 @@
 // A unit at another size or cost.
 import { RANGES } from "../limits";
 import { type Attacker, type Defender, modelCount } from "../profile";
+import type { Weapon } from "../weapon";
 import { countsLeft } from "./carried";
+import { lineNumbers, linesIn, renumbered } from "./carriers";
 import { sum } from "./unit";
 
 /** New models take the weapons that most have. Where no such weapon leaves them short, all grow alike. */
-function grownCounts({ weapons, models: before }: Attacker, models: number): number[] {
+function grownCounts(weapons: Weapon[], before: number, models: number): number[] {
   const isStandard = (count: number): boolean => count > before / 2 && count < before;
   return weapons.map(({ count: stated, kind }) => {
     const count = stated ?? before;
@@ -18,16 +20,56 @@ function grownCounts({ weapons, models: before }: Attacker, models: number): num
   });
 }
 
-/** Its weapon counts follow. A smaller unit keeps its rarer weapons, as it does with casualties. */
-export function withModels(attacker: Attacker, models: number): Attacker {
-  if (models === attacker.models) return attacker;
-  const counts =
-    models < attacker.models ? countsLeft(attacker, models, {}) : grownCounts(attacker, models);
+type Sizes = [before: number, after: number];
+
+function countsAt(weapons: Weapon[], [before, after]: Sizes): number[] {
+  return after < before
+    ? countsLeft(weapons, [before, after], {})
+    : grownCounts(weapons, before, after);
+}
+
+/** A weapon's count follows its stat line, or else the unit. Fewer models keep the rarer weapons. */
+function resized(attacker: Attacker, models: number, lines: Sizes[]): Attacker {
   const { min, max } = RANGES.weaponCount;
-  const weapons = attacker.weapons.map((weapon, at) =>
-    weapon.count === null ? weapon : { ...weapon, count: Math.min(max, Math.max(min, counts[at])) },
-  );
-  return { ...attacker, models, weapons };
+  const whole: Sizes = [attacker.models, models];
+  const sizesOf = ({ line }: Weapon): Sizes => lines[line ?? -1] ?? whole;
+  const weapons = attacker.weapons.map((weapon) => {
+    const sizes = sizesOf(weapon);
+    if (weapon.count === null || sizes[0] === sizes[1]) return weapon;
+    const fellows = attacker.weapons.filter((each) => sizesOf(each) === sizes);
+    const count = countsAt(fellows, sizes)[fellows.indexOf(weapon)];
+    return { ...weapon, count: Math.min(max, Math.max(min, count)) };
+  });
+  const isSame =
+    models === attacker.models && weapons.every((each, at) => each === attacker.weapons[at]);
+  return isSame ? attacker : { ...attacker, models, weapons };
+}
+
+/** Its weapon counts follow, each within its stat line of `defender`. */
+export function withModels(attacker: Attacker, models: number, defender?: Defender): Attacker {
+  if (models === attacker.models) return attacker;
+  if (!defender?.groups.length || models <= defender.groups.length)
+    return resized(attacker, models, []);
+  return afterDefence(attacker, models, defender, defenderWithModels(defender, models));
+}
+
+/** Once its defender has changed. A removed stat line's weapons go off, unless the unit is no smaller. */
+export function afterDefence(
+  attacker: Attacker,
+  models: number,
+  before: Defender,
+  after: Defender,
+): Attacker {
+  const numbers = lineNumbers(before, after);
+  const lines = linesIn(before).map((line, at): Sizes => [
+    line.models,
+    (linesIn(after)[numbers[at] ?? -1] ?? line).models,
+  ]);
+  const next = resized(attacker, models, lines);
+  const isLost = ({ line }: Weapon): boolean =>
+    models < attacker.models && numbers[line ?? -1] === null;
+  const weapons = next.weapons.map((each) => (isLost(each) ? { ...each, enabled: false } : each));
+  return renumbered(next.weapons.some(isLost) ? { ...next, weapons } : next, before, after);
 }
 
 /** Models come and go in its largest stat line. Throws if a line would be left with none. */

@@ -39,7 +39,12 @@ export const ASHEN_HOST: Datasheet[] = [
     weapons: [
       gun("Slug rifle", ["2", 3, 4, 1, "1"], {}, { count: 4 }),
       gun("Ember gun (burst)", ["3", 3, 5, 1, "1"], {}, { count: 1, choice: "Ember gun" }),
-      gun("Ember gun (beam)", ["1", 3, 9, 3, "3"], {}, { count: 1, choice: "Ember gun" }),
+      gun(
+        "Ember gun (beam)",
+        ["1", 3, 9, 3, "3"],
+        { hazardous: true },
+        { count: 1, choice: "Ember gun" },
+      ),
       blade("Short sword", ["3", 3, 4, 0, "1"]),
     ],
   },

@@ -31,6 +31,7 @@ const FIELDS: Record<string, string> = {
   invuln: "invulnerable save",
   enabled: "switch",
   choice: "either/or",
+  line: "carrier",
 };
 
 /** A value's place in words, such as "Knife, attacks". */

@@ -1,5 +1,6 @@
 // What an update does to one unit, and what it asks the player about it.
 import type { Ability } from "../../models/ability";
+import { renumbered } from "../../models/army/carriers";
 import type { ListedUnit } from "../../models/army/record";
 import type { Draft, Kind, Profile } from "../../models/profile";
 import { describePath, differences } from "./differences";
@@ -102,30 +103,39 @@ export function outcomeOf(match: Match, setting: Setting): Outcome {
     const title = `Bring back ${stored ? `the ${kind} ${stored.name}` : listed?.unit.name}`;
     return !ask({ id, title, reason: "It is in the list, but you removed it.", isStanding: true });
   };
-  for (const kind of KINDS) {
-    const [mine, theirs] = [stored?.[kind], listed?.unit[kind]];
+  /** A version's role, with its weapons on the stat lines of the defender as it will be. */
+  const roleIn = (version: ListedUnit["said"] | undefined, kind: Kind): Draft | undefined => {
+    const { attacker, defender } = version ?? {};
+    const after = bodies.defender;
+    if (kind === "defender") return defender;
+    return attacker && defender && after && "groups" in after
+      ? renumbered(attacker, defender, after)
+      : attacker;
+  };
+  for (const kind of ["defender", "attacker"] as const) {
+    const [mine, theirs] = [roleIn(stored, kind), roleIn(listed?.unit, kind)];
     if (mine) bodies[kind] = bodyOf(mine);
     if (!theirs || (!mine && staysDeleted(kind))) continue;
     if (!mine) {
       bodies[kind] = withCopies(theirs, setting.copies[kind]);
-      followed[kind] = theirs;
+      followed[kind] = listed?.unit[kind];
       continue;
     }
     const guess = (): Draft =>
       outcome.isDoubted ? asIfEdited(mine, theirs, setting.profiles) : asIfListed(mine, theirs);
     const losses: string[] = [];
-    const merged = mergeRole(last ? (last.said[kind] ?? theirs) : guess(), mine, theirs, {
+    const merged = mergeRole(last ? (roleIn(last.said, kind) ?? theirs) : guess(), mine, theirs, {
       overruled: (path) => losses.push(`The list’s change replaces yours: ${describePath(path)}.`),
       dropped: (path) =>
         ask({
-          id: [mine.id, ...path].join(" "),
+          id: [stored?.[kind]?.id, ...path].join(" "),
           title: `Delete ${path.at(-1)} from ${mine.name}`,
           reason: `Gone from the list, but it holds your changes.${path[0] === "groups" ? "" : " If kept, it is switched off."}`,
         }),
     });
     if (merged) {
       bodies[kind] = merged;
-      followed[kind] = theirs;
+      followed[kind] = listed?.unit[kind];
       remarks.push(...losses);
     } else
       remarks.push(`Its ${kind} stays as you have it: the list’s changes don’t fit with yours.`);

@@ -15,7 +15,7 @@ export interface Conflicts {
 }
 
 /** Choices about a thing, which mean nothing once it is gone. */
-const MARKS = { enabled: undefined, choice: undefined, weapons: undefined };
+const MARKS = { enabled: undefined, choice: undefined, line: undefined, weapons: undefined };
 
 export function isSame(a: unknown, b: unknown): boolean {
   if (a === b) return true;

@@ -2,6 +2,7 @@
 import { LIMITS } from "../../models/limits";
 import { freeName, nameKey } from "../../models/names";
 import { TooLarge } from "../limits";
+import { returnGifts } from "./gifts";
 import { isStatLine } from "./models";
 import { refused } from "./refusals";
 import { abilitiesOn, isUnitRule } from "./sources";
@@ -21,6 +22,7 @@ interface Listed {
 interface Arrived extends ReadUnit {
   unit: Selection;
   name: string;
+  datasheet: string;
   remark: Remark;
 }
 
@@ -44,7 +46,8 @@ function unitsIn({ children, forces }: Selection): Listed[] {
   ];
 }
 
-function attach(arrived: Arrived[]): void {
+/** Gives the joined units, each with its squad first. */
+function attach(arrived: Arrived[]): Arrived[][] {
   const byId = new Map(
     arrived.flatMap((each) => descendants(each.unit).map(({ id }) => [id, each] as const)),
   );
@@ -66,6 +69,11 @@ function attach(arrived: Arrived[]): void {
     hosts.set(leader, host);
     for (const role of [leader.attacker, leader.defender]) if (role) role.leads = host.name;
   }
+  const withLeaders = (host: Arrived): Arrived[] => [
+    host,
+    ...arrived.filter((each) => hosts.get(each) === host).flatMap(withLeaders),
+  ];
+  return arrived.filter((each) => !hosts.has(each)).map(withLeaders);
 }
 
 export function readArmy(tree: Selection, edition: Edition): Roster {
@@ -99,14 +107,14 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
       if (unit.name.length > LIMITS.nameLength)
         remark(`Its name is cut to ${LIMITS.nameLength} characters.`);
       if (read.fault) invalid.push({ name, reason: read.fault });
-      arrived.push({ ...read, unit, name, remark });
+      arrived.push({ ...read, unit, name, datasheet, remark });
     } catch (error) {
       if (!(error instanceof FaultyUnit)) throw error;
       remarks.length -= said.size;
       invalid.push({ name, reason: clipped(error.message, MAX_REMARK) });
     }
   }
-  attach(arrived);
+  returnGifts(attach(arrived));
 
   const summed = listed.reduce((sum, { unit }) => sum + (pointsOf(unit) ?? 0), 0);
   return {

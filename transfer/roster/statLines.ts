@@ -1,7 +1,7 @@
 // A unit's stat lines and keywords.
 import { LIMITS } from "../../models/limits";
 import type { Settled } from "./defences";
-import { type Squad, hasKeyword } from "./models";
+import { type Model, type Squad, hasKeyword } from "./models";
 import { clipped } from "./wording";
 
 /** As printed; the defender's schema reads and checks it. */
@@ -16,13 +16,20 @@ export interface StatLine {
   character: boolean;
 }
 
+/** The number of a model's stat line, or null where the unit's defender has no further ones. */
+export type LineOf = (model: Model) => number | null;
+
 const CHARACTER = /^character$/i;
 /** Categories that only the list builder needs. */
 const BOOKKEEPING =
   /^(configuration|uncategori[sz]ed|warlord|allied units?|assigned .*|non-.*|.* weapons?|)$/i;
 
 /** Models with equal stats share a line. The rank and file come first, and characters last. */
-export function statLinesOf({ models }: Squad, defences: Settled): StatLine[] {
+export function statLinesOf(
+  { models }: Squad,
+  defences: Settled,
+): { lines: StatLine[]; lineOf: LineOf } {
+  const held = new Map<Model, StatLine>();
   const isMixed = !models.every((model) => hasKeyword(model, CHARACTER));
   const lines = new Map<string, StatLine>();
   for (const model of [...models].sort((a, b) => b.count - a.count)) {
@@ -42,8 +49,16 @@ export function statLinesOf({ models }: Squad, defences: Settled): StatLine[] {
     };
     line.models += model.count;
     lines.set(key, line);
+    held.set(model, line);
   }
-  return [...lines.values()].sort((a, b) => +a.character - +b.character || b.models - a.models);
+  const sorted = [...lines.values()].sort(
+    (a, b) => +a.character - +b.character || b.models - a.models,
+  );
+  const hasGroups = sorted.length > 1 && sorted.length <= LIMITS.groups + 1;
+  return {
+    lines: sorted,
+    lineOf: (model) => (hasGroups ? sorted.findIndex((line) => line === held.get(model)) : null),
+  };
 }
 
 export function keywordsOf({ models }: Squad): string[] {

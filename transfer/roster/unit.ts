@@ -84,12 +84,13 @@ export function readUnit(
   );
   if (entries > MAX_ENTRIES) throw new FaultyUnit(`It has more than ${MAX_ENTRIES} entries.`);
   const squad = readSquad(unit, remark);
-  const rows = weaponRows(readLoadouts(squad, remark), remark);
+  const loadouts = readLoadouts(squad, remark);
   const sources = collectSources(squad, armyRules);
-  switchOffLent(rows, sources, remark);
   const defences = settleDefences(squad, sources, edition, remark);
+  const { lines, lineOf } = statLinesOf(squad, defences);
+  const rows = weaponRows(loadouts, lineOf, remark);
+  switchOffLent(rows, sources, remark);
   const abilities = abilitiesOf(squad, rows, defences, remark);
-  const lines = statLinesOf(squad, defences);
   const [{ character, ...ownLine }, ...groups] = lines;
   const common = { name, army, points: usablePoints(unit, remark) };
 

@@ -4,6 +4,7 @@ import { nameKey } from "../../models/names";
 import type { WeaponDraft } from "../../models/weapon";
 import { type Arm, type Loadout, type Loadouts, isPistol } from "./loadouts";
 import { type Model, hasKeyword } from "./models";
+import type { LineOf } from "./statLines";
 import type { WeaponProfile } from "./weaponProfile";
 import { type Remark, clipped } from "./wording";
 
@@ -80,16 +81,21 @@ function withinLimit(rows: Row[], remark: Remark): Row[] {
 }
 
 /**
- * Models share a row only if they have the same alternatives to it. Otherwise one model's better
- * weapon would silence the same weapon in the hands of a model that has no other.
+ * Models share a row only if they have the same stat line and alternatives to it. Otherwise one
+ * model's better weapon would silence the same weapon in the hands of a model that has no other.
  */
-export function weaponRows({ loadouts, uncarried }: Loadouts, remark: Remark): Row[] {
+export function weaponRows(
+  { loadouts, uncarried }: Loadouts,
+  lineOf: LineOf,
+  remark: Remark,
+): Row[] {
   const rowsBySet = new Map<string, Map<string, Row>>();
   const labels = new Set<string>();
 
   function add(set: Alternatives, model: Model): void {
     const keys = set.options.map(({ profile, enabled }) => `${+enabled}${profile.key}`);
-    const setKey = [...keys].sort().join();
+    const line = lineOf(model);
+    const setKey = [line, ...[...keys].sort()].join();
     const known = rowsBySet.get(setKey);
     const rows = known ?? new Map<string, Row>();
     const choice = !known && keys.length > 1 ? freeLabel(set, model, labels) : null;
@@ -97,7 +103,7 @@ export function weaponRows({ loadouts, uncarried }: Loadouts, remark: Remark): R
     set.options.forEach(({ profile, copies, enabled }, at) => {
       const row = rows.get(keys[at]) ?? {
         profile,
-        weapon: { ...profile.weapon, count: 0, enabled, choice },
+        weapon: { ...profile.weapon, count: 0, line, enabled, choice },
         carriers: new Set(),
       };
       row.weapon.count += copies;

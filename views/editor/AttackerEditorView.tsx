@@ -6,8 +6,10 @@ import { Section } from "../../components/Group";
 import { SortableList } from "../../components/SortableList";
 import { FieldError } from "../../components/TextField";
 import { SPACE, layout } from "../../components/theme";
+import { carriersIn } from "../../models/army/carriers";
+import { partsOf } from "../../models/army/parts";
 import { LIMITS } from "../../models/limits";
-import type { Attacker } from "../../models/profile";
+import type { Attacker, Defender } from "../../models/profile";
 import { selectAttackersById, selectProfile } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
 import type { ViewProps } from "../routes";
@@ -28,10 +30,11 @@ interface AttackerFieldsProps {
   top: Ref<View>;
   ability?: number;
   stored?: Attacker;
+  defender?: Defender;
 }
 
-function AttackerFields({ list, top, ability, stored }: AttackerFieldsProps): ReactNode {
-  useCountsFollowModels(stored);
+function AttackerFields({ list, top, ability, stored, defender }: AttackerFieldsProps): ReactNode {
+  useCountsFollowModels(stored, defender);
   const { items, cardAt, add, move } = useCards("weapons", (_, count) => count === 1);
   const { weapons: problem } = useFormState().errors;
   const error = (problem?.root?.message ?? problem?.message) as string | undefined;
@@ -69,7 +72,12 @@ function AttackerFields({ list, top, ability, stored }: AttackerFieldsProps): Re
       header={header}
       footer={footer}
       renderRow={({ id }, index) => (
-        <WeaponCard {...cardAt(index, id)} count={items.length} onMove={(to) => move(index, to)} />
+        <WeaponCard
+          {...cardAt(index, id)}
+          count={items.length}
+          carriers={carriersIn(defender)}
+          onMove={(to) => move(index, to)}
+        />
       )}
     />
   );
@@ -79,6 +87,9 @@ export function AttackerEditorView({ route }: ViewProps<"AttackerEditor">): Reac
   const { id, otherRoleOf, ability } = route.params;
   const stored = useAppSelector((state) => selectAttackersById(state).get(id ?? ""));
   const other = useAppSelector((state) => selectProfile(state, otherRoleOf ?? ""));
+  const defender = useAppSelector(
+    ({ library }) => partsOf(library).byId.get(id ?? otherRoleOf ?? "")?.defender,
+  );
   const list = useRef<List>(null);
   const top = useRef<View>(null);
   return (
@@ -89,7 +100,7 @@ export function AttackerEditorView({ route }: ViewProps<"AttackerEditor">): Reac
       contentTop={top}
       scrollTo={(offset) => list.current?.scrollToOffset({ offset })}
     >
-      <AttackerFields list={list} top={top} ability={ability} stored={stored} />
+      <AttackerFields list={list} top={top} ability={ability} stored={stored} defender={defender} />
     </Editor>
   );
 }

@@ -7,6 +7,7 @@ import { DragHandle } from "../../components/SortableList";
 import { SPACE, layout } from "../../components/theme";
 import { type Weapon, weaponSchema } from "../../models/weapon";
 import { ruleTitles, weaponLine } from "../../utils/statLines";
+import { CarriedBy } from "./CarriedBy";
 import { EitherOr } from "./EitherOr";
 import { Fold, NEEDS_CORRECTING } from "./Fold";
 import { type Stat, StatFields, asRoll } from "./StatFields";
@@ -29,12 +30,18 @@ function statsOf({ kind, rules }: Weapon): Stat[] {
 }
 
 /** What a folded card adds to its name, and its lines below: the weapon as it would be saved. */
-function folded(typed: Weapon): { marks: string; summary: string } {
+function folded(typed: Weapon, carriers: string[]): { marks: string; summary: string } {
   const { data: weapon } = weaponSchema.safeParse(typed);
   if (!weapon) return { marks: "", summary: NEEDS_CORRECTING };
-  const { count, kind, enabled, choice, against, rules } = weapon;
+  const { count, line, kind, enabled, choice, against, rules } = weapon;
   const marks = [count && `×${count}`, kind === "melee" && "melee", !enabled && "off"];
-  const rest = [choice && "Either/or", against && `Against ${against}`, ...ruleTitles(rules)];
+  const carrier = carriers[line ?? -1];
+  const rest = [
+    carrier && `Carried by ${carrier}`,
+    choice && "Either/or",
+    against && `Against ${against}`,
+    ...ruleTitles(rules),
+  ];
   return {
     marks: marks.map((mark) => (mark ? ` · ${mark}` : "")).join(""),
     summary: `${weaponLine(weapon)}\n${rest.filter(Boolean).join(", ")}`.trim(),
@@ -49,11 +56,12 @@ function MeleeChip({ name }: { name: string }): ReactNode {
 
 interface WeaponCardProps extends Card {
   count: number;
+  carriers: string[];
   onMove: (to: number) => void;
 }
 
 export function WeaponCard(props: WeaponCardProps): ReactNode {
-  const { name, index, count, open, onOpen, focus, onMove, onRemove } = props;
+  const { name, index, count, carriers, open, onOpen, focus, onMove, onRemove } = props;
   const weapon = useWatch({ name }) as Weapon | undefined;
   const { getValues } = useFormContext();
   const more = useUnfolded();
@@ -61,7 +69,10 @@ export function WeaponCard(props: WeaponCardProps): ReactNode {
   if (!weapon) return null;
   const title = weapon.name.trim() || `Weapon ${index + 1}`;
   const choices = (getValues("weapons") as Weapon[]).map(({ choice }) => choice);
-  const { marks, summary } = folded({ ...weapon, choice: sharedChoice(weapon.choice, choices) });
+  const { marks, summary } = folded(
+    { ...weapon, choice: sharedChoice(weapon.choice, choices) },
+    carriers,
+  );
   const arrow = (icon: "ArrowUp" | "ArrowDown", way: string, to: number): ReactNode => (
     <IconButton
       kind="plain"
@@ -103,6 +114,7 @@ export function WeaponCard(props: WeaponCardProps): ReactNode {
         <FormRules name={`${name}.rules`} site="weapon">
           <MeleeChip name={`${name}.kind`} />
         </FormRules>
+        <CarriedBy name={`${name}.line`} carriers={carriers} />
         <View style={layout.wrap}>
           <Button
             grow

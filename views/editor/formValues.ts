@@ -58,7 +58,14 @@ const typable = (labels: readonly string[]): string[] => [...labels, ""];
 
 export function newWeapon(number: number): FieldValues {
   const stats = { attacks: "1", skill: 3, strength: 4, ap: 0, damage: "1" };
-  const use = { kind: "ranged", count: null, enabled: true, choice: null, against: null };
+  const use = {
+    kind: "ranged",
+    count: null,
+    line: null,
+    enabled: true,
+    choice: null,
+    against: null,
+  };
   return { id: randomUUID(), name: `Weapon ${number}`, ...use, ...stats, rules: {} };
 }
 

@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 import { useFormContext } from "react-hook-form";
 import { withModels } from "../../models/army/resize";
-import { type Attacker, attackerSchema } from "../../models/profile";
+import { type Attacker, type Defender, attackerSchema } from "../../models/profile";
 
 /** As Models is typed, How many follows in view, for each stored weapon whose count was not typed. */
-export function useCountsFollowModels(stored?: Attacker): void {
+export function useCountsFollowModels(stored?: Attacker, defender?: Defender): void {
   const { watch, getValues, setValue } = useFormContext();
   useEffect(() => {
     if (!stored) return undefined;
@@ -13,7 +13,7 @@ export function useCountsFollowModels(stored?: Attacker): void {
       const { data: models = stored.models } = attackerSchema.shape.models.safeParse(
         getValues("models"),
       );
-      const { weapons } = withModels(stored, models);
+      const { weapons } = withModels(stored, models, defender);
       (getValues("weapons") as { id: string; count: unknown }[]).forEach(({ id, count }, at) => {
         const scaled = weapons.find((weapon) => weapon.id === id);
         // A typed count is text.
@@ -21,5 +21,5 @@ export function useCountsFollowModels(stored?: Attacker): void {
       });
     });
     return unsubscribe;
-  }, [stored, watch, getValues, setValue]);
+  }, [stored, defender, watch, getValues, setValue]);
 }

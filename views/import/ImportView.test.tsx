@@ -1,5 +1,5 @@
 // Roster import through the real screens, as iOS and as Android.
-import { render } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 import App from "../../App";
 import { offerFile } from "../../testing/fileSystem";
 import { rosterFile } from "../../testing/rosterFile";
@@ -54,4 +54,23 @@ test("unticked, the rule set stays", async () => {
   await tap("Confirm import");
   await see("Added Patrol: 1 unit");
   expect((await stored()).settings.ruleset).toBe("classic");
+});
+
+test("a 10th-edition roster brings its rules, and Undo takes back an update's", async () => {
+  render(<App />);
+  offer("Patrol", ["Wardens"]);
+  await tap("Import");
+  expect(await find("checkbox", /Use 10th-edition rules/)).toBeChecked();
+  await tap("Confirm import");
+  await see("Added Patrol: 1 unit");
+
+  offer("Patrol", [{ name: "Wardens", points: 120 }], 11);
+  await tap("Next roster");
+  expect(await find("checkbox", /Use 11th-edition rules/)).toBeChecked();
+  await tap("Confirm import");
+  await see("Updated Patrol: 1 changed");
+  await tap("Undo");
+  await see("Import undone");
+  expect(screen.queryByText(/^Updated/)).toBeNull();
+  expect((await stored()).settings).toMatchObject({ ruleset: "tenth", rulesetChosen: false });
 });

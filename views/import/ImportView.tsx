@@ -18,6 +18,7 @@ const MESSAGES = {
   start: { icon: "Download", title: "Import profiles" },
   refused: { icon: "TriangleAlert", title: "Nothing was imported" },
   done: { icon: "CircleCheck", title: "Import finished" },
+  undone: { icon: "Download", title: "Import undone" },
 } as const;
 
 export function ImportView({ navigation, route }: ViewProps<"Import">): ReactNode {
@@ -40,7 +41,7 @@ export function ImportView({ navigation, route }: ViewProps<"Import">): ReactNod
         onPress={() => confirm(step)}
       />
     </View>
-  ) : step.name === "done" ? (
+  ) : step.name === "done" || step.name === "undone" ? (
     <View style={layout.wrap}>
       <Button grow label={step.ofRosters ? "Next roster" : "Other file"} onPress={choose} />
       <Button grow kind="primary" label="Done" onPress={navigation.goBack} />

@@ -1,14 +1,16 @@
 import type { ReactNode } from "react";
 import { Group } from "../../components/Group";
 import { ListRow } from "../../components/Rows";
+import type { Ruleset } from "../../models/rulesets";
 import type { PickedImport } from "../../state/data";
 import { useAppSelector } from "../../state/store";
 import { type Suggestion, unusedName } from "../../transfer/armies/choices";
+import { RULESET_OF } from "../../transfer/armies/editions";
 import { RosterPreview } from "./RosterPreview";
 
 export interface RosterChoices {
   armies: Suggestion[];
-  useEleventh: boolean;
+  ruleset: Ruleset | null;
 }
 
 interface RosterPreviewsProps {
@@ -25,11 +27,12 @@ export function RosterPreviews({
   onChange,
 }: RosterPreviewsProps): ReactNode {
   const library = useAppSelector((state) => state.library);
-  const ruleset = useAppSelector((state) => state.settings.ruleset);
-  const { armies, useEleventh } = choices;
-  const firstEleventh = file.rosters.findIndex(({ edition }) => edition === 11);
+  const inUse = useAppSelector((state) => state.settings.ruleset);
+  const { armies, ruleset } = choices;
 
   return file.rosters.map((roster, index) => {
+    const offered = RULESET_OF[roster.edition];
+    const isFirst = file.rosters.find(({ edition }) => edition === roster.edition) === roster;
     const change = (choice: Suggestion): void =>
       onChange({ armies: armies.map((old, at) => (at === index ? choice : old)) });
     const keepBoth = (): void => {
@@ -47,13 +50,13 @@ export function RosterPreviews({
         onChange={change}
         onKeepBoth={keepBoth}
       >
-        {index === firstEleventh && ruleset !== "eleventh" && (
+        {isFirst && offered !== inUse && (
           <Group>
             <ListRow
-              title="Use 11th-edition rules"
+              title={`Use ${roster.edition}th-edition rules`}
               subtitle="For the whole app. Settings can change it back."
-              checked={useEleventh}
-              onPress={() => onChange({ useEleventh: !useEleventh })}
+              checked={ruleset === offered}
+              onPress={() => onChange({ ruleset: ruleset === offered ? null : offered })}
             />
           </Group>
         )}

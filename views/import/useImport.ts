@@ -4,6 +4,7 @@ import { importProfiles } from "../../state/profiles";
 import { importRosters } from "../../state/rosters";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { suggestChoices } from "../../transfer/armies/choices";
+import { suggestRuleset } from "../../transfer/armies/editions";
 import { type Matches, type OnDuplicate, findMatches } from "../../transfer/merge";
 import { counted, formatCount, messageOf } from "../../utils/format";
 import { holdsProfiles } from "./ImportPreview";
@@ -19,12 +20,19 @@ interface Preview extends RosterChoices {
 }
 type Step =
   | Preview
-  | { name: "start" | "refused" | "done"; text: string; ofRosters?: boolean; hint?: string };
+  | {
+      name: "start" | "refused" | "done" | "undone";
+      text: string;
+      ofRosters?: boolean;
+      hint?: string;
+    };
 
 const START: Step = {
   name: "start",
   text: "Choose a roster from New Recruit or BattleScribe (JSON, .ros or .rosz), a JSON file of profiles, or a ZIP of them, of up to 10 MB. You see what it holds before anything is added.",
 };
+
+const UNDONE: Step = { name: "undone", text: "Everything is as it was before this import." };
 
 const NO_LEADERS =
   "A 10th-edition roster does not say who leads whom. To attach a leader, open it and tap Leads…";
@@ -50,6 +58,7 @@ function report({ file, matches }: Preview, written: number): string {
 export function useImport(openedUri?: string) {
   const dispatch = useAppDispatch();
   const library = useAppSelector((state) => state.library);
+  const settings = useAppSelector((state) => state.settings);
   const [step, setStep] = useState<Step>(START);
   const [busy, setBusy] = useState<{ label: string; share: number } | null>(null);
   const picks = useRef(0);
@@ -73,7 +82,7 @@ export function useImport(openedUri?: string) {
       matches: findMatches(file, library),
       onDuplicate: "skip",
       armies: file.rosters.length > 0 ? suggestChoices(file, library) : [],
-      useEleventh: file.rosters.some(({ edition }) => edition === 11),
+      ruleset: suggestRuleset(file.rosters, settings),
     });
   };
   const show = async (uri?: string): Promise<void> => {
@@ -96,7 +105,8 @@ export function useImport(openedUri?: string) {
       const written = await dispatch(importProfiles(file, onDuplicate, showProgress, isGone));
       return written === null ? null : report(preview, written);
     }
-    const plan = await dispatch(importRosters(file, preview, showProgress, isGone));
+    const showUndone = (): void => setStep((last) => (last.name === "done" ? UNDONE : last));
+    const plan = await dispatch(importRosters(file, preview, showProgress, isGone, showUndone));
     return plan && [...plan.reports, report(preview, plan.fromFiles)].join("\n").trim();
   };
   const confirm = async (preview: Preview): Promise<void> => {

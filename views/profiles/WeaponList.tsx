@@ -3,9 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { Group, Section } from "../../components/Group";
 import { Text } from "../../components/Text";
 import { ACCENT, SPACE, layout } from "../../components/theme";
+import { linesIn } from "../../models/army/carriers";
+import { partsOf } from "../../models/army/parts";
 import { nameKey } from "../../models/names";
 import type { Attacker } from "../../models/profile";
 import { WEAPON_KINDS, type Weapon } from "../../models/weapon";
+import { useAppSelector } from "../../state/store";
 import { describeAgainst } from "../../utils/abilityWording";
 import { ruleTitles } from "../../utils/statLines";
 import { StatStrip } from "./StatStrip";
@@ -23,6 +26,10 @@ function inSets(weapons: readonly Weapon[]): Weapon[][] {
 function WeaponStats({ weapon, attacker }: { weapon: Weapon; attacker: Attacker }): ReactNode {
   const { models, weapons } = attacker;
   const { name, count, enabled, kind, skill, against } = weapon;
+  const defender = useAppSelector(
+    ({ library }) => partsOf(library).byId.get(attacker.id)?.defender,
+  );
+  const carrier = defender?.groups.length ? linesIn(defender)[weapon.line ?? -1] : undefined;
   const rules = [...ruleTitles(weapon.rules), ...(against ? [describeAgainst(against)] : [])];
   // The bracket can't reach the other kind's list.
   const rivals =
@@ -34,7 +41,7 @@ function WeaponStats({ weapon, attacker }: { weapon: Weapon; attacker: Attacker 
     <View accessible testID="weapon" style={layout.padded}>
       <View style={layout.row}>
         <Text size="large" bold tone={tone} style={layout.fill}>
-          {`${count ?? models}× ${name}`}
+          {`${count ?? carrier?.models ?? models}× ${name}`}
         </Text>
         {!enabled && (
           <Text size="caption" bold tone="muted">
@@ -42,6 +49,7 @@ function WeaponStats({ weapon, attacker }: { weapon: Weapon; attacker: Attacker 
           </Text>
         )}
       </View>
+      {carrier && <Text size="caption" tone="muted">{`Carried by ${carrier.name}`}</Text>}
       <StatStrip
         tone={tone}
         stats={[
