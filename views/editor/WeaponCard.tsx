@@ -37,10 +37,10 @@ function folded(typed: Weapon, carriers: string[]): { marks: string; summary: st
   const marks = [count && `×${count}`, kind === "melee" && "melee", !enabled && "off"];
   const carrier = carriers[line ?? -1];
   const rest = [
-    carrier && `Carried by ${carrier}`,
     choice && "Either/or",
     against && `Against ${against}`,
     ...ruleTitles(rules),
+    carrier && `Carried by ${carrier}`,
   ];
   return {
     marks: marks.map((mark) => (mark ? ` · ${mark}` : "")).join(""),
