@@ -11,7 +11,12 @@ export type WeaponInput = Needing<
   "id" | "name" | "attacks" | "skill" | "strength" | "ap" | "damage"
 > & { rules: Partial<WeaponRules> };
 
-export type AbilityInput = Needing<Ability, "name">;
+/** Judged as each attacker starts. */
+export type TargetCondition = "targetBelowStarting" | "targetBelowHalf";
+
+export type AbilityInput = Needing<Omit<Ability, "when">, "name"> & {
+  when?: Ability["when"] | TargetCondition;
+};
 
 type Body = "name" | "models" | "toughness";
 export type GroupInput = Needing<Defending["groups"][number], Body | "save" | "woundsPerModel">;

@@ -6,7 +6,7 @@ import { damageOf } from "../rules/damage";
 import type { Mortals } from "../rules/mortals";
 import type { Matchup } from "../setup/matchup";
 import { type Volley, openingOf } from "../setup/volley";
-import { lineAt, modelsAliveAt, trackOf } from "../target/states";
+import { modelsAliveAt, toughestAt, trackOf } from "../target/states";
 import { NO_PICK } from "../target/target";
 import type { Task } from "../types";
 import { type Board, MOST_STATES, addBoard, boardAt, emptyBoard, takeTotals } from "./board";
@@ -36,12 +36,12 @@ function playMortals(lanes: Lanes, matchup: Matchup, mortals: Mortals, tally: Ta
 /** States that set another Blast count or toughness for the whole wave are played apart. */
 function splitByStart(lanes: Lanes, { scene }: Matchup, volleys: Volley[]): Subset[] {
   const { target, ruleset } = scene;
-  const hasBlast = volleys.some(({ rules }) => rules.blast);
+  const hasBlast = volleys.some(({ attacks }) => attacks.perBlastGroup > 0);
   return splitByKey(lanes, (state) => {
     const groups = hasBlast ? blastGroups(modelsAliveAt(target, state)) : 0;
     const toughness = ruleset.toughnessPerWeapon
       ? 0
-      : target.lines[lineAt(target, state, NO_PICK)].toughness;
+      : target.lines[toughestAt(target, state)].toughness;
     return groups + toughness * target.size;
   });
 }

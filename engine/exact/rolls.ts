@@ -50,17 +50,23 @@ function perAttack(
 }
 
 function overAttacks({ attacks }: Volley, groups: number, one: Counts): Counts {
-  const fixed = repeated(one, fixedAttacks(attacks, groups));
-  if (attacks.each.chances.length === 1) return fixed;
-  return together(fixed, repeated(repeatedAtRandom(one, attacks.each.chances), attacks.copies));
+  let total = repeated(one, fixedAttacks(attacks, groups));
+  for (let at = 0; at < attacks.rolled.length; at++) {
+    const { copies, each } = attacks.rolled[at];
+    total = together(total, repeated(repeatedAtRandom(one, each.chances), copies));
+  }
+  return total;
 }
 
 /** As `overAttacks`, where each attack counts once with this chance. */
 export function successesOf({ attacks }: Volley, groups: number, chance: number): Chances {
-  const fixed = binomial(fixedAttacks(attacks, groups), chance);
-  if (attacks.each.chances.length === 1) return fixed;
-  spend(attacks.each.chances.length ** 2);
-  return together([fixed], repeated([thin(attacks.each.chances, chance)], attacks.copies))[0];
+  let total = binomial(fixedAttacks(attacks, groups), chance);
+  for (let at = 0; at < attacks.rolled.length; at++) {
+    const { copies, each } = attacks.rolled[at];
+    spend(each.chances.length ** 2);
+    total = together([total], repeated([thin(each.chances, chance)], copies))[0];
+  }
+  return total;
 }
 
 /** The share of the wound rolls that get through which are Devastating. */

@@ -3,7 +3,7 @@ import { ROUNDING } from "../maths/chances";
 import { type Tally, addRolls } from "../results/tally";
 import type { Matchup } from "../setup/matchup";
 import { type Volley, deferredOf, openingOf } from "../setup/volley";
-import { pickAt, trackOf } from "../target/states";
+import { pickAt, toughestAt, trackOf } from "../target/states";
 import { NO_PICK } from "../target/target";
 import type { StageMeans, Task } from "../types";
 import { type Deferral, deferralFor } from "./deferred";
@@ -35,10 +35,14 @@ function splitByOpening(lanes: Lanes, volley: Volley, metAt: number): Subset[] {
     const save = firstSaveMatters ? volley.defences[line].saveOn : 0;
     return ((pick * 8 + save) * 8 + wound.needs) * 2 + +lethal;
   };
+  const { lines } = target;
   const keys: number[] = [];
   return splitByKey(lanes, (state) => {
     const pick = volley.precision ? pickAt(target, state) : NO_PICK;
-    return (keys[(pick + 1) * target.lines.length + lineAt[state]] ??= keyAt(state));
+    const line = lineAt[state];
+    // Behind a retinue, Precision can slay the character whose toughness the unit has.
+    const tougher = lines[line].retinueOnly ? toughestAt(target, state) - line : 0;
+    return (keys[(tougher * (lines.length + 1) + pick + 1) * lines.length + line] ??= keyAt(state));
   });
 }
 

@@ -1,12 +1,13 @@
 // Finds which rules changed a weapon's rolls, by working the rolls out again without each.
 import { type ActiveRule, activeRules, rulesFrom } from "../../models/activeRules";
 import { rowOf } from "../../models/rules";
-import { ROUNDING } from "../maths/chances";
+import { areEqual } from "../maths/chances";
 import { blastGroups, fixedAttacks } from "../rules/attacks";
 import { chanceToFail } from "../rules/save";
 import { devastatingChance, takesLethal } from "../rules/wound";
-import { type Grant, type Scene, isMeantFor } from "../setup/scene";
+import type { Grant, Scene } from "../setup/scene";
 import { type Volley, compileVolley } from "../setup/volley";
+import { isMeantFor } from "../setup/weaponRules";
 import type { Chances, WeaponInput } from "../types";
 import type { Note } from "./notes";
 
@@ -34,11 +35,11 @@ export function causesOf(weapon: WeaponInput, scene: Scene): Cause[] {
     (rule) => scene.situation[rule] && weapon.kind !== "melee",
   );
   const grants = scene.grants.filter(
-    (grant) => grant.key !== "mortalWounds" && isMeantFor(grant, weapon),
+    (grant) => grant.key !== "mortalWounds" && grant.unmet !== "lines" && isMeantFor(grant, weapon),
   );
   return [
     ...shots.map((rule): Cause => ({ rule, value: true, origin: "modifier", source: null })),
-    ...activeRules(weapon.rules).map((own): Cause => ({
+    ...activeRules({ ...weapon.rules, hazardous: false }).map((own): Cause => ({
       rule: own.key,
       value: own.value,
       origin: "weapon",
@@ -88,7 +89,7 @@ function rollsOf(volley: Volley): number[] {
   const reaches = !scene.situation.indirect || rules.indirectFire;
   const rolls = [fixed, hit.plain + hit.critical, +precision, +reaches];
   const add = (chances: Chances | null): number => rolls.push(-1, ...(chances ?? []));
-  add(attacks.each.chances);
+  add(attacks.rolled[0]?.each.chances ?? null);
   add(extraHits);
   defences.forEach(({ wound, saveOn, damage, devastating }) => {
     const lethal = takesLethal(rules, wound, chanceToFail(saveOn), scene);
@@ -132,11 +133,7 @@ export function whatCounted(
   const without = (cause: Cause, among: Cause[]): { counted: Cause[]; volley: Volley } | null => {
     const counted = among.filter((other) => other !== cause);
     const fewer = volleyWith(counted, weapon, scene);
-    const changed = rollsOf(fewer);
-    const isSame =
-      changed.length === rolls.length &&
-      changed.every((figure, at) => Math.abs(figure - rolls[at]) < ROUNDING);
-    return isSame ? { counted, volley: fewer } : null;
+    return areEqual(rollsOf(fewer), rolls) ? { counted, volley: fewer } : null;
   };
   // Two rules can each make the other needless, so those are let go one at a time. A penalty goes
   // last, so that one of two rules that cancel it is still found to be needed.

@@ -1,9 +1,13 @@
 import { NO_SAVE } from "../../models/limits";
 import type { Phase, Situation } from "../../models/simulation";
-import { areAlternatives, armAtOnce, attacksIn } from "../setup/arm";
+import { copiesOf } from "../rules/attacks";
+import { armAtOnce, attacksIn } from "../setup/arm";
+import { rowsOf } from "../setup/batches";
+import { areAlternatives } from "../setup/choices";
 import { type Matchup, aloneWith, mayRerollSave, rerolledRoll } from "../setup/matchup";
 import { canRerollSave, rerollableRolls } from "../setup/rerolls";
 import { type Volley, openingOf } from "../setup/volley";
+import { pickAt, toughestAt } from "../target/states";
 import type { AttackerInput, DefenderInput, WeaponInput } from "../types";
 import { causesOf, whatCounted } from "./causes";
 import type { Note } from "./notes";
@@ -27,6 +31,8 @@ export interface Explanation {
   phase: Phase;
   /** In the order of a result's `weaponStages`. */
   weapons: WeaponExplanation[];
+  /** Listed stat lines, as the attack starts. `precisionAt` is null unless a weapon uses Precision. */
+  target: { toughnessOf: number; hitFirst: number; precisionAt: number | null };
 }
 
 function commandPointNotes(matchup: Matchup, volley: Volley): Note[] {
@@ -47,9 +53,12 @@ function commandPointNotes(matchup: Matchup, volley: Volley): Note[] {
   return notes;
 }
 
-function explainWeapon(matchup: Matchup, whole: Volley): WeaponExplanation {
+function explainWeapon(
+  matchup: Matchup,
+  batch: Volley,
+  { weapon, rules }: Volley,
+): WeaponExplanation {
   const { scene, phase } = matchup;
-  const { weapon, rules } = whole;
   const causes = causesOf(weapon, scene);
   const { counted, volley } = whatCounted(causes, weapon, scene);
   const opening = openingOf(volley, 0, 0);
@@ -70,7 +79,7 @@ function explainWeapon(matchup: Matchup, whole: Volley): WeaponExplanation {
   });
   return {
     weapon,
-    copies: whole.attacks.copies,
+    copies: copiesOf(weapon, scene),
     hitsOn: rules.autoHits ? null : volley.hit.needs,
     woundsOn: opening.wound.needs,
     savesOn: saveOn < NO_SAVE ? saveOn : null,
@@ -79,7 +88,17 @@ function explainWeapon(matchup: Matchup, whole: Volley): WeaponExplanation {
       (other) =>
         other !== weapon && areAlternatives(weapon, other) && attacksIn(other, phase, scene),
     ),
-    notes: [...notes, ...commandPointNotes(matchup, whole)],
+    notes: [...notes, ...commandPointNotes(matchup, batch)],
+  };
+}
+
+function explainTarget({ scene: { target }, volleys }: Matchup): Explanation["target"] {
+  const { lines } = target;
+  const aims = volleys.some(({ precision }) => precision);
+  return {
+    toughnessOf: lines[toughestAt(target, 0)].toughnessOf,
+    hitFirst: lines[0].listed,
+    precisionAt: aims ? lines[pickAt(target, 0)].listed : null,
   };
 }
 
@@ -91,6 +110,9 @@ export function explain(
   const matchup = aloneWith(armAtOnce(situation, attacker, defender));
   return {
     phase: matchup.phase,
-    weapons: matchup.volleys.map((volley) => explainWeapon(matchup, volley)),
+    weapons: matchup.volleys.flatMap((batch) =>
+      rowsOf(batch).map((row) => explainWeapon(matchup, batch, row)),
+    ),
+    target: explainTarget(matchup),
   };
 }

@@ -1,10 +1,10 @@
 // Why a rule changed no roll.
-import { passesTest } from "../../models/keywordTest";
 import { NO_SAVE } from "../../models/limits";
 import { type RuleKey, type Rules, RULES, rowOf } from "../../models/rules";
 import { isInCover } from "../rules/cover";
+import { targetPasses } from "../setup/scene";
 import type { Opening, Volley } from "../setup/volley";
-import { keywordKeys } from "../target/target";
+import { isTargetCondition } from "../target/standing";
 import type { Cause } from "./causes";
 import type { Note } from "./notes";
 
@@ -20,14 +20,14 @@ const CONDITION_OF: Partial<Record<RuleKey, "halfRange" | "stationary" | "charge
 function unmetCondition({ rule, value, grant }: Cause, { scene }: Volley): Reason | null {
   if (grant?.unmet === "against")
     return { skipped: "failsTest", detail: grant.ability?.against ?? "" };
-  if (grant?.unmet) return { skipped: grant.unmet };
+  const unmet = grant?.unmet;
+  if (unmet)
+    return { skipped: unmet === "lines" || isTargetCondition(unmet) ? "unchanged" : unmet };
   const condition = CONDITION_OF[rule as RuleKey];
   if (condition && !scene.situation[condition]) return { skipped: condition };
   if (rule !== "anti") return null;
   const [{ keyword }] = value as Rules["anti"];
-  return passesTest(keyword, keywordKeys(scene.target))
-    ? null
-    : { skipped: "failsTest", detail: keyword };
+  return targetPasses(keyword, scene) ? null : { skipped: "failsTest", detail: keyword };
 }
 
 function saveReason({ defences }: Volley, { line }: Opening): Reason | null {
@@ -45,10 +45,10 @@ function coverReason(
   const { ruleset } = scene;
   if (weapon.kind === "melee") return { skipped: "meleeWeapon" };
   const isCover = rule === "cover" || ruleset.stealthIsCover;
-  if (isCover && (rules.ignoresCover || (rules.psychic && ruleset.psychicIgnoresPenalties)))
+  const worsensHit = !isCover || ruleset.coverAffects === "skill";
+  if ((isCover && rules.ignoresCover) || (worsensHit && rules.ignoresHitPenalties))
     return { skipped: "coverIgnored" };
-  if (!isCover || ruleset.coverAffects === "skill")
-    return rules.autoHits ? { skipped: "noHitRoll" } : null;
+  if (worsensHit) return rules.autoHits ? { skipped: "noHitRoll" } : null;
   const { saveOn } = volley.defences[opening.line];
   const isGood = saveOn <= 3 && weapon.ap + rules.apMod <= 0;
   return saveReason(volley, opening) ?? (isGood ? { skipped: "goodArmour", detail: saveOn } : null);

@@ -76,3 +76,10 @@ export function atLeast(chances: Chances): Chances {
     result[amount] = sum += chances[amount];
   return result;
 }
+
+export function areEqual(first: Chances, second: Chances): boolean {
+  return (
+    first.length === second.length &&
+    first.every((figure, at) => Math.abs(figure - second[at]) < ROUNDING)
+  );
+}

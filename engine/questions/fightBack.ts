@@ -2,7 +2,8 @@
 import type { Situation } from "../../models/simulation";
 import { aftermathsOf } from "../results/aftermath";
 import { addLoss, noLosses } from "../results/figures";
-import { type Rolled, addStages, addUp } from "../results/tally";
+import { type Rolled, addUp } from "../results/rolled";
+import { addStages } from "../results/tally";
 import { targetFor } from "../setup/arm";
 import { isDead, woundsLostByLine } from "../target/states";
 import type { AttackerInput, DefenderInput, Solution, Task } from "../types";

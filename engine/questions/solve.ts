@@ -12,7 +12,7 @@ import {
   pointsOf,
 } from "../results/figures";
 import { furthestFrom } from "../results/furthest";
-import { rolledIn } from "../results/tally";
+import { rolledIn } from "../results/rolled";
 import { armAtOnce, armInSteps, armTeam } from "../setup/arm";
 import { type Matchup, aloneWith } from "../setup/matchup";
 import { sharePool } from "../setup/stratagems";

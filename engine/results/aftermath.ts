@@ -1,16 +1,17 @@
 // The states that attackers leave a target in: exact where that can be, and sampled otherwise.
 import type { Situation } from "../../models/simulation";
-import { type Activation, activate, activateAtOnce } from "../exact/activation";
+import { activate, activateAtOnce } from "../exact/activation";
 import { type Board, addChance, boardAt } from "../exact/board";
 import { mulberry32 } from "../maths/random";
-import { freshIterations, playRound } from "../sample/round";
+import { freshIterations } from "../sample/round";
+import { playRound } from "../sample/rounds";
 import { armTeam } from "../setup/arm";
 import type { Matchup } from "../setup/matchup";
 import { sharePool } from "../setup/stratagems";
 import type { Target } from "../target/target";
 import type { AttackerInput, DefenderInput, Task } from "../types";
-import { furthestFrom } from "./furthest";
-import { type Rolled, addUp, rolledIn } from "./tally";
+import { type Rolled, addUp } from "./rolled";
+import { type Step, stepByVariant, stepOf } from "./step";
 
 export const ESTIMATE_ITERATIONS = 2_000;
 // Fixed, so that the same question always gets the same estimate.
@@ -51,16 +52,15 @@ export function* sampleAftermaths(matchups: Matchup[], samples: boolean): Task<A
 function nextAftermath(
   before: Aftermath | undefined,
   matchup: Matchup,
-  { board, tally }: Activation,
+  { board, rolled, furthest }: Step,
 ): Aftermath {
-  const rolled = rolledIn(matchup, tally);
   const aftermath: Aftermath = {
     target: matchup.scene.target,
     exact: true,
     states: [],
     chances: [],
     rolled: before ? addUp([before.rolled, rolled]) : rolled,
-    furthest: furthestFrom(matchup, before ? before.furthest : 0),
+    furthest,
   };
   for (let state = board.low, count = 0; state <= board.high; state++) {
     if (board.chances[state] === 0) continue;
@@ -83,14 +83,22 @@ export function* aftermathsFrom(matchups: Matchup[], known: Aftermath[] = []): T
     known.length > 0 ? boardOf(known[known.length - 1]) : boardAt(0, matchups[0].scene.target);
   for (let place = known.length; place < matchups.length; place++) {
     const matchup = matchups[place];
-    const solved = (place === 0 && activateAtOnce(matchup, 0)) || (yield* activate(matchup, board));
+    const before = aftermaths.at(-1);
+    const solved =
+      before && matchup.scene.varies
+        ? yield* stepByVariant(matchup, before)
+        : stepOf(
+            matchup,
+            (!before && activateAtOnce(matchup, 0)) || (yield* activate(matchup, board)),
+            before?.furthest,
+          );
     if (!solved) {
       // A lone attacker has just proved too large, so it is not tried again.
       const sampled = yield* sampleAftermaths(matchups, matchups.length === 1);
       return aftermaths.concat(sampled.slice(place));
     }
     board = solved.board;
-    aftermaths.push(nextAftermath(aftermaths.at(-1), matchup, solved));
+    aftermaths.push(nextAftermath(before, matchup, solved));
     yield 0;
   }
   return aftermaths;

@@ -4,7 +4,7 @@ import { modelsAliveAt, woundsLostAt } from "../target/states";
 import type { Target } from "../target/target";
 import type { AttackerInput, Chances, Figures } from "../types";
 import { type Moves, addMove, lossesByLine, noMoves } from "./lineLosses";
-import type { Rolled } from "./tally";
+import type { Rolled } from "./rolled";
 
 /** Chances, or counts of iterations. */
 export interface Losses {
@@ -62,6 +62,19 @@ export function addLosses(losses: Losses, from: number, weights: Chances, count:
     slain[alive - aliveAt[from + step]] += weight;
   }
   if (count > 1 && from + count > pool) losses.wipes += weights[count - 1];
+}
+
+function addAll(total: number[], part: number[]): void {
+  part.forEach((weight, at) => (total[at] = (total[at] ?? 0) + weight));
+}
+
+export function joinLosses(total: Losses, { damage, slain, wipes, moves }: Losses): void {
+  addAll(total.damage, damage);
+  addAll(total.slain, slain);
+  total.wipes += wipes;
+  if (!total.moves || !moves) return;
+  addAll(total.moves.squad, moves.squad);
+  addAll(total.moves.characters, moves.characters);
 }
 
 /** From the first state to each up to `high`, with `weights` by state. */

@@ -2,9 +2,9 @@
 import { meanOf, meanPower, zeros } from "../maths/chances";
 import { fixedAttacks } from "../rules/attacks";
 import { secondRoll } from "../rules/roll";
-import { type Matchup, playedIn, rerolledRoll } from "../setup/matchup";
+import { type Matchup, rerolledRoll } from "../setup/matchup";
 import type { Opening, Volley } from "../setup/volley";
-import type { Figures, MortalDamage, StageMeans } from "../types";
+import type { StageMeans } from "../types";
 
 /** In the order of the matchup's volleys and mortal wounds. */
 export interface Tally {
@@ -41,8 +41,10 @@ export function addTally(total: Tally, part: Tally, weight: number): void {
 function chanceToSpend({ attacks }: Volley, groups: number, clean: number): number {
   return (
     1 -
-    clean ** fixedAttacks(attacks, groups) *
-      meanPower(attacks.each.chances, clean) ** attacks.copies
+    attacks.rolled.reduce(
+      (none, { copies, each }) => none * meanPower(each.chances, clean) ** copies,
+      clean ** fixedAttacks(attacks, groups),
+    )
   );
 }
 
@@ -57,7 +59,7 @@ export function addRolls(
   const { attacks: odds, hit, extraHits } = volley;
   const { blastGroups, wound, lethal } = opening;
   const reroll = matchup.attackReroll && rerolledRoll(matchup, volley);
-  const attacks = odds.copies * odds.each.mean + odds.perBlastGroup * blastGroups;
+  const attacks = odds.mean + odds.perBlastGroup * blastGroups;
   let plain = attacks * hit.plain;
   let criticals = attacks * hit.critical;
   if (reroll === "hit") {
@@ -84,40 +86,4 @@ export function addRolls(
   stages.hits += hits * weight;
   stages.wounds += (automatic + plainWounds + criticalWounds) * weight;
   return criticalWounds * weight;
-}
-
-/** The dice of one or more attackers, as means. */
-export type Rolled = Pick<
-  Figures,
-  "phase" | "played" | "stageMeans" | "weaponStages" | "mortalDamage"
->;
-
-export function rolledIn(matchup: Matchup, { weapons, mortals: means }: Tally): Rolled {
-  const { phase, mortals } = matchup;
-  const stageMeans = weapons.length > 0 ? { ...weapons[0] } : noStages();
-  for (let at = 1; at < weapons.length; at++) addStages(stageMeans, weapons[at], 1);
-  const mortalDamage: MortalDamage[] = [];
-  for (let at = 0; at < mortals.length; at++) {
-    const { source, name } = mortals[at];
-    mortalDamage.push({ source, name, mean: means[at] });
-    stageMeans.damage += means[at];
-  }
-  return { phase, played: [playedIn(matchup)], stageMeans, weaponStages: weapons, mortalDamage };
-}
-
-/** The dice of several attackers together. */
-export function addUp(parts: Rolled[]): Rolled {
-  if (parts.length === 1) return parts[0];
-  const stageMeans = noStages();
-  const bySource = new Map<string, MortalDamage>();
-  for (const part of parts) {
-    addStages(stageMeans, part.stageMeans, 1);
-    for (const mortal of part.mortalDamage) {
-      const key = `${mortal.source} ${mortal.name}`;
-      bySource.set(key, { ...mortal, mean: mortal.mean + (bySource.get(key)?.mean ?? 0) });
-    }
-  }
-  const played = parts.flatMap((part) => part.played);
-  const mortalDamage = [...bySource.values()];
-  return { phase: null, played, stageMeans, weaponStages: [], mortalDamage };
 }

@@ -5,11 +5,19 @@ import type { WeaponInput } from "../types";
 import { type Amount, amount, amountOf } from "./dice";
 
 export interface AttackOdds {
-  copies: number;
-  /** The attacks of one copy. */
-  each: Amount;
+  /** The fewest attacks and their mean, before Blast. */
+  least: number;
+  mean: number;
+  /** The weapons that roll for more, with the attacks of one copy. */
+  rolled: { copies: number; each: Amount }[];
   /** What all copies together add for each Blast group. */
   perBlastGroup: number;
+}
+
+const NOT_ROLLED: never[] = [];
+
+export function copiesOf(weapon: WeaponInput, { attacker }: Scene): number {
+  return weapon.count ?? attacker.models;
 }
 
 /** Blast adds attacks for each full group of five models. */
@@ -25,7 +33,7 @@ function changed({ least, chances, parts }: Amount, change: number): Amount {
 }
 
 export function attackOdds(weapon: WeaponInput, rules: Rules, scene: Scene): AttackOdds {
-  const copies = weapon.count ?? scene.attacker.models;
+  const copies = copiesOf(weapon, scene);
   let each = amountOf(weapon.attacks);
   if (rules.attacksMod !== 0) each = changed(each, rules.attacksMod);
   if (rules.rapidFire && scene.situation.halfRange) {
@@ -35,10 +43,24 @@ export function attackOdds(weapon: WeaponInput, rules: Rules, scene: Scene): Att
       ...extra.parts,
     ]);
   }
-  return { copies, each, perBlastGroup: rules.blast ? copies * rules.blastAttacks : 0 };
+  return {
+    least: copies * each.least,
+    mean: copies * each.mean,
+    rolled: each.chances.length > 1 ? [{ copies, each }] : NOT_ROLLED,
+    perBlastGroup: rules.blast ? copies * rules.blastAttacks : 0,
+  };
+}
+
+export function attacksTogether(first: AttackOdds, second: AttackOdds): AttackOdds {
+  return {
+    least: first.least + second.least,
+    mean: first.mean + second.mean,
+    rolled: [...first.rolled, ...second.rolled],
+    perBlastGroup: first.perBlastGroup + second.perBlastGroup,
+  };
 }
 
 /** The attacks that are made whatever the dice show. */
-export function fixedAttacks({ copies, each, perBlastGroup }: AttackOdds, groups: number): number {
-  return copies * each.least + perBlastGroup * groups;
+export function fixedAttacks({ least, perBlastGroup }: AttackOdds, groups: number): number {
+  return least + perBlastGroup * groups;
 }

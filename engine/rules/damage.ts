@@ -1,7 +1,7 @@
 import { type Rules, RULES } from "../../models/rules";
 import { atLeast, meanOf, thin, zeros } from "../maths/chances";
 import type { Scene } from "../setup/scene";
-import type { Line } from "../target/target";
+import type { Line } from "../target/lines";
 import type { Chances, WeaponInput } from "../types";
 import { amountOf, remember } from "./dice";
 

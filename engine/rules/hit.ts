@@ -38,24 +38,22 @@ export function hitOdds(
   const ranged = weapon.kind !== "melee";
 
   let skill = weapon.skill - rules.skillMod;
-  if (
-    inCover &&
-    ruleset.coverAffects === "skill" &&
-    !(rules.psychic && ruleset.psychicIgnoresPenalties)
-  )
-    skill++;
+  if (inCover && ruleset.coverAffects === "skill" && !rules.ignoresHitPenalties) skill++;
   skill = skill < 2 ? 2 : skill > 6 ? 6 : skill;
 
   let modifier = rules.hitMod;
   if (rules.heavy && situation.stationary) modifier++;
   if (rules.minusOneToHit) modifier--;
-  if (ranged && rules.stealth && !ruleset.stealthIsCover) modifier--;
-  if (ranged && situation.indirect) modifier += ruleset.indirect.hitMod;
+  if (ranged && !rules.ignoresHitPenalties) {
+    if (rules.stealth && !ruleset.stealthIsCover) modifier--;
+    if (situation.indirect) modifier += ruleset.indirect.hitMod;
+  }
 
   const floor = ranged ? lowestBlindHit(scene) : 0;
-  const criticalOn = rules.criticalHitOn > floor ? rules.criticalHitOn : floor;
+  let criticalOn = rules.criticalHitOn > floor ? rules.criticalHitOn : floor;
   let needs = lowestSuccess(skill - capModifier(modifier), criticalOn);
   if (needs < floor) needs = floor;
+  if (rules.hitsAreCritical) criticalOn = needs;
   if (floor > 0 && !ruleset.blindShotsReroll)
     return { ...rollOdds(needs, criticalOn, 1), spare: 0 };
 

@@ -1,7 +1,8 @@
 // Mortal wounds that come from no weapon.
 import type { MortalWounds } from "../../models/ruleValues";
 import type { Phase, Situation } from "../../models/simulation";
-import { type Scene, rulesFor, rulesetOf } from "../setup/scene";
+import { type Scene, rulesetOf } from "../setup/scene";
+import { rulesFor } from "../setup/weaponRules";
 import type { MortalDamage } from "../types";
 import { chancePastFnp } from "./damage";
 

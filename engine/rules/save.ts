@@ -1,7 +1,7 @@
 import { NO_SAVE } from "../../models/limits";
 import { type Rules, RULES } from "../../models/rules";
 import type { Scene } from "../setup/scene";
-import type { Line } from "../target/target";
+import type { Line } from "../target/lines";
 import type { WeaponInput } from "../types";
 
 /** The natural roll that the armour save needs, which can be past `NO_SAVE`. */

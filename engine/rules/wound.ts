@@ -1,8 +1,6 @@
-import { passesTest } from "../../models/keywordTest";
 import { type Rules, RULES } from "../../models/rules";
 import { ROUNDING } from "../maths/chances";
-import type { Scene } from "../setup/scene";
-import { keywordKeys } from "../target/target";
+import { type Scene, targetPasses } from "../setup/scene";
 import type { WeaponInput } from "../types";
 import { type RollOdds, capModifier, lowestKept, lowestSuccess, rollOdds } from "./roll";
 
@@ -12,11 +10,11 @@ function woundTarget(strength: number, toughness: number): number {
   return 4;
 }
 
-function criticalWoundOn({ anti, criticalWoundOn: granted }: Rules, { target }: Scene): number {
+function criticalWoundOn({ anti, criticalWoundOn: granted }: Rules, scene: Scene): number {
   let lowest = granted;
   for (let at = 0; at < anti.length; at++) {
     const { keyword, threshold } = anti[at];
-    if (threshold < lowest && passesTest(keyword, keywordKeys(target))) lowest = threshold;
+    if (threshold < lowest && targetPasses(keyword, scene)) lowest = threshold;
   }
   return lowest;
 }

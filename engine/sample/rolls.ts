@@ -48,8 +48,8 @@ export function drawWounds(
   stages: StageMeans,
   rng: Rng,
 ): { saveable: number; devastating: number } {
-  const made =
-    fixedAttacks(attacks, blastGroups) + drawAboveLeast(attacks.each, attacks.copies, rng);
+  let made = fixedAttacks(attacks, blastGroups);
+  for (const { copies, each } of attacks.rolled) made += drawAboveLeast(each, copies, rng);
   const { plain, critical } = drawSuccesses(made, hit, reroll === "hit", rng);
   const hits = plain + critical + (extraHits ? drawTotal(extraHits, critical, rng) : 0);
   const automatic = lethal ? critical : 0;

@@ -7,7 +7,8 @@ import { zeros } from "../maths/chances";
 import { drawCounts } from "../maths/random";
 import { type Losses, addLoss, addLosses, noLosses } from "../results/figures";
 import { furthestFrom } from "../results/furthest";
-import { type Rolled, type Tally, addTally, addUp, noTally, rolledIn } from "../results/tally";
+import { type Rolled, rolledIn } from "../results/rolled";
+import { type Tally, addTally, noTally } from "../results/tally";
 import type { Matchup } from "../setup/matchup";
 import { meanWoundsLost, woundsLostAt } from "../target/states";
 import type { Target } from "../target/target";
@@ -20,7 +21,7 @@ const ROUND_WORK_LIMIT = 3 * WORK_LIMIT;
 const DRAW_WORK = 25;
 const VOLLEY_WORK = 150;
 
-interface Iterations {
+export interface Iterations {
   iterations: number;
   /** The states that hold any, lowest first, and their counts by state. */
   states: number[];
@@ -56,7 +57,7 @@ export function freshIterations(iterations: number): Iterations {
 }
 
 /** `arrivals` are by state, counted from `first`. */
-function joinAll({ states, counts }: Iterations, first: number, arrivals: number[]): void {
+export function joinAll({ states, counts }: Iterations, first: number, arrivals: number[]): void {
   for (let step = 0, steps = arrivals.length; step < steps; step++) {
     const count = arrivals[step];
     if (count === 0) continue;
@@ -125,13 +126,13 @@ function addIterations(round: Progress, from: number, to: number, count: number)
   if (to > from) round.removed += count * (woundsLostAt(target, to) - woundsLostAt(target, from));
 }
 
-/** `share` is this round's part of the whole task, for progress. With `samples`, it never solves. */
-export function* playRound(
+/** As `playRound`, from states in which the attacker meets the same rules. */
+export function* playAlike(
   matchup: Matchup,
   before: Iterations,
   rng: Rng,
   share: number,
-  samples = false,
+  samples: boolean,
 ): Task<Round> {
   const { target } = matchup.scene;
   const { iterations } = before;
@@ -182,16 +183,4 @@ export function* playRound(
   const rolled = rolledIn(matchup, tallyOf(matchup, solved, sampled, iterations));
   const removed = round.removed / iterations;
   return { after, losses, rolled, removed, unreported: (share * unreported) / iterations };
-}
-
-/** Rounds that were played one after another, as one. */
-export function joinRounds(rounds: Round[]): Round {
-  const last = rounds[rounds.length - 1];
-  const { after } = last;
-  const { target } = last.losses;
-  const losses = noLosses(target, woundsLostAt(target, after.furthest));
-  for (const state of after.states) addLoss(losses, 0, state, after.counts[state]);
-  const removed = rounds.reduce((sum, round) => sum + round.removed, 0);
-  const rolled = addUp(rounds.map((round) => round.rolled));
-  return { after, losses, rolled, removed, unreported: 0 };
 }

@@ -1,20 +1,14 @@
 // Settles which weapons attack: the phase, keyword tests and either/or choices.
-import { passesTest } from "../../models/keywordTest";
-import { nameKey } from "../../models/names";
 import type { Phase, Situation } from "../../models/simulation";
-import { activate, activateAtOnce } from "../exact/activation";
-import { boardAt } from "../exact/board";
-import { workDone } from "../exact/work";
-import { ROUNDING, meanOf } from "../maths/chances";
-import { addRolls, noStages } from "../results/tally";
-import { chanceToFail } from "../rules/save";
-import { meanWoundsLost } from "../target/states";
-import { type Target, describeTarget, keywordKeys } from "../target/target";
+import { type Target, describeTarget } from "../target/target";
 import { finish } from "../task";
 import type { AttackerInput, DefenderInput, Task, WeaponInput } from "../types";
-import { type Matchup, type Wargear, matchupOf } from "./matchup";
-import { type Scene, mayHavePrecision, setScene } from "./scene";
-import { type Volley, compileVolley, openingOf } from "./volley";
+import { inBatches, rowsOf } from "./batches";
+import { areAlternatives, chosenFrom, hasChoice, strongest } from "./choices";
+import { type Wargear, matchupOf } from "./matchup";
+import { type Scene, setScene, targetPasses } from "./scene";
+import { type Volley, compileVolley } from "./volley";
+import { mayHavePrecision } from "./weaponRules";
 
 const ARMED_PER_PAUSE = 6;
 
@@ -28,69 +22,11 @@ export function targetFor(
   );
 }
 
-/** Mean damage as if every wound met a fresh model of the current line. */
-function roughlyRemoved(matchup: Matchup): number {
-  const { lines, pool } = matchup.scene.target;
-  let total = 0;
-  for (const volley of matchup.volleys) {
-    const opening = openingOf(volley, 0, 0);
-    const { saveOn, damage } = volley.defences[opening.line];
-    const stages = noStages();
-    const criticals = addRolls(stages, matchup, volley, opening, 1);
-    const devastating = volley.rules.devastatingWounds ? criticals : 0;
-    const unsaved = devastating + (stages.wounds - devastating) * chanceToFail(saveOn);
-    total += unsaved * meanOf(damage.chances, lines[opening.line].perModel);
-  }
-  return Math.min(pool, total);
-}
-
-/** The place of the first that removes most wounds. An attacker's trials share a limit of work. */
-function* strongest(scene: Scene, options: Matchup[]): Task<number> {
-  if (options.length === 1) return 0;
-  const { target } = scene;
-  const means: number[] = [];
-  for (const matchup of options) {
-    yield 0;
-    const solved =
-      activateAtOnce(matchup, 0) ?? (yield* activate(matchup, boardAt(0, target), scene.trialWork));
-    scene.trialWork = solved ? scene.trialWork - workDone() : -1;
-    means.push(solved ? meanWoundsLost(target, solved.board.chances, 0) : roughlyRemoved(matchup));
-  }
-  const most = Math.max(...means);
-  return means.findIndex((mean) => mean >= most - ROUNDING);
-}
-
-export function attacksIn(
-  weapon: WeaponInput,
-  phase: Phase,
-  { situation, target }: Scene,
-): boolean {
+export function attacksIn(weapon: WeaponInput, phase: Phase, scene: Scene): boolean {
   const melee = weapon.kind === "melee";
   if (weapon.enabled === false || phase === (melee ? "shooting" : "melee")) return false;
-  if (situation.indirect && !melee && !weapon.rules.indirectFire) return false;
-  return !weapon.against || passesTest(weapon.against, keywordKeys(target));
-}
-
-export function areAlternatives(first: WeaponInput, second: WeaponInput): boolean {
-  return !!first.choice && !!second.choice && nameKey(first.choice) === nameKey(second.choice);
-}
-
-function hasChoice({ weapons }: AttackerInput): boolean {
-  for (let at = 0; at < weapons.length; at++) if (weapons[at].choice) return true;
-  return false;
-}
-
-/** Of each set of either/or weapons, only the best is kept. */
-function* chosenFrom({ scene, phase, volleys: all }: Wargear): Task<Volley[]> {
-  let volleys = all;
-  for (const volley of all) {
-    if (!volley.weapon.choice || !volleys.includes(volley)) continue;
-    const rivals = volleys.filter(({ weapon }) => areAlternatives(volley.weapon, weapon));
-    const alone = rivals.map((rival) => matchupOf({ scene, phase, volleys: [rival] }, {}, []));
-    const best = rivals[yield* strongest(scene, alone)];
-    volleys = volleys.filter((other) => other === best || !rivals.includes(other));
-  }
-  return volleys;
+  if (scene.situation.indirect && !melee && !weapon.rules.indirectFire) return false;
+  return !weapon.against || targetPasses(weapon.against, scene);
 }
 
 /** Every weapon that can attack in the phase, either/or ones included. */
@@ -107,12 +43,28 @@ function inOrder(wargear: Wargear): Wargear {
   const { scene, phase, volleys } = wargear;
   if (scene.ruleset.ordersByPhase && phase === "all")
     volleys.sort((a, b) => +(a.weapon.kind === "melee") - +(b.weapon.kind === "melee"));
+  if (scene.ruleset.poolsIdenticalAttacks && volleys.length > 1)
+    wargear.volleys = inBatches(volleys);
   return wargear;
 }
 
 function* armFor(phase: Phase, scene: Scene): Task<Wargear> {
   const wargear = allFor(phase, scene);
   if (hasChoice(scene.attacker)) wargear.volleys = yield* chosenFrom(wargear);
+  return inOrder(wargear);
+}
+
+/** The wargear in another scene. Its phase stays, and so does each choice that can still attack. */
+export function rearmed({ phase, volleys }: Wargear, scene: Scene): Wargear {
+  const wargear = allFor(phase, scene);
+  const kept = volleys
+    .flatMap(rowsOf)
+    .map(({ weapon }) => weapon)
+    .filter((weapon) => attacksIn(weapon, phase, scene));
+  wargear.volleys = wargear.volleys.filter(
+    ({ weapon }) => kept.includes(weapon) || !kept.some((other) => areAlternatives(weapon, other)),
+  );
+  wargear.volleys = finish(chosenFrom(wargear));
   return inOrder(wargear);
 }
 

@@ -2,6 +2,7 @@
 import type { AttackReroll, Phase, Situation } from "../../models/simulation";
 import { type Mortals, type Stratagem, mortalsIn, mortalsPast } from "../rules/mortals";
 import type { Played } from "../types";
+import { rowsOf } from "./batches";
 import { canRerollSave } from "./rerolls";
 import type { Scene } from "./scene";
 import type { Volley } from "./volley";
@@ -25,6 +26,7 @@ export type Spending = Pick<
 >;
 
 export interface Matchup extends Wargear {
+  spending: Spending;
   waves: Wave[];
   mortals: Mortals[];
   /** By line: the chance that one of those wounds gets past Feel No Pain. */
@@ -40,7 +42,8 @@ export interface Matchup extends Wargear {
 }
 
 function volleyOf({ volleys }: Wargear, weaponId?: string | null): Volley | null {
-  return (weaponId && volleys.find(({ weapon }) => weapon.id === weaponId)) || null;
+  if (!weaponId) return null;
+  return volleys.find((each) => rowsOf(each).some(({ weapon }) => weapon.id === weaponId)) ?? null;
 }
 
 /** Null where that weapon does not attack or meets no save: the first failed save is re-rolled. */
@@ -84,6 +87,7 @@ export function matchupOf(
     scene,
     phase,
     volleys,
+    spending,
     waves: wavesOf(wargear, mortals),
     mortals,
     mortalsPast: mortals.length > 0 ? mortalsPast(scene) : NONE,
@@ -104,18 +108,19 @@ export function aloneWith(wargear: Wargear): Matchup {
 }
 
 export function playedIn(matchup: Matchup): Played {
-  const { scene, phase, volleys, mortals, saveReroll, heldFor, attackReroll } = matchup;
+  const { scene, phase, volleys, mortals, spending, saveReroll, heldFor, attackReroll } = matchup;
   const weaponIds: string[] = [];
-  for (let at = 0; at < volleys.length; at++) weaponIds[at] = volleys[at].weapon.id;
+  for (let at = 0, count = 0; at < volleys.length; at++) {
+    const { weapon, rows } = volleys[at];
+    if (!rows) weaponIds[count++] = weapon.id;
+    else for (const row of rows) weaponIds[count++] = row.weapon.id;
+  }
   const spent: Played["spent"] = {
     grenade: false,
     tankShock: false,
     cpSaveReroll: saveReroll,
-    rerollWeaponId: heldFor && heldFor.weapon.id,
-    cpAttackReroll: attackReroll && {
-      roll: attackReroll.roll,
-      weaponId: attackReroll.volley.weapon.id,
-    },
+    rerollWeaponId: heldFor && (spending.rerollWeaponId ?? null),
+    cpAttackReroll: attackReroll && (spending.cpAttackReroll ?? null),
   };
   for (let at = 0; at < mortals.length; at++) {
     const { source } = mortals[at];

@@ -1,14 +1,15 @@
-// Gathers what reaches each weapon, and fills in every default. Past this point no rule is absent.
+// Gathers the effects from outside the weapons, and judges their conditions.
 import type { Condition } from "../../models/ability";
 import { situationFor } from "../../models/attack";
 import { passesTest } from "../../models/keywordTest";
 import { nameKey } from "../../models/names";
-import { type RuleKey, type Rules, NO_RULES, keysOn, rowOf } from "../../models/rules";
+import { type RuleKey, type Rules, NO_RULES, keysOn } from "../../models/rules";
 import { type Differences, RULESETS } from "../../models/rulesets";
 import type { Situation } from "../../models/simulation";
 import { WORK_LIMIT } from "../exact/work";
-import { type Target, keywordKeys } from "../target/target";
-import type { AbilityInput, AttackerInput, WeaponInput } from "../types";
+import { isTargetCondition, keywordsAt, meetsCondition, meetsLines } from "../target/standing";
+import type { Target } from "../target/target";
+import type { AbilityInput, AttackerInput, TargetCondition } from "../types";
 
 export type Origin = "weapon" | "modifier" | "ability" | "target";
 
@@ -21,7 +22,7 @@ export interface Grant {
   /** The `nameKey`s of the weapons that its ability names, if it names any. */
   weaponKeys: string[] | null;
   /** The condition of its ability that does not hold. */
-  unmet: Condition | "against" | null;
+  unmet: Condition | TargetCondition | "against" | "lines" | null;
 }
 
 /** What every rule may consult besides the weapon. */
@@ -30,6 +31,11 @@ export interface Scene {
   ruleset: Differences;
   attacker: AttackerInput;
   target: Target;
+  /** The state in which the attacker meets the target, and whether another could change a rule. */
+  state: number;
+  varies: boolean;
+  /** The target's keywords in that state, once asked for. */
+  keywords: string[] | null;
   grants: Grant[];
   /** The solver's work that is left for comparing weapons and phases. Below 0, some were guessed. */
   trialWork: number;
@@ -37,10 +43,26 @@ export interface Scene {
 
 const DEFENCES = keysOn("defender");
 
-function unmetBy({ when, against }: AbilityInput, { situation, target }: Scene): Grant["unmet"] {
-  // The resolver clears "leading" where it holds.
-  if (when && (when === "leading" || !situation[when])) return when;
-  return against && !passesTest(against, keywordKeys(target)) ? "against" : null;
+export function targetPasses(test: string, scene: Scene): boolean {
+  return passesTest(test, (scene.keywords ??= keywordsAt(scene.target, scene.state)));
+}
+
+/** It also notes on the scene that a condition depends on the state. */
+function unmetBy(ability: AbilityInput, scene: Scene): Grant["unmet"] {
+  const { when, against, whileAlive, onceDead } = ability;
+  const { situation, target, state } = scene;
+  if (whileAlive || onceDead) {
+    scene.varies = true;
+    if (!meetsLines(ability, target, state)) return "lines";
+  }
+  if (when && isTargetCondition(when)) {
+    scene.varies = true;
+    if (!meetsCondition(when, target, state)) return when;
+  } else if (when && (when === "leading" || !situation[when])) {
+    // The resolver clears "leading" where it holds.
+    return when;
+  }
+  return against && !targetPasses(against, scene) ? "against" : null;
 }
 
 function grant(
@@ -70,18 +92,9 @@ export function rulesetOf({ ruleset = "classic" }: Situation): Differences {
   return RULESETS[ruleset];
 }
 
-export function setScene(shared: Situation, attacker: AttackerInput, target: Target): Scene {
-  const situation = situationFor(shared, attacker);
-  const { defender } = target;
-  const grants: Grant[] = [];
-  const scene: Scene = {
-    situation,
-    ruleset: rulesetOf(situation),
-    attacker,
-    target,
-    grants,
-    trialWork: WORK_LIMIT,
-  };
+function withGrants(scene: Scene): Scene {
+  const { situation, attacker } = scene;
+  const { defender } = scene.target;
   if (situation.boosts) grant(scene, situation.boosts, "modifier", null);
   if (attacker.abilities?.length) grantAbilities(scene, attacker.abilities);
   if (defender.abilities?.length) grantAbilities(scene, defender.abilities);
@@ -92,47 +105,22 @@ export function setScene(shared: Situation, attacker: AttackerInput, target: Tar
   return scene;
 }
 
-/** Whether the grant is meant for this weapon, or with null for mortal wounds from no weapon. */
-export function isMeantFor({ ability, weaponKeys }: Grant, weapon: WeaponInput | null): boolean {
-  if (!ability) return true;
-  if (!weapon) return !ability.kind && !weaponKeys;
-  if (ability.kind && ability.kind !== (weapon.kind ?? "ranged")) return false;
-  return !weaponKeys || weaponKeys.includes(nameKey(weapon.name));
+/** Against the target as it stands before any attacker. */
+export function setScene(shared: Situation, attacker: AttackerInput, target: Target): Scene {
+  const situation = situationFor(shared, attacker);
+  return withGrants({
+    situation,
+    ruleset: rulesetOf(situation),
+    attacker,
+    target,
+    state: 0,
+    varies: target.defender.keywordLines !== undefined,
+    keywords: null,
+    grants: [],
+    trialWork: WORK_LIMIT,
+  });
 }
 
-function isHitPenalty(key: string, value: unknown): boolean {
-  return key === "minusOneToHit" || ((key === "hitMod" || key === "skillMod") && Number(value) < 0);
-}
-
-export function rulesFor(weapon: WeaponInput | null, { grants, ruleset }: Scene): Rules {
-  const rules: Record<string, unknown> = { ...NO_RULES };
-  const own: Record<string, unknown> | undefined = weapon?.rules;
-  const shrugs = own?.psychic === true && ruleset.psychicIgnoresPenalties;
-  for (const key in own) {
-    const value = own[key];
-    if (value && !(shrugs && isHitPenalty(key, value))) rules[key] = value;
-  }
-  for (let at = 0, meant = true; at < grants.length; at++) {
-    const { key, value, ability, unmet } = grants[at];
-    if (at === 0 || ability !== grants[at - 1].ability) meant = isMeantFor(grants[at], weapon);
-    if (unmet || !meant || (shrugs && isHitPenalty(key, value))) continue;
-    rules[key] = rowOf(key).combine(rules[key], value);
-  }
-  return rules as Rules;
-}
-
-/** Whether any weapon could have Precision; it may say yes needlessly. */
-export function mayHavePrecision(
-  shared: Situation,
-  attacker: AttackerInput,
-  others: AbilityInput[] = [],
-): boolean {
-  const { sparePrecision, boosts } = situationFor(shared, attacker);
-  const grants = ({ effects }: AbilityInput): boolean => effects?.precision === true;
-  if (sparePrecision) return false;
-  return (
-    boosts?.precision === true ||
-    attacker.weapons.some(({ rules }) => rules.precision) ||
-    others.concat(attacker.abilities ?? []).some(grants)
-  );
+export function sceneAt(scene: Scene, state: number): Scene {
+  return withGrants({ ...scene, state, keywords: null, grants: [] });
 }

@@ -8,10 +8,11 @@ import { extraHits, hitOdds } from "../rules/hit";
 import type { RollOdds } from "../rules/roll";
 import { armourRoll, chanceToFail, saveRoll } from "../rules/save";
 import { takesLethal, woundOdds } from "../rules/wound";
-import { lineAt, modelsAliveAt, pickAt } from "../target/states";
+import { lineAt, modelsAliveAt, pickAt, toughestAt } from "../target/states";
 import { NO_PICK } from "../target/target";
 import type { Chances, WeaponInput } from "../types";
-import { type Scene, rulesFor } from "./scene";
+import type { Scene } from "./scene";
+import { rulesFor } from "./weaponRules";
 
 /** How one stat line stands up to the weapon. */
 export interface Defence {
@@ -43,6 +44,8 @@ export interface Volley {
   /** By line. */
   defences: Defence[];
   counted: Counted | null;
+  /** For a batch of identical attacks: each weapon row by itself. `weapon` is the first's. */
+  rows: Volley[] | null;
 }
 
 /** What is settled as the weapon starts. */
@@ -88,22 +91,21 @@ export function compileVolley(weapon: WeaponInput, scene: Scene): Volley {
     precision: split && rules.precision && !scene.situation.sparePrecision,
     defences,
     counted: null,
+    rows: null,
   };
 }
 
 /** `metAt` is the state in which the attacker, or this phase of it, started. */
 export function openingOf(volley: Volley, state: number, metAt: number): Opening {
-  const { rules, scene, defences } = volley;
+  const { rules, scene, attacks, defences } = volley;
   const { target } = scene;
   const pick = volley.precision ? pickAt(target, state) : NO_PICK;
   const mixed = defences.length > 1;
   const line = mixed ? lineAt(target, state, pick) : 0;
-  const toughest = mixed
-    ? lineAt(target, scene.ruleset.toughnessPerWeapon ? state : metAt, NO_PICK)
-    : 0;
+  const toughest = mixed ? toughestAt(target, scene.ruleset.toughnessPerWeapon ? state : metAt) : 0;
   const { wound } = defences[toughest];
   return {
-    blastGroups: rules.blast ? blastGroups(modelsAliveAt(target, metAt)) : 0,
+    blastGroups: attacks.perBlastGroup > 0 ? blastGroups(modelsAliveAt(target, metAt)) : 0,
     pick,
     line,
     wound,
@@ -113,8 +115,10 @@ export function openingOf(volley: Volley, state: number, metAt: number): Opening
 }
 
 export function mostHits({ attacks, extraHits: extra }: Volley, blastGroups: number): number {
-  const rolled = attacks.copies * (attacks.each.chances.length - 1);
-  return (fixedAttacks(attacks, blastGroups) + rolled) * (extra ? extra.length : 1);
+  let most = fixedAttacks(attacks, blastGroups);
+  for (let at = 0; at < attacks.rolled.length; at++)
+    most += attacks.rolled[at].copies * (attacks.rolled[at].each.chances.length - 1);
+  return most * (extra ? extra.length : 1);
 }
 
 /** Devastating Wounds that wait for the attacker's other damage. */

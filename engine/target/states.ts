@@ -1,6 +1,7 @@
 // What a state of the target means. See target.ts for how one is numbered.
 import { meanOf } from "../maths/chances";
-import { type Line, type Target, type Track, NO_PICK } from "./target";
+import type { Line } from "./lines";
+import { type Target, type Track, NO_PICK } from "./target";
 
 export function squadPosition({ split, squadEnd }: Target, state: number): number {
   return split ? state % (squadEnd + 1) : state < squadEnd ? state : squadEnd;
@@ -27,7 +28,7 @@ export function modelsAliveAt(target: Target, state: number): number {
   return others + aliveAt[characterPosition(target, state)];
 }
 
-function woundsLeftIn(target: Target, state: number, line: Line): number {
+export function woundsLeftIn(target: Target, state: number, line: Line): number {
   const left = line.end - (line.character ? characterPosition : squadPosition)(target, state);
   return left < 0 ? 0 : left > line.wounds ? line.wounds : left;
 }
@@ -51,6 +52,16 @@ export function positionAt(target: Target, state: number, pick: number): number 
 
 export function lineAt(target: Target, state: number, pick: number): number {
   return target.order.lineAt[positionAt(target, state, pick)];
+}
+
+/** The line whose `toughness` the unit has. */
+export function toughestAt(target: Target, state: number): number {
+  const { lines, order, pool } = target;
+  const first = order.lineAt[positionAt(target, state, NO_PICK)];
+  if (!lines[first].retinueOnly) return first;
+  const position = characterPosition(target, state);
+  const character = order.lineAt[position];
+  return position < pool && lines[character].toughness > lines[first].toughness ? character : first;
 }
 
 export function strideOf(target: Target, line: number): number {

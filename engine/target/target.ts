@@ -3,28 +3,9 @@
 // Its wounds are laid end to end in allocation order, and a position counts those lost. A state is
 // that position, unless Precision can hurt characters while others live. The target is then split:
 // a state is `others' wounds lost + characters' wounds lost × (squadEnd + 1)`.
-import { nameKey } from "../../models/names";
 import type { Situation } from "../../models/simulation";
-import { zeros } from "../maths/chances";
 import type { DefenderInput, GroupInput } from "../types";
-
-/** The living models of one stat line. */
-export interface Line {
-  /** Its place in the defender's list, where the defender's own is 0. */
-  listed: number;
-  name: string;
-  character: boolean;
-  /** The unit's toughness while this line is the first alive. */
-  toughness: number;
-  save: number;
-  invuln: number | null;
-  fnp: number | null;
-  perModel: number;
-  pointsEach: number | null;
-  wounds: number;
-  /** The position at which it is dead. */
-  end: number;
-}
+import { type Line, linesOf, woundsLostBy } from "./lines";
 
 /** Where the next wound goes, by state. */
 export interface Track {
@@ -57,73 +38,6 @@ export interface Target {
 
 /** Stands for the line that Precision picks when it picks none. */
 export const NO_PICK = -1;
-
-function woundsOf({ models, woundsPerModel }: GroupInput): number {
-  return models * woundsPerModel;
-}
-
-function woundsLostBy(listed: GroupInput[], lost: number | number[]): number[] {
-  if (lost === 0 && listed.length === 1) return [0];
-  if (Array.isArray(lost))
-    return listed.map((group, at) => Math.min(lost[at] ?? 0, woundsOf(group)));
-  const result = zeros(listed.length);
-  let rest = lost;
-  for (let characters = 0; characters < 2 && rest > 0; characters++) {
-    for (let at = 0; at < listed.length; at++) {
-      if (+!!listed[at].character === characters)
-        rest -= result[at] = Math.min(rest, woundsOf(listed[at]));
-    }
-  }
-  return result;
-}
-
-/** The points of each model in a line that has no points of its own. */
-function spreadPoints({ points, models, groups }: DefenderInput): number | null {
-  if (typeof points !== "number") return null;
-  let rest = points;
-  let sharing = models;
-  for (let at = 0; groups && at < groups.length; at++) {
-    rest -= groups[at].points ?? 0;
-    if (typeof groups[at].points !== "number") sharing += groups[at].models;
-  }
-  return rest > 0 ? rest / sharing : 0;
-}
-
-function lineOf(group: GroupInput, listed: number, lost: number, spread: number | null): Line {
-  const ownPoints = listed > 0 && spread !== null && group.points;
-  return {
-    listed,
-    name: group.name,
-    character: listed > 0 && group.character === true,
-    toughness: group.toughness,
-    save: group.save,
-    invuln: group.invuln ?? null,
-    fnp: group.fnp ?? null,
-    perModel: group.woundsPerModel,
-    pointsEach: typeof ownPoints === "number" ? ownPoints / group.models : spread,
-    wounds: woundsOf(group) - lost,
-    end: 0,
-  };
-}
-
-/** The living lines in allocation order, each with the toughness that the unit has at it. */
-function allocated(all: Line[]): Line[] {
-  const rank = (line: Line): number => 2 * +line.character + +(line.wounds % line.perModel === 0);
-  all.sort((a, b) => rank(a) - rank(b) || a.listed - b.listed);
-  const lines = all.filter((line) => line.wounds > 0);
-  for (let at = lines.length - 2; at >= 0; at--) {
-    const [line, next] = [lines[at], lines[at + 1]];
-    if (line.character === next.character)
-      line.toughness = Math.max(line.toughness, next.toughness);
-  }
-  return lines.length > 0 ? lines : all.slice(-1);
-}
-
-function linesOf(defender: DefenderInput, listed: GroupInput[], woundsLost: number[]): Line[] {
-  const spread = spreadPoints(defender);
-  if (listed.length === 1) return [lineOf(defender, 0, woundsLost[0], spread)];
-  return allocated(listed.map((group, at) => lineOf(group, at, woundsLost[at], spread)));
-}
 
 /** `meetsPrecision` is asked only where Precision could change anything. */
 export function describeTarget(
@@ -178,8 +92,4 @@ export function describeTarget(
     tracks: null,
     keywordKeys: null,
   };
-}
-
-export function keywordKeys(target: Target): string[] {
-  return (target.keywordKeys ??= target.defender.keywords?.map(nameKey) ?? []);
 }
