@@ -5,8 +5,8 @@ import { blastGroups } from "../rules/attacks";
 import { damageOf } from "../rules/damage";
 import type { Mortals } from "../rules/mortals";
 import type { Matchup } from "../setup/matchup";
-import { type Volley, openingOf } from "../setup/volley";
-import { modelsAliveAt, toughestAt, trackOf } from "../target/states";
+import { openingOf } from "../setup/volley";
+import { modelsAliveAt, trackOf } from "../target/states";
 import { NO_PICK } from "../target/target";
 import type { Task } from "../types";
 import { type Board, MOST_STATES, addBoard, boardAt, emptyBoard, takeTotals } from "./board";
@@ -33,20 +33,12 @@ function playMortals(lanes: Lanes, matchup: Matchup, mortals: Mortals, tally: Ta
   tally.mortals[matchup.mortals.indexOf(mortals)] += totals.damage;
 }
 
-/** States that set another Blast count or toughness for the whole wave are played apart. */
-function splitByStart(lanes: Lanes, { scene }: Matchup, volleys: Volley[]): Subset[] {
-  const { target, ruleset } = scene;
-  const hasBlast = volleys.some(({ attacks }) => attacks.perBlastGroup > 0);
-  return splitByKey(lanes, (state) => {
-    const groups = hasBlast ? blastGroups(modelsAliveAt(target, state)) : 0;
-    const toughness = ruleset.toughnessPerWeapon
-      ? 0
-      : target.lines[toughestAt(target, state)].toughness;
-    return groups + toughness * target.size;
-  });
+/** States that set another Blast count for the whole wave are played apart. */
+function splitByBlast(lanes: Lanes, { scene: { target } }: Matchup): Subset[] {
+  return splitByKey(lanes, (state) => blastGroups(modelsAliveAt(target, state)));
 }
 
-/** It uses up `start`. Null when it is too large to solve. */
+/** It uses up `start`, whose states must all suit this variant of the matchup. Null when it is too large to solve. */
 export function* activate(
   matchup: Matchup,
   start: Board,
@@ -56,8 +48,6 @@ export function* activate(
   // Weapons that were chosen by a guess would give no exact answer.
   if (start.size > MOST_STATES || scene.trialWork < 0) return null;
   const tally = noTally(matchup);
-  const startMatters =
-    matchup.hasBlast || (scene.target.lines.length > 1 && !scene.ruleset.toughnessPerWeapon);
   let lanes: Lanes = matchup.saveReroll
     ? { spent: emptyBoard(start.size), ready: start, chance: 1 }
     : { spent: start, ready: null, chance: 1 };
@@ -71,12 +61,12 @@ export function* activate(
         if (isPauseDue()) yield* pause();
       }
       if (volleys.length === 0) continue;
-      if (!startMatters) {
+      if (!matchup.hasBlast || volleys.every(({ attacks }) => attacks.perBlastGroup === 0)) {
         lanes = yield* playVolleys(lanes, matchup, volleys, 0, tally);
         continue;
       }
       const played: Lanes[] = [];
-      for (const subset of splitByStart(lanes, matchup, volleys))
+      for (const subset of splitByBlast(lanes, matchup))
         played.push(yield* playVolleys(subset, matchup, volleys, subset.state, tally));
       lanes = played.reduce(joined);
     }

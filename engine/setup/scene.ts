@@ -92,6 +92,10 @@ export function rulesetOf({ ruleset = "classic" }: Situation): Differences {
   return RULESETS[ruleset];
 }
 
+function hasSeveralToughnesses({ lines }: Target): boolean {
+  return lines.some(({ toughness }) => toughness !== lines[0].toughness);
+}
+
 function withGrants(scene: Scene): Scene {
   const { situation, attacker } = scene;
   const { defender } = scene.target;
@@ -108,13 +112,17 @@ function withGrants(scene: Scene): Scene {
 /** Against the target as it stands before any attacker. */
 export function setScene(shared: Situation, attacker: AttackerInput, target: Target): Scene {
   const situation = situationFor(shared, attacker);
+  const ruleset = rulesetOf(situation);
+  const { defender, lines } = target;
   return withGrants({
     situation,
-    ruleset: rulesetOf(situation),
+    ruleset,
     attacker,
     target,
     state: 0,
-    varies: target.defender.keywordLines !== undefined,
+    varies:
+      defender.keywordLines !== undefined ||
+      (lines.length > 1 && !ruleset.toughnessPerWeapon && hasSeveralToughnesses(target)),
     keywords: null,
     grants: [],
     trialWork: WORK_LIMIT,

@@ -1,6 +1,7 @@
-// A matchup is set up against the target as it stands before any attacker. Where conditions depend
-// on the target's state, a later attacker has a variant for each way that they can turn out.
+// A matchup is set up against the target as it stands before any attacker. Where conditions or the
+// toughness depend on its state, a later attacker has a variant for each way that they turn out.
 import { standingAt } from "../target/standing";
+import { toughestAt } from "../target/states";
 import { rearmed } from "./arm";
 import { type Matchup, type Wargear, matchupOf } from "./matchup";
 import { type Scene, sceneAt, targetPasses } from "./scene";
@@ -12,7 +13,11 @@ function verdictsIn(scene: Scene): string {
     if (against) verdicts.push(targetPasses(against, scene));
     for (const { keyword } of rules.anti ?? []) verdicts.push(targetPasses(keyword, scene));
   }
-  return verdicts.join();
+  const { ruleset, target, state } = scene;
+  const toughness = ruleset.toughnessPerWeapon
+    ? 0
+    : target.lines[toughestAt(target, state)].toughness;
+  return [toughness, ...verdicts].join();
 }
 
 interface Known {

@@ -95,14 +95,16 @@ export function compileVolley(weapon: WeaponInput, scene: Scene): Volley {
   };
 }
 
-/** `metAt` is the state in which the attacker, or this phase of it, started. */
+/** `metAt` is the state in which the weapon's wave started. */
 export function openingOf(volley: Volley, state: number, metAt: number): Opening {
   const { rules, scene, attacks, defences } = volley;
   const { target } = scene;
   const pick = volley.precision ? pickAt(target, state) : NO_PICK;
   const mixed = defences.length > 1;
   const line = mixed ? lineAt(target, state, pick) : 0;
-  const toughest = mixed ? toughestAt(target, scene.ruleset.toughnessPerWeapon ? state : metAt) : 0;
+  const toughest = mixed
+    ? toughestAt(target, scene.ruleset.toughnessPerWeapon ? state : scene.state)
+    : 0;
   const { wound } = defences[toughest];
   return {
     blastGroups: attacks.perBlastGroup > 0 ? blastGroups(modelsAliveAt(target, metAt)) : 0,
