@@ -8,9 +8,11 @@ import {
   solveTogether,
 } from ".";
 import cases from "../fixtures/rule-cases.json";
+import { abilitySchema } from "../models/ability";
 import { isOn } from "../models/activeRules";
 import { attackerSchema, defenderSchema } from "../models/profile";
 import { keysOn } from "../models/rules";
+import { RULESET_KEYS } from "../models/rulesets";
 import { ArmyGenerator } from "../testing/armyGenerator";
 import { makeAttacker, makeDefender, makeScenario } from "../testing/profiles";
 import { rollEveryDie } from "../testing/roller";
@@ -79,10 +81,22 @@ function expectEngineToAgree({ attackers, defenders: [defender], ...scenario }) 
   }
 }
 
+/** With every default. The lines that an ability depends on are no part of a stored profile. */
+function filledIn({ abilities = [], ...record }) {
+  return {
+    ...defenderSchema.parse(record),
+    abilities: abilities.map(({ whileAlive, onceDead, ...stored }) => ({
+      ...abilitySchema.parse(stored),
+      whileAlive,
+      onceDead,
+    })),
+  };
+}
+
 test.each(cases.map((each) => [each.name, each]))("the roller plays case %s", (_, each) => {
   const config = { ...each.config, iterations: 1_000 };
   const attackers = each.attackers.map((attacker) => attackerSchema.parse(attacker));
-  for (const defender of each.defenders.map((record) => defenderSchema.parse(record))) {
+  for (const defender of each.defenders.map(filledIn)) {
     const claims = each.expected
       .filter(({ defenderId }) => defenderId === defender.id)
       .map((claim) => ({
@@ -133,7 +147,7 @@ describe("the engine agrees with rolling every die", () => {
     expectEngineToAgree(makeScenario([attacker], [defender], { cpSaveReroll: true }));
   });
 
-  test.each(["classic", "eleventh"])("a save re-roll held for no save, %s", (ruleset) => {
+  test.each(RULESET_KEYS)("a save re-roll held for no save, %s", (ruleset) => {
     const team = [[{ ap: 4 }], [{ ap: 4 }, {}]].map((weapons) =>
       makeAttacker(weapons, { models: 4 }),
     );
@@ -142,7 +156,7 @@ describe("the engine agrees with rolling every die", () => {
     expectEngineToAgree(makeScenario(team, [makeDefender({ save: 4 })], config));
   });
 
-  test.each(["classic", "eleventh"])("a very large fight, %s", (ruleset) => {
+  test.each(RULESET_KEYS)("a very large fight, %s", (ruleset) => {
     const rules = { devastatingWounds: true, sustainedHits: 1, blast: true };
     const attacker = makeAttacker([{ attacks: "D6+3", damage: "D6", rules }]);
     const defender = makeDefender({ models: 20, woundsPerModel: 12, save: 4, fnp: 6 });

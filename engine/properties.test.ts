@@ -35,7 +35,9 @@ test("a weapon does the same without its rules that have no tick", () => {
   for (const [situation, [attacker], defender] of fights(300, 1)) {
     for (const { weapon, notes } of explain(situation, attacker, defender).weapons) {
       const own = notes.filter(({ origin }) => origin === "weapon");
-      const ticked = activeRules(weapon.rules).filter((_, at) => !own[at].skipped);
+      const ticked = activeRules(weapon.rules)
+        .filter(({ key }) => key !== "hazardous")
+        .filter((_, at) => !own[at].skipped);
       const wounds = (rules) =>
         solve(situation, { ...attacker, weapons: [{ ...weapon, rules }] }, defender).meanDamage;
       expect(wounds(rulesFrom(ticked))).toBeCloseTo(wounds(weapon.rules), 8);

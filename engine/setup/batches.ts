@@ -2,16 +2,17 @@
 import { areEqual } from "../maths/chances";
 import { attacksTogether } from "../rules/attacks";
 import type { RollOdds } from "../rules/roll";
-import type { WeaponInput } from "../types";
 import type { Volley } from "./volley";
 
-function haveOneProfile(first: WeaponInput, second: WeaponInput): boolean {
+function haveOneProfile(first: Volley, second: Volley): boolean {
+  const { weapon, rules } = first;
+  const { weapon: other, rules: its } = second;
   return (
-    first.strength === second.strength &&
-    first.ap === second.ap &&
-    first.damage === second.damage &&
-    first.skill === second.skill &&
-    (first.kind === "melee") === (second.kind === "melee")
+    weapon.strength + rules.strengthMod === other.strength + its.strengthMod &&
+    weapon.ap + rules.apMod === other.ap + its.apMod &&
+    weapon.damage === other.damage &&
+    (rules.autoHits || weapon.skill === other.skill) &&
+    (weapon.kind === "melee") === (other.kind === "melee")
   );
 }
 
@@ -30,7 +31,7 @@ function fateOf({ rules, hit, extraHits, precision, defences }: Volley): number[
 }
 
 function areIdentical(first: Volley, second: Volley): boolean {
-  return haveOneProfile(first.weapon, second.weapon) && areEqual(fateOf(first), fateOf(second));
+  return haveOneProfile(first, second) && areEqual(fateOf(first), fateOf(second));
 }
 
 export function rowsOf(volley: Volley): Volley[] {
