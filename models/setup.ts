@@ -1,5 +1,6 @@
 // What the player has set on Simulate: for all units, and for single ones.
-import { type Modifier, afterTap, modifiersFor, SAVE_REROLL } from "./modifiers";
+import type { Allocation } from "./army";
+import { type Modifier, SAVE_REROLL, afterTap, modifiersFor } from "./modifiers";
 import type { Kind } from "./profile";
 import type { AttackReroll, Phase, Situation } from "./simulation";
 
@@ -10,6 +11,8 @@ export interface Tuning {
   off: string[];
   /** For `Overlay.switches`. */
   switches: Record<string, boolean>;
+  /** For a defender. */
+  allocation?: Allocation;
   phase: Phase | null;
   rerollWeaponId: string | null;
   cpAttackReroll: AttackReroll | null;
@@ -79,8 +82,10 @@ export function sideOf({ owner }: Modifier): Kind {
 /** Drops what no longer means anything, so that no hidden choice comes back later. */
 export function tidied(forAll: readonly string[], tuning: Tuning): Tuning {
   const rerolls = modifiersFor(forAll, tuning).includes(SAVE_REROLL.id);
+  const { allocation = {}, ...rest } = tuning;
   return {
-    ...tuning,
+    ...rest,
+    ...(Object.keys(allocation).length > 0 && { allocation }),
     off: tuning.off.filter((id) => forAll.includes(id)),
     rerollWeaponId: rerolls ? tuning.rerollWeaponId : null,
   };

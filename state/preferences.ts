@@ -1,5 +1,6 @@
 // What each saved preference must look like. Keys that a schema doesn't name are kept unchecked.
 import { z } from "zod";
+import { allocationSchema } from "../models/army/unit";
 import { gameSchema } from "../models/game";
 import { type Range, RANGES } from "../models/limits";
 import { RULESET_KEYS } from "../models/rulesets";
@@ -21,6 +22,7 @@ const tuning = z.looseObject({
   on: texts,
   off: texts,
   switches: z.record(z.string(), z.boolean()),
+  allocation: allocationSchema.optional(),
   phase: z.enum(PHASES).nullable(),
   rerollWeaponId: z.string().nullable(),
   cpAttackReroll: attackReroll.nullable(),

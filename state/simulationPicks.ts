@@ -1,18 +1,19 @@
 // Edits to the lists of chosen units. They start from the picks as shown, where a joined unit has
 // taken the place of its parts.
+import type { Hazard } from "../analysis/result/hazard";
 import { changesFor } from "../analysis/result/rerolls";
 import type { UnitPick } from "../analysis/simulate/picks";
 import type { Cell } from "../analysis/simulate/run";
 import { mainProfile, unitsOf } from "../models/army";
 import type { Kind } from "../models/profile";
-import { type Setup, UNTUNED, copyId, splitPickId } from "../models/setup";
+import { type Setup, UNTUNED, copyId, splitPickId, withSwitch } from "../models/setup";
 import type { Situation } from "../models/simulation";
 import { counted } from "../utils/format";
 import { undoable } from "./notice";
 import { startRun } from "./run";
 import { selectProfile } from "./selectors";
-import { chosen, configChanged, listed, tuned, rerollsChanged } from "./simulation";
-import { selectPicks, selectTuning, selectConfig } from "./simulationSelectors";
+import { chosen, configChanged, listed, rerollsChanged, tuned } from "./simulation";
+import { selectConfig, selectPicks, selectTuning } from "./simulationSelectors";
 import type { Thunk } from "./store";
 
 const idsOf = (picks: readonly UnitPick[]): string[] => picks.map(({ id }) => id);
@@ -107,5 +108,17 @@ export function followPlanIn(cell: Cell, id: string, change: Situation): Thunk {
     dispatch(startRun("refresh"));
     if (getState().simulation.modifiers.length === modifiers.length) return;
     dispatch(undoable("Save re-roll is off for the others", configChanged({ modifiers, tunings })));
+  };
+}
+
+/** Puts an attacker's Hazardous profiles away for their safe ones, or takes them out again. */
+export function playSafeIn({ attackerId: id, avoidable, isAvoided }: Hazard): Thunk {
+  return (dispatch, getState) => {
+    const tuning = avoidable.reduce(
+      (own, key) => withSwitch(own, key, isAvoided, true),
+      selectTuning(getState(), id),
+    );
+    dispatch(tuned({ id, tuning }));
+    dispatch(startRun("refresh"));
   };
 }

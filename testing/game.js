@@ -49,7 +49,7 @@ exports.Player = class Player {
     const { id } = library[`${kind}s`].find(
       (each) => each.name === name && (!army || each.army === army),
     );
-    return fieldUnit(game, library, side, id).id;
+    return fieldUnit(this.table, side, id).id;
   }
 
   pick(attacker, target) {

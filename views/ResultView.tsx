@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback, useMemo } from "react";
-import type { Detail, ApplyPlan } from "../analysis/result/detail";
+import type { ApplyPlan, Detail } from "../analysis/result/detail";
 import { copiesOf, fightBackOf } from "../analysis/result/followUps";
+import type { Hazard } from "../analysis/result/hazard";
 import { resultText } from "../analysis/result/resultText";
 import { detailOfCell } from "../analysis/simulate/cell";
 import type { Cell } from "../analysis/simulate/run";
@@ -9,10 +10,10 @@ import { Header } from "../components/Header";
 import { Warning } from "../components/Message";
 import { Page, Screen } from "../components/Page";
 import { Text } from "../components/Text";
-import { followPlanInGame } from "../state/game/taps";
+import { followPlanInGame, playSafe } from "../state/game/taps";
 import { selectIsCurrent } from "../state/run";
 import { shareText } from "../state/share";
-import { followPlanIn } from "../state/simulationPicks";
+import { followPlanIn, playSafeIn } from "../state/simulationPicks";
 import { useAppDispatch, useAppSelector } from "../state/store";
 import { useLater } from "../state/useLater";
 import { useLatest } from "../state/useLatest";
@@ -47,10 +48,11 @@ function Frame({ onShare, footer, children }: FrameProps): ReactNode {
 interface ResultProps {
   detail: Detail;
   onApply?: ApplyPlan;
+  onSafe?: (hazard: Hazard) => void;
   footer?: ReactNode;
 }
 
-function Result({ detail, onApply, footer }: ResultProps): ReactNode {
+function Result({ detail, footer, ...actions }: ResultProps): ReactNode {
   const dispatch = useAppDispatch();
   const followUps = {
     copies: useLater(useCallback(() => copiesOf(detail), [detail])),
@@ -58,7 +60,7 @@ function Result({ detail, onApply, footer }: ResultProps): ReactNode {
   };
   return (
     <Frame footer={footer} onShare={() => void dispatch(shareText(resultText(detail, followUps)))}>
-      <Breakdown detail={detail} followUps={followUps} onApply={onApply} />
+      <Breakdown detail={detail} followUps={followUps} {...actions} />
     </Frame>
   );
 }
@@ -71,8 +73,8 @@ function CellResult({ cell }: { cell: Cell }): ReactNode {
   const isSlow = useAppSelector((state) => state.run.progress !== null);
   const footer = (!current || isSlow) && <RunBar />;
   const apply: ApplyPlan = (change, { id }) => dispatch(followPlanIn(cell, id, change));
-  if (detail)
-    return <Result detail={detail} onApply={current ? apply : undefined} footer={footer} />;
+  const actions = { onApply: apply, onSafe: (hazard: Hazard) => dispatch(playSafeIn(hazard)) };
+  if (detail) return <Result detail={detail} footer={footer} {...(current && actions)} />;
   return (
     <Frame footer={footer}>
       <Warning text="This pair is no longer in the simulation." />
@@ -84,7 +86,10 @@ function GameResult(): ReactNode {
   const dispatch = useAppDispatch();
   const detail = useLatest(useGameDetail());
   const apply: ApplyPlan = (change, { id }) => dispatch(followPlanInGame(id, change));
-  if (detail) return <Result detail={detail} onApply={apply} />;
+  if (detail)
+    return (
+      <Result detail={detail} onApply={apply} onSafe={(hazard) => dispatch(playSafe(hazard))} />
+    );
   return (
     <Frame>
       <Text tone="muted">

@@ -28,12 +28,8 @@ export function kindFor(purpose: Purpose): Kind {
   return purpose === "defender" ? "defender" : "attacker";
 }
 
-export function fieldCandidate(
-  { game, library }: Table,
-  kind: Kind,
-  id: string,
-): Fielded | undefined {
-  return fieldUnit(game, library, sideOf(game, kind), id);
+export function fieldCandidate(table: Table, kind: Kind, id: string): Fielded | undefined {
+  return fieldUnit(table, sideOf(table.game, kind), id);
 }
 
 export interface Candidates {

@@ -1,10 +1,11 @@
 // The result of the attack on the table, worked out once for the card, the chips and the sheets.
-import { type Solution, type Task, measureFor, solveRunning, type Reply } from "../../engine";
+import { type Reply, type Solution, type Task, measureFor, solveRunning } from "../../engine";
 import { type Attack, targetLeft } from "../../models/attack";
 import { replyOf } from "../attack";
 import { describeAdvice } from "../result/adviceWording";
 import { type Detail, detailOf, leftOutIn } from "../result/detail";
 import { fightBackOf } from "../result/followUps";
+import { hazardsOf } from "../result/hazard";
 import { adviseOnEach, bestOf } from "../result/rerolls";
 import { describeFightBack } from "../result/resultWording";
 import { type Left, type Scale, scaleOf } from "./cardWording";
@@ -38,10 +39,11 @@ function replyOn({ ruleset, fight: { inHand, fighters, target } }: LiveTable): R
   return victim.phase === "shooting" ? null : replyOf(victim, target, ruleset);
 }
 
-export function detailOfCard(table: LiveTable, { running }: Card): Detail {
+export function detailOfCard(table: LiveTable, { running, solution }: Card): Detail {
   const { attack, fighters, target } = table.fight;
   return {
     ...detailOf(attack, running),
+    hazards: hazardsOf(fighters, solution),
     leftOut: leftOutIn(fighters, target),
     reply: replyOn(table),
   };

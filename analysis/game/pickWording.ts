@@ -13,7 +13,10 @@ import { type Table, pickedAs, isDestroyed } from "./table";
 /** The stats of the models that take the next wound. */
 function targetStats({ target, fight }: Table): string | undefined {
   const main = target && mainProfile(target.unit, "defender");
-  const front = fight && linesStanding(fight.attack).find(({ models }) => models > 0);
+  const lines = fight ? linesStanding(fight.attack) : [];
+  const front = [lines[fight?.attack.defender.hitFirst ?? 0], ...lines].find(
+    (line) => line?.models,
+  );
   return main && defenderLine({ ...main, ...front?.line });
 }
 

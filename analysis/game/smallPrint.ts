@@ -3,6 +3,7 @@ import { type Solution, type WeaponInput, explain } from "../../engine";
 import { SAVE_REROLL } from "../../models/modifiers";
 import { RULESETS } from "../../models/rulesets";
 import { weaponLabel } from "../result/adviceWording";
+import { describeAllocation } from "../result/allocation";
 import { ruleTitle } from "../result/ruleWording";
 import { describeIdle } from "./cardWording";
 import { abilitiesFor, modifierToggle, modifiersThatAreOn } from "./chips/toggles";
@@ -34,6 +35,8 @@ function settingsOf(table: LiveTable, weapons: WeaponInput[], solution?: Solutio
   const reroll = rerolled ? [`Re-roll on a ${cpAttackReroll?.roll} roll of ${rerolled}`] : [];
   const isDamaged = inHand.attacker.abilities.some(({ origin }) => origin === "damaged");
   const damaged = isDamaged ? ["Damaged: -1 to hit"] : [];
+  const { unit, overlay } = table.fight.target;
+  modifiers.push(...describeAllocation(unit, overlay.allocation));
   return [`${RULESETS[table.ruleset].name} rules`, ...damaged, ...modifiers, ...reroll];
 }
 

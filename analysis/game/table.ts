@@ -7,6 +7,7 @@ import {
   type Game,
   type GamePhase,
   type QuickUnit,
+  type Setting,
   fieldUnit,
   ledgerOf,
   modifiersOf,
@@ -14,15 +15,8 @@ import {
   otherSide,
   pairOf,
 } from "../../models/game";
-import type { Kind, Library } from "../../models/profile";
-import type { Ruleset } from "../../models/rulesets";
+import type { Kind } from "../../models/profile";
 import { type Orders, attackOf, attackerOf } from "../attack";
-
-interface Setting {
-  game: Game;
-  library: Library;
-  ruleset: Ruleset;
-}
 
 /** One of the attackers, with what the engine gets for it. */
 export interface Fighter extends Fielded {
@@ -96,8 +90,8 @@ export function tableOf({ game, library, ruleset }: Setting): Table {
   const setting = { game, library, ruleset };
   const side = game.attacking;
   const { picks } = game.players[side];
-  const target = fieldUnit(game, library, otherSide(side), picks.target);
-  const picked = picks.attackers.map((id) => fieldUnit(game, library, side, id));
+  const target = fieldUnit(setting, otherSide(side), picks.target);
+  const picked = picks.attackers.map((id) => fieldUnit(setting, side, id));
   // Attaching a leader can make one unit of two picks.
   const team = [...new Map(picked.flatMap((each) => (each ? [[each.id, each]] : []))).values()];
   const inHandId = picked[picks.attackers.findIndex((id) => id === picks.inHand)]?.id;

@@ -40,7 +40,7 @@ export function assumptionsOf(situation: Situation, weapons: readonly Named[] = 
 /** A resolved unit's abilities and modifiers that are on: "Fury (+1 to wound · melee)". */
 export function abilitiesOn(profile: Profile): string[] {
   return profile.abilities
-    .filter((ability) => ability.enabled && isCounted(ability))
+    .filter((ability) => ability.enabled && isCounted(ability) && !ability.onceDead)
     .map((ability) => {
       const effects = describeAbility(ability, kindOf(profile));
       return describeAbility(ability) === ability.name ? effects : `${ability.name} (${effects})`;

@@ -1,11 +1,12 @@
 // What Result Detail shows, from either of its sources.
-import { ESTIMATE_ITERATIONS, type Reply, type SimResult, type Solution } from "../../engine";
+import { type Reply, type SimResult, type Solution, ESTIMATE_ITERATIONS } from "../../engine";
 import type { Combatant } from "../../models/army";
 import { type LeftOut, leftOutOf } from "../../models/army/leftOut";
 import type { Attack, Attacking } from "../../models/attack";
 import type { Situation } from "../../models/simulation";
 import { toChances } from "../../utils/distribution";
 import { asPlayed } from "../attack";
+import type { Hazard } from "./hazard";
 import type { Outcome } from "./resultWording";
 
 /** Follows a command-point plan for this one of the attackers. */
@@ -21,6 +22,7 @@ export interface Detail extends Attack {
   shares?: readonly number[];
   /** From `leftOutOf`, for the attackers and the target. */
   leftOut?: readonly LeftOut[];
+  hazards?: readonly Hazard[];
   /** From `replyOf`. It is used only when an attacker fights in melee. */
   reply?: Reply | null;
 }

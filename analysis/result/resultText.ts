@@ -3,6 +3,7 @@ import { type WeaponExplanation, explain } from "../../engine";
 import { type Attacking, targetLeft } from "../../models/attack";
 import { firstLines, formatMean, formatRoi } from "../../utils/format";
 import { ruleTitles, weaponLine } from "../../utils/statLines";
+import { describeOrder } from "./allocation";
 import { abilitiesOn } from "./assumptions";
 import {
   IN_ORDER,
@@ -16,11 +17,12 @@ import {
   mortalsMissed,
 } from "./breakdown";
 import type { Detail } from "./detail";
-import { verdictsOf, type FollowUps } from "./followUps";
+import { type FollowUps, verdictsOf } from "./followUps";
+import { describeHazard } from "./hazard";
 import {
-  roiByModels,
   describeMortals,
   describeSource,
+  roiByModels,
   rollsNoDice,
   summarize,
 } from "./resultWording";
@@ -42,6 +44,7 @@ function answer(detail: Detail, followUps: FollowUps): string[] {
       : [`ROI ${formatRoi(roiByModels(outcome))} by models, ${formatRoi(woundRoi)} by wounds`]),
     ...bullets(groupLosses(detail).map((row) => row.join(": "))),
     ...bullets(mortalDamage.map((each) => `${each.name}: ${describeMortals(each)}`)),
+    ...(detail.hazards ?? []).map((each) => describeHazard(each, detail.attackers.length > 1)),
     ...verdictsOf(detail, followUps).map(({ sentence, small }) => `${sentence}. ${small}`),
   ];
 }
@@ -96,7 +99,7 @@ export function resultText(detail: Detail, followUps: FollowUps): string {
     [[...assumedForAll(detail), describeSource(detail.outcome)].join(" · ")],
     earlier(detail),
     ...attackerBlocks(detail),
-    targetText(detail),
+    [...targetText(detail), ...bullets([describeOrder(detail) ?? []].flat())],
     notCounted(detail.leftOut),
   ]);
 }

@@ -1,8 +1,9 @@
 // One cell of the grid as Result Detail shows it.
 import { asPlayed, replyOf } from "../attack";
 import { MOST_LISTED } from "../result/breakdown";
-import { type Detail, outcomeOfResult, leftOutIn } from "../result/detail";
-import type { Run, Cell } from "./run";
+import { type Detail, leftOutIn, outcomeOfResult } from "../result/detail";
+import { hazardsOf } from "../result/hazard";
+import type { Cell, Run } from "./run";
 
 /** Null when the run has no such cell. */
 export function detailOfCell(run: Run, { attackerId, defenderId }: Cell): Detail | null {
@@ -23,6 +24,7 @@ export function detailOfCell(run: Run, { attackerId, defenderId }: Cell): Detail
     outcome: outcomeOfResult(result, config.iterations),
     before: config.sharedPool && !combined ? team.slice(0, place) : [],
     shares: result.shares,
+    hazards: hazardsOf(rows.slice(0, MOST_LISTED), result),
     leftOut: leftOutIn(rows.slice(0, MOST_LISTED), column),
     // Of several attackers, none is the one that the survivors would strike.
     reply: combined ? null : replyOf(rows[0], column, config.ruleset),

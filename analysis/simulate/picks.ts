@@ -1,7 +1,8 @@
 // The units chosen on Simulate, and what is laid over each.
-import { type Unit, type Units, mainProfile, type Combatant } from "../../models/army";
-import { modifiersIn, modifiersFor } from "../../models/modifiers";
+import { type Combatant, type Unit, type Units, mainProfile } from "../../models/army";
+import { modifiersFor, modifiersIn } from "../../models/modifiers";
 import type { Kind } from "../../models/profile";
+import type { Ruleset } from "../../models/rulesets";
 import { type ForAll, type Tuning, sideOf, splitPickId } from "../../models/setup";
 import { switchesFor } from "./switches";
 
@@ -36,7 +37,12 @@ export function picksOf(units: Units, kind: Kind, ids: readonly string[]): UnitP
 }
 
 /** With what is set for all and for it, under the pick's id and name. */
-export function combatantOf(pick: UnitPick, forAll: ForAll, tuning: Tuning): UnitPick & Combatant {
+export function combatantOf(
+  pick: UnitPick,
+  forAll: ForAll,
+  tuning: Tuning,
+  ruleset: Ruleset,
+): UnitPick & Combatant {
   const { id, name, kind } = pick;
   const switches = switchesFor(pick, forAll, tuning);
   const modifiers = modifiersIn(modifiersFor(forAll.modifiers, tuning)).filter(
@@ -44,6 +50,8 @@ export function combatantOf(pick: UnitPick, forAll: ForAll, tuning: Tuning): Uni
   );
   // An empty overlay spares the resolver all work on a lone profile.
   const overlay = {
+    ruleset,
+    ...(tuning.allocation && { allocation: tuning.allocation }),
     ...(Object.keys(switches).length > 0 && { switches }),
     ...(modifiers.length > 0 && { modifiers: { [kind]: modifiers } }),
   };

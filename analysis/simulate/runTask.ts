@@ -40,7 +40,7 @@ function assumedIn(inputs: Inputs): string[] {
 function rowOf(pick: UnitPick, inputs: Inputs): Row {
   const tuning = inputs.tunings[pick.id] ?? UNTUNED;
   const { phase, rerollWeaponId, cpAttackReroll } = tuning;
-  const combatant = combatantOf(pick, inputs, tuning);
+  const combatant = combatantOf(pick, inputs, tuning, inputs.config.ruleset);
   const profile = attackerOf(combatant);
   if (!profile) throw new Error(`${pick.name} is no attacker`);
   const orders = { ...(phase && { phase }), rerollWeaponId, cpAttackReroll };
@@ -80,7 +80,7 @@ function* columnOf(
   rng: () => number,
 ): Task<{ column: Column; exact: boolean }> {
   const { config, tunings } = inputs;
-  const target = combatantOf(pick, inputs, tunings[pick.id] ?? UNTUNED);
+  const target = combatantOf(pick, inputs, tunings[pick.id] ?? UNTUNED, config.ruleset);
   const team = rows.map((row) => [row, row.orders] as const);
   const attack = attackOf(config, team, target);
   if (!attack) throw new Error(`${pick.name} is no defender`);

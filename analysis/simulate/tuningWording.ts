@@ -3,6 +3,7 @@ import { modifiersIn } from "../../models/modifiers";
 import type { Ruleset } from "../../models/rulesets";
 import { type ForAll, type Tuning, UNTUNED } from "../../models/setup";
 import { PHASE_NAMES, labelOf } from "../modifierWording";
+import { describeAllocation } from "../result/allocation";
 import type { UnitPick } from "./picks";
 import { switchesOf } from "./switches";
 
@@ -26,6 +27,7 @@ export function describeTuning(
     ...(tuning.phase && tuning.phase !== forAll.phase ? [PHASE_NAMES[tuning.phase]] : []),
     ...added.map((each) => labelOf(each, ruleset)),
     ...dropped.map((each) => describeSwitch(labelOf(each, ruleset), false)),
+    ...describeAllocation(pick.unit, tuning.allocation),
     ...switchesOf(pick, forAll, tuning)
       .filter(({ on, usually }) => on !== usually)
       .sort((a, b) => Number(b.on) - Number(a.on))

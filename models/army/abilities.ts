@@ -4,8 +4,10 @@ import type { Modifier } from "../modifiers";
 import { nameKey } from "../names";
 import type { Kind } from "../profile";
 import type { Effects } from "../rules";
+import { RULESETS } from "../rulesets";
 import { livingParts } from "./casualties";
 import type { Part } from "./parts";
+import { type Term, defenceTerms, effectsNow, whyWaiting } from "./terms";
 import type { Overlay, Unit } from "./unit";
 
 /** Why something does less than it says. */
@@ -18,7 +20,9 @@ export interface UnitAbility {
   /** The living parts that have it. The same ability on several counts once. */
   bearers: Part[];
   on: boolean;
-  /** Those of its effects that apply while it is on. */
+  /** All that it does or may come to do, as parts die. */
+  terms: Term[];
+  /** Those of its effects that apply now, while it is on. */
   effects: Effects;
   /** Whether any do. */
   counted: boolean;
@@ -51,7 +55,8 @@ function heldBy({ parts }: Unit, kind: Kind, { switches }: Overlay, living: Part
     if (alive.length === 0) return [];
     const switched = all.map(({ key }) => switches?.[key]).find((on) => on !== undefined);
     const on = switched ?? alive.some(({ ability }) => ability.enabled);
-    const bearers = alive.map(({ part }) => part);
+    const holders = on && !switched ? alive.filter(({ ability }) => ability.enabled) : alive;
+    const bearers = holders.map(({ part }) => part);
     return { key: all[0].key, ability: alive[0].ability, bearers, on };
   });
 }
@@ -61,44 +66,36 @@ export function isKeyOf(name: string, key: string): boolean {
   return key.endsWith(`/${nameKey(name)}`);
 }
 
-function withoutOwnDefences(effects: Effects): Effects {
-  const { minusOneDamage, halfDamage, minusOneToWoundIfStronger, ...shared } = effects;
-  if ((shared.hitMod ?? 0) < 0) delete shared.hitMod;
-  if ((shared.woundMod ?? 0) < 0) delete shared.woundMod;
-  return shared;
-}
-
 /** The abilities of a unit's living parts in one role. */
 export function abilitiesOf(unit: Unit, kind: Kind, overlay: Overlay = {}): UnitAbility[] {
   const living = livingParts(unit, overlay);
   const held = heldBy(unit, kind, overlay, living);
   const [bodyguard] = unit.parts;
+  const needsSquad = !RULESETS[overlay.ruleset ?? "classic"].leadsWithoutSquad;
   const defending = living.filter((part) => part.defender);
-  const isIdle = ({ ability, bearers }: Held): boolean =>
-    ability.when === "leading" &&
-    !(living.includes(bodyguard) && bearers.some((part) => part !== bodyguard));
-  const stealthy = held
-    .filter((each) => each.on && each.ability.effects.stealth && !isIdle(each))
-    .flatMap(({ ability, bearers }) => (ability.when === "leading" ? living : bearers));
+  const stealthy = held.flatMap(({ on, ability, bearers }) =>
+    on && ability.effects.stealth && ability.when !== "leading" ? bearers : [],
+  );
 
-  function settle(each: Held): [Effects, Reason | null] {
-    const { ability, bearers } = each;
-    const { effects } = ability;
-    if (!isCounted(ability)) return [effects, "noEffects"];
-    if (isIdle(each)) return [{}, "notLeading"];
-    if (kind === "attacker" || ability.when === "leading") return [effects, null];
-    const shared = bearers.includes(defending[0]) ? effects : withoutOwnDefences(effects);
-    const { stealth, ...rest } = shared;
-    if (stealth && !defending.every((part) => bearers.includes(part) || stealthy.includes(part))) {
-      return [rest, "notEveryPart"];
+  function termsOf({ ability: { effects, when }, bearers }: Held): Term[] {
+    if (when === "leading") {
+      const leaders = bearers.filter((part) => part !== bodyguard);
+      if (leaders.length === 0 || (needsSquad && !living.includes(bodyguard))) return [];
+      return [
+        { effects, whileAlive: needsSquad ? [leaders, [bodyguard]] : [leaders], onceDead: [] },
+      ];
     }
-    const isWhole = Object.keys(shared).length === Object.keys(effects).length;
-    return [shared, isWhole ? null : "leadersOwn"];
+    return kind === "attacker" || living.length === 1
+      ? [{ effects, whileAlive: [], onceDead: [] }]
+      : defenceTerms(effects, bearers, defending, stealthy);
   }
 
   return held.map((each) => {
-    const [effects, reason] = settle(each);
-    return { ...each, effects, counted: Object.keys(effects).length > 0, reason };
+    const terms = isCounted(each.ability) ? termsOf(each) : [];
+    const effects = effectsNow(terms);
+    const idle = isCounted(each.ability) ? "notLeading" : "noEffects";
+    const reason = terms.length === 0 ? idle : (whyWaiting(terms) ?? null);
+    return { ...each, terms, effects, counted: Object.keys(effects).length > 0, reason };
   });
 }
 

@@ -16,6 +16,17 @@ function isDamaged(part: Part, overlay: Overlay): boolean {
   return isHurt && left > 0 && left <= threshold;
 }
 
+/** Its attacker's, unless the stat lines that were as tough are dead. */
+function rammingToughness(part: Part, overlay: Overlay): number {
+  const { attacker, defender } = part;
+  const stated = attacker?.toughness ?? 0;
+  if (!defender?.groups.length) return stated;
+  const left = linesLeft(part, overlay);
+  const all = [defender, ...defender.groups].map(({ toughness }) => toughness);
+  const toughest = Math.max(...all.filter((_, at) => left[at].modelsLeft > 0));
+  return toughest < Math.max(...all) ? Math.min(stated, toughest) : stated;
+}
+
 /** Null if no living part has the role. */
 export function resolveAttacker(unit: Unit, overlay: Overlay = {}): Attacker | null {
   const main = mainProfile(unit, "attacker");
@@ -48,7 +59,7 @@ export function resolveAttacker(unit: Unit, overlay: Overlay = {}): Attacker | n
     damagedAt: null,
     models: sum(living.map((part) => attackingModels(part, overlay))),
     // The player picks the model that rams.
-    toughness: Math.max(...living.map(({ attacker }) => attacker?.toughness ?? 0)),
+    toughness: Math.max(...living.map((part) => rammingToughness(part, overlay))),
     weapons: weapons
       .filter(({ weapon }) => weapon.count > 0)
       .map(({ weapon }, order) => ({ ...weapon, attackerId: main.id, order })),

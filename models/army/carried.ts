@@ -1,7 +1,6 @@
 // Weapons fall with their carriers.
 import { nameKey } from "../names";
-import type { Attacker } from "../profile";
-import { WEAPON_KINDS, type Weapon } from "../weapon";
+import { type Weapon, WEAPON_KINDS } from "../weapon";
 import { type Overlay, sum } from "./unit";
 
 /** With `count` dealt evenly among `models`, the most that `left` of them hold. */
@@ -42,19 +41,22 @@ function cut(weapons: readonly Weapon[], counts: number[], models: number, left:
   return kept;
 }
 
-/** How many of each weapon `left` of the attacker's models carry. */
-export function countsLeft(attacker: Attacker, left: number, { corrections }: Overlay): number[] {
-  const { weapons } = attacker;
-  const full = weapons.map(({ count }) => count ?? attacker.models);
+/** How many of each weapon `left` of the `all` models that share them carry. */
+export function countsLeft(
+  weapons: readonly Weapon[],
+  [all, left]: [number, number],
+  { corrections }: Overlay,
+): number[] {
+  const full = weapons.map(({ count }) => count ?? all);
   if (left === 0) return full.map(() => 0);
   const made = weapons.map(({ id }) => corrections?.[id]);
   // Later casualties are taken from the counts as corrected.
   const stages = made
     .flatMap((correction) => correction?.models ?? [])
-    .filter((stage) => stage >= left && stage <= attacker.models)
+    .filter((stage) => stage >= left && stage <= all)
     .sort((a, b) => b - a);
   let counts = full;
-  let models = attacker.models;
+  let models = all;
   for (const stage of stages) {
     counts = cut(weapons, counts, models, stage).map((count, at) =>
       made[at]?.models === stage ? made[at].count : count,

@@ -1,8 +1,11 @@
 // What is left of a unit. One count of casualties serves both of its roles.
+import type { Weapon } from "../weapon";
 import type { Part } from "./parts";
 import { type Overlay, type Unit, sum } from "./unit";
 
 export interface LineLeft {
+  /** It outlives attaching and detaching. */
+  key: string;
   part: Part;
   name: string;
   /** At full strength. */
@@ -31,7 +34,8 @@ export function linesLeft(part: Part, { casualties }: Overlay): LineLeft[] {
     const woundsLost = Math.max(0, Math.min(casualties?.[part.id]?.[at] ?? 0, wounds));
     const woundsLeft = wounds - woundsLost;
     const modelsLeft = Math.ceil(woundsLeft / woundsPerModel);
-    return { part, name, models, woundsPerModel, woundsLost, modelsLeft, woundsLeft };
+    const key = `${part.id}/${at}`;
+    return { key, part, name, models, woundsPerModel, woundsLost, modelsLeft, woundsLeft };
   });
 }
 
@@ -53,6 +57,25 @@ export function attackingModels(part: Part, overlay: Overlay): number {
   return Math.ceil(((part.attacker?.models ?? 0) * left) / sum(lines.map((line) => line.models)));
 }
 
+/** The stat line that carries the weapon, if it names one of several. */
+export function carrierOf(part: Part, { line }: Weapon, overlay: Overlay): LineLeft | undefined {
+  return line === null || !part.defender?.groups.length
+    ? undefined
+    : linesLeft(part, overlay)[line];
+}
+
+/** The models that could carry the weapon, at full strength and now. */
+export function carriersOf(
+  part: Part,
+  weapon: Weapon,
+  overlay: Overlay,
+): [all: number, left: number] {
+  const line = carrierOf(part, weapon, overlay);
+  return line
+    ? [line.models, line.modelsLeft]
+    : [part.attacker?.models ?? 0, attackingModels(part, overlay)];
+}
+
 /** Sets the wounds lost on each of `whatIsLeft`'s lines. Models that come back undo corrections. */
 export function withCasualties<T extends Overlay>(
   { parts }: Unit,
@@ -66,9 +89,9 @@ export function withCasualties<T extends Overlay>(
     casualties[part.id] = linesLeft(part, overlay).map(
       (line) => woundsLost[next++] ?? line.woundsLost,
     );
-    const models = attackingModels(part, { casualties });
-    for (const { id } of part.attacker?.weapons ?? []) {
-      if (id in corrections && corrections[id].models < models) delete corrections[id];
+    for (const weapon of part.attacker?.weapons.filter(({ id }) => id in corrections) ?? []) {
+      const [, left] = carriersOf(part, weapon, { casualties });
+      if (corrections[weapon.id].models < left) delete corrections[weapon.id];
     }
   }
   return { ...overlay, casualties, corrections };

@@ -5,7 +5,8 @@ const LINE = { name: "Guard", models: 2, toughness: 5, save: 3, woundsPerModel: 
 const STEALTH = { name: "Stealth", effects: { stealth: true } };
 const led = (squad, leader) =>
   makeUnit(makePart("Squad", { defence: squad }), makeLeader("Captain", { defence: leader }));
-const effects = ({ defender }) => defender.abilities.map((ability) => ability.effects);
+const effects = ({ defender }) =>
+  defender.abilities.filter(({ onceDead }) => !onceDead).map((ability) => ability.effects);
 
 test("a leader's stat lines become groups with its points, after the squad's", () => {
   const unit = led({ points: 100, groups: [LINE] }, { points: 90, invuln: 4, groups: [LINE] });
@@ -44,12 +45,15 @@ test("a leader's own defences count only once its squad is dead", () => {
   const joined = resolveDefender(unit);
   expect(joined.defender).toMatchObject({
     halfDamage: false,
-    minusOneToWound: true,
-    abilities: [],
+    abilities: [
+      { effects: { hitMod: -1 }, whileAlive: [[1]], onceDead: [0] },
+      { effects: { woundMod: -1 }, whileAlive: [[0]] },
+      { effects: { halfDamage: true }, whileAlive: [[1]], onceDead: [0] },
+    ],
   });
   expect(joined.notCounted).toMatchObject([
-    { name: "Half Damage", part: { name: "Captain" }, reason: "leadersOwn" },
     { name: "Elusive", reason: "leadersOwn" },
+    { name: "Half Damage", part: { name: "Captain" }, reason: "leadersOwn" },
   ]);
   const alone = resolveDefender(unit, losing(unit, [5]));
   expect(alone).toMatchObject({

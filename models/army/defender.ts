@@ -1,9 +1,19 @@
 // From a unit to the defender that the engine takes.
-import type { Defender, Group } from "../profile";
-import { RULES, keysOn } from "../rules";
-import { type Reason, abilitiesOf, settledAbility, abilitiesFrom } from "./abilities";
+import type { Ability } from "../ability";
+import { nameKey } from "../names";
+import type { Defender, Defending } from "../profile";
+import { type Effects, type KeyOn, RULES, keysOn } from "../rules";
+import {
+  type Reason,
+  type UnitAbility,
+  abilitiesFrom,
+  abilitiesOf,
+  plainAbility,
+  settledAbility,
+} from "./abilities";
 import { linesLeft, livingParts } from "./casualties";
 import { type Part, isCharacter, pointsOf } from "./parts";
+import { type Term, defenceTerms, whyWaiting } from "./terms";
 import { type Overlay, type Unit, distinct, isPlain, mainProfile, sum, totalPoints } from "./unit";
 
 /** A defence or an ability that is on, yet does not protect the joined unit. */
@@ -15,20 +25,29 @@ interface NotCounted {
 
 interface Target {
   /** Slain stat lines stay in it, so that each keeps its position. */
-  defender: Defender;
+  defender: Defending;
   /** For `situation.woundsLost[defender.id]`. */
   woundsLost: number[];
   notCounted: NotCounted[];
 }
 
+type Held = Pick<UnitAbility, "ability" | "bearers" | "terms">;
+
 const DEFENCES = keysOn("defender");
+/** For a defence that only some parts have. */
+const AS_EFFECTS: Record<KeyOn<"defender">, Effects> = {
+  minusOneToHit: { hitMod: -1 },
+  minusOneToWound: { woundMod: -1 },
+  halfDamage: { halfDamage: true },
+  minusOneDamage: { minusOneDamage: true },
+};
 
 function pricedIn(part: Part): number | null {
   return part.defender?.points ?? pointsOf(part);
 }
 
 /** An attached part's stat lines, which share its points. */
-function groupsOf(defender: Defender, points: number | null): Group[] {
+function groupsOf(defender: Defender, points: number | null): Defending["groups"] {
   const { name, models, toughness, save, invuln, woundsPerModel, fnp, groups } = defender;
   const own = { name, models, toughness, save, invuln, woundsPerModel, fnp };
   const lines = [{ ...own, character: false, points: null }, ...groups];
@@ -39,6 +58,7 @@ function groupsOf(defender: Defender, points: number | null): Group[] {
   return lines.map((line) => ({
     ...line,
     character: line.character || allAreCharacters,
+    leader: isCharacter({ defender }),
     points: line.points ?? (rest === null ? null : (Math.max(0, rest) * line.models) / unpriced),
   }));
 }
@@ -48,16 +68,40 @@ export function resolveDefender(unit: Unit, overlay: Overlay = {}): Target | nul
   const main = mainProfile(unit, "defender");
   if (!main) return null;
   const parts = unit.parts.filter((part): part is Part & { defender: Defender } => !!part.defender);
-  const woundsLost = parts.flatMap((part) => linesLeft(part, overlay).map((l) => l.woundsLost));
+  const lines = parts.flatMap((part) => linesLeft(part, overlay));
+  const woundsLost = lines.map((line) => line.woundsLost);
   if (isPlain(unit, overlay)) return { defender: main, woundsLost, notCounted: [] };
 
   const alive = livingParts(unit, overlay);
   const living = parts.filter((part) => alive.includes(part));
-  // A leader's own defences count once nobody stands in front of it.
-  const front = living[0]?.defender ?? main;
-  const abilities = abilitiesOf(unit, "defender", overlay);
-  const attached = parts.slice(1).flatMap((part) => groupsOf(part.defender, pricedIn(part)));
-  const defender: Defender = {
+  const linesOf = (some: readonly Part[]): number[] =>
+    lines.flatMap(({ part }, at) => (some.includes(part) ? at : []));
+  // What holds while any living part does can't end before the unit, so it needs no condition.
+  const canEnd = (some: readonly Part[]): boolean =>
+    some.some((part) => part.defender) && living.some((part) => !some.includes(part));
+  const onTerms = (ability: Ability, { effects, whileAlive, onceDead }: Term): Ability => ({
+    ...ability,
+    effects,
+    ...(whileAlive.some(canEnd) && { whileAlive: whileAlive.filter(canEnd).map(linesOf) }),
+    ...(onceDead.length > 0 && { onceDead: linesOf(onceDead) }),
+  });
+
+  const keywords = distinct([
+    ...living.flatMap((part) => part.defender.keywords),
+    ...(overlay.keywords ?? []),
+  ]);
+  const fleeting = keywords.flatMap((keyword) => {
+    const has = (list: readonly string[] = []): boolean =>
+      list.map(nameKey).includes(nameKey(keyword));
+    const having = living.filter((part) => has(part.defender.keywords));
+    return !has(overlay.keywords) && canEnd(having) ? [[keyword, linesOf(having)] as const] : [];
+  });
+  const placeOf = (key?: string): number | undefined =>
+    key === undefined || !lines.some((line) => line.key === key)
+      ? undefined
+      : lines.findIndex((line) => line.key === key);
+
+  const defender: Defending = {
     ...main,
     ...(unit.parts.length > 1 && {
       name: unit.name,
@@ -65,29 +109,34 @@ export function resolveDefender(unit: Unit, overlay: Overlay = {}): Target | nul
       tags: unit.tags,
     }),
     leads: null,
-    groups: [...main.groups, ...attached],
-    keywords: distinct([
-      ...living.flatMap((part) => part.defender.keywords),
-      ...(overlay.keywords ?? []),
-    ]),
-    abilities: [
-      ...abilities.filter(({ counted }) => counted).map(settledAbility),
-      ...abilitiesFrom(overlay.modifiers?.defender),
+    groups: [
+      ...main.groups,
+      ...parts.slice(1).flatMap((part) => groupsOf(part.defender, pricedIn(part))),
     ],
+    keywords,
+    ...(fleeting.length > 0 && { keywordLines: Object.fromEntries(fleeting) }),
+    hitFirst: placeOf(overlay.allocation?.hitFirst),
+    precisionAt: placeOf(overlay.allocation?.precisionAt),
   };
-  for (const key of DEFENCES) defender[key] = front[key];
 
-  const notCounted = living.flatMap((part) =>
-    DEFENCES.filter((key) => part.defender[key] && !front[key]).map((key): NotCounted => ({
-      name: RULES[key].name,
-      part,
-      reason: "leadersOwn",
-    })),
-  );
-  for (const { ability, bearers, on, reason } of abilities) {
-    if (on && (reason === "leadersOwn" || reason === "notEveryPart")) {
-      notCounted.push({ name: ability.name, part: bearers[0], reason });
-    }
+  const held: Held[] = abilitiesOf(unit, "defender", overlay).map((each) => ({
+    ...each,
+    ability: settledAbility(each),
+  }));
+  for (const key of DEFENCES) {
+    const bearers = living.filter((part) => part.defender[key]);
+    defender[key] = bearers.length === living.length && living.length > 0;
+    if (defender[key] || bearers.length === 0) continue;
+    const ability = plainAbility(RULES[key].name, AS_EFFECTS[key]);
+    held.push({ ability, bearers, terms: defenceTerms(ability.effects, bearers, living, []) });
   }
+  defender.abilities = [
+    ...held.flatMap(({ ability, terms }) => terms.map((term) => onTerms(ability, term))),
+    ...abilitiesFrom(overlay.modifiers?.defender),
+  ];
+  const notCounted = held.flatMap(({ ability: { name, enabled }, bearers, terms }) => {
+    const reason = enabled && whyWaiting(terms);
+    return reason ? { name, part: bearers[0], reason } : [];
+  });
   return { defender, woundsLost, notCounted };
 }

@@ -3,6 +3,7 @@ export { resolveAttacker, survivingAttacker } from "./attacker";
 export {
   type LineLeft,
   type UnitLeft,
+  carrierOf,
   linesLeft,
   whatIsLeft,
   withCasualties,
@@ -13,6 +14,7 @@ export { resolveDefender } from "./defender";
 export { type Part, armyKey, isCharacter, rolesOf } from "./parts";
 export * from "./plans";
 export {
+  type Allocation,
   type Combatant,
   type Correction,
   type Overlay,

@@ -22,9 +22,9 @@ function grownCounts(weapons: Weapon[], before: number, models: number): number[
 
 type Sizes = [before: number, after: number];
 
-function countsAt(attacker: Attacker, weapons: Weapon[], [before, after]: Sizes): number[] {
+function countsAt(weapons: Weapon[], [before, after]: Sizes): number[] {
   return after < before
-    ? countsLeft({ ...attacker, weapons, models: before }, after, {})
+    ? countsLeft(weapons, [before, after], {})
     : grownCounts(weapons, before, after);
 }
 
@@ -37,7 +37,7 @@ function resized(attacker: Attacker, models: number, lines: Sizes[]): Attacker {
     const sizes = sizesOf(weapon);
     if (weapon.count === null || sizes[0] === sizes[1]) return weapon;
     const fellows = attacker.weapons.filter((each) => sizesOf(each) === sizes);
-    const count = countsAt(attacker, fellows, sizes)[fellows.indexOf(weapon)];
+    const count = countsAt(fellows, sizes)[fellows.indexOf(weapon)];
     return { ...weapon, count: Math.min(max, Math.max(min, count)) };
   });
   const isSame =

@@ -1,6 +1,8 @@
+import { z } from "zod";
 import type { Modifier } from "../modifiers";
 import { nameKey } from "../names";
 import type { Kind, Profile } from "../profile";
+import type { Ruleset } from "../rulesets";
 import { type Part, partOf, pointsOf, rolesOf } from "./parts";
 
 /** What stands on the table as one: a part and those attached to it. */
@@ -21,6 +23,13 @@ export interface Correction {
   models: number;
 }
 
+/** Which of a target's stat lines is hit first, and which Precision aims at, by their keys. */
+export const allocationSchema = z.object({
+  hitFirst: z.string().optional(),
+  precisionAt: z.string().optional(),
+});
+export type Allocation = z.output<typeof allocationSchema>;
+
 /**
  * What a game or a simulation lays over a unit. Its records are keyed by part, weapon or ability,
  * so they outlive attaching and detaching, and one set can serve a whole side.
@@ -33,6 +42,9 @@ export interface Overlay {
   /** By weapon id. */
   corrections?: Readonly<Record<string, Correction>>;
   keywords?: readonly string[];
+  allocation?: Allocation;
+  /** It decides how long a leader leads. */
+  ruleset?: Ruleset;
   /** For each role. The resolver applies their effects, and the attack their circumstances. */
   modifiers?: Partial<Record<Kind, readonly Modifier[]>>;
 }
@@ -79,6 +91,7 @@ export function mainProfile<K extends Kind>({ parts }: Unit, kind: K): Part[K] {
 }
 
 /** Whether its profiles already are what the engine should get. */
-export function isPlain({ parts }: Unit, overlay: Overlay): boolean {
-  return parts.length === 1 && Object.keys(overlay).length === 0;
+export function isPlain({ parts }: Unit, { ruleset, ...laidOver }: Overlay): boolean {
+  const [{ defender }] = parts;
+  return parts.length === 1 && !defender?.groups.length && Object.keys(laidOver).length === 0;
 }

@@ -2,7 +2,7 @@
 import { nameKey } from "../names";
 import type { Weapon } from "../weapon";
 import { countsLeft } from "./carried";
-import { attackingModels } from "./casualties";
+import { carriersOf } from "./casualties";
 import type { Part } from "./parts";
 import type { Overlay, Unit } from "./unit";
 
@@ -10,7 +10,7 @@ interface WeaponLeft {
   part: Part;
   /** Its name in the part's profile. */
   ownName: string;
-  /** Its part's models left, which a correction records. */
+  /** Its carriers left, which a correction records. */
   models: number;
   /** The count can be 0. */
   weapon: Weapon & { count: number };
@@ -29,20 +29,32 @@ export function weaponsLeft({ parts }: Unit, overlay: Overlay = {}): WeaponLeft[
   return parts.flatMap((part) => {
     const { attacker } = part;
     if (!attacker) return [];
-    const models = attackingModels(part, overlay);
-    const counts = countsLeft(attacker, models, overlay);
-    return attacker.weapons.map((weapon, at) => ({
-      part,
-      ownName: weapon.name,
-      models,
-      weapon: {
-        ...weapon,
-        name: toldApart(weapon.name, part, names),
-        choice: weapon.choice && toldApart(weapon.choice, part, choices),
-        count: counts[at],
-        enabled: overlay.switches?.[weapon.id] ?? weapon.enabled,
-      },
-    }));
+    const byLine = new Map<number | null, { models: number; counts: number[] }>();
+    const leftOf = (weapon: Weapon): [models: number, count: number] => {
+      let known = byLine.get(weapon.line);
+      if (!known) {
+        const alike = attacker.weapons.filter(({ line }) => line === weapon.line);
+        const carriers = carriersOf(part, weapon, overlay);
+        known = { models: carriers[1], counts: countsLeft(alike, carriers, overlay) };
+        byLine.set(weapon.line, known);
+      }
+      return [known.models, known.counts.shift() ?? 0];
+    };
+    return attacker.weapons.map((weapon) => {
+      const [models, count] = leftOf(weapon);
+      return {
+        part,
+        ownName: weapon.name,
+        models,
+        weapon: {
+          ...weapon,
+          name: toldApart(weapon.name, part, names),
+          choice: weapon.choice && toldApart(weapon.choice, part, choices),
+          count,
+          enabled: overlay.switches?.[weapon.id] ?? weapon.enabled,
+        },
+      };
+    });
   });
 }
 

@@ -1,10 +1,17 @@
 // A unit as it stands in a game, ready for the resolver.
-import { type Unit, type Units, abilitiesOf, loneUnit, unitsOf, type Combatant } from "../army";
-import { type Modifier, type Owner, modifiersIn, modifiersFor } from "../modifiers";
+import { type Combatant, type Unit, type Units, abilitiesOf, loneUnit, unitsOf } from "../army";
+import { type Modifier, type Owner, modifiersFor, modifiersIn } from "../modifiers";
 import { nameKey } from "../names";
 import type { Library } from "../profile";
+import type { Ruleset } from "../rulesets";
 import { type Game, type Held, type Pair, type Side, ledgerOf } from "./game";
 import { quickProfile } from "./quick";
+
+export interface Setting {
+  game: Game;
+  library: Library;
+  ruleset: Ruleset;
+}
 
 export interface UnitRef {
   side: Side;
@@ -52,13 +59,12 @@ export function abilityKeys(unit: Unit, names: readonly string[]): string[] {
 
 /** Takes the id of a quick unit, or of any part's profile. */
 export function fieldUnit(
-  game: Game,
-  library: Library,
+  { game, library, ruleset }: Setting,
   side: Side,
   anyId: string | null,
 ): Fielded | undefined {
   if (anyId === null) return undefined;
-  const { quick, casualties, corrections, keywords, turn } = ledgerOf(game, side);
+  const { quick, casualties, corrections, keywords, allocations, turn } = ledgerOf(game, side);
   const quickUnit = quick.find((each) => each.id === anyId);
   const unit = quickUnit
     ? loneUnit(quickProfile(quickUnit))
@@ -72,6 +78,15 @@ export function fieldUnit(
   const onBySide = abilityKeys(unit, game.players[side].sideAbilities);
   const switches = onBySide.reduce((own, key) => ({ [key]: true, ...own }), turn.switches);
   const added = [...new Set(unit.parts.flatMap((part) => keywords[part.id] ?? []))];
-  const overlay = { casualties, corrections, switches, keywords: added, modifiers };
+  const allocation = allocations[id];
+  const overlay = {
+    casualties,
+    corrections,
+    switches,
+    keywords: added,
+    modifiers,
+    allocation,
+    ruleset,
+  };
   return { side, id, unit, overlay };
 }

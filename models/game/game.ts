@@ -1,6 +1,7 @@
 // Tournament Mode's state. It lies over the saved profiles and never changes them.
 // A unit goes by the id of its first part.
 import { z } from "zod";
+import { allocationSchema } from "../army/unit";
 import type { Kind } from "../profile";
 import { attackReroll } from "../simulation";
 import { quickUnitSchema } from "./quick";
@@ -38,6 +39,7 @@ const ledger = z.object({
   casualties: byId(z.array(count)),
   corrections: byId(z.object({ count, models: count })),
   keywords: byId(z.array(z.string())),
+  allocations: byId(allocationSchema),
   turn,
 });
 
@@ -100,7 +102,7 @@ export function newTurn(): Turn {
 
 function newLedger(): Ledger {
   const records = { attachments: {}, casualties: {}, corrections: {}, keywords: {} };
-  return { quick: [], ...records, turn: newTurn() };
+  return { quick: [], ...records, allocations: {}, turn: newTurn() };
 }
 
 function newPlayer(chosen: Force | null): Player {

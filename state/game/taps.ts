@@ -4,8 +4,9 @@ import { type GameChip, toggleOf } from "../../analysis/game/chips/toggles";
 import type { Move } from "../../analysis/game/moves";
 import { followPlan } from "../../analysis/game/moves/modifiers";
 import { focusFire } from "../../analysis/game/moves/picks";
-import { keepingPhases, setKeywords } from "../../analysis/game/moves/units";
+import { keepingPhases, setKeywords, setSwitch } from "../../analysis/game/moves/units";
 import type { LiveTable } from "../../analysis/game/table";
+import type { Hazard } from "../../analysis/result/hazard";
 import type { Situation } from "../../models/simulation";
 import type { Thunk } from "../store";
 import { selectLiveTable, selectTable } from "./selectors";
@@ -40,4 +41,13 @@ export function giveTarget(keywords: string[]): Thunk {
     const table = selectTable(getState());
     if (table.target) dispatch(play(keepingPhases(table, setKeywords(table.target, keywords))));
   };
+}
+
+/** Puts an attacker's Hazardous profiles away for their safe ones, or takes them out again. */
+export function playSafe({ avoidable, isAvoided }: Hazard): Thunk {
+  return playOnTable((table) =>
+    keepingPhases(table, (game) => {
+      for (const id of avoidable) setSwitch(game.attacking, id, isAvoided)(game);
+    }),
+  );
 }

@@ -26,8 +26,20 @@ function noteChosenRuleset(connection: SQLiteDatabase): Promise<void> {
   }));
 }
 
+function addAllocations(connection: SQLiteDatabase): Promise<void> {
+  return reshapePreference<{ ledgers: Record<"mine" | "theirs", object> }>(
+    connection,
+    "game",
+    (game) => {
+      for (const ledger of Object.values(game.ledgers)) Object.assign(ledger, { allocations: {} });
+      return game;
+    },
+  );
+}
+
 export async function addArmyRecords(connection: SQLiteDatabase): Promise<void> {
   await createArmiesTable(connection);
   await giveWeaponsCarriers(connection);
   await noteChosenRuleset(connection);
+  await addAllocations(connection);
 }

@@ -1,13 +1,15 @@
 import type { ReactNode } from "react";
 import { groupLosses } from "../../analysis/result/breakdown";
-import type { Detail, ApplyPlan } from "../../analysis/result/detail";
+import type { ApplyPlan, Detail } from "../../analysis/result/detail";
 import type { FollowUps } from "../../analysis/result/followUps";
+import type { Hazard } from "../../analysis/result/hazard";
 import { rollsNoDice } from "../../analysis/result/resultWording";
 import { Group, Section } from "../../components/Group";
 import { StatRow } from "../../components/Rows";
 import { targetLeft } from "../../models/attack";
 import { Attackers } from "./Attackers";
 import { Charts } from "./Charts";
+import { HazardLine } from "./HazardLine";
 import { Means } from "./Means";
 import { NotCounted } from "./NotCounted";
 import { RerollPlans } from "./RerollPlans";
@@ -23,6 +25,7 @@ interface BreakdownProps {
   followUps: FollowUps;
   /** Absent when no plan can be applied, as when the results are out of date. */
   onApply?: ApplyPlan;
+  onSafe?: (hazard: Hazard) => void;
 }
 
 function GroupLosses({ detail }: { detail: Detail }): ReactNode {
@@ -64,6 +67,14 @@ export function Breakdown(props: BreakdownProps): ReactNode {
     <>
       <Summary detail={detail} />
       <Means outcome={outcome} />
+      {detail.hazards?.map((hazard) => (
+        <HazardLine
+          key={hazard.attackerId}
+          hazard={hazard}
+          named={attackers.length > 1}
+          onSafe={props.onSafe}
+        />
+      ))}
       {happens && <Verdicts detail={detail} followUps={followUps} />}
       {happens && <GroupLosses detail={detail} />}
       {attackers.length === 1 ? (

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { describeOrder } from "../../analysis/result/allocation";
 import {
   assumedForAll,
   attackersName,
@@ -33,7 +34,7 @@ export function Summary({ detail }: { detail: Detail }): ReactNode {
       <View style={styles.smallPrint}>
         <Text size="caption">{assumedForAll(detail).join(" · ")}</Text>
         <Text size="caption" tone="muted">
-          {targetLines(detail).join("\n")}
+          {[...targetLines(detail), describeOrder(detail)].filter(Boolean).join("\n")}
         </Text>
       </View>
     </View>

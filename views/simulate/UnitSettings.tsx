@@ -16,6 +16,7 @@ import { selectTuning } from "../../state/simulationSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { describeAbility } from "../../utils/abilityWording";
 import { ruleTitles, weaponLine } from "../../utils/statLines";
+import { AllocationChips } from "../result/AllocationChips";
 import { ModifierSections } from "./ModifierChips";
 import { PhaseChoice } from "./PhaseChoice";
 
@@ -111,6 +112,12 @@ export function UnitSettings({ pick, onCopied, onDone }: UnitSettingsProps): Rea
           <PhaseChoice
             value={tuning.phase ?? phase}
             onChange={(own) => change({ ...tuning, phase: own === phase ? null : own })}
+          />
+        )}
+        {kind === "defender" && (
+          <AllocationChips
+            target={{ unit: pick.unit, overlay: { allocation: tuning.allocation } }}
+            onChange={(allocation) => change({ ...tuning, allocation })}
           />
         )}
         <Switches title="Abilities" switches={abilities} tuning={tuning} onChange={change} />

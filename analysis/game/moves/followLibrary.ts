@@ -7,8 +7,8 @@ import type { Library } from "../../../models/profile";
 
 /** Every record that is keyed by a unit's or a weapon's id. */
 function recordsOf(ledger: Ledger): Record<string, unknown>[] {
-  const { attachments, casualties, corrections, keywords, turn } = ledger;
-  const lasting = [attachments, casualties, corrections, keywords];
+  const { attachments, casualties, corrections, keywords, allocations, turn } = ledger;
+  const lasting = [attachments, casualties, corrections, keywords, allocations];
   return [...lasting, ...Object.values(turn), ...Object.values(turn.pairs)];
 }
 

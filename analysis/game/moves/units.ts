@@ -1,6 +1,7 @@
 // Moves that record what has happened to one unit.
 import type { Move } from ".";
 import {
+  type Allocation,
   type Correction,
   type Part,
   loneUnit,
@@ -115,4 +116,8 @@ export function replaceQuickUnit(side: Side, unit: QuickUnit, saved: Part): Move
     carryOver(game, old, saved);
     weaponIds(old).forEach((id, at) => replaceId(game, id, weaponIds(saved)[at]));
   };
+}
+
+export function allocate({ side, id }: UnitRef, allocation: Allocation): Move {
+  return (game) => (ledgerOf(game, side).allocations[id] = allocation);
 }

@@ -1,8 +1,12 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import type { LiveTable } from "../../../analysis/game/table";
+import { hazardOf } from "../../../analysis/result/hazard";
 import { Touch } from "../../../components/Touch";
 import { RADIUS, SPACE, useTheme } from "../../../components/theme";
+import { playSafe } from "../../../state/game/taps";
+import { useAppDispatch } from "../../../state/store";
+import { HazardLine } from "../../result/HazardLine";
 import { useAppNavigation } from "../../routes";
 import { useCard } from "../useCard";
 import { useIsCramped } from "../useIsCramped";
@@ -17,12 +21,15 @@ interface ResultCardProps {
 }
 
 export function ResultCard({ table, onAdvice }: ResultCardProps): ReactNode {
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const backgroundColor = useTheme().surface;
   const cramped = useIsCramped();
   const size = cramped ? "caption" : "body";
   const { fight } = table;
   const outcome = useCard(fight.attack);
+  const played = outcome?.solution.played[fight.fighters.indexOf(fight.inHand)];
+  const hazard = played && hazardOf(fight.inHand, played);
   return (
     <View style={[styles.card, { backgroundColor }]}>
       {/* Words that don't fit scroll in here, so that they never push the controls about. */}
@@ -46,6 +53,16 @@ export function ResultCard({ table, onAdvice }: ResultCardProps): ReactNode {
           )}
           <SmallPrint table={table} solution={outcome?.solution} brief={cramped} />
         </Touch>
+        {hazard && (
+          <View style={styles.hazard}>
+            <HazardLine
+              hazard={hazard}
+              named={fight.fighters.length > 1}
+              size="caption"
+              onSafe={() => dispatch(playSafe(hazard))}
+            />
+          </View>
+        )}
         {fight.fighters.length > 1 && <FocusSteps table={table} outcome={outcome} />}
         <AdviceLine table={table} size={size} onPress={onAdvice} />
       </ScrollView>
@@ -55,6 +72,7 @@ export function ResultCard({ table, onAdvice }: ResultCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, minHeight: 200, borderRadius: RADIUS.md },
+  hazard: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
   content: { flexGrow: 1 },
   body: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.xs },
 });

@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { after } from "../../../analysis/game/moves";
-import { restore, takeCasualties } from "../../../analysis/game/moves/units";
+import {
+  allocate,
+  keepingPhases,
+  restore,
+  takeCasualties,
+} from "../../../analysis/game/moves/units";
 import { pickedAs, quickUnitOf } from "../../../analysis/game/table";
 import { Button } from "../../../components/Button";
 import { Page } from "../../../components/Page";
@@ -11,6 +16,7 @@ import type { Kind } from "../../../models/profile";
 import { play } from "../../../state/game";
 import { selectTable } from "../../../state/game/selectors";
 import { useAppDispatch, useAppSelector } from "../../../state/store";
+import { AllocationChips } from "../../result/AllocationChips";
 import { LiveFigures } from "../LiveFigures";
 import { Casualties } from "./Casualties";
 import { UnitWeapons } from "./UnitWeapons";
@@ -56,6 +62,12 @@ export function UnitSheet({ kind, onDone, onLeaders, onEdit }: UnitSheetProps): 
             onPress={() => finish(restore(fielded), `${unit.name} is at full strength`)}
           />
         </View>
+        {kind === "defender" && (
+          <AllocationChips
+            target={fielded}
+            onChange={(chosen) => dispatch(play(keepingPhases(table, allocate(fielded, chosen))))}
+          />
+        )}
         {quickUnitOf(table, fielded) ? (
           <Button icon="Pencil" label="Change or save its stats" onPress={onEdit} />
         ) : (
