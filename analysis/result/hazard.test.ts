@@ -4,6 +4,7 @@ import { sum } from "../../models/army/unit";
 import { RULESET_KEYS } from "../../models/rulesets";
 import { makePart, makeUnit } from "../../testing/army";
 import { makeDefender } from "../../testing/profiles";
+import { rollHazardous } from "../../testing/roller";
 import { attackOf } from "../attack";
 import { describeHazard, hazardsOf } from "./hazard";
 
