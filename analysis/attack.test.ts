@@ -77,7 +77,7 @@ test("the same units, modifiers and abilities give the same figures on both scre
   const setting = fc.record({
     attacker: fc.constantFrom(...Object.keys(PARTS)),
     target: fc.constantFrom(...Object.keys(PARTS)),
-    ruleset: fc.constantFrom("classic", "eleventh"),
+    ruleset: fc.constantFrom("classic", "tenth", "eleventh"),
     phase: fc.constantFrom("shooting", "melee", "all"),
     fury: fc.boolean(),
     taps: fc.subarray(slots, { maxLength: 8 }).chain((some) => fc.tuple(...some.map(inSlot))),

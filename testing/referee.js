@@ -218,7 +218,8 @@ class Referee {
     const living = this.living("attacker", name);
     if (living.length === 0) return [];
     const { flags, abilities } = this.modifiersOn(["attacker", "pair"], name);
-    if (living.length === 2) abilities.push({ name: "Aura", effects: { woundMod: 1 } });
+    const leads = living.length === 2 || this.ruleset === "eleventh";
+    if (leads && living.at(-1).name === "Captain") abilities.push({ effects: { woundMod: 1 } });
     if (name !== "Squad" && this.isOn("Fury", "attacker", name)) {
       abilities.push({ name: "Fury", effects: { attacksMod: 1 } });
     }
