@@ -4,7 +4,7 @@ import { type Target, describeTarget } from "../target/target";
 import { finish } from "../task";
 import type { AttackerInput, DefenderInput, Task, WeaponInput } from "../types";
 import { inBatches, rowsOf } from "./batches";
-import { areAlternatives, chosenFrom, hasChoice, strongest } from "./choices";
+import { chosenFrom, hasChoice, strongest } from "./choices";
 import { type Wargear, matchupOf } from "./matchup";
 import { type Scene, setScene, targetPasses } from "./scene";
 import { type Volley, compileVolley } from "./volley";
@@ -54,18 +54,13 @@ function* armFor(phase: Phase, scene: Scene): Task<Wargear> {
   return inOrder(wargear);
 }
 
-/** The wargear in another scene. Its phase stays, and so does each choice that can still attack. */
+/** The wargear in another scene. Its phase and its either/or choices stay. */
 export function rearmed({ phase, volleys }: Wargear, scene: Scene): Wargear {
-  const wargear = allFor(phase, scene);
-  const kept = volleys
-    .flatMap(rowsOf)
-    .map(({ weapon }) => weapon)
-    .filter((weapon) => attacksIn(weapon, phase, scene));
-  wargear.volleys = wargear.volleys.filter(
-    ({ weapon }) => kept.includes(weapon) || !kept.some((other) => areAlternatives(weapon, other)),
+  const chosen = volleys.flatMap(rowsOf).map(({ weapon }) => weapon);
+  const attacking = scene.attacker.weapons.filter(
+    (weapon) => (!weapon.choice || chosen.includes(weapon)) && attacksIn(weapon, phase, scene),
   );
-  wargear.volleys = finish(chosenFrom(wargear));
-  return inOrder(wargear);
+  return inOrder({ scene, phase, volleys: attacking.map((each) => compileVolley(each, scene)) });
 }
 
 function* armForStronger(scene: Scene): Task<Wargear> {

@@ -53,8 +53,8 @@ export function variantsOf(matchup: Matchup): (state: number) => Matchup {
   const variants = new Map([[scene, matchup]]);
   return (state) => {
     const wargear = (known.byState[state] ??= wargearAt(matchup, state, known));
-    const variant = variants.get(wargear.scene) ?? matchupOf(wargear, spending);
-    variants.set(wargear.scene, variant);
+    let variant = variants.get(wargear.scene);
+    if (!variant) variants.set(wargear.scene, (variant = matchupOf(wargear, spending)));
     return variant;
   };
 }

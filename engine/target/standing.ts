@@ -6,8 +6,9 @@ import type { Target } from "./target";
 
 /** The share of its starting strength: in models, or in wounds for a unit of one. */
 function strengthAt(target: Target, state: number): number {
-  const { models, woundsPerModel, groups = [] } = target.defender;
-  const started = groups.reduce((sum, group) => sum + group.models, models);
+  const { models, woundsPerModel, groups } = target.defender;
+  let started = models;
+  for (let at = 0; groups && at < groups.length; at++) started += groups[at].models;
   return started > 1
     ? modelsAliveAt(target, state) / started
     : (target.pool - woundsLostAt(target, state)) / woundsPerModel;
