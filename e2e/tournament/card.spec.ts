@@ -132,3 +132,17 @@ test("the advice gives the more useful re-roll, and its sheet applies either in 
   await app.tap("Back");
   await expect(app.card).toContainText("Re-roll on a wound roll of Gun (A 1)");
 });
+
+test("a Hazardous profile says its risk, and one tap takes the safe one or brings it back", async ({
+  app,
+}) => {
+  await app.startGame("Battle tank", "Armoured infantry");
+  await app.tap("Swap");
+  await app.text("Shooting").first().click();
+  await expect(app.text("Hazardous: 17% to hurt itself, 0.3 wounds")).toBeVisible();
+  await app.chip("Safe profile").click();
+  await expect(app.text("Hazardous: no risk")).toBeVisible();
+  await app.card.click();
+  await app.chip("Safe profile").last().click();
+  await expect(app.text("1× Ember gun (beam)")).toBeVisible();
+});
