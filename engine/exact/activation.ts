@@ -5,8 +5,8 @@ import { blastGroups } from "../rules/attacks";
 import { damageOf } from "../rules/damage";
 import type { Mortals } from "../rules/mortals";
 import type { Matchup } from "../setup/matchup";
-import { openingOf } from "../setup/volley";
-import { modelsAliveAt, trackOf } from "../target/states";
+import { type Volley, openingOf } from "../setup/volley";
+import { modelsAliveAt, toughestAt, trackOf } from "../target/states";
 import { NO_PICK } from "../target/target";
 import type { Task } from "../types";
 import { type Board, MOST_STATES, addBoard, boardAt, emptyBoard, takeTotals } from "./board";
@@ -33,9 +33,20 @@ function playMortals(lanes: Lanes, matchup: Matchup, mortals: Mortals, tally: Ta
   tally.mortals[matchup.mortals.indexOf(mortals)] += totals.damage;
 }
 
-/** States that set another Blast count for the whole wave are played apart. */
-function splitByBlast(lanes: Lanes, { scene: { target } }: Matchup): Subset[] {
-  return splitByKey(lanes, (state) => blastGroups(modelsAliveAt(target, state)));
+function waveSetsToughness({ scene: { target, ruleset } }: Matchup): boolean {
+  return target.lines.length > 1 && !ruleset.toughnessPerWeapon && !ruleset.ordersByPhase;
+}
+
+/** States that set another Blast count or toughness for the whole wave are played apart. */
+function splitByStart(lanes: Lanes, matchup: Matchup, volleys: Volley[]): Subset[] {
+  const { target } = matchup.scene;
+  const hasBlast = volleys.some(({ attacks }) => attacks.perBlastGroup > 0);
+  const setsToughness = waveSetsToughness(matchup);
+  return splitByKey(lanes, (state) => {
+    const groups = hasBlast ? blastGroups(modelsAliveAt(target, state)) : 0;
+    const toughness = setsToughness ? target.lines[toughestAt(target, state)].toughness : 0;
+    return groups + toughness * target.size;
+  });
 }
 
 /** It uses up `start`, whose states must all suit this variant of the matchup. Null when it is too large to solve. */
@@ -61,12 +72,12 @@ export function* activate(
         if (isPauseDue()) yield* pause();
       }
       if (volleys.length === 0) continue;
-      if (!matchup.hasBlast || volleys.every(({ attacks }) => attacks.perBlastGroup === 0)) {
+      if (!matchup.hasBlast && !waveSetsToughness(matchup)) {
         lanes = yield* playVolleys(lanes, matchup, volleys, 0, tally);
         continue;
       }
       const played: Lanes[] = [];
-      for (const subset of splitByBlast(lanes, matchup))
+      for (const subset of splitByStart(lanes, matchup, volleys))
         played.push(yield* playVolleys(subset, matchup, volleys, subset.state, tally));
       lanes = played.reduce(joined);
     }

@@ -92,6 +92,11 @@ export function rulesetOf({ ruleset = "classic" }: Situation): Differences {
   return RULESETS[ruleset];
 }
 
+/** Where all weapons are in the first wave, its start gives the toughness, which is quicker. */
+export function keepsToughnessOverWaves(ruleset: Differences): boolean {
+  return ruleset.ordersByPhase && !ruleset.toughnessPerWeapon;
+}
+
 function hasSeveralToughnesses({ lines }: Target): boolean {
   return lines.some(({ toughness }) => toughness !== lines[0].toughness);
 }
@@ -122,7 +127,7 @@ export function setScene(shared: Situation, attacker: AttackerInput, target: Tar
     state: 0,
     varies:
       defender.keywordLines !== undefined ||
-      (lines.length > 1 && !ruleset.toughnessPerWeapon && hasSeveralToughnesses(target)),
+      (lines.length > 1 && keepsToughnessOverWaves(ruleset) && hasSeveralToughnesses(target)),
     keywords: null,
     grants: [],
     trialWork: WORK_LIMIT,

@@ -11,7 +11,7 @@ import { takesLethal, woundOdds } from "../rules/wound";
 import { lineAt, modelsAliveAt, pickAt, toughestAt } from "../target/states";
 import { NO_PICK } from "../target/target";
 import type { Chances, WeaponInput } from "../types";
-import type { Scene } from "./scene";
+import { type Scene, keepsToughnessOverWaves } from "./scene";
 import { rulesFor } from "./weaponRules";
 
 /** How one stat line stands up to the weapon. */
@@ -95,6 +95,11 @@ export function compileVolley(weapon: WeaponInput, scene: Scene): Volley {
   };
 }
 
+function toughnessSetAt({ ruleset, state: start }: Scene, state: number, metAt: number): number {
+  if (ruleset.toughnessPerWeapon) return state;
+  return keepsToughnessOverWaves(ruleset) ? start : metAt;
+}
+
 /** `metAt` is the state in which the weapon's wave started. */
 export function openingOf(volley: Volley, state: number, metAt: number): Opening {
   const { rules, scene, attacks, defences } = volley;
@@ -102,9 +107,7 @@ export function openingOf(volley: Volley, state: number, metAt: number): Opening
   const pick = volley.precision ? pickAt(target, state) : NO_PICK;
   const mixed = defences.length > 1;
   const line = mixed ? lineAt(target, state, pick) : 0;
-  const toughest = mixed
-    ? toughestAt(target, scene.ruleset.toughnessPerWeapon ? state : scene.state)
-    : 0;
+  const toughest = mixed ? toughestAt(target, toughnessSetAt(scene, state, metAt)) : 0;
   const { wound } = defences[toughest];
   return {
     blastGroups: attacks.perBlastGroup > 0 ? blastGroups(modelsAliveAt(target, metAt)) : 0,
