@@ -14,9 +14,7 @@ export type WeaponInput = Needing<
 /** Judged as each attacker starts. */
 export type TargetCondition = "targetBelowStarting" | "targetBelowHalf";
 
-export type AbilityInput = Needing<Omit<Ability, "when">, "name"> & {
-  when?: Ability["when"] | TargetCondition;
-};
+export type AbilityInput = Needing<Ability, "name">;
 
 type Body = "name" | "models" | "toughness";
 export type GroupInput = Needing<Defending["groups"][number], Body | "save" | "woundsPerModel">;

@@ -1,12 +1,34 @@
 import { z } from "zod";
-import { field, flag, freeText, oneOf, orDefault, requiredText, textList } from "./fields";
+import {
+  field,
+  flag,
+  freeText,
+  oneOf,
+  optionalText,
+  orDefault,
+  requiredText,
+  textList,
+} from "./fields";
 import { keywordTest } from "./keywordTest";
 import { LIMITS } from "./limits";
 import { effectsSchema } from "./ruleShapes";
 import { WEAPON_KINDS } from "./weapon";
 
-export const CONDITIONS = ["charged", "stationary", "halfRange", "leading"] as const;
+export const CONDITIONS = [
+  "charged",
+  "stationary",
+  "halfRange",
+  "leading",
+  "belowStarting",
+  "belowHalf",
+  "targetBelowStarting",
+  "targetBelowHalf",
+] as const;
 export type Condition = (typeof CONDITIONS)[number];
+
+/** Whose switch it is: its unit's, the enemy unit's, that of the two together, or its army's. */
+export const SWITCH_OWNERS = ["unit", "target", "pair", "army"] as const;
+export type SwitchOwner = (typeof SWITCH_OWNERS)[number];
 
 export const abilitySchema = z.strictObject(
   {
@@ -18,6 +40,11 @@ export const abilitySchema = z.strictObject(
     weapons: field(textList(LIMITS.weapons, LIMITS.weaponNameLength)),
     against: field(orDefault(keywordTest, null)),
     when: field(orDefault(oneOf(CONDITIONS), null)),
+    switch: field(orDefault(oneOf(SWITCH_OWNERS), "unit" as const)),
+    /** What it waits for, as its chip says it. Abilities share a switch by this, or else by name. */
+    fact: field(optionalText(LIMITS.abilityNameLength)),
+    /** Of the switches with one such label, only one is on. */
+    pick: field(optionalText(LIMITS.abilityNameLength)),
     text: field(freeText(LIMITS.abilityTextLength)),
   },
   "Must be an ability with a name and effects",

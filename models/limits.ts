@@ -38,6 +38,7 @@ export const LIMITS = {
   weapons: 30,
   groups: 7,
   abilities: 30,
+  armyRules: 100,
   abilityNameLength: 100,
   abilityTextLength: 2_000,
   dice: 20,

@@ -11,6 +11,10 @@ export const CONDITION_NAMES: Record<Condition, string> = {
   stationary: "while stationary",
   halfRange: "at half range",
   leading: "while leading",
+  belowStarting: "below starting strength",
+  belowHalf: "below half strength",
+  targetBelowStarting: "against a target below starting strength",
+  targetBelowHalf: "against a target below half strength",
 };
 
 /** "against MONSTER or VEHICLE", "not against FLY". */
@@ -34,6 +38,7 @@ export function describeAbility(ability: Ability, holder?: Kind): string {
     weapons.join(", "),
     against && describeAgainst(against),
     when && CONDITION_NAMES[when],
+    ability.pick === null && ability.fact,
   ]
     .filter(Boolean)
     .join(" · ");

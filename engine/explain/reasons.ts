@@ -4,7 +4,6 @@ import { type RuleKey, type Rules, RULES, rowOf } from "../../models/rules";
 import { isInCover } from "../rules/cover";
 import { targetPasses } from "../setup/scene";
 import type { Opening, Volley } from "../setup/volley";
-import { isTargetCondition } from "../target/standing";
 import type { Cause } from "./causes";
 import type { Note } from "./notes";
 
@@ -21,8 +20,7 @@ function unmetCondition({ rule, value, grant }: Cause, { scene }: Volley): Reaso
   if (grant?.unmet === "against")
     return { skipped: "failsTest", detail: grant.ability?.against ?? "" };
   const unmet = grant?.unmet;
-  if (unmet)
-    return { skipped: unmet === "lines" || isTargetCondition(unmet) ? "unchanged" : unmet };
+  if (unmet) return { skipped: unmet === "lines" ? "unchanged" : unmet };
   const condition = CONDITION_OF[rule as RuleKey];
   if (condition && !scene.situation[condition]) return { skipped: condition };
   if (rule !== "anti") return null;

@@ -9,7 +9,7 @@ import type { Situation } from "../../models/simulation";
 import { WORK_LIMIT } from "../exact/work";
 import { isTargetCondition, keywordsAt, meetsCondition, meetsLines } from "../target/standing";
 import type { Target } from "../target/target";
-import type { AbilityInput, AttackerInput, TargetCondition } from "../types";
+import type { AbilityInput, AttackerInput } from "../types";
 
 export type Origin = "weapon" | "modifier" | "ability" | "target";
 
@@ -22,7 +22,7 @@ export interface Grant {
   /** The `nameKey`s of the weapons that its ability names, if it names any. */
   weaponKeys: string[] | null;
   /** The condition of its ability that does not hold. */
-  unmet: Condition | TargetCondition | "against" | "lines" | null;
+  unmet: Condition | "against" | "lines" | null;
 }
 
 /** What every rule may consult besides the weapon. */
@@ -58,8 +58,8 @@ function unmetBy(ability: AbilityInput, scene: Scene): Grant["unmet"] {
   if (when && isTargetCondition(when)) {
     scene.varies = true;
     if (!meetsCondition(when, target, state)) return when;
-  } else if (when && (when === "leading" || !situation[when])) {
-    // The resolver clears "leading" where it holds.
+  } else if (when && !situation[when as keyof Situation]) {
+    // No situation has "leading" or the unit's own strength: the resolver clears those that hold.
     return when;
   }
   return against && !targetPasses(against, scene) ? "against" : null;

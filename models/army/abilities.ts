@@ -108,7 +108,7 @@ export function settledAbility({ ability, effects, on }: UnitAbility): Ability {
 /** An ability that is always on. */
 export function plainAbility(name: string, effects: Effects, origin?: Ability["origin"]): Ability {
   const always = { enabled: true, kind: null, weapons: [], against: null, when: null };
-  return { name, effects, ...always, text: "", origin };
+  return { name, effects, ...always, switch: "unit", fact: null, pick: null, text: "", origin };
 }
 
 /** Each is an ability of its own, so that +1 and -1 to hit stay apart for Psychic. */

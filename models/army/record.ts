@@ -1,6 +1,7 @@
 // What an army's list said at its last import, and which stored unit is which.
 import { z } from "zod";
 import { type Library, type Profile, attackerSchema, defenderSchema } from "../profile";
+import { armyRuleSchema } from "./armyRule";
 import { armyKey } from "./parts";
 
 const listedUnitSchema = z.object({
@@ -20,6 +21,7 @@ export const armyRecordSchema = z.object({
   id: z.string(),
   army: z.string(),
   units: z.array(listedUnitSchema),
+  rules: z.array(armyRuleSchema),
 });
 
 export type ListedUnit = z.output<typeof listedUnitSchema>;

@@ -37,9 +37,24 @@ function addAllocations(connection: SQLiteDatabase): Promise<void> {
   );
 }
 
+async function giveAbilitiesSwitches(connection: SQLiteDatabase): Promise<void> {
+  for (const kind of ["attacker", "defender"] as const) {
+    await reshapeProfiles<{ abilities: object[] }>(connection, kind, (profile) => ({
+      ...profile,
+      abilities: profile.abilities.map((each) => ({
+        ...each,
+        switch: "unit",
+        fact: null,
+        pick: null,
+      })),
+    }));
+  }
+}
+
 export async function addArmyRecords(connection: SQLiteDatabase): Promise<void> {
   await createArmiesTable(connection);
   await giveWeaponsCarriers(connection);
   await noteChosenRuleset(connection);
   await addAllocations(connection);
+  await giveAbilitiesSwitches(connection);
 }

@@ -70,7 +70,13 @@ export function updateOf(
     defenders: after.filter((profile) => "save" in profile),
     write: after.filter((profile) => !before.includes(profile)),
     deleteIds: gone.flatMap(({ roles }) => roles.map(({ id }) => id)),
-    record: { ...record, id: record?.id ?? stamp.newId(), army: armyName, units: entriesOf(units) },
+    record: {
+      rules: [],
+      ...record,
+      id: record?.id ?? stamp.newId(),
+      army: armyName,
+      units: entriesOf(units),
+    },
     added: units.filter((unit) => stays(unit) && !unit.stored).map(({ name }) => name),
     gone: gone.map(({ name }) => name),
     changed: units

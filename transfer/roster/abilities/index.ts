@@ -79,6 +79,9 @@ export function readAbility(source: AbilitySource): ByRole<Ability> {
   const mayStartOn = !isUnclaimed && !LIMITED_USE.test(title) && text === fullText;
   const toAbility = (settings: Settings, at: number): Ability => ({
     ...settings,
+    switch: "unit",
+    fact: null,
+    pick: null,
     name: at === 0 ? name : `${name} (${at + 1})`,
     enabled: settings.enabled && mayStartOn,
     text,

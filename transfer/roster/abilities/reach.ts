@@ -7,7 +7,7 @@ import type { Role } from "./phrase";
 import type { AbilitySource } from "./source";
 import { plain } from "./text";
 
-export type Settings = Omit<Ability, "name" | "text">;
+export type Settings = Omit<Ability, "name" | "text" | "switch" | "fact" | "pick">;
 
 interface Reach {
   weapons: string[];
