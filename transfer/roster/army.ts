@@ -124,6 +124,8 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
     attackers: arrived.flatMap(({ attacker }) => attacker ?? []),
     defenders: arrived.flatMap(({ defender }) => defender ?? []),
     units,
+    rules: [],
+    mayLead: {},
     remarks,
     invalid,
   };
