@@ -12,6 +12,7 @@ import {
 import { keywordTest } from "./keywordTest";
 import { LIMITS } from "./limits";
 import { effectsSchema } from "./ruleShapes";
+import type { Effects } from "./rules";
 import { WEAPON_KINDS } from "./weapon";
 
 export const CONDITIONS = [
@@ -61,4 +62,10 @@ export type Ability = z.output<typeof abilitySchema> & {
 /** An ability without effects is kept for its text alone. */
 export function isCounted({ effects }: Ability): boolean {
   return Object.keys(effects).length > 0;
+}
+
+/** An ability that is always on. */
+export function plainAbility(name: string, effects: Effects, origin?: Ability["origin"]): Ability {
+  const always = { enabled: true, kind: null, weapons: [], against: null, when: null };
+  return { name, effects, ...always, switch: "unit", fact: null, pick: null, text: "", origin };
 }

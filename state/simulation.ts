@@ -77,10 +77,11 @@ const slice = createSlice({
     /** A second tap leaves it to each unit's profile again. */
     abilityTapped: (
       setup,
-      { payload: { key, holders, usuallyOn } }: PayloadAction<SharedAbility>,
+      { payload: { key, holders, usuallyOn, rivals } }: PayloadAction<SharedAbility>,
     ) => {
       if (key in setup.abilities) delete setup.abilities[key];
       else setup.abilities[key] = usuallyOn < holders;
+      if (setup.abilities[key]) for (const rival of rivals) delete setup.abilities[rival];
     },
     tuned: (setup, { payload }: PayloadAction<{ id: string; tuning: Tuning }>) =>
       tune(setup, payload.id, payload.tuning),

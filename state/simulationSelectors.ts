@@ -77,7 +77,10 @@ export const selectInputs = derive(
 );
 
 function sameInputs(first: Inputs, second: Inputs): boolean {
-  const profilesIn = ({ unit }: UnitPick) => unit.parts.flatMap(rolesOf);
+  const profilesIn = ({ unit }: UnitPick) => [
+    ...unit.parts.flatMap(rolesOf),
+    ...unit.rules.map(({ rule }) => rule),
+  ];
   const samePick = (one: UnitPick, other: UnitPick): boolean =>
     one.id === other.id &&
     (one.unit === other.unit || shallowEqual(profilesIn(one), profilesIn(other))) &&

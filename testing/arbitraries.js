@@ -1,6 +1,6 @@
 // Any valid profile, as fast-check arbitraries of file records.
 const fc = require("fast-check");
-const { CONDITIONS } = require("../models/ability");
+const { CONDITIONS, SWITCH_OWNERS } = require("../models/ability");
 
 const range = (min, max) => fc.integer({ min, max });
 const optional = (arbitrary) => fc.option(arbitrary, { nil: null });
@@ -81,6 +81,9 @@ const ability = record({
   weapons: texts(100),
   against,
   when: optional(fc.constantFrom(...CONDITIONS)),
+  switch: fc.constantFrom(...SWITCH_OWNERS),
+  fact: fc.constantFrom(null, "On objective"),
+  pick: fc.constantFrom(null, "Stance"),
   text: fc.string({ unit: "binary" }),
 });
 

@@ -8,7 +8,8 @@ const { selectTable } = require("../state/game/selectors");
 const { pickedAs } = require("../analysis/game/table");
 const { takeCasualties } = require("../analysis/game/moves/units");
 const { startGame } = require("../analysis/game/moves/turns");
-const { abilitiesFor, toggleOf, usual } = require("../analysis/game/chips/toggles");
+const { rulesOn, toggleOf } = require("../analysis/game/chips/rules");
+const { usual } = require("../analysis/game/chips/toggles");
 const { cardOf } = require("../analysis/game/card");
 const { launch } = require("./store");
 
@@ -61,8 +62,10 @@ exports.Player = class Player {
   chip(what, changes) {
     const [modifier] = modifiersIn([what]);
     if (modifier) return { ...usual(modifier), ...changes };
-    const held = abilitiesFor(this.table, "attacker").find(({ ability }) => ability.name === what);
-    return held && { owner: "attacker", abilityKey: held.key, ...changes };
+    const held = rulesOn(this.table).find(
+      ({ rule, holder }) => rule.label === what && holder === (changes?.holder ?? "attacker"),
+    );
+    return held && { ...held.chip, ...changes };
   }
 
   tap(what, changes) {

@@ -1,6 +1,7 @@
 // Tournament Mode's figures in words.
 import type { GroupLosses, Measure, Solution } from "../../engine";
 import type { UnitAbility, UnitLeft } from "../../models/army";
+import { conditionOf } from "../../models/army/abilities";
 import { quantile, usualRange } from "../../utils/distribution";
 import { counted, formatChance, formatChange, formatMean, formatWipe } from "../../utils/format";
 import { countsModels } from "../result/resultWording";
@@ -107,9 +108,11 @@ export function describeFate(fate: Fate): string {
 
 /** Null when every ability is on and counted. One that waits for a leader is neither. */
 export function describeIdle(abilities: readonly UnitAbility[]): string | null {
-  const off = abilities.filter(({ on, counted: counts }) => counts && !on).length;
+  const off = abilities.filter(
+    ({ on, counted: counts, ability }) => counts && !on && !conditionOf(ability),
+  ).length;
   const uncounted = abilities.filter(
-    (each) => !each.counted && each.reason !== "notLeading",
+    (each) => !each.counted && each.reason !== "notLeading" && each.reason !== "tooStrong",
   ).length;
   const noun = (off || uncounted) === 1 ? "ability" : "abilities";
   if (off === 0) return uncounted === 0 ? null : `${uncounted} ${noun} not counted`;

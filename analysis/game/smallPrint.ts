@@ -6,6 +6,7 @@ import { weaponLabel } from "../result/adviceWording";
 import { describeAllocation } from "../result/allocation";
 import { ruleTitle } from "../result/ruleWording";
 import { describeIdle } from "./cardWording";
+import { rulesThatAreOn, toggleOf } from "./chips/rules";
 import { abilitiesFor, modifierToggle, modifiersThatAreOn } from "./chips/toggles";
 import { whyIdle } from "./chips/worth";
 import type { LiveTable } from "./table";
@@ -32,6 +33,7 @@ function settingsOf(table: LiveTable, weapons: WeaponInput[], solution?: Solutio
     const why = solution && whyIdle(table, chip.modifier, solution);
     return why ? `${label}: ${why}` : label;
   });
+  modifiers.push(...rulesThatAreOn(table).flatMap((chip) => toggleOf(table, chip)?.label ?? []));
   const reroll = rerolled ? [`Re-roll on a ${cpAttackReroll?.roll} roll of ${rerolled}`] : [];
   const isDamaged = inHand.attacker.abilities.some(({ origin }) => origin === "damaged");
   const damaged = isDamaged ? ["Damaged: -1 to hit"] : [];

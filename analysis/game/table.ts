@@ -16,7 +16,7 @@ import {
   pairOf,
 } from "../../models/game";
 import type { Kind } from "../../models/profile";
-import { type Orders, attackOf, attackerOf } from "../attack";
+import { type Orders, attackOf, attackerOf, facing } from "../attack";
 
 /** One of the attackers, with what the engine gets for it. */
 export interface Fighter extends Fielded {
@@ -54,9 +54,9 @@ export function isDestroyed({ unit, overlay }: Fielded): boolean {
 
 function ordersFor(game: Game, fielded: Fielded, targetId: string): Orders {
   const { side, id } = fielded;
-  const { rerollWeaponId, cpAttackReroll } = pairOf(game, fielded, targetId) ?? newPair();
+  const pair = pairOf(game, fielded, targetId) ?? newPair();
   const modifiers = modifiersOf(game, { side, id, owner: "pair", targetId });
-  return { modifiers, rerollWeaponId, cpAttackReroll };
+  return { ...pair, modifiers };
 }
 
 /** Shooting comes before melee, as in a turn; otherwise the order is the one given. */
@@ -76,7 +76,11 @@ export function fightOf(
         ledgerOf(game, side).turn.phases[id] ??
         strongerPhase(attack.situation, attacker, attack.defender);
       const situation = { ...attacker.situation, phase };
-      return { ...able[at], attacker: { ...attacker, situation }, phase };
+      return {
+        ...facing(able[at], target, orders[at][1].facts),
+        attacker: { ...attacker, situation },
+        phase,
+      };
     })
     .sort((a, b) => Number(a.phase === "melee") - Number(b.phase === "melee"));
   return {

@@ -5,7 +5,7 @@ import { type LeftOut, leftOutOf } from "../../models/army/leftOut";
 import type { Attack, Attacking } from "../../models/attack";
 import type { Situation } from "../../models/simulation";
 import { toChances } from "../../utils/distribution";
-import { asPlayed } from "../attack";
+import { asPlayed, facing } from "../attack";
 import type { Hazard } from "./hazard";
 import type { Outcome } from "./resultWording";
 
@@ -39,8 +39,12 @@ export function outcomeOfResult(result: SimResult, iterations: number): Outcome 
 /** What these units have that their attack does not count. */
 export function leftOutIn(attackers: readonly Combatant[], target: Combatant): LeftOut[] {
   return [
-    ...attackers.flatMap(({ unit, overlay }) => leftOutOf(unit, "attacker", overlay)),
-    ...leftOutOf(target.unit, "defender", target.overlay),
+    ...attackers.flatMap((each) => leftOutOf(each.unit, "attacker", facing(each, target).overlay)),
+    ...leftOutOf(
+      target.unit,
+      "defender",
+      attackers.reduce((one, enemy) => facing(one, enemy), target).overlay,
+    ),
   ];
 }
 

@@ -6,6 +6,7 @@ const REASONS: Record<LeftOut["reason"], string> = {
   leadersOwn: "A leader’s own defence does not cover its squad",
   notEveryPart: "Stealth needs the whole unit to have it",
   notLeading: "Only while leading a unit",
+  tooStrong: "Only after more casualties",
   off: "Switched off",
   noEffects: "Kept as text, with no effects",
 };

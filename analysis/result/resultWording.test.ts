@@ -1,5 +1,5 @@
 import { adviseReroll, copiesToWipe, explain, finish, solve } from "../../engine";
-import { plainAbility } from "../../models/army/abilities";
+import { plainAbility } from "../../models/ability";
 import { MODIFIERS, situationFrom } from "../../models/modifiers";
 import { makeAttacker, makeDefender } from "../../testing/profiles";
 import { describeAdvice } from "./adviceWording";

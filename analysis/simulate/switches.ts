@@ -1,52 +1,72 @@
 // The weapons and abilities that Simulate can switch: on one unit, or on all that have them.
-import { type Ability, isCounted } from "../../models/ability";
-import { type Unit, type UnitAbility, abilitiesOf, weaponsLeft } from "../../models/army";
-import { nameKey } from "../../models/names";
+import { type Unit, weaponsLeft } from "../../models/army";
+import { memoized } from "../../models/memo";
 import type { Kind } from "../../models/profile";
-import type { ForAll, Tuning } from "../../models/setup";
+import { type ForAll, type Tuning, withSwitch } from "../../models/setup";
 import type { Weapon } from "../../models/weapon";
+import { type RuleSwitch, ruleSwitchesOf } from "../ruleSwitches";
 
 interface Role {
   unit: Unit;
   kind: Kind;
 }
 
-function sharedKey(kind: Kind, { name }: Ability): string {
-  return `${kind} ${nameKey(name)}`;
-}
+const rulesOf = memoized((unit: Unit) => ruleSwitchesOf({ unit, overlay: {} }));
 
-function switchable({ unit, kind }: Role): UnitAbility[] {
-  return abilitiesOf(unit, kind).filter(
-    ({ ability, reason }) => isCounted(ability) && reason !== "notLeading",
-  );
+function sharedKey(kind: Kind, fact: string): string {
+  return `${kind} ${fact}`;
 }
 
 /** `usually` is its state without the unit's own switch. */
 export type Switch = { key: string; name: string; on: boolean; usually: boolean } & (
-  { weapon: Weapon } | { ability: Ability }
+  { weapon: Weapon } | { rule: RuleSwitch }
 );
 
-export function switchesOf(role: Role, { abilities }: ForAll, { switches }: Tuning): Switch[] {
+/** A rule's switch serves the fight back too. In Simulate every kind of it is the unit's. */
+export function switchesOf(
+  { unit, kind }: Role,
+  { abilities }: ForAll,
+  { switches }: Tuning,
+): Switch[] {
   const state = (key: string, name: string, usually: boolean) => ({
     key,
     name,
     usually,
     on: switches[key] ?? usually,
   });
-  const weapons = role.kind === "attacker" ? weaponsLeft(role.unit) : [];
+  const weapons = kind === "attacker" ? weaponsLeft(unit) : [];
   return [
     ...weapons.map(({ weapon }) => ({ ...state(weapon.id, weapon.name, weapon.enabled), weapon })),
-    ...switchable(role).map(({ key, ability, on }) => ({
-      ...state(key, ability.name, abilities[sharedKey(role.kind, ability)] ?? on),
-      ability,
+    ...rulesOf(unit).map((rule) => ({
+      ...state(rule.key, rule.label, abilities[sharedKey(kind, rule.fact)] ?? rule.on),
+      rule,
     })),
   ];
 }
 
+/** After a tap on one of `all`. An option takes the place of its rivals. */
+export function withSwitchTapped(tuning: Tuning, tapped: Switch, all: readonly Switch[]): Tuning {
+  const rivals = "rule" in tapped && !tapped.on ? tapped.rule.rivals : [];
+  return all
+    .filter((each) => each === tapped || ("rule" in each && rivals.includes(each.rule.fact)))
+    .reduce(
+      (own, each) => withSwitch(own, each.key, each === tapped && !each.on, each.usually),
+      tuning,
+    );
+}
+
 /** For `Overlay.switches`. */
-export function switchesFor(role: Role, forAll: ForAll, tuning: Tuning): Tuning["switches"] {
-  if (Object.keys(forAll.abilities).length === 0) return tuning.switches;
-  return Object.fromEntries(switchesOf(role, forAll, tuning).map(({ key, on }) => [key, on]));
+export function switchesFor(
+  { unit, kind }: Role,
+  { abilities }: ForAll,
+  tuning: Tuning,
+): Tuning["switches"] {
+  if (Object.keys(abilities).length === 0) return tuning.switches;
+  const forAll = rulesOf(unit).flatMap(({ key, fact }) => {
+    const on = abilities[sharedKey(kind, fact)];
+    return on === undefined ? [] : [[key, on] as const];
+  });
+  return { ...Object.fromEntries(forAll), ...tuning.switches };
 }
 
 export interface SharedAbility {
@@ -56,6 +76,8 @@ export interface SharedAbility {
   /** How many of the units have it, and on how many their profile has it on. */
   holders: number;
   usuallyOn: number;
+  /** The keys of the options that it excludes. */
+  rivals: string[];
   /** Undefined while each unit follows its profile. */
   forAll?: boolean;
 }
@@ -66,13 +88,22 @@ export function sharedAbilities(
   abilities: ForAll["abilities"],
 ): SharedAbility[] {
   const found = new Map<string, SharedAbility>();
-  for (const role of roles) {
-    const { kind } = role;
-    const own = new Map(switchable(role).map((each) => [sharedKey(kind, each.ability), each]));
-    own.forEach(({ ability: { name }, on }, key) => {
+  for (const { unit, kind } of roles) {
+    const inRole = rulesOf(unit).filter((rule) =>
+      rule.abilities.some((each) => each.kind === kind),
+    );
+    const own = new Map(inRole.map((rule) => [sharedKey(kind, rule.fact), rule]));
+    own.forEach(({ label: name, on, rivals }, key) => {
       const { holders = 0, usuallyOn = 0 } = found.get(key) ?? {};
       const counts = { holders: holders + 1, usuallyOn: usuallyOn + Number(on) };
-      found.set(key, { key, name, kind, ...counts, forAll: abilities[key] });
+      found.set(key, {
+        key,
+        name,
+        kind,
+        ...counts,
+        rivals: rivals.map((fact) => sharedKey(kind, fact)),
+        forAll: abilities[key],
+      });
     });
   }
   return [...found.values()]

@@ -1,25 +1,22 @@
 // Which of its parts' abilities a unit has, and what each of them does there.
-import { type Ability, isCounted } from "../ability";
+import { type Ability, type Condition, isCounted, plainAbility } from "../ability";
 import type { Modifier } from "../modifiers";
 import { nameKey } from "../names";
 import type { Kind } from "../profile";
 import type { Effects } from "../rules";
 import { RULESETS } from "../rulesets";
-import { livingParts } from "./casualties";
-import type { Part } from "./parts";
+import { livingParts, strengthLeft } from "./casualties";
+import { type Held, heldBy } from "./held";
 import { type Term, defenceTerms, effectsNow, whyWaiting } from "./terms";
 import type { Overlay, Unit } from "./unit";
 
 /** Why something does less than it says. */
-export type Reason = "noEffects" | "notLeading" | "leadersOwn" | "notEveryPart";
+export type Reason = "noEffects" | "notLeading" | "tooStrong" | "leadersOwn" | "notEveryPart";
 
-export interface UnitAbility {
-  /** For `Overlay.switches`. It outlives a rename of the unit and a re-import. */
-  key: string;
-  ability: Ability;
-  /** The living parts that have it. The same ability on several counts once. */
-  bearers: Part[];
-  on: boolean;
+const MODIFIER_FACTS = ["charged", "stationary", "halfRange"] as const;
+const STRENGTHS: Partial<Record<Condition, number>> = { belowStarting: 1, belowHalf: 0.5 };
+
+export interface UnitAbility extends Held {
   /** All that it does or may come to do, as parts die. */
   terms: Term[];
   /** Those of its effects that apply now, while it is on. */
@@ -27,43 +24,6 @@ export interface UnitAbility {
   /** Whether any do. */
   counted: boolean;
   reason: Reason | null;
-}
-
-type Held = Pick<UnitAbility, "key" | "ability" | "bearers" | "on">;
-
-function signature({ name, effects, kind, weapons, against, when }: Ability): string {
-  const sorted = Object.entries(effects).sort(([a], [b]) => (a < b ? -1 : 1));
-  return nameKey(JSON.stringify([name, sorted, kind, weapons, against, when]));
-}
-
-function heldBy({ parts }: Unit, kind: Kind, { switches }: Overlay, living: Part[]): Held[] {
-  const copies = new Map<string, { key: string; ability: Ability; part: Part }[]>();
-  for (const part of parts) {
-    const profile = part[kind];
-    const seen = new Map<string, number>();
-    profile?.abilities.forEach((ability) => {
-      const name = nameKey(ability.name);
-      const number = (seen.get(name) ?? 0) + 1;
-      seen.set(name, number);
-      const key = `${profile.id}/${number}/${name}`;
-      const same = parts.length > 1 ? signature(ability) : key;
-      copies.set(same, [...(copies.get(same) ?? []), { key, ability, part }]);
-    });
-  }
-  return [...copies.values()].flatMap((all) => {
-    const alive = all.filter(({ part }) => living.includes(part));
-    if (alive.length === 0) return [];
-    const switched = all.map(({ key }) => switches?.[key]).find((on) => on !== undefined);
-    const on = switched ?? alive.some(({ ability }) => ability.enabled);
-    const holders = on && !switched ? alive.filter(({ ability }) => ability.enabled) : alive;
-    const bearers = holders.map(({ part }) => part);
-    return { key: all[0].key, ability: alive[0].ability, bearers, on };
-  });
-}
-
-/** Whether `key` is that of an ability with this name, on any unit. */
-export function isKeyOf(name: string, key: string): boolean {
-  return key.endsWith(`/${nameKey(name)}`);
 }
 
 /** The abilities of a unit's living parts in one role. */
@@ -78,6 +38,8 @@ export function abilitiesOf(unit: Unit, kind: Kind, overlay: Overlay = {}): Unit
   );
 
   function termsOf({ ability: { effects, when }, bearers }: Held): Term[] {
+    const below = kind === "attacker" && when && STRENGTHS[when];
+    if (below && strengthLeft(unit, overlay) >= below) return [];
     if (when === "leading") {
       const leaders = bearers.filter((part) => part !== bodyguard);
       if (leaders.length === 0 || (needsSquad && !living.includes(bodyguard))) return [];
@@ -93,22 +55,33 @@ export function abilitiesOf(unit: Unit, kind: Kind, overlay: Overlay = {}): Unit
   return held.map((each) => {
     const terms = isCounted(each.ability) ? termsOf(each) : [];
     const effects = effectsNow(terms);
-    const idle = isCounted(each.ability) ? "notLeading" : "noEffects";
+    const waiting = each.ability.when === "leading" ? "notLeading" : "tooStrong";
+    const idle = isCounted(each.ability) ? waiting : "noEffects";
     const reason = terms.length === 0 ? idle : (whyWaiting(terms) ?? null);
     return { ...each, terms, effects, counted: Object.keys(effects).length > 0, reason };
   });
 }
 
-/** As the engine takes it: with "leading" settled. */
-export function settledAbility({ ability, effects, on }: UnitAbility): Ability {
-  const when = ability.when === "leading" ? null : ability.when;
-  return { ...ability, effects, when, enabled: on };
+/** The condition that a fact stands for where the screens have a modifier for it, as for "Charged". */
+export function conditionOf({ fact }: Ability): Condition | undefined {
+  return MODIFIER_FACTS.find((flag) => flag.toLowerCase() === nameKey(fact ?? "").replace(" ", ""));
 }
 
-/** An ability that is always on. */
-export function plainAbility(name: string, effects: Effects, origin?: Ability["origin"]): Ability {
-  const always = { enabled: true, kind: null, weapons: [], against: null, when: null };
-  return { name, effects, ...always, switch: "unit", fact: null, pick: null, text: "", origin };
+/** As the engine takes it, with whatever depends on its own unit settled. */
+export function settledAbility({ ability, effects, on }: UnitAbility, kind: Kind): Ability {
+  const { when } = ability;
+  const isOwnStrength = when === "belowStarting" || when === "belowHalf";
+  if (isOwnStrength && kind === "defender") {
+    return {
+      ...ability,
+      effects,
+      enabled: on,
+      when: when === "belowHalf" ? "targetBelowHalf" : "targetBelowStarting",
+    };
+  }
+  const left = isOwnStrength || when === "leading" ? null : when;
+  const modifier = left === null ? conditionOf(ability) : undefined;
+  return { ...ability, effects, when: modifier ?? left, enabled: on || !!modifier };
 }
 
 /** Each is an ability of its own, so that +1 and -1 to hit stay apart for Psychic. */

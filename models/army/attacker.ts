@@ -1,7 +1,7 @@
 // From a unit to the attacker that the engine takes.
-import type { Ability } from "../ability";
+import { type Ability, plainAbility } from "../ability";
 import type { Attacker } from "../profile";
-import { abilitiesOf, plainAbility, settledAbility, abilitiesFrom } from "./abilities";
+import { abilitiesFrom, abilitiesOf, settledAbility } from "./abilities";
 import { attackingModels, linesLeft, livingParts, whatIsLeft, withCasualties } from "./casualties";
 import type { Part } from "./parts";
 import { type Overlay, type Unit, distinct, isPlain, mainProfile, sum } from "./unit";
@@ -41,7 +41,7 @@ export function resolveAttacker(unit: Unit, overlay: Overlay = {}): Attacker | n
   });
   const own = abilitiesOf(unit, "attacker", overlay)
     .filter(({ counted }) => counted)
-    .map((each) => aimed(settledAbility(each), each.bearers));
+    .map((each) => aimed(settledAbility(each, "attacker"), each.bearers));
   const damaged = living
     .filter((part) => isDamaged(part, overlay))
     .map((part) => {

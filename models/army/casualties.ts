@@ -46,8 +46,19 @@ export function whatIsLeft({ parts }: Unit, overlay: Overlay = {}): UnitLeft {
   return { lines, modelsLeft, woundsLeft, destroyed: woundsLeft === 0 };
 }
 
+export function isAlive(part: Part, overlay: Overlay): boolean {
+  return linesLeft(part, overlay).some(({ woundsLeft }) => woundsLeft > 0);
+}
+
 export function livingParts({ parts }: Unit, overlay: Overlay): Part[] {
-  return parts.filter((part) => linesLeft(part, overlay).some(({ woundsLeft }) => woundsLeft > 0));
+  return parts.filter((part) => isAlive(part, overlay));
+}
+
+/** What is left of its models, or of its wounds if it is one model, as a share of what it began with. */
+export function strengthLeft(unit: Unit, overlay: Overlay): number {
+  const { lines, modelsLeft, woundsLeft } = whatIsLeft(unit, overlay);
+  const models = sum(lines.map((line) => line.models));
+  return models > 1 ? modelsLeft / models : woundsLeft / lines[0].woundsPerModel;
 }
 
 /** Where the two roles differ in size, the attacker keeps the defender's share of its models. */

@@ -1,5 +1,5 @@
 // From a unit to the defender that the engine takes.
-import type { Ability } from "../ability";
+import { type Ability, plainAbility } from "../ability";
 import { nameKey } from "../names";
 import type { Defender, Defending } from "../profile";
 import { type Effects, type KeyOn, RULES, keysOn } from "../rules";
@@ -8,7 +8,6 @@ import {
   type UnitAbility,
   abilitiesFrom,
   abilitiesOf,
-  plainAbility,
   settledAbility,
 } from "./abilities";
 import { linesLeft, livingParts } from "./casualties";
@@ -121,7 +120,7 @@ export function resolveDefender(unit: Unit, overlay: Overlay = {}): Target | nul
 
   const held: Held[] = abilitiesOf(unit, "defender", overlay).map((each) => ({
     ...each,
-    ability: settledAbility(each),
+    ability: settledAbility(each, "defender"),
   }));
   for (const key of DEFENCES) {
     const bearers = living.filter((part) => part.defender[key]);

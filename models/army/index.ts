@@ -1,4 +1,4 @@
-export { type UnitAbility, abilitiesFrom, abilitiesOf, isKeyOf } from "./abilities";
+export { type UnitAbility, abilitiesFrom, abilitiesOf } from "./abilities";
 export { resolveAttacker, survivingAttacker } from "./attacker";
 export {
   type LineLeft,

@@ -1,6 +1,6 @@
 // What a unit has that a result does not count.
 import type { Kind } from "../profile";
-import { type Reason, abilitiesOf } from "./abilities";
+import { type Reason, abilitiesOf, settledAbility } from "./abilities";
 import { resolveDefender } from "./defender";
 import type { Overlay, Unit } from "./unit";
 import { weaponsLeft } from "./weapons";
@@ -26,9 +26,9 @@ function weaponsOff(unit: Unit, overlay: Overlay): LeftOut[] {
 
 export function leftOutOf(unit: Unit, role: Kind, overlay: Overlay = {}): LeftOut[] {
   const abilities = abilitiesOf(unit, role, overlay).flatMap((each): LeftOut[] => {
-    const reason = each.counted && !each.on ? "off" : each.reason;
+    const reason = each.counted && !settledAbility(each, role).enabled ? "off" : each.reason;
     // The resolver names the defences that don't reach the whole unit.
-    if (reason !== "off" && reason !== "noEffects" && reason !== "notLeading") return [];
+    if (reason === null || reason === "leadersOwn" || reason === "notEveryPart") return [];
     return [{ role, name: each.ability.name, bearer: each.bearers[0].name, reason }];
   });
   if (role === "attacker") return [...weaponsOff(unit, overlay), ...abilities];

@@ -8,7 +8,7 @@ import {
   unitsOf,
 } from ".";
 import { makeLeader, makeLibrary, makePart } from "../../testing/army";
-import { plainAbility } from "./abilities";
+import { plainAbility } from "../ability";
 
 const NOW = "2027-02-01T00:00:00.000Z";
 const [squad, captain, guns] = [makePart("Squad"), makeLeader("Captain"), makePart("Guns")];

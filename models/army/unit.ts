@@ -1,8 +1,10 @@
 import { z } from "zod";
+import type { Ability } from "../ability";
 import type { Modifier } from "../modifiers";
 import { nameKey } from "../names";
 import type { Kind, Profile } from "../profile";
 import type { Ruleset } from "../rulesets";
+import type { ArmyRule } from "./armyRule";
 import { type Part, partOf, pointsOf, rolesOf } from "./parts";
 
 /** What stands on the table as one: a part and those attached to it. */
@@ -15,6 +17,13 @@ export interface Unit {
   tags: string[];
   /** The bodyguard first. */
   parts: readonly Part[];
+  /** Its army's, whether or not it qualifies for them. */
+  rules: readonly Offer[];
+}
+
+export interface Offer {
+  rule: ArmyRule;
+  bearer?: Part;
 }
 
 /** A weapon's count as the player gave it, with the models that its part had then. */
@@ -37,7 +46,7 @@ export type Allocation = z.output<typeof allocationSchema>;
 export interface Overlay {
   /** By part id: the wounds lost on each stat line, or models if it has no defender. */
   casualties?: Readonly<Record<string, readonly number[]>>;
-  /** On or off, by weapon id or by an ability's key. */
+  /** On or off, by weapon id or by `switchKey`. */
   switches?: Readonly<Record<string, boolean>>;
   /** By weapon id. */
   corrections?: Readonly<Record<string, Correction>>;
@@ -70,13 +79,14 @@ export function totalPoints(points: readonly (number | null)[]): number | null {
   return points.every((each) => each !== null) ? sum(points) : null;
 }
 
-export function unitFrom(parts: readonly Part[]): Unit {
+export function unitFrom(parts: readonly Part[], rules: readonly Offer[] = []): Unit {
   return {
     name: parts.map(({ name }) => name).join(" + "),
     army: parts[0].army,
     points: totalPoints(parts.map(pointsOf)),
     tags: distinct(parts.flatMap(rolesOf).flatMap(({ tags }) => tags)),
     parts,
+    rules,
   };
 }
 
@@ -91,7 +101,15 @@ export function mainProfile<K extends Kind>({ parts }: Unit, kind: K): Part[K] {
 }
 
 /** Whether its profiles already are what the engine should get. */
-export function isPlain({ parts }: Unit, { ruleset, ...laidOver }: Overlay): boolean {
+export function isPlain({ parts, rules }: Unit, { ruleset, ...laidOver }: Overlay): boolean {
   const [{ defender }] = parts;
-  return parts.length === 1 && !defender?.groups.length && Object.keys(laidOver).length === 0;
+  const waitsForItself = ({ when }: Ability): boolean =>
+    when === "belowStarting" || when === "belowHalf";
+  if (defender?.abilities.some(waitsForItself)) return false;
+  return (
+    rules.length === 0 &&
+    parts.length === 1 &&
+    !defender?.groups.length &&
+    Object.keys(laidOver).length === 0
+  );
 }

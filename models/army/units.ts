@@ -1,11 +1,13 @@
 // A library seen as units. Each piece is worked out when it is first asked for.
 import { memoized } from "../memo";
+import { profileKey } from "../names";
 import type { Attacker, Defender, Kind, Library, Profile } from "../profile";
 import { type Attachments, hostsOf, joinedParts, refusalToLead } from "./attachments";
 import { resolveAttacker } from "./attacker";
 import { resolveDefender } from "./defender";
 import { type Part, armyKey, partsOf, pointsOf } from "./parts";
-import { type Unit, mainProfile, unitFrom } from "./unit";
+import { type ArmyRecord, recordOf } from "./record";
+import { type Offer, type Unit, mainProfile, unitFrom } from "./unit";
 
 export interface Army {
   name: string;
@@ -55,8 +57,19 @@ function index(library: Library, attachments: Attachments): Units {
       ? hostsOf(partsOf(library), attachments)
       : new Map<Part, Part>(),
   );
+  const offersIn = memoized(({ army, rules }: ArmyRecord): Offer[] =>
+    rules.flatMap((rule) => {
+      if (rule.bearer === null) return { rule };
+      const bearer = partsOf(library).byKey.get(profileKey({ name: rule.bearer, army }));
+      return bearer ? { rule, bearer } : [];
+    }),
+  );
+  const unitWith = (parts: Part[]): Unit => {
+    const record = parts[0].army === null ? undefined : recordOf(library, parts[0].army);
+    return unitFrom(parts, record && offersIn(record));
+  };
   const joined = once(() => {
-    const units = joinedParts(hosts()).map(unitFrom);
+    const units = joinedParts(hosts()).map(unitWith);
     return new Map(units.flatMap((unit) => unit.parts.map((part) => [part, unit] as const)));
   });
   const lone = new Map<Part, Unit>();
@@ -94,7 +107,7 @@ function index(library: Library, attachments: Attachments): Units {
     unitOf(id) {
       const part = partOf(id);
       if (!part) return undefined;
-      if (!joined().has(part) && !lone.has(part)) lone.set(part, unitFrom([part]));
+      if (!joined().has(part) && !lone.has(part)) lone.set(part, unitWith([part]));
       return joined().get(part) ?? lone.get(part);
     },
     hostOf(id) {

@@ -1,7 +1,6 @@
 // A unit as it stands in a game, ready for the resolver.
-import { type Combatant, type Unit, type Units, abilitiesOf, loneUnit, unitsOf } from "../army";
+import { type Combatant, type Units, loneUnit, unitsOf } from "../army";
 import { type Modifier, type Owner, modifiersFor, modifiersIn } from "../modifiers";
-import { nameKey } from "../names";
 import type { Library } from "../profile";
 import type { Ruleset } from "../rulesets";
 import { type Game, type Held, type Pair, type Side, ledgerOf } from "./game";
@@ -49,14 +48,6 @@ export function unitsIn(game: Game, library: Library, side: Side): Units {
   return Object.keys(attachments).length > 0 ? unitsOf(library, attachments) : unitsOf(library);
 }
 
-/** The keys of the unit's abilities with one of these name keys, in both roles. */
-export function abilityKeys(unit: Unit, names: readonly string[]): string[] {
-  if (names.length === 0) return [];
-  return [...abilitiesOf(unit, "attacker"), ...abilitiesOf(unit, "defender")]
-    .filter(({ ability }) => names.includes(nameKey(ability.name)))
-    .map(({ key }) => key);
-}
-
 /** Takes the id of a quick unit, or of any part's profile. */
 export function fieldUnit(
   { game, library, ruleset }: Setting,
@@ -75,8 +66,10 @@ export function fieldUnit(
     attacker: modifiersOf(game, { side, id, owner: "attacker" }),
     defender: modifiersOf(game, { side, id, owner: "target" }),
   };
-  const onBySide = abilityKeys(unit, game.players[side].sideAbilities);
-  const switches = onBySide.reduce((own, key) => ({ [key]: true, ...own }), turn.switches);
+  const switches = unit.parts.reduce((all, part) => ({ ...all, ...turn.facts[part.id] }), {
+    ...Object.fromEntries(game.players[side].sideAbilities.map((fact) => [fact, true])),
+    ...turn.switches,
+  });
   const added = [...new Set(unit.parts.flatMap((part) => keywords[part.id] ?? []))];
   const allocation = allocations[id];
   const overlay = {

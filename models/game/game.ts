@@ -15,8 +15,12 @@ const bySide = <T extends z.ZodType>(each: T) => z.object({ mine: each, theirs: 
 /** By modifier id. False excepts the holder from a modifier of its whole side. */
 const held = byId(z.boolean());
 
+/** Rules, by `factKey`. False excepts a unit from what always holds, or holds for its side. */
+const facts = byId(z.boolean());
+
 const pair = z.object({
   modifiers: held,
+  facts,
   rerollWeaponId: id.nullable(),
   cpAttackReroll: attackReroll.nullable(),
 });
@@ -28,7 +32,9 @@ const turn = z.object({
   target: byId(held),
   /** By attacker, then by target. */
   pairs: byId(byId(pair)),
-  /** By weapon id or ability key. */
+  /** By part, whichever role it is in. */
+  facts: byId(facts),
+  /** By weapon id. */
   switches: byId(z.boolean()),
 });
 
@@ -51,7 +57,7 @@ const player = z.object({
   tag: z.string().nullable(),
   recent: ids,
   sideWide: z.object({ attacker: ids, target: ids, pair: ids }),
-  /** The name keys of the abilities that are on for every unit that has them, in either role. */
+  /** The `factKey`s of the rules that are on for the whole side. */
   sideAbilities: ids,
   /** Its last attack. The chips and the phase switch act on the attacker `inHand`. */
   picks: z.object({ attackers: ids, inHand: id.nullable(), target: id.nullable() }),
@@ -93,11 +99,11 @@ export function ledgerOf(game: Game, side: Side): Ledger {
 }
 
 export function newPair(): Pair {
-  return { modifiers: {}, rerollWeaponId: null, cpAttackReroll: null };
+  return { modifiers: {}, facts: {}, rerollWeaponId: null, cpAttackReroll: null };
 }
 
 export function newTurn(): Turn {
-  return { phases: {}, attacker: {}, target: {}, pairs: {}, switches: {} };
+  return { phases: {}, attacker: {}, target: {}, pairs: {}, facts: {}, switches: {} };
 }
 
 function newLedger(): Ledger {

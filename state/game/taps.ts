@@ -1,10 +1,11 @@
 // Moves that read the table as it is at the tap, so that a control need not be redrawn with it.
 import { play } from ".";
-import { type GameChip, toggleOf } from "../../analysis/game/chips/toggles";
+import { toggleOf } from "../../analysis/game/chips/rules";
+import type { GameChip } from "../../analysis/game/chips/toggles";
 import type { Move } from "../../analysis/game/moves";
 import { followPlan } from "../../analysis/game/moves/modifiers";
 import { focusFire } from "../../analysis/game/moves/picks";
-import { keepingPhases, setKeywords, setSwitch } from "../../analysis/game/moves/units";
+import { keepingPhases, setKeywords, switchWeapon } from "../../analysis/game/moves/units";
 import type { LiveTable } from "../../analysis/game/table";
 import type { Hazard } from "../../analysis/result/hazard";
 import type { Situation } from "../../models/simulation";
@@ -47,7 +48,7 @@ export function giveTarget(keywords: string[]): Thunk {
 export function playSafe({ avoidable, isAvoided }: Hazard): Thunk {
   return playOnTable((table) =>
     keepingPhases(table, (game) => {
-      for (const id of avoidable) setSwitch(game.attacking, id, isAvoided)(game);
+      for (const id of avoidable) switchWeapon(game.attacking, id, isAvoided)(game);
     }),
   );
 }

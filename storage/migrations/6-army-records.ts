@@ -1,4 +1,5 @@
 import type { SQLiteDatabase } from "expo-sqlite";
+import { giveRulesOneSwitch } from "./6-switches";
 import { reshapePreference, reshapeProfiles } from "./reshape";
 
 function createArmiesTable(connection: SQLiteDatabase): Promise<void> {
@@ -57,4 +58,5 @@ export async function addArmyRecords(connection: SQLiteDatabase): Promise<void> 
   await noteChosenRuleset(connection);
   await addAllocations(connection);
   await giveAbilitiesSwitches(connection);
+  await giveRulesOneSwitch(connection);
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { describeRule } from "../../analysis/ruleSwitches";
 import type { UnitPick } from "../../analysis/simulate/picks";
-import { type Switch, switchesOf } from "../../analysis/simulate/switches";
+import { type Switch, switchesOf, withSwitchTapped } from "../../analysis/simulate/switches";
 import { Button } from "../../components/Button";
 import { Group, Section } from "../../components/Group";
 import { Page } from "../../components/Page";
@@ -9,19 +10,18 @@ import { ListRow } from "../../components/Rows";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { MODIFIERS, modifiersFor } from "../../models/modifiers";
-import { type Tuning, UNTUNED, sideOf, withSwitch, withTap } from "../../models/setup";
+import { type Tuning, UNTUNED, sideOf, withTap } from "../../models/setup";
 import { tuned } from "../../state/simulation";
 import { copyPick, removePicks, resetPick } from "../../state/simulationPicks";
 import { selectTuning } from "../../state/simulationSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
-import { describeAbility } from "../../utils/abilityWording";
 import { ruleTitles, weaponLine } from "../../utils/statLines";
 import { AllocationChips } from "../result/AllocationChips";
 import { ModifierSections } from "./ModifierChips";
 import { PhaseChoice } from "./PhaseChoice";
 
 function describe(each: Switch): string {
-  if ("ability" in each) return describeAbility(each.ability);
+  if ("rule" in each) return describeRule(each.rule);
   const { weapon } = each;
   const rules = [`${weapon.count}× ${weapon.kind}`, ...ruleTitles(weapon.rules)];
   return `${weaponLine(weapon)}\n${[...rules, ...(weapon.choice ? ["either/or"] : [])].join(" · ")}`;
@@ -55,7 +55,7 @@ function Switches({ title, switches, tuning, onChange }: SwitchesProps): ReactNo
             subtitleLines={4}
             note={plansOn(each, tuning)}
             checked={each.on}
-            onPress={() => onChange(withSwitch(tuning, each.key, !each.on, each.usually))}
+            onPress={() => onChange(withSwitchTapped(tuning, each, switches))}
           />
         ))}
       </Group>
@@ -79,7 +79,7 @@ export function UnitSettings({ pick, onCopied, onDone }: UnitSettingsProps): Rea
   const change = (next: Tuning): void => void dispatch(tuned({ id, tuning: next }));
   const switches = switchesOf(pick, forAll, tuning);
   const weapons = switches.filter((each) => "weapon" in each);
-  const abilities = switches.filter((each) => "ability" in each);
+  const abilities = switches.filter((each) => "rule" in each);
   const hasPhases =
     kind === "attacker" &&
     (weapons.some(({ weapon }) => weapon.kind === "melee") ||

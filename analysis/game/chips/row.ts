@@ -6,15 +6,8 @@ import { nameKey } from "../../../models/names";
 import { cardOf } from "../card";
 import { changesAnything } from "../cardWording";
 import type { LiveTable } from "../table";
-import {
-  type ModifierChip,
-  type GameChip,
-  abilityChips,
-  keyOf,
-  modifiersThatAreOn,
-  toggleOf,
-  usual,
-} from "./toggles";
+import { rulesOn, rulesThatAreOn, toggleOf } from "./rules";
+import { type GameChip, type ModifierChip, keyOf, modifiersThatAreOn, usual } from "./toggles";
 import { solutionAfter } from "./worth";
 
 // The card is wrong for the table until these are set, so they come before any buff.
@@ -63,11 +56,11 @@ export function* chooseRow(table: LiveTable, places: number): Task<GameChip[]> {
     ({ enabled, rules }) => enabled && rules.indirectFire,
   );
   const tiers = [
-    [...abilityChips(table, "attacker"), ...abilityChips(table, "target")],
+    rulesOn(table).flatMap(({ chip, rule }) => (rule.always && rule.on ? [] : chip)),
     [...FACTS, ...(firesIndirectly ? INDIRECT : [])].map(usual),
     COMMON.map(usual).filter((chip) => suits(table, chip)),
   ];
-  const row: GameChip[] = modifiersThatAreOn(table);
+  const row: GameChip[] = [...modifiersThatAreOn(table), ...rulesThatAreOn(table)];
   for (const tier of tiers) {
     if (row.length >= places) break;
     const taken = row.map(keyOf);
@@ -81,7 +74,9 @@ export function* chooseRow(table: LiveTable, places: number): Task<GameChip[]> {
 export function occasionOf(table: LiveTable, row: readonly GameChip[]): string {
   const { inHand, target, attack } = table.fight;
   const shown = row.map(keyOf);
-  const elsewhere = modifiersThatAreOn(table).filter((chip) => !shown.includes(keyOf(chip)));
+  const elsewhere = [...modifiersThatAreOn(table), ...rulesThatAreOn(table)].filter(
+    (chip) => !shown.includes(keyOf(chip)),
+  );
   const units = [inHand, target].map(({ side, id, unit }) => [side, id, unit.name]);
   const { keywords } = attack.defender;
   const sizes = [inHand.attacker.models, attack.situation.woundsLost];

@@ -3,15 +3,8 @@ import { type Modifier, FURTHER_MODIFIERS } from "../../../models/modifiers";
 import { fold } from "../../../utils/search";
 import { inGroups, matchesQuery } from "../../modifierWording";
 import type { LiveTable } from "../table";
-import {
-  type GameChip,
-  type Role,
-  MAIN_CHIPS,
-  abilityChips,
-  abilityOf,
-  toggleOf,
-  usual,
-} from "./toggles";
+import { rulesOn, toggleOf } from "./rules";
+import { type GameChip, type Role, MAIN_CHIPS, usual } from "./toggles";
 
 export interface ChipSection {
   title: string;
@@ -47,7 +40,14 @@ const SECTIONS: Record<Role, ChipSection[]> = {
 };
 
 function sectionsOf(table: LiveTable, role: Role): ChipSection[] {
-  return [{ title: "Its abilities", chips: abilityChips(table, role) }, ...SECTIONS[role]];
+  const rules = rulesOn(table).filter(({ holder, chip }) => holder === role || chip.owner === role);
+  const chipsThat = (hold: boolean): GameChip[] =>
+    rules.flatMap(({ chip, rule }) => (rule.always === hold ? chip : []));
+  return [
+    { title: "Its rules", chips: chipsThat(false) },
+    ...SECTIONS[role],
+    { title: "Rules that always hold", chips: chipsThat(true) },
+  ];
 }
 
 /** A search looks at both units. */
@@ -75,10 +75,14 @@ export function modifierSections(
     ? found(table, [role, role === "attacker" ? "target" : "attacker"], query)
     : [{ title: "", chips: MAIN_CHIPS }, ...sectionsOf(table, role)];
   if (!wholeSide) return sections;
-  const startsOff = (chip: GameChip): boolean =>
-    "modifier" in chip || !abilityOf(table, chip)?.ability.enabled;
+  const suitsASide = (chip: GameChip): boolean =>
+    "modifier" in chip ||
+    rulesOn(table).some(
+      ({ chip: each, rule }) =>
+        each === chip && !rule.always && ["unit", "army"].includes(rule.owner),
+    );
   return sections.map(({ title, chips }) => ({
     title,
-    chips: chips.filter(startsOff).map((chip) => ({ ...chip, wholeSide })),
+    chips: chips.filter(suitsASide).map((chip) => ({ ...chip, wholeSide })),
   }));
 }

@@ -2,11 +2,10 @@
 import { type UnitAbility, abilitiesOf } from "../../../models/army";
 import { type Fielded, type Recipient, modifiersOf } from "../../../models/game";
 import { type Modifier, type Owner, MAIN_MODIFIERS } from "../../../models/modifiers";
-import { nameKey } from "../../../models/names";
 import { labelOf } from "../../modifierWording";
 import type { Move } from "../moves";
-import { setModifier, setSideAbility, setSideWide } from "../moves/modifiers";
-import { keepingPhases, setSwitch } from "../moves/units";
+import { setModifier, setSideWide } from "../moves/modifiers";
+import { keepingPhases } from "../moves/units";
 import type { LiveTable } from "../table";
 
 export type Role = Exclude<Owner, "pair">;
@@ -18,15 +17,16 @@ export interface ModifierChip {
   wholeSide?: boolean;
 }
 
-interface AbilityChip {
-  owner: Role;
-  abilityKey: string;
+/** `owner` is where its switch lies, which for a mark is not with the unit that has the rule. */
+export interface RuleChip {
+  owner: Owner;
+  fact: string;
   wholeSide?: boolean;
 }
 
-export type GameChip = ModifierChip | AbilityChip;
+export type GameChip = ModifierChip | RuleChip;
 
-interface Toggle {
+export interface Toggle {
   label: string;
   on: boolean;
   tap: Move;
@@ -37,10 +37,10 @@ export const usual = (modifier: Modifier): ModifierChip => ({ owner: modifier.ow
 export const MAIN_CHIPS = MAIN_MODIFIERS.map(usual);
 
 export function keyOf(chip: GameChip): string {
-  return `${chip.owner} ${"modifier" in chip ? chip.modifier.id : chip.abilityKey}`;
+  return `${chip.owner} ${"modifier" in chip ? chip.modifier.id : `rule ${chip.fact}`}`;
 }
 
-function unitFor({ fight }: LiveTable, owner: Owner): Fielded {
+export function unitFor({ fight }: LiveTable, owner: Owner): Fielded {
   return owner === "target" ? fight.target : fight.inHand;
 }
 
@@ -56,16 +56,6 @@ export function abilitiesFor(table: LiveTable, owner: Role): UnitAbility[] {
   return abilitiesOf(unit, owner === "target" ? "defender" : "attacker", overlay);
 }
 
-export function abilityOf(table: LiveTable, chip: AbilityChip): UnitAbility | undefined {
-  return abilitiesFor(table, chip.owner).find(({ key }) => key === chip.abilityKey);
-}
-
-export function abilityChips(table: LiveTable, owner: Role): GameChip[] {
-  return abilitiesFor(table, owner).flatMap(({ key, counted }) =>
-    counted ? { owner, abilityKey: key } : [],
-  );
-}
-
 /** For the attacker in hand, its pair and the target. */
 export function modifiersThatAreOn(table: LiveTable): ModifierChip[] {
   return (["pair", "attacker", "target"] as const).flatMap((owner) =>
@@ -73,7 +63,7 @@ export function modifiersThatAreOn(table: LiveTable): ModifierChip[] {
   );
 }
 
-function labelled(name: string, ...notes: (string | false)[]): string {
+export function labelled(name: string, ...notes: (string | false)[]): string {
   return notes.some(Boolean) ? `${name} (${notes.filter(Boolean).join(", ")})` : name;
 }
 
@@ -87,26 +77,5 @@ export function modifierToggle(table: LiveTable, chip: ModifierChip): Toggle {
     label: labelled(name, owner !== modifier.owner && owner, onSide && !wholeSide && "side"),
     on,
     tap: keepingPhases(table, (wholeSide ? setSideWide : setModifier)(recipient, modifier, !on)),
-  };
-}
-
-/** Undefined for an ability that has died with its bearer. */
-export function toggleOf(table: LiveTable, chip: GameChip): Toggle | undefined {
-  if ("modifier" in chip) return modifierToggle(table, chip);
-  const { owner, abilityKey, wholeSide } = chip;
-  const held = abilityOf(table, chip);
-  if (!held) return undefined;
-  const { name } = held.ability;
-  const unit = unitFor(table, owner);
-  const onSide = table.game.players[unit.side].sideAbilities.includes(nameKey(name));
-  const on = wholeSide ? onSide : held.on;
-  const hasNamesake =
-    owner === "target" &&
-    abilitiesFor(table, "attacker").some(({ ability }) => ability.name === name);
-  const tap = wholeSide ? setSideAbility(unit, name, !on) : setSwitch(unit.side, abilityKey, !on);
-  return {
-    label: labelled(name, hasNamesake && owner, onSide && !wholeSide && "side"),
-    on,
-    tap: keepingPhases(table, tap),
   };
 }

@@ -5,7 +5,8 @@ import { cardOf } from "../card";
 import { changesAnything, describeWorth } from "../cardWording";
 import { type Move, after } from "../moves";
 import { type LiveTable, tableOf } from "../table";
-import { type GameChip, toggleOf, keyOf } from "./toggles";
+import { toggleOf } from "./rules";
+import { type GameChip, keyOf } from "./toggles";
 
 const NO_SAVE_TO_ROLL = "no save to roll";
 const RANGED_ONLY = ["halfRange", "overwatch", "indirect"];

@@ -1,32 +1,28 @@
 // Moves that switch modifiers and spend command points.
 import type { Move } from ".";
-import { isKeyOf } from "../../../models/army";
 import {
-  type Fielded,
   type Game,
   type Held,
-  type Recipient,
   type Pair,
+  type Recipient,
   type Turn,
   type UnitRef,
-  abilityKeys,
   ledgerOf,
   newPair,
 } from "../../../models/game";
 import {
   type Modifier,
   type Owner,
+  SAVE_REROLL,
   modifiersIn,
   withoutSlot,
-  SAVE_REROLL,
 } from "../../../models/modifiers";
-import { nameKey } from "../../../models/names";
 import type { Situation } from "../../../models/simulation";
 import { changesFor } from "../../result/rerolls";
 import type { LiveTable } from "../table";
 import { keepingPhases } from "./units";
 
-function pairIn(game: Game, { side, id }: UnitRef, targetId: string): Pair {
+export function pairIn(game: Game, { side, id }: UnitRef, targetId: string): Pair {
   const { pairs } = ledgerOf(game, side).turn;
   pairs[id] ??= {};
   pairs[id][targetId] ??= newPair();
@@ -72,18 +68,6 @@ export function setSideWide(recipient: Recipient, modifier: Modifier, on: boolea
     for (const held of everyHeld(ledgerOf(game, recipient.side).turn, recipient.owner)) {
       if (held[modifier.id] === false) delete held[modifier.id];
     }
-  };
-}
-
-/** For every unit of its side with an ability of that name, as with an army's own rule. */
-export function setSideAbility({ side, unit }: Fielded, name: string, on: boolean): Move {
-  return (game) => {
-    const player = game.players[side];
-    const others = player.sideAbilities.filter((each) => each !== nameKey(name));
-    player.sideAbilities = on ? [...others, nameKey(name)] : others;
-    const { switches } = ledgerOf(game, side).turn;
-    const exceptions = Object.keys(switches).filter((key) => !switches[key] && isKeyOf(name, key));
-    for (const key of [...exceptions, ...abilityKeys(unit, [nameKey(name)])]) delete switches[key];
   };
 }
 

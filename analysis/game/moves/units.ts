@@ -51,9 +51,8 @@ export function correctCount(side: Side, weaponId: string, correction: Correctio
   return (game) => (ledgerOf(game, side).corrections[weaponId] = correction);
 }
 
-/** `key` is a weapon's id or an ability's key. */
-export function setSwitch(side: Side, key: string, on: boolean): Move {
-  return (game) => (ledgerOf(game, side).turn.switches[key] = on);
+export function switchWeapon(side: Side, id: string, on: boolean): Move {
+  return (game) => (ledgerOf(game, side).turn.switches[id] = on);
 }
 
 export function setPhase({ side, id }: UnitRef, phase: GamePhase): Move {

@@ -1,7 +1,8 @@
 import { type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { toggleOf } from "../../../analysis/game/chips/rules";
 import { type ChipSection, modifierSections } from "../../../analysis/game/chips/sections";
-import { type Role, type GameChip, keyOf, toggleOf } from "../../../analysis/game/chips/toggles";
+import { type GameChip, type Role, keyOf } from "../../../analysis/game/chips/toggles";
 import { worthOf } from "../../../analysis/game/chips/worth";
 import type { LiveTable } from "../../../analysis/game/table";
 import { Chip } from "../../../components/Chip";

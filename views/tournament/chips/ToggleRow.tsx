@@ -1,11 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import {
-  MAIN_CHIPS,
-  keyOf,
-  modifiersThatAreOn,
-  toggleOf,
-} from "../../../analysis/game/chips/toggles";
+import { toggleOf } from "../../../analysis/game/chips/rules";
+import { MAIN_CHIPS, keyOf, modifiersThatAreOn } from "../../../analysis/game/chips/toggles";
 import { type LiveTable, hasOtherPhase } from "../../../analysis/game/table";
 import { labelOf } from "../../../analysis/modifierWording";
 import { Chip, ChipStrip } from "../../../components/Chip";

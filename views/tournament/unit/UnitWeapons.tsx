@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Move } from "../../../analysis/game/moves";
-import { correctCount, keepingPhases, setSwitch } from "../../../analysis/game/moves/units";
+import { correctCount, keepingPhases, switchWeapon } from "../../../analysis/game/moves/units";
 import type { Table } from "../../../analysis/game/table";
 import { weaponLabel } from "../../../analysis/result/adviceWording";
 import { Group, Section } from "../../../components/Group";
@@ -40,7 +40,7 @@ export function UnitWeapons({ table, fielded }: { table: Table; fielded: Fielded
                 title={weaponLabel(weapon, weapons)}
                 subtitle={weapon.kind === "melee" ? "Melee" : "Ranged"}
                 checked={weapon.enabled}
-                onPress={() => make(setSwitch(side, weapon.id, !weapon.enabled))}
+                onPress={() => make(switchWeapon(side, weapon.id, !weapon.enabled))}
               />
             </View>
           </StepperRow>
