@@ -3,6 +3,7 @@ import { LIMITS } from "../../models/limits";
 import { freeName, nameKey } from "../../models/names";
 import { TooLarge } from "../limits";
 import { returnGifts } from "./gifts";
+import { whoMayLead } from "./leaders";
 import { isStatLine } from "./models";
 import { refused } from "./refusals";
 import { abilitiesOn, isUnitRule } from "./sources";
@@ -125,7 +126,7 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
     defenders: arrived.flatMap(({ defender }) => defender ?? []),
     units,
     rules: [],
-    mayLead: {},
+    mayLead: whoMayLead(arrived),
     remarks,
     invalid,
   };

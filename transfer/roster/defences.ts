@@ -147,7 +147,11 @@ export function settleDefences(
     byPrinted.set(printed, [...(byPrinted.get(printed) ?? []), model]);
   }
   const rest = sources.filter((source) => {
-    const rule = source.origin === "rule" ? FNP_RULE.exec(source.name) : null;
+    const titled = FNP_RULE.exec(source.name);
+    // Some list builders write the core rule as an ability, whose text only explains it.
+    const isExplained = titled?.[1] && !titled[2] && !/feel no pain/i.test(source.text);
+    const rule =
+      source.origin === "rule" || (source.origin !== "army" && isExplained) ? titled : null;
     if (rule) readFeelNoPain(source, rule[1], rule[2]);
     if (rule || source.origin === "army") return !rule;
     if (source.optionOf !== undefined && !INVULN_NAME.test(source.name)) return true;

@@ -25,7 +25,7 @@ export interface Loadouts {
   uncarried: Arm[];
 }
 
-const SUFFIX = /\s+[-–—]\s*\S.*$|\s*[-–—]\s+\S.*$|\s*\([^()]*\)$/;
+const SUFFIX = /\s+[-–—]\s*\S.*$|\s*[-–—]\s+\S.*$|\s*\([^()]*\)$|\s+\[?hunter ?:.*$/i;
 const QUANTITY = /^(\d{1,2}|two|three|four)x? /i;
 const NUMBER_WORDS = ["two", "three", "four"];
 

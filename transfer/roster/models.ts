@@ -1,7 +1,7 @@
 // Finds a unit's models in its tree, and gives each its stat line.
 import { RANGES } from "../../models/limits";
 import { type Selection, type StatBlock, descendants } from "./tree";
-import { FaultyUnit, type Remark, wordsOf } from "./wording";
+import { FaultyUnit, type Remark, lower, wordsOf } from "./wording";
 
 /** Models that the roster lists together. */
 export interface Model {
@@ -100,8 +100,30 @@ function lineFor({ selection, gear, above }: Found, unit: Selection, remark: Rem
   return line;
 }
 
+/** A pilot or the like, whose own rule sets it up once another of the unit's models is destroyed. */
+function appearsLater({ selection }: Found, all: Found[]): boolean {
+  const others = all.map((each) => each.selection.name).filter((name) => name !== selection.name);
+  return selection.profiles.some(({ text }) => {
+    const said = lower(text);
+    return (
+      /destroyed|destruction|\bdies\b/.test(said) &&
+      /disembark|\bset up\b/.test(said) &&
+      !/this model is destroyed/.test(said) &&
+      others.some((name) => said.includes(lower(name)))
+    );
+  });
+}
+
+function presentAtStart(found: Found[], remark: Remark): Found[] {
+  const later = found.filter((each) => appearsLater(each, found));
+  if (later.length === found.length) return found;
+  for (const { selection } of later)
+    remark(`${selection.name} is left out, as it appears only once another model is destroyed.`);
+  return found.filter((each) => !later.includes(each));
+}
+
 export function readSquad(unit: Selection, remark: Remark): Squad {
-  const found: Found[] = [];
+  const listed: Found[] = [];
   const shared: Selection[] = [];
   function visit(selection: Selection, above: Selection[], owner?: Found): void {
     const { name, number } = selection;
@@ -113,13 +135,14 @@ export function readSquad(unit: Selection, remark: Remark): Squad {
     const own = isModel(selection, above.length === 0, !!owner)
       ? { selection, gear: [], above }
       : undefined;
-    if (own) found.push(own);
+    if (own) listed.push(own);
     else (owner?.gear ?? shared).push(selection);
     for (const child of selection.children) visit(child, [selection, ...above], own ?? owner);
   }
   visit(unit, []);
-  if (found.length === 0)
-    found.push({ selection: unit, gear: shared.splice(0).slice(1), above: [] });
+  if (listed.length === 0)
+    listed.push({ selection: unit, gear: shared.splice(0).slice(1), above: [] });
+  const found = presentAtStart(listed, remark);
 
   const size = found.reduce((sum, { selection }) => sum + selection.number, 0);
   if (size > RANGES.models.max) {

@@ -1,13 +1,20 @@
 // Finds the abilities that hold only while another of the unit's abilities has them picked.
 import type { Source } from "./sources";
-import { plain } from "./wording";
+import { lower } from "./wording";
 
 const PICKS = /\b(?:select|choose|pick)\b[^.]{1,200}/g;
 /** "Select one of the abilities in…" or "select two Omen abilities", but no list that follows. */
 const PICKS_ELSEWHERE =
   /\b(?:select|choose|pick|use) (?:up to )?(?:one|two|three|\d) (?:(?!(?:following|with|this|that|to|when)\b)[\w'-]+ ){0,8}abilit(?:y|ies)\b/;
 
-const lower = (text: string): string => plain(text).toLowerCase();
+const AMOUNT = /\b(?:select|choose|pick|use)s?\b[^.\d]{0,30}?\b(one|two|three|\d)(?!\d|")/;
+
+/** How many a text has the player pick, if it says. */
+export function amountPicked(text: string): number | null {
+  const amount = AMOUNT.exec(lower(text))?.[1];
+  return amount ? Number(amount) || ["one", "two", "three"].indexOf(amount) + 1 : null;
+}
+
 const headingOf = ({ section }: Source): string => section.replace(/ ?abilit(?:y|ies)$/, "");
 const titleOf = ({ name }: Source): string => lower(name).replace(/ ?\(.*/, "");
 

@@ -11,6 +11,7 @@ import { settleDefences } from "./defences";
 import { switchOffLent } from "./lentWeapons";
 import { readLoadouts } from "./loadouts";
 import { readSquad } from "./models";
+import { choosePowers } from "./powers";
 import { collectSources } from "./sources";
 import { type StatLine, keywordsOf, statLinesOf } from "./statLines";
 import { type Entry, type Selection, descendants } from "./tree";
@@ -90,6 +91,7 @@ export function readUnit(
   const { lines, lineOf } = statLinesOf(squad, defences);
   const rows = weaponRows(loadouts, lineOf, remark);
   switchOffLent(rows, sources, remark);
+  choosePowers(rows, sources, remark);
   const abilities = abilitiesOf(squad, rows, defences, remark);
   const [{ character, ...ownLine }, ...groups] = lines;
   const common = { name, army, points: usablePoints(unit, remark) };

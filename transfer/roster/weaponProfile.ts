@@ -15,10 +15,12 @@ export interface WeaponProfile {
   usage: Usage[];
   /** Keywords that hold only against some targets. */
   conditional: PrintedRule[];
+  /** Its heading, if the file lists it among powers to choose from. */
+  powers: string | null;
 }
 
 export const MODE_MARK = /^[➤▶►>]\s*/;
-const HUNTER = /\bHunter: ?([^),]+)/i;
+const HUNTER = /\bHunter ?: ?([^),]+)/i;
 const AUTO_HITS: ActiveRule = { key: "autoHits", value: true };
 
 function strengthOf(printed: string, name: string, remark: Remark): string | number {
@@ -66,9 +68,8 @@ export function readWeaponProfile(
     );
     return null;
   }
-  if (!weapon.enabled) remark(`${name} is off: the file lists it among powers to choose from.`);
   if (unknown.length > 0) remark(`${name}: ${unknown.join(", ")} is not counted.`);
   const conditional = rules.filter(({ against }) => against !== null);
   const key = JSON.stringify([{ ...record, name: name.toLowerCase() }, usage, conditional]);
-  return { weapon, key, usage, conditional };
+  return { weapon, key, usage, conditional, powers: weapon.enabled ? null : type };
 }
