@@ -1,6 +1,7 @@
 // A list of profiles as the Attackers and Defenders tabs show it.
 import { type Army, armyKey, rolesOf, unitsOf } from "../models/army";
-import { type Library, type Profile, type Kind, profilesOf } from "../models/profile";
+import { type Kind, type Library, type Profile, profilesOf } from "../models/profile";
+import { attachVerb } from "./attaching";
 
 /** A null army heads the profiles that have none. */
 interface ArmyHeading {
@@ -39,8 +40,16 @@ export function attachmentNotes(library: Library): Map<string, string> {
   for (const { parts } of joined) {
     for (const part of parts) {
       const host = units.hostOf(part.id);
-      const ledBy = parts.filter(({ id }) => units.hostOf(id) === part).map(({ name }) => name);
-      const note = [host && `Leads ${host.name}`, ledBy.length > 0 && `Led by ${ledBy.join(", ")}`];
+      const attached = parts.filter(({ id }) => units.hostOf(id) === part);
+      const by = (verb: string, words: string): string | false => {
+        const names = attached.filter((each) => attachVerb(each) === verb).map(({ name }) => name);
+        return names.length > 0 && `${words} ${names.join(", ")}`;
+      };
+      const note = [
+        host && `${attachVerb(part)} ${host.name}`,
+        by("Leads", "Led by"),
+        by("Joins", "Joined by"),
+      ];
       for (const { id } of rolesOf(part)) notes.set(id, note.filter(Boolean).join(" · "));
     }
   }

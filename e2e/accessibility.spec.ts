@@ -46,6 +46,28 @@ for (const [title, display] of Object.entries(DISPLAYS)) {
       await audit(page, "settings");
     });
 
+    test("army rules", async ({ app, page }) => {
+      await app.addSamples();
+      await app.tap("Options for Frontier Company");
+      await app.tap("Army rules");
+      await audit(page, "no army rules");
+      await app.tap("Add a rule or stratagem");
+      await app.fill({ "What it does": "Lethal Hits, Feel No Pain 5+", "Which units": "INFANTRY" });
+      for (const name of [/^Attacking: /, /^Given by/, "Save"]) await app.tap(name);
+      await audit(page, "rule editor");
+      await app.fill({ "Rule name": "Hold the line" });
+      await app.chip("Champion").click();
+      await app.tap("Save");
+      await audit(page, "army rules");
+      await app.tap("Back");
+      await app.field("Search attackers").fill("Champion");
+      await app.tap(/^Champion/);
+      await audit(page, "the rules that reach a profile");
+      await app.tap("Edit");
+      await app.tap(/^Fire discipline/);
+      await audit(page, "an ability's switch");
+    });
+
     test("Simulate and Result Detail", async ({ app, page }) => {
       await app.addSamples();
       await app.tab("Simulate");

@@ -17,6 +17,13 @@ test("the app asks for nothing but its own files, and then works offline", async
   await context.setOffline(true);
 
   await app.addSamples();
+  await app.tap("Options for Ashen Host");
+  await app.tap("Army rules");
+  await app.tap("Add a rule or stratagem");
+  await app.fill({ "Rule name": "Volley", "What it does": "Lethal Hits" });
+  await app.tap("Save");
+  await expect(app.button("Delete Volley")).toBeVisible();
+  await app.tap("Back");
   await app.import("fixtures/import/clean.json");
   await app.tab("Simulate");
   await app.chooseTag("attacker", "Sample");

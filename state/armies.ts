@@ -1,18 +1,22 @@
-// Changes to armies, attachments and abilities.
-import type { Ability } from "../models/ability";
+// Changes to armies, attachments, abilities and army rules.
+import { randomUUID } from "expo-crypto";
+import { attachVerb } from "../analysis/attaching";
 import {
   type Part,
   type Plan,
   planAttach,
-  planCopyAbility,
   planDeleteArmy,
   planRenameArmy,
+  unitsOf,
 } from "../models/army";
-import { type Kind, type Library, type Profile } from "../models/profile";
-import { counted } from "../utils/format";
-import { succeeded, undoable } from "./notice";
+import type { ArmyRule } from "../models/army/armyRule";
+import { placeOf, planRules } from "../models/army/rulePlans";
+import type { Library, Profile } from "../models/profile";
+import { undoable } from "./notice";
 import { changeLibrary } from "./profiles";
 import type { Thunk } from "./store";
+
+const NOT_UNDONE = "That could not be undone";
 
 const now = (): string => new Date().toISOString();
 
@@ -21,46 +25,52 @@ function stored({ attackers, defenders }: Library, ids: readonly string[]): Prof
   return [...attackers, ...defenders].filter(({ id }) => wanted.has(id));
 }
 
-/** Runs a plan that only rewrites profiles, and offers to put them back. */
-function changeWithUndo(
-  plan: (library: Library) => Plan,
-  report: (written: number) => string,
-): Thunk<Promise<void>> {
-  return async (dispatch) => {
-    const change = await dispatch(
-      changeLibrary((library) => {
-        const { write } = plan(library);
-        const ids = write.map(({ id }) => id);
-        return { write, ids, before: stored(library, ids) };
-      }),
-    );
-    if (!change) return;
-    const { write, ids, before } = change;
-    const restore = (library: Library): Pick<Plan, "write"> => {
-      const current = new Set(stored(library, ids));
-      if (!write.every((profile) => current.has(profile))) throw new Error("it has changed since");
-      return { write: before };
-    };
-    const text = report(write.length);
-    const undo = changeLibrary(restore, "That could not be undone");
-    dispatch(write.length > 0 ? undoable(text, undo) : succeeded(text));
+/** A null `host` detaches. */
+export function attach(leader: Profile, host: Part | null): Thunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const units = unitsOf(getState().library);
+    const [part, before] = [units.partOf(leader.id), units.hostOf(leader.id)];
+    const to = (next?: Part | null) => (library: Library) =>
+      planAttach(library, leader.id, next?.id ?? null, now());
+    if (!part || !(await dispatch(changeLibrary(to(host))))) return;
+    const text = host ? `Now ${attachVerb(part).toLowerCase()} ${host.name}` : "Detached";
+    dispatch(undoable(text, changeLibrary(to(before), NOT_UNDONE)));
   };
 }
 
-/** A null `host` detaches. */
-export function attach(leader: Profile, host: Part | null): Thunk<Promise<void>> {
-  return changeWithUndo(
-    (library) => planAttach(library, leader.id, host?.id ?? null, now()),
-    () => (host ? `Now leads ${host.name}` : "Detached"),
-  );
+function editRules(
+  army: string,
+  edit: (rules: ArmyRule[]) => void,
+  failure: string,
+): Thunk<Promise<unknown>> {
+  return changeLibrary((library) => planRules(library, army, edit, randomUUID()), failure);
 }
 
-export function copyAbility(ability: Ability, army: string, kind: Kind): Thunk<Promise<void>> {
-  return changeWithUndo(
-    (library) => planCopyAbility(library, army, kind, ability, now()),
-    (written) =>
-      written > 0 ? `Copied to ${counted(written, kind)}` : `Every ${kind} in the army has it`,
-  );
+/** It is added if `replaced` is no longer there, so nothing typed is lost. Null if it failed. */
+export function saveRule(
+  army: string,
+  rule: ArmyRule,
+  replaced?: ArmyRule,
+): Thunk<Promise<unknown>> {
+  const put = (rules: ArmyRule[]): void => {
+    const at = placeOf(replaced, rules);
+    rules[at < 0 ? rules.length : at] = rule;
+  };
+  return editRules(army, put, `${rule.name} could not be saved`);
+}
+
+export function deleteRule(army: string, rule: ArmyRule): Thunk<Promise<void>> {
+  return async (dispatch) => {
+    let at = -1;
+    const remove = (rules: ArmyRule[]): void => {
+      at = placeOf(rule, rules);
+      if (at >= 0) rules.splice(at, 1);
+    };
+    const change = await dispatch(editRules(army, remove, `${rule.name} could not be deleted`));
+    if (!change || at < 0) return;
+    const undo = editRules(army, (rules) => void rules.splice(at, 0, rule), NOT_UNDONE);
+    dispatch(undoable(`Deleted ${rule.name}`, undo));
+  };
 }
 
 /** Flips whether an ability starts on, as it is when the write has its turn. */

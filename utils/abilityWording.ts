@@ -1,10 +1,10 @@
 // An ability in one line, the same on every screen.
-import { type Ability, type Condition, isCounted } from "../models/ability";
+import { type Ability, type Condition, type SwitchOwner, isCounted } from "../models/ability";
 import { activeRules, titleOf, titleOn } from "../models/activeRules";
 import { isNegated, keywordsIn } from "../models/keywordTest";
 import type { Kind } from "../models/profile";
 
-const NOT_COUNTED = "Not counted";
+export const NOT_COUNTED = "Not counted";
 
 export const CONDITION_NAMES: Record<Condition, string> = {
   charged: "after a charge",
@@ -42,4 +42,39 @@ export function describeAbility(ability: Ability, holder?: Kind): string {
   ]
     .filter(Boolean)
     .join(" · ");
+}
+
+/** When an ability is on: by itself, or by whose switch. */
+export type Holding = SwitchOwner | "always";
+
+export const HOLDINGS: Record<Holding, { choice: string; summary: string; help: string }> = {
+  always: { choice: "Always", summary: "Always on", help: "It needs no chip." },
+  unit: {
+    choice: "For one unit",
+    summary: "Switched on per unit",
+    help: "As for a stratagem or an aura. Next turn switches it off.",
+  },
+  target: {
+    choice: "Against one enemy",
+    summary: "Switched on per enemy unit",
+    help: "As for a marked target: it serves all your units that have the rule, until Next turn.",
+  },
+  pair: {
+    choice: "For one pair",
+    summary: "Switched on per pair",
+    help: "As for the closest target: one unit against one enemy, until Next turn.",
+  },
+  army: {
+    choice: "For the whole army",
+    summary: "One switch for the army",
+    help: "As for a war cry or a doctrine. It stays on until you switch it off.",
+  },
+};
+
+export function holdingOf(ability: Pick<Ability, "enabled" | "switch">): Holding {
+  return ability.enabled ? "always" : ability.switch;
+}
+
+export function describeSwitch(ability: Pick<Ability, "enabled" | "switch">): string {
+  return HOLDINGS[holdingOf(ability)].summary;
 }

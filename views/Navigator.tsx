@@ -18,7 +18,9 @@ import { ResultView } from "./ResultView";
 import { StayAwake } from "./StayAwake";
 import { AttackerEditorView } from "./editor/AttackerEditorView";
 import { DefenderEditorView } from "./editor/DefenderEditorView";
+import { RuleEditorView } from "./editor/armyRule/RuleEditorView";
 import { ImportView } from "./import/ImportView";
+import { ArmyRulesView } from "./profiles/ArmyRulesView";
 import { ProfileView } from "./profiles/ProfileView";
 import type { Routes } from "./routes";
 import type { OpenedFile } from "./useOpenedFile";
@@ -69,6 +71,8 @@ export function Navigator({ opened }: { opened: OpenedFile | null }): ReactNode 
             <Stack.Screen name="Profile" getComponent={() => ProfileView} />
             <Stack.Screen name="AttackerEditor" getComponent={() => AttackerEditorView} />
             <Stack.Screen name="DefenderEditor" getComponent={() => DefenderEditorView} />
+            <Stack.Screen name="ArmyRules" getComponent={() => ArmyRulesView} />
+            <Stack.Screen name="RuleEditor" getComponent={() => RuleEditorView} />
             <Stack.Screen name="Import" getComponent={() => ImportView} />
             <Stack.Screen name="Result" getComponent={() => ResultView} />
           </Stack.Navigator>

@@ -5,6 +5,7 @@ import type {
 } from "@react-navigation/native-stack";
 import type { Cell } from "../analysis/simulate/run";
 import type { Ability } from "../models/ability";
+import type { ArmyRule } from "../models/army/armyRule";
 
 export type Tabs = Record<"Attackers" | "Defenders" | "Simulate" | "Settings", undefined>;
 
@@ -24,6 +25,9 @@ export type Routes = {
   Profile: { id: string };
   AttackerEditor: EditorParams;
   DefenderEditor: EditorParams;
+  ArmyRules: { army: string };
+  /** Without a rule, it makes a new one. */
+  RuleEditor: { army: string; rule?: ArmyRule };
   /** With the address of a file that another app has handed over; otherwise the picker opens. */
   Import: { uri: string } | undefined;
   /** Without a cell, it shows Tournament Mode's result. */

@@ -3,7 +3,7 @@
 import { type Ability, isCounted } from "../ability";
 import { type ActiveRule, activeRules, roleFor, rulesFrom } from "../activeRules";
 import { LIMITS } from "../limits";
-import { freeName, nameKey } from "../names";
+import { nameKey } from "../names";
 import type { Kind, Profile } from "../profile";
 import type { Effects } from "../rules";
 
@@ -54,8 +54,9 @@ export function sortByRole(
   return { own, other };
 }
 
-function limitsOf({ enabled, kind, when, against, weapons }: Ability): string {
-  return JSON.stringify([enabled, kind, when, against, weapons]);
+function limitsOf(ability: Ability): string {
+  const { enabled, kind, when, against, weapons, fact, pick } = ability;
+  return JSON.stringify([enabled, kind, when, against, weapons, ability.switch, fact, pick]);
 }
 
 /** Its abilities with `gifts` among them. A gift joins a namesake that holds when it does. */
@@ -67,10 +68,8 @@ export function abilitiesWith(profile: Profile, gifts: readonly Ability[]): Abil
         nameKey(each.name) === nameKey(gift.name) &&
         (!isCounted(each) || limitsOf(each) === limitsOf(gift)),
     );
-    if (at < 0) {
-      const taken = new Set(abilities.map(({ name }) => nameKey(name)));
-      abilities.push({ ...gift, name: freeName(gift.name, taken) });
-    } else {
+    if (at < 0) abilities.push(gift);
+    else {
       const effects: Effects = { ...abilities[at].effects, ...gift.effects };
       abilities[at] = { ...gift, effects, text: abilities[at].text || gift.text };
     }

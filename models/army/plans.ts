@@ -1,19 +1,20 @@
 // Edits that reach more than one profile, for `changeLibrary`. Each throws to refuse.
-import type { Ability } from "../ability";
-import { LIMITS } from "../limits";
-import { nameKey, profileKey } from "../names";
+import { profileKey } from "../names";
 import { type Kind, type Library, type Profile, isAttacker, kindOf, profilesOf } from "../profile";
 import { storedHost } from "./attachments";
 import { inStep } from "./otherRole";
 import { type Part, armyKey, partsOf, rolesOf } from "./parts";
+import type { ArmyRecord } from "./record";
+import { bearersFollowing } from "./rulePlans";
 import { unitsOf } from "./units";
 
 export interface Plan {
   write: Profile[];
   deleteIds: string[];
+  armyRecords?: ArmyRecord[];
 }
 
-type Fields = Partial<Pick<Profile, "name" | "army" | "leads" | "abilities">>;
+type Fields = Partial<Pick<Profile, "name" | "army" | "leads">>;
 
 /** Those of the profiles that `fields` changes, changed. */
 function changed(profiles: readonly Profile[], fields: Fields, now: string): Profile[] {
@@ -83,8 +84,8 @@ export function otherRoleOnSave(library: Library, kind: Kind, naming: Naming): P
 
 /**
  * Writes a new or edited profile, first in the plan. Its other role follows its name, army and
- * attachment, and is kept `inStep`. Its leaders follow a new name. Moving to another army ends its
- * attachments.
+ * attachment, and is kept `inStep`. Its leaders and the rules that it gives follow a new name, and
+ * moving to another army ends both.
  */
 export function planSave(library: Library, profile: Profile, now: string): Plan {
   const { id, name, army } = profile;
@@ -120,7 +121,8 @@ export function planSave(library: Library, profile: Profile, now: string): Plan 
     ),
   ];
   if (leads !== null) refuseLoop(library, write, id);
-  return { write, deleteIds: [] };
+  const armyRecords = bearersFollowing(library, before ? [before] : [], moved ? null : name);
+  return { write, deleteIds: [], armyRecords };
 }
 
 /** A null `hostId` detaches. */
@@ -131,7 +133,7 @@ export function planAttach(library: Library, id: string, hostId: string | null, 
   return { write: changed(rolesOf(existingPart(library, id)), { leads }, now), deleteIds: [] };
 }
 
-/** A part's attachments last while either of its roles does. */
+/** A part's attachments, and the rules that it gives, last while either of its roles does. */
 export function planDelete(library: Library, ids: readonly string[], now: string): Plan {
   const parts = partsOf(library);
   const deleted = new Set(ids);
@@ -145,7 +147,8 @@ export function planDelete(library: Library, ids: readonly string[], now: string
     const unaware = rolesOf(part).filter((role) => stays(role) && role.leads === null);
     return changed(unaware, { leads: host.name }, now);
   });
-  return { write: [...freed, ...heirs], deleteIds: [...deleted] };
+  const armyRecords = bearersFollowing(library, gone, null);
+  return { write: [...freed, ...heirs], deleteIds: [...deleted], armyRecords };
 }
 
 export function planRenameArmy(library: Library, army: string, to: string, now: string): Plan {
@@ -158,25 +161,4 @@ export function planRenameArmy(library: Library, army: string, to: string, now: 
 
 export function planDeleteArmy(library: Library, army: string): Plan {
   return { write: [], deleteIds: inArmy(library, army).map(({ id }) => id) };
-}
-
-/** Gives it to each of the army's profiles of one kind, in place of an ability of its name. */
-export function planCopyAbility(
-  library: Library,
-  army: string,
-  kind: Kind,
-  ability: Ability,
-  now: string,
-): Plan {
-  const write = inArmy(library, army).flatMap((profile) => {
-    if (kindOf(profile) !== kind || profile.abilities.includes(ability)) return [];
-    const abilities = [...profile.abilities];
-    const at = abilities.findIndex(({ name }) => nameKey(name) === nameKey(ability.name));
-    abilities[at < 0 ? abilities.length : at] = ability;
-    if (abilities.length > LIMITS.abilities) {
-      throw new Error(`${profile.name} already has ${LIMITS.abilities} abilities`);
-    }
-    return changed([profile], { abilities }, now);
-  });
-  return { write, deleteIds: [] };
 }

@@ -8,22 +8,20 @@ import { type Ability, isCounted } from "../../models/ability";
 import { type ActiveRule, activeRules, roleFor } from "../../models/activeRules";
 import { strayEffects } from "../../models/army/effectRoles";
 import type { Kind } from "../../models/profile";
-import type { WeaponKind } from "../../models/weapon";
-import { CONDITION_NAMES, describeAbility } from "../../utils/abilityWording";
+import { describeAbility } from "../../utils/abilityWording";
+import { type HoldingFields, AbilityTerms } from "./AbilityTerms";
 import { Reveal } from "./ErrorAnchor";
 import { Fold } from "./Fold";
 import { OwnWeapons } from "./OwnWeapons";
-import { FormAgainst, FormFlag, FormLabels, FormOption, FormText } from "./fields";
+import { FormAgainst, FormFlag, FormLabels, FormText } from "./fields";
 import { type WeaponLink, withLinksRead } from "./formValues";
 import { FormRules } from "./rules/FormRules";
 import type { Terms } from "./rules/readSentence";
 import type { Card } from "./useCards";
 
-const KINDS: Record<WeaponKind, string> = { ranged: "ranged attacks", melee: "melee attacks" };
-
 interface AbilityCardProps extends Card {
-  /** The role whose form it is in. Without one it stands in any form, and names no weapons. */
-  kind?: Kind;
+  /** The role whose form it is in. */
+  kind: Kind;
   /** The editor was opened to choose its effects. */
   wanted?: boolean;
 }
@@ -35,6 +33,8 @@ export function AbilityCard(props: AbilityCardProps): ReactNode {
   const reveal = useContext(Reveal);
   const view = useRef<View>(null);
   const [arriving, setArriving] = useState(props.wanted);
+  const inArmy = !!(useWatch({ name: "army" }) as string | null)?.trim();
+  const hasChosen = useRef(false);
   if (!typed) return null;
   const title = typed.name.trim() || `Ability ${index + 1}`;
   const ability: Ability =
@@ -46,8 +46,7 @@ export function AbilityCard(props: AbilityCardProps): ReactNode {
       : { ...typed, weapons: typed.weapons.filter(Boolean) };
 
   const stored = (formState.defaultValues?.abilities ?? []) as Ability[];
-  const strays =
-    (kind && strayEffects(getValues("abilities") as Ability[], kind, stored)[index]) ?? [];
+  const strays = strayEffects(getValues("abilities") as Ability[], kind, stored)[index] ?? [];
   const movesWhole = strays.length > 0 && strays.length === activeRules(ability.effects).length;
   const role = movesWhole ? roleFor(strays[0]) : kind;
   const hasLimits = ability.weapons.length > 0 || !!ability.against;
@@ -57,10 +56,18 @@ export function AbilityCard(props: AbilityCardProps): ReactNode {
   const described = describeAbility(ability, strays.length > 0 && !movesWhole ? undefined : role);
   const summary = `${ability.enabled || !isCounted(ability) ? "" : "Off · "}${described}`;
 
-  const start = (terms: Terms): void =>
-    Object.entries(terms).forEach(
+  const set = (fields: Partial<Ability>): void =>
+    Object.entries(fields).forEach(
       ([key, value]) => value !== null && setValue(`${name}.${key}`, value),
     );
+  const choose = (fields: HoldingFields): void => {
+    hasChosen.current = true;
+    set(fields);
+  };
+  const start = ({ kind, when, against, ...holding }: Terms): void => {
+    set({ kind, when, against });
+    if (!hasChosen.current) set(holding.enabled ? { enabled: true } : holding);
+  };
   const arrive = (): void => {
     if (arriving && view.current) reveal(view.current);
     setArriving(false);
@@ -77,15 +84,14 @@ export function AbilityCard(props: AbilityCardProps): ReactNode {
           startsChoosing={arriving}
           onFirstRule={start}
         >
-          <FormFlag name={`${name}.enabled`} label="Starts on" />
+          {!inArmy && <FormFlag name={`${name}.enabled`} label="Starts on" />}
         </FormRules>
         {strays.length > 0 && (
           <Text role="alert" size="caption" tone="accentText">
             {straysNote(strays, hasLimits && !movesWhole)}
           </Text>
         )}
-        <FormOption name={`${name}.kind`} label="Only for" options={KINDS} />
-        <FormOption name={`${name}.when`} label="Only" options={CONDITION_NAMES} />
+        <AbilityTerms name={name} onChoose={inArmy ? choose : undefined} />
         {kind === "attacker" && !movesWhole && <OwnWeapons name={`${name}.weapons`} />}
         {kind === "defender" && !movesWhole && (
           <FormLabels name={`${name}.weapons`} label="Only against weapons named" />

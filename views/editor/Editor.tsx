@@ -1,6 +1,6 @@
-import { type ReactNode, type RefObject, useEffect, useRef, useState } from "react";
+import { type ReactNode, type RefObject, useEffect, useState } from "react";
 import { type FieldValues, FormProvider, useForm } from "react-hook-form";
-import { type View, Keyboard } from "react-native";
+import type { View } from "react-native";
 import { giftsNote } from "../../analysis/roleWording";
 import { Button } from "../../components/Button";
 import { Header } from "../../components/Header";
@@ -13,14 +13,12 @@ import { type Draft, type Kind, profilesOf } from "../../models/profile";
 import { saveProfile } from "../../state/profiles";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { type EditorParams, EDITOR_OF, useAppNavigation } from "../routes";
-import { ErrorAnchors, Reveal, offsetOfFirst } from "./ErrorAnchor";
+import { ErrorAnchors, Reveal } from "./ErrorAnchor";
 import { FormGuard } from "./FormGuard";
-import { withAbilities } from "./formValues";
+import { fingerprint, withAbilities } from "./formValues";
 import { resolverFor } from "./resolverFor";
+import { useErrorScroll } from "./useErrorScroll";
 import { useKeyboardShown } from "./useKeyboardShown";
-
-// Long enough for folds that hold an error to open and be laid out.
-const UNFOLD_MS = 120;
 
 const OTHER_ROLE = {
   attacker: { kind: "defender", label: "Save and add its defence" },
@@ -47,24 +45,16 @@ export function Editor(props: EditorProps): ReactNode {
   const [resolver] = useState(() => resolverFor(library, kind, id));
   const [defaultValues] = useState(() => withAbilities(initialValues(), kind, gifts));
   const form = useForm({ resolver, defaultValues, shouldFocusError: false });
-  const [anchors] = useState(() => new Set<View>());
+  const { anchors, showFirst } = useErrorScroll(contentTop, scrollTo);
   const [saved, setSaved] = useState<{ next?: EditorParams }>();
-  const scrollTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const typing = useKeyboardShown();
   const other = OTHER_ROLE[kind];
 
   useEffect(() => {
     if (saved?.next) navigation.replace(EDITOR_OF[other.kind], saved.next);
     else if (saved) navigation.goBack();
-    return () => clearTimeout(scrollTimer.current);
   }, [saved, other, navigation]);
 
-  const showFirst = (views: Set<View>): void => {
-    Keyboard.dismiss();
-    scrollTimer.current = setTimeout(() => {
-      if (contentTop.current) void offsetOfFirst(views, contentTop.current).then(scrollTo);
-    }, UNFOLD_MS);
-  };
   const save = (goesOn: boolean): Promise<unknown> => {
     const store = async (draft: Draft): Promise<void> => {
       const existing = otherRoleOnSave(library, kind, { ...draft, id });
@@ -79,7 +69,7 @@ export function Editor(props: EditorProps): ReactNode {
       const next = existing ? { id: existing.id } : { otherRoleOf: savedId, gifts: sorted.other };
       setSaved(goesOn || handsOn ? { next } : {});
     };
-    return form.handleSubmit(store, () => showFirst(anchors))();
+    return form.handleSubmit(store, () => showFirst())();
   };
 
   const header = (
@@ -103,7 +93,11 @@ export function Editor(props: EditorProps): ReactNode {
         <Reveal value={(view) => showFirst(new Set([view]))}>
           <ErrorAnchors value={anchors}>{children}</ErrorAnchors>
         </Reveal>
-        <FormGuard kind={kind} saved={!!saved} startsChanged={gifts.length > 0} />
+        <FormGuard
+          fingerprint={(values) => fingerprint(kind, values)}
+          saved={!!saved}
+          startsChanged={gifts.length > 0}
+        />
       </FormProvider>
     </Screen>
   );

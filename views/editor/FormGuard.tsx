@@ -1,25 +1,24 @@
 import { type NavigationAction, usePreventRemove } from "@react-navigation/native";
 import { type ReactNode, useEffect, useState } from "react";
-import { useFormContext, useFormState, useWatch } from "react-hook-form";
+import { type FieldValues, useFormContext, useFormState, useWatch } from "react-hook-form";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
-import type { Kind } from "../../models/profile";
 import { useAppNavigation } from "../routes";
-import { fingerprint } from "./formValues";
 
 interface FormGuardProps {
-  kind: Kind;
+  /** Equal for values that would save the same. */
+  fingerprint: (values: FieldValues) => string;
   saved: boolean;
   /** It opened with something that is stored nowhere else. */
   startsChanged: boolean;
 }
 
 /** Follows every key, so that the form need not: asks before changes are dropped, and keeps errors true. */
-export function FormGuard({ kind, saved, startsChanged }: FormGuardProps): ReactNode {
+export function FormGuard({ fingerprint, saved, startsChanged }: FormGuardProps): ReactNode {
   const navigation = useAppNavigation();
   const { trigger, getValues } = useFormContext();
   const { isSubmitted } = useFormState();
   useWatch();
-  const current = fingerprint(kind, getValues());
+  const current = fingerprint(getValues());
   const [initial] = useState(current);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 

@@ -109,7 +109,7 @@ test("an edit moves both roles, and an ability follows its weapon's new name", a
   await tap(/^Army/);
   await type("Army name", "South");
   await tap(/^Focus/);
-  await tap("Starts on", "switch");
+  await tap("Always", "switch");
   await tap("after a charge", "switch");
   await tap("Save");
   await waitFor(() => expect(screen.queryByText("Edit attacker")).toBeNull());

@@ -54,7 +54,7 @@ export function sharedChoice(
 }
 
 /** As `FormLabels` holds a list. */
-const typable = (labels: readonly string[]): string[] => [...labels, ""];
+export const typable = (labels: readonly string[]): string[] => [...labels, ""];
 
 export function newWeapon(number: number): FieldValues {
   const stats = { attacks: "1", skill: 3, strength: 4, ap: 0, damage: "1" };
@@ -70,7 +70,7 @@ export function newWeapon(number: number): FieldValues {
 }
 
 export function newAbility(kind: Kind, number: number): FieldValues {
-  const limits = { kind: null, against: null, when: null };
+  const limits = { kind: null, against: null, when: null, switch: "unit" };
   const weapons = kind === "attacker" ? [] : typable([]);
   return { name: `Ability ${number}`, effects: {}, enabled: true, ...limits, weapons, text: "" };
 }

@@ -19,6 +19,8 @@ interface Cards {
   /** Folds the others. */
   add: (values: FieldValues) => void;
   move: (from: number, to: number) => void;
+  /** The new cards are folded. */
+  replace: (values: FieldValues[]) => void;
 }
 
 /** A list of folding cards. Their state is kept here, since a drag mounts them anew. */
@@ -26,11 +28,17 @@ export function useCards(
   name: string,
   startsOpen: (index: number, count: number) => boolean,
 ): Cards {
-  const { fields, append, insert, move, remove } = useFieldArray({ name });
+  const { fields, append, insert, move, remove, replace } = useFieldArray({ name });
   const { getValues } = useFormContext();
   const dispatch = useAppDispatch();
   const ids = fields.map(({ id }) => id);
+  // Cards that come later are open, unless they took the place of all the others.
   const [folded, setFolded] = useState(() => ids.filter((_, at) => !startsOpen(at, ids.length)));
+  const [isReplaced, setIsReplaced] = useState(false);
+  if (isReplaced) {
+    setFolded(ids);
+    setIsReplaced(false);
+  }
   const [focusAt, setFocusAt] = useState<number>();
 
   const cardAt = (index: number, id: string): Card => ({
@@ -50,5 +58,10 @@ export function useCards(
     setFocusAt(ids.length);
     append(values, { shouldFocus: false });
   };
-  return { items: fields, cardAt, add, move };
+  const replaceAll = (values: FieldValues[]): void => {
+    replace(values);
+    setFocusAt(undefined);
+    setIsReplaced(true);
+  };
+  return { items: fields, cardAt, add, move, replace: replaceAll };
 }

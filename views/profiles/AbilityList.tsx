@@ -7,7 +7,7 @@ import { Text } from "../../components/Text";
 import { SPACE, layout, useTheme } from "../../components/theme";
 import { isCounted } from "../../models/ability";
 import { type Profile, kindOf } from "../../models/profile";
-import { copyAbility, switchAbility } from "../../state/armies";
+import { switchAbility } from "../../state/armies";
 import { useAppDispatch } from "../../state/store";
 import { describeAbility } from "../../utils/abilityWording";
 import { EDITOR_OF, useAppNavigation } from "../routes";
@@ -16,7 +16,7 @@ function AbilityRow({ profile, index }: { profile: Profile; index: number }): Re
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [open, setOpen] = useState(false);
-  const { id, army } = profile;
+  const { id } = profile;
   const kind = kindOf(profile);
   const ability = profile.abilities[index];
   const { name, enabled, text } = ability;
@@ -57,16 +57,8 @@ function AbilityRow({ profile, index }: { profile: Profile; index: number }): Re
         <View style={[layout.padded, styles.unfolded]}>
           <View style={layout.wrap}>
             <Chip icon="Pencil" label="Edit effects" style={outline} onPress={edit} />
-            {counts && army !== null && (
-              <Chip
-                icon="Plus"
-                label="Copy to the whole army"
-                style={outline}
-                onPress={() => void dispatch(copyAbility(ability, army, kind))}
-              />
-            )}
           </View>
-          {/* Last, as an army’s rule can be longer than the screen. */}
+          {/* Last, as it can be longer than the screen. */}
           {text !== "" && <Text selectable>{text}</Text>}
         </View>
       )}

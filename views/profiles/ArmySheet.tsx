@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { Button } from "../../components/Button";
 import { Page } from "../../components/Page";
-import { Sheet, type SheetControl } from "../../components/Sheet";
+import { type SheetControl, Sheet } from "../../components/Sheet";
 import { TextField } from "../../components/TextField";
 import { type Army, armyKey, unitsOf } from "../../models/army";
 import { Refusal, readName } from "../../models/fields";
@@ -10,8 +10,15 @@ import { exportArmy } from "../../state/data";
 import { useAppDispatch, useAppSelector } from "../../state/store";
 import { counted } from "../../utils/format";
 import { ConfirmedButton } from "../data/ConfirmedButton";
+import { useAppNavigation } from "../routes";
 
-function ArmyOptions({ army, onDone }: { army: Army; onDone: () => void }): ReactNode {
+interface ArmyOptionsProps {
+  army: Army;
+  onRules: (army: string) => void;
+  onDone: () => void;
+}
+
+function ArmyOptions({ army, onRules, onDone }: ArmyOptionsProps): ReactNode {
   const dispatch = useAppDispatch();
   const armies = useAppSelector((state) => unitsOf(state.library).armies);
   const [typed, setTyped] = useState(army.name);
@@ -26,6 +33,10 @@ function ArmyOptions({ army, onDone }: { army: Army; onDone: () => void }): Reac
     }
     if (await dispatch(renameArmy(army.name, name))) onDone();
   };
+  const showRules = (): void => {
+    onDone();
+    onRules(army.name);
+  };
   const remove = (): void => {
     onDone();
     void dispatch(deleteArmy(army.name));
@@ -33,6 +44,7 @@ function ArmyOptions({ army, onDone }: { army: Army; onDone: () => void }): Reac
 
   return (
     <Page>
+      <Button icon="Sparkles" label="Army rules" onPress={showRules} />
       <TextField
         label="Army name"
         value={typed}
@@ -59,9 +71,14 @@ function ArmyOptions({ army, onDone }: { army: Army; onDone: () => void }): Reac
 }
 
 export function ArmySheet({ army, ...control }: SheetControl & { army?: Army }): ReactNode {
+  // A sheet's content is drawn outside its screen, where there is no navigation.
+  const navigation = useAppNavigation();
+  const showRules = (name: string): void => navigation.navigate("ArmyRules", { army: name });
   return (
-    <Sheet title={army?.name ?? ""} height={370} {...control}>
-      {army && <ArmyOptions key={army.name} army={army} onDone={control.onClose} />}
+    <Sheet title={army?.name ?? ""} height={430} {...control}>
+      {army && (
+        <ArmyOptions key={army.name} army={army} onRules={showRules} onDone={control.onClose} />
+      )}
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { hostsFor } from "../../analysis/attaching";
 import { Button } from "../../components/Button";
 import { GroupedList } from "../../components/GroupedList";
 import { ListRow } from "../../components/Rows";
@@ -24,9 +25,8 @@ export function HostPicker({ leader, onDone }: { leader: Profile; onDone: () => 
   const [query, setQuery] = useState("");
   const units = unitsOf(library);
   const host = units.hostOf(leader.id);
-  const joinable = [...library.attackers, ...library.defenders].filter(
-    ({ id }) => units.partOf(id)?.id === id && units.refusalToAttach(leader.id, id) === null,
-  );
+  const own = units.partOf(leader.id);
+  const joinable = own ? hostsFor(library, own) : [];
   const hosts = sortedBy(joinable, ({ name, models }) => `${models > 1 ? 0 : 1}${name}`);
   const choose = (part: Part | null): void => {
     onDone();
@@ -51,9 +51,7 @@ export function HostPicker({ leader, onDone }: { leader: Profile; onDone: () => 
       <GroupedList
         items={findProfiles(hosts, query, null)}
         scrollKey={query}
-        emptyText={
-          query ? "Nothing matches." : "There is no unit for it to lead. Add one to the same army."
-        }
+        emptyText="Nothing matches."
         renderRow={(profile) => (
           <ListRow
             title={profile.name}

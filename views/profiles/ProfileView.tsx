@@ -10,10 +10,11 @@ import { duplicateProfile } from "../../state/profiles";
 import { selectProfile } from "../../state/selectors";
 import { loadUnit } from "../../state/simulationPicks";
 import { useAppDispatch, useAppSelector } from "../../state/store";
-import { EDITOR_OF, type ViewProps } from "../routes";
+import { type ViewProps, EDITOR_OF } from "../routes";
 import { AbilityList } from "./AbilityList";
 import { DeleteDialog } from "./DeleteDialog";
 import { ProfileDetails, StatLines } from "./ProfileStats";
+import { ReachingRules } from "./ReachingRules";
 import { UnitLinks } from "./UnitLinks";
 import { WeaponList } from "./WeaponList";
 
@@ -59,6 +60,7 @@ export function ProfileView({ route, navigation }: ViewProps<"Profile">): ReactN
         <StatLines profile={profile} />
         {isAttacker(profile) && <WeaponList attacker={profile} />}
         <AbilityList profile={profile} />
+        <ReachingRules profile={profile} />
         <UnitLinks profile={profile} onShow={(shown) => navigation.setParams({ id: shown })} />
         <ProfileDetails profile={profile} />
         <View style={layout.wrap}>

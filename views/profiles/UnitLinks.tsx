@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
+import { attachVerb, canAttach } from "../../analysis/attaching";
 import { Group } from "../../components/Group";
-import { ListRow } from "../../components/Rows";
+import { ListRow, StatRow } from "../../components/Rows";
 import { Sheet } from "../../components/Sheet";
 import { unitsOf } from "../../models/army";
 import { type Profile, isAttacker } from "../../models/profile";
@@ -20,7 +21,10 @@ export function UnitLinks({ profile, onShow }: UnitLinksProps): ReactNode {
   const navigation = useAppNavigation();
   const other = useAppSelector((state) => selectOtherRole(state, profile));
   const note = useAppSelector((state) => selectAttachmentNotes(state).get(profile.id));
-  const leads = useAppSelector((state) => !!note && !!unitsOf(state.library).hostOf(profile.id));
+  const library = useAppSelector((state) => state.library);
+  const part = unitsOf(library).partOf(profile.id);
+  const isAttached = !!unitsOf(library).hostOf(profile.id);
+  const verb = part && canAttach(library, part) ? attachVerb(part) : null;
   const [picking, setPicking] = useState(false);
   const close = (): void => setPicking(false);
   const [kind, role, icon] = isAttacker(profile)
@@ -40,15 +44,22 @@ export function UnitLinks({ profile, onShow }: UnitLinksProps): ReactNode {
               : navigation.navigate(EDITOR_OF[kind], { otherRoleOf: profile.id })
           }
         />
-        <ListRow
-          leading="Link"
-          title={leads && note ? note : "Leads…"}
-          subtitle={leads ? "Change or detach" : (note ?? "Attach it to a unit")}
-          trailing="ChevronRight"
-          onPress={() => setPicking(true)}
-        />
+        {verb && (
+          <ListRow
+            leading="Link"
+            title={isAttached && note ? note : `${verb}…`}
+            subtitle={isAttached ? "Change or detach" : (note ?? "Attach it to a unit")}
+            trailing="ChevronRight"
+            onPress={() => setPicking(true)}
+          />
+        )}
+        {!verb && note && <StatRow label="Unit" value={note} />}
       </Group>
-      <Sheet title={`${profile.name} leads…`} open={picking} onClose={close}>
+      <Sheet
+        title={`${profile.name} ${(verb ?? "Leads").toLowerCase()}…`}
+        open={picking}
+        onClose={close}
+      >
         <HostPicker leader={profile} onDone={close} />
       </Sheet>
     </>

@@ -1,6 +1,7 @@
 // Effects in a datasheet's words. This is the editors' one use of the roster's reader.
 import { type Ability, isCounted } from "../../../models/ability";
 import { readAbility } from "../../../transfer/roster/abilities";
+import type { RuleReading } from "../../../transfer/roster/abilities/reading";
 
 /** When an ability's effects hold. */
 export type Terms = Pick<Ability, "enabled" | "kind" | "when" | "against">;
@@ -42,4 +43,18 @@ export function readPhrase(phrase: string): Ability[] {
   const found = readings.filter((abilities) => abilities.length > 0);
   // The reader leaves an ability off when some of its words are left over.
   return found.find(([first]) => first.enabled) ?? found[0] ?? [];
+}
+
+export function readClauses(name: string, text: string): RuleReading {
+  const read = readAbility({ ...ANY_UNIT, name, text });
+  const clauses = (["attacker", "defender"] as const).flatMap((role) =>
+    read[role].filter(isCounted).map(({ name, text, ...each }) => ({
+      ...each,
+      role,
+      who: "unit" as const,
+      units: [],
+      models: [],
+    })),
+  );
+  return { clauses, uncounted: [] };
 }

@@ -15,6 +15,8 @@ interface Typed {
   /** What was not added, and why; empty if all was. */
   report: string;
   unknown: string[];
+  /** It is a list of keywords and phrases, and no sentence. */
+  isList: boolean;
 }
 
 function reportOf(leftOut: Record<string, string[]>): string {
@@ -81,5 +83,6 @@ export function readTyped(text: string, site: RuleSite, setsTerms = false): Type
         : held.map(titleOf),
     }),
     unknown,
+    isList: whole.length === 0,
   };
 }
