@@ -6,9 +6,9 @@ import type { Library, Profile } from "../models/profile";
 const ALWAYS_ALONE = ["aircraft", "fortification", "titanic"];
 const NO_RETINUE = [...ALWAYS_ALONE, "monster", "vehicle"];
 
-/** Without its defence, nothing tells a retinue from a leader. */
+/** Without keywords, nothing tells a retinue from a leader. */
 function isRetinue(part: Part): boolean {
-  return !!part.defender && !isCharacter(part);
+  return !!part.defender?.keywords.length && !isCharacter(part);
 }
 
 export function attachVerb(part: Part): "Leads" | "Joins" {

@@ -48,7 +48,7 @@ test("three stratagems take at most 15 taps, and are chips in a game", async ({ 
   await page.reload();
   await app.toggleTournament();
   await app.newGame("Ashen Host", "Frontier Company");
-  await app.pick("attacker", "Battle");
+  await app.pick("attacker", "Heavy tank");
   await app.pick("defender", "Rifle squad");
   const before = await app.settled();
   await expect(app.chip("Take aim")).not.toBeChecked();

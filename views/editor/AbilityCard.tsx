@@ -14,7 +14,7 @@ import { Reveal } from "./ErrorAnchor";
 import { Fold } from "./Fold";
 import { OwnWeapons } from "./OwnWeapons";
 import { FormAgainst, FormFlag, FormLabels, FormText } from "./fields";
-import { type WeaponLink, withLinksRead } from "./formValues";
+import { type WeaponLink, typable, withLinksRead } from "./formValues";
 import { FormRules } from "./rules/FormRules";
 import type { Terms } from "./rules/readSentence";
 import type { Card } from "./useCards";
@@ -64,8 +64,10 @@ export function AbilityCard(props: AbilityCardProps): ReactNode {
     hasChosen.current = true;
     set(fields);
   };
-  const start = ({ kind, when, against, ...holding }: Terms): void => {
-    set({ kind, when, against });
+  const start = ({ weapons, kind: only, when, against, ...holding }: Terms): void => {
+    set({ kind: only, when, against });
+    const named = kind === "attacker" ? weapons.map((each) => ({ name: each })) : typable(weapons);
+    if (weapons.length > 0) setValue(`${name}.weapons`, named);
     if (!hasChosen.current) set(holding.enabled ? { enabled: true } : holding);
   };
   const arrive = (): void => {

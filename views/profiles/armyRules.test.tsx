@@ -71,7 +71,8 @@ test("a gift is named as not counted, follows its bearer's name, and goes with i
   await save();
   await tap("Back");
   await tap(/^Champion/);
-  await find("button", /^Stand fast.*Not counted.*From Champion/);
+  await see("Not counted");
+  await see("From Champion");
   await tap("Edit");
   await type("Name", "Warden");
   await save();

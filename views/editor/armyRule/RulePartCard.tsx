@@ -11,6 +11,7 @@ import { describeSwitch, holdingOf } from "../../../utils/abilityWording";
 import { AbilityTerms, type HoldingFields } from "../AbilityTerms";
 import { Fold } from "../Fold";
 import { FormAgainst, FormLabels } from "../fields";
+import { typable } from "../formValues";
 import { FormRules } from "../rules/FormRules";
 import type { Terms } from "../rules/readSentence";
 import type { Card } from "../useCards";
@@ -38,7 +39,8 @@ export function RulePartCard({ name, index, open, onOpen, focus, onRemove }: Car
       if (each.fact === part.fact && holdingOf(each) === holding) set(`parts.${at}`, fields);
     });
   };
-  const start = ({ kind, when, against }: Terms): void => set(name, { kind, when, against });
+  const start = ({ weapons, kind, when, against }: Terms): void =>
+    set(name, { kind, when, against, ...(weapons.length > 0 && { weapons: typable(weapons) }) });
 
   return (
     <View role="group" aria-label={`Effects ${index + 1}`}>

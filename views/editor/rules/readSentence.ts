@@ -1,27 +1,45 @@
-// Effects in a datasheet's words. This is the editors' one use of the roster's reader.
-import { type Ability, isCounted } from "../../../models/ability";
-import { readAbility } from "../../../transfer/roster/abilities";
-import type { RuleReading } from "../../../transfer/roster/abilities/reading";
+// Effects in a datasheet's words.
+import type { Ability } from "../../../models/ability";
+import { readRule } from "../../../transfer/roster/abilities/read";
+import type { Clause } from "../../../transfer/roster/abilities/reading";
 
 /** When an ability's effects hold. */
-export type Terms = Pick<Ability, "enabled" | "kind" | "when" | "against">;
+export type Terms = Pick<
+  Ability,
+  "enabled" | "weapons" | "kind" | "when" | "against" | "switch" | "fact"
+>;
 
-export const ALWAYS: Terms = { enabled: true, kind: null, when: null, against: null };
+export const ALWAYS: Terms = {
+  enabled: true,
+  weapons: [],
+  kind: null,
+  when: null,
+  against: null,
+  switch: "unit",
+  fact: null,
+};
 
-export function termsOf({ enabled, kind, when, against }: Terms): Terms {
-  return { enabled, kind, when, against };
+export function termsOf(ability: Terms): Terms {
+  const { enabled, weapons, kind, when, against, fact } = ability;
+  return {
+    ...ALWAYS,
+    weapons,
+    kind,
+    when,
+    against,
+    ...(!enabled && { enabled, switch: ability.switch, fact }),
+  };
 }
 
-const ANY_UNIT = {
-  name: "Typed",
-  origin: "unit" as const,
-  unitModels: 1,
-  bearerModels: 1,
-  bearerWeapons: [],
-  unitWeapons: [],
-  isLeader: false,
-  alreadyGives: { invuln: null, fnp: null },
-};
+/** Whether it can be counted without knowing the unit's models. */
+export function suitsAnyUnit({ models, dicePerModel }: Clause): boolean {
+  return models.length === 0 && !dicePerModel;
+}
+
+export function abilityOf(clause: Clause): Omit<Ability, "name" | "text"> {
+  const { effects, pick } = clause;
+  return { effects, ...termsOf(clause), pick };
+}
 
 /** The reader needs to know whose rolls are meant, which a player leaves out. */
 const OPENINGS = [
@@ -33,8 +51,8 @@ const OPENINGS = [
 
 /** An ability for each set of effects that hold together; none if the text is not understood. */
 export function readSentence(text: string): Ability[] {
-  const { attacker, defender } = readAbility({ ...ANY_UNIT, text });
-  return [...attacker, ...defender].filter(isCounted);
+  const { clauses } = readRule({ name: "", text });
+  return clauses.filter(suitsAnyUnit).map((clause) => ({ ...abilityOf(clause), name: "", text }));
 }
 
 /** As `readSentence`, for a part of one: "re-roll wound rolls of 1". */
@@ -43,18 +61,4 @@ export function readPhrase(phrase: string): Ability[] {
   const found = readings.filter((abilities) => abilities.length > 0);
   // The reader leaves an ability off when some of its words are left over.
   return found.find(([first]) => first.enabled) ?? found[0] ?? [];
-}
-
-export function readClauses(name: string, text: string): RuleReading {
-  const read = readAbility({ ...ANY_UNIT, name, text });
-  const clauses = (["attacker", "defender"] as const).flatMap((role) =>
-    read[role].filter(isCounted).map(({ name, text, ...each }) => ({
-      ...each,
-      role,
-      who: "unit" as const,
-      units: [],
-      models: [],
-    })),
-  );
-  return { clauses, uncounted: [] };
 }
