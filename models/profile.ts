@@ -15,6 +15,7 @@ import {
   timestamp,
   whole,
 } from "./fields";
+import type { Lessons } from "./lessons/lesson";
 import { LIMITS, NO_SAVE, RANGES } from "./limits";
 import { nameKey } from "./names";
 import { shapeOf } from "./ruleShapes";
@@ -123,6 +124,7 @@ export interface Library {
   attackers: readonly Attacker[];
   defenders: readonly Defender[];
   armyRecords?: readonly ArmyRecord[];
+  lessons?: Lessons;
 }
 
 export interface Drafts {

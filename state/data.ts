@@ -103,12 +103,13 @@ export function exportProfiles(onProgress?: OnProgress): Thunk<Promise<void>> {
 }
 
 export function exportArmy({ name, parts }: Army): Thunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     dispatch(recovered(EXPORT_FAILED));
     try {
       const attackers = parts.flatMap(({ attacker }) => attacker ?? []);
       const defenders = parts.flatMap(({ defender }) => defender ?? []);
-      await dispatch(shareFrom(0, stemOf(name), await writeExports({ attackers, defenders })));
+      const zips = await writeExports({ ...getState().library, attackers, defenders });
+      await dispatch(shareFrom(0, stemOf(name), zips));
     } catch (error) {
       dispatch(failed(EXPORT_FAILED, error));
     }

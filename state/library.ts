@@ -1,5 +1,6 @@
 import type { Reducer } from "@reduxjs/toolkit";
 import { type ArmyRecord, recordsAfter } from "../models/army/record";
+import type { Lessons } from "../models/lessons/lesson";
 import { type Defender, type Library, type Profile, isAttacker } from "../models/profile";
 import { sortedBy } from "../utils/search";
 import { libraryChanged, loaded } from "./events";
@@ -16,28 +17,28 @@ function merged<T extends Profile>(stored: readonly T[], written: readonly T[]):
   return sortedBy([...stored, ...written], (profile) => profile.name);
 }
 
-function holding(armyRecords: readonly ArmyRecord[]): Pick<Library, "armyRecords"> {
-  return armyRecords.length > 0 ? { armyRecords } : {};
+function holding(armyRecords: readonly ArmyRecord[], lessons?: Lessons): Partial<Library> {
+  return { ...(armyRecords.length > 0 && { armyRecords }), ...(lessons && { lessons }) };
 }
 
 // A plain reducer, because Immer would walk and freeze thousands of profiles on each change.
 export const libraryReducer: Reducer<Library> = (library = EMPTY, action) => {
   if (loaded.match(action)) {
-    const { attackers, defenders, armyRecords = [] } = action.payload.library;
+    const { attackers, defenders, armyRecords = [], lessons } = action.payload.library;
     return {
       attackers: merged([], attackers),
       defenders: merged([], defenders),
-      ...holding(armyRecords),
+      ...holding(armyRecords, lessons),
     };
   }
   if (libraryChanged.match(action)) {
-    const { write = [], deleteIds = [] } = action.payload;
+    const { write = [], deleteIds = [], lessons = library.lessons } = action.payload;
     const gone = new Set([...deleteIds, ...write.map(({ id }) => id)]);
     const defenders = write.filter((profile): profile is Defender => !isAttacker(profile));
     return {
       attackers: merged(without(library.attackers, gone), write.filter(isAttacker)),
       defenders: merged(without(library.defenders, gone), defenders),
-      ...holding(recordsAfter(library, action.payload)),
+      ...holding(recordsAfter(library, action.payload), lessons),
     };
   }
   return library;

@@ -1,4 +1,5 @@
 import type { Middleware } from "@reduxjs/toolkit";
+import { lessonsSchema } from "../models/lessons/lesson";
 import type { Database } from "../storage/database";
 import type { SetAside } from "../storage/profiles";
 import { counted } from "../utils/format";
@@ -18,9 +19,9 @@ type Key = keyof Preferences;
 const KEYS = Object.keys(PREFERENCES) as Key[];
 const NOT_SAVED = "Your last change works now, but could not be saved";
 
-function damageReport([first, ...others]: SetAside[], reset: Key[]): string {
+function damageReport([first, ...others]: SetAside[], reset: string[]): string {
   const more = others.length > 0 ? ` and ${counted(others.length, "other profile")}` : "";
-  const names = reset.map((key) => PREFERENCES[key].name).join(" and ");
+  const names = reset.join(" and ");
   return [
     first && `Set aside as damaged: ${first.name}${more}. See Settings.`,
     names && `Your ${names} could not be read and had to be reset.`,
@@ -41,16 +42,21 @@ export function loadStoredData(): Thunk<Promise<void>> {
       else damaged.push(key);
     }
     const profiles = await database.readProfiles();
-    const library = { ...profiles.library, armyRecords: await database.readArmyRecords() };
+    const lessons = lessonsSchema.optional().safeParse(stored.get("lessons"));
+    const lostLessons = stored.has("lessons") && !lessons.data;
+    const library = { ...profiles.library, lessons: lessons.data };
     // A set-up that starts again takes the user's default iterations.
     if (damaged.length > 0 && preferences.settings) dispatch(settingsChanged(preferences.settings));
     dispatch(loaded({ ...preferences, ...profiles, library }));
-    const report = damageReport(profiles.setAside, damaged);
+    const reset = damaged.map((key) => PREFERENCES[key].name);
+    if (lostLessons) reset.push("effects for later imports");
+    const report = damageReport(profiles.setAside, reset);
     if (report) dispatch(warned(report));
     // If this fails too, the next launch only says so again.
-    await Promise.allSettled(
-      damaged.map((key) => database.writePreference(key, () => getState()[key])),
-    );
+    await Promise.allSettled([
+      ...damaged.map((key) => database.writePreference(key, () => getState()[key])),
+      lostLessons && database.writePreference("lessons", () => getState().library.lessons ?? {}),
+    ]);
   };
 }
 

@@ -2,12 +2,14 @@
 import { randomUUID } from "expo-crypto";
 import { type Plan, planDelete, planSave } from "../models/army";
 import { withRecordsInStep } from "../models/army/record";
+import { withLessons } from "../models/lessons";
 import { freeName } from "../models/names";
-import { type Draft, type Drafts, type Library, type Profile, kindOf } from "../models/profile";
+import { type Draft, type Library, type Profile, kindOf } from "../models/profile";
 import { sampleProfiles } from "../models/samples";
 import { type Stamp, toAttacker, toDefender } from "../models/stamp";
 import type { LibraryChange } from "../storage/database";
-import { type OnDuplicate, profilesToWrite } from "../transfer/merge";
+import type { Filed } from "../transfer/armyRules";
+import { type OnDuplicate, planFile } from "../transfer/merge";
 import { counted } from "../utils/format";
 import { libraryChanged, libraryReplaced } from "./events";
 import { failed, recovered, succeeded } from "./notice";
@@ -38,7 +40,10 @@ export function changeLibrary<Change extends LibraryChange>(
       dispatch(libraryReplaced([before, getState().library]));
       dispatch(recovered(TOPIC));
     };
-    const planned = (): Change => withRecordsInStep(getState().library, plan(getState().library));
+    const planned = (): Change => {
+      const { library } = getState();
+      return withRecordsInStep(library, withLessons(library, plan(library)));
+    };
     try {
       return await database.changeProfiles(planned, apply, onProgress);
     } catch (error) {
@@ -98,11 +103,11 @@ export function deleteProfile({ id, name }: Profile, otherRole?: Profile): Thunk
 }
 
 /**
- * Gives the number of profiles written, or null if the import failed. `shouldReport` is asked at
+ * Gives the number of profiles and rules written, or null if the import failed. `shouldReport` is asked at
  * the end, so that a screen that has gone can leave the report to the banner.
  */
 export function importProfiles(
-  drafts: Drafts,
+  drafts: Filed,
   onDuplicate: OnDuplicate,
   onProgress?: (share: number) => void,
   shouldReport?: () => boolean,
@@ -110,15 +115,14 @@ export function importProfiles(
   return async (dispatch) => {
     const change = await dispatch(
       changeLibrary(
-        (library) => ({ write: profilesToWrite(drafts, library, onDuplicate, stampNow()) }),
+        (library) => planFile(drafts, library, onDuplicate, stampNow()),
         IMPORT_FAILED,
         onProgress,
       ),
     );
     if (!change) return null;
-    const written = change.write.length;
-    if (shouldReport?.()) dispatch(succeeded(`Imported ${counted(written, "profile")}`));
-    return written;
+    if (shouldReport?.()) dispatch(succeeded(`Imported ${counted(change.write.length, "profile")}`));
+    return change.fromFiles;
   };
 }
 

@@ -1,7 +1,10 @@
 import type { SQLiteDatabase } from "expo-sqlite";
 import { type ArmyRecord, type LibraryChange, armyRecordSchema } from "../models/army/record";
+import { hashOf } from "../models/hash";
+import { type SetAside, setAsideOf } from "./profiles";
+import { salvaged } from "./salvage";
 import { DAMAGED, soundnessCheck } from "./soundness";
-import { parsed, run } from "./sql";
+import { inTransaction, parsed, run, writeRows } from "./sql";
 
 export async function writeArmyRecords(
   connection: SQLiteDatabase,
@@ -14,21 +17,45 @@ export async function writeArmyRecords(
   }
 }
 
-/** A damaged record is deleted, since it could never forget a deleted profile's name. */
-export async function readArmyRecords(connection: SQLiteDatabase): Promise<ArmyRecord[]> {
+
+export interface StoredRecords {
+  armyRecords: ArmyRecord[];
+  /** The damaged ones as they were stored. What is sound of each is among `armyRecords`. */
+  setAside: SetAside[];
+}
+
+/** Writes nothing. `repairs` would leave only sound records in the table. */
+export async function rescueArmyRecords(
+  connection: SQLiteDatabase,
+): Promise<StoredRecords & { repairs: LibraryChange }> {
   const rows = await connection.getAllAsync<{ id: string; body: string }>(
     "SELECT id, CAST(body AS TEXT) AS body FROM armies",
   );
-  if (rows.length === 0) return [];
-  const check = soundnessCheck(armyRecordSchema);
-  const records: ArmyRecord[] = [];
-  const deleteRecordIds: string[] = [];
-  for (const { id, body } of rows) {
+  const check = rows.length > 0 ? soundnessCheck(armyRecordSchema) : () => DAMAGED;
+  const sound: ArmyRecord[] = [];
+  const damaged = rows.filter(({ id, body }) => {
     const record = parsed(body) as ArmyRecord | undefined;
-    if (record?.id === id && check(record) !== DAMAGED) records.push(record);
-    else deleteRecordIds.push(id);
-  }
+    const isSound = record?.id === id && check(record) !== DAMAGED;
+    if (isSound) sound.push(record);
+    return !isSound;
+  });
+  const mended = damaged.flatMap(({ id, body }) => salvaged(id, body) ?? []);
+  return {
+    armyRecords: [...sound, ...mended],
+    setAside: damaged.map(({ id, body }) => setAsideOf({ id: `${id} ${hashOf(body)}`, kind: "army", body })),
+    repairs: { armyRecords: mended, deleteRecordIds: damaged.map(({ id }) => id) },
+  };
+}
+
+/** A damaged record's text moves among the profiles, where it stays set aside until it is discarded. */
+export async function readArmyRecords(connection: SQLiteDatabase): Promise<StoredRecords> {
+  const { repairs, ...stored } = await rescueArmyRecords(connection);
+  if (stored.setAside.length === 0) return stored;
+  const repair = inTransaction(connection, async () => {
+    await writeRows(connection, stored.setAside);
+    await writeArmyRecords(connection, repairs);
+  });
   // If storage is full, the next launch tries again.
-  await Promise.allSettled([writeArmyRecords(connection, { deleteRecordIds })]);
-  return records;
+  await Promise.allSettled([repair]);
+  return stored;
 }

@@ -1,7 +1,7 @@
 import { type SQLiteDatabase, deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
-import type { ArmyRecord, LibraryChange } from "../models/army/record";
+import type { LibraryChange } from "../models/army/record";
 import { type Profile, kindOf } from "../models/profile";
-import { readArmyRecords, writeArmyRecords } from "./armyRecords";
+import { type StoredRecords, readArmyRecords, rescueArmyRecords, writeArmyRecords } from "./armyRecords";
 import { migrate } from "./migrations";
 import { type StoredProfiles, readProfiles, rescueProfiles } from "./profiles";
 import {
@@ -20,6 +20,18 @@ export type { LibraryChange };
 
 function rowOf(profile: Profile): ProfileRow {
   return { id: profile.id, kind: kindOf(profile), body: JSON.stringify(profile) };
+}
+
+function withRecords({ library, setAside }: StoredProfiles, records: StoredRecords): StoredProfiles {
+  return {
+    library: { ...library, armyRecords: records.armyRecords },
+    setAside: [...setAside, ...records.setAside],
+  };
+}
+
+function writePreference(connection: SQLiteDatabase, key: string, value: unknown): Promise<void> {
+  const sql = "INSERT OR REPLACE INTO preferences (key, body) VALUES (?, ?)";
+  return run(connection, sql, [key, JSON.stringify(value)]);
 }
 
 /** Overwriting misses the copies that SQLite leaves as it moves rows, so the file is rebuilt. */
@@ -56,16 +68,21 @@ export class Database {
   }
 
   readProfiles(): Promise<StoredProfiles> {
-    return this.inTurn(async () => readProfiles(await this.upToDate()));
-  }
-
-  readArmyRecords(): Promise<ArmyRecord[]> {
-    return this.inTurn(async () => readArmyRecords(await this.upToDate()));
+    return this.inTurn(async () => {
+      const connection = await this.upToDate();
+      return withRecords(await readProfiles(connection), await readArmyRecords(connection));
+    });
   }
 
   /** For when `readProfiles` fails: whatever can be read, with nothing written. */
   rescueProfiles(): Promise<StoredProfiles> {
-    return this.inTurn(async () => rescueProfiles(await this.asItIs()));
+    return this.inTurn(async () => {
+      const connection = await this.asItIs();
+      const profiles = await rescueProfiles(connection);
+      // An older file has no such table, and in a broken one it may be past reading.
+      const records = await rescueArmyRecords(connection).catch(() => null);
+      return records ? withRecords(profiles, records) : profiles;
+    });
   }
 
   /** Makes all of a change or none. No other work comes between `plan` and `onDone`. */
@@ -81,6 +98,7 @@ export class Database {
       await inTransaction(connection, async () => {
         await deleteRows(connection, deleteIds);
         await writeArmyRecords(connection, change);
+        if (change.lessons) await writePreference(connection, "lessons", change.lessons);
         let written = 0;
         for (const batch of batchesOf(write)) {
           await writeRows(connection, batch.map(rowOf));
@@ -107,13 +125,7 @@ export class Database {
 
   /** `current` is read in the write's turn, so that nothing deleted meanwhile comes back. */
   writePreference(key: string, current: () => unknown): Promise<void> {
-    return this.inTurn(async () => {
-      const connection = await this.upToDate();
-      await run(connection, "INSERT OR REPLACE INTO preferences (key, body) VALUES (?, ?)", [
-        key,
-        JSON.stringify(current()),
-      ]);
-    });
+    return this.inTurn(async () => writePreference(await this.upToDate(), key, current()));
   }
 
   deleteEverything(onDone: () => void): Promise<void> {

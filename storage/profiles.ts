@@ -9,6 +9,7 @@ import {
   defenderSchema,
   isAttacker,
 } from "../models/profile";
+import { armyIn } from "./salvage";
 import { DAMAGED, soundnessCheck } from "./soundness";
 import { type ProfileRow, parsed } from "./sql";
 
@@ -56,13 +57,19 @@ function nameIn(body: string): string | null {
   return typeof name === "string" && name ? name : null;
 }
 
+/** A row of the kind "army" holds the text of a damaged record. */
+export function setAsideOf({ id, kind, body }: ProfileRow): SetAside {
+  const name = kind === "army" ? `Rules and list of ${armyIn(body) ?? "an army"}` : nameIn(body);
+  return { id, kind, body, name: name ?? `Unnamed ${kind}` };
+}
+
 function sorted(rows: ProfileRow[], isProfile: IsProfile): StoredProfiles {
   const profiles: Profile[] = [];
   const setAside: SetAside[] = [];
   for (const { id, kind, body } of rows) {
     const value = parsed(body);
     if (isProfile(value) && value.id === id) profiles.push(value);
-    else setAside.push({ id, kind, body, name: nameIn(body) ?? `Unnamed ${kind}` });
+    else setAside.push(setAsideOf({ id, kind, body }));
   }
   return { library: libraryOf(profiles), setAside };
 }

@@ -2,6 +2,7 @@
 import { abilitySchema } from "../models/ability";
 import { planAttach } from "../models/army";
 import { withRecordsInStep } from "../models/army/record";
+import { withLessons } from "../models/lessons";
 import { splitNumber } from "../models/names";
 import { attackerSchema, defenderSchema } from "../models/profile";
 import { libraryChanged } from "../state/events";
@@ -23,7 +24,7 @@ export function roster(name, units, more) {
     ...fields,
   }));
   return {
-    ...{ name, edition: 10, points: null, remarks: [], invalid: [] },
+    ...{ name, edition: 10, points: null, remarks: [], invalid: [], rules: [], mayLead: {} },
     units: bodies.map(({ name, fileId = "" }) => ({
       name,
       datasheet: splitNumber(name).stem,
@@ -42,7 +43,7 @@ export const plain = (names) => Object.fromEntries([...names].map((name) => [nam
 export const fileOf = (...rosters) => ({ ...EMPTY, rosters });
 
 export const applied = (library, change) =>
-  libraryReducer(library, libraryChanged(withRecordsInStep(library, change)));
+  libraryReducer(library, libraryChanged(withRecordsInStep(library, withLessons(library, change))));
 export function imported(library, list, armies = [{ name: list.name, updates: true }]) {
   const plan = planImport(fileOf(list), { armies, onDuplicate: "skip" }, library, stamp);
   return applied(library, plan);

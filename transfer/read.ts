@@ -1,6 +1,5 @@
 import type { z } from "zod";
 import {
-  type Draft,
   type Drafts,
   type Library,
   attackerSchema,
@@ -8,10 +7,11 @@ import {
 } from "../models/profile";
 import { firstLines, formatCount } from "../utils/format";
 import { createPacer } from "../utils/pacing";
+import { type FiledRule, filedRuleSchema, placeCheck, withoutRepeats } from "./armyRules";
 import type { Records } from "./document";
 import { stepsOf } from "./files";
 import { ImportRefused, MAX_INVALID, MAX_PROFILES, MAX_ROSTERS, TooLarge } from "./limits";
-import { createChecker } from "./records";
+import { createChecker, withoutIds } from "./records";
 import { settleRepeats } from "./repeats";
 import type { Roster } from "./roster/types";
 
@@ -26,6 +26,7 @@ export interface Invalid {
 }
 
 interface Found extends Drafts {
+  armyRules: FiledRule[];
   invalid: Invalid[];
   /** Files in a ZIP that are neither profiles nor a roster, and were not named as such. */
   skipped: Invalid[];
@@ -38,7 +39,7 @@ export interface Reading extends Found {
   renamed: string[];
 }
 
-function checkCounts({ attackers, defenders, invalid, rosters }: Found): void {
+function checkCounts({ attackers, defenders, armyRules, invalid, rosters }: Found): void {
   if (rosters.length > MAX_ROSTERS) {
     throw new TooLarge(`One import can hold ${MAX_ROSTERS} rosters at most.`);
   }
@@ -47,7 +48,7 @@ function checkCounts({ attackers, defenders, invalid, rosters }: Found): void {
     const limit = formatCount(MAX_INVALID);
     throw new TooLarge(`Over ${limit} records are invalid. First, ${place}: ${reason}`);
   }
-  if (attackers.length + defenders.length > MAX_PROFILES) {
+  if (attackers.length + defenders.length + armyRules.length > MAX_PROFILES) {
     throw new TooLarge(`One import can hold ${formatCount(MAX_PROFILES)} profiles at most.`);
   }
 }
@@ -59,18 +60,18 @@ async function checkRecords(
   found: Found,
   onRecord: (share: number) => Promise<void> | null,
 ): Promise<void> {
-  const total = records.attackers.length + records.defenders.length;
+  const total = records.attackers.length + records.defenders.length + records.armyRules.length;
   let done = 0;
-  const checkAll = async <T extends Draft>(
+  const checkAll = async <T>(
     kind: string,
     list: unknown[],
     schema: z.ZodType<T>,
-    drafts: T[],
+    keep: (draft: T) => void,
   ): Promise<void> => {
     const check = createChecker(schema);
     for (let index = 0; index < list.length; index++) {
       const checked = check(list[index]);
-      if ("draft" in checked) drafts.push(checked.draft);
+      if ("draft" in checked) keep(checked.draft);
       else {
         const place = `${file && `${file}, `}${kind} ${index + 1}`;
         const name = checked.name ?? `Unnamed ${kind}`;
@@ -81,8 +82,21 @@ async function checkRecords(
       if (pause) await pause;
     }
   };
-  await checkAll("attacker", records.attackers, attackerSchema, found.attackers);
-  await checkAll("defender", records.defenders, defenderSchema, found.defenders);
+  await checkAll("attacker", records.attackers, attackerSchema, (draft) => found.attackers.push(withoutIds(draft)));
+  await checkAll("defender", records.defenders, defenderSchema, (draft) => found.defenders.push(withoutIds(draft)));
+  await checkAll("army rule", records.armyRules, filedRuleSchema, (rule) => found.armyRules.push(rule));
+}
+
+/** A rule's army and bearer can be in any file of the import, or stored already. */
+function dropUnplaced(found: Found, library?: Library): void {
+  if (found.armyRules.length === 0) return;
+  const { attackers = [], defenders = [] } = library ?? {};
+  const check = placeCheck([...found.attackers, ...found.defenders, ...attackers, ...defenders]);
+  found.armyRules = found.armyRules.filter((rule) => {
+    const reason = check(rule);
+    if (reason) found.invalid.push({ name: rule.name, place: "army rule", reason });
+    return !reason;
+  });
 }
 
 /** For a ZIP with no profile file and no roster that can be read, such as another game's `.rosz`. */
@@ -101,7 +115,7 @@ export async function readImport(
 ): Promise<Reading> {
   const steps = await stepsOf(bytes);
   const pace = createPacer();
-  const found: Found = { attackers: [], defenders: [], invalid: [], skipped: [], rosters: [] };
+  const found: Found = { attackers: [], defenders: [], armyRules: [], invalid: [], skipped: [], rosters: [] };
   let metProfileFile = false;
 
   for (const [index, step] of steps.entries()) {
@@ -130,15 +144,18 @@ export async function readImport(
   }
   if (!metProfileFile && found.rosters.length === 0) throw refusalOf(found);
 
+  dropUnplaced(found, library);
+  const armyRules = withoutRepeats(found.armyRules);
   const attackers = await settleRepeats(found.attackers, library?.attackers);
   const defenders = await settleRepeats(found.defenders, library?.defenders);
   return {
     attackers: attackers.drafts,
     defenders: defenders.drafts,
+    armyRules,
     invalid: found.invalid,
     skipped: found.skipped,
     rosters: found.rosters,
-    repeats: attackers.repeats + defenders.repeats,
+    repeats: attackers.repeats + defenders.repeats + found.armyRules.length - armyRules.length,
     renamed: [...attackers.renamed, ...defenders.renamed],
   };
 }

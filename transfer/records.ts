@@ -8,7 +8,7 @@ import { describeIssues, nameOfRecord } from "./reasons";
 type Checked<T> = { draft: T } | { name: string | null; reason: string };
 
 /** Gives a check for one file's records of a kind. */
-export function createChecker<T extends Draft>(
+export function createChecker<T>(
   schema: z.ZodType<T>,
 ): (record: unknown) => Checked<T> {
   // Respelling is slow, so it waits for the first unknown key. Most files have none.
@@ -16,7 +16,7 @@ export function createChecker<T extends Draft>(
   return function check(typed): Checked<T> {
     const record = spellings ? respell(typed, spellings) : typed;
     const parsed = schema.safeParse(record);
-    if (parsed.success) return { draft: withoutIds(parsed.data) };
+    if (parsed.success) return { draft: parsed.data };
     const { issues } = parsed.error;
     if (!spellings && issues.some(({ code }) => code === "unrecognized_keys")) {
       spellings = spellingsOf(schema);

@@ -1,5 +1,6 @@
-// What an army's list said at its last import, and which stored unit is which.
+// An army's rules, what its list said at its last import, and which stored unit is which.
 import { z } from "zod";
+import type { Lessons } from "../lessons/lesson";
 import { type Library, type Profile, attackerSchema, defenderSchema } from "../profile";
 import { armyRuleSchema } from "./armyRule";
 import { armyKey } from "./parts";
@@ -15,13 +16,18 @@ const listedUnitSchema = z.object({
   ids: z.object({ attacker: z.string().optional(), defender: z.string().optional() }),
   /** What the list said, for each of those profiles that still exists. */
   said: z.object({ attacker: attackerSchema.optional(), defender: defenderSchema.optional() }),
+  /** The rules that the list had it give, without a `bearer`, while the unit exists. */
+  gives: z.array(armyRuleSchema).optional(),
 });
 
 export const armyRecordSchema = z.object({
   id: z.string(),
   army: z.string(),
+  /** Empty until a roster is imported over the army. */
   units: z.array(listedUnitSchema),
   rules: z.array(armyRuleSchema),
+  /** The rules without a bearer, as the list had them. */
+  listedRules: z.array(armyRuleSchema).optional(),
 });
 
 export type ListedUnit = z.output<typeof listedUnitSchema>;
@@ -33,10 +39,20 @@ export interface LibraryChange {
   deleteIds?: readonly string[];
   armyRecords?: readonly ArmyRecord[];
   deleteRecordIds?: readonly string[];
+  /** All of them, if any has changed. */
+  lessons?: Lessons;
+  /** What a file brings teaches nothing. */
+  isImport?: boolean;
 }
 
 export function recordOf({ armyRecords }: Library, army: string): ArmyRecord | undefined {
   return armyRecords?.find((record) => armyKey(record.army) === armyKey(army));
+}
+
+/** Its record, if that remembers a list. */
+export function listingOf(library: Library, army: string): ArmyRecord | undefined {
+  const record = recordOf(library, army);
+  return record?.units.length ? record : undefined;
 }
 
 export function recordsAfter(library: Library, change: LibraryChange): readonly ArmyRecord[] {
@@ -51,7 +67,8 @@ function forgetting(record: ArmyRecord, deleted: ReadonlySet<string | undefined>
     if (!deleted.has(ids.attacker) && !deleted.has(ids.defender)) return unit;
     const attacker = deleted.has(ids.attacker) ? undefined : said.attacker;
     const defender = deleted.has(ids.defender) ? undefined : said.defender;
-    return { ...unit, said: { attacker, defender } };
+    const gives = (attacker ?? defender) && unit.gives;
+    return { ...unit, said: { attacker, defender }, gives };
   });
   return units.every((unit, at) => unit === record.units[at]) ? record : { ...record, units };
 }

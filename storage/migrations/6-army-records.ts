@@ -1,4 +1,5 @@
 import type { SQLiteDatabase } from "expo-sqlite";
+import { storeRulesOnce } from "./6-army-rules";
 import { giveRulesOneSwitch } from "./6-switches";
 import { reshapePreference, reshapeProfiles } from "./reshape";
 
@@ -59,4 +60,5 @@ export async function addArmyRecords(connection: SQLiteDatabase): Promise<void> 
   await addAllocations(connection);
   await giveAbilitiesSwitches(connection);
   await giveRulesOneSwitch(connection);
+  await storeRulesOnce(connection);
 }

@@ -1,4 +1,5 @@
 // From the units' outcomes to what is stored: their names, profiles and entries in the record.
+import type { ArmyRule } from "../../models/army/armyRule";
 import type { ListedUnit } from "../../models/army/record";
 import { freeName, nameKey } from "../../models/names";
 import type { Profile } from "../../models/profile";
@@ -57,7 +58,7 @@ export function profilesOf(
   return profiles;
 }
 
-export function entriesOf(units: Built[]): ListedUnit[] {
+export function entriesOf(units: Built[], gifts: ReadonlyMap<Built | null, ArmyRule[]>): ListedUnit[] {
   const kept = units.flatMap((unit) => {
     const known = unit.listed ?? (stays(unit) ? unit.last : undefined);
     return known ? { unit, known } : [];
@@ -80,6 +81,6 @@ export function entriesOf(units: Built[]): ListedUnit[] {
       ? hostIn(units, unit, (each) => each.listed?.unit)
       : units[last?.leads ?? -1];
     const place = kept.findIndex((each) => each.unit === host);
-    return { fileId, datasheet, content, leads: place < 0 ? null : place, ids, said };
+    return { fileId, datasheet, content, leads: place < 0 ? null : place, ids, said, gives: gifts.get(unit) };
   });
 }

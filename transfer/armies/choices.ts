@@ -1,20 +1,19 @@
 // Which army each roster becomes: a new one, or a stored one that it updates.
 import { armyKey, unitsOf } from "../../models/army";
-import { recordOf } from "../../models/army/record";
+import { listingOf } from "../../models/army/record";
 import { Refusal, readName } from "../../models/fields";
 import { freeName, nameKey, splitNumber } from "../../models/names";
 import type { Draft, Drafts, Library } from "../../models/profile";
+import type { Filed } from "../armyRules";
 import type { Roster } from "../roster/types";
 import { datasheetOf } from "./match";
 import { byUnit } from "./units";
-import { updateOf } from "./update";
+import { type Answers, updateOf } from "./update";
 
-export interface ArmyChoice {
+export interface ArmyChoice extends Answers {
   name: string;
   /** Whether it is meant to take the place of the stored army of that name. */
   updates: boolean;
-  /** The ids of the update's offers that the player has ticked. */
-  ticked?: string[];
 }
 
 export interface Suggestion extends ArmyChoice {
@@ -23,7 +22,7 @@ export interface Suggestion extends ArmyChoice {
 }
 
 /** The rosters of an import, and its other profiles, which can name armies too. */
-export type Arrivals = Drafts & { rosters: Roster[] };
+export type Arrivals = Filed & { rosters: Roster[] };
 
 /** Titles that list builders give, which say nothing of whose list it is. */
 const STOCK_TITLE = /^((new|my|unnamed|untitled|imported) ?)?(roster|list|army|army list)?$/;
@@ -44,8 +43,9 @@ export function storedArmy(library: Library, typed: string): string | null {
   return unitsOf(library).armies.find(({ name }) => armyKey(name) === armyKey(read))?.name ?? null;
 }
 
-function armyKeys({ attackers, defenders }: Drafts): Set<string> {
-  return new Set([...attackers, ...defenders].flatMap(({ army }) => (army ? nameKey(army) : [])));
+function armyKeys({ attackers, defenders, armyRules = [] }: Filed): Set<string> {
+  const all = [...attackers, ...defenders, ...armyRules];
+  return new Set(all.flatMap(({ army }) => (army ? nameKey(army) : [])));
 }
 
 /** The roster's title, numbered if a stored army, a profile file or one of `others` has it. */
@@ -68,7 +68,7 @@ function likestArmy(roster: Roster, library: Library) {
   const titleOf = (name: string): string => nameKey(splitNumber(name).stem);
   const likes = unitsOf(library).armies.map(({ name, parts, points }) => {
     // The record knows the list's units, whatever the player has renamed, added or deleted.
-    const last = recordOf(library, name)?.units.map(({ datasheet }) => datasheet);
+    const last = listingOf(library, name)?.units.map(({ datasheet }) => datasheet);
     const unmet = last ?? parts.map((part) => datasheetOf(splitNumber(part.name).stem));
     const most = Math.max(unmet.length, datasheets.length);
     const shared = datasheets.filter(
@@ -97,9 +97,9 @@ function hasStockTitle({ name, defenders }: Roster): boolean {
 function isPlainlySame(roster: Roster, army: string, share: number, library: Library): boolean {
   if (!hasStockTitle(roster)) return share >= SAME_LIST;
   // An opponent with the same faction has this title too, and many of the same units.
-  const { added, changed, gone, offers } = updateOf(named(roster, army), library);
+  const { added, changed, gone, offers, rules } = updateOf(named(roster, army), library);
   return (
-    added.length + changed.length + gone.length === 0 && offers.every((offer) => offer.isStanding)
+    [added, changed, gone, rules.added, rules.gone].every(({ length }) => length === 0) && offers.every((offer) => offer.isStanding)
   );
 }
 

@@ -3,7 +3,8 @@ import type { ArmyRecord, ListedUnit } from "../../models/army/record";
 import { nameKey, splitNumber } from "../../models/names";
 import type { Attacker, Defender, Library } from "../../models/profile";
 import type { Roster } from "../roster/types";
-import { factsOf, hashOf, likeness, pairUp } from "./pairing";
+import { hashOf } from "../../models/hash";
+import { factsOf, likeness, pairUp } from "./pairing";
 import { type Roles, bodyOf, byUnit, isEdited } from "./units";
 
 /** How alike two units with different names must be to count as one. */

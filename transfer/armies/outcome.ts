@@ -1,13 +1,14 @@
 // What an update does to one unit, and what it asks the player about it.
-import type { Ability } from "../../models/ability";
+import type { ArmyRule } from "../../models/army/armyRule";
 import { renumbered } from "../../models/army/carriers";
 import type { ListedUnit } from "../../models/army/record";
 import type { Draft, Kind, Profile } from "../../models/profile";
 import { describePath, differences } from "./differences";
 import type { Match } from "./match";
-import { mergeRole, withCopies } from "./roles";
+import { withoutCopies } from "./readings";
+import { mergeRole } from "./roles";
 import { type Conflicts, holdsWork } from "./threeWay";
-import { KINDS, bodyOf } from "./units";
+import { KINDS, bodyOf, givenBy, isAsListed } from "./units";
 import { asIfEdited, asIfListed, isAsImported } from "./unrecorded";
 
 /** Something that happens only if the player ticks it. */
@@ -22,7 +23,8 @@ export interface Offer {
 export interface Setting {
   hasRecord: boolean;
   profiles: readonly Profile[];
-  copies: Record<Kind, Ability[]>;
+  storedRules: readonly ArmyRule[];
+  listedRules: readonly ArmyRule[];
   ticked: readonly string[];
 }
 
@@ -48,8 +50,11 @@ function isPlayers({ name, ...unit }: NonNullable<Match["stored"]>, { said }: Li
   });
 }
 
-function staysUnlisted({ last, stored }: Match, { hasRecord }: Setting, ask: Ask): boolean {
-  if (!stored || (last && !isPlayers(stored, last))) return false;
+function staysUnlisted({ last, stored }: Match, setting: Setting, ask: Ask): boolean {
+  if (!stored) return false;
+  const { hasRecord, storedRules } = setting;
+  const givesOwn = givenBy(storedRules, stored.name).some((rule) => !isAsListed(rule, last?.gives));
+  if (last && !givesOwn && !isPlayers(stored, last)) return false;
   const reason = last
     ? "Gone from the list, but it holds your changes."
     : hasRecord
@@ -61,7 +66,7 @@ function staysUnlisted({ last, stored }: Match, { hasRecord }: Setting, ask: Ask
 
 function keepsOwnVersion(
   { stored, listed }: Match,
-  { profiles, hasRecord }: Setting,
+  { profiles, hasRecord, listedRules }: Setting,
   ask: Ask,
 ): boolean {
   if (!stored) return false;
@@ -70,7 +75,7 @@ function keepsOwnVersion(
     const [mine, theirs] = [stored[kind], listed?.unit[kind]];
     if (!mine || !theirs) return [];
     const [kept, taken] = [asIfEdited(mine, theirs, profiles), asIfListed(mine, theirs)].map(
-      (base) => mergeRole(base, mine, theirs, SILENT) ?? bodyOf(mine),
+      (base) => withoutCopies(mergeRole(base, mine, theirs, SILENT) ?? bodyOf(mine), theirs, listedRules),
     );
     return differences(kept, taken);
   });
@@ -79,7 +84,7 @@ function keepsOwnVersion(
   return !ask({ id: `take ${stored.roles[0].id}`, title: `Use the list’s ${stored.name}`, reason });
 }
 
-export function outcomeOf(match: Match, setting: Setting): Outcome {
+export function outcomeOf(match: Match & Pick<Outcome, "remarks">, setting: Setting): Outcome {
   const { last, stored, listed } = match;
   const outcome: Outcome = {
     ...match,
@@ -87,7 +92,7 @@ export function outcomeOf(match: Match, setting: Setting): Outcome {
     followed: {},
     isDoubted: false,
     offers: [],
-    remarks: [],
+    remarks: [...match.remarks],
   };
   const { bodies, followed, offers, remarks } = outcome;
   const ask: Ask = (offer) => {
@@ -117,7 +122,7 @@ export function outcomeOf(match: Match, setting: Setting): Outcome {
     if (mine) bodies[kind] = bodyOf(mine);
     if (!theirs || (!mine && staysDeleted(kind))) continue;
     if (!mine) {
-      bodies[kind] = withCopies(theirs, setting.copies[kind]);
+      bodies[kind] = bodyOf(theirs);
       followed[kind] = listed?.unit[kind];
       continue;
     }
@@ -134,7 +139,7 @@ export function outcomeOf(match: Match, setting: Setting): Outcome {
         }),
     });
     if (merged) {
-      bodies[kind] = merged;
+      bodies[kind] = last ? merged : withoutCopies(merged, theirs, setting.listedRules);
       followed[kind] = listed?.unit[kind];
       remarks.push(...losses);
     } else

@@ -1,18 +1,13 @@
-import type { ArmyRecord } from "../../models/army/record";
-import type { Library, Profile } from "../../models/profile";
+import type { Library } from "../../models/profile";
 import type { Stamp } from "../../models/stamp";
 import { counted } from "../../utils/format";
-import { type OnDuplicate, profilesToWrite } from "../merge";
+import { type FilePlan, type OnDuplicate, planFile } from "../merge";
 import { type ArmyChoice, type Arrivals, nameErrors, named } from "./choices";
 import { byUnit } from "./units";
 import { describeUpdate, updateOf } from "./update";
 
-export interface ImportPlan {
-  write: Profile[];
+export interface ImportPlan extends FilePlan {
   deleteIds: string[];
-  armyRecords: ArmyRecord[];
-  /** How many of the written come from profile files. */
-  fromFiles: number;
   /** A sentence on each army. */
   reports: string[];
 }
@@ -26,17 +21,10 @@ export function planImport(
 ): ImportPlan {
   const error = nameErrors(armies, file, library).find(Boolean);
   if (error) throw new Error(error);
-  const write = profilesToWrite(file, library, onDuplicate, stamp);
-  const plan: ImportPlan = {
-    write,
-    deleteIds: [],
-    armyRecords: [],
-    fromFiles: write.length,
-    reports: [],
-  };
-  armies.forEach(({ name, updates, ticked }, index) => {
+  const plan: ImportPlan = { ...planFile(file, library, onDuplicate, stamp), deleteIds: [], reports: [] };
+  armies.forEach(({ name, updates, ...answers }, index) => {
     const roster = named(file.rosters[index], name);
-    const update = updateOf(roster, library, ticked, stamp);
+    const update = updateOf(roster, library, answers, stamp);
     plan.armyRecords.push(update.record);
     plan.write = plan.write.concat(update.write);
     plan.deleteIds = plan.deleteIds.concat(update.deleteIds);

@@ -1,11 +1,7 @@
 // One profile, once the list's changes are made to it.
-import type { Ability } from "../../models/ability";
-import { LIMITS } from "../../models/limits";
-import { type Draft, type Kind, attackerSchema, defenderSchema } from "../../models/profile";
-import type { Match } from "./match";
+import { type Draft, attackerSchema, defenderSchema } from "../../models/profile";
 import { type Conflicts, successors, threeWay } from "./threeWay";
 import { bodyOf } from "./units";
-import { sameName } from "./unrecorded";
 
 /** An ability goes on reaching a weapon that the player or the list has renamed. */
 function followWeapons(merged: Draft, versions: Draft[]): Draft {
@@ -43,25 +39,4 @@ export function mergeRole(
   return data ? bodyOf(data) : null;
 }
 
-/** What the player copied to every one of an army's profiles of one kind. */
-export function armyWide(matches: Match[], kind: Kind): Ability[] {
-  const holders = matches.flatMap(({ last, stored, listed }) => {
-    const profile = stored?.[kind];
-    return profile ? { profile, said: last?.said[kind] ?? listed?.unit[kind] } : [];
-  });
-  if (holders.length < 2) return [];
-  return holders[0].profile.abilities.filter(
-    (ability) =>
-      holders.every(({ profile }) => profile.abilities.some(sameName(ability))) &&
-      holders.some(({ said }) => said && !said.abilities.some(sameName(ability))),
-  );
-}
 
-/** A unit that is new to the army gets its army-wide abilities too. */
-export function withCopies(listed: Draft, copies: Ability[]): Draft {
-  const missing = copies.filter((copy) => !listed.abilities.some(sameName(copy)));
-  return {
-    ...bodyOf(listed),
-    abilities: [...listed.abilities, ...missing].slice(0, LIMITS.abilities),
-  };
-}

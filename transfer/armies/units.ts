@@ -1,8 +1,9 @@
 // A roster's units, and a stored army's, by name.
 import { armyKey } from "../../models/army";
+import type { ArmyRule } from "../../models/army/armyRule";
 import { nameKey } from "../../models/names";
 import type { AttackerDraft, DefenderDraft, Draft, Library } from "../../models/profile";
-import { withoutIds } from "../records";
+import { canonical, withoutIds } from "../records";
 
 export interface Roles<A extends Draft = AttackerDraft, D extends Draft = DefenderDraft> {
   name: string;
@@ -51,4 +52,21 @@ export function bodyOf<D extends Draft>(profile: D): D {
 /** An import leaves `updatedAt` alone, so it tells whether the player has touched a profile. */
 export function isEdited({ createdAt, updatedAt }: Draft): boolean {
   return createdAt !== updatedAt;
+}
+
+/** The rules that one unit gives, or with null the army itself, each without its bearer. */
+export function givenBy(rules: readonly ArmyRule[], unit: string | null): ArmyRule[] {
+  return rules
+    .filter(({ bearer }) => nameKey(bearer ?? "") === nameKey(unit ?? ""))
+    .map((rule) => ({ ...rule, bearer: null }));
+}
+
+/** Whether it is one of `listed`, but for its switches. */
+export function isAsListed(rule: ArmyRule, listed: readonly ArmyRule[] = []): boolean {
+  const bare = ({ attacker, defender, ...rest }: ArmyRule): string =>
+    canonical([
+      rest,
+      ...[attacker, defender].map((parts) => parts.map(({ enabled, name, text, ...part }) => part)),
+    ]);
+  return listed.map(bare).includes(bare(rule));
 }

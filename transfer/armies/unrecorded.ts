@@ -1,10 +1,10 @@
 // Guesses what the list said last time, for an army that has no record of it.
-import type { Ability } from "../../models/ability";
+import { type Ability, isCounted } from "../../models/ability";
 import { nameKey } from "../../models/names";
 import type { Draft, Profile } from "../../models/profile";
 import { bodyOf, isEdited } from "./units";
 
-export const sameName = (a: Ability) => (b: Ability) => nameKey(a.name) === nameKey(b.name);
+const sameName = (a: Ability) => (b: Ability) => nameKey(a.name) === nameKey(b.name);
 
 /** One that was typed in has a time of its own, where an import gives many the same. */
 export function isAsImported(profile: Profile, army: readonly Profile[]): boolean {
@@ -13,14 +13,15 @@ export function isAsImported(profile: Profile, army: readonly Profile[]): boolea
   return !isEdited(profile) && army.some(isPeer);
 }
 
-/** Takes all for the list's but tags, notes, switches and abilities that have no printed text. */
+/** Takes all for the list's but tags, notes, switches, added effects and textless abilities. */
 export function asIfListed(stored: Draft, listed: Draft): Draft {
   const abilities = stored.abilities.flatMap((ability) => {
     const namesakes = listed.abilities.filter(sameName(ability));
     if (namesakes.length === 0) return ability.text === "" ? [] : ability;
     const place = stored.abilities.filter(sameName(ability)).indexOf(ability);
     const next = namesakes[place] ?? ability;
-    return isEdited(stored) && next.text === ability.text ? next : ability;
+    if (!isEdited(stored) || next.text !== ability.text || !isCounted(ability)) return ability;
+    return isCounted(next) ? { ...ability, enabled: next.enabled } : next;
   });
   return { ...bodyOf(stored), abilities, tags: [], ...("notes" in stored && { notes: "" }) };
 }

@@ -8,11 +8,12 @@ import { StatRow } from "../../components/Rows";
 import { Segmented, optionsOf } from "../../components/Segmented";
 import { Text } from "../../components/Text";
 import { SPACE, layout } from "../../components/theme";
-import { type Drafts, type Profile, kindOf } from "../../models/profile";
+import { type Profile, kindOf } from "../../models/profile";
 import type { PickedImport } from "../../state/data";
+import type { FiledRule } from "../../transfer/armyRules";
 import type { Matches, OnDuplicate } from "../../transfer/merge";
 import type { Invalid } from "../../transfer/read";
-import { formatCount } from "../../utils/format";
+import { counted, formatCount } from "../../utils/format";
 import { InvalidRow } from "./InvalidRow";
 import { NameList } from "./NameList";
 
@@ -27,15 +28,15 @@ interface ImportPreviewProps {
   children: ReactNode;
 }
 
-export function holdsProfiles({ attackers, defenders }: Drafts): boolean {
-  return attackers.length + defenders.length > 0;
+export function holdsProfiles({ attackers, defenders, armyRules }: PickedImport): boolean {
+  return attackers.length + defenders.length + armyRules.length > 0;
 }
 
-function renderStored(profile: Profile): ReactNode {
-  const details = [kindOf(profile), profile.army].filter(Boolean).join(", ");
+function renderStored(item: Profile | FiledRule): ReactNode {
+  const details = ["bearer" in item ? "army rule" : kindOf(item), item.army].filter(Boolean).join(", ");
   return (
     <>
-      {profile.name} <Text tone="muted">({details})</Text>
+      {item.name} <Text tone="muted">({details})</Text>
     </>
   );
 }
@@ -53,6 +54,7 @@ export function ImportPreview({
 }: ImportPreviewProps): ReactNode {
   const { renamed, invalid, skipped } = file;
   const passedOver = skipped.length > 0 ? [...invalid, ...skipped] : invalid;
+  const duplicates = [...matches.stored, ...matches.rules];
   const hasRosters = file.rosters.length > 0;
   const hasAny = hasRosters || holdsProfiles(file);
   if (hasRosters && !holdsProfiles(file) && passedOver.length === 0) return <Page>{children}</Page>;
@@ -63,9 +65,12 @@ export function ImportPreview({
         <Section title={hasRosters ? "Other profiles" : file.fileName}>
           <Group>
             <StatRow label="New" value={formatCount(matches.fresh)} />
-            <StatRow label="Duplicates" value={formatCount(matches.stored.length + file.repeats)} />
+            <StatRow label="Duplicates" value={formatCount(duplicates.length + file.repeats)} />
             <StatRow label="Invalid" value={formatCount(invalid.length)} />
           </Group>
+          {file.armyRules.length > 0 && (
+            <Text tone="muted">This includes {counted(file.armyRules.length, "army rule")}.</Text>
+          )}
         </Section>
       )}
       {!hasAny && (
@@ -77,12 +82,12 @@ export function ImportPreview({
           }
         />
       )}
-      {matches.stored.length > 0 && (
-        <Section title="Profiles you already have">
+      {duplicates.length > 0 && (
+        <Section title={matches.rules.length > 0 ? "What you already have" : "Profiles you already have"}>
           <Segmented label="Duplicates" options={CHOICES} value={onDuplicate} onChange={onChoose} />
           <NameList
             lead={onDuplicate === "skip" ? "Replace would overwrite:" : "Replace will overwrite:"}
-            items={matches.stored}
+            items={duplicates}
             renderName={renderStored}
           />
         </Section>

@@ -5,7 +5,6 @@ import { Header } from "../../components/Header";
 import { Message } from "../../components/Message";
 import { Page, Screen } from "../../components/Page";
 import { Progress } from "../../components/Progress";
-import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { useAppSelector } from "../../state/store";
 import { nameErrors } from "../../transfer/armies/choices";
@@ -62,9 +61,7 @@ export function ImportView({ navigation, route }: ViewProps<"Import">): ReactNod
         </ImportPreview>
       ) : (
         <Page>
-          <Message {...MESSAGES[step.name]} text={step.text}>
-            {step.hint && <Text centred>{step.hint}</Text>}
-          </Message>
+          <Message {...MESSAGES[step.name]} text={step.text} />
         </Page>
       )}
     </Screen>

@@ -13,7 +13,9 @@ import type { Roster } from "../../transfer/roster/types";
 import { counted } from "../../utils/format";
 import { formatPoints } from "../../utils/statLines";
 import { InvalidRow } from "./InvalidRow";
+import { RosterLeaders } from "./RosterLeaders";
 import { RosterOffers } from "./RosterOffers";
+import { RosterRules } from "./RosterRules";
 import { RosterUnits } from "./RosterUnits";
 
 const NO_PROFILES = { attackers: [], defenders: [] };
@@ -36,9 +38,9 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
   const library = useAppSelector((state) => state.library);
   const [unfolded, setUnfolded] = useState(false);
   const offered = storedArmy(library, choice.name) ?? choice.likeArmy;
-  const asNew = updateOf(roster, NO_PROFILES);
+  const asNew = updateOf(roster, { ...NO_PROFILES, lessons: library.lessons }, choice);
   const asUpdate =
-    offered === null ? null : updateOf(named(roster, offered), library, choice.ticked);
+    offered === null ? null : updateOf(named(roster, offered), library, choice);
   const update = (choice.updates && asUpdate) || asNew;
   const listed = byUnit(roster);
   const units = counted(listed.size, "unit");
@@ -80,6 +82,8 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
         onChange={(ticked) => onChange({ ...choice, ticked })}
       />
       {children}
+      <RosterRules rules={update.rules} updates={choice.updates} />
+      <RosterLeaders leaders={update.leaders} leads={choice.leads} onChange={(leads) => onChange({ ...choice, leads })} />
       {roster.invalid.length > 0 && (
         <Group>
           {roster.invalid.map((unit, index) => (

@@ -24,7 +24,6 @@ type Step =
       name: "start" | "refused" | "done" | "undone";
       text: string;
       ofRosters?: boolean;
-      hint?: string;
     };
 
 const START: Step = {
@@ -34,14 +33,12 @@ const START: Step = {
 
 const UNDONE: Step = { name: "undone", text: "Everything is as it was before this import." };
 
-const NO_LEADERS =
-  "A 10th-edition roster does not say who leads whom. To attach a leader, open it and tap Leads…";
 
 function report({ file, matches }: Preview, written: number): string {
   // An earlier write that was still under way may have taken some of the new names.
   const added = Math.min(matches.fresh, written);
   const replaced = written - added;
-  const skipped = matches.fresh + matches.stored.length + file.repeats - written;
+  const skipped = matches.fresh + matches.stored.length + matches.rules.length + file.repeats - written;
   const isRostersOnly = file.rosters.length > 0 && !holdsProfiles(file);
   return [
     !isRostersOnly && `${formatCount(added)} added`,
@@ -113,10 +110,7 @@ export function useImport(openedUri?: string) {
     const text = await save(preview);
     setBusy(null);
     if (text === null) return;
-    const { file, armies } = preview;
-    const isUnled = file.rosters.some(({ edition }, at) => edition === 10 && !armies[at].updates);
-    const hint = isUnled ? NO_LEADERS : undefined;
-    setStep({ name: "done", text, ofRosters: armies.length > 0, hint });
+    setStep({ name: "done", text, ofRosters: preview.armies.length > 0 });
   };
   const change = (choices: Partial<Preview>): void =>
     setStep((last) => (last.name === "preview" ? { ...last, ...choices } : last));
