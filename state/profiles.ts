@@ -121,7 +121,8 @@ export function importProfiles(
       ),
     );
     if (!change) return null;
-    if (shouldReport?.()) dispatch(succeeded(`Imported ${counted(change.write.length, "profile")}`));
+    if (shouldReport?.())
+      dispatch(succeeded(`Imported ${counted(change.write.length, "profile")}`));
     return change.fromFiles;
   };
 }

@@ -1,3 +1,4 @@
+import type { LibraryChange } from "../models/army/record";
 import type { Library } from "../models/profile";
 import type { Ruleset } from "../models/rulesets";
 import type { ArmyChoice, Arrivals } from "../transfer/armies/choices";
@@ -27,7 +28,8 @@ function undoImport(
 ): Thunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { game, simulation } = getState();
-    const plan = planUndo(before.library, after.library);
+    const undo = planUndo(before.library, after.library);
+    const plan = (library: Library): LibraryChange => ({ ...undo(library), isImport: true });
     if (!(await dispatch(changeLibrary(plan, "That could not be undone")))) return;
     if (game === after.game) dispatch(play((draft) => void Object.assign(draft, before.game)));
     if (simulation === after.simulation) dispatch(configChanged(before.simulation));

@@ -17,7 +17,6 @@ export async function writeArmyRecords(
   }
 }
 
-
 export interface StoredRecords {
   armyRecords: ArmyRecord[];
   /** The damaged ones as they were stored. What is sound of each is among `armyRecords`. */
@@ -42,7 +41,9 @@ export async function rescueArmyRecords(
   const mended = damaged.flatMap(({ id, body }) => salvaged(id, body) ?? []);
   return {
     armyRecords: [...sound, ...mended],
-    setAside: damaged.map(({ id, body }) => setAsideOf({ id: `${id} ${hashOf(body)}`, kind: "army", body })),
+    setAside: damaged.map(({ id, body }) =>
+      setAsideOf({ id: `${id} ${hashOf(body)}`, kind: "army", body }),
+    ),
     repairs: { armyRecords: mended, deleteRecordIds: damaged.map(({ id }) => id) },
   };
 }

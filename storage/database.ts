@@ -1,7 +1,12 @@
 import { type SQLiteDatabase, deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import type { LibraryChange } from "../models/army/record";
 import { type Profile, kindOf } from "../models/profile";
-import { type StoredRecords, readArmyRecords, rescueArmyRecords, writeArmyRecords } from "./armyRecords";
+import {
+  type StoredRecords,
+  readArmyRecords,
+  rescueArmyRecords,
+  writeArmyRecords,
+} from "./armyRecords";
 import { migrate } from "./migrations";
 import { type StoredProfiles, readProfiles, rescueProfiles } from "./profiles";
 import {
@@ -22,7 +27,10 @@ function rowOf(profile: Profile): ProfileRow {
   return { id: profile.id, kind: kindOf(profile), body: JSON.stringify(profile) };
 }
 
-function withRecords({ library, setAside }: StoredProfiles, records: StoredRecords): StoredProfiles {
+function withRecords(
+  { library, setAside }: StoredProfiles,
+  records: StoredRecords,
+): StoredProfiles {
   return {
     library: { ...library, armyRecords: records.armyRecords },
     setAside: [...setAside, ...records.setAside],

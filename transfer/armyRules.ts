@@ -49,7 +49,11 @@ export function duplicateRules(rules: readonly FiledRule[], library: Library): F
 }
 
 /** The records of the armies that get `rules`, each in the place of any duplicate. */
-export function recordsWith(rules: readonly FiledRule[], library: Library, stamp: Stamp): ArmyRecord[] {
+export function recordsWith(
+  rules: readonly FiledRule[],
+  library: Library,
+  stamp: Stamp,
+): ArmyRecord[] {
   const byArmy = new Map<string, FiledRule[]>();
   for (const rule of rules) {
     const fellows = byArmy.get(armyKey(rule.army)) ?? [];

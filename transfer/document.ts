@@ -13,22 +13,39 @@ export interface Records {
 const SHAPE = `{"version": ${FORMAT_VERSION}, "attackers": […], "defenders": […]}`;
 const RULES_SHAPE = `"armyRules": [{"army": …, "name": …, "attacker": […]}]`;
 const TOP_KEYS = spellingsOf(
-  z.object({ version: z.unknown(), attackers: z.unknown(), defenders: z.unknown(), armyRules: z.unknown() }),
+  z.object({
+    version: z.unknown(),
+    attackers: z.unknown(),
+    defenders: z.unknown(),
+    armyRules: z.unknown(),
+  }),
 );
 
 function list(value: unknown, key: string): unknown[] {
   const records = value ?? [];
-  if (!Array.isArray(records)) throw new ImportRefused(`"${key}" must be a list, as in ${key === "armyRules" ? RULES_SHAPE : SHAPE}.`);
+  if (!Array.isArray(records))
+    throw new ImportRefused(
+      `"${key}" must be a list, as in ${key === "armyRules" ? RULES_SHAPE : SHAPE}.`,
+    );
   return records;
 }
 
 /** The records of a file in the app's own format. */
 export function readDocument(json: unknown): Records {
   const top = respell(json, TOP_KEYS);
-  const { version = FORMAT_VERSION, attackers, defenders, armyRules, ...others } = isRecord(top) ? top : {};
+  const {
+    version = FORMAT_VERSION,
+    attackers,
+    defenders,
+    armyRules,
+    ...others
+  } = isRecord(top) ? top : {};
   // The validator's output lists what it passed over and fielded, and can itself be imported.
   const otherKey = Object.keys(others).find(
-    (key) => !(key === "invalid" ? Array.isArray(others[key]) : key === "fielded" && isRecord(others[key])),
+    (key) =>
+      !(key === "invalid"
+        ? Array.isArray(others[key])
+        : key === "fielded" && isRecord(others[key])),
   );
   const holdsProfiles = [attackers, defenders, armyRules].some((each) => each !== undefined);
   const number = typeof version === "string" ? Number(version) : version;
@@ -53,5 +70,9 @@ export function readDocument(json: unknown): Records {
   if (otherKey !== undefined) {
     throw new ImportRefused(`Unknown key "${otherKey}" at the top of the file. Expected ${SHAPE}.`);
   }
-  return { attackers: list(attackers, "attackers"), defenders: list(defenders, "defenders"), armyRules: list(armyRules, "armyRules") };
+  return {
+    attackers: list(attackers, "attackers"),
+    defenders: list(defenders, "defenders"),
+    armyRules: list(armyRules, "armyRules"),
+  };
 }

@@ -57,7 +57,12 @@ export interface FilePlan {
   fromFiles: number;
 }
 
-export function planFile(file: Filed, library: Library, onDuplicate: OnDuplicate, stamp: Stamp): FilePlan {
+export function planFile(
+  file: Filed,
+  library: Library,
+  onDuplicate: OnDuplicate,
+  stamp: Stamp,
+): FilePlan {
   const { armyRules = [] } = file;
   const skipped = new Set(onDuplicate === "replace" ? [] : duplicateRules(armyRules, library));
   const rules = armyRules.filter((rule) => !skipped.has(rule));

@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import {
+  type Draft,
   type Drafts,
   type Library,
   attackerSchema,
@@ -11,7 +12,7 @@ import { type FiledRule, filedRuleSchema, placeCheck, withoutRepeats } from "./a
 import type { Records } from "./document";
 import { stepsOf } from "./files";
 import { ImportRefused, MAX_INVALID, MAX_PROFILES, MAX_ROSTERS, TooLarge } from "./limits";
-import { createChecker, withoutIds } from "./records";
+import { createChecker } from "./records";
 import { settleRepeats } from "./repeats";
 import type { Roster } from "./roster/types";
 
@@ -62,16 +63,16 @@ async function checkRecords(
 ): Promise<void> {
   const total = records.attackers.length + records.defenders.length + records.armyRules.length;
   let done = 0;
-  const checkAll = async <T>(
+  const checkAll = async <T extends Draft | FiledRule>(
     kind: string,
     list: unknown[],
     schema: z.ZodType<T>,
-    keep: (draft: T) => void,
+    drafts: T[],
   ): Promise<void> => {
     const check = createChecker(schema);
     for (let index = 0; index < list.length; index++) {
       const checked = check(list[index]);
-      if ("draft" in checked) keep(checked.draft);
+      if ("draft" in checked) drafts.push(checked.draft);
       else {
         const place = `${file && `${file}, `}${kind} ${index + 1}`;
         const name = checked.name ?? `Unnamed ${kind}`;
@@ -82,9 +83,9 @@ async function checkRecords(
       if (pause) await pause;
     }
   };
-  await checkAll("attacker", records.attackers, attackerSchema, (draft) => found.attackers.push(withoutIds(draft)));
-  await checkAll("defender", records.defenders, defenderSchema, (draft) => found.defenders.push(withoutIds(draft)));
-  await checkAll("army rule", records.armyRules, filedRuleSchema, (rule) => found.armyRules.push(rule));
+  await checkAll("attacker", records.attackers, attackerSchema, found.attackers);
+  await checkAll("defender", records.defenders, defenderSchema, found.defenders);
+  await checkAll("army rule", records.armyRules, filedRuleSchema, found.armyRules);
 }
 
 /** A rule's army and bearer can be in any file of the import, or stored already. */
@@ -115,7 +116,14 @@ export async function readImport(
 ): Promise<Reading> {
   const steps = await stepsOf(bytes);
   const pace = createPacer();
-  const found: Found = { attackers: [], defenders: [], armyRules: [], invalid: [], skipped: [], rosters: [] };
+  const found: Found = {
+    attackers: [],
+    defenders: [],
+    armyRules: [],
+    invalid: [],
+    skipped: [],
+    rosters: [],
+  };
   let metProfileFile = false;
 
   for (const [index, step] of steps.entries()) {

@@ -1,5 +1,6 @@
 // Between a file's records and the app's profiles.
 import type { z } from "zod";
+import type { ArmyRule } from "../models/army/armyRule";
 import { isRecord } from "../models/fields";
 import type { Draft, Profile } from "../models/profile";
 import { type Spellings, respell, spellingsOf } from "./keys";
@@ -8,7 +9,7 @@ import { describeIssues, nameOfRecord } from "./reasons";
 type Checked<T> = { draft: T } | { name: string | null; reason: string };
 
 /** Gives a check for one file's records of a kind. */
-export function createChecker<T>(
+export function createChecker<T extends Draft | ArmyRule>(
   schema: z.ZodType<T>,
 ): (record: unknown) => Checked<T> {
   // Respelling is slow, so it waits for the first unknown key. Most files have none.
@@ -16,7 +17,10 @@ export function createChecker<T>(
   return function check(typed): Checked<T> {
     const record = spellings ? respell(typed, spellings) : typed;
     const parsed = schema.safeParse(record);
-    if (parsed.success) return { draft: parsed.data };
+    if (parsed.success) {
+      const { data } = parsed;
+      return { draft: "bearer" in data ? data : withoutIds(data as T & Draft) };
+    }
     const { issues } = parsed.error;
     if (!spellings && issues.some(({ code }) => code === "unrecognized_keys")) {
       spellings = spellingsOf(schema);

@@ -62,7 +62,10 @@ function learned(known: Lessons, edits: Edit[]): Lessons {
 }
 
 /** Adds to a change what it teaches, and all that lessons, new or old, then do to the library. */
-export function withLessons<Change extends LibraryChange>(library: Library, change: Change): Change {
+export function withLessons<Change extends LibraryChange>(
+  library: Library,
+  change: Change,
+): Change {
   const { write = [], armyRecords = [] } = change;
   let made: Library | undefined;
   const after = (): Library => (made ??= libraryAfter(library, change));
@@ -73,7 +76,9 @@ export function withLessons<Change extends LibraryChange>(library: Library, chan
 
   const teach = teacherOf(lessons, after().attackers, known);
   const { byId, byKey } = partsOf(after());
-  const parts = new Set<Part>(isNews ? byKey.values() : write.flatMap(({ id }) => byId.get(id) ?? []));
+  const parts = new Set<Part>(
+    isNews ? byKey.values() : write.flatMap(({ id }) => byId.get(id) ?? []),
+  );
   const written = new Map<string, Profile>(write.map((profile) => [profile.id, profile]));
   for (const part of parts) {
     for (const role of rolesOf(revised(part, teach))) {
@@ -85,5 +90,10 @@ export function withLessons<Change extends LibraryChange>(library: Library, chan
     if (rules.some((rule, at) => rule !== record.rules[at])) return { ...record, rules };
     return armyRecords.includes(record) ? record : [];
   });
-  return { ...change, write: [...written.values()], armyRecords: records, ...(isNews && { lessons }) };
+  return {
+    ...change,
+    write: [...written.values()],
+    armyRecords: records,
+    ...(isNews && { lessons }),
+  };
 }

@@ -28,7 +28,11 @@ function unlearned<P extends Passage>(passage: P): P {
  * Serves passages without effects, and those that followed an `earlier` lesson which has changed.
  * A lesson's weapons are found among those of `attackers`.
  */
-export function teacherOf(lessons: Lessons, attackers: readonly Armed[], earlier = lessons): Teacher {
+export function teacherOf(
+  lessons: Lessons,
+  attackers: readonly Armed[],
+  earlier = lessons,
+): Teacher {
   let weaponNames: Map<string, string> | undefined;
   function weaponNamed(hash: string): string | [] {
     if (!weaponNames) {
@@ -45,7 +49,9 @@ export function teacherOf(lessons: Lessons, attackers: readonly Armed[], earlier
       lesson[kind].flatMap((part) => {
         const weapons = part.weapons.flatMap(weaponNamed);
         // An empty list would mean every weapon.
-        return weapons.length === 0 && part.weapons.length > 0 ? [] : { name, ...part, weapons, text };
+        return weapons.length === 0 && part.weapons.length > 0
+          ? []
+          : { name, ...part, weapons, text };
       });
     const roles = { attacker: partsIn("attacker"), defender: partsIn("defender") };
     return { ...passage, ...roles, ...(units && { units: lesson.units ?? units }) };

@@ -29,7 +29,8 @@ function commonTo(members: Member[]): OldAbility[] {
   if (members.length < 2) return [];
   return members[0].profile.abilities.filter((ability) => {
     const wanted = print(ability);
-    const isIt = (each: OldAbility): boolean => each.name === ability.name && print(each) === wanted;
+    const isIt = (each: OldAbility): boolean =>
+      each.name === ability.name && print(each) === wanted;
     return (
       ability.when !== "leading" &&
       members.every(({ profile }) => profile.abilities.filter(isIt).length === 1)
@@ -75,7 +76,10 @@ async function gatherRules(connection: SQLiteDatabase, members: Member[]): Promi
   if (rules.length === 0) return;
   const id = `army of ${members[0].id}`;
   const record = { id, army: members[0].profile.army, rules, listedRules: [...listed], units: [] };
-  await run(connection, "INSERT INTO armies (id, body) VALUES (?, ?)", [id, JSON.stringify(record)]);
+  await run(connection, "INSERT INTO armies (id, body) VALUES (?, ?)", [
+    id,
+    JSON.stringify(record),
+  ]);
 }
 
 export async function storeRulesOnce(connection: SQLiteDatabase): Promise<void> {

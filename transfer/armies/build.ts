@@ -58,7 +58,10 @@ export function profilesOf(
   return profiles;
 }
 
-export function entriesOf(units: Built[], gifts: ReadonlyMap<Built | null, ArmyRule[]>): ListedUnit[] {
+export function entriesOf(
+  units: Built[],
+  gifts: ReadonlyMap<Built | null, ArmyRule[]>,
+): ListedUnit[] {
   const kept = units.flatMap((unit) => {
     const known = unit.listed ?? (stays(unit) ? unit.last : undefined);
     return known ? { unit, known } : [];
@@ -81,6 +84,14 @@ export function entriesOf(units: Built[], gifts: ReadonlyMap<Built | null, ArmyR
       ? hostIn(units, unit, (each) => each.listed?.unit)
       : units[last?.leads ?? -1];
     const place = kept.findIndex((each) => each.unit === host);
-    return { fileId, datasheet, content, leads: place < 0 ? null : place, ids, said, gives: gifts.get(unit) };
+    return {
+      fileId,
+      datasheet,
+      content,
+      leads: place < 0 ? null : place,
+      ids,
+      said,
+      gives: gifts.get(unit),
+    };
   });
 }

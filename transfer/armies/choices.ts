@@ -99,7 +99,8 @@ function isPlainlySame(roster: Roster, army: string, share: number, library: Lib
   // An opponent with the same faction has this title too, and many of the same units.
   const { added, changed, gone, offers, rules } = updateOf(named(roster, army), library);
   return (
-    [added, changed, gone, rules.added, rules.gone].every(({ length }) => length === 0) && offers.every((offer) => offer.isStanding)
+    [added, changed, gone, rules.added, rules.gone].every(({ length }) => length === 0) &&
+    offers.every((offer) => offer.isStanding)
   );
 }
 

@@ -23,7 +23,9 @@ export function askLeaders(
   hosts: Map<Outcome, Outcome>,
   answers: LeaderAnswers,
 ): LeaderQuestion[] {
-  const units = new Map([...names.keys()].filter(stays).map((unit) => [unit.listed?.unit.name, unit]));
+  const units = new Map(
+    [...names.keys()].filter(stays).map((unit) => [unit.listed?.unit.name, unit]),
+  );
   const optionOf = (id: string): Option | [] => {
     const unit = units.get(id);
     return unit ? { id, name: names.get(unit) ?? id } : [];

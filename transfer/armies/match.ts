@@ -1,9 +1,9 @@
 // Which of a roster's units is which of the stored army's.
 import type { ArmyRecord, ListedUnit } from "../../models/army/record";
+import { hashOf } from "../../models/hash";
 import { nameKey, splitNumber } from "../../models/names";
 import type { Attacker, Defender, Library } from "../../models/profile";
 import type { Roster } from "../roster/types";
-import { hashOf } from "../../models/hash";
 import { factsOf, likeness, pairUp } from "./pairing";
 import { type Roles, bodyOf, byUnit, isEdited } from "./units";
 

@@ -75,7 +75,8 @@ function keepsOwnVersion(
     const [mine, theirs] = [stored[kind], listed?.unit[kind]];
     if (!mine || !theirs) return [];
     const [kept, taken] = [asIfEdited(mine, theirs, profiles), asIfListed(mine, theirs)].map(
-      (base) => withoutCopies(mergeRole(base, mine, theirs, SILENT) ?? bodyOf(mine), theirs, listedRules),
+      (base) =>
+        withoutCopies(mergeRole(base, mine, theirs, SILENT) ?? bodyOf(mine), theirs, listedRules),
     );
     return differences(kept, taken);
   });

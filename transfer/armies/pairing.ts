@@ -39,4 +39,3 @@ export function likeness(a: ReadonlySet<string>, b: ReadonlySet<string>): number
   for (const fact of a) if (b.has(fact)) shared++;
   return shared / (a.size + b.size - shared || 1);
 }
-

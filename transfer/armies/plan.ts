@@ -21,7 +21,11 @@ export function planImport(
 ): ImportPlan {
   const error = nameErrors(armies, file, library).find(Boolean);
   if (error) throw new Error(error);
-  const plan: ImportPlan = { ...planFile(file, library, onDuplicate, stamp), deleteIds: [], reports: [] };
+  const plan: ImportPlan = {
+    ...planFile(file, library, onDuplicate, stamp),
+    deleteIds: [],
+    reports: [],
+  };
   armies.forEach(({ name, updates, ...answers }, index) => {
     const roster = named(file.rosters[index], name);
     const update = updateOf(roster, library, answers, stamp);

@@ -38,5 +38,3 @@ export function mergeRole(
   });
   return data ? bodyOf(data) : null;
 }
-
-

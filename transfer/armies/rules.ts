@@ -45,7 +45,8 @@ function mergeRules(
   const ask = (title: string, reason: string): boolean => {
     const offer = owner ? `${title} (${owner.name})` : title;
     const id = `rule ${offer}`;
-    if (!update.offers.some((each) => each.id === id)) update.offers.push({ id, title: offer, reason });
+    if (!update.offers.some((each) => each.id === id))
+      update.offers.push({ id, title: offer, reason });
     return ticked.includes(id);
   };
   const olds = [...base, ...doubted];
@@ -65,13 +66,20 @@ function mergeRules(
     const [next, isDoubted] = [toTheirs.get(old), doubted.includes(old)];
     if (!next) {
       if (!isDoubted && isAsListed(rule, [old])) return undefined;
-      const why = isDoubted ? "Not in the list. It may be your own." : "Gone from the list, but it holds your changes.";
-      return ask(`Delete ${rule.name}`, `${why} If kept, it is switched off.`) ? undefined : switchedOff(rule);
+      const why = isDoubted
+        ? "Not in the list. It may be your own."
+        : "Gone from the list, but it holds your changes.";
+      return ask(`Delete ${rule.name}`, `${why} If kept, it is switched off.`)
+        ? undefined
+        : switchedOff(rule);
     }
     const differs = isDoubted && hasEffects(rule) && !isSame(rule, next);
-    if (differs && ask(`Keep your ${rule.name}`, "The list’s differs, perhaps by your edits.")) return rule;
+    if (differs && ask(`Keep your ${rule.name}`, "The list’s differs, perhaps by your edits."))
+      return rule;
     const overruled = (path: string[]): void =>
-      void update.remarks.push(`${rule.name}: the list’s change replaces yours (${describePath(path.slice(-1))}).`);
+      void update.remarks.push(
+        `${rule.name}: the list’s change replaces yours (${describePath(path.slice(-1))}).`,
+      );
     const both = threeWay(old, rule, next, { overruled, dropped: () => false });
     return armyRuleSchema.safeParse(both).data ?? rule;
   }
@@ -100,7 +108,12 @@ export function updateRules(
 ): RulesUpdate {
   const names = { added: [], changed: [], gone: [] };
   const update: RulesUpdate = { rules: [], listed: new Map(), ...names, offers: [], remarks: [] };
-  const merge = (owner: Built | null, base: ArmyRule[], mine: ArmyRule[], theirs: ArmyRule[]): void => {
+  const merge = (
+    owner: Built | null,
+    base: ArmyRule[],
+    mine: ArmyRule[],
+    theirs: ArmyRule[],
+  ): void => {
     const known = new Set(successors(base, mine).values());
     const isDoubted = (rule: ArmyRule): boolean =>
       record.units.length === 0 && rule.text !== "" && !known.has(rule);
@@ -110,7 +123,8 @@ export function updateRules(
   // An ability that all its units happened to have was once taken for a rule of the army.
   const arrived = units.flatMap(({ listed }) => (listed?.unit.roles.length ? listed.unit : []));
   const isOfUnits = (rule: ArmyRule): boolean => {
-    if (record.units.length > 0 || listed.some((each) => stemKey(each) === stemKey(rule))) return false;
+    if (record.units.length > 0 || listed.some((each) => stemKey(each) === stemKey(rule)))
+      return false;
     const having = arrived.filter(({ roles }) =>
       roles.some(({ abilities }) => abilities.some((each) => stemKey(each) === stemKey(rule))),
     );
@@ -118,7 +132,12 @@ export function updateRules(
   };
   const own = givenBy(record.rules, null);
   update.gone.push(...own.filter(isOfUnits).map(({ name }) => name));
-  merge(null, record.listedRules ?? [], own.filter((rule) => !isOfUnits(rule)), givenBy(listed, null));
+  merge(
+    null,
+    record.listedRules ?? [],
+    own.filter((rule) => !isOfUnits(rule)),
+    givenBy(listed, null),
+  );
 
   for (const unit of units) {
     const mine = unit.stored ? givenBy(record.rules, unit.stored.name) : [];
@@ -128,7 +147,8 @@ export function updateRules(
     else update.gone.push(...mine.map(({ name }) => name));
   }
   // The order is the player's.
-  const place = ({ name }: ArmyRule): number => record.rules.findIndex((each) => each.name === name) >>> 0;
+  const place = ({ name }: ArmyRule): number =>
+    record.rules.findIndex((each) => each.name === name) >>> 0;
   update.rules.sort((a, b) => place(a) - place(b));
   return update;
 }

@@ -38,7 +38,10 @@ function isRenamed(old: Named, next: Named): boolean {
 }
 
 /** What each of `olds` has become. */
-export function successors<A extends Named, B extends Named>(olds: readonly A[], nexts: readonly B[]): Map<A, B> {
+export function successors<A extends Named, B extends Named>(
+  olds: readonly A[],
+  nexts: readonly B[],
+): Map<A, B> {
   const pairs = new Map<A, B>();
   pairUp(pairs, olds, nexts, byName);
   pairUp(pairs, olds, nexts, (old, next) => +isRenamed(old, next));

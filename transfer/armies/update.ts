@@ -75,7 +75,11 @@ export function updateOf(
   });
   const rules = updateRules(
     listedRules,
-    { rules: storedRules, units: record?.units ?? [], listedRules: record?.listedRules?.map(teach) },
+    {
+      rules: storedRules,
+      units: record?.units ?? [],
+      listedRules: record?.listedRules?.map(teach),
+    },
     units,
     ticked,
   );
@@ -113,7 +117,9 @@ export function describeUpdate({ added, changed, gone, rules }: ArmyUpdate): str
   const counts = Object.entries({ new: added, changed, gone })
     .filter(([, units]) => units.length > 0)
     .map(([word, units]) => `${units.length} ${word}`);
-  return counts.join(", ") || (describeRules(rules, true) ? "only its rules changed" : "nothing changed");
+  return (
+    counts.join(", ") || (describeRules(rules, true) ? "only its rules changed" : "nothing changed")
+  );
 }
 
 /** One line on the rules that arrive, or on what an update does to them. Empty if there is nothing. */

@@ -33,7 +33,9 @@ export function holdsProfiles({ attackers, defenders, armyRules }: PickedImport)
 }
 
 function renderStored(item: Profile | FiledRule): ReactNode {
-  const details = ["bearer" in item ? "army rule" : kindOf(item), item.army].filter(Boolean).join(", ");
+  const details = ["bearer" in item ? "army rule" : kindOf(item), item.army]
+    .filter(Boolean)
+    .join(", ");
   return (
     <>
       {item.name} <Text tone="muted">({details})</Text>
@@ -83,7 +85,9 @@ export function ImportPreview({
         />
       )}
       {duplicates.length > 0 && (
-        <Section title={matches.rules.length > 0 ? "What you already have" : "Profiles you already have"}>
+        <Section
+          title={matches.rules.length > 0 ? "What you already have" : "Profiles you already have"}
+        >
           <Segmented label="Duplicates" options={CHOICES} value={onDuplicate} onChange={onChoose} />
           <NameList
             lead={onDuplicate === "skip" ? "Replace would overwrite:" : "Replace will overwrite:"}

@@ -26,7 +26,9 @@ export function RosterLeaders({ leaders, leads = {}, onChange }: RosterLeadersPr
                 label={name}
                 spokenLabel={`${leader.name} leads ${name}`}
                 on={leads[leader.id] === id}
-                onPress={() => onChange({ ...leads, [leader.id]: leads[leader.id] === id ? undefined : id })}
+                onPress={() =>
+                  onChange({ ...leads, [leader.id]: leads[leader.id] === id ? undefined : id })
+                }
               />
             ))}
           </View>

@@ -39,8 +39,7 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
   const [unfolded, setUnfolded] = useState(false);
   const offered = storedArmy(library, choice.name) ?? choice.likeArmy;
   const asNew = updateOf(roster, { ...NO_PROFILES, lessons: library.lessons }, choice);
-  const asUpdate =
-    offered === null ? null : updateOf(named(roster, offered), library, choice);
+  const asUpdate = offered === null ? null : updateOf(named(roster, offered), library, choice);
   const update = (choice.updates && asUpdate) || asNew;
   const listed = byUnit(roster);
   const units = counted(listed.size, "unit");
@@ -83,7 +82,11 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
       />
       {children}
       <RosterRules rules={update.rules} updates={choice.updates} />
-      <RosterLeaders leaders={update.leaders} leads={choice.leads} onChange={(leads) => onChange({ ...choice, leads })} />
+      <RosterLeaders
+        leaders={update.leaders}
+        leads={choice.leads}
+        onChange={(leads) => onChange({ ...choice, leads })}
+      />
       {roster.invalid.length > 0 && (
         <Group>
           {roster.invalid.map((unit, index) => (

@@ -6,7 +6,13 @@ import { layout } from "../../components/theme";
 import type { RulesUpdate } from "../../transfer/armies/rules";
 import { describeRules } from "../../transfer/armies/update";
 
-export function RosterRules({ rules, updates }: { rules: RulesUpdate; updates: boolean }): ReactNode {
+export function RosterRules({
+  rules,
+  updates,
+}: {
+  rules: RulesUpdate;
+  updates: boolean;
+}): ReactNode {
   const line = describeRules(rules, updates);
   if (line === "") return null;
   return (

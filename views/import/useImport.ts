@@ -33,12 +33,12 @@ const START: Step = {
 
 const UNDONE: Step = { name: "undone", text: "Everything is as it was before this import." };
 
-
 function report({ file, matches }: Preview, written: number): string {
   // An earlier write that was still under way may have taken some of the new names.
   const added = Math.min(matches.fresh, written);
   const replaced = written - added;
-  const skipped = matches.fresh + matches.stored.length + matches.rules.length + file.repeats - written;
+  const skipped =
+    matches.fresh + matches.stored.length + matches.rules.length + file.repeats - written;
   const isRostersOnly = file.rosters.length > 0 && !holdsProfiles(file);
   return [
     !isRostersOnly && `${formatCount(added)} added`,
