@@ -1,27 +1,49 @@
-// Reads what a rule's text does to attacks.
-import { clausesOf } from "./clauses";
+// Reads what a rule's text does to attacks, in the printed wording, a paraphrase or a player's words.
+import { LIMITS } from "../../../models/limits";
+import type { Kind } from "../../../models/profile";
+import { type Found, combined, isValid } from "./combine";
+import { textToRead } from "./coreRules";
+import { asSentence, offersChoice } from "./framing";
+import { mortalWoundsIn } from "./mortalWounds";
+import { outlineOf } from "./outline";
+import { passagesOf } from "./passages";
 import type { Clause, RuleReading } from "./reading";
-import { roleOf } from "./relevance";
-import { plain, sentencesOf } from "./text";
+import { roleOf, settle } from "./settle";
 
-export function readRule({ text }: { name: string; text: string }): RuleReading {
-  const clauses = clausesOf(sentencesOf(plain(text))).map(
-    ({ subject, effects, sure, conditions, tests }): Clause => ({
-      role: subject.role,
-      who: "unit",
-      units: [],
-      models: [],
-      effects,
-      enabled: sure && conditions.length < 2 && tests.length < 2,
-      kind: subject.kind ?? null,
-      weapons: [],
-      against: tests[0] ?? null,
-      when: conditions[0] ?? null,
-      switch: "unit",
-      fact: null,
-      pick: null,
-    }),
-  );
-  const role = roleOf(plain(text));
-  return { clauses, uncounted: role && clauses.length === 0 ? [role] : [] };
+/** An army rule can run to pages. Past these, a text is read in part and nothing in it starts on. */
+const MOST_CHARACTERS = 3 * LIMITS.abilityTextLength;
+const MOST_GIFTS = 40;
+/** 11th edition prints this limit in the title, and not in the text. */
+const LIMITED_USE = /\b(?:once|twice) per\b/i;
+const NAME_TAGS = / ?[([][^()[\]]{1,60}[)\]]/g;
+
+export function readRule({ name, text }: { name: string; text: string }): RuleReading {
+  const statements = outlineOf(textToRead(name, text.slice(0, MOST_CHARACTERS)));
+  const gifts = passagesOf(statements).flatMap((passage) => passage.gifts.map((gift) => ({ gift, passage })));
+  const found: Found[] = [];
+  const uncounted = new Set<Kind>();
+  let toughness: number | undefined;
+  gifts.forEach(({ gift, passage }, at) => {
+    const { scope } = passage;
+    const clause = at < MOST_GIFTS ? settle(gift, scope) : null;
+    if (clause && isValid(clause)) found.push({ clause, passage });
+    else if (gift.toughness && scope.notes.includes("INCOMING")) toughness = gift.toughness;
+    else uncounted.add(roleOf(gift, scope));
+  });
+
+  const clauses = combined(name.replace(NAME_TAGS, "").trim(), found);
+  const mortals = mortalWoundsIn(statements);
+  if (mortals === "uncounted") uncounted.add("attacker");
+  else if (mortals) clauses.push(mortals);
+
+  const isWhole = text.length <= MOST_CHARACTERS && gifts.length <= MOST_GIFTS;
+  const mayStartOn = isWhole && !LIMITED_USE.test(name);
+  const picksAbilities =
+    gifts.length === 0 && /\babilit/i.test(text) && statements.some((each) => offersChoice(asSentence(each)));
+  return {
+    clauses: mayStartOn ? clauses : clauses.map((clause): Clause => ({ ...clause, enabled: false })),
+    uncounted: [...uncounted],
+    ...(toughness && { toughness }),
+    ...(picksAbilities && { picksAbilities }),
+  };
 }

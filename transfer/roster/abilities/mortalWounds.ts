@@ -1,0 +1,74 @@
+// Reads mortal wounds from one plain roll, whose parts may stand anywhere in a text.
+import { mortalWoundsSchema } from "../../../models/ruleValues";
+import { asSentence, isEligibility } from "./framing";
+import { exclusionOf } from "./keywords";
+import type { Statement } from "./outline";
+import { pattern } from "./pattern";
+import type { Clause } from "./reading";
+import { OPEN, narrowed } from "./scope";
+import { sentenceOf } from "./sentence";
+
+const AMOUNT = "\\d|\\d?d[36](?:\\+\\d)?";
+const WOUNDS = pattern(`(${AMOUNT}) MORTAL`, "g");
+const OWN_HARM = pattern(`(?:SELF|IT) (?:${AMOUNT}) MORTAL|(?:${AMOUNT}) MORTAL SELF`, "g");
+const CAP = pattern("(?:\\( |, )?(?:<max(?:imum)?>|WITHIN) \\d MORTAL(?: \\))?", "g");
+const DICE = pattern("(?:(\\d{1,2}) d6|(\\d?)d6)(?! MORTAL)", "g");
+const TO_ROLL = pattern("(TOROLL)|PER (6)", "g");
+const EACH_MODEL = pattern("PER (?:(KEYWORD|NAME) MODEL )?US|PER MODEL|US ~(WITHIN|ITS|ENGAGED|THAT|ENEMY|IT|UNIT)ROLL");
+const TABLE = pattern("\\d-\\d");
+const CHANGED = pattern("[+-]\\d|ADD|SUBTRACT|REROLL|INSTEAD");
+const DEALT = pattern(`(?:${AMOUNT}|<number>|<many>) MORTAL|MORTAL (?!OR|AND)~(THAT|IT|ENEMY|UNIT|NAME):|ROLL MORTAL`);
+const NO_ATTACK = pattern("<(?:[^ ]{0,40}_)?(?:destroyed|destruction|dies)[^ ]{0,40}>|BLOCKED");
+/** What a plain roll is made of. */
+const PLAIN = /^(?:SELECT|START|AFTER|WITHIN|SOME|CONTEXT|\d{1,2}\+?|\d?d[36](?:\+\d)?)$/;
+
+const allOf = (text: string, found: RegExp): string[][] => [...text.matchAll(found)].map((match) => match.slice(1));
+
+/** A clause, "uncounted" for mortal wounds that no plain roll gives, or null if the enemy suffers none. */
+export function mortalWoundsIn(statements: Statement[]): Clause | "uncounted" | null {
+  const said = statements.filter((each) => !isEligibility(each) && each.field !== "duration");
+  const full = ` ${said.map((each) => (each.field === "limits" ? "LIMIT" : asSentence(each).trim())).join(" , ")} `;
+  if (!full.includes("MORTAL")) return null;
+  const text = full.replace(OWN_HARM, " <harm>").replace(CAP, " <cap>");
+  if (!DEALT.test(text) && !(TABLE.test(text) && text.includes("MORTAL"))) return null;
+  if (!/ (?:ENEMY|TARGET|ATTACKER) /.test(text)) return null;
+  const [wounds, dice, rolls] = [WOUNDS, DICE, TO_ROLL].map((found) => allOf(text, found));
+  const isRolled = dice.length === 1 && rolls.length === 1;
+  const isAutomatic = dice.length + rolls.length === 0 && text.includes("SELECT") && !text.includes(" PER ");
+  if (wounds.length !== 1 || !(isRolled || isAutomatic) || TABLE.test(text) || NO_ATTACK.test(text)) return "uncounted";
+  const { data: mortalWounds } = mortalWoundsSchema.safeParse({
+    dice: Number(dice[0]?.join("") || 1),
+    on: parseInt(rolls[0]?.join("") ?? "1"),
+    each: wounds[0][0].toUpperCase(),
+  });
+  if (!mortalWounds) return "uncounted";
+
+  const { terms, meanings } = sentenceOf(text);
+  const scope = narrowed(OPEN, terms, meanings);
+  const isCharge = scope.conditions.includes("charged");
+  const [phase = null] = isCharge ? (["melee"] as const) : scope.phases.length === 1 ? scope.phases : [];
+  const except = / NOT (\{[^ ]+\})/.exec(text);
+  const eachModel = EACH_MODEL.exec(text);
+  const isFree =
+    scope.doubts.every((term) => PLAIN.test(term)) &&
+    scope.waits.every((wait) => wait.switch === "pair" && wait.fact) &&
+    scope.conditions.every((when) => when === "charged") &&
+    scope.against.length < 2 &&
+    !scope.notes.some((note) => /OPPONENT|INCOMING|CRIT/.test(note));
+  return {
+    role: "attacker",
+    who: scope.who === "army" ? "army" : eachModel || !text.includes(" ME ") ? "unit" : "model",
+    units: scope.who === "army" ? scope.units : [],
+    models: eachModel ? scope.models : [],
+    effects: { mortalWounds },
+    enabled: isFree && phase !== null && scope.group === null && !CHANGED.test(text),
+    kind: phase,
+    weapons: [],
+    against: CHANGED.test(text) && !except ? null : (scope.against[0] ?? (except && exclusionOf(except[1]))),
+    when: isCharge ? "charged" : null,
+    switch: "unit",
+    fact: null,
+    pick: null,
+    ...(eachModel && { dicePerModel: true }),
+  };
+}

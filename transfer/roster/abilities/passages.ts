@@ -1,0 +1,88 @@
+// Walks through a text's statements, and carries along what earlier ones say about later ones.
+import { labelOf } from "./circumstances";
+import { afterPick, asSentence, framed, headScope, isAside, isEligibility, markIn, offersChoice, withoutEligibility } from "./framing";
+import type { Statement } from "./outline";
+import { pattern } from "./pattern";
+import { type Scope, narrowed } from "./scope";
+import { type Part, type Sentence, partsOf, sentenceOf } from "./sentence";
+
+export interface Passage extends Part {
+  /** Which option of a "pick one" it belongs to. */
+  option: { id: number; label: string | null } | null;
+}
+
+const LABEL = /^ (?:\d )?([<{][^ ]{1,200}[>}])(?: \d| A)?(?: \( (?:[^ ]{1,30} ){0,2}\))?(?: :|(?= $))/;
+const TAKES_BACK = pattern("NOT|ONLY|INSTEAD|<unavailable>|<exempt>");
+const HAS_SUBJECT = /\b(?:ME|US|LED|FRIENDS|AURA|PICKED)\b|\bTHAT (?:RANGED |MELEE )?(?:ATTACK|WEAPON)/;
+const doubted = (scope: Scope): Scope => ({ ...scope, doubts: [...scope.doubts.slice(0, 1), "CONTEXT"] });
+
+/** A sentence that names nobody goes on from the last gift. One that does keeps only whom "that unit" means. */
+function startOf({ terms, meanings }: Sentence, base: Scope, last: Scope | null, isSibling: boolean): Scope {
+  if (!last) return base;
+  const notes = last.notes.filter((note) => note !== "INSTEAD");
+  const isNew = HAS_SUBJECT.test(terms.join(" ")) && !terms.includes("THEATTACK") && !terms.includes("INSTEAD");
+  const isOwnSubject = isNew && !(terms.includes("IF") && !terms.includes("ATTACK") && !terms.includes("WEAPON"));
+  const refersBack = terms.includes("THAT") && last.group !== null && !base.group;
+  if (refersBack && isNew) return { ...base, group: last.group, units: last.units, conditions: last.conditions };
+  if (isOwnSubject) return base;
+  if (isSibling && !terms.includes("INSTEAD")) return { ...base, fallback: last.who ?? last.fallback };
+  const isRetargeted = meanings.some(({ against }) => against);
+  return { ...last, notes, against: isRetargeted ? base.against : last.against };
+}
+
+export function passagesOf(statements: Statement[]): Passage[] {
+  const passages: Passage[] = [];
+  let base = headScope(statements);
+  /** What governs the items of a list. */
+  let heading = base;
+  let last: Scope | null = null;
+  let option: Passage["option"] = null;
+  let isChoice = statements.some((each) => each.field === "select" && offersChoice(asSentence(each)));
+  let sure = 0;
+  const doubtAll = (): void => {
+    for (; sure < passages.length; sure++) passages[sure].scope = doubted(passages[sure].scope);
+  };
+
+  statements.forEach((statement, id) => {
+    const { field, isListed, goesOn } = statement;
+    if (isEligibility(statement)) return;
+    let terms = withoutEligibility(asSentence(statement));
+    const isResult = field === "result";
+    const label = isChoice && isResult && !goesOn ? LABEL.exec(terms) : null;
+    if (label) terms = terms.slice(label[0].length);
+    if (label || (isChoice && isListed && !goesOn && !option?.label)) {
+      option = { id, label: label && labelOf(label[1]) };
+      last = null;
+    }
+    const sentence = sentenceOf(terms);
+    isChoice ||= isResult && offersChoice(terms);
+    if (!isResult && !(sentence.gives && field === "select")) return;
+    const outer = isListed ? heading : base;
+
+    if (sentence.gives) {
+      const picked = afterPick(outer, terms.split(/ [,:] (?!NOT)(?<= (?:ENEMY|FRIENDLY) .{0,200})/, 1)[0] + " ");
+      const parts = partsOf(sentence, picked ?? startOf(sentence, outer, last, isListed && !goesOn));
+      const isInline = isChoice && !option && !isListed;
+      const pieces = isInline ? parts.flatMap(({ gifts, scope }) => gifts.map((gift) => ({ gifts: [gift], scope }))) : parts;
+      pieces.forEach((part, at) => passages.push({ ...part, option: isInline ? { id: -1 - id * 100 - at, label: null } : option }));
+      const [{ scope }] = parts;
+      last = last && !isListed && scope.notes.includes("INSTEAD") ? last : scope;
+      if (!isListed && (picked || scope.notes.includes("LIMITED"))) base = picked ?? { ...base, waits: scope.waits };
+      if (!isListed) heading = scope;
+      return;
+    }
+    const opensList = !isListed && statements[id + 1]?.isListed;
+    if (isAside(terms) && !(opensList && terms.endsWith(": "))) {
+      if (!isListed) heading = base;
+      return;
+    }
+    if (passages.length > 0 && (TAKES_BACK.test(terms) || (isListed && heading === last))) doubtAll();
+    const scope = isChoice && option ? narrowed(outer, [], []) : framed(goesOn && isListed && last ? last : outer, terms);
+    const mark = scope.notes.includes("MARKED") ? markIn(terms) : null;
+    const next = mark ? { ...scope, waits: [{ switch: "target" as const, fact: mark }], notes: [...scope.notes, "NAMED"] } : scope;
+    heading = next;
+    if (!isListed && (!opensList || next.waits.length > 0)) base = next;
+    if (!isListed) last = null;
+  });
+  return passages;
+}

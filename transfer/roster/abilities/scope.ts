@@ -1,0 +1,107 @@
+// Everything that governs an effect: whose it is, against what, and what it waits for.
+import type { Condition } from "../../../models/ability";
+import type { WeaponKind } from "../../../models/weapon";
+import type { Meaning, Wait } from "./meaning";
+import type { Clause } from "./reading";
+
+export interface Scope {
+  who: Clause["who"] | null;
+  /** Whom "that unit" means, once the text has brought in other friends. */
+  group: Clause["who"] | null;
+  /** Who gets it if nobody is named: the one that a condition is about. */
+  fallback: Clause["who"] | null;
+  kinds: WeaponKind[];
+  phases: WeaponKind[];
+  conditions: Condition[];
+  waits: Wait[];
+  against: string[];
+  units: string[];
+  models: string[];
+  weapons: string[];
+  /** Terms that colour the effects, such as INCOMING or INSTEAD. */
+  notes: string[];
+  /** Terms that were not understood. */
+  doubts: string[];
+}
+
+export const OPEN: Scope = {
+  ...{ who: null, group: null, fallback: null, kinds: [], phases: [], conditions: [], waits: [] },
+  ...{ against: [], units: [], models: [], weapons: [], notes: [], doubts: [] },
+};
+
+const setOf = (terms: string): Set<string> => new Set(terms.split(" "));
+const NOTES = setOf(
+  "INCOMING STRONGER INSTEAD OTHERWISE LASTING LIMITED MORTAL PSYCHIC BLOCKED CRITHIT CRITWOUND PER THEATTACK ENEMY OPPONENT",
+);
+const HARMLESS = setOf(
+  "ME US THAT IT ITS LED LEADS UNIT MODEL FRIENDS AURA PICKED ABOUTME ABOUTUS ATTACK ATTACKER WEAPON RANGED MELEE VS TARGET" +
+    " SHOOTING FIGHT PHASE TURN END SELECTED SUCCESS ROLL MODIFIER TRAIT IF ONLY AND OR , : ( )",
+);
+/** Keeps the work for each effect bounded, however long the text is. */
+const MOST = 12;
+const union = <T>(first: T[], second: T[]): T[] => [...new Set([...first, ...second])].slice(0, MOST);
+const INCOMING = /\bVS (?:ME|US|LED|FRIENDS|AURA)\b|\b(?:ME|US) TARGET (?:RANGED |MELEE )?ATTACK/;
+const OUTGOING = /\b(?:ME|US|LED|FRIENDS) (?:@\d+ )?(?:RANGED |MELEE )?(?:ATTACK|WEAPON)/;
+
+function groupIn(has: (term: string) => boolean): Scope["group"] {
+  if (has("PICKED")) return "picked";
+  if (has("AURA")) return "aura";
+  if (has("FRIENDS")) return "army";
+  return has("LED") || has("LEADS") ? "unit" : null;
+}
+
+function whoIn(has: (term: string) => boolean, group: Scope["group"], isNew: boolean): Scope["who"] {
+  if (has("LED")) return "unit";
+  if (group && has("THAT")) return group;
+  if (isNew && group !== "unit" && !(group === "aura" && (has("ME") || has("US")))) return group;
+  if (has("US")) return "unit";
+  if (has("ME")) return "model";
+  if (isNew && has("IT") && !has("ITS")) return "model";
+  return null;
+}
+
+/** `outer`, narrowed by what some terms say. Who, which kind and which weapons replace the outer ones. */
+export function narrowed(outer: Scope, terms: string[], meanings: Meaning[]): Scope {
+  const present = new Set(terms);
+  const has = (term: string): boolean => present.has(term);
+  const said = terms.filter((term) => term[0] === "@").map((term) => meanings[Number(term.slice(1))]);
+  const all = (key: "against" | "units" | "models" | "weapons"): string[] => said.flatMap((each) => each[key] ?? []);
+  const kindsOf = (ranged: string, melee: string): WeaponKind[] => [
+    ...(has(ranged) ? (["ranged"] as const) : []),
+    ...(has(melee) ? (["melee"] as const) : []),
+  ];
+  const either = <T>(inner: T[], held: T[]): T[] => (inner.length > 0 ? union(inner, []) : held);
+
+  const newGroup = groupIn(has);
+  const group = (newGroup === "army" && outer.group === "picked" ? null : newGroup) ?? outer.group;
+  const who = whoIn(has, group, newGroup !== null);
+  const conditions = [...said.flatMap(({ when }) => when ?? []), ...(has("LED") ? (["leading"] as const) : [])];
+  const waits = said.flatMap(({ wait }) => wait ?? []);
+  const doubts = terms.filter((term) => term[0] !== "@" && !NOTES.has(term) && !HARMLESS.has(term));
+  const limits = conditions.length + waits.length + all("against").length + Number(has("STRONGER") || newGroup !== null);
+  if (terms.filter((term) => term === "IF").length > limits) doubts.push("IF");
+  // Being near friends is a condition, where the effect is not theirs.
+  if (group === "aura" && who && who !== "aura") doubts.push("AURA");
+  if (has("OR") && conditions.length + waits.length > 0 && limits > 1 && !(has("RANGED") && has("MELEE"))) doubts.push("OR");
+
+  const text = terms.join(" ");
+  const ways = [...(INCOMING.test(text) ? ["INCOMING"] : []), ...(OUTGOING.test(text) ? ["OUTGOING"] : [])];
+  const isTurned = ways.length > 0;
+  const held = isTurned ? outer.notes.filter((note) => note !== "INCOMING" && note !== "OUTGOING") : outer.notes;
+  const about = has("ABOUTUS") || (has("THAT") && !group) ? "unit" : has("ABOUTME") ? "model" : null;
+  return {
+    who: who ?? (newGroup ? null : outer.who),
+    group,
+    fallback: about ?? outer.fallback,
+    kinds: either(kindsOf("RANGED", "MELEE"), outer.kinds),
+    phases: union(outer.phases, kindsOf("SHOOTING", "FIGHT")),
+    conditions: union(outer.conditions, conditions),
+    waits: union(outer.waits, waits),
+    against: union(outer.against, all("against")),
+    units: newGroup && newGroup !== "unit" ? either(all("units"), outer.units) : union(outer.units, all("units")),
+    models: either(all("models"), outer.models),
+    weapons: either(all("weapons"), outer.weapons),
+    notes: [...new Set([...held, ...ways, ...terms.filter((term) => NOTES.has(term))])],
+    doubts: union(outer.doubts, doubts),
+  };
+}

@@ -1,0 +1,67 @@
+// Evens out how a text is typed, and marks what only its capitals tell: {keywords} and the stat "A".
+
+const CORE_KEYWORDS =
+  "infantry|monster|vehicle|character|psyker|fly|titanic|towering|mounted|beast|swarm|walker|aircraft" +
+  "|fortification|transport|battleline|epic hero|daemon|khorne|nurgle|slaanesh|tzeentch";
+/** Keywords of the core rules, which are known in any case and in the plural. */
+export const CORE_KEYWORD = `\\b(${CORE_KEYWORDS})s?\\b`;
+
+const WEAPON_RULE =
+  "lethal hits|sustained hits (?:\\d|d3)|devastating wounds|twin[- ]linked|ignores cover|precision" +
+  "|anti-[a-z/-]{3,40} \\d\\+|(?:rapid fire|melta) \\d";
+const ABBREVIATION = /^(?:\d*(?:AP|BS|WS|OC|CP|FNP|INSV|SV|MW|OR|AND|NOT|STEALTH|D\d?)\b ?)+$/;
+const MARKED = /\[[^[\]]{1,80}\]|\{[^{}]{1,120}\}/.source;
+const CAPITALS = /\b[A-Z][A-Z'-]{1,30}(?: [A-Z][A-Z'-]{1,30}){0,6}(?![\w'-])/.source;
+
+/** Leaves alone what stands in brackets or braces already. */
+function outsideMarks(source: string, flags: string, mark: (found: string) => string) {
+  const pattern = new RegExp(`(${MARKED})|${source}`, flags);
+  return (text: string): string => text.replace(pattern, (found, marked) => marked ?? mark(found));
+}
+
+const bracketed = (rule: string): string => `[${rule}]`;
+const markRules = outsideMarks(`\\b(?:${WEAPON_RULE})`, "gi", bracketed);
+/** These also stand in weapons' names, so they are rules only where nothing else is said. */
+const markLoneRules = outsideMarks(
+  "(?<=^|, |and |gains? )(?:lance|heavy|blast|torrent)(?=$|[,.]| and )",
+  "gi",
+  bracketed,
+);
+const markCapitals = outsideMarks(CAPITALS, "g", (run) => (ABBREVIATION.test(run) ? run : `{${run}}`));
+const markCore = outsideMarks(`(?<!this |-)${CORE_KEYWORD}(?!-)`, "gi", (word) => `{${word}}`);
+
+const OTHER_STAT = "(?:Strength|Armour|Damage|Weapon Skill|Ballistic|Toughness)";
+const ATTACKS_STAT = new RegExp(
+  `\\bAttacks(?=(?:,| and) ${OTHER_STAT}| [+-]\\d| by \\d| of )(?<!^Attacks| Psychic Attacks|: Attacks(?= of))` +
+    `|(?<=${OTHER_STAT}(?:,| and) )Attacks\\b|(?<=[a-zA-Z\\d,] )A(?=$|[,.;]| and | [+-]\\d| char| by )`,
+  "g",
+);
+
+/** One kind of dash, quote and space, and no Markdown but the marks of keywords. */
+export function evened(text: string): string {
+  return text
+    .replace(/\\n/g, "\n")
+    .replace(/[*\u00ad\u200b\ufeff]/g, "")
+    .replace(/[‐-―−]/g, "-")
+    .replace(/[‘’`´]/g, "'")
+    .replace(/[“”″]|''/g, '"')
+    .replace(/[^\S\n]+/g, " ");
+}
+
+/** A sentence in lower case, with its keywords in braces and its weapon rules in brackets. */
+export function spelled(sentence: string): string {
+  const marked = sentence
+    .replace(/[{}<>@]/g, (sign) => (sign === "<" ? " less " : sign === ">" ? " more than " : " "))
+    .replace(/\[[^[\]]{1,80}\]/g, (rule) => rule.replaceAll("^", ""))
+    .replace(/\^\^([^^]{1,120})\^\^/g, (_, words) => (words.includes("[") ? words : ` {${words.trim()}} `))
+    .replace(/\bnon-(?![^[\]]{0,60}\])/gi, "non ")
+    .replace(ATTACKS_STAT, "attacks characteristic");
+  const ruled = markLoneRules(markRules(marked));
+  return markCore(/[a-z]/.test(sentence) || !/\d|-/.test(sentence) ? markCapitals(ruled) : ruled)
+    .toLowerCase()
+    .replace(/\bre ?-? ?roll/g, "re-roll")
+    .replace(/([+-]\d) ?(?:a\b|(?:to )?attacks?(?= ?$|[,.]| and | on | for | in | when ))/g, "$1 attacks characteristic")
+    .replace(/\b(hit|wound)s?( and | or |\/| and\/or )(?:to )?(?=(?:hit|wound)s?\b)/g, "$1 roll and to ")
+    .replace(/((?:re-rolls? (?:all |failed ){0,2}|(?<!\d)[+-]\d )(?:hit|wound))s?\b(?! roll)/g, "$1 roll")
+    .replace(/\b(?:with|without|having|that ha(?:s|ve)) (?:the |an? )?\[[^[\]]{1,80}\]|\[[^[\]]{1,80}\] (?=weapon|attack)/g, " some-weapons ");
+}
