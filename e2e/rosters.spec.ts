@@ -4,6 +4,7 @@ import { readFileSync } from "node:fs";
 import { DISPLAYS, audit } from "../testing/audit";
 import { test } from "../testing/browser";
 import { rosterFile } from "../testing/rosterFile";
+import { ability } from "../testing/rosters";
 
 const LONG = "The Most Honourable Night Watch of the Far Northern Marches";
 const UNITS = ["Wardens", { name: "Marshal", leads: "Wardens" }, "Scouts", "Walker"];
@@ -143,3 +144,24 @@ for (const [title, display] of Object.entries(DISPLAYS)) {
     });
   });
 }
+
+test("five leaders are placed in five taps, and an update does not ask again", async ({ app }) => {
+  const squads = ["Wardens", "Scouts", "Brutes"];
+  const leaders = ["Marshal", "Herald", "Seer", "Medic", "Bannerman"];
+  const text = `This model can be attached to the following units: ${squads.join(", ")}`;
+  const json = JSON.parse(rosterFile("Patrol", [...squads, ...leaders]).buffer);
+  for (const { profiles } of json.roster.forces[0].selections.slice(squads.length)) {
+    profiles.push(ability("Leader", text));
+  }
+  const file = { ...rosterFile("Patrol", []), buffer: Buffer.from(JSON.stringify(json)) };
+  await app.previewRoster(file);
+  for (const [at, leader] of leaders.entries()) {
+    await app.role("switch", `${leader} leads ${squads[at % 3]}`).click();
+  }
+  await expect(app.text(/Leads Wardens/)).toHaveCount(2);
+  await app.tap("Confirm import");
+  await app.pickFile(file);
+  await expect(app.text(/Units: nothing changed/)).toBeVisible();
+  await expect(app.text(/· Leads /)).toHaveCount(5);
+  await expect(app.text(/Who leads whom/)).toHaveCount(0);
+});

@@ -31,7 +31,11 @@ test("an old detachment's rule goes, and the player's rules and edits stay", () 
     "New: New. Changed: Oath. Gone: Old.",
   );
   const after = imported(library, next);
-  expect(rulesIn(after)).toEqual([{ ...oath, text: "Reworded" }, rule("Own"), rule("New")]);
+  expect(rulesIn(after)).toEqual([
+    { ...oath, text: "Reworded", attacker: [ability("Oath", { text: "" })] },
+    rule("Own"),
+    rule("New"),
+  ]);
   expect(rulesIn(imported(after, next))).toEqual(rulesIn(after));
 });
 

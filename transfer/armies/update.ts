@@ -11,7 +11,8 @@ import { type LeaderAnswers, type LeaderQuestion, askLeaders } from "./leaders";
 import { matchUnits } from "./match";
 import { type Offer, outcomeOf } from "./outcome";
 import { reread } from "./readings";
-import { type RulesUpdate, updateRules } from "./rules";
+import type { RulesUpdate } from "./ruleMerge";
+import { updateRules } from "./rules";
 import { KINDS, profilesIn } from "./units";
 
 /** The profiles are the whole army as it will be. */

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Group } from "../../components/Group";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
-import type { RulesUpdate } from "../../transfer/armies/rules";
+import type { RulesUpdate } from "../../transfer/armies/ruleMerge";
 import { describeRules } from "../../transfer/armies/update";
 
 export function RosterRules({
