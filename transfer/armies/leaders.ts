@@ -1,4 +1,7 @@
 // Asks who leads whom, where neither the list nor the player has said.
+import { modelCount } from "../../models/profile";
+import { counted } from "../../utils/format";
+import { formatPoints } from "../../utils/statLines";
 import type { Roster } from "../roster/types";
 import { stays } from "./attachments";
 import type { Outcome } from "./outcome";
@@ -7,6 +10,8 @@ import type { Outcome } from "./outcome";
 export interface Option {
   id: string;
   name: string;
+  /** Tells namesakes apart. */
+  detail?: string;
 }
 
 export interface LeaderQuestion extends Option {
@@ -15,6 +20,14 @@ export interface LeaderQuestion extends Option {
 
 /** By the leader's `id`, that of its squad. */
 export type LeaderAnswers = Partial<Record<string, string>>;
+
+function sizeOf({ bodies }: Outcome): string | undefined {
+  const body = bodies.defender ?? bodies.attacker;
+  return (
+    body &&
+    [counted(modelCount(body), "model"), formatPoints(body.points)].filter(Boolean).join(" · ")
+  );
+}
 
 /** Adds the answers to `hosts`, but for one that would close a loop. */
 export function askLeaders(
@@ -28,7 +41,11 @@ export function askLeaders(
   );
   const optionOf = (id: string): Option | [] => {
     const unit = units.get(id);
-    return unit ? { id, name: names.get(unit) ?? id } : [];
+    if (!unit) return [];
+    const hasNamesake = [...units.values()].some(
+      (other) => other !== unit && other.listed?.datasheet === unit.listed?.datasheet,
+    );
+    return { id, name: names.get(unit) ?? id, detail: hasNamesake ? sizeOf(unit) : undefined };
   };
   return Object.entries(mayLead).flatMap(([id, offered]) => {
     const leader = units.get(id);

@@ -15,16 +15,17 @@ export function RosterLeaders({ leaders, leads = {}, onChange }: RosterLeadersPr
   if (leaders.length === 0) return null;
   return (
     <>
-      <Text tone="muted">Who leads whom? Pick no squad for one that stands alone.</Text>
+      <Text tone="muted">Who leads whom? You can change it later.</Text>
       {leaders.map((leader) => (
         <View key={leader.id} style={styles.leader}>
           <Text bold>{leader.name}</Text>
           <View style={layout.wrap}>
-            {leader.squads.map(({ id, name }) => (
+            {leader.squads.map(({ id, name, detail }) => (
               <Chip
                 key={id}
                 label={name}
-                spokenLabel={`${leader.name} leads ${name}`}
+                detail={detail}
+                spokenLabel={[`${leader.name} leads ${name}`, detail].filter(Boolean).join(", ")}
                 on={leads[leader.id] === id}
                 onPress={() =>
                   onChange({ ...leads, [leader.id]: leads[leader.id] === id ? undefined : id })
