@@ -94,7 +94,7 @@ function giftOf(stat: string, change: Change): Gift {
   const key = KEYS[stat];
   if (stat === "T" && !by) return { effects: null, favours, toughness: Number(change.amount) || undefined };
   if (stat === "SAVING" && by) return { effects: { saveMod: by }, favours, isRough: true };
-  if (!key || !by) return { effects: null, favours };
+  if (!key || !by) return { effects: null, favours, isMention: !isDefence && !change.verb };
   if (stat === "D" && by < 0) return { effects: by === -1 ? { minusOneDamage: true } : null, favours };
   // These are printed so that lower is better, so to add to them could mean either.
   const isRough = /^(?:AP|BS|WS|SV)$/.test(stat) && (change.verb === "ADD" || change.verb === "SUBTRACT");

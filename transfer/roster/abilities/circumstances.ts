@@ -23,7 +23,7 @@ function isOfTarget(before: string, subject: string): boolean {
 }
 
 /** The unit that a condition is about is not yet the one that gets the effect. */
-const ABOUT = "(?:(SELF|LED|PRONOUN) )?";
+const ABOUT = "(?:(SELF|LED|PRONOUN|SAME) )?";
 const hint = (subject: string): string => ({ ME: "ABOUTME", US: "ABOUTUS", LED: "LEADING" })[subject] ?? "";
 
 function about(source: string, own: Meaning, target: Meaning = own) {
@@ -42,7 +42,7 @@ export const COMPARISONS = [
   reader(`([ST] ${GAP}(?:MORE|LESS|<equal[^ ]{0,9}>) ~(OR|MORE|LESS|<equal[^ ]{0,9}>)${GAP}[ST])`, ([all]) => waits("pair", null, holders(all))),
   reader("IF (SELF|PRONOUN) COVER", ([subject]) => waits("unit", "In cover", subject)),
   reader("IF (SELF|PRONOUN) (?:STEALTH|INSV|FNP)", ([subject]) => waits("unit", null, subject)),
-  reader("(?:ATTACK|THEATTACK) D \\d(?= ,| $)", { leaves: "BLOCKED" }),
+  reader("ATTACK (INCOMING )?D 1(?! :)", ([incoming]) => ({ leaves: `${incoming}BLOCKED D` })),
 ];
 
 export const CIRCUMSTANCES = [
@@ -58,7 +58,7 @@ export const CIRCUMSTANCES = [
 
   reader(`${ABOUT}(?:END )?CHARGED (?:TURN )?~(\\(|CHARGED|\\)|,)OR (?:SELF |IT )?WASCHARGED(?: TURN)?`, ([subject]) => ({ when: "charged", leaves: hint(subject) })),
   reader(`(?:AFTER )?(?:${ABOUT}|ATTACKER )(?:END )?CHARGED(?: (SELF))?(?: END)?(?: TURN)?`, ([first, second], before) =>
-    / (?:NOT|ENEMY|ENEMY UNIT|TARGET|VS|VS UNIT) $/.test(before) ? null : { when: "charged", leaves: hint(first || second) }),
+    / (?:NOT|ENEMY|ENEMY UNIT|TARGET|VS|VS UNIT|OR) $/.test(before) ? null : { when: "charged", leaves: hint(first || second) }),
   reader(`(?:STEP , (?:IF )?)?(?:AFTER )?${ABOUT}STATIONARY(?: TURN)?`, ([subject], before) =>
     / (?:NOT|ENEMY|ENEMY UNIT|TARGET|VS UNIT) $/.test(before) ? null : { when: "stationary", leaves: hint(subject) }),
   reader("(?:WITHIN )?HALFRANGE", { when: "halfRange" }),
@@ -68,18 +68,20 @@ export const CIRCUMSTANCES = [
   about("NOT SHOCKED", waits("unit", "Not battle-shocked"), waits("target", "Not battle-shocked")),
   about("SHOCKED", waits("unit", "Battle-shocked"), waits("target", "Battle-shocked")),
   about("~(WITHIN|<range>|SOME)OBJECTIVE(?: (?:NOT )?<control(?:led)?>)?", waits("unit", "On objective"), waits("target", "On objective")),
+  about("ORDERED", waits("unit", "Under orders")),
   reader("CLOSEST", waits("pair", "Closest target")),
 
   reader("(?:IF )?(NAME|KEYWORD) ACTIVE(?: ARMY| SELF)?", ([name]) => waits("army", labelOf(name))),
   reader("(?:VS|TARGET) (?:ENEMY )?(?:UNIT )?(?:YOUR (NAME)(?: TARGET)?|(NAME) (?:ENEMY )?UNIT)|VS (?:ENEMY )?UNIT (NAME)(?= ,)", (names) =>
     waits("target", labelOf(names.join("")))),
+  reader("(?<=FRIENDLY (?:KEYWORD )?UNIT )(<[^ _]{1,20}ed(?:_up)?>)(?= [,:])", ([name]) => waits("unit", labelOf(name))),
   reader("IF (?:(SELF|PRONOUN) )?(<[^ _]{1,20}ed(?:_up)?>|<[^ _]{1,20}>(?= [,:]))(?= [,:])", ([subject, name], before) =>
     waits(isOfTarget(before, subject) ? "target" : "unit", labelOf(name), hint(subject))),
 ];
 
 /** Read after auras, which also give a distance. */
 export const DISTANCES = [
-  reader("(?:(SELF) )?WITHIN INCHES (?:SOME )?(?:<other> )?FRIENDLY(?: KEYWORD)?(?: BODY)?", ([subject]) => waits("unit", null, hint(subject))),
+  reader("(?:(SELF) )?WITHIN INCHES (?:SOME )?(?:OTHER )?FRIENDLY(?: KEYWORD)?(?: BODY)?", ([subject]) => waits("unit", null, hint(subject))),
   reader("(?:WITHIN )?(INCHES)(?: (SELF|IT))?", ([inches, subject], before) =>
     waits("pair", `${before.endsWith("MORE ") ? "Beyond" : "Within"} ${inches}`, hint(subject))),
   reader("(?:WITHIN )?(?:ITS )?ENGAGED(?: (SELF|IT))?", ([subject]) => waits("pair", "Engaged", hint(subject))),

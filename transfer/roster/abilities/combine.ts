@@ -2,6 +2,7 @@
 import { titleOf } from "../../../models/activeRules";
 import { LIMITS } from "../../../models/limits";
 import { effectsSchema } from "../../../models/ruleShapes";
+import { antiTitle } from "../../../models/ruleValues";
 import { type Effects, type RuleKey, rowOf } from "../../../models/rules";
 import { clipped } from "../wording";
 import type { Passage } from "./passages";
@@ -40,9 +41,10 @@ function subtractReplaced(found: Found[]): void {
 }
 
 function titleFor(name: string, clauses: Clause[]): string {
-  const titles = clauses.flatMap(({ effects, grants, role }) =>
+  const titles = clauses.flatMap(({ effects, grants, role, against }) =>
     entriesOf(effects).map(([key, value]) => {
-      if (grants && grants !== "anti") return rowOf(grants).name;
+      if (grants === "anti" && against) return antiTitle({ keyword: against, threshold: Number(value) });
+      if (grants) return rowOf(grants).name;
       return rowOf(key).changes === role ? titleOf({ key, value }) : rowOf(key).enemyTitle(value);
     }),
   );

@@ -8,6 +8,9 @@ const SAVE = /^(feel no pain|invulnerable save)[ (:]{0,3}([2-6]\+)?\+?\)?(\*?)/;
 /** A rule's explanation is longer than any phrase that a player types for it. */
 const LONGEST_PHRASE = 60;
 
+const withoutTitle = (title: string, text: string): string =>
+  title && text.toLowerCase().startsWith(`${title}:`) ? text.slice(title.length + 1) : text;
+
 /** The text to read: the rule's own, what its name stands for, or none. */
 export function textToRead(name: string, text: string): string {
   const title = name.toLowerCase().replace(/[‐-―]/g, "-").trim();
@@ -17,5 +20,5 @@ export function textToRead(name: string, text: string): string {
   if (save && !saysItself) return roll && !footnote ? `${save} ${roll}` : "";
   if (title.startsWith("damaged:")) return "";
   const isCore = HELD_ELSEWHERE.test(title) || (title !== "" && readPrinted(title).unknown.length === 0);
-  return isCore && text.length > LONGEST_PHRASE ? "" : text;
+  return isCore && text.length > LONGEST_PHRASE ? "" : withoutTitle(title, text);
 }

@@ -3,7 +3,7 @@ import { labelOf } from "./circumstances";
 import { exclusionOf, testsOf } from "./keywords";
 import type { Statement } from "./outline";
 import { pattern } from "./pattern";
-import { OPEN, type Scope, narrowed } from "./scope";
+import { OPEN, type Scope, doubted, narrowed } from "./scope";
 import { sentenceOf } from "./sentence";
 
 const whole = (source: string): RegExp => new RegExp(`^${pattern(source).source} $`);
@@ -16,10 +16,12 @@ const ELIGIBILITY = whole(
 const TAKERS = whole("(?:UNIT |THAT )?(KEYWORD)(?: BODY)?");
 const ONLY_FOR = pattern("(?:\\( |, )?(?:ONLY (?:KEYWORD|NAME) BODY|KEYWORD (?:BODY |(ME) )?ONLY)(?: \\))?(?= :| $)", "g");
 const ASIDE = pattern("ASIDE|TRAIT|STAT|\\[(?:assault|pistol)\\]");
+/** That a unit can be picked only once limits nothing that it gets. */
+const ONCE_EACH = pattern("ONLY <(?:selected|affected|chosen|picked)> LIMIT");
 const GATE = pattern("SELECT|LIMIT|\\d?d[36] (?!NAME)\\S+|ACTIVE|<does>|<do>");
-const CHOICE = pattern("SELECT (?:1|2|WITHIN 2|<either>)(?: \\d)?(?= :| $| \\[| <(?:option|stance|benedict)| (?:THAT|US|IT|UNTIL|,))|SELECT :|SELECT(?= \\[)|SELECT(?= $)");
+const CHOICE = pattern("SELECT (?:\\d )?(?:\\d )?OPTIONS|SELECT (?:1|2|WITHIN 2|<either>)(?: \\d)?(?= :| $| \\[|  (?:THAT|US|IT|UNTIL|,))|SELECT :|SELECT(?= \\[)|SELECT(?= $)");
 const NAMED_CHOICE = pattern("SELECT (?:1|2|WITHIN 2) (?:\\d )?(?:NAME|KEYWORD)(?! ~(KEYWORD|NAME|FRIENDLY)(?:BODY|ENEMY))");
-const PICKS = pattern("SELECT ~(1|2|3|WITHIN|SOME|<other>|<another>|BODY|KEYWORD)(ENEMY|FRIENDLY)|SELECT 1 (UNIT)");
+const PICKS = pattern("SELECT ~(1|2|3|WITHIN|SOME|OTHER|BODY|KEYWORD)(ENEMY|FRIENDLY)|SELECT 1 (UNIT)");
 const HIT_ENEMY = pattern("ENEMY ~(KEYWORD|BODY)(?:SOME )?<(?:was_)?(?:hit|struck)>|<hit> ENEMY");
 const MARK = pattern("(?:THAT|ENEMY UNIT|IT) (?:YOUR |NAMED )?(<[^ _]{1,20}(?:ed|en)>)(?= $| UNTIL| :| AND| ,)|ENEMY UNIT YOUR (NAME)");
 
@@ -27,7 +29,7 @@ export const isEligibility = ({ terms }: Statement): boolean => ELIGIBILITY.test
 export const withoutEligibility = (terms: string): string => terms.replace(ONLY_FOR, (_, me) => (me ? " ME" : ""));
 
 /** It is about something else than attacks, and sets no terms for what follows. */
-export const isAside = (terms: string): boolean => ASIDE.test(terms) && !GATE.test(terms);
+export const isAside = (terms: string): boolean => (ASIDE.test(terms) && !GATE.test(terms)) || ONCE_EACH.test(terms);
 
 export const offersChoice = (terms: string): boolean => !PICKS.test(terms) && (CHOICE.test(terms) || NAMED_CHOICE.test(terms));
 
@@ -39,8 +41,8 @@ export function markIn(terms: string): string | null {
 
 /** The Select field also holds plain conditions, such as "the target is a Vehicle". */
 export function asSentence({ field, terms }: Statement): string {
-  const isPick = field === "select" && /^ (?:\( \) )?(?:\d|WITHIN \d|ENEMY|<another>|FRIENDLY .{0,200}\( 1 \))/.test(terms);
-  return isPick ? ` SELECT${terms.replace(" ( )", "")}` : terms;
+  const isPick = field === "select" && /^ (?:\( \) )?(?:\d|WITHIN \d|ENEMY|OTHER|.{0,200}: \d (?:OTHER )?FRIENDLY|FRIENDLY .{0,200}\( 1 \))/.test(terms);
+  return isPick ? ` SELECT${terms.replace(/ \( \)|^.{0,200}:(?= \d)/, "")}` : terms;
 }
 
 /** Once a unit is picked, how it came to be picked matters no more. */
@@ -63,7 +65,9 @@ export function afterPick(scope: Scope, terms: string): Scope | null {
 
 export function framed(scope: Scope, terms: string): Scope {
   const sentence = sentenceOf(terms);
-  return afterPick(scope, terms) ?? narrowed(scope, sentence.terms, sentence.meanings);
+  const said = afterPick(scope, terms) ?? narrowed(scope, sentence.terms, sentence.meanings);
+  // An effect that stands among the conditions is one of them.
+  return sentence.gives ? doubted(said) : said;
 }
 
 const HEAD_ORDER = ["restriction", "limits", "timing", "condition", "select", "target", "duration"];
@@ -84,6 +88,7 @@ export function headScope(statements: Statement[]): Scope {
     } else if (field === "restriction" && isEligibility(statement)) {
       scope = { ...scope, fallback: / MODEL /.test(terms) ? "model" : scope.fallback };
     } else if (field !== "restriction" || !(isStratagem || isAside(terms))) scope = framed(scope, terms);
+    if (field === "condition" && scope.models.length > 0) scope = doubted({ ...scope, models: [] });
   }
   if (!isStratagem) return scope;
   return { ...OPEN, phases: scope.phases, units: scope.units, notes: ["STRATAGEM"], waits: [{ switch: "unit", fact: null }] };

@@ -47,7 +47,7 @@ function critical(roll: "HIT" | "WOUND", key: "criticalHitOn" | "criticalWoundOn
   }));
 }
 
-const MODIFIED = "HIT|WOUND|BS|WS|A|S|AP|D|STAT|ROLL|AND|OR|,|THEATTACK|ATTACK|WEAPON|KIND|SELF|PRONOUN";
+const MODIFIED = "HIT|WOUND|BS|WS|A|S|AP|D|STAT|ROLL|AND|OR|,|:|THEATTACK|ATTACK|WEAPON|KIND|SELF|PRONOUN";
 const MODIFIERS = `(?:(?:${MODIFIED}|MODIFIER) ){0,16}`;
 
 function ignoring([list]: string[]): Meaning | null {

@@ -16,6 +16,8 @@ export interface Gift extends Pick<Clause, "grants"> {
   against?: string;
   /** The effects are only near to what the text says. */
   isRough?: boolean;
+  /** The text names a roll or a characteristic without changing it, perhaps as a condition. */
+  isMention?: boolean;
   /** The Toughness that it sets. */
   toughness?: number;
 }

@@ -18,9 +18,9 @@ const EACH_MODEL = pattern("PER (?:(KEYWORD|NAME) MODEL )?US|PER MODEL|US ~(WITH
 const TABLE = pattern("\\d-\\d");
 const CHANGED = pattern("[+-]\\d|ADD|SUBTRACT|REROLL|INSTEAD");
 const DEALT = pattern(`(?:${AMOUNT}|<number>|<many>) MORTAL|MORTAL (?!OR|AND)~(THAT|IT|ENEMY|UNIT|NAME):|ROLL MORTAL`);
-const NO_ATTACK = pattern("<(?:[^ ]{0,40}_)?(?:destroyed|destruction|dies)[^ ]{0,40}>|BLOCKED");
+const NO_ATTACK = pattern("KILLS|BLOCKED");
 /** What a plain roll is made of. */
-const PLAIN = /^(?:SELECT|START|AFTER|WITHIN|SOME|CONTEXT|\d{1,2}\+?|\d?d[36](?:\+\d)?)$/;
+const PLAIN = /^(?:SELECT|SAME|START|AFTER|WITHIN|SOME|CONTEXT|\d{1,2}\+?|\d?d[36](?:\+\d)?)$/;
 
 const allOf = (text: string, found: RegExp): string[][] => [...text.matchAll(found)].map((match) => match.slice(1));
 
@@ -34,7 +34,7 @@ export function mortalWoundsIn(statements: Statement[]): Clause | "uncounted" | 
   if (!/ (?:ENEMY|TARGET|ATTACKER) /.test(text)) return null;
   const [wounds, dice, rolls] = [WOUNDS, DICE, TO_ROLL].map((found) => allOf(text, found));
   const isRolled = dice.length === 1 && rolls.length === 1;
-  const isAutomatic = dice.length + rolls.length === 0 && text.includes("SELECT") && !text.includes(" PER ");
+  const isAutomatic = dice.length + rolls.length === 0 && text.includes("SELECT 1 ENEMY") && !/ (?:PER|ASIDE|IF) /.test(text);
   if (wounds.length !== 1 || !(isRolled || isAutomatic) || TABLE.test(text) || NO_ATTACK.test(text)) return "uncounted";
   const { data: mortalWounds } = mortalWoundsSchema.safeParse({
     dice: Number(dice[0]?.join("") || 1),

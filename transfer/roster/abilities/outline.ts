@@ -29,6 +29,9 @@ const FIELDS: Record<string, Field> = {
 const LABEL = new RegExp(`^(${Object.keys(FIELDS).join("|")})s?(?: \\([^)]{1,30}\\))?: ?`, "i");
 /** A pasted stratagem may have lost its line breaks. */
 const INLINE_LABEL = / (?=(?:WHEN|TARGET|EFFECT|RESTRICTIONS?|When|Effect):)|(?<=\.) (?=Target:)/g;
+const WRAPPED = /(?<=\b(?:the|an?|of|to|from|and|or|by|that|this)) ?\n(?= ?[\w^[])|(?<=[\w,]) ?\n(?=[a-z])/g;
+/** A list that only names the rolls that its heading acts on. */
+const OBJECTS = /(?:modifiers to(?: the following)?|re-roll):(?:\s{1,4}[-■•▪◦][^\n]{1,70}){1,5}/g;
 const BULLET = /^(?:- |[■•▪◦] ?)/;
 const NOTE = /designer'?s'? note|\bexample:/i;
 const SENTENCE_END = /(?<!\bvs)\.(?!\d)|;(?! ?\^*\[)|\((?=if )/i;
@@ -36,6 +39,8 @@ const SENTENCE_END = /(?<!\bvs)\.(?!\d)|;(?! ?\^*\[)|\((?=if )/i;
 export function outlineOf(text: string): Statement[] {
   const lines = evened(text)
     .split(NOTE, 1)[0]
+    .replace(WRAPPED, " ")
+    .replace(OBJECTS, (list) => list.replace(/\.?\s{1,4}[-■•▪◦] ?/g, ", ").replace(":,", ""))
     .replace(INLINE_LABEL, "\n")
     .replace(/(?=[■•▪◦])|(?<=[:.]) (?=- )/g, "\n")
     .split("\n");

@@ -11,13 +11,13 @@ const tests = (only: string, except: string): string[] => [
 
 export const FRIENDS = [
   reader("JOINS (KEYWORD)", ([only]) => ({ units: testsOf(only) })),
-  reader("SOME (?:<other> )?FRIENDLY(?: KEYWORD)?(?: BODY)? WITHIN INCHES (SELF)", ([subject]) => ({
+  reader("SOME (?:OTHER )?FRIENDLY(?: KEYWORD)?(?: BODY)? WITHIN INCHES (SELF)", ([subject]) => ({
     wait: { switch: "unit", fact: null },
     leaves: `ABOUT${subject}`,
   })),
-  reader(`(?:(?:<(?:an)?other> )?FRIENDLY ){1,2}(?:(KEYWORD) )?(?:BODY )?OWNERS`, ([only]) => ({ units: tests(only, ""), leaves: "US" })),
+  reader(`(?:FRIENDLY ){1,2}(?:(KEYWORD) )?(?:BODY )?OWNERS`, ([only]) => ({ units: tests(only, ""), leaves: "US" })),
   reader(
-    `(?<!INCHES (?:SOME |<other> )?)(?:<(?:an)?other> )?(?:MODEL )?FRIENDLY(?: FRIENDLY)?(?: (KEYWORD))?(?: BODY)?${EXCEPT}( (?:, )?(?:WITHIN )?INCHES(?: SELF| IT)?)?${EXCEPT}`,
+    `(?<!INCHES (?:SOME )?(?:OTHER )?)(?:MODEL )?FRIENDLY(?: FRIENDLY)?(?: (KEYWORD))?(?: BODY)?${EXCEPT}( (?:, )?(?:WITHIN )?INCHES(?: SELF| IT)?)?${EXCEPT}`,
     ([only, except, near, later]) => ({ units: tests(only, except || later), leaves: near ? "AURA" : "FRIENDS" }),
   ),
   reader("(?:BODY )?OWNERS", { leaves: "US" }),
@@ -32,6 +32,7 @@ export const TARGETS = [
     leaves: `${lead} ${between.replace(/[,:] /g, "")}`,
   })),
   reader("ATTACK \\( NOT ~(ATTACK|VS)(KEYWORD)(?: BODY)? \\)", ([except]) => ({ against: [exclusionOf(except)], leaves: "ATTACK" })),
+  reader("NOT (KEYWORD) UNIT", ([except], before) => (/(?:VS|TARGET|ENEMY) (?!.{0,80}(?:FRIENDS|AURA))/.test(before) ? { against: [exclusionOf(except)] } : null)),
   reader("NAMED (NAME)(?: (?:OR|AND) (?:NAMED )?(NAME))?", (names) => ({
     weapons: names.filter(Boolean).map((name) => wordsOf(name).replace(/ profiles?$/, "")),
   })),

@@ -3,7 +3,7 @@ import { labelOf } from "./circumstances";
 import { afterPick, asSentence, framed, headScope, isAside, isEligibility, markIn, offersChoice, withoutEligibility } from "./framing";
 import type { Statement } from "./outline";
 import { pattern } from "./pattern";
-import { type Scope, narrowed } from "./scope";
+import { type Scope, doubted, narrowed } from "./scope";
 import { type Part, type Sentence, partsOf, sentenceOf } from "./sentence";
 
 export interface Passage extends Part {
@@ -11,16 +11,17 @@ export interface Passage extends Part {
   option: { id: number; label: string | null } | null;
 }
 
-const LABEL = /^ (?:\d )?([<{][^ ]{1,200}[>}])(?: \d| A)?(?: \( (?:[^ ]{1,30} ){0,2}\))?(?: :|(?= $))/;
+const LABEL = /^ (?:\d )?(?:OPTIONS|([<{][^ ]{1,200}[>}])(?: <[^ ]{1,99}>){0,3})(?: \d| A)?(?: \( (?:[^ ]{1,30} ){0,2}\))?(?: :|(?= $))/;
 const TAKES_BACK = pattern("NOT|ONLY|INSTEAD|<unavailable>|<exempt>");
+const NEW_ATTACK = /\b(?:ME|US|FRIENDS) (?:@\d+ )?(?:RANGED |MELEE )?ATTACK|ATTACK VS (?:ME|US)/;
 const HAS_SUBJECT = /\b(?:ME|US|LED|FRIENDS|AURA|PICKED)\b|\bTHAT (?:RANGED |MELEE )?(?:ATTACK|WEAPON)/;
-const doubted = (scope: Scope): Scope => ({ ...scope, doubts: [...scope.doubts.slice(0, 1), "CONTEXT"] });
 
 /** A sentence that names nobody goes on from the last gift. One that does keeps only whom "that unit" means. */
 function startOf({ terms, meanings }: Sentence, base: Scope, last: Scope | null, isSibling: boolean): Scope {
   if (!last) return base;
   const notes = last.notes.filter((note) => note !== "INSTEAD");
-  const isNew = HAS_SUBJECT.test(terms.join(" ")) && !terms.includes("THEATTACK") && !terms.includes("INSTEAD");
+  const text = terms.join(" ");
+  const isNew = (NEW_ATTACK.test(text) || (HAS_SUBJECT.test(text) && !terms.includes("THEATTACK"))) && !terms.includes("INSTEAD");
   const isOwnSubject = isNew && !(terms.includes("IF") && !terms.includes("ATTACK") && !terms.includes("WEAPON"));
   const refersBack = terms.includes("THAT") && last.group !== null && !base.group;
   if (refersBack && isNew) return { ...base, group: last.group, units: last.units, conditions: last.conditions };
@@ -38,6 +39,8 @@ export function passagesOf(statements: Statement[]): Passage[] {
   let last: Scope | null = null;
   let option: Passage["option"] = null;
   let isChoice = statements.some((each) => each.field === "select" && offersChoice(asSentence(each)));
+  /** The gifts of a heading, which its items may narrow down in turn. */
+  let headed: Passage[] = [];
   let sure = 0;
   const doubtAll = (): void => {
     for (; sure < passages.length; sure++) passages[sure].scope = doubted(passages[sure].scope);
@@ -45,15 +48,20 @@ export function passagesOf(statements: Statement[]): Passage[] {
 
   statements.forEach((statement, id) => {
     const { field, isListed, goesOn } = statement;
-    if (isEligibility(statement)) return;
+    if (isEligibility(statement)) {
+      if (field === "result" && statement.terms.includes(" MODEL ")) base = heading = { ...base, fallback: "model" };
+      return;
+    }
     let terms = withoutEligibility(asSentence(statement));
     const isResult = field === "result";
+    isChoice ||= isListed && Boolean(statements[id + 1]?.terms.startsWith(" OR :"));
     const label = isChoice && isResult && !goesOn ? LABEL.exec(terms) : null;
     if (label) terms = terms.slice(label[0].length);
     if (label || (isChoice && isListed && !goesOn && !option?.label)) {
-      option = { id, label: label && labelOf(label[1]) };
+      option = { id, label: label?.[1] ? labelOf(label[1]) : null };
       last = null;
     }
+    if (isListed && heading.notes.includes("WEAPON")) terms = terms.replace(/^ (?=<[^ ]{1,99}(?<!ed)> :)/, " NAMED ");
     const sentence = sentenceOf(terms);
     isChoice ||= isResult && offersChoice(terms);
     if (!isResult && !(sentence.gives && field === "select")) return;
@@ -69,6 +77,13 @@ export function passagesOf(statements: Statement[]): Passage[] {
       last = last && !isListed && scope.notes.includes("INSTEAD") ? last : scope;
       if (!isListed && (picked || scope.notes.includes("LIMITED"))) base = picked ?? { ...base, waits: scope.waits };
       if (!isListed) heading = scope;
+      headed = isListed ? [] : passages.slice(-pieces.length);
+      return;
+    }
+    const isCase = sentence.meanings.some(({ against, weapons }) => against ?? weapons) || / (?:MORTAL|PSYCHIC|BLOCKED) /.test(terms);
+    if (isListed && isCase && headed.length > 0) {
+      if (passages[passages.length - 1] === headed[headed.length - 1]) passages.length -= headed.length;
+      passages.push(...headed.map((each) => ({ ...each, scope: framed(each.scope, terms) })));
       return;
     }
     const opensList = !isListed && statements[id + 1]?.isListed;
@@ -82,7 +97,7 @@ export function passagesOf(statements: Statement[]): Passage[] {
     const next = mark ? { ...scope, waits: [{ switch: "target" as const, fact: mark }], notes: [...scope.notes, "NAMED"] } : scope;
     heading = next;
     if (!isListed && (!opensList || next.waits.length > 0)) base = next;
-    if (!isListed) last = null;
+    if (!isListed) [last, headed] = [null, []];
   });
   return passages;
 }

@@ -3,7 +3,6 @@ import { LIMITS } from "../../../models/limits";
 import type { Kind } from "../../../models/profile";
 import { type Found, combined, isValid } from "./combine";
 import { textToRead } from "./coreRules";
-import { asSentence, offersChoice } from "./framing";
 import { mortalWoundsIn } from "./mortalWounds";
 import { outlineOf } from "./outline";
 import { passagesOf } from "./passages";
@@ -15,6 +14,7 @@ const MOST_CHARACTERS = 3 * LIMITS.abilityTextLength;
 const MOST_GIFTS = 40;
 /** 11th edition prints this limit in the title, and not in the text. */
 const LIMITED_USE = /\b(?:once|twice) per\b/i;
+const PICKS_ABILITIES = /\b(?:select|choose|pick)\W{1,4}(?:up to )?(?:one|two|[12])\b(?:(?!this|unit|model)[^.\n]){0,50}\babilit/i;
 const NAME_TAGS = / ?[([][^()[\]]{1,60}[)\]]/g;
 
 export function readRule({ name, text }: { name: string; text: string }): RuleReading {
@@ -39,7 +39,7 @@ export function readRule({ name, text }: { name: string; text: string }): RuleRe
   const isWhole = text.length <= MOST_CHARACTERS && gifts.length <= MOST_GIFTS;
   const mayStartOn = isWhole && !LIMITED_USE.test(name);
   const picksAbilities =
-    gifts.length === 0 && /\babilit/i.test(text) && statements.some((each) => offersChoice(asSentence(each)));
+    gifts.length === 0 && PICKS_ABILITIES.test(text) && !statements.some(({ isListed }) => isListed);
   return {
     clauses: mayStartOn ? clauses : clauses.map((clause): Clause => ({ ...clause, enabled: false })),
     uncounted: [...uncounted],

@@ -31,10 +31,10 @@ export const OPEN: Scope = {
 
 const setOf = (terms: string): Set<string> => new Set(terms.split(" "));
 const NOTES = setOf(
-  "INCOMING STRONGER INSTEAD OTHERWISE LASTING LIMITED MORTAL PSYCHIC BLOCKED CRITHIT CRITWOUND PER THEATTACK ENEMY OPPONENT",
+  "INCOMING STRONGER INSTEAD OTHERWISE LASTING LIMITED MORTAL PSYCHIC BLOCKED CRITHIT CRITWOUND PER THEATTACK WEAPON ENEMY OPPONENT",
 );
 const HARMLESS = setOf(
-  "ME US THAT IT ITS LED LEADS UNIT MODEL FRIENDS AURA PICKED ABOUTME ABOUTUS ATTACK ATTACKER WEAPON RANGED MELEE VS TARGET" +
+  "ME US THAT SAME IT ITS LED LEADS UNIT MODEL FRIENDS AURA PICKED ABOUTME ABOUTUS ATTACK ATTACKER RANGED MELEE VS TARGET" +
     " SHOOTING FIGHT PHASE TURN END SELECTED SUCCESS ROLL MODIFIER TRAIT IF ONLY AND OR , : ( )",
 );
 /** Keeps the work for each effect bounded, however long the text is. */
@@ -50,19 +50,21 @@ function groupIn(has: (term: string) => boolean): Scope["group"] {
   return has("LED") || has("LEADS") ? "unit" : null;
 }
 
-function whoIn(has: (term: string) => boolean, group: Scope["group"], isNew: boolean): Scope["who"] {
+function whoIn(terms: string[], has: (term: string) => boolean, group: Scope["group"], isNew: boolean): Scope["who"] {
   if (has("LED")) return "unit";
   if (group && has("THAT")) return group;
   if (isNew && group !== "unit" && !(group === "aura" && (has("ME") || has("US")))) return group;
-  if (has("US")) return "unit";
+  if (terms.lastIndexOf("US") > terms.lastIndexOf("ME")) return group === "army" ? group : "unit";
   if (has("ME")) return "model";
   if (isNew && has("IT") && !has("ITS")) return "model";
   return null;
 }
 
+export const doubted = (scope: Scope): Scope => ({ ...scope, doubts: union(scope.doubts, ["CONTEXT"]) });
+
 /** `outer`, narrowed by what some terms say. Who, which kind and which weapons replace the outer ones. */
 export function narrowed(outer: Scope, terms: string[], meanings: Meaning[]): Scope {
-  const present = new Set(terms);
+  const present = new Set(terms.map((term) => (term === "SAME" ? "THAT" : term)));
   const has = (term: string): boolean => present.has(term);
   const said = terms.filter((term) => term[0] === "@").map((term) => meanings[Number(term.slice(1))]);
   const all = (key: "against" | "units" | "models" | "weapons"): string[] => said.flatMap((each) => each[key] ?? []);
@@ -74,12 +76,13 @@ export function narrowed(outer: Scope, terms: string[], meanings: Meaning[]): Sc
 
   const newGroup = groupIn(has);
   const group = (newGroup === "army" && outer.group === "picked" ? null : newGroup) ?? outer.group;
-  const who = whoIn(has, group, newGroup !== null);
+  const who = whoIn(terms, has, group, newGroup !== null);
   const conditions = [...said.flatMap(({ when }) => when ?? []), ...(has("LED") ? (["leading"] as const) : [])];
   const waits = said.flatMap(({ wait }) => wait ?? []);
   const doubts = terms.filter((term) => term[0] !== "@" && !NOTES.has(term) && !HARMLESS.has(term));
   const limits = conditions.length + waits.length + all("against").length + Number(has("STRONGER") || newGroup !== null);
   if (terms.filter((term) => term === "IF").length > limits) doubts.push("IF");
+  if (terms.includes("SAME") && (!group || group === "unit") && !outer.notes.includes("MARKED")) doubts.push("SAME");
   // Being near friends is a condition, where the effect is not theirs.
   if (group === "aura" && who && who !== "aura") doubts.push("AURA");
   if (has("OR") && conditions.length + waits.length > 0 && limits > 1 && !(has("RANGED") && has("MELEE"))) doubts.push("OR");
@@ -88,11 +91,12 @@ export function narrowed(outer: Scope, terms: string[], meanings: Meaning[]): Sc
   const ways = [...(INCOMING.test(text) ? ["INCOMING"] : []), ...(OUTGOING.test(text) ? ["OUTGOING"] : [])];
   const isTurned = ways.length > 0;
   const held = isTurned ? outer.notes.filter((note) => note !== "INCOMING" && note !== "OUTGOING") : outer.notes;
-  const about = has("ABOUTUS") || (has("THAT") && !group) ? "unit" : has("ABOUTME") ? "model" : null;
+  const about = has("ABOUTUS") ? "unit" : has("ABOUTME") ? "model" : null;
+  const pronoun = has("THAT") ? "unit" : has("IT") || has("ITS") ? "model" : null;
   return {
     who: who ?? (newGroup ? null : outer.who),
     group,
-    fallback: about ?? outer.fallback,
+    fallback: outer.fallback === "army" ? "army" : (about ?? (pronoun === "unit" ? pronoun : (outer.fallback ?? pronoun))),
     kinds: either(kindsOf("RANGED", "MELEE"), outer.kinds),
     phases: union(outer.phases, kindsOf("SHOOTING", "FIGHT")),
     conditions: union(outer.conditions, conditions),

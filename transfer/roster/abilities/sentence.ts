@@ -4,7 +4,7 @@ import { CIRCUMSTANCES, COMPARISONS, DISTANCES } from "./circumstances";
 import { GRANTS } from "./grants";
 import { type Gift, type Meaning, applyReaders } from "./meaning";
 import { FRIENDS, TARGETS } from "./parties";
-import { type Scope, narrowed } from "./scope";
+import { type Scope, doubted, narrowed } from "./scope";
 
 const READERS = [...COMPARISONS, ...GRANTS, ...CIRCUMSTANCES, ...FRIENDS, ...DISTANCES, ...TARGETS];
 
@@ -47,7 +47,7 @@ export function partsOf({ terms, meanings }: Sentence, outer: Scope): Part[] {
       run.gifts.push(...gifts);
     } else runs.push({ before: run.after.splice(joint), gifts: [...gifts], after: [] });
   }
-  let held = outer;
+  let held = runs[0].gifts[0]?.isMention ? doubted(outer) : outer;
   return runs.map(({ before, gifts, after }, at) => {
     const isNewAttack = at > 0 && before.includes("ATTACK") && /\b(?:ME|US|THAT)\b/.test(before.join(" "));
     const start = isNewAttack ? { ...held, kinds: outer.kinds, weapons: outer.weapons } : held;

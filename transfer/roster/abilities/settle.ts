@@ -57,6 +57,9 @@ function conditionOf(all: Condition[]): { when: Condition | null; waits: Wait[] 
 
 function switchOf(waits: Wait[], isSure: boolean): Wait {
   const owner = OWNERS.find((each) => waits.some((wait) => wait.switch === each)) ?? "unit";
+  const call = waits.find((wait) => wait.switch === "army");
+  // That a call is made once in a battle is no second thing to wait for.
+  if (call && waits.every((wait) => wait.fact === call.fact || (wait.switch === "unit" && !wait.fact))) return call;
   const [first] = waits;
   const isOneFact = waits.every((wait) => wait.fact === first.fact && wait.switch === owner);
   return { switch: owner, fact: isSure && first && isOneFact ? first.fact : null };
@@ -109,7 +112,7 @@ export function settle(gift: Gift, scope: Scope): Clause | null {
     when: isDefence && when && MODIFIER_FACTS[when] ? null : when,
     ...(has("STRATAGEM")
       ? { switch: "unit", fact: null }
-      : switchOf(isMark ? allWaits.slice(0, 1) : allWaits, isSure || has("NAMED") || allWaits[0]?.switch === "army")),
+      : switchOf(isMark ? allWaits.slice(0, 1) : allWaits, isSure || has("NAMED"))),
     pick: null,
     ...(isPrinted && !isConditional && !has("THEATTACK") && isDefence === isAmong(HELD, effects) && { changesProfile: true }),
     ...(gift.grants && { grants: gift.grants }),

@@ -11,7 +11,7 @@ const WEAPON_RULE =
   "|anti-[a-z/-]{3,40} \\d\\+|(?:rapid fire|melta) \\d";
 const ABBREVIATION = /^(?:\d*(?:AP|BS|WS|OC|CP|FNP|INSV|SV|MW|OR|AND|NOT|STEALTH|D\d?)\b ?)+$/;
 const MARKED = /\[[^[\]]{1,80}\]|\{[^{}]{1,120}\}/.source;
-const CAPITALS = /\b[A-Z][A-Z'-]{1,30}(?: [A-Z][A-Z'-]{1,30}){0,6}(?![\w'-])/.source;
+const CAPITALS = /(?<![\wÀ-ÿ'])[A-ZÀ-Þ][A-ZÀ-Þ'-]{1,30}(?: [A-ZÀ-Þ][A-ZÀ-Þ'-]{1,30}){0,6}(?![\wà-ÿ-]|'[^s ])/.source;
 
 /** Leaves alone what stands in brackets or braces already. */
 function outsideMarks(source: string, flags: string, mark: (found: string) => string) {
@@ -59,9 +59,13 @@ export function spelled(sentence: string): string {
   const ruled = markLoneRules(markRules(marked));
   return markCore(/[a-z]/.test(sentence) || !/\d|-/.test(sentence) ? markCapitals(ruled) : ruled)
     .toLowerCase()
+    .replace(/(\d)(?:×|x(?= ))/g, "$1")
+    .replace(/\bthis +\{[^{}]{1,120}\} *(?:model\b)?/g, "this model ")
+    .replace(/\b(?:that|those|the (?:chosen|selected)) +\{[^{}]{1,120}\} *(?:(?:model|unit)s?\b)?/g, "same-unit ")
+    .replace(/\binstead of \[[^[\]]{1,80}\]|\bregains (?:up to )?\S{1,4} lost wounds?(?= and)/g, "")
     .replace(/\bre ?-? ?roll/g, "re-roll")
     .replace(/([+-]\d) ?(?:a\b|(?:to )?attacks?(?= ?$|[,.]| and | on | for | in | when ))/g, "$1 attacks characteristic")
     .replace(/\b(hit|wound)s?( and | or |\/| and\/or )(?:to )?(?=(?:hit|wound)s?\b)/g, "$1 roll and to ")
     .replace(/((?:re-rolls? (?:all |failed ){0,2}|(?<!\d)[+-]\d )(?:hit|wound))s?\b(?! roll)/g, "$1 roll")
-    .replace(/\b(?:with|without|having|that ha(?:s|ve)) (?:the |an? )?\[[^[\]]{1,80}\]|\[[^[\]]{1,80}\] (?=weapon|attack)/g, " some-weapons ");
+    .replace(/\b(?<!comes? )(?:with|without|having|that ha(?:s|ve)) (?:the |an? )?\[[^[\]]{1,80}\]|\[[^[\]]{1,80}\] (?=weapon|attack)/g, " some-weapons ");
 }

@@ -6,13 +6,17 @@ import { FILLER, TERMS } from "./vocabulary";
 
 const LONGEST_PHRASE = 5;
 const WORD =
-  /\[[^[\]]{1,80}\]|\{[^{}]{1,120}\}|\d-\d{1,2}|[+-]\d{1,2}(?!d[36])"?|\d?d[36](?:\+\d)?|\d{1,3}(?:\+{1,3}|"|×|s\b)?|'s\b|[a-zà-ÿ]{1,30}(?:(?:-|'(?!s\b))[a-zà-ÿ]{1,30}){0,3}!?|\S/g;
+  /\[[^[\]]{1,80}\]|\{[^{}]{1,120}\}|\d-\d{1,2}|[+-]\d{1,2}(?!d[36])"?|\d?d[36](?:\+\d)?|\d{1,3}(?:\+{1,3}|"|s\b)?|'s\b|[a-zà-ÿ]{1,30}(?:(?:-|'(?!s\b))[a-zà-ÿ]{1,30}){0,3}!?|\S/g;
 
 const MEANINGS = new Map<string, string>(
   Object.entries({ "": `${FILLER},'s`, ...TERMS }).flatMap(([term, phrases]) =>
     phrases.split(",").map((phrase): [string, string] => [phrase, term]),
   ),
 ).set("'s", "'S");
+
+/** Terms that are part of a name when they stand beside one, as in "battle cannon". */
+const IN_NAMES = /^(?:battle|pistols?)$/;
+const isUnknown = (word = ""): boolean => /^[a-z]/.test(word) && !MEANINGS.has(word);
 
 function termsIn(words: string[]): string[] {
   const terms: string[] = [];
@@ -21,6 +25,7 @@ function termsIn(words: string[]): string[] {
     let length = Math.min(LONGEST_PHRASE, words.length - at);
     while (length > 0 && !MEANINGS.has(words.slice(at, at + length).join(" "))) length--;
     const word = words[at];
+    if (length === 1 && IN_NAMES.test(word) && (nameEnd === at || isUnknown(words[at + 1]))) length = 0;
     const meaning = MEANINGS.get(words.slice(at, at + length).join(" "));
     if (meaning) terms.push(meaning);
     else if (length === 0 && /^(?:[[{+\d(),:-]|d[36])/.test(word)) terms.push(word.replaceAll(" ", "_"));
@@ -49,9 +54,20 @@ const PLAIN_NAMES = /(?<= (?:FRIENDLY|YOUR) )(?:[<{][^ ]{1,99}[>}] (?:, |OR |AND
 const markKeywords = (terms: string): string =>
   terms.replace(PLAIN_NAMES, (names) => names.replaceAll("<", "{").replaceAll(">", "}"));
 
+const joinNames = (terms: string): string => terms.replace(/> 'S </g, "'s_");
+
 const REWRITES = [
+  joinNames,
   markKeywords,
   joinKeywords,
+  rewrite("(?:SELF 'S |ITS )(NAME) ABILITY", "$1"),
+  rewrite("ABILITY", ""),
+  rewrite("(?<=^ )KEYWORD ME", "ME"),
+  rewrite("FRIENDLY (BODY) WITH (KEYWORD)", "FRIENDLY $2 $1"),
+  rewrite("(?:SELECT|<picks>) (SELF|THAT|LED) (?:ITS )?TARGET", "VS $1"),
+  rewrite("(?<=^ )(KEYWORD) (?:UNIT )?TARGET(?! OF (?:SELF|ATTACK|KIND))(?: UNIT)?", "TARGET $1 ,"),
+  rewrite("(TRAIT|STAT) INCHES", "$1"),
+  rewrite("(ADD|SUBTRACT) INCHES", "$1 1"),
   rewrite("ME (?:'S )?UNIT|(?:UNIT|THAT) (?:OF|CONTAINS) ME(?! 'S)", "US"),
   rewrite("(?:UNIT|THAT) (?:LEDBY ME|ME LEADING)|ME 'S LED", "LED"),
   rewrite("(KEYWORD) (?:UNIT )?EXCLUDED", "NOT $1"),
@@ -62,9 +78,12 @@ const REWRITES = [
   rewrite("UNIT OF (KEYWORD)", "$1 UNIT"),
   rewrite("(BODY) OF ENEMY", "ENEMY $1"),
   // A weapon's name
-  rewrite("(?:WITH|OF) (?:ITS |SELF 'S )(NAME)|WITH (NAME)", "NAMED $1$2"),
-  rewrite("(SELF|THAT) 'S (NAME)(?! TARGET)", "$1 NAMED $2"),
-  rewrite("(?<!(?:VS|ON|NAMED|TARGET) )(NAME)(?= (?:WEAPON|CARRIED OF|(?:ATTACK )?OF SELF))", "NAMED $1"),
+  rewrite("(?:WITH|OF) ITS (NAME)|WITH (NAME)", "NAMED $1$2"),
+  rewrite("(?<=(?:^|,|IF) )ITS (NAME)(?<!ed>)", "ITS NAMED $1"),
+  rewrite("(?<!(?:VS|ON) )(SELF|THAT) 'S (NAME)(?! TARGET)", "$1 NAMED $2"),
+  rewrite("(VS|ON) SELF 'S (NAME)(?! WEAPON)", "$1 YOUR $2"),
+  rewrite("(NAMED NAME) ON (?=KEYWORD|ENEMY)(\\S+)", "$1 VS $2"),
+  rewrite("(?<!(?:VS|ON|NAMED|TARGET|YOUR) )(NAME)(?<!ed>)(?= (?:WEAPON|CARRIED OF|OF SELF|ATTACK|(?:RANGED )?VS (?:ENEMY )?KEYWORD))", "NAMED $1"),
   rewrite("(KEYWORD BODY) (?:TARGET OF|(?:TARGET OF )?(KIND )?ATTACK OF) (SELF)", "$3 $2 ATTACK VS $1"),
   rewrite("(ATTACK|KIND|KIND WEAPON) (?:ON |OF (?=MELEE))?(MELEE )?(?=KEYWORD|NOT KEYWORD|ENEMY|UNIT|CLOSEST)(\\S+)", "$1 $2 VS $3"),
   rewrite("ATTACK ON (SELF|LED|IT|THAT)", "ATTACK VS $1"),
@@ -73,7 +92,7 @@ const REWRITES = [
   rewrite("OF|ON|WITH|'S|CARRIED|THAN|NEARER|YOUR(?! NAME)", ""),
   rewrite("PER (?=(?:KIND |ITS )?(?:ATTACK|WEAPON))(\\S+)", "$1"),
   rewrite("IF (HIT|WOUND) 1", "$1 1"),
-  rewrite("OR :", "INSTEAD"),
+  rewrite("OR :(?= IF)", "INSTEAD"),
 ];
 
 export function termsOf(sentence: string): string {

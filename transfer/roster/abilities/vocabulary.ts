@@ -2,10 +2,10 @@
 
 /** Words that say nothing about who gets what, or when. */
 export const FILLER =
-  "was,rides,standing effect,among them,a,an,the,each,every,any,all,both,each time,every time,is,are,be,being,get,gets,has,have,having,gain,gains," +
+  "unmodifed,instead of a 6,instead of only a 6,instead of on a 6,rather than 6,instead of 6,effective,occur,occurs,belongs,belong,completed,alike,very,theirs,moment,been,combined,were,had,just,simply,same,entire,whole,everyone,equally,likewise,respectively,access to,benefit from,enabled,permitted,entitled,option to,automatically gain,feature,features,bear,bears,bearing,provide,confer,conferred,provided with,lends,imposes,imposed,subject to,suffered,taken,further,regardless,no matter,always on,passive,in all cases,among its,condition is,whatever,yourself,if you wish,if you like,if desired,at your choice,your choice,your call,was,rides,standing effect,among them,a,an,the,each,every,any,all,both,each time,every time,is,are,be,being,get,gets,has,have,having,gain,gains," +
   "gained,gaining,grant,grants,granted,granting,give,gives,given,go,goes,receive,receives,receiving,take,takes," +
   "suffer,suffers,make,makes,made,making,can,may,must,you,optional,optionally,mandatory,also,too,then,as well," +
-  "in addition,additionally,separately,that,which,whose,this,those,these,such,so,ability,abilities,added,onto," +
+  "in addition,additionally,separately,that,which,whose,this,those,these,such,so,added,onto," +
   "characteristic,characteristics,stat,apply,applies,applied,enjoy,enjoys,enjoyed,benefits,count,counts,counting," +
   "treated,as,always,permanent,permanently,allowed,allows,available,lets,free,bonus,point,points,effect,effects," +
   "when,whenever,during,upon,visible,currently,current,already,earlier,able,held,holds,confers,provides,possess," +
@@ -14,18 +14,18 @@ export const FILLER =
   "eligible,failed,some,them,there,where,whichever,you like,you decide,fully,partly,two parts,two effects,base," +
   "following,below,rule,trait,keyword,keywords,resolve,resolves,resolving,resolved,at,perform,performs,performed," +
   "protects,protection,protected,incur,incurs,deal,deals,dealt,inflict,inflicts,inflicted,will,does not stack," +
-  "become,becomes,wholly,extra,additional,upgrades,in either case,aura,allocation,choose to,',-,=,→,|,],&";
+  "become,becomes,wholly,extra,additional,upgrades,in either case,aura,allocation,choose to,',;,-,=,→,|,],&";
 
 // prettier-ignore
 export const TERMS: Record<string, string> = {
   // Who
   ME: "this model,bearer,bearer model,carrier,holder,wielder,wearer,self,this psyker,this character,this vehicle,this monster,this transport,this fortification,this walker",
-  US: "this unit,here,your unit,bearing unit,its unit,its own unit,own unit,this squad,unit holding this enhancement",
-  THAT: "that unit,the unit,such a unit,such units,those units,its models,their models,those models,the models,selected unit,chosen unit,unit picked,picked unit,unit selected",
+  US: "this unit,here,your unit,bearing unit,its unit,its own unit,own unit,this squad,the unit holding this enhancement,model of ours,models of ours",
+  THAT: "that unit,the unit,such a unit,such units,those units,its models,their models,those models,the models,selected unit,chosen unit,the unit picked,picked unit,each unit selected,the selected unit,the chosen unit,the selected model,the chosen model",
   IT: "it,that model,the model,such a model,they",
   ITS: "its,their",
   LED: "led unit,commanded unit,unit it leads,unit it is leading,attached unit,joined unit",
-  LEADING: "leading,leads,heads,heading,in charge of,commands,leader,attached to",
+  LEADING: "part of an attached unit,leading,leads,heads,heading,in charge of,commands,leader,attached to",
   LEDBY: "led by",
   UNIT: "unit,units",
   MODEL: "model,models",
@@ -37,6 +37,9 @@ export const TERMS: Record<string, string> = {
   GIFTED: "affected by this ability,receiving this ability,receiving it,granted ability",
   ENEMY: "enemy,enemies,opposing,foe,foes,hostile,opponent 's army,your opponent 's army,opposing army",
   OPPONENT: "opponent,your opponent,either player",
+  SAME: "same-unit",
+  OTHER: "other,another",
+  "CONTAINS US": "is in this unit,is part of this unit,are in this unit,remains in this unit,is present",
   // Attacks
   ATTACK: "attack,attacks,attacking",
   THEATTACK: "that attack,the attack",
@@ -45,10 +48,10 @@ export const TERMS: Record<string, string> = {
   CARRIED: "equipped,carried,carry,carries,carrying,wield,wields,wielded,in the hands of,borne",
   RANGED: "ranged,range attack,shooting,shot,shots,shoot,shoots,fire,fires,fired,firing",
   MELEE: "melee,fight,fights,fighting,close combat",
-  VS: "against,vs,versus,targets,targeting,aimed at,aims at,directed at,that target,which target,allocated to,landing on,into,going to,toward,towards",
+  VS: "land on,lands on,hitting,made against,levelled at,fired at,shoots at,directed against,that strike,striking,against,vs,versus,targets,targeting,aimed at,aims at,directed at,that target,which target,allocated to,landing on,into,going to,toward,towards",
   TARGET: "target,targeted,victim,attacked,defender",
   INCOMING: "incoming,allocated,harder to hit,harder to wound",
-  PSYCHIC: "psychic attack,psychic attacks,psychic weapon,psychic weapons",
+  PSYCHIC: "psychic melee,psychic ranged,psychic attack,psychic attacks,psychic weapon,psychic weapons",
   // Rolls and characteristics
   HIT: "hit roll,hit rolls,to hit,to hit roll,to hit rolls,to-hit,rolls to hit",
   WOUND: "wound roll,wound rolls,to wound,to wound roll,to wound rolls,to-wound,rolls to wound",
@@ -61,7 +64,7 @@ export const TERMS: Record<string, string> = {
   BS: "ballistic skill,bs",
   WS: "weapon skill,ws",
   T: "toughness,t",
-  SV: "save characteristic,sv,armour save,save",
+  SV: "armour saving throw,armour saving throws,save characteristic,sv,armour save,save",
   SAVING: "saving throw,saving throws,save roll,save rolls,saves",
   W: "wounds characteristic,wounds characteristics,w",
   STAT: "move characteristic,move characteristics,m,objective control,oc,leadership,ld,range characteristic,charge roll,charge rolls,advance roll,advance rolls,advance and charge rolls,detection range",
@@ -69,7 +72,7 @@ export const TERMS: Record<string, string> = {
   WORSE: "worsen,worsens,worsened,worsening,worse",
   ADD: "add,adds,adding,increase,increases,increased,raise,raises,raised,rises,goes up,up by",
   SUBTRACT: "subtract,subtracts,subtracted,subtracting,reduce,reduces,reduced,reduction,lowered,lowers,decrease,decreases,decreased,drops,goes down,down by,minus",
-  HALVE: "halve,halves,halved",
+  HALVE: "half its,half their,halve,halves,halved",
   "HALVE D": "half damage",
   REROLL: "re-roll,re-rolls,re-rolled,re-rolling,re-rollable",
   ONES: "1s,a 1,rolls of 1s",
@@ -108,11 +111,16 @@ export const TERMS: Record<string, string> = {
   LESS: "less,lower,smaller,under",
   SOME: "one or more,at least one,at least 1,≥ 1,1+",
   PER: "per,for each,for every",
-  LIMIT: "once per,twice per,once each,once a,single use,one use,1× per,limit,use this,uses this,activate,spend,pay,costs",
+  LIMIT: "once per,twice per,once each,once a,single use,one use,1 per,1 use,limit,use this,uses this,activate,spend,pay,costs",
   SELECT: "select,selects,choose,pick,nominate,name",
   SELECTED: "selected to,chosen to,picked to",
   ACTIVE: "active,called,in effect",
   ROLL: "roll,rolls,rolling,rolled",
+  "SELECT 1": "select one of,choose one of,pick one of",
+  OPTIONS: "one of the following,of the following,listed below,options,option,from the list",
+  "SELECT OPTIONS": "select one of the following,choose one of the following,pick one of the following,select either",
+  KILLS: "kill,kills,killed,destroy,destroys,destroyed,destruction,dies,slain",
+  ORDERED: "under an order,affected by an order,under an active order,under the effect of an order",
   // Time
   SHOOTING: "shooting phase",
   FIGHT: "fight phase",
@@ -126,16 +134,17 @@ export const TERMS: Record<string, string> = {
   NEXT: "next",
   AFTER: "after,once",
   // What the calculator has no part for
-  BLOCKED: "overwatch,some-weapons,deadly demise,pistol,pistols",
+  BLOCKED: "overwatch,some-weapons,extra attacks,heavy weapon,heavy weapons,assault weapons,rapid fire weapons,torrent weapons,blast weapons,melta weapons,deadly demise,pistol,pistols",
   TRAIT: "deep strike,infiltrators,scouts,fights first,lone operative",
-  ASIDE: "cp,regains,regain,heals,heal,battle-shock,stratagem,detachment,tag,tagged,fall back,fell back,advanced,charge,reserves,embark,attachment,designer",
+  ASIDE: "may cover,can cover,take cover,restores,pile-in,consolidate,consolidation,out of action,leadership test,leadership tests,can be attached,be attached,cp,regains,regain,heals,heal,battle-shock,stratagem,detachment,tag,tagged,fall back,fell back,advanced,charge,reserves,embark,attachment,designer",
   // Joints
+  ABILITY: "ability,abilities",
   AND: "and,plus,as well as,along with,together with",
   OR: "or,/,and / or",
   OF: "of,by,from,in,belonging to",
   ON: "on,to,for",
   WITH: "with,using",
   THAN: "than",
-  "1": "one,1×,single",
+  "1": "one,single",
   "2": "two", "3": "three", "4": "four", "5": "five", "6": "six", "7": "seven", "8": "eight", "9": "nine", "10": "ten",
 };
