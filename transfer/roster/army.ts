@@ -2,11 +2,13 @@
 import { LIMITS } from "../../models/limits";
 import { freeName, nameKey } from "../../models/names";
 import { TooLarge } from "../limits";
+import { armyRulesOf } from "./armyRules";
 import { returnGifts } from "./gifts";
 import { whoMayLead } from "./leaders";
-import { isStatLine } from "./models";
+import { createReader, keyOf } from "./readings";
 import { refused } from "./refusals";
-import { abilitiesOn, isUnitRule } from "./sources";
+import { hasStats, sharedRulesIn, unitsIn } from "./sharedRules";
+import { asKeywords } from "./statLines";
 import { type Entry, type Selection, descendants } from "./tree";
 import type { Edition, Roster } from "./types";
 import { type ReadUnit, pointsOf, readUnit } from "./unit";
@@ -15,36 +17,11 @@ import { FaultyUnit, type Remark, clipped } from "./wording";
 const MAX_UNITS = 500;
 const MAX_REMARK = 500;
 
-interface Listed {
-  unit: Selection;
-  armyRules: Entry[];
-}
-
 interface Arrived extends ReadUnit {
   unit: Selection;
   name: string;
   datasheet: string;
   remark: Remark;
-}
-
-function hasStats(selection: Selection): boolean {
-  return descendants(selection).some(({ profiles }) => profiles.some(isStatLine));
-}
-
-function isUnit(selection: Selection): boolean {
-  return selection.type === "unit" || selection.type === "model" || hasStats(selection);
-}
-
-/** Allies are further forces, which the first force's rules do not reach. */
-function unitsIn({ children, forces }: Selection): Listed[] {
-  const armyRules = children
-    .filter((setting) => !isUnit(setting))
-    .flatMap(descendants)
-    .flatMap((setting) => [...setting.rules.filter(isUnitRule), ...abilitiesOn(setting)]);
-  return [
-    ...children.filter(isUnit).map((unit) => ({ unit, armyRules })),
-    ...forces.flatMap(unitsIn),
-  ];
 }
 
 /** Gives the joined units, each with its squad first. */
@@ -84,7 +61,7 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
     throw new TooLarge(
       `This roster has more than ${MAX_UNITS} units. Split it into smaller lists.`,
     );
-  if (!listed.some(({ unit }) => hasStats(unit)))
+  if (!listed.some(hasStats))
     throw refused("This roster names its units but holds no stats for them.");
 
   const army = clipped(tree.name.replace(/\s+/g, " "), LIMITS.nameLength) || "Imported army";
@@ -93,7 +70,13 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
   const units: Roster["units"] = [];
   const arrived: Arrived[] = [];
   const taken = new Set<string>();
-  for (const { unit, armyRules } of listed) {
+  const read = createReader(
+    asKeywords(listed.flatMap(descendants).flatMap(({ categories }) => categories)),
+  );
+  const shared = sharedRulesIn(tree, read);
+  const sharedKeys = new Set(shared.map(keyOf));
+  const isShared = (rule: Entry): boolean => sharedKeys.has(keyOf(rule));
+  for (const unit of listed) {
     const datasheet = clipped(unit.name, LIMITS.nameLength) || "Unit";
     const name = freeName(datasheet, taken);
     units.push({ name, datasheet, fileId: unit.id });
@@ -104,20 +87,29 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
       said.add(text);
     };
     try {
-      const read = readUnit(unit, { name, army, edition, armyRules }, remark);
+      const found = readUnit(unit, { name, army, edition, read, isShared }, remark);
       if (unit.name.length > LIMITS.nameLength)
         remark(`Its name is cut to ${LIMITS.nameLength} characters.`);
-      if (read.fault) invalid.push({ name, reason: read.fault });
-      arrived.push({ ...read, unit, name, datasheet, remark });
+      if (found.fault) invalid.push({ name, reason: found.fault });
+      arrived.push({ ...found, unit, name, datasheet, remark });
     } catch (error) {
       if (!(error instanceof FaultyUnit)) throw error;
       remarks.length -= said.size;
       invalid.push({ name, reason: clipped(error.message, MAX_REMARK) });
     }
   }
-  returnGifts(attach(arrived));
+  const rules = [
+    ...armyRulesOf(shared, arrived, read, edition),
+    ...arrived.flatMap(({ gifts }) => gifts),
+  ];
+  for (const { name, bearer } of rules.splice(LIMITS.armyRules))
+    remarks.push({
+      unit: bearer ?? army,
+      text: `An army can have ${LIMITS.armyRules} rules, so ${name} is left out.`,
+    });
+  returnGifts(attach(arrived), edition);
 
-  const summed = listed.reduce((sum, { unit }) => sum + (pointsOf(unit) ?? 0), 0);
+  const summed = listed.reduce((sum, unit) => sum + (pointsOf(unit) ?? 0), 0);
   return {
     name: army,
     edition,
@@ -125,7 +117,7 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
     attackers: arrived.flatMap(({ attacker }) => attacker ?? []),
     defenders: arrived.flatMap(({ defender }) => defender ?? []),
     units,
-    rules: [],
+    rules,
     mayLead: whoMayLead(arrived),
     remarks,
     invalid,

@@ -2,7 +2,7 @@
 import { type Ability, abilitySchema } from "../../models/ability";
 import { titleOf } from "../../models/activeRules";
 import { type PrintedRule, effectsOf } from "../../models/printedRules";
-import type { Row } from "./weapons";
+import { type Row, nameApart } from "./weapons";
 import type { Remark } from "./wording";
 
 export function conditionalAbilities(rows: Row[], remark: Remark): Ability[] {
@@ -16,13 +16,7 @@ export function conditionalAbilities(rows: Row[], remark: Remark): Ability[] {
   }
   return [...found.values()].flatMap(({ name, rule, rows: having }) => {
     const { kind } = having[0].weapon;
-    const lacking = rows.filter((row) => row.weapon.kind === kind && !having.includes(row));
-    // An ability finds its weapons by name, so a namesake without the keyword must differ.
-    for (const { weapon, carriers } of having) {
-      if (lacking.some((row) => row.weapon.name.toLowerCase() === weapon.name.toLowerCase())) {
-        weapon.name = `${weapon.name} (${[...carriers][0].name})`;
-      }
-    }
+    nameApart(having, rows);
     const weapons = having.map(({ weapon }) => weapon.name);
     const effects = effectsOf(rule);
     const { data } = abilitySchema.safeParse({

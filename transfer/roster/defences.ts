@@ -1,9 +1,13 @@
 // Invulnerable saves and Feel No Pain that always hold, and so belong in the stat lines.
 import { type Ability, abilitySchema } from "../../models/ability";
-import type { Model, Squad } from "./models";
+import type { Clause } from "./abilities/reading";
+import { passesAll } from "./keywordTests";
+import { type Model, type Squad, modelsNamed } from "./models";
+import { isPlaced, modelsReached } from "./reach";
 import type { Source } from "./sources";
+import { keywordsOf } from "./statLines";
 import type { Edition } from "./types";
-import { type Remark, plain, wordsOf } from "./wording";
+import { type Remark, plain } from "./wording";
 
 type Defence = "invuln" | "fnp";
 export type Defences = Record<Defence, number | null>;
@@ -21,24 +25,13 @@ const FNP_RULE = /^feel no pain\b ?(?:([2-6])\+(.*))?/i;
 const BARE_ROLL = /^([2-6])\+{1,2}(\*?)$/;
 /** Who may take it, or a starred roll that the sentence is a footnote to. */
 const PREAMBLE = /^[^.]{0,80} only\. |^(?:[2-6]\+\*? )?\* ?/i;
-const ROLL_FIRST = /\ban? ([2-6]\+) (feel no pain)/i;
 const GRANT =
-  /^([^.,]{1,60}?) (?:has|have) (?:[^.,]{1,50} and )?(?:an? )?(?:([2-6])\+ invulnerable save|invulnerable save of ([2-6])\+|(?:the )?feel no pain ([2-6])\+(?: ability)?)([^.]*)\.?(.*)$/i;
+  /^([^.,]{1,60}?) (?:has|have) (?:[^.,]{1,50} and )?(?:an? )?(?:([2-6])\+ invulnerable save|invulnerable save of ([2-6])\+)([^.]*)\.?(.*)$/i;
 const CONDITION = /\b(against|while|when|until|if|each time|once|within|during|friendly|unless)\b/i;
-const WHOLE_UNIT = /^(?:all )?(?:models in )?(?:this|the bearer's) unit$/i;
-const BEARER = /^(?:this model|this fortification|the bearer)$/i;
+const ITS_OWNERS =
+  /^(?:(?:all )?(?:models in )?(?:this|the bearer's) unit|this model|this fortification|the bearer)$/i;
 const EXCLUSION = / \(excluding ([^)]{1,40})\)$/i;
 const ONE_KIND = /\b(ranged|melee)\b/i;
-
-/** Those of the bearers that a label such as "Invulnerable Save [Captain]" singles out. */
-function named(label: string, { unit }: Squad, bearers: Model[]): Model[] {
-  const words = wordsOf(label.replace(INVULN_NAME, "")).filter(
-    (word) => !/^\d|^(model|only|the|an?|in|thi|unit'?)$/.test(word),
-  );
-  const fits = (name: string): boolean => words.every((word) => wordsOf(name).includes(word));
-  const some = bearers.filter(({ name, line }) => fits(name) || fits(line.name));
-  return some.length === 0 && fits(unit.name) ? bearers : some;
-}
 
 export function settleDefences(
   squad: Squad,
@@ -46,7 +39,7 @@ export function settleDefences(
   edition: Edition,
   remark: Remark,
 ): Settled {
-  const { models, size } = squad;
+  const { models } = squad;
   const held = new Map<Model, Defences>();
   const abilities: Ability[] = [];
   const doubted: { bearers: Model[]; roll: number; name: string }[] = [];
@@ -71,7 +64,8 @@ export function settleDefences(
   function readFeelNoPain({ bearers }: Source, roll?: string, condition?: string): void {
     const mention = new RegExp(`feel no pain ${roll ?? "\\d"}\\+`, "i");
     const explaining = sources.filter(
-      ({ origin, text }) => origin !== "rule" && origin !== "army" && mention.test(plain(text)),
+      ({ origin, name, text }) =>
+        origin !== "rule" && !FNP_RULE.test(name) && mention.test(plain(text)),
     );
     if (!roll || condition) {
       if (explaining.length === 0)
@@ -89,56 +83,58 @@ export function settleDefences(
     else give(bearers, "fnp", +roll);
   }
 
-  /** Whether the source is spent. */
-  function readGrant({ name, text, origin, bearers }: Source): boolean {
-    const isSave = INVULN_NAME.test(name);
-    const sentence = plain(text).replace(PREAMBLE, "").replace(ROLL_FIRST, "$2 $1");
-    const labelled = isSave ? named(name, squad, bearers) : [];
+  /** Reads a datasheet's own invulnerable save, and tells whether that is all it says. */
+  function readSave({ name, text, bearers }: Source): boolean {
+    const sentence = plain(text).replace(PREAMBLE, "");
+    const labelled = modelsNamed(name.replace(INVULN_NAME, ""), squad, bearers);
     const owners = labelled.length > 0 ? labelled : bearers;
-    const bare = isSave ? BARE_ROLL.exec(sentence || (/[2-6]\+\*?/.exec(name)?.[0] ?? "")) : null;
+    const bare = BARE_ROLL.exec(sentence || (/[2-6]\+\*?/.exec(name)?.[0] ?? ""));
     if (bare) {
       if (bare[2] || ONE_KIND.test(name)) giveAtTimes(owners, +bare[1], name);
       else give(owners, "invuln", +bare[1]);
       return true;
     }
-    const [, stated = "", save, saveOf, fnp, tail, more] = GRANT.exec(sentence) ?? [];
+    const [, stated = "", save, saveOf, tail, more] = GRANT.exec(sentence) ?? [];
     const [subject, exception] = stated.split(EXCLUSION);
-    const titled = isSave && !subject ? /([2-6])\+/.exec(name) : null;
+    const titled = subject ? null : /([2-6])\+/.exec(name);
     // Its title gives the roll, and its text only a footnote.
-    if (titled && !CONDITION.test(sentence)) {
+    if (titled && !CONDITION.test(sentence) && !ONE_KIND.test(sentence)) {
       give(owners, "invuln", +titled[1]);
       return true;
     }
     if (!subject || CONDITION.test(subject)) return false;
-    const isBearer = BEARER.test(subject);
-    // Wargear that lies beside the models has one bearer, and the file does not say which.
-    if (
-      isBearer &&
-      origin !== "unit" &&
-      origin !== "model" &&
-      size > 1 &&
-      squad.shared.some((each) => each.profiles.some((profile) => profile.name === name))
-    )
-      return false;
-    const isEveryone = WHOLE_UNIT.test(subject) && !isSave;
-    const meant = isEveryone
-      ? models
-      : isBearer || WHOLE_UNIT.test(subject)
-        ? owners
-        : named(subject, squad, bearers);
-    const roll = Number(save ?? saveOf ?? fnp);
-    const excepted = exception ? named(exception, squad, meant) : [];
+    const meant = ITS_OWNERS.test(subject) ? owners : modelsNamed(subject, squad, bearers);
+    const roll = Number(save ?? saveOf);
+    const excepted = exception ? modelsNamed(exception, squad, meant) : [];
     const who = meant.filter((model) => !excepted.includes(model));
     if (who.length === 0 || (exception && excepted.length === 0)) return false;
     if (CONDITION.test(tail)) {
-      if (fnp || !/^ against (ranged|melee) (attacks|weapons)( only)?$/i.test(tail) || more)
-        return false;
+      if (!/^ against (ranged|melee) (attacks|weapons)( only)?$/i.test(tail) || more) return false;
       giveAtTimes(who, roll, tail);
       return true;
     }
-    give(who, fnp ? "fnp" : "invuln", roll);
+    give(who, "invuln", roll);
     if (/\bfail/i.test(more)) remark(`${name} is counted as if it always held.`);
-    return !tail && (!more || (isSave && !/invulnerable save\b/i.test(more)));
+    return !tail && !/invulnerable save\b/i.test(more);
+  }
+
+  /** What is left of the clause once its plain saves are in the stat lines. */
+  function settle(clause: Clause, source: Source): Clause[] {
+    const { role, who, enabled, kind, against, when, units } = clause;
+    const { invuln, fnp, ...effects } = clause.effects;
+    const isSave = INVULN_NAME.test(source.name);
+    // A leader's gift to its unit stays an ability, which reaches whatever squad it joins.
+    const isOwn = who === "model" || (who === "unit" && (!squad.canLead || isSave));
+    const bearers = modelsReached(clause, source, squad);
+    const holds =
+      enabled && !source.option && isPlaced(clause, source) && passesAll(units, keywordsOf(squad));
+    if (role !== "defender" || !isOwn || !holds || against || when || bearers.length === 0)
+      return [clause];
+    if (kind ? !isSave || !invuln : !invuln && !fnp) return [clause];
+    if (invuln && kind) giveAtTimes(bearers, invuln, kind);
+    else if (invuln) give(bearers, "invuln", invuln);
+    if (fnp && !kind) give(bearers, "fnp", fnp);
+    return Object.keys(effects).length > 0 ? [{ ...clause, effects }] : [];
   }
 
   const byPrinted = new Map<string, Model[]>();
@@ -146,18 +142,19 @@ export function settleDefences(
     const printed = model.line.stats.get("insv") ?? "";
     byPrinted.set(printed, [...(byPrinted.get(printed) ?? []), model]);
   }
-  const rest = sources.filter((source) => {
-    const titled = FNP_RULE.exec(source.name);
-    // Some list builders write the core rule as an ability, whose text only explains it.
-    const isExplained = titled?.[1] && !titled[2] && !/feel no pain/i.test(source.text);
-    const rule =
-      source.origin === "rule" || (source.origin !== "army" && isExplained) ? titled : null;
-    if (rule) readFeelNoPain(source, rule[1], rule[2]);
-    if (rule || source.origin === "army") return !rule;
-    if (source.optionOf !== undefined && !INVULN_NAME.test(source.name)) return true;
-    const isSpent =
-      /invulnerable|feel no pain/i.test(source.name + source.text) && readGrant(source);
-    return !isSpent;
+  const rest = sources.flatMap((source) => {
+    const { name, text, origin, reading } = source;
+    const rule = FNP_RULE.exec(name);
+    if (rule) {
+      // Some list builders write the core rule as an ability, whose text can add a condition.
+      const isLimited = origin !== "rule" && /\b(?:against|versus|while)\b/i.test(text);
+      readFeelNoPain(source, rule[1], isLimited ? text : rule[2]);
+      if (origin === "rule" || (rule[1] && !rule[2] && !isLimited)) return [];
+    }
+    if (INVULN_NAME.test(name) && readSave(source)) return [];
+    const clauses = reading.clauses.flatMap((clause) => settle(clause, source));
+    const isSpent = reading.clauses.length > 0 && clauses.length + reading.uncounted.length === 0;
+    return isSpent ? [] : { ...source, reading: { ...reading, clauses } };
   });
   byPrinted.forEach((bearers, printed) => {
     for (const [, digit, condition] of printed.matchAll(/([2-6])\+{1,2}([^/,\d]*)/g)) {

@@ -2,8 +2,12 @@
 // so that each counts once and ends with the leader.
 import type { Ability } from "../../models/ability";
 import { nameKey } from "../../models/names";
+import type { Kind } from "../../models/profile";
 import type { WeaponDraft } from "../../models/weapon";
+import { isBonus, isPrintOf } from "./inStats";
 import { type Line, type Printing, defencePrintings, weaponPrintings } from "./printings";
+import { STEALTH } from "./readings";
+import type { Edition } from "./types";
 import type { ReadUnit } from "./unit";
 import type { Remark } from "./wording";
 
@@ -33,12 +37,30 @@ const LINES: Bearers<Line> = {
   keyOf: (line) => ("groups" in line ? "" : nameKey(line.name)),
 };
 
-const WHOLE_UNIT = /\b(?:this|that|\S+['’]s) unit\b/i;
-const AT_TIMES = /\b(?:once|twice|until|if|when|each time|select|within|instead|phase|can)\b/i;
+/** An aura is printed on nobody, and a core rule or a keyword is the leader's own. */
+function lastingGifts({ gifts, ...leader }: Member, role: Kind): Ability[] {
+  const isGift = ({ name, text, effects, enabled, weapons, when }: Ability): boolean =>
+    enabled &&
+    !!text &&
+    weapons.length === 0 &&
+    (!effects.stealth || when === "leading" || Object.keys(effects).length > 1) &&
+    !gifts.some((rule) => rule.name === name);
+  return leader[role]?.abilities.filter(isGift) ?? [];
+}
 
-/** The reader leaves a lasting gift off if the stats may hold it already. */
-function isLasting({ enabled, text, weapons }: Ability): boolean {
-  return weapons.length === 0 && (enabled || (WHOLE_UNIT.test(text) && !AT_TIMES.test(text)));
+/** Takes out what the file prints as a rule: Stealth, or a keyword or save with a condition. */
+function takeOutRules(role: Kind, gift: Ability, [squad]: Member[], others: Member[]): boolean {
+  const profile = squad[role];
+  const twins = others.filter(({ datasheet }) => datasheet === squad.datasheet);
+  const isPrint = (each: Ability): boolean =>
+    (!each.text || STEALTH.test(each.name)) && isPrintOf(gift, each);
+  if (
+    !profile?.abilities.some(isPrint) ||
+    twins.some((twin) => twin[role]?.abilities.some(isPrint))
+  )
+    return false;
+  profile.abilities = profile.abilities.filter((each) => !isPrint(each));
+  return true;
 }
 
 /** `unit` starts with the squad. `others` lack the gift, so they show what a datasheet has by itself. */
@@ -71,23 +93,43 @@ function returnTo<T extends object>(bearers: Bearers<T>, unit: Member[], army: M
   const [squad, ...leaders] = unit;
   const returned = new Set<string>();
   for (const leader of leaders) {
-    for (const gift of leader[role]?.abilities.filter(isLasting) ?? []) {
+    for (const gift of lastingGifts(leader, role)) {
       const hasIt = (each: Member): boolean =>
         !!each[role]?.abilities.some(({ name }) => name === gift.name);
       if (hasIt(squad)) continue;
       const others = army.filter((other) => !other.some(hasIt)).flat();
-      if (!returned.has(gift.name) && !takeOut(bearers, gift, unit, others)) continue;
-      returned.add(gift.name);
-      gift.enabled = true;
+      // Two leaders with one gift print it once.
+      const key = JSON.stringify([gift.name, gift.effects, gift.kind, gift.against]);
+      if (returned.has(key)) continue;
+      returned.add(key);
+      const printed = [
+        takeOut(bearers, gift, unit, others),
+        takeOutRules(role, gift, unit, others),
+      ];
+      if (!printed.includes(true)) continue;
       squad.remark(`What ${gift.name} gives is counted as its leader’s, and not in its own stats.`);
     }
   }
 }
 
+/** A leader without a squad has the bonuses that it gives "this unit" printed on itself. */
+function returnToItself<T extends object>(bearers: Bearers<T>, leader: Member): void {
+  for (const gift of lastingGifts(leader, bearers.role).filter(({ when }) => when === null)) {
+    const bonuses = Object.entries(gift.effects).filter(([key]) => isBonus(key));
+    takeOut(bearers, { ...gift, effects: Object.fromEntries(bonuses) }, [leader], []);
+  }
+}
+
 /** Each of `units` is a squad, then its leaders. Their drafts are changed in place. */
-export function returnGifts(units: Member[][]): void {
+export function returnGifts(units: Member[][], edition: Edition): void {
   for (const unit of units) {
     returnTo(WEAPONS, unit, units);
     returnTo(LINES, unit, units);
+  }
+  for (const [first] of units.filter(
+    (unit) => edition === 11 && unit.length === 1 && unit[0].canLead,
+  )) {
+    returnToItself(WEAPONS, first);
+    returnToItself(LINES, first);
   }
 }

@@ -1,11 +1,18 @@
 // Which units can join others, and which of the roster's units their texts name.
+import type { Draft } from "../../models/profile";
 import { abilitiesOn } from "./sources";
 import { type Entry, type Selection, descendants } from "./tree";
 import type { Roster } from "./types";
-import type { ReadUnit } from "./unit";
 import { lower } from "./wording";
 
-type Listed = ReadUnit & { unit: Selection; name: string; datasheet: string };
+interface Listed {
+  unit: Selection;
+  name: string;
+  datasheet: string;
+  canLead: boolean;
+  attacker?: Draft;
+  defender?: Draft;
+}
 
 const TITLE = /^(?:leader|support)$/i;
 const JOINS =
@@ -45,15 +52,13 @@ function namesOf({ datasheet, unit }: Listed): string[] {
 
 export function whoMayLead(units: Listed[]): Roster["mayLead"] {
   const hosts = units
-    .filter(({ unit }) => !canLead(unit))
+    .filter((each) => !each.canLead)
     .map((host) => ({ host, names: namesOf(host) }));
-  const free = units.filter(
-    (each) => !(each.attacker ?? each.defender)?.leads && canLead(each.unit),
-  );
+  const free = units.filter((each) => !(each.attacker ?? each.defender)?.leads && each.canLead);
   return Object.fromEntries(
     free.map((leader) => {
       const texts = entriesOf(leader.unit).filter(saysWhom);
-      const text = lower(texts.map((each) => each.text.replace(/\n/g, ";")).join(";"));
+      const text = lower(texts.map((each) => each.text.replace(/\n/g, " ; ")).join(";"));
       const named = hosts.filter(({ names }) => names.some((name) => isNamedIn(text, name)));
       return [leader.name, named.map(({ host }) => host.name)];
     }),

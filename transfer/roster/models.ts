@@ -21,6 +21,8 @@ export interface Squad {
   size: number;
   /** What lies beside or above the models. */
   shared: Selection[];
+  /** Whether it can join another unit. */
+  canLead: boolean;
 }
 
 export function isStatLine({ stats }: StatBlock): boolean {
@@ -122,7 +124,7 @@ function presentAtStart(found: Found[], remark: Remark): Found[] {
   return found.filter((each) => !later.includes(each));
 }
 
-export function readSquad(unit: Selection, remark: Remark): Squad {
+export function readSquad(unit: Selection, canLead: boolean, remark: Remark): Squad {
   const listed: Found[] = [];
   const shared: Selection[] = [];
   function visit(selection: Selection, above: Selection[], owner?: Found): void {
@@ -156,9 +158,19 @@ export function readSquad(unit: Selection, remark: Remark): Squad {
     const line = lineFor(each, unit, remark);
     return { name: selection.name, count: selection.number, selection, gear, line, categories };
   });
-  return { unit, models, size, shared };
+  return { unit, models, size, shared, canLead };
 }
 
 export function hasKeyword({ categories }: Model, keyword: RegExp): boolean {
   return categories.some((category) => keyword.test(category));
+}
+
+/** Those of `models` that a label such as "[Captain]" or "the Captain model" singles out. */
+export function modelsNamed(label: string, { unit }: Squad, models: Model[]): Model[] {
+  const words = wordsOf(label).filter(
+    (word) => !/^\d|^(model|only|the|an?|in|thi|unit'?)$/.test(word),
+  );
+  const fits = (name: string): boolean => words.every((word) => wordsOf(name).includes(word));
+  const some = models.filter(({ name, line }) => fits(name) || fits(line.name));
+  return some.length === 0 && fits(unit.name) ? models : some;
 }

@@ -1,6 +1,15 @@
 // Finds the abilities that hold only while another of the unit's abilities has them picked.
-import type { Source } from "./sources";
+import type { Reader } from "./readings";
+import type { Headed } from "./sources";
+import type { Entry } from "./tree";
 import { lower } from "./wording";
+
+export interface Option {
+  /** The name of the ability that picks it. */
+  chooser: string;
+  /** The label that it shares with the others, if only one can be picked. */
+  pick: string | null;
+}
 
 const PICKS = /\b(?:select|choose|pick)\b[^.]{1,200}/g;
 /** "Select one of the abilities in…" or "select two Omen abilities", but no list that follows. */
@@ -15,29 +24,35 @@ export function amountPicked(text: string): number | null {
   return amount ? Number(amount) || ["one", "two", "three"].indexOf(amount) + 1 : null;
 }
 
-const headingOf = ({ section }: Source): string => section.replace(/ ?abilit(?:y|ies)$/, "");
-const titleOf = ({ name }: Source): string => lower(name).replace(/ ?\(.*/, "");
+const titleOf = ({ name }: Entry): string => lower(name).replace(/ ?[([].*/, "");
 
-function optionsOf(chooser: Source, siblings: Source[]): Source[] {
+function optionsOf<T extends Headed>(chooser: Entry, siblings: T[], read: Reader): T[] {
   const text = lower(chooser.text);
   const picks = text.match(PICKS)?.join() ?? "";
-  const named = picks ? siblings.filter((each) => picks.includes(titleOf(each))) : [];
-  if (named.length > 1) return named;
-  if (!PICKS_ELSEWHERE.test(text)) return [];
-  const headed = siblings.filter((each) => headingOf(each) && text.includes(headingOf(each)));
+  const { clauses, picksAbilities } = read(chooser);
+  const isVague = PICKS_ELSEWHERE.test(text);
+  if (!picks && !isVague && !picksAbilities) return [];
+  const said = `${titleOf(chooser)} ${text}`;
+  const headed = siblings.filter(({ section }) => section && said.includes(lower(section)));
+  if (headed.length > 0) return headed;
+  const named = siblings.filter((each) => picks.includes(titleOf(each)));
+  if (named.length > (isVague ? 0 : 1)) return named;
+  const holdsThem = clauses.length > 0 || picks.includes(`${titleOf(chooser)} section`);
   // Where the file gives the options no heading of their own, any sibling may be one.
-  return headed.length > 0 ? headed : siblings;
+  return isVague && !holdsThem ? siblings : [];
 }
 
-/** Each option, with the name of the ability that picks it. */
-export function findOptions(sources: Source[]): Map<Source, string> {
-  const own = sources.filter(
-    ({ origin, text }) => (origin === "unit" || origin === "model") && text !== "",
-  );
-  const options = new Map<Source, string>();
-  for (const chooser of own) {
-    const siblings = own.filter((each) => each !== chooser);
-    for (const option of optionsOf(chooser, siblings)) options.set(option, chooser.name);
+export function findOptions<T extends Headed>(
+  entries: T[],
+  read: Reader,
+  choosers: Entry[] = entries,
+): Map<T, Option> {
+  const options = new Map<T, Option>();
+  for (const chooser of choosers) {
+    const siblings = entries.filter((each) => each !== chooser && each.text !== "");
+    const pick = amountPicked(chooser.text) === 1 ? chooser.name : null;
+    for (const option of optionsOf(chooser, siblings, read))
+      options.set(option, { chooser: chooser.name, pick });
   }
   return options;
 }

@@ -12,7 +12,7 @@ export interface Printing<T> {
   without: (item: T, twin?: T) => Partial<T>;
 }
 
-export type Line = Pick<Group, "name" | "invuln" | "fnp" | "toughness">;
+export type Line = Pick<Group, "name" | "invuln" | "fnp" | "toughness" | "save">;
 
 const KEYWORDS = [
   "lethalHits",
@@ -74,7 +74,7 @@ export function weaponPrintings({ effects, when, against }: Ability): Printing<W
 
 export function defencePrintings({ effects, kind, against }: Ability): Printing<Line>[] {
   if (kind !== null || against !== null) return [];
-  const { toughnessMod = 0 } = effects;
+  const { toughnessMod = 0, saveMod = 0 } = effects;
   const rolls = (["invuln", "fnp"] as const)
     .filter((key) => effects[key])
     .map((key): Printing<Line> => ({
@@ -84,5 +84,8 @@ export function defencePrintings({ effects, kind, against }: Ability): Printing<
   const tougher = bonus<Line, "toughness">("toughness", (value) =>
     atLeast(1, value - toughnessMod),
   );
-  return toughnessMod > 0 ? [...rolls, tougher] : rolls;
+  const armoured = bonus<Line, "save">("save", (save) =>
+    save + saveMod > RANGES.save.max ? undefined : save + saveMod,
+  );
+  return [...rolls, ...(toughnessMod > 0 ? [tougher] : []), ...(saveMod > 0 ? [armoured] : [])];
 }

@@ -1,31 +1,43 @@
 // Collects the rules and abilities in a unit's tree, each with the models that have it.
 import { readPrinted } from "../../models/printedRules";
-import type { AbilitySource } from "./abilities/source";
-import { type Model, type Squad, isStatLine, isWeapon } from "./models";
-import { findOptions } from "./options";
+import type { RuleReading } from "./abilities/reading";
+import { type Model, type Squad, isStatLine, isWeapon, modelsIn } from "./models";
+import { type Option, findOptions } from "./options";
+import { type Reader, keyOf } from "./readings";
 import type { Entry, Selection } from "./tree";
 import { plain } from "./wording";
 
-export interface Source extends Entry {
-  origin: AbilitySource["origin"];
-  bearers: Model[];
-  /** The heading that the file puts it under, in lower case. */
+export interface Headed extends Entry {
+  /** The heading that the file puts it under, in lower case. Empty for the usual one. */
   section: string;
-  /** The ability that may have to pick it before it holds. */
-  optionOf?: string;
+}
+
+export interface Source extends Headed {
+  origin: "unit" | "model" | "wargear" | "enhancement" | "rule";
+  bearers: Model[];
+  /** False if only some of the bearers have it, and the file does not say which. */
+  isPlaced: boolean;
+  reading: RuleReading;
+  /** Set if another ability may have to pick it before it holds. */
+  option?: Option;
 }
 
 /** Those that explain a weapon's keyword, which the weapon has already. */
-const WEAPON_RULE = /^(anti\b|sustained hits|rapid fire|melta|hunter$|conversion$)/i;
+const WEAPON_RULE = /^(anti\b|sustained hits|rapid fire|melta|cleave|hunter$|conversion$)/i;
+const ENHANCEMENT = /^(?:enhancement|upgrade)\b/i;
 
 export function isUnitRule({ name }: Entry): boolean {
   return !WEAPON_RULE.test(name) && readPrinted(name).unknown.length > 0;
 }
 
-export function abilitiesOn({ profiles }: Selection): Entry[] {
-  return profiles.filter(
-    (each) => !isStatLine(each) && !isWeapon(each) && each.type !== "transport",
-  );
+export function abilitiesOn({ profiles }: Selection): Headed[] {
+  return profiles
+    .filter((each) => !isStatLine(each) && !isWeapon(each) && each.type !== "transport")
+    .map(({ name, text, type }) => ({
+      name,
+      text,
+      section: type.replace(/ ?abilit(?:y|ies)$/, ""),
+    }));
 }
 
 function gearOrigin({ group, categories, points }: Selection, { text }: Entry): Source["origin"] {
@@ -35,22 +47,37 @@ function gearOrigin({ group, categories, points }: Selection, { text }: Entry): 
   return isEnhancement ? "enhancement" : "wargear";
 }
 
-export function collectSources({ unit, models, shared }: Squad, armyRules: Entry[]): Source[] {
+/** `isShared` tells the army's rules, which are stored once and so left out here. */
+export function collectSources(
+  { unit, models, shared, size }: Squad,
+  read: Reader,
+  isShared: (rule: Entry) => boolean,
+): Source[] {
   const sources = new Map<string, Source>();
-  function add(entry: Entry & { type?: string }, origin: Source["origin"], bearers: Model[]): void {
-    const { name, text, type: section = "" } = entry;
-    const key = `${name}\0${text}`;
-    const known = sources.get(key);
-    if (known) known.bearers = [...new Set([...known.bearers, ...bearers])];
-    else sources.set(key, { name, text, origin, bearers, section });
+  const isUniform = models.every(({ line }) => line.name === models[0].line.name);
+  function add(entry: Headed, origin: Source["origin"], bearers: Model[], isPlaced: boolean): void {
+    const known = sources.get(keyOf(entry));
+    sources.set(keyOf(entry), {
+      ...entry,
+      origin: known?.origin ?? origin,
+      bearers: [...new Set([...(known?.bearers ?? []), ...bearers])],
+      isPlaced: isPlaced && (known?.isPlaced ?? true),
+      reading: read(entry),
+    });
   }
   function collect(selection: Selection, bearers: Model[], origin?: "unit" | "model"): void {
-    const abilities = abilitiesOn(selection);
-    for (const ability of abilities)
-      add(ability, origin ?? gearOrigin(selection, ability), bearers);
+    for (const ability of abilitiesOn(selection)) {
+      const isPlaced =
+        origin === "unit"
+          ? size === 1 || (isUniform && !/\bbearer/i.test(ability.text))
+          : selection.number >= modelsIn(bearers);
+      const stated = ENHANCEMENT.test(ability.name) ? "enhancement" : origin;
+      add(ability, stated ?? gearOrigin(selection, ability), bearers, isPlaced);
+    }
     // Wargear links the rules that its own text mentions, whoever gets them and whenever.
     if (!origin && selection.profiles.length > 0) return;
-    for (const rule of selection.rules) if (isUnitRule(rule)) add(rule, "rule", bearers);
+    for (const rule of selection.rules)
+      if (isUnitRule(rule) && !isShared(rule)) add({ ...rule, section: "" }, "rule", bearers, true);
   }
 
   for (const selection of shared) {
@@ -64,8 +91,8 @@ export function collectSources({ unit, models, shared }: Squad, armyRules: Entry
     collect(model.selection, [model], model.selection === unit ? "unit" : "model");
     for (const gear of model.gear) collect(gear, [model]);
   }
-  for (const rule of armyRules) add(rule, "army", models);
   const all = [...sources.values()];
-  const options = findOptions(all);
-  return all.map((source) => ({ ...source, optionOf: options.get(source) }));
+  const own = all.filter(({ origin }) => origin === "unit" || origin === "model");
+  const options = findOptions(own, read);
+  return all.map((source) => ({ ...source, option: options.get(source) }));
 }

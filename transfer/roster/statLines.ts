@@ -1,8 +1,8 @@
 // A unit's stat lines and keywords.
 import { LIMITS } from "../../models/limits";
-import type { Settled } from "./defences";
 import { type Model, type Squad, hasKeyword } from "./models";
-import { clipped } from "./wording";
+import type { Source } from "./sources";
+import { type Remark, clipped } from "./wording";
 
 /** As printed; the defender's schema reads and checks it. */
 export interface StatLine {
@@ -19,6 +19,7 @@ export interface StatLine {
 /** The number of a model's stat line, or null where the unit's defender has no further ones. */
 export type LineOf = (model: Model) => number | null;
 
+const FACTION = /^faction: */i;
 const CHARACTER = /^character$/i;
 /** Categories that only the list builder needs. */
 const BOOKKEEPING =
@@ -27,7 +28,8 @@ const BOOKKEEPING =
 /** Models with equal stats share a line. The rank and file come first, and characters last. */
 export function statLinesOf(
   { models }: Squad,
-  defences: Settled,
+  defencesOf: (model: Model) => Pick<StatLine, "invuln" | "fnp">,
+  standsBack: (model: Model) => boolean,
 ): { lines: StatLine[]; lineOf: LineOf } {
   const held = new Map<Model, StatLine>();
   const isMixed = !models.every((model) => hasKeyword(model, CHARACTER));
@@ -38,8 +40,8 @@ export function statLinesOf(
       toughness: stat("t"),
       save: stat("sv"),
       woundsPerModel: stat("w"),
-      ...defences.of(model),
-      character: isMixed && hasKeyword(model, CHARACTER),
+      ...defencesOf(model),
+      character: (isMixed && hasKeyword(model, CHARACTER)) || standsBack(model),
     };
     const key = JSON.stringify(stats);
     const line = lines.get(key) ?? {
@@ -61,10 +63,36 @@ export function statLinesOf(
   };
 }
 
-export function keywordsOf({ models }: Squad): string[] {
-  const keywords = models
-    .flatMap(({ categories }) => categories)
+export function asKeywords(categories: string[]): string[] {
+  const keywords = categories
     .filter((category) => !BOOKKEEPING.test(category))
-    .map((category) => clipped(category.replace(/^faction: */i, ""), LIMITS.labelLength));
-  return [...new Set(keywords)].slice(0, LIMITS.labels);
+    .map((category) => clipped(category.replace(FACTION, ""), LIMITS.labelLength));
+  return [...new Set(keywords)];
+}
+
+export function keywordsOf({ models }: Squad): string[] {
+  return asKeywords(models.flatMap(({ categories }) => categories)).slice(0, LIMITS.labels);
+}
+
+export function factionsOf({ models }: Squad): string[] {
+  return asKeywords(
+    models.flatMap(({ categories }) => categories.filter((each) => FACTION.test(each))),
+  );
+}
+
+/**
+ * Handlers whose herd is wounded on its own, lower Toughness. A character's line does just that: its
+ * Toughness counts only once the others are dead.
+ */
+export function handlersIn({ models }: Squad, sources: Source[], remark: Remark): Model[] {
+  const toughnessOf = ({ line }: Model): number => parseInt(line.stats.get("t") ?? "", 10);
+  return sources.flatMap(({ name, reading: { toughness } }) => {
+    if (!toughness || !models.some((model) => toughnessOf(model) === toughness)) return [];
+    const tougher = models.filter((model) => toughnessOf(model) > toughness);
+    for (const model of tougher)
+      remark(
+        `${model.name} is marked as a character, so that the unit has T${toughness} as ${name} says.`,
+      );
+    return tougher;
+  });
 }

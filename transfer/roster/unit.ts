@@ -1,4 +1,5 @@
 // One of a roster's units, in both roles.
+import type { ArmyRule } from "../../models/army/armyRule";
 import { RANGES } from "../../models/limits";
 import {
   type AttackerDraft,
@@ -8,12 +9,15 @@ import {
 } from "../../models/profile";
 import { createChecker } from "../records";
 import { settleDefences } from "./defences";
+import { canLead } from "./leaders";
 import { switchOffLent } from "./lentWeapons";
 import { readLoadouts } from "./loadouts";
 import { readSquad } from "./models";
 import { choosePowers } from "./powers";
+import { singledOutIn } from "./reach";
+import type { Reader } from "./readings";
 import { collectSources } from "./sources";
-import { type StatLine, keywordsOf, statLinesOf } from "./statLines";
+import { type StatLine, factionsOf, handlersIn, keywordsOf, statLinesOf } from "./statLines";
 import { type Entry, type Selection, descendants } from "./tree";
 import type { Edition } from "./types";
 import { abilitiesOf, damagedAt } from "./unitAbilities";
@@ -24,7 +28,8 @@ interface Setting {
   name: string;
   army: string;
   edition: Edition;
-  armyRules: Entry[];
+  read: Reader;
+  isShared: (rule: Entry) => boolean;
 }
 
 /** It has at least one role. `fault` says why the other could not be read. */
@@ -32,6 +37,11 @@ export interface ReadUnit {
   attacker?: AttackerDraft;
   defender?: DefenderDraft;
   fault?: string;
+  keywords: string[];
+  factions: string[];
+  canLead: boolean;
+  /** What it gives to other units. */
+  gifts: ArmyRule[];
 }
 
 /** Selections, profiles and rules. A large squad has about 100. */
@@ -76,38 +86,42 @@ function describeFault(lines: StatLine[], reason: string): string {
 /** Throws `FaultyUnit` if neither role can be read. */
 export function readUnit(
   unit: Selection,
-  { name, army, edition, armyRules }: Setting,
+  { name, army, edition, read, isShared }: Setting,
   remark: Remark,
 ): ReadUnit {
   const entries = descendants(unit).reduce(
     (sum, { profiles, rules }) => sum + 1 + profiles.length + rules.length,
-    armyRules.length,
+    0,
   );
   if (entries > MAX_ENTRIES) throw new FaultyUnit(`It has more than ${MAX_ENTRIES} entries.`);
-  const squad = readSquad(unit, remark);
+  const squad = readSquad(unit, canLead(unit), remark);
   const loadouts = readLoadouts(squad, remark);
-  const sources = collectSources(squad, armyRules);
+  const sources = collectSources(squad, read, isShared);
   const defences = settleDefences(squad, sources, edition, remark);
-  const { lines, lineOf } = statLinesOf(squad, defences);
-  const rows = weaponRows(loadouts, lineOf, remark);
+  const handlers = handlersIn(squad, sources, remark);
+  const { lines, lineOf } = statLinesOf(squad, defences.of, (model) => handlers.includes(model));
+  const rows = weaponRows(loadouts, lineOf, singledOutIn(squad, sources), remark);
   switchOffLent(rows, sources, remark);
   choosePowers(rows, sources, remark);
-  const abilities = abilitiesOf(squad, rows, defences, remark);
   const [{ character, ...ownLine }, ...groups] = lines;
   const common = { name, army, points: usablePoints(unit, remark) };
 
-  const defender = checkDefender({
-    ...ownLine,
-    ...common,
-    groups,
-    keywords: keywordsOf(squad),
-    abilities: abilities.defender,
-  });
+  const keywords = keywordsOf(squad);
+  const defender = checkDefender({ ...ownLine, ...common, groups, keywords });
+  const checked = "draft" in defender ? [defender.draft, ...defender.draft.groups] : [];
+  const abilities = abilitiesOf({ name, edition, squad, rows, lines: checked, defences }, remark);
+  if ("draft" in defender) defender.draft.abilities = abilities.defender;
+  const known = {
+    keywords,
+    factions: factionsOf(squad),
+    canLead: squad.canLead,
+    gifts: abilities.gifts,
+  };
   const statsFault = "reason" in defender ? describeFault(lines, defender.reason) : "";
   if (rows.length === 0) {
     if ("reason" in defender) throw new FaultyUnit(statsFault);
     remark("It has no weapons, so it is a defender only.");
-    return { defender: defender.draft };
+    return { ...known, defender: defender.draft };
   }
   const attacker = checkAttacker({
     ...common,
@@ -119,9 +133,17 @@ export function readUnit(
   });
   if ("reason" in attacker) {
     if ("reason" in defender) throw new FaultyUnit(statsFault);
-    return { defender: defender.draft, fault: `It arrives as a defender only. ${attacker.reason}` };
+    return {
+      ...known,
+      defender: defender.draft,
+      fault: `It arrives as a defender only. ${attacker.reason}`,
+    };
   }
   if ("reason" in defender)
-    return { attacker: attacker.draft, fault: `It arrives as an attacker only. ${statsFault}` };
-  return { attacker: attacker.draft, defender: defender.draft };
+    return {
+      ...known,
+      attacker: attacker.draft,
+      fault: `It arrives as an attacker only. ${statsFault}`,
+    };
+  return { ...known, attacker: attacker.draft, defender: defender.draft };
 }

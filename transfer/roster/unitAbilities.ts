@@ -1,17 +1,33 @@
-// A unit's abilities in both roles, and its Damaged threshold.
-import { type Ability, abilitySchema, isCounted } from "../../models/ability";
+// A unit's abilities in both roles, its gifts to other units, and its Damaged threshold.
+import { type Ability, isCounted } from "../../models/ability";
+import type { ArmyRule } from "../../models/army/armyRule";
 import { LIMITS, RANGES } from "../../models/limits";
-import type { Kind } from "../../models/profile";
-import { readAbility } from "./abilities";
+import type { Clause } from "./abilities/reading";
+import { type ByRole, abilitiesFor, asOption, rulesFor, uncountedClause } from "./clauseAbilities";
 import { conditionalAbilities } from "./conditional";
-import type { Defences, Settled } from "./defences";
-import { type Squad, modelsIn } from "./models";
+import type { Settled } from "./defences";
+import { beyondStats, isBonus } from "./inStats";
+import { passesAll } from "./keywordTests";
+import type { Squad } from "./models";
+import type { Line } from "./printings";
+import { withinUnit } from "./reach";
+import { STEALTH } from "./readings";
 import type { Source } from "./sources";
+import { keywordsOf } from "./statLines";
+import type { Edition } from "./types";
 import type { Row } from "./weapons";
-import { type Remark, clipped, plain } from "./wording";
+import { type Remark, plain } from "./wording";
+
+interface Holder {
+  name: string;
+  edition: Edition;
+  squad: Squad;
+  rows: Row[];
+  lines: Line[];
+  defences: Settled;
+}
 
 const DAMAGED = /^damaged\b\D{0,30}(?:\d+ ?- ?)?(\d+)/i;
-const LEADER = /^(leader|support)$/i;
 
 export function damagedAt(sources: Source[], remark: Remark): number | null {
   for (const { name, text } of sources) {
@@ -26,26 +42,7 @@ export function damagedAt(sources: Source[], remark: Remark): number | null {
   return null;
 }
 
-/** A core rule is also linked by an ability that only grants it at times, or to others. */
-function isOnlyMentioned({ name, origin }: Source, sources: Source[]): boolean {
-  return (
-    origin === "rule" &&
-    /^stealth$/i.test(name) &&
-    sources.some(
-      (other) =>
-        (other.origin === "unit" || other.origin === "model") &&
-        /\bstealth ability/i.test(plain(other.text)),
-    )
-  );
-}
-
-/** The worst roll among the models, and null if one has none. */
-function commonTo(held: Defences[], defence: keyof Defences): number | null {
-  const rolls = held.flatMap((each) => each[defence] ?? []);
-  return rolls.length === held.length ? Math.max(...rolls) : null;
-}
-
-function withinLimit(abilities: Ability[], remark: Remark): Ability[] {
+export function withinLimit(abilities: Ability[], remark: Remark): Ability[] {
   const distinct = [
     ...new Map(abilities.map((each) => [JSON.stringify({ ...each, text: "" }), each])).values(),
   ];
@@ -59,71 +56,69 @@ function withinLimit(abilities: Ability[], remark: Remark): Ability[] {
   return all;
 }
 
-/** A melee ability does not name its bearer's guns. */
-function reachedBy({ weapons, kind }: Ability, rows: Row[]): string[] {
-  const reached = weapons.filter((name) =>
-    rows.some(({ weapon }) => weapon.name === name && weapon.kind === kind),
-  );
-  // An empty list would mean every weapon.
-  return reached.length > 0 ? reached : weapons;
+/** A core rule is also linked by an ability that only grants it at times, or to others. */
+function isOnlyMentioned({ name, origin }: Source, sources: Source[]): boolean {
+  const mentions = (other: Source): boolean =>
+    (other.origin === "unit" || other.origin === "model") &&
+    /\bstealth ability/i.test(plain(other.text));
+  return origin === "rule" && STEALTH.test(name) && sources.some(mentions);
 }
 
-export function abilitiesOf(
-  squad: Squad,
-  rows: Row[],
-  defences: Settled,
-  remark: Remark,
-): Record<Kind, Ability[]> {
-  const { unit, size } = squad;
-  const found = { attacker: conditionalAbilities(rows, remark), defender: [...defences.abilities] };
-  const namesOf = (some: Row[]): string[] => [...new Set(some.map(({ weapon }) => weapon.name))];
-  const unitWeapons = namesOf(rows);
-  const isLeader =
-    unit.links.some(({ joins }) => joins) || defences.rest.some(({ name }) => LEADER.test(name));
+const isGift = ({ who }: Clause): boolean => who !== "model" && who !== "unit";
 
-  for (const source of defences.rest) {
-    const { name, text, origin, bearers, optionOf } = source;
-    if (DAMAGED.test(plain(name)) || isOnlyMentioned(source, defences.rest)) continue;
-    const held = bearers.map((model) => defences.of(model));
-    const read = readAbility({
-      name,
-      text,
-      origin,
-      unitModels: size,
-      bearerModels: modelsIn(bearers),
-      bearerWeapons: namesOf(
-        rows.filter(({ carriers }) => bearers.some((model) => carriers.has(model))),
-      ),
-      unitWeapons,
-      isLeader,
-      alreadyGives: { invuln: commonTo(held, "invuln"), fnp: commonTo(held, "fnp") },
-    });
-    const othersRows = rows.filter(({ carriers }) =>
-      [...carriers].some((model) => !bearers.includes(model)),
+/** Being in its aura, or picked, is what another unit's switch says. */
+function asGift(clause: Clause): Clause {
+  const isLeading = clause.when === "leading";
+  const gift = { ...clause, when: isLeading ? null : clause.when };
+  if (clause.who === "army") return { ...gift, enabled: clause.enabled && !isLeading };
+  return { ...gift, enabled: false, switch: "unit", fact: clause.pick && clause.fact };
+}
+
+export function abilitiesOf(holder: Holder, remark: Remark): ByRole & { gifts: ArmyRule[] } {
+  const { edition, squad, rows, lines, defences } = holder;
+  const keywords = keywordsOf(squad);
+  const found = { attacker: conditionalAbilities(rows, remark), defender: [...defences.abilities] };
+  const printed = [...found.attacker, ...found.defender];
+  const gifts: ArmyRule[] = [];
+
+  function unprinted(clause: Clause, { name, origin }: Source): Clause[] {
+    // What a leader gives its unit is taken out of the stats instead, once the units are joined.
+    if (clause.who === "aura" || (squad.canLead && clause.who === "unit")) return [clause];
+    const isBought = origin === "wargear" || origin === "enhancement";
+    const hasBonus = isBought || (edition === 11 && !!clause.changesProfile);
+    const weapons = rows.map(({ weapon }) => weapon);
+    const left = beyondStats(clause, { weapons, lines, abilities: printed, hasBonus });
+    if (
+      Object.keys(clause.effects).some((key) => isBonus(key) && !(key in (left[0]?.effects ?? {})))
+    )
+      remark(`The bonus of ${name} is taken to be in its stats already.`);
+    return left;
+  }
+
+  function ownPart(clause: Clause, source: Source): Clause[] {
+    const qualifies = passesAll(clause.units, keywords);
+    if (isGift(clause) && !(clause.who === "aura" && clause.enabled && qualifies)) return [];
+    // Keywords that a leader lacks may be those of the squad that it joins.
+    const enabled = clause.enabled && (qualifies || source.origin === "enhancement");
+    return withinUnit({ ...clause, enabled }, source, squad, rows).flatMap((each) =>
+      unprinted(each, source),
     );
-    for (const role of ["attacker", "defender"] as const) {
-      for (const ability of read[role]) {
-        // By its weapons' names, it would also reach models that don't have it.
-        const reachesOthers = othersRows.some(
-          ({ weapon }) =>
-            ability.weapons.includes(weapon.name) && (ability.kind ?? weapon.kind) === weapon.kind,
-        );
-        if (ability.enabled && optionOf !== undefined)
-          remark(`${name} is off, as ${optionOf} may have to pick it first.`);
-        const { data } = abilitySchema.safeParse({
-          ...ability,
-          name: clipped(ability.name, LIMITS.abilityNameLength),
-          text: clipped(ability.text, LIMITS.abilityTextLength),
-          enabled: ability.enabled && !reachesOthers && optionOf === undefined,
-          weapons: reachedBy(ability, rows),
-        });
-        if (data) found[role].push(data);
-        else remark(`The ability ${name} could not be read and is left out.`);
-      }
-    }
+  }
+
+  for (const source of defences.rest.filter((each) => !isOnlyMentioned(each, defences.rest))) {
+    const { name, option, reading } = source;
+    if (option && reading.clauses.some(({ enabled }) => enabled))
+      remark(`${name} is off, as ${option.chooser} may have to pick it first.`);
+    const clauses = reading.clauses.map((each) => (option ? asOption(each, option.pick) : each));
+    const own = clauses.flatMap((clause) => ownPart(clause, source));
+    const abilities = abilitiesFor(source, [...own, ...reading.uncounted.map(uncountedClause)]);
+    found.attacker.push(...abilities.attacker);
+    found.defender.push(...abilities.defender);
+    gifts.push(...rulesFor(source, clauses.filter(isGift).map(asGift), holder.name));
   }
   return {
     attacker: withinLimit(found.attacker, remark),
     defender: withinLimit(found.defender, remark),
+    gifts,
   };
 }

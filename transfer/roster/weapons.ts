@@ -87,6 +87,8 @@ function withinLimit(rows: Row[], remark: Remark): Row[] {
 export function weaponRows(
   { loadouts, uncarried }: Loadouts,
   lineOf: LineOf,
+  /** Models with a rule that the others lack. */
+  singledOut: Model[],
   remark: Remark,
 ): Row[] {
   const rowsBySet = new Map<string, Map<string, Row>>();
@@ -95,7 +97,7 @@ export function weaponRows(
   function add(set: Alternatives, model: Model): void {
     const keys = set.options.map(({ profile, enabled }) => `${+enabled}${profile.key}`);
     const line = lineOf(model);
-    const setKey = [line, ...[...keys].sort()].join();
+    const setKey = [line, singledOut.includes(model) && model.name, ...[...keys].sort()].join();
     const known = rowsBySet.get(setKey);
     const rows = known ?? new Map<string, Row>();
     const choice = !known && keys.length > 1 ? freeLabel(set, model, labels) : null;
@@ -121,4 +123,14 @@ export function weaponRows(
   const rows = [...rowsBySet.values()].flatMap((set) => [...set.values()]);
   rows.sort((a, b) => +(a.weapon.kind === "melee") - +(b.weapon.kind === "melee"));
   return withinLimit(rows, remark);
+}
+
+/** An ability finds its weapons by name, so those that it reaches must differ from their namesakes. */
+export function nameApart(reached: Row[], rows: Row[]): void {
+  const keyOf = ({ kind, name }: WeaponDraft): string => `${kind} ${nameKey(name)}`;
+  const others = new Set(rows.flatMap((row) => (reached.includes(row) ? [] : keyOf(row.weapon))));
+  for (const { weapon, carriers } of reached) {
+    if (others.has(keyOf(weapon)))
+      weapon.name = clipped(`${weapon.name} (${[...carriers][0].name})`, LIMITS.weaponNameLength);
+  }
 }

@@ -12,10 +12,14 @@ export function clipped(text: string, length: number): string {
     .trimEnd()}…`;
 }
 
-/** Without the list builder's marks for bold and small capitals, and on one line. */
+/** Without the list builder's marks for bold and small capitals. */
+export function unmarked(text: string): string {
+  return text.replace(/\*\*|\^\^/g, "");
+}
+
+/** Unmarked, and on one line. */
 export function plain(text: string): string {
-  return text
-    .replace(/\*\*|\^\^/g, "")
+  return unmarked(text)
     .replace(/[’‘]/g, "'")
     .replace(/[‐‑–−]/g, "-")
     .replace(/\s+/g, " ")

@@ -1,0 +1,100 @@
+// Which of a unit's models and weapons a clause reaches.
+import { defenceTerms } from "../../models/army/terms";
+import { distinct } from "../../models/army/unit";
+import { RANGES } from "../../models/limits";
+import type { Effects } from "../../models/rules";
+import type { Clause } from "./abilities/reading";
+import { uncountedClause } from "./clauseAbilities";
+import { type Model, type Squad, modelsIn, modelsNamed } from "./models";
+import type { Source } from "./sources";
+import { type Row, nameApart } from "./weapons";
+import { wordsOf } from "./wording";
+
+/** Those of `names` that a text means by `said`, which can leave out the mode or a first word. */
+export function weaponsNamed(said: string[], names: string[]): string[] {
+  return said.flatMap((each) => {
+    const words = wordsOf(each).filter((word) => !/^(?:weapon|profile)$/.test(word));
+    const stems = (name: string): string[] => wordsOf(name.split(/ - | \(| hunter/i)[0]);
+    const exact = names.filter((name) => stems(name).join() === words.join());
+    const holding = names.filter((name) => words.every((word) => wordsOf(name).includes(word)));
+    return distinct(exact.length > 0 ? exact : holding);
+  });
+}
+
+export function modelsReached({ who, models }: Clause, { bearers }: Source, squad: Squad): Model[] {
+  const all = who === "model" ? bearers : squad.models;
+  if (models.length === 0) return all;
+  return [...new Set(models.flatMap((name) => modelsNamed(name, squad, all)))];
+}
+
+/** Whether the file tells which models have it. */
+export function isPlaced({ who, models }: Clause, { isPlaced }: Source): boolean {
+  return who !== "model" || models.length > 0 || isPlaced;
+}
+
+function offence(clause: Clause, models: Model[], isOwn: boolean, rows: Row[]): Clause[] {
+  const { effects, kind, weapons: said, dicePerModel } = clause;
+  if (effects.mortalWounds) {
+    const dice = effects.mortalWounds.dice * (dicePerModel ? modelsIn(models) : 1);
+    const mortalWounds = { ...effects.mortalWounds, dice: Math.min(dice, RANGES.mortalDice.max) };
+    return [{ ...clause, effects: { ...effects, mortalWounds } }];
+  }
+  if (!isOwn && said.length === 0) return [clause];
+  const isTheirs = (model: Model): boolean => models.includes(model);
+  const carried = rows.filter(
+    ({ weapon, carriers }) => (!kind || weapon.kind === kind) && [...carriers].some(isTheirs),
+  );
+  const names = weaponsNamed(
+    said,
+    carried.map(({ weapon }) => weapon.name),
+  );
+  const reached = carried.filter(({ weapon }) => said.length === 0 || names.includes(weapon.name));
+  // An empty list would mean every weapon.
+  if (reached.length === 0) return [];
+  nameApart(reached, rows);
+  const isExact = reached.every(({ carriers }) => [...carriers].every(isTheirs));
+  const weapons = distinct(reached.map(({ weapon }) => weapon.name));
+  return [{ ...clause, weapons, enabled: clause.enabled && isExact }];
+}
+
+/** Those that the resolver keeps from spreading from a leader to its squad. */
+function ownDefencesIn(effects: Effects): Effects {
+  const [squad, leader] = ["squad", "leader"].map((id) => ({ id, name: id, army: null }));
+  const waiting = defenceTerms(effects, [leader], [squad, leader], []).filter(
+    ({ reason }) => reason,
+  );
+  return waiting.reduce((own, term) => ({ ...own, ...term.effects }), {});
+}
+
+function defence(clause: Clause, isOwn: boolean): Clause[] {
+  const own = ownDefencesIn(clause.effects);
+  const keys = Object.keys(clause.effects);
+  // In a joined unit, any other defence of one model would cover them all.
+  if (isOwn) return [{ ...clause, enabled: clause.enabled && keys.every((key) => key in own) }];
+  const isGift = clause.when === null && keys.some((key) => key in own);
+  return isGift ? [clause, { ...clause, effects: own, when: "leading" }] : [clause];
+}
+
+/** The models that have an attacking rule which their fellows lack. */
+export function singledOutIn(squad: Squad, sources: Source[]): Model[] {
+  return sources.flatMap((source) =>
+    source.reading.clauses.flatMap((clause) => {
+      const models = modelsReached(clause, source, squad);
+      const isOwn = clause.role === "attacker" && !clause.effects.mortalWounds;
+      return isOwn && models.length < squad.models.length ? models : [];
+    }),
+  );
+}
+
+/** The clause as abilities of the unit would have it. */
+export function withinUnit(said: Clause, source: Source, squad: Squad, rows: Row[]): Clause[] {
+  const models = modelsReached(said, source, squad);
+  const clause = { ...said, enabled: said.enabled && isPlaced(said, source) };
+  const isAll = models.length === squad.models.length;
+  const isLeadersOwn = squad.canLead && (said.who === "model" || said.models.length > 0);
+  // It names models of the squad that it joins, or some that only the player can tell.
+  if (models.length === 0) return [{ ...clause, enabled: false }];
+  if (clause.role === "attacker") return offence(clause, models, !isAll || isLeadersOwn, rows);
+  if (!isAll) return [uncountedClause("defender")];
+  return squad.canLead ? defence(clause, isLeadersOwn) : [clause];
+}

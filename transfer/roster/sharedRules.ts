@@ -1,0 +1,79 @@
+// Finds a roster's units, and the rules that belong to the army rather than to one of them.
+import { LIMITS } from "../../models/limits";
+import { isStatLine } from "./models";
+import { type Option, findOptions } from "./options";
+import { type Reader, isCoreRule, keyOf } from "./readings";
+import { abilitiesOn, isUnitRule } from "./sources";
+import { type Entry, type Selection, descendants } from "./tree";
+
+export interface SharedRule extends Entry {
+  /** The units of the forces that list it. Allies are further forces. */
+  force: Selection[];
+  printedOn: Selection[];
+  /** Set for a row of one of the army's tables, which holds only once it is picked. */
+  option?: Option;
+}
+
+export function hasStats(selection: Selection): boolean {
+  return descendants(selection).some(({ profiles }) => profiles.some(isStatLine));
+}
+
+function isUnit(selection: Selection): boolean {
+  return selection.type === "unit" || selection.type === "model" || hasStats(selection);
+}
+
+const forcesIn = (holder: Selection): Selection[] => [holder, ...holder.forces.flatMap(forcesIn)];
+const rulesOn = ({ rules }: Selection): Entry[] =>
+  rules.filter((rule) => isUnitRule(rule) && !isCoreRule(rule));
+
+export function unitsIn(tree: Selection): Selection[] {
+  return forcesIn(tree).flatMap(({ children }) => children.filter(isUnit));
+}
+
+/** By `keyOf`, each rule that units print on themselves or their models. */
+function printedRules(units: Selection[]): Map<string, SharedRule> {
+  const printed = new Map<string, SharedRule>();
+  for (const unit of units) {
+    const holders = descendants(unit).filter((each) => each === unit || each.type === "model");
+    for (const rule of holders.flatMap(rulesOn)) {
+      const known = printed.get(keyOf(rule)) ?? { ...rule, force: [], printedOn: [] };
+      if (known.printedOn.at(-1) !== unit) known.printedOn.push(unit);
+      printed.set(keyOf(rule), known);
+    }
+  }
+  return printed;
+}
+
+export function sharedRulesIn(tree: Selection, read: Reader): SharedRule[] {
+  const printed = printedRules(unitsIn(tree));
+  const shared = new Map(
+    [...printed].filter(
+      ([, { text, printedOn }]) =>
+        /army faction/i.test(text) || new Set(printedOn.map(({ name }) => name)).size > 1,
+    ),
+  );
+  for (const force of forcesIn(tree).slice(1)) {
+    const units = force.children.filter(isUnit);
+    const settings = force.children.filter((each) => !isUnit(each));
+    const rules = [force, ...settings.flatMap(descendants)].flatMap(rulesOn);
+    const rows = settings.flatMap((setting) =>
+      descendants(setting)
+        .flatMap(abilitiesOn)
+        .map((row) => ({ ...row, isRule: /detachment/i.test(setting.name) && !row.section })),
+    );
+    const options = findOptions(
+      rows,
+      read,
+      [...rules, ...shared.values()].slice(0, LIMITS.armyRules),
+    );
+    const add = ({ name, text }: Entry, option?: Option): void => {
+      const key = keyOf({ name, text });
+      const { force: listed = [], printedOn = [] } = shared.get(key) ?? printed.get(key) ?? {};
+      shared.set(key, { name, text, force: [...listed, ...units], printedOn, option });
+    };
+    for (const rule of rules) add(rule);
+    for (const row of rows)
+      add(row, options.get(row) ?? (row.isRule ? undefined : { chooser: "", pick: null }));
+  }
+  return [...shared.values()];
+}
