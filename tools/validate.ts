@@ -3,9 +3,11 @@ import { readFileSync, statSync } from "node:fs";
 import { resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { named, suggestChoices } from "../transfer/armies/choices";
+import { filedRules } from "../transfer/armyRules";
 import { checkFileSize } from "../transfer/limits";
 import { readImport } from "../transfer/read";
 import { counted, messageOf } from "../utils/format";
+import { EMPTY, fieldedIn, libraryOf } from "./rosters/fielded";
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -18,7 +20,7 @@ async function main(): Promise<void> {
   checkFileSize(statSync(file).size);
   const reading = await readImport(readFileSync(file));
   const { repeats, renamed } = reading;
-  const choices = suggestChoices(reading, { attackers: [], defenders: [] });
+  const choices = suggestChoices(reading, EMPTY);
   const rosters = reading.rosters.map((roster, index) => named(roster, choices[index].name));
   const attackers = [reading, ...rosters].flatMap((each) => each.attackers);
   const defenders = [reading, ...rosters].flatMap((each) => each.defenders);
@@ -29,7 +31,13 @@ async function main(): Promise<void> {
     ),
   ];
 
-  if (values.json) return console.log(JSON.stringify({ attackers, defenders, invalid }, null, 2));
+  if (values.json) {
+    const library = libraryOf(reading);
+    const rules = filedRules(library);
+    const armyRules = rules.length > 0 ? rules : undefined;
+    const printed = { attackers, defenders, armyRules, invalid, fielded: fieldedIn(library) };
+    return console.log(JSON.stringify(printed, null, 2));
+  }
   console.log(
     `${counted(attackers.length, "attacker")}, ${counted(defenders.length, "defender")},`,
     `${counted(repeats, "duplicate")}, ${invalid.length} invalid`,

@@ -16,7 +16,8 @@ export interface Printed {
   hasBonus: boolean;
 }
 
-const testKey = (test: string | null): string =>
+/** Equal for tests that say the same. */
+export const testKey = (test: string | null): string =>
   test === null ? "" : [isNegated(test), ...keywordsIn(test).map(nameKey).sort()].join();
 
 export function isBonus(key: string): boolean {
