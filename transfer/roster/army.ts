@@ -2,7 +2,7 @@
 import { LIMITS } from "../../models/limits";
 import { freeName, nameKey } from "../../models/names";
 import { TooLarge } from "../limits";
-import { armyRulesOf } from "./armyRules";
+import { armyRulesOf, giftRulesOf } from "./armyRules";
 import { returnGifts } from "./gifts";
 import { whoMayLead } from "./leaders";
 import { createReader, keyOf } from "./readings";
@@ -98,10 +98,7 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
       invalid.push({ name, reason: clipped(error.message, MAX_REMARK) });
     }
   }
-  const rules = [
-    ...armyRulesOf(shared, arrived, read, edition),
-    ...arrived.flatMap(({ gifts }) => gifts),
-  ];
+  const rules = [...armyRulesOf(shared, arrived, read, edition), ...giftRulesOf(arrived)];
   for (const { name, bearer } of rules.splice(LIMITS.armyRules))
     remarks.push({
       unit: bearer ?? army,

@@ -5,7 +5,7 @@ import type { Clause } from "./abilities/reading";
 import { abilitiesFor, asOption, rulesFor, uncountedClause } from "./clauseAbilities";
 import { beyondStats } from "./inStats";
 import { passesAll } from "./keywordTests";
-import { weaponsNamed } from "./reach";
+import { amongWeapons } from "./reach";
 import type { Reader } from "./readings";
 import type { SharedRule } from "./sharedRules";
 import type { Selection } from "./tree";
@@ -16,19 +16,20 @@ import type { Remark } from "./wording";
 
 type Member = ReadUnit & { unit: Selection; remark: Remark };
 
-/** `tests`, with one more if needed, such that only `having` pass. Null if no keyword tells them. */
+/** `tests`, with more if needed, such that only `having` pass. Null if no keywords tell them. */
 function testsTelling(having: Member[], all: Member[], tests: string[]): string[] | null {
+  const passes =
+    (test: string) =>
+    ({ keywords }: Member) =>
+      passesAll([test], keywords);
   const others = all.filter((each) => !having.includes(each) && passesAll(tests, each.keywords));
   if (others.length === 0) return tests;
-  const candidates = [
-    ...having[0].factions,
-    ...having[0].keywords,
-    ...others[0].keywords.map((keyword) => `non-${keyword}`),
-  ];
-  const telling = candidates.find(
-    (test) =>
-      having.every(({ keywords }) => passesAll([test], keywords)) &&
-      !others.some(({ keywords }) => passesAll([test], keywords)),
+  const faction = having[0].factions.find(
+    (each) => having.every(passes(each)) && !others.every(passes(each)),
+  );
+  if (faction) return testsTelling(having, all, [...tests, faction]);
+  const telling = [...having[0].keywords, ...others[0].keywords.map((each) => `non-${each}`)].find(
+    (test) => having.every(passes(test)) && !others.some(passes(test)),
   );
   return telling ? [...tests, telling] : null;
 }
@@ -61,22 +62,14 @@ function settled(clause: Clause, { printedOn, option }: SharedRule): Clause {
 
 function unprinted(clause: Clause, having: Member[], edition: Edition): Clause[] {
   const weapons = having.flatMap(({ attacker }) => attacker?.weapons ?? []);
-  const names = weaponsNamed(
-    clause.weapons,
-    weapons.map(({ name }) => name),
-  );
-  if (clause.weapons.length > 0 && names.length === 0) return [];
-  return beyondStats(
-    { ...clause, weapons: names },
-    {
-      weapons,
-      lines: having.flatMap(({ defender }) => (defender ? [defender, ...defender.groups] : [])),
-      abilities: having.flatMap(
-        ({ attacker }) => attacker?.abilities.filter(({ text }) => !text) ?? [],
-      ),
-      hasBonus: edition === 11 && !!clause.changesProfile,
-    },
-  );
+  return beyondStats(amongWeapons(clause, weapons), {
+    weapons,
+    lines: having.flatMap(({ defender }) => (defender ? [defender, ...defender.groups] : [])),
+    abilities: having.flatMap(
+      ({ attacker }) => attacker?.abilities.filter(({ text }) => !text) ?? [],
+    ),
+    hasBonus: edition === 11 && !!clause.changesProfile,
+  });
 }
 
 function keepOnUnits(rule: SharedRule, kept: Map<Member, Clause[]>): void {
@@ -116,4 +109,18 @@ export function armyRulesOf(
     keepOnUnits(rule, kept);
     return rulesFor(rule, told, null);
   });
+}
+
+/** What units give to others, one rule for each giver, so that it lasts while any of them lives. */
+export function giftRulesOf(all: (Member & { name: string })[]): ArmyRule[] {
+  const weapons = all.flatMap(({ attacker }) => attacker?.weapons ?? []);
+  return all.flatMap(({ name, gifts }) =>
+    gifts.flatMap((gift) =>
+      rulesFor(
+        gift,
+        gift.clauses.map((each) => amongWeapons(each, weapons)),
+        name,
+      ),
+    ),
+  );
 }

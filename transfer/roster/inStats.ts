@@ -45,7 +45,7 @@ function isOnAll<T>(items: T[], printings: Printing<T>[]): boolean {
 function isPrinted(clause: Clause, effects: Effects, printed: Printed): boolean {
   const { role, kind, against, when, grants } = clause;
   const [key] = Object.keys(effects);
-  if (isBonus(key) && (!printed.hasBonus || when !== null)) return false;
+  if (isBonus(key) && (!printed.hasBonus || !clause.enabled || when !== null)) return false;
   const ability = { ...plainAbility("", effects), kind, against, when };
   const prints = printed.abilities.filter((each) => when === null && isPrintOf(ability, each));
   if (role === "defender")
@@ -69,7 +69,7 @@ function isPrinted(clause: Clause, effects: Effects, printed: Printed): boolean 
 
 /** Nothing, if the stats say it all. */
 export function beyondStats(clause: Clause, printed: Printed): Clause[] {
-  if (!clause.enabled) return [clause];
+  if (Object.keys(clause.effects).length === 0) return [clause];
   const left = Object.entries(clause.effects).filter(
     ([key, value]) => !isPrinted(clause, { [key]: value }, printed),
   );

@@ -33,7 +33,9 @@ function optionsOf<T extends Headed>(chooser: Entry, siblings: T[], read: Reader
   const isVague = PICKS_ELSEWHERE.test(text);
   if (!picks && !isVague && !picksAbilities) return [];
   const said = `${titleOf(chooser)} ${text}`;
-  const headed = siblings.filter(({ section }) => section && said.includes(lower(section)));
+  const headed = siblings.filter(
+    ({ section }) => section && said.includes(lower(section).split(" - ")[0]),
+  );
   if (headed.length > 0) return headed;
   const named = siblings.filter((each) => picks.includes(titleOf(each)));
   if (named.length > (isVague ? 0 : 1)) return named;

@@ -1,8 +1,10 @@
 // Which of a unit's models and weapons a clause reaches.
+import { isOn } from "../../models/activeRules";
 import { defenceTerms } from "../../models/army/terms";
 import { distinct } from "../../models/army/unit";
 import { RANGES } from "../../models/limits";
-import type { Effects } from "../../models/rules";
+import { type Effects, keysOn, rowOf } from "../../models/rules";
+import type { WeaponDraft } from "../../models/weapon";
 import type { Clause } from "./abilities/reading";
 import { uncountedClause } from "./clauseAbilities";
 import { type Model, type Squad, modelsIn, modelsNamed } from "./models";
@@ -10,15 +12,27 @@ import type { Source } from "./sources";
 import { type Row, nameApart } from "./weapons";
 import { wordsOf } from "./wording";
 
-/** Those of `names` that a text means by `said`, which can leave out the mode or a first word. */
-export function weaponsNamed(said: string[], names: string[]): string[] {
+/** Those that a text means, by their keyword or by a name that can leave out the mode or a word. */
+export function weaponsNamed<W extends WeaponDraft>(said: string[], weapons: W[]): W[] {
+  const stemOf = ({ name }: W): string => wordsOf(name.split(/ - | \(| hunter/i)[0]).join();
   return said.flatMap((each) => {
-    const words = wordsOf(each).filter((word) => !/^(?:weapon|profile)$/.test(word));
-    const stems = (name: string): string[] => wordsOf(name.split(/ - | \(| hunter/i)[0]);
-    const exact = names.filter((name) => stems(name).join() === words.join());
-    const holding = names.filter((name) => words.every((word) => wordsOf(name).includes(word)));
-    return distinct(exact.length > 0 ? exact : holding);
+    const name = each.replace(/\b(?:weapon|profile|attack)s?\b|[[\]]/gi, "").trim();
+    const words = wordsOf(name);
+    const key = keysOn("weapon").find((rule) => wordsOf(rowOf(rule).name).join() === words.join());
+    const ways = [
+      (weapon: W) => stemOf(weapon) === words.join(),
+      (weapon: W) => !!key && isOn(key, weapon.rules[key]),
+      (weapon: W) => words.length > 0 && words.every((word) => wordsOf(weapon.name).includes(word)),
+    ];
+    return ways.map((fits) => weapons.filter(fits)).find((found) => found.length > 0) ?? [];
   });
+}
+
+/** For other units than its own. It is not counted if none of them has a weapon that it names. */
+export function amongWeapons(clause: Clause, weapons: WeaponDraft[]): Clause {
+  if (clause.weapons.length === 0) return clause;
+  const names = distinct(weaponsNamed(clause.weapons, weapons).map(({ name }) => name));
+  return { ...clause, weapons: names, ...(names.length === 0 && { effects: {} }) };
 }
 
 export function modelsReached({ who, models }: Clause, { bearers }: Source, squad: Squad): Model[] {
@@ -44,17 +58,18 @@ function offence(clause: Clause, models: Model[], isOwn: boolean, rows: Row[]): 
   const carried = rows.filter(
     ({ weapon, carriers }) => (!kind || weapon.kind === kind) && [...carriers].some(isTheirs),
   );
-  const names = weaponsNamed(
+  const named = weaponsNamed(
     said,
-    carried.map(({ weapon }) => weapon.name),
+    carried.map(({ weapon }) => weapon),
   );
-  const reached = carried.filter(({ weapon }) => said.length === 0 || names.includes(weapon.name));
-  // An empty list would mean every weapon.
+  const reached = carried.filter(({ weapon }) => said.length === 0 || named.includes(weapon));
   if (reached.length === 0) return [];
   nameApart(reached, rows);
   const isExact = reached.every(({ carriers }) => [...carriers].every(isTheirs));
   const weapons = distinct(reached.map(({ weapon }) => weapon.name));
-  return [{ ...clause, weapons, enabled: clause.enabled && isExact }];
+  const kinds = new Set(reached.map(({ weapon }) => weapon.kind));
+  const itsKind = said.length > 0 && kinds.size === 1 ? reached[0].weapon.kind : kind;
+  return [{ ...clause, weapons, kind: itsKind, enabled: clause.enabled && isExact }];
 }
 
 /** Those that the resolver keeps from spreading from a leader to its squad. */

@@ -72,8 +72,13 @@ export function sharedRulesIn(tree: Selection, read: Reader): SharedRule[] {
       shared.set(key, { name, text, force: [...listed, ...units], printedOn, option });
     };
     for (const rule of rules) add(rule);
-    for (const row of rows)
-      add(row, options.get(row) ?? (row.isRule ? undefined : { chooser: "", pick: null }));
+    for (const row of rows) {
+      const option =
+        options.get(row) ?? (row.isRule ? undefined : { chooser: row.section, pick: null });
+      // A row can be named only by its dice roll.
+      const name = /[a-z]/i.test(row.name) ? row.name : `${option?.chooser ?? ""} ${row.name}`;
+      add({ ...row, name }, option);
+    }
   }
   return [...shared.values()];
 }

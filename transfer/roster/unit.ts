@@ -1,5 +1,4 @@
 // One of a roster's units, in both roles.
-import type { ArmyRule } from "../../models/army/armyRule";
 import { RANGES } from "../../models/limits";
 import {
   type AttackerDraft,
@@ -20,7 +19,7 @@ import { collectSources } from "./sources";
 import { type StatLine, factionsOf, handlersIn, keywordsOf, statLinesOf } from "./statLines";
 import { type Entry, type Selection, descendants } from "./tree";
 import type { Edition } from "./types";
-import { abilitiesOf, damagedAt } from "./unitAbilities";
+import { type Gift, abilitiesOf, damagedAt } from "./unitAbilities";
 import { weaponRows } from "./weapons";
 import { FaultyUnit, type Remark } from "./wording";
 
@@ -41,7 +40,7 @@ export interface ReadUnit {
   factions: string[];
   canLead: boolean;
   /** What it gives to other units. */
-  gifts: ArmyRule[];
+  gifts: Gift[];
 }
 
 /** Selections, profiles and rules. A large squad has about 100. */
@@ -109,7 +108,7 @@ export function readUnit(
   const keywords = keywordsOf(squad);
   const defender = checkDefender({ ...ownLine, ...common, groups, keywords });
   const checked = "draft" in defender ? [defender.draft, ...defender.draft.groups] : [];
-  const abilities = abilitiesOf({ name, edition, squad, rows, lines: checked, defences }, remark);
+  const abilities = abilitiesOf({ edition, squad, rows, lines: checked, defences }, remark);
   if ("draft" in defender) defender.draft.abilities = abilities.defender;
   const known = {
     keywords,

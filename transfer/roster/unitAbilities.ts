@@ -1,9 +1,8 @@
 // A unit's abilities in both roles, its gifts to other units, and its Damaged threshold.
 import { type Ability, isCounted } from "../../models/ability";
-import type { ArmyRule } from "../../models/army/armyRule";
 import { LIMITS, RANGES } from "../../models/limits";
 import type { Clause } from "./abilities/reading";
-import { type ByRole, abilitiesFor, asOption, rulesFor, uncountedClause } from "./clauseAbilities";
+import { type ByRole, abilitiesFor, asOption, uncountedClause } from "./clauseAbilities";
 import { conditionalAbilities } from "./conditional";
 import type { Settled } from "./defences";
 import { beyondStats, isBonus } from "./inStats";
@@ -14,12 +13,17 @@ import { withinUnit } from "./reach";
 import { STEALTH } from "./readings";
 import type { Source } from "./sources";
 import { keywordsOf } from "./statLines";
+import type { Entry } from "./tree";
 import type { Edition } from "./types";
 import type { Row } from "./weapons";
 import { type Remark, plain } from "./wording";
 
+/** What an ability does for other units. */
+export interface Gift extends Entry {
+  clauses: Clause[];
+}
+
 interface Holder {
-  name: string;
   edition: Edition;
   squad: Squad;
   rows: Row[];
@@ -74,12 +78,12 @@ function asGift(clause: Clause): Clause {
   return { ...gift, enabled: false, switch: "unit", fact: clause.pick && clause.fact };
 }
 
-export function abilitiesOf(holder: Holder, remark: Remark): ByRole & { gifts: ArmyRule[] } {
+export function abilitiesOf(holder: Holder, remark: Remark): ByRole & { gifts: Gift[] } {
   const { edition, squad, rows, lines, defences } = holder;
   const keywords = keywordsOf(squad);
   const found = { attacker: conditionalAbilities(rows, remark), defender: [...defences.abilities] };
   const printed = [...found.attacker, ...found.defender];
-  const gifts: ArmyRule[] = [];
+  const gifts: Gift[] = [];
 
   function unprinted(clause: Clause, { name, origin }: Source): Clause[] {
     // What a leader gives its unit is taken out of the stats instead, once the units are joined.
@@ -100,21 +104,25 @@ export function abilitiesOf(holder: Holder, remark: Remark): ByRole & { gifts: A
     if (isGift(clause) && !(clause.who === "aura" && clause.enabled && qualifies)) return [];
     // Keywords that a leader lacks may be those of the squad that it joins.
     const enabled = clause.enabled && (qualifies || source.origin === "enhancement");
-    return withinUnit({ ...clause, enabled }, source, squad, rows).flatMap((each) =>
-      unprinted(each, source),
-    );
+    return withinUnit({ ...clause, enabled }, source, squad, rows);
   }
 
   for (const source of defences.rest.filter((each) => !isOnlyMentioned(each, defences.rest))) {
-    const { name, option, reading } = source;
+    const { name, text, option, reading } = source;
     if (option && reading.clauses.some(({ enabled }) => enabled))
       remark(`${name} is off, as ${option.chooser} may have to pick it first.`);
     const clauses = reading.clauses.map((each) => (option ? asOption(each, option.pick) : each));
-    const own = clauses.flatMap((clause) => ownPart(clause, source));
-    const abilities = abilitiesFor(source, [...own, ...reading.uncounted.map(uncountedClause)]);
+    const reaching = clauses.flatMap((clause) => ownPart(clause, source));
+    // It names only weapons that the unit lacks, or that are printed under other names.
+    const missed =
+      reaching.length > 0 ? [] : clauses.filter((each) => !isGift(each) && each.weapons.length > 0);
+    const uncounted = new Set([...reading.uncounted, ...missed.map(({ role }) => role)]);
+    const own = reaching.flatMap((clause) => unprinted(clause, source));
+    const abilities = abilitiesFor(source, [...own, ...[...uncounted].map(uncountedClause)]);
     found.attacker.push(...abilities.attacker);
     found.defender.push(...abilities.defender);
-    gifts.push(...rulesFor(source, clauses.filter(isGift).map(asGift), holder.name));
+    if (clauses.some(isGift))
+      gifts.push({ name, text, clauses: clauses.filter(isGift).map(asGift) });
   }
   return {
     attacker: withinLimit(found.attacker, remark),
