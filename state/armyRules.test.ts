@@ -257,6 +257,14 @@ describe("an army with copies, from the second release", () => {
     expect(figures({ ...libraryOf(store), armyRecords: [] })).not.toEqual(figures(before));
   });
 
+  test("a text that was misread is read afresh, even as not counted", async () => {
+    await storedWith((library) => library);
+    const store = await launch();
+    const rules = [rule("Oath", { attacker: [] })];
+    await bring(store, roster("Mine", plain("ABC"), { rules }), true);
+    expect(rulesIn(store)[0]).toEqual(rules[0]);
+  });
+
   test.each([
     ["as imported", (library) => library, []],
     ["with every unit edited", allEdited, ["Old detachment"]],

@@ -26,6 +26,8 @@ export interface RulesUpdate {
 type Versions = Record<"base" | "mine" | "theirs", ArmyRule[]> & {
   /** Those of `mine` that a list may or may not have brought. */
   doubted: ArmyRule[];
+  /** Whether `base` is an earlier version's reading, so that the same text is read afresh. */
+  isMigrated: boolean;
 };
 
 function withParts(rule: ArmyRule, fields: Partial<Ability>): ArmyRule {
@@ -39,7 +41,7 @@ function withParts(rule: ArmyRule, fields: Partial<Ability>): ArmyRule {
 const bare = (rule: ArmyRule): ArmyRule => withParts(rule, { name: "", text: "" });
 
 export function mergeRules(
-  { base, mine, theirs, doubted }: Versions,
+  { base, mine, theirs, doubted, isMigrated }: Versions,
   owner: Built | null,
   ticked: readonly string[],
   update: RulesUpdate,
@@ -53,6 +55,7 @@ export function mergeRules(
   };
   const olds = [...base, ...doubted];
   const nexts = theirs.map((rule) => {
+    if (isMigrated && base.some(({ text }) => text === rule.text)) return rule;
     const kept = keepingEffects(rule, olds);
     if (kept !== rule && !olds.some(({ text }) => text === rule.text)) {
       update.remarks.push(keptRemark(rule.name));

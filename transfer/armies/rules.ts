@@ -14,6 +14,7 @@ export function updateRules(
   units: Built[],
   ticked: readonly string[],
 ): RulesUpdate {
+  const isUnlisted = record.units.length === 0;
   const names = { added: [], changed: [], gone: [] };
   const update: RulesUpdate = { rules: [], listed: new Map(), ...names, offers: [], remarks: [] };
   const merge = (
@@ -24,15 +25,19 @@ export function updateRules(
   ): void => {
     const known = new Set(successors(base, mine).values());
     const isDoubted = (rule: ArmyRule): boolean =>
-      record.units.length === 0 && rule.text !== "" && !known.has(rule);
-    mergeRules({ base, mine, theirs, doubted: mine.filter(isDoubted) }, owner, ticked, update);
+      isUnlisted && rule.text !== "" && !known.has(rule);
+    mergeRules(
+      { base, mine, theirs, doubted: mine.filter(isDoubted), isMigrated: isUnlisted },
+      owner,
+      ticked,
+      update,
+    );
   };
 
   // An ability that all its units happened to have was once taken for a rule of the army.
   const arrived = units.flatMap(({ listed }) => (listed?.unit.roles.length ? listed.unit : []));
   const isOfUnits = (rule: ArmyRule): boolean => {
-    if (record.units.length > 0 || listed.some((each) => stemKey(each) === stemKey(rule)))
-      return false;
+    if (!isUnlisted || listed.some((each) => stemKey(each) === stemKey(rule))) return false;
     const having = arrived.filter(({ roles }) =>
       roles.some(({ abilities }) => abilities.some((each) => stemKey(each) === stemKey(rule))),
     );
