@@ -5,7 +5,7 @@ import type { ArmyRule } from "../models/army/armyRule";
 import { passesTest } from "../models/keywordTest";
 import { nameKey } from "../models/names";
 import type { Kind, Library } from "../models/profile";
-import { NOT_COUNTED, describeAbility, describeSwitch } from "../utils/abilityWording";
+import { NOT_COUNTED, describeInList, describeSwitch } from "../utils/abilityWording";
 import { counted, firstLines } from "../utils/format";
 
 const NAMES_SHOWN = 4;
@@ -46,29 +46,23 @@ export function describeReach(tests: readonly string[], units: readonly Unit[]):
     : `${count}: ${firstLines(names, NAMES_SHOWN).join(", ")}`;
 }
 
-/** An option of a "pick one" goes by its label. */
-function describePart(ability: Ability, role: Kind): string {
-  const option = ability.pick !== null && ability.fact !== null ? `${ability.fact} · ` : "";
-  return option + describeAbility(ability, role);
-}
-
 /** A line for each set of effects. With `only`, those of one role. */
 export function describeEffects(rule: Record<Kind, Ability[]>, only?: Kind): string {
   const roles = only ? [only] : (["attacker", "defender"] as const);
   const lines = roles.flatMap((role) =>
-    rule[role].map((each) => (only ? "" : `${ROLE_WORDS[role]}: `) + describePart(each, role)),
+    rule[role].map((each) => (only ? "" : `${ROLE_WORDS[role]}: `) + describeInList(each, role)),
   );
   return lines.join("\n") || NOT_COUNTED;
 }
 
-/** "2 of 9 units: INFANTRY". */
-export function describeUnits(rule: ArmyRule, units: readonly Unit[]): string {
-  const count = share(units.filter((unit) => passes(unit, rule.units)).length, units.length);
-  return rule.units.length > 0 ? `${count}: ${rule.units.join(", ")}` : count;
+/** Who gets it and who gives it: "2 of 9 units (INFANTRY), from Captain". */
+export function describeUnits({ units: tests, bearer }: ArmyRule, units: readonly Unit[]): string {
+  const count = share(units.filter((unit) => passes(unit, tests)).length, units.length);
+  return (
+    count + (tests.length > 0 ? ` (${tests.join(", ")})` : "") + (bearer ? `, from ${bearer}` : "")
+  );
 }
 
-/** Whose switch it is, and who gives it. */
-export function describeUse({ attacker, defender, bearer }: ArmyRule): string | undefined {
-  const switches = new Set([...attacker, ...defender].map(describeSwitch));
-  return [...switches, ...(bearer === null ? [] : [`From ${bearer}`])].join(" · ") || undefined;
+export function describeSwitches({ attacker, defender }: ArmyRule): string | undefined {
+  return [...new Set([...attacker, ...defender].map(describeSwitch))].join(" · ") || undefined;
 }

@@ -4,7 +4,7 @@ import { nameKey } from "../models/names";
 import type { Library, Profile } from "../models/profile";
 
 const ALWAYS_ALONE = ["aircraft", "fortification", "titanic"];
-const NO_RETINUE = [...ALWAYS_ALONE, "monster", "vehicle"];
+const NO_RETINUE = [...ALWAYS_ALONE, "battleline", "monster", "vehicle"];
 
 /** Without keywords, nothing tells a retinue from a leader. */
 function isRetinue(part: Part): boolean {

@@ -11,6 +11,7 @@ import {
 } from "../models/army";
 import type { ArmyRule } from "../models/army/armyRule";
 import { placeOf, planRules } from "../models/army/rulePlans";
+import { planSwitch } from "../models/army/switchPlan";
 import type { Library, Profile } from "../models/profile";
 import { undoable } from "./notice";
 import { changeLibrary } from "./profiles";
@@ -19,11 +20,6 @@ import type { Thunk } from "./store";
 const NOT_UNDONE = "That could not be undone";
 
 const now = (): string => new Date().toISOString();
-
-function stored({ attackers, defenders }: Library, ids: readonly string[]): Profile[] {
-  const wanted = new Set(ids);
-  return [...attackers, ...defenders].filter(({ id }) => wanted.has(id));
-}
 
 /** A null `host` detaches. */
 export function attach(leader: Profile, host: Part | null): Thunk<Promise<void>> {
@@ -75,15 +71,7 @@ export function deleteRule(army: string, rule: ArmyRule): Thunk<Promise<void>> {
 
 /** Flips whether an ability starts on, as it is when the write has its turn. */
 export function switchAbility(id: string, index: number): Thunk<Promise<unknown>> {
-  return changeLibrary((library) => ({
-    write: stored(library, [id]).map((profile) => ({
-      ...profile,
-      abilities: profile.abilities.map((ability, at) =>
-        at === index ? { ...ability, enabled: !ability.enabled } : ability,
-      ),
-      updatedAt: now(),
-    })),
-  }));
+  return changeLibrary((library) => planSwitch(library, id, index, now()));
 }
 
 /** Null if it failed. */

@@ -78,3 +78,10 @@ export function holdingOf(ability: Pick<Ability, "enabled" | "switch">): Holding
 export function describeSwitch(ability: Pick<Ability, "enabled" | "switch">): string {
   return HOLDINGS[holdingOf(ability)].summary;
 }
+
+/** Where no chip names it, an option of a "pick one" goes by its label. */
+export function describeInList(ability: Ability, holder?: Kind): string {
+  const described = describeAbility(ability, holder);
+  const { pick, fact } = ability;
+  return pick !== null && fact !== null ? `${fact} · ${described}` : described;
+}

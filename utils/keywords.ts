@@ -1,3 +1,4 @@
+import type { ArmyRule } from "../models/army/armyRule";
 import { keywordsIn } from "../models/keywordTest";
 import { type Library, type Profile, isAttacker } from "../models/profile";
 import { distinctLabels, fold } from "./search";
@@ -18,9 +19,13 @@ const BUILT_IN = [
 ];
 const MAX_SUGGESTIONS = 8;
 
-/** The keywords that these profiles' Anti rules, weapons and abilities test for. */
-export function keywordsReadBy(profiles: readonly Profile[]): string[] {
-  const tests = new Set<string | null>();
+/** The keywords that these profiles' Anti rules, weapons and abilities, and these army rules, test for. */
+export function keywordsReadBy(
+  profiles: readonly Profile[],
+  rules: readonly ArmyRule[] = [],
+): string[] {
+  const given = rules.flatMap(({ attacker, defender }) => [...attacker, ...defender]);
+  const tests = new Set(given.map(({ against }) => against));
   for (const profile of profiles) {
     for (const { against } of profile.abilities) tests.add(against);
     for (const { against, rules } of isAttacker(profile) ? profile.weapons : []) {
@@ -35,9 +40,12 @@ export function keywordsReadBy(profiles: readonly Profile[]): string[] {
 }
 
 /** In tiers: those that a rule reads, the common ones, and all that any defender has. */
-export function knownKeywords({ attackers, defenders }: Library): string[][] {
+export function knownKeywords({ attackers, defenders, armyRecords = [] }: Library): string[][] {
   return [
-    keywordsReadBy([...attackers, ...defenders]),
+    keywordsReadBy(
+      [...attackers, ...defenders],
+      armyRecords.flatMap(({ rules }) => rules),
+    ),
     BUILT_IN,
     distinctLabels(defenders.flatMap(({ keywords }) => keywords)),
   ];

@@ -8,7 +8,7 @@ import { type Ability, isCounted } from "../../models/ability";
 import { type ActiveRule, activeRules, roleFor } from "../../models/activeRules";
 import { strayEffects } from "../../models/army/effectRoles";
 import type { Kind } from "../../models/profile";
-import { describeAbility } from "../../utils/abilityWording";
+import { describeInList } from "../../utils/abilityWording";
 import { type HoldingFields, AbilityTerms } from "./AbilityTerms";
 import { Reveal } from "./ErrorAnchor";
 import { Fold } from "./Fold";
@@ -53,7 +53,7 @@ export function AbilityCard(props: AbilityCardProps): ReactNode {
   // An effect that is not on reads as it would once added.
   const holderOf = (rule: ActiveRule): Kind | undefined =>
     rule.key in ability.effects && !strays.some(({ key }) => key === rule.key) ? kind : undefined;
-  const described = describeAbility(ability, strays.length > 0 && !movesWhole ? undefined : role);
+  const described = describeInList(ability, strays.length > 0 && !movesWhole ? undefined : role);
   const summary = `${ability.enabled || !isCounted(ability) ? "" : "Off · "}${described}`;
 
   const set = (fields: Partial<Ability>): void =>

@@ -45,7 +45,8 @@ export function ArmyFold(): ReactNode {
         })}
       </View>
       <Text size="caption" tone="muted">
-        A unit’s weapons and defence move together. Moving it ends its attachments.
+        A unit’s weapons and defence move together. Moving it ends its attachments, and deletes the
+        army rules that it gives.
       </Text>
     </Fold>
   );

@@ -122,6 +122,27 @@ test("an edit moves both roles, and an ability follows its weapon's new name", a
   });
 });
 
+test("an ability keeps its fact and its pick when its switch changes hands", async () => {
+  const option = { name: "Stance", effects: { hitMod: 1 }, enabled: false, pick: "Stance" };
+  const abilities = ["Fury", "Guard"].map((fact) => ({ ...option, fact }));
+  await editAlone({ abilities });
+  await tap(/^Off · Fury/);
+  await tap("For the whole army", "switch");
+  await tap("Save");
+  await waitFor(() => expect(screen.queryByText("Edit attacker")).toBeNull());
+  expect((await stored()).attackers[0].abilities).toMatchObject([
+    { ...abilities[0], switch: "army" },
+    { ...abilities[1], switch: "unit" },
+  ]);
+});
+
+test("a unit without an army is not asked whose switch an ability is", async () => {
+  await editAlone({ army: null });
+  await tap("Add ability");
+  await see("Starts on");
+  expect(screen.queryByText("Switched on")).toBeNull();
+});
+
 test("a new unit goes on to its defence, with a stat line and an ability", async () => {
   render(<App />);
   await tap("Create");

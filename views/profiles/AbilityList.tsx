@@ -9,7 +9,7 @@ import { isCounted } from "../../models/ability";
 import { type Profile, kindOf } from "../../models/profile";
 import { switchAbility } from "../../state/armies";
 import { useAppDispatch } from "../../state/store";
-import { describeAbility } from "../../utils/abilityWording";
+import { describeInList } from "../../utils/abilityWording";
 import { EDITOR_OF, useAppNavigation } from "../routes";
 
 function AbilityRow({ profile, index }: { profile: Profile; index: number }): ReactNode {
@@ -28,7 +28,7 @@ function AbilityRow({ profile, index }: { profile: Profile; index: number }): Re
   const control = counts ? (
     <Chip
       label={enabled ? "On" : "Off"}
-      spokenLabel={name}
+      spokenLabel={ability.fact ? `${name}, ${ability.fact}` : name}
       on={enabled}
       onPress={() => void dispatch(switchAbility(id, index))}
       style={[styles.control, styles.switch, !enabled && outline]}
@@ -46,7 +46,7 @@ function AbilityRow({ profile, index }: { profile: Profile; index: number }): Re
     <View>
       <ListRow
         title={name}
-        subtitle={describeAbility(ability, kind)}
+        subtitle={describeInList(ability, kind)}
         subtitleLines={8}
         leading={open ? "ChevronUp" : "ChevronDown"}
         expanded={open}

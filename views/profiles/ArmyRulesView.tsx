@@ -1,5 +1,10 @@
 import type { ReactNode } from "react";
-import { describeEffects, describeUnits, describeUse, unitsIn } from "../../analysis/armyRules";
+import {
+  describeEffects,
+  describeUnits,
+  describeSwitches,
+  unitsIn,
+} from "../../analysis/armyRules";
 import { Button, IconButton } from "../../components/Button";
 import { Group, Section } from "../../components/Group";
 import { Header } from "../../components/Header";
@@ -30,7 +35,7 @@ export function ArmyRulesView({ route, navigation }: ViewProps<"ArmyRules">): Re
               title={rule.name}
               subtitle={`${describeEffects(rule)}\n${describeUnits(rule, units)}`}
               subtitleLines={12}
-              note={describeUse(rule)}
+              note={describeSwitches(rule)}
               onPress={() => navigation.navigate("RuleEditor", { army, rule })}
               actions={
                 <IconButton

@@ -75,7 +75,7 @@ export function ArmySheet({ army, ...control }: SheetControl & { army?: Army }):
   const navigation = useAppNavigation();
   const showRules = (name: string): void => navigation.navigate("ArmyRules", { army: name });
   return (
-    <Sheet title={army?.name ?? ""} height={430} {...control}>
+    <Sheet title={army?.name ?? ""} height={400} {...control}>
       {army && (
         <ArmyOptions key={army.name} army={army} onRules={showRules} onDone={control.onClose} />
       )}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { describeEffects, describeUse, reaches } from "../../analysis/armyRules";
+import { describeEffects, describeSwitches, reaches } from "../../analysis/armyRules";
 import { Group, Section } from "../../components/Group";
 import { ListRow } from "../../components/Rows";
 import { unitsOf } from "../../models/army";
@@ -25,9 +25,9 @@ export function ReachingRules({ profile }: { profile: Profile }): ReactNode {
           <ListRow
             key={`${at} ${rule.name}`}
             title={rule.name}
-            subtitle={describeEffects(rule, kind)}
+            subtitle={describeEffects(rule, kind) + (rule.bearer ? `\nFrom ${rule.bearer}` : "")}
             subtitleLines={8}
-            note={describeUse(rule)}
+            note={describeSwitches(rule)}
             trailing="ChevronRight"
             onPress={() => navigation.navigate("RuleEditor", { army, rule })}
           />

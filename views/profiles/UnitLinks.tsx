@@ -11,6 +11,8 @@ import { profileLine } from "../../utils/statLines";
 import { EDITOR_OF, useAppNavigation } from "../routes";
 import { HostPicker } from "./HostPicker";
 
+const HINTS = { Leads: "Attach it to a unit", Joins: "If it is another unit’s retinue" };
+
 interface UnitLinksProps {
   profile: Profile;
   onShow: (id: string) => void;
@@ -48,7 +50,7 @@ export function UnitLinks({ profile, onShow }: UnitLinksProps): ReactNode {
           <ListRow
             leading="Link"
             title={isAttached && note ? note : `${verb}…`}
-            subtitle={isAttached ? "Change or detach" : (note ?? "Attach it to a unit")}
+            subtitle={isAttached ? "Change or detach" : (note ?? HINTS[verb])}
             trailing="ChevronRight"
             onPress={() => setPicking(true)}
           />

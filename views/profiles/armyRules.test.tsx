@@ -38,7 +38,8 @@ test("a rule is typed once, sorted by role, changed, deleted and brought back", 
   ]);
 
   await tap(/^Stand fast/);
-  await tap(/^Defending: /);
+  await type("What it does", "Lethal Hits, Feel No Pain 6+");
+  await tap("Defending: Feel No Pain 6+");
   await tap("For the whole army", "switch");
   await type("What it does", "Sustained Hits 1");
   await find("button", "Take the effects from the text");
@@ -71,13 +72,13 @@ test("a gift is named as not counted, follows its bearer's name, and goes with i
   await save();
   await tap("Back");
   await tap(/^Champion/);
-  await see("Not counted");
-  await see("From Champion");
+  await see(/^Not counted\s+From Champion$/);
   await tap("Edit");
   await type("Name", "Warden");
   await save();
-  await see("From Warden");
+  await see(/From Warden$/);
   await tap("Delete");
+  await see(/The army rules that it gives go with the unit/);
   await tap("Delete both");
   await waitFor(async () =>
     expect(JSON.stringify(await library())).not.toMatch(/Warden|Stand fast/),

@@ -10,7 +10,7 @@ import { typable } from "../formValues";
 import { useCards } from "../useCards";
 import { RulePartCard } from "./RulePartCard";
 import { readOwnRule } from "./readOwnRule";
-import { NEW_PART, type RuleValues, typableParts } from "./ruleValues";
+import { NEW_PART, type RuleValues, savesAlike, typableParts } from "./ruleValues";
 
 const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
@@ -33,7 +33,7 @@ export function RuleEffects(): ReactNode {
         setValue("units", typable(next.units));
       }
       if (isSame(next.parts, read.parts)) return;
-      const follows = parts.length === 0 || isSame(parts, typableParts(read.parts));
+      const follows = parts.length === 0 || savesAlike(parts, typableParts(read.parts));
       if (follows) replace(typableParts(next.parts));
       if (changed === "text") setIsBehind(!follows && next.parts.length > 0);
     });

@@ -64,3 +64,8 @@ export function ruleResolver(
 export function ruleFingerprint(values: FieldValues): string {
   return JSON.stringify(formSchema.safeParse(values).data ?? values);
 }
+
+export function savesAlike(some: RulePart[], others: RulePart[]): boolean {
+  const [a, b] = [some, others].map((parts) => ruleFingerprint({ name: "Rule", parts }));
+  return a === b;
+}
