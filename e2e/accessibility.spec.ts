@@ -48,6 +48,7 @@ for (const [title, display] of Object.entries(DISPLAYS)) {
 
     test("army rules", async ({ app, page }) => {
       await app.addSamples();
+      await app.field("Search attackers").fill("Champion");
       await app.tap("Options for Frontier Company");
       await app.tap("Army rules");
       await audit(page, "no army rules");
@@ -60,7 +61,6 @@ for (const [title, display] of Object.entries(DISPLAYS)) {
       await app.tap("Save");
       await audit(page, "army rules");
       await app.tap("Back");
-      await app.field("Search attackers").fill("Champion");
       await app.tap(/^Champion/);
       await audit(page, "the rules that reach a profile");
       await app.tap("Edit");

@@ -21,7 +21,7 @@ test("a leader is attached in two taps, and both lists say so", async ({ app, pa
 
 const STRATAGEMS = {
   Volley: "Lethal Hits",
-  "Take aim": "Each time a model in this unit makes a ranged attack, add 1 to the Wound roll.",
+  "Take aim": "Each time a model in this unit makes a ranged attack, add 1 to the Hit roll.",
   "Dig in": "4+ invulnerable save",
 };
 

@@ -79,9 +79,11 @@ export function describeSwitch(ability: Pick<Ability, "enabled" | "switch">): st
   return HOLDINGS[holdingOf(ability)].summary;
 }
 
-/** Where no chip names it, an option of a "pick one" goes by its label. */
+/** An option of a "pick one" says so, with its label unless that only repeats its effects. */
 export function describeInList(ability: Ability, holder?: Kind): string {
   const described = describeAbility(ability, holder);
   const { pick, fact } = ability;
-  return pick !== null && fact !== null ? `${fact} · ${described}` : described;
+  if (pick === null || fact === null) return described;
+  const label = fact.replace(/^.*: /, "");
+  return `${described.includes(label) ? "One option" : label} · ${described}`;
 }

@@ -70,7 +70,7 @@ export function newWeapon(number: number): FieldValues {
 }
 
 export function newAbility(kind: Kind, number: number): FieldValues {
-  const limits = { kind: null, against: null, when: null, switch: "unit" };
+  const limits = { kind: null, against: null, when: null, switch: "unit", fact: null, pick: null };
   const weapons = kind === "attacker" ? [] : typable([]);
   return { name: `Ability ${number}`, effects: {}, enabled: true, ...limits, weapons, text: "" };
 }

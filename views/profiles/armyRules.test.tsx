@@ -39,6 +39,8 @@ test("a rule is typed once, sorted by role, changed, deleted and brought back", 
 
   await tap(/^Stand fast/);
   await type("What it does", "Lethal Hits, Feel No Pain 6+");
+  await save();
+  await tap(/^Stand fast/);
   await tap("Defending: Feel No Pain 6+");
   await tap("For the whole army", "switch");
   await type("What it does", "Sustained Hits 1");

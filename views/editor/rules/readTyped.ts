@@ -15,8 +15,6 @@ interface Typed {
   /** What was not added, and why; empty if all was. */
   report: string;
   unknown: string[];
-  /** It is a list of keywords and phrases, and no sentence. */
-  isList: boolean;
 }
 
 function reportOf(leftOut: Record<string, string[]>): string {
@@ -35,6 +33,14 @@ function byTitle(keys: RuleKey[]): Map<string, ActiveRule> {
   );
 }
 
+/** Whether it lists rules by their names. Other phrases may follow, but not as a sentence. */
+export function isList(text: string, site: RuleSite): boolean {
+  const titled = byTitle(keysOn(site));
+  const isNamed = (words: string): boolean =>
+    readPrinted(words).unknown.every((word) => titled.has(nameKey(word)));
+  return isNamed(text) || (isNamed(text.split(",")[0]) && !/\.(\s|$)/.test(text));
+}
+
 /**
  * Reads printed keywords, the titles of the site's other rules, and a datasheet's sentences. With
  * `setsTerms` the rules are an ability's first, so a sentence's conditions can become its own.
@@ -45,7 +51,7 @@ export function readTyped(text: string, site: RuleSite, setsTerms = false): Type
   const listed = readPrinted(text);
   const untitled = listed.unknown.filter((word) => !titled.has(nameKey(word)));
   // The commas of a sentence part no list.
-  const whole = untitled.length > 0 ? readSentence(text) : [];
+  const whole = isList(text, site) ? [] : readSentence(text);
   const printed = whole.length > 0 ? readPrinted("") : listed;
   const phrases = whole.length > 0 ? [] : untitled.map(readPhrase);
   const unknown = untitled.filter((_, at) => phrases[at]?.length === 0);
@@ -83,6 +89,5 @@ export function readTyped(text: string, site: RuleSite, setsTerms = false): Type
         : held.map(titleOf),
     }),
     unknown,
-    isList: whole.length === 0,
   };
 }
