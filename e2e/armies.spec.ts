@@ -43,7 +43,7 @@ test("three stratagems take at most 15 taps, and are chips in a game", async ({ 
     await expect(app.button(new RegExp(`^${name}.*Switched on per unit`))).toBeVisible();
   }
   expect(await page.evaluate(() => window.taps)).toBeLessThanOrEqual(15);
-  await expect(app.button(/^Dig in Defending: /)).toBeVisible();
+  await expect(app.button(/^Dig in Every unit Defending: /)).toBeVisible();
 
   await page.reload();
   await app.toggleTournament();

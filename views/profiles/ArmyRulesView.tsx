@@ -33,8 +33,8 @@ export function ArmyRulesView({ route, navigation }: ViewProps<"ArmyRules">): Re
             <ListRow
               key={`${at} ${rule.name}`}
               title={rule.name}
-              subtitle={`${describeEffects(rule)}\n${describeUnits(rule, units)}`}
-              subtitleLines={12}
+              subtitle={`${describeUnits(rule, units)}\n${describeEffects(rule)}`}
+              subtitleLines={20}
               note={describeSwitches(rule)}
               onPress={() => navigation.navigate("RuleEditor", { army, rule })}
               actions={
