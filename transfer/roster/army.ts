@@ -4,7 +4,7 @@ import { freeName, nameKey } from "../../models/names";
 import { TooLarge } from "../limits";
 import { armyRulesOf, giftRulesOf } from "./armyRules";
 import { returnGifts } from "./gifts";
-import { whoMayLead } from "./leaders";
+import { switchOnLed, whoMayLead } from "./leaders";
 import { createReader, keyOf } from "./readings";
 import { refused } from "./refusals";
 import { hasStats, sharedRulesIn, unitsIn } from "./sharedRules";
@@ -104,7 +104,9 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
       unit: bearer ?? army,
       text: `An army can have ${LIMITS.armyRules} rules, so ${name} is left out.`,
     });
-  returnGifts(attach(arrived), edition);
+  const joined = attach(arrived);
+  returnGifts(joined, edition);
+  joined.forEach(switchOnLed);
 
   const summed = listed.reduce((sum, unit) => sum + (pointsOf(unit) ?? 0), 0);
   return {

@@ -145,3 +145,14 @@ test.each([
     Lord: ["Reef Guard", "Reef Guard (2)", "Eels"],
   });
 });
+
+test("a squad's rule that waits for a leader is on if the file gives it such a one", () => {
+  const text =
+    "While a NOBLE model is leading this unit, each time an attack targets this unit, subtract 1 from the Wound roll.";
+  const guards = unit("Guards", [], { id: "guards", abilities: [ability("Shieldwall", text)] });
+  const ledBy = (keyword) =>
+    read([guards, unit("Lord", [keyword], { associations: [{ to: "guards", action: "group" }] })])
+      .defenders[0].abilities;
+  expect(ledBy("Noble")).toMatchObject([{ enabled: true }]);
+  expect(ledBy("Priest")).toMatchObject([{ enabled: false }]);
+});

@@ -1,19 +1,23 @@
 // Which units can join others, and which of the roster's units their texts name.
+import type { Ability } from "../../models/ability";
 import type { Draft } from "../../models/profile";
 import { abilitiesOn } from "./sources";
 import { type Entry, type Selection, descendants } from "./tree";
 import type { Roster } from "./types";
-import { lower } from "./wording";
+import { lower, wordsOf } from "./wording";
 
 interface Listed {
   unit: Selection;
   name: string;
   datasheet: string;
   canLead: boolean;
+  keywords: string[];
   attacker?: Draft;
   defender?: Draft;
 }
 
+/** The fact that the reader gives a rule which waits for a leader and nothing else. */
+const LED = "Led";
 const TITLE = /^(?:leader|support)$/i;
 const JOINS =
   /\b(?:this (?:model|unit)|it|the bearer) (?:can|must|may) (?:also )?(?:be attached to|join)\b/;
@@ -63,4 +67,16 @@ export function whoMayLead(units: Listed[]): Roster["mayLead"] {
       return [leader.name, named.map(({ host }) => host.name)];
     }),
   );
+}
+
+/** Of a joined unit, squad first: turns on what waits only for a leader such as the file gives it. */
+export function switchOnLed([squad, ...leaders]: Listed[]): void {
+  const keywords = leaders
+    .flatMap((leader) => leader.keywords)
+    .map((each) => wordsOf(each).join(" "));
+  const namesOne = ({ text }: Ability): boolean =>
+    keywords.some((keyword) => ` ${wordsOf(text).join(" ")} `.includes(` ${keyword} `));
+  for (const ability of [squad.attacker, squad.defender].flatMap((role) => role?.abilities ?? [])) {
+    if (ability.fact === LED && !ability.pick && namesOne(ability)) ability.enabled = true;
+  }
 }
