@@ -6,8 +6,8 @@ import { figureFaults } from "./rosters/careful";
 import { fieldedIn, libraryOf } from "./rosters/fielded";
 import { labelFaults } from "./rosters/labels";
 
-const imported = async (file) =>
-  libraryOf(await readImport(readFileSync(`${__dirname}/../fixtures/roster-cases/${file}`)));
+const FOLDER = `${__dirname}/../fixtures/roster-cases`;
+const imported = async (file) => libraryOf(await readImport(readFileSync(`${FOLDER}/${file}`)));
 const cases = Object.entries(expected).flatMap(([file, all]) =>
   all.map((each) => ({ file, ...each })),
 );
@@ -46,4 +46,15 @@ test("the scores tell right figures and labels from wrong", async () => {
   };
   expect(labelFaults(library, [{ ...rule, effects: { fnp: 6 }, always: true }])).toEqual([]);
   expect(labelFaults(library, [{ ...rule, effects: { fnp: 6 }, always: false }])).toHaveLength(1);
+});
+
+test("two bearers of one aura give one switch, and nothing more to each other", async () => {
+  const file = JSON.parse(readFileSync(`${FOLDER}/aura-covers-its-bearer.json`, "utf8"));
+  const { selections } = file.roster.forces[0];
+  selections.push({ ...selections[0], id: "twin" });
+  const { attackers } = fieldedIn(libraryOf(await readImport(Buffer.from(JSON.stringify(file)))));
+  const beacons = attackers.map(({ abilities }) =>
+    abilities.filter(({ name }) => name === "Beacon (Aura)"),
+  );
+  expect(beacons).toMatchObject([[{ enabled: true }], [{ enabled: false }], [{ enabled: true }]]);
 });

@@ -133,6 +133,7 @@ test.each([
   "This model can be attached to the following units:\n- REEF GUARD\n- Eels",
   "This model can be attached to the following units: ■ Eels ■ Reef Guard. It can even if a Seer is.",
   "- **Select:** 1× host among → EELS / REEF GUARD",
+  "- **Restriction:** joins only Reef Guard or Eels as Leader",
   "Can join a REEF GUARD or EELS unit as its Leader.",
 ])("a leader may lead the squads that it names: %s", (text) => {
   const abilities = [ability("Leader", text)];

@@ -1,5 +1,5 @@
 // The army's and the detachment's rules: found once, each with the units that have it.
-import { type ArmyRule } from "../../models/army/armyRule";
+import type { ArmyRule } from "../../models/army/armyRule";
 import { distinct } from "../../models/army/unit";
 import type { Clause } from "./abilities/reading";
 import { abilitiesFor, asOption, rulesFor, uncountedClause } from "./clauseAbilities";
@@ -43,7 +43,10 @@ function withoutAllies(units: Member[]): Member[] {
 }
 
 function holdersOf({ printedOn, force }: SharedRule, clause: Clause, all: Member[]): Member[] {
-  const among = (units: Selection[]): Member[] => all.filter(({ unit }) => units.includes(unit));
+  const among = (units: Selection[]): Member[] => {
+    const listed = new Set(units);
+    return all.filter(({ unit }) => listed.has(unit));
+  };
   const isNamed = clause.units.some((test) => !test.startsWith("non-"));
   const listed = isNamed ? among(force) : withoutAllies(among(force));
   return (printedOn.length > 0 ? among(printedOn) : listed).filter(({ keywords }) =>

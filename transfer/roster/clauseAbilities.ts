@@ -29,13 +29,18 @@ export function asOption(clause: Clause, pick: string | null): Clause {
 
 const hasEffects = ({ effects }: Clause): boolean => Object.keys(effects).length > 0;
 
+/** Names a switch by what it does. */
+export function factFor(name: string, { effects }: Clause): string {
+  return titled(`${name}: ${activeRules(effects).map(titleOf).join(", ")}`);
+}
+
 /** Clauses without a fact share the switch of their name, which these must not. */
 function factOf(clause: Clause, all: Clause[], name: string): string | null {
   const isApart = clause.pick
     ? all.some((other) => other !== clause && other.pick && other.role === clause.role)
     : all.some(({ enabled }) => enabled);
   if (clause.fact || clause.enabled || !isApart || !hasEffects(clause)) return clause.fact;
-  return titled(`${name}: ${activeRules(clause.effects).map(titleOf).join(", ")}`);
+  return factFor(name, clause);
 }
 
 /** A clause that breaks a limit is kept for its text. */

@@ -2,10 +2,11 @@
 import { type Ability, abilitySchema } from "../../models/ability";
 import type { Clause } from "./abilities/reading";
 import { passesAll } from "./keywordTests";
-import { type Model, type Squad, modelsNamed } from "./models";
+import { type Model, type Squad } from "./models";
 import { isPlaced, modelsReached } from "./reach";
 import type { Source } from "./sources";
 import { keywordsOf } from "./statLines";
+import { INVULN_NAME, ONE_KIND, readSave } from "./titledSave";
 import type { Edition } from "./types";
 import { type Remark, plain } from "./wording";
 
@@ -20,18 +21,7 @@ export interface Settled {
   rest: Source[];
 }
 
-const INVULN_NAME = /^invulnerable save/i;
 const FNP_RULE = /^feel no pain\b ?(?:([2-6])\+(.*))?/i;
-const BARE_ROLL = /^([2-6])\+{1,2}(\*?)$/;
-/** Who may take it, or a starred roll that the sentence is a footnote to. */
-const PREAMBLE = /^[^.]{0,80} only\. |^(?:[2-6]\+\*? )?\* ?/i;
-const GRANT =
-  /^([^.,]{1,60}?) (?:has|have) (?:[^.,]{1,50} and )?(?:an? )?(?:([2-6])\+ invulnerable save|invulnerable save of ([2-6])\+)([^.]*)\.?(.*)$/i;
-const CONDITION = /\b(against|while|when|until|if|each time|once|within|during|friendly|unless)\b/i;
-const ITS_OWNERS =
-  /^(?:(?:all )?(?:models in )?(?:this|the bearer's) unit|this model|this fortification|the bearer)$/i;
-const EXCLUSION = / \(excluding ([^)]{1,40})\)$/i;
-const ONE_KIND = /\b(ranged|melee)\b/i;
 
 export function settleDefences(
   squad: Squad,
@@ -83,39 +73,13 @@ export function settleDefences(
     else give(bearers, "fnp", +roll);
   }
 
-  /** Reads a datasheet's own invulnerable save, and tells whether that is all it says. */
-  function readSave({ name, text, bearers }: Source): boolean {
-    const sentence = plain(text).replace(PREAMBLE, "");
-    const labelled = modelsNamed(name.replace(INVULN_NAME, ""), squad, bearers);
-    const owners = labelled.length > 0 ? labelled : bearers;
-    const bare = BARE_ROLL.exec(sentence || (/[2-6]\+\*?/.exec(name)?.[0] ?? ""));
-    if (bare) {
-      if (bare[2] || ONE_KIND.test(name)) giveAtTimes(owners, +bare[1], name);
-      else give(owners, "invuln", +bare[1]);
-      return true;
-    }
-    const [, stated = "", save, saveOf, tail, more] = GRANT.exec(sentence) ?? [];
-    const [subject, exception] = stated.split(EXCLUSION);
-    const titled = subject ? null : /([2-6])\+/.exec(name);
-    // Its title gives the roll, and its text only a footnote.
-    if (titled && !CONDITION.test(sentence) && !ONE_KIND.test(sentence)) {
-      give(owners, "invuln", +titled[1]);
-      return true;
-    }
-    if (!subject || CONDITION.test(subject)) return false;
-    const meant = ITS_OWNERS.test(subject) ? owners : modelsNamed(subject, squad, bearers);
-    const roll = Number(save ?? saveOf);
-    const excepted = exception ? modelsNamed(exception, squad, meant) : [];
-    const who = meant.filter((model) => !excepted.includes(model));
-    if (who.length === 0 || (exception && excepted.length === 0)) return false;
-    if (CONDITION.test(tail)) {
-      if (!/^ against (ranged|melee) (attacks|weapons)( only)?$/i.test(tail) || more) return false;
-      giveAtTimes(who, roll, tail);
-      return true;
-    }
-    give(who, "invuln", roll);
-    if (/\bfail/i.test(more)) remark(`${name} is counted as if it always held.`);
-    return !tail && !/invulnerable save\b/i.test(more);
+  /** Whether that is all that it says. */
+  function takeSave(source: Source): boolean {
+    const save = readSave(source, squad);
+    if (save?.condition) giveAtTimes(save.models, save.roll, save.condition);
+    else if (save) give(save.models, "invuln", save.roll);
+    if (save?.canFail) remark(`${source.name} is counted as if it always held.`);
+    return !!save && !save.saysMore;
   }
 
   /** What is left of the clause once its plain saves are in the stat lines. */
@@ -151,7 +115,7 @@ export function settleDefences(
       readFeelNoPain(source, rule[1], isLimited ? text : rule[2]);
       if (origin === "rule" || (rule[1] && !rule[2] && !isLimited)) return [];
     }
-    if (INVULN_NAME.test(name) && readSave(source)) return [];
+    if (INVULN_NAME.test(name) && takeSave(source)) return [];
     const clauses = reading.clauses.flatMap((clause) => settle(clause, source));
     const isSpent = reading.clauses.length > 0 && clauses.length + reading.uncounted.length === 0;
     return isSpent ? [] : { ...source, reading: { ...reading, clauses } };

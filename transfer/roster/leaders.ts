@@ -4,7 +4,7 @@ import type { Draft } from "../../models/profile";
 import { abilitiesOn } from "./sources";
 import { type Entry, type Selection, descendants } from "./tree";
 import type { Roster } from "./types";
-import { lower, wordsOf } from "./wording";
+import { lower, plain, wordsOf } from "./wording";
 
 interface Listed {
   unit: Selection;
@@ -24,9 +24,10 @@ const JOINS =
 /** A squad that takes the leaders of another. */
 const STANDS_IN =
   /attached to (?:an? |the )?([^,.]{1,80}?)(?: unit)?, it can be attached to this unit/;
-/** What can stand on either side of a whole name, so that "Guard" is not found in "Reef Guard". */
-const BEFORE = /(?:^|[^\w\s'-]|(?:^|\s)-|\b(?:an?|the|or|and|to|of|joins?|leads?|among|one))\s*$/;
-const AFTER = /^s?\s*(?:$|[^\w\s'-]|-\s|(?:or|and|units?|as|only)\b)/;
+/** A name goes on past these, so that "Guard" is not found in "Reef Guard" or "Guard with Pikes". */
+const JOINED_BEFORE =
+  /(?:[\w']-?|\b(?!(?:AN?|OR|AND|Joins?|Leads?|Only)\b)[A-Z][\w'-]* | (?:with|on) )$/;
+const JOINED_AFTER = /^[sS]?(?:-\w| (?!(?:OR|AND|Units?)\b)[A-Z]| (?:with|on) )|^(?![sS]\b)\w/;
 
 const entriesOf = (unit: Selection): Entry[] => descendants(unit).flatMap(abilitiesOn);
 const saysWhom = ({ name, text }: Entry): boolean =>
@@ -43,30 +44,38 @@ export function canLead(unit: Selection): boolean {
 }
 
 function isNamedIn(text: string, name: string): boolean {
-  const pieces = name ? text.split(name) : [];
-  return pieces.some(
-    (after, at) => at > 0 && BEFORE.test(pieces[at - 1].slice(-12)) && AFTER.test(after),
-  );
+  const said = text.toLowerCase();
+  for (let at = name ? said.indexOf(name) : -1; at >= 0; at = said.indexOf(name, at + 1)) {
+    const [before, after] = [text.slice(Math.max(0, at - 30), at), text.slice(at + name.length)];
+    if (!JOINED_BEFORE.test(before) && !JOINED_AFTER.test(after)) return true;
+  }
+  return false;
 }
 
 function namesOf({ datasheet, unit }: Listed): string[] {
   const others = entriesOf(unit).flatMap(({ text }) => STANDS_IN.exec(lower(text))?.[1] ?? []);
-  return [lower(datasheet).replace(/ ?\[.*/, ""), ...others].map((name) => name.replace(/s$/, ""));
+  return [lower(datasheet).replace(/ ?\[.*/, ""), ...others];
+}
+
+function hostsOf(leader: Listed, units: Listed[], names: string[][]): string[] {
+  const entries = entriesOf(leader.unit).filter(saysWhom);
+  // What stands in brackets is about units that it can't share a squad with.
+  const text = plain(entries.map((each) => each.text.replace(/\n|\([^()]*\)/g, " ; ")).join(" ; "));
+  // A leader lists datasheets. A retinue names a keyword, and can join a leader.
+  const isRetinue = !entries.some(({ name }) => TITLE.test(name));
+  const isHost = (host: Listed, at: number): boolean =>
+    host.datasheet !== leader.datasheet &&
+    (isRetinue || !host.canLead) &&
+    [...names[at], ...(isRetinue ? host.keywords.map(lower) : [])].some((name) =>
+      isNamedIn(text, name.replace(/s$/, "")),
+    );
+  return units.filter(isHost).map(({ name }) => name);
 }
 
 export function whoMayLead(units: Listed[]): Roster["mayLead"] {
-  const hosts = units
-    .filter((each) => !each.canLead)
-    .map((host) => ({ host, names: namesOf(host) }));
-  const free = units.filter((each) => !(each.attacker ?? each.defender)?.leads && each.canLead);
-  return Object.fromEntries(
-    free.map((leader) => {
-      const texts = entriesOf(leader.unit).filter(saysWhom);
-      const text = lower(texts.map((each) => each.text.replace(/\n/g, " ; ")).join(";"));
-      const named = hosts.filter(({ names }) => names.some((name) => isNamedIn(text, name)));
-      return [leader.name, named.map(({ host }) => host.name)];
-    }),
-  );
+  const names = units.map(namesOf);
+  const free = units.filter((each) => each.canLead && !(each.attacker ?? each.defender)?.leads);
+  return Object.fromEntries(free.map((leader) => [leader.name, hostsOf(leader, units, names)]));
 }
 
 /** Of a joined unit, squad first: turns on what waits only for a leader such as the file gives it. */

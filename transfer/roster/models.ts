@@ -1,7 +1,8 @@
 // Finds a unit's models in its tree, and gives each its stat line.
 import { RANGES } from "../../models/limits";
+import { presentAtStart } from "./pilots";
 import { type Selection, type StatBlock, descendants } from "./tree";
-import { FaultyUnit, type Remark, lower, wordsOf } from "./wording";
+import { FaultyUnit, type Remark, wordsOf } from "./wording";
 
 /** Models that the roster lists together. */
 export interface Model {
@@ -100,28 +101,6 @@ function lineFor({ selection, gear, above }: Found, unit: Selection, remark: Rem
     remark(`${name} has no stat line of its own, so that of ${line.name} is used.`);
   }
   return line;
-}
-
-/** A pilot or the like, whose own rule sets it up once another of the unit's models is destroyed. */
-function appearsLater({ selection }: Found, all: Found[]): boolean {
-  const others = all.map((each) => each.selection.name).filter((name) => name !== selection.name);
-  return selection.profiles.some(({ text }) => {
-    const said = lower(text);
-    return (
-      /destroyed|destruction|\bdies\b/.test(said) &&
-      /disembark|\bset up\b/.test(said) &&
-      !/this model is destroyed/.test(said) &&
-      others.some((name) => said.includes(lower(name)))
-    );
-  });
-}
-
-function presentAtStart(found: Found[], remark: Remark): Found[] {
-  const later = found.filter((each) => appearsLater(each, found));
-  if (later.length === found.length) return found;
-  for (const { selection } of later)
-    remark(`${selection.name} is left out, as it appears only once another model is destroyed.`);
-  return found.filter((each) => !later.includes(each));
 }
 
 export function readSquad(unit: Selection, canLead: boolean, remark: Remark): Squad {

@@ -1,10 +1,11 @@
 // Weapons that the file lists apart, of which an ability has the player pick some for each attack.
 import { parseDice } from "../../models/dice";
 import { LIMITS } from "../../models/limits";
+import { isDamagedRule } from "./damaged";
 import { amountPicked } from "./options";
 import type { Entry } from "./tree";
 import type { Row } from "./weapons";
-import { type Remark, clipped, isDamagedRule, lower } from "./wording";
+import { type Remark, clipped, lower } from "./wording";
 
 function meanOf(text: string): number {
   const dice = parseDice(text);

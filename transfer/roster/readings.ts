@@ -2,9 +2,9 @@
 import { plainAbility } from "../../models/ability";
 import { readRule } from "./abilities/read";
 import type { Clause, RuleReading } from "./abilities/reading";
+import { isDamagedRule } from "./damaged";
 import { inKeywords } from "./keywordTests";
 import type { Entry } from "./tree";
-import { isDamagedRule } from "./wording";
 
 export type Reader = (entry: Entry) => RuleReading;
 

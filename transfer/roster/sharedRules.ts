@@ -4,7 +4,7 @@ import { isStatLine } from "./models";
 import { type Option, findOptions } from "./options";
 import { type Reader, isCoreRule, keyOf } from "./readings";
 import { abilitiesOn, isUnitRule } from "./sources";
-import { type Entry, type Selection, descendants } from "./tree";
+import { type Entry, type Selection, descendants, tooLarge } from "./tree";
 
 export interface SharedRule extends Entry {
   /** The units of the forces that list it. Allies are further forces. */
@@ -13,6 +13,9 @@ export interface SharedRule extends Entry {
   /** Set for a row of one of the army's tables, which holds only once it is picked. */
   option?: Option;
 }
+
+/** A real roster has a few dozen. */
+const MOST_RULES = 1_000;
 
 export function hasStats(selection: Selection): boolean {
   return descendants(selection).some(({ profiles }) => profiles.some(isStatLine));
@@ -61,6 +64,7 @@ export function sharedRulesIn(tree: Selection, read: Reader): SharedRule[] {
         .flatMap(abilitiesOn)
         .map((row) => ({ ...row, isRule: /detachment/i.test(setting.name) && !row.section })),
     );
+    if (shared.size + rules.length + rows.length > MOST_RULES) throw tooLarge();
     const options = findOptions(
       rows,
       read,

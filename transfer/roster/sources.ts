@@ -3,7 +3,7 @@ import { readPrinted } from "../../models/printedRules";
 import type { RuleReading } from "./abilities/reading";
 import { type Model, type Squad, isStatLine, isWeapon, modelsIn } from "./models";
 import { type Option, findOptions } from "./options";
-import { type Reader, keyOf } from "./readings";
+import { type Reader, isCoreRule, keyOf } from "./readings";
 import type { Entry, Selection } from "./tree";
 import { plain } from "./wording";
 
@@ -67,9 +67,11 @@ export function collectSources(
   }
   function collect(selection: Selection, bearers: Model[], origin?: "unit" | "model"): void {
     for (const ability of abilitiesOn(selection)) {
+      // Listed on a unit of several, these words don't say which model.
+      const isVague = (isUniform ? /\bbearer/i : /\bbearer|\bthis model\b/i).test(ability.text);
       const isPlaced =
         origin === "unit"
-          ? size === 1 || (isUniform && !/\bbearer/i.test(ability.text))
+          ? size === 1 || !isVague || isCoreRule(ability)
           : selection.number >= modelsIn(bearers);
       const stated = ENHANCEMENT.test(ability.name) ? "enhancement" : origin;
       add(ability, stated ?? gearOrigin(selection, ability), bearers, isPlaced);

@@ -7,6 +7,7 @@ import {
   defenderSchema,
 } from "../../models/profile";
 import { createChecker } from "../records";
+import { damagedAt } from "./damaged";
 import { settleDefences } from "./defences";
 import { canLead } from "./leaders";
 import { switchOffLent } from "./lentWeapons";
@@ -19,7 +20,7 @@ import { collectSources } from "./sources";
 import { type StatLine, factionsOf, handlersIn, keywordsOf, statLinesOf } from "./statLines";
 import { type Entry, type Selection, descendants } from "./tree";
 import type { Edition } from "./types";
-import { type Gift, abilitiesOf, damagedAt } from "./unitAbilities";
+import { type Gift, abilitiesOf } from "./unitAbilities";
 import { weaponRows } from "./weapons";
 import { FaultyUnit, type Remark } from "./wording";
 

@@ -1,8 +1,8 @@
-// A unit's abilities in both roles, its gifts to other units, and its Damaged threshold.
+// A unit's abilities in both roles, and its gifts to other units.
 import { type Ability, isCounted } from "../../models/ability";
-import { LIMITS, RANGES } from "../../models/limits";
+import { LIMITS } from "../../models/limits";
 import type { Clause } from "./abilities/reading";
-import { type ByRole, abilitiesFor, asOption, uncountedClause } from "./clauseAbilities";
+import { type ByRole, abilitiesFor, asOption, factFor, uncountedClause } from "./clauseAbilities";
 import { conditionalAbilities } from "./conditional";
 import type { Settled } from "./defences";
 import { beyondStats, isBonus } from "./inStats";
@@ -31,21 +31,6 @@ interface Holder {
   defences: Settled;
 }
 
-const DAMAGED = /^damaged\b\D{0,30}(?:\d+ ?- ?)?(\d+)/i;
-
-export function damagedAt(sources: Source[], remark: Remark): number | null {
-  for (const { name, text } of sources) {
-    const threshold = Number(DAMAGED.exec(plain(name))?.[1]);
-    if (!threshold) continue;
-    const changesAttacks = /attacks characteristic/i.test(text);
-    if (changesAttacks) remark(`${name}: the change to its Attacks is not counted.`);
-    if (/characteristic/i.test(text) && !/\bhit\b/i.test(text)) continue;
-    if (threshold <= RANGES.wounds.max) return threshold;
-    remark(`${name} is left out: the threshold can be ${RANGES.wounds.max} at most.`);
-  }
-  return null;
-}
-
 export function withinLimit(abilities: Ability[], remark: Remark): Ability[] {
   const distinct = [
     ...new Map(abilities.map((each) => [JSON.stringify({ ...each, text: "" }), each])).values(),
@@ -70,12 +55,14 @@ function isOnlyMentioned({ name, origin }: Source, sources: Source[]): boolean {
 
 const isGift = ({ who }: Clause): boolean => who !== "model" && who !== "unit";
 
-/** Being in its aura, or picked, is what another unit's switch says. */
-function asGift(clause: Clause): Clause {
+/** Being in its aura, or picked, is what another unit's switch says. A further condition has its own. */
+function asGift(clause: Clause, all: Clause[], name: string): Clause {
   const isLeading = clause.when === "leading";
   const gift = { ...clause, when: isLeading ? null : clause.when };
   if (clause.who === "army") return { ...gift, enabled: clause.enabled && !isLeading };
-  return { ...gift, enabled: false, switch: "unit", fact: clause.pick && clause.fact };
+  const waitsForMore = !clause.enabled && all.some(({ enabled }) => enabled);
+  const fact = clause.pick ? clause.fact : waitsForMore ? factFor(name, clause) : null;
+  return { ...gift, enabled: false, switch: "unit", fact };
 }
 
 export function abilitiesOf(holder: Holder, remark: Remark): ByRole & { gifts: Gift[] } {
@@ -118,11 +105,22 @@ export function abilitiesOf(holder: Holder, remark: Remark): ByRole & { gifts: G
       reaching.length > 0 ? [] : clauses.filter((each) => !isGift(each) && each.weapons.length > 0);
     const uncounted = new Set([...reading.uncounted, ...missed.map(({ role }) => role)]);
     const own = reaching.flatMap((clause) => unprinted(clause, source));
-    const abilities = abilitiesFor(source, [...own, ...[...uncounted].map(uncountedClause)]);
+    const given = clauses.filter(isGift).map((clause) => asGift(clause, clauses, name));
+    // An ability of its own keeps the army rule of that name from a unit, so the rest comes along.
+    const alsoOwn = clauses
+      .filter((clause) => isGift(clause) && ownPart(clause, source).length === 0)
+      .filter(
+        ({ role, units }) => passesAll(units, keywords) && own.some((each) => each.role === role),
+      )
+      .flatMap((clause) => withinUnit(asGift(clause, clauses, name), source, squad, rows));
+    const abilities = abilitiesFor(source, [
+      ...own,
+      ...alsoOwn,
+      ...[...uncounted].map(uncountedClause),
+    ]);
     found.attacker.push(...abilities.attacker);
     found.defender.push(...abilities.defender);
-    if (clauses.some(isGift))
-      gifts.push({ name, text, clauses: clauses.filter(isGift).map(asGift) });
+    if (given.length > 0) gifts.push({ name, text, clauses: given });
   }
   return {
     attacker: withinLimit(found.attacker, remark),

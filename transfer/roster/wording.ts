@@ -30,10 +30,6 @@ export function lower(text: string): string {
   return plain(text).toLowerCase();
 }
 
-export function isDamagedRule(name: string): boolean {
-  return /^damaged\b\D{0,30}\d/i.test(plain(name));
-}
-
 /** In lower case and the singular, for comparing names. */
 export function wordsOf(name: string): string[] {
   return plain(name)
