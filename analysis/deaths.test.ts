@@ -1,6 +1,12 @@
 import * as fc from "fast-check";
 import { solveTogether } from "../engine";
-import { loneUnit, resolveAttacker, survivingAttacker, withCasualties } from "../models/army";
+import {
+  loneUnit,
+  resolveAttacker,
+  resolveDefender,
+  survivingAttacker,
+  withCasualties,
+} from "../models/army";
 import { sum } from "../models/army/unit";
 import { RULESET_KEYS } from "../models/rulesets";
 import { losing, makeLeader, makePart, makeUnit } from "../testing/army";
@@ -107,4 +113,12 @@ test.each([
   expect(resolveAttacker(unit, { ...losing(unit, [5]), ruleset }).abilities).toHaveLength(count);
   const alone = makeUnit(makeLeader("Captain", { leads: null, attack: { abilities } }));
   expect(resolveAttacker(alone, { ruleset, switches: {} }).abilities).toEqual([]);
+});
+
+test("a squad's rule for being led holds while a leader lives", () => {
+  const defence = { abilities: [{ name: "Guard", effects: { fnp: 5 }, when: "led" }] };
+  const unit = makeUnit(makePart("Squad", { defence }), makeLeader("Captain"));
+  const held = (overlay) => resolveDefender(unit, overlay).defender.abilities;
+  expect(held({})).toMatchObject([{ when: null, whileAlive: [[1], [0]] }]);
+  expect(held(losing(unit, [0], [4]))).toEqual([]);
 });

@@ -23,12 +23,17 @@ export interface RuleSwitch {
   abilities: { kind: Kind; ability: Ability }[];
 }
 
+/** "(Aura)" or "(Once per battle)" after a name, which a chip has no room for. */
+const REMARK = /\s+[([](?:aura|psychic|once|twice)\b[^)\]]*[)\]]/gi;
+
 /** It says what differs, where a number would say nothing. */
 function labelFor(ability: Ability, all: readonly Ability[]): string {
   if (ability.fact !== null) return ability.fact;
   const { stem } = splitNumber(ability.name);
   const isOneOfSeveral = all.some(({ name }) => name !== stem && splitNumber(name).stem === stem);
-  return isOneOfSeveral ? `${stem}: ${ruleTitles(ability.effects).join(", ")}` : ability.name;
+  return isOneOfSeveral
+    ? `${stem}: ${ruleTitles(ability.effects).join(", ")}`
+    : ability.name.replace(REMARK, "");
 }
 
 /** Of the abilities that could do anything. Those that follow a modifier have its chip. */
@@ -60,7 +65,9 @@ export function ruleSwitchesOf({ unit, overlay }: Combatant): RuleSwitch[] {
 /** What it does, with the rules' names where its label is not theirs. */
 export function describeRule({ label, abilities }: RuleSwitch): string {
   const lines = abilities.map(({ kind, ability }) => {
-    const name = label.includes(splitNumber(ability.name).stem) ? "" : `${ability.name}: `;
+    const name = label.includes(splitNumber(ability.name).stem.replace(REMARK, ""))
+      ? ""
+      : `${ability.name}: `;
     return name + describeAbility({ ...ability, fact: null }, kind);
   });
   return [...new Set(lines)].join("\n");

@@ -20,6 +20,7 @@ export const CONDITIONS = [
   "stationary",
   "halfRange",
   "leading",
+  "led",
   "belowStarting",
   "belowHalf",
   "targetBelowStarting",

@@ -11,6 +11,7 @@ export const CONDITION_NAMES: Record<Condition, string> = {
   stationary: "while stationary",
   halfRange: "at half range",
   leading: "while leading",
+  led: "while led",
   belowStarting: "below starting strength",
   belowHalf: "below half strength",
   targetBelowStarting: "against a target below starting strength",

@@ -5,7 +5,7 @@ import type { LeftOut } from "../../models/army/leftOut";
 const REASONS: Record<LeftOut["reason"], string> = {
   leadersOwn: "A leader’s own defence does not cover its squad",
   notEveryPart: "Stealth needs the whole unit to have it",
-  notLeading: "Only while leading a unit",
+  notLeading: "Only while a leader and its squad are together",
   tooStrong: "Only after more casualties",
   off: "Switched off",
   noEffects: "Kept as text, with no effects",

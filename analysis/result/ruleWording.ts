@@ -22,6 +22,7 @@ const SKIPPED: Record<SkipReason, Words> = {
   stationary: "not stationary",
   charged: "did not charge",
   leading: "not leading a unit",
+  led: "no leader is attached",
   belowStarting: "not below starting strength",
   belowHalf: "not below half strength",
   targetBelowStarting: "target is at full strength",

@@ -7,6 +7,7 @@ import type { Effects } from "../rules";
 import { RULESETS } from "../rulesets";
 import { livingParts, strengthLeft } from "./casualties";
 import { type Held, heldBy } from "./held";
+import { isCharacter } from "./parts";
 import { type Term, defenceTerms, effectsNow, whyWaiting } from "./terms";
 import type { Overlay, Unit } from "./unit";
 
@@ -40,6 +41,10 @@ export function abilitiesOf(unit: Unit, kind: Kind, overlay: Overlay = {}): Unit
   function termsOf({ ability: { effects, when }, bearers }: Held): Term[] {
     const below = kind === "attacker" && when && STRENGTHS[when];
     if (below && strengthLeft(unit, overlay) >= below) return [];
+    if (when === "led") {
+      const leaders = living.filter((part) => !bearers.includes(part) && isCharacter(part));
+      return leaders.length > 0 ? [{ effects, whileAlive: [leaders, bearers], onceDead: [] }] : [];
+    }
     if (when === "leading") {
       const leaders = bearers.filter((part) => part !== bodyguard);
       if (leaders.length === 0 || (needsSquad && !living.includes(bodyguard))) return [];
@@ -55,7 +60,7 @@ export function abilitiesOf(unit: Unit, kind: Kind, overlay: Overlay = {}): Unit
   return held.map((each) => {
     const terms = isCounted(each.ability) ? termsOf(each) : [];
     const effects = effectsNow(terms);
-    const waiting = each.ability.when === "leading" ? "notLeading" : "tooStrong";
+    const waiting = STRENGTHS[each.ability.when ?? "leading"] ? "tooStrong" : "notLeading";
     const idle = isCounted(each.ability) ? waiting : "noEffects";
     const reason = terms.length === 0 ? idle : (whyWaiting(terms) ?? null);
     return { ...each, terms, effects, counted: Object.keys(effects).length > 0, reason };
@@ -79,7 +84,7 @@ export function settledAbility({ ability, effects, on }: UnitAbility, kind: Kind
       when: when === "belowHalf" ? "targetBelowHalf" : "targetBelowStarting",
     };
   }
-  const left = isOwnStrength || when === "leading" ? null : when;
+  const left = isOwnStrength || when === "leading" || when === "led" ? null : when;
   const modifier = left === null ? conditionOf(ability) : undefined;
   return { ...ability, effects, when: modifier ?? left, enabled: on || !!modifier };
 }

@@ -21,7 +21,7 @@ export function SetAsideSection(): ReactNode {
     >
       <Group>
         {rows.slice(0, MOST_NAMED).map(({ id, name, kind }) => (
-          <StatRow key={id} label={name} value={kind === "attacker" ? "Attacker" : "Defender"} />
+          <StatRow key={id} label={name} value={kind[0].toUpperCase() + kind.slice(1)} />
         ))}
         {unnamed > 0 && <StatRow label={counted(unnamed, "other profile")} value="" />}
       </Group>
