@@ -157,3 +157,14 @@ test("a squad's rule that waits for a leader is on if the file gives it such a o
   expect(ledBy("Noble")).toMatchObject([{ enabled: true }]);
   expect(ledBy("Priest")).toMatchObject([{ enabled: false }]);
 });
+
+test("what a squad gives the model that leads it does not come on for the squad", () => {
+  const text =
+    "While a NOBLE model is leading this unit, that model has the Feel No Pain 4+ ability.";
+  const guards = unit("Guards", [], { id: "guards", abilities: [ability("Bodyguard", text)] });
+  const lord = unit("Lord", ["Noble"], { associations: [{ to: "guards", action: "group" }] });
+  expect(read([guards, lord]).defenders[0]).toMatchObject({
+    fnp: null,
+    abilities: [{ enabled: false }],
+  });
+});

@@ -14,7 +14,7 @@ type Defence = "invuln" | "fnp";
 export type Defences = Record<Defence, number | null>;
 
 export interface Settled {
-  of(model: Model): Defences;
+  of: (model: Model) => Defences;
   /** Invulnerable saves that hold only at times. */
   abilities: Ability[];
   /** The sources that have more to say. */

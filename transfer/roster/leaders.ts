@@ -86,6 +86,10 @@ export function switchOnLed([squad, ...leaders]: Listed[]): void {
   const namesOne = ({ text }: Ability): boolean =>
     keywords.some((keyword) => ` ${wordsOf(text).join(" ")} `.includes(` ${keyword} `));
   for (const ability of [squad.attacker, squad.defender].flatMap((role) => role?.abilities ?? [])) {
-    if (ability.fact === LED && !ability.pick && namesOne(ability)) ability.enabled = true;
+    // A bodyguard's Feel No Pain is for the model that it guards.
+    const isForLeader =
+      !!ability.effects.fnp || /\bthat (?:\S+ ){0,2}model\b/.test(lower(ability.text));
+    if (ability.fact === LED && !ability.pick && !isForLeader && namesOne(ability))
+      ability.enabled = true;
   }
 }

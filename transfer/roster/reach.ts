@@ -13,7 +13,7 @@ import { type Row, nameApart } from "./weapons";
 import { wordsOf } from "./wording";
 
 /** Those that a text means, by their keyword or by a name that can leave out the mode or a word. */
-export function weaponsNamed<W extends WeaponDraft>(said: string[], weapons: W[]): W[] {
+function weaponsNamed<W extends WeaponDraft>(said: string[], weapons: W[]): W[] {
   const stemOf = ({ name }: W): string => wordsOf(name.split(/ - | \(| hunter/i)[0]).join();
   return said.flatMap((each) => {
     const name = each.replace(/\b(?:weapon|profile|attack)s?\b|[[\]]/gi, "").trim();
