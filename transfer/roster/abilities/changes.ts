@@ -34,7 +34,8 @@ interface Change {
 
 const isSigned = ({ amount = "" }: Change): boolean => /^[+-]/.test(amount);
 const isWhole = (change: Change): boolean =>
-  change.stats.length > 0 && (change.verb === "REROLL" || isSigned(change) || Boolean(change.verb && change.amount));
+  change.stats.length > 0 &&
+  (change.verb === "REROLL" || isSigned(change) || Boolean(change.verb && change.amount));
 
 /** Fills one change after another. A term whose place is taken starts the next. */
 function changesIn(terms: string[]): Change[] {
@@ -57,7 +58,10 @@ function changesIn(terms: string[]): Change[] {
       if (change.amount) next();
       change.amount = term;
     } else {
-      const listGoesOn = isListing && JOINTS.includes(term) && (terms[at + 1] in KEYS || JOINTS.includes(terms[at + 1]));
+      const listGoesOn =
+        isListing &&
+        JOINTS.includes(term) &&
+        (terms[at + 1] in KEYS || JOINTS.includes(terms[at + 1]));
       const isStray = change.stats.length === 0 && !change.verb;
       if (!listGoesOn && JOINTS.includes(term) && (isWhole(change) || isStray)) next();
       isListing = listGoesOn;
@@ -87,18 +91,26 @@ function gain(change: Change): number {
 
 function giftOf(stat: string, change: Change): Gift {
   const isDefence = DEFENCES.includes(stat);
-  if (change.verb === "REROLL") return { effects: rerolled(stat, change), favours: isDefence ? "defender" : "attacker" };
+  if (change.verb === "REROLL")
+    return { effects: rerolled(stat, change), favours: isDefence ? "defender" : "attacker" };
   const by = gain(change);
-  const isLoss = by < 0 || change.verb === "HALVE" || (stat === "D" && /^[01]$/.test(change.amount ?? "") && !by);
+  const isLoss =
+    by < 0 ||
+    change.verb === "HALVE" ||
+    (stat === "D" && /^[01]$/.test(change.amount ?? "") && !by);
   const favours = isDefence === isLoss ? "attacker" : "defender";
   const key = KEYS[stat];
-  if (stat === "T" && !by) return { effects: null, favours, toughness: Number(change.amount) || undefined };
+  if (stat === "T" && !by)
+    return { effects: null, favours, toughness: Number(change.amount) || undefined };
   if (stat === "SAVING" && by) return { effects: { saveMod: by }, favours, isRough: true };
   if (!key || !by) return { effects: null, favours, isMention: !isDefence && !change.verb };
-  if (stat === "D" && by < 0) return { effects: by === -1 ? { minusOneDamage: true } : null, favours };
+  if (stat === "D" && by < 0)
+    return { effects: by === -1 ? { minusOneDamage: true } : null, favours };
   // These are printed so that lower is better, so to add to them could mean either.
-  const isRough = /^(?:AP|BS|WS|SV)$/.test(stat) && (change.verb === "ADD" || change.verb === "SUBTRACT");
-  const isOneSkill = key === "skillMod" && !(change.stats.includes("BS") && change.stats.includes("WS"));
+  const isRough =
+    /^(?:AP|BS|WS|SV)$/.test(stat) && (change.verb === "ADD" || change.verb === "SUBTRACT");
+  const isOneSkill =
+    key === "skillMod" && !(change.stats.includes("BS") && change.stats.includes("WS"));
   const kind = isOneSkill ? (stat === "BS" ? "ranged" : "melee") : undefined;
   return { effects: { [key]: by }, favours, kind, isRough };
 }
@@ -109,8 +121,13 @@ export function readChanges(terms: string[], meanings: Meaning[]): string[] {
   const marked = [...terms];
   changes.forEach((change, at) => {
     // "Hit rolls of 1 and Wound rolls of 1 are re-rolled" has one verb for both.
-    const lender = [changes[at - 1], changes[at + 1]].find((other) => other?.verb && !other.amount === !change.amount);
-    const said = change.verb || isSigned(change) || !change.amount ? change : { ...change, verb: lender?.verb };
+    const lender = [changes[at - 1], changes[at + 1]].find(
+      (other) => other?.verb && !other.amount === !change.amount,
+    );
+    const said =
+      change.verb || isSigned(change) || !change.amount
+        ? change
+        : { ...change, verb: lender?.verb };
     const stats = [...new Set(change.stats)].filter((stat) => stat !== "STAT");
     const skills = stats.includes("BS") ? stats.filter((stat) => stat !== "WS") : stats;
     const [first] = change.places;
@@ -118,7 +135,10 @@ export function readChanges(terms: string[], meanings: Meaning[]): string[] {
       const isJoint = index > 0 && terms[place] in KEYS && terms[change.places[index - 1]] in KEYS;
       marked.fill("", isJoint ? change.places[index - 1] + 1 : place, place + 1);
     });
-    marked[first] = stats.length === 0 ? "TRAIT" : `@${meanings.push({ gifts: skills.map((stat) => giftOf(stat, said)) }) - 1}`;
+    marked[first] =
+      stats.length === 0
+        ? "TRAIT"
+        : `@${meanings.push({ gifts: skills.map((stat) => giftOf(stat, said)) }) - 1}`;
   });
   return marked.filter(Boolean);
 }

@@ -12,7 +12,10 @@ export function labelOf(name: string): string {
     .replace(SMALL_WORDS, (word) => word.toLowerCase());
 }
 
-const waits = (owner: SwitchOwner, fact: string | null, leaves = ""): Meaning => ({ wait: { switch: owner, fact }, leaves });
+const waits = (owner: SwitchOwner, fact: string | null, leaves = ""): Meaning => ({
+  wait: { switch: owner, fact },
+  leaves,
+});
 
 const OWNER = /\b(?:ME|US|LED|FRIENDLY|ATTACKER|VS|TARGET|ENEMY)\b/g;
 
@@ -24,7 +27,8 @@ function isOfTarget(before: string, subject: string): boolean {
 
 /** The unit that a condition is about is not yet the one that gets the effect. */
 const ABOUT = "(?:(SELF|LED|PRONOUN|SAME) )?";
-const hint = (subject: string): string => ({ ME: "ABOUTME", US: "ABOUTUS", LED: "LEADING" })[subject] ?? "";
+const hint = (subject: string): string =>
+  ({ ME: "ABOUTME", US: "ABOUTUS", LED: "LED" })[subject] ?? "";
 
 function about(source: string, own: Meaning, target: Meaning = own) {
   return reader(`${ABOUT}(?:${source})`, ([subject], before) =>
@@ -33,13 +37,23 @@ function about(source: string, own: Meaning, target: Meaning = own) {
 }
 
 const GAP = "~(SELF|LED|PRONOUN|THEATTACK|ATTACK|KIND|UNIT|TARGET|FRIENDLY)";
-const holders = (terms: string): string => (terms.match(/\b(?:ME|US|LED|RANGED|MELEE)\b/g) ?? []).join(" ");
+const holders = (terms: string): string =>
+  (terms.match(/\b(?:ME|US|LED|RANGED|MELEE)\b/g) ?? []).join(" ");
 const PERIOD = "PHASE|SHOOTING|FIGHT|STEP|TURN|BATTLE";
 
 /** Read before the effects, whose terms they share. */
 export const COMPARISONS = [
-  reader(`(S ${GAP}MORE ${GAP}T|T ${GAP}LESS ${GAP}S)`, ([all]) => ({ leaves: `STRONGER ${holders(all)}` })),
-  reader(`([ST] ${GAP}(?:MORE|LESS|<equal[^ ]{0,9}>) ~(OR|MORE|LESS|<equal[^ ]{0,9}>)${GAP}[ST])`, ([all]) => waits("pair", null, holders(all))),
+  reader(`(S ${GAP}MORE ${GAP}T|T ${GAP}LESS ${GAP}S|MORE S ${GAP}T)`, ([all]) => ({
+    leaves: `STRONGER ${holders(all)}`,
+  })),
+  reader(
+    `([ST] ${GAP}(?:MORE|LESS|<equal[^ ]{0,9}>) ~(OR|MORE|LESS|<equal[^ ]{0,9}>)${GAP}[ST]|(?<=UNIT )(?:MORE|LESS) [ST](?: ${GAP}[ST])?)`,
+    ([all]) => waits("pair", null, holders(all)),
+  ),
+  reader(
+    "(?<=(?:VS (?:ENEMY )?(?:UNIT|TARGET)|IF TARGET) (?:NOT )?)(?:COVER|STEALTH|INSV|FNP)(?! TOROLL)",
+    waits("target", null),
+  ),
   reader("IF (SELF|PRONOUN) COVER", ([subject]) => waits("unit", "In cover", subject)),
   reader("IF (SELF|PRONOUN) (?:STEALTH|INSV|FNP)", ([subject]) => waits("unit", null, subject)),
   reader("ATTACK (INCOMING )?D 1(?! :)", ([incoming]) => ({ leaves: `${incoming}BLOCKED D` })),
@@ -50,39 +64,85 @@ export const CIRCUMSTANCES = [
     leaves: /TURN|BATTLE|STEP/.test(period) || /NEXT|START/.test(way) ? "LASTING" : "",
   })),
   reader("IF ARMY <faction> KEYWORD|ARMY <faction> KEYWORD", {}),
-  reader("LIMIT (?:PHASE|TURN|BATTLE)(?: , PER (?:UNIT|<army>))?|LIMIT", waits("unit", null, "LIMITED")),
+  reader(
+    "LIMIT (?:PHASE|TURN|BATTLE)(?: , PER (?:UNIT|<army>))?|LIMIT",
+    waits("unit", null, "LIMITED"),
+  ),
 
-  reader("ME LEADING (?:UNIT|THAT)|IT LEADING UNIT|(?:ME |US )?LEADING(?: UNIT)?(?! (?:KEYWORD|NAME|US|IT|THAT))", { when: "leading", leaves: "LEADS" }),
-  reader("(?:ME |IT )LEADING (KEYWORD|NAME)(?: UNIT)?", ([name]) => ({ when: "leading", leaves: `LEADS JOINS {${name.slice(1, -1)}}` })),
-  reader("(?:KEYWORD|NAME) (?:MODEL )?LEADING (?:US|IT|THAT)|(?:US |UNIT |THAT )?LEDBY (?:FRIENDLY )?(?:KEYWORD|NAME)(?: MODEL)?", waits("unit", "Led", "ABOUTUS")),
+  reader(
+    "ME LEADING (?:UNIT|THAT)|IT LEADING UNIT|(?:ME |US )?LEADING(?: UNIT)?(?! (?:KEYWORD|NAME|US|IT|THAT))",
+    { when: "leading", leaves: "LEADS" },
+  ),
+  reader("(?:ME |IT )LEADING (KEYWORD|NAME)(?: UNIT)?", ([name]) => ({
+    when: "leading",
+    leaves: `LEADS JOINS {${name.slice(1, -1)}}`,
+  })),
+  reader(
+    "(?:KEYWORD|NAME) (?:MODEL )?LEADING (?:US|IT|THAT)|(?:US |UNIT |THAT )?LEDBY (?:FRIENDLY )?(?:KEYWORD|NAME)(?: MODEL)?",
+    waits("unit", "Led", "ABOUTUS"),
+  ),
 
-  reader(`${ABOUT}(?:END )?CHARGED (?:TURN )?~(\\(|CHARGED|\\)|,)OR (?:SELF |IT )?WASCHARGED(?: TURN)?`, ([subject]) => ({ when: "charged", leaves: hint(subject) })),
-  reader(`(?:AFTER )?(?:${ABOUT}|ATTACKER )(?:END )?CHARGED(?: (SELF))?(?: END)?(?: TURN)?`, ([first, second], before) =>
-    / (?:NOT|ENEMY|ENEMY UNIT|TARGET|VS|VS UNIT|OR) $/.test(before) ? null : { when: "charged", leaves: hint(first || second) }),
+  reader(
+    `${ABOUT}(?:END )?CHARGED (?:TURN )?~(\\(|CHARGED|\\)|,)OR (?:SELF |IT )?WASCHARGED(?: TURN)?`,
+    ([subject]) => ({ when: "charged", leaves: hint(subject) }),
+  ),
+  reader(
+    `(?:AFTER )?(?:${ABOUT}|ATTACKER )(?:END )?CHARGED(?: (SELF))?(?: END)?(?: TURN)?`,
+    ([first, second], before) =>
+      / (?:NOT|ENEMY|ENEMY UNIT|TARGET|VS|VS UNIT|OR) $/.test(before)
+        ? null
+        : { when: "charged", leaves: hint(first || second) },
+  ),
   reader(`(?:STEP , (?:IF )?)?(?:AFTER )?${ABOUT}STATIONARY(?: TURN)?`, ([subject], before) =>
-    / (?:NOT|ENEMY|ENEMY UNIT|TARGET|VS UNIT) $/.test(before) ? null : { when: "stationary", leaves: hint(subject) }),
+    / (?:NOT|ENEMY|ENEMY UNIT|TARGET|VS UNIT) $/.test(before)
+      ? null
+      : { when: "stationary", leaves: hint(subject) },
+  ),
   reader("(?:WITHIN )?HALFRANGE", { when: "halfRange" }),
   about("BELOWSTART", { when: "belowStarting" }, { when: "targetBelowStarting" }),
   about("BELOWHALF", { when: "belowHalf" }, { when: "targetBelowHalf" }),
-  about("(?:<still> )?(?:ITS )?FULL", waits("unit", "At full strength"), waits("target", "At full strength")),
+  about(
+    "(?:<still> )?(?:ITS )?FULL",
+    waits("unit", "At full strength"),
+    waits("target", "At full strength"),
+  ),
   about("NOT SHOCKED", waits("unit", "Not battle-shocked"), waits("target", "Not battle-shocked")),
   about("SHOCKED", waits("unit", "Battle-shocked"), waits("target", "Battle-shocked")),
-  about("~(WITHIN|<range>|SOME)OBJECTIVE(?: (?:NOT )?<control(?:led)?>)?", waits("unit", "On objective"), waits("target", "On objective")),
+  about(
+    "~(WITHIN|<range>|SOME)OBJECTIVE(?: (?:NOT )?<control(?:led)?>)?",
+    waits("unit", "On objective"),
+    waits("target", "On objective"),
+  ),
   about("ORDERED", waits("unit", "Under orders")),
   reader("CLOSEST", waits("pair", "Closest target")),
 
-  reader("(?:IF )?(NAME|KEYWORD) ACTIVE(?: ARMY| SELF)?", ([name]) => waits("army", labelOf(name))),
-  reader("(?:VS|TARGET) (?:ENEMY )?(?:UNIT )?(?:YOUR (NAME)(?: TARGET)?|(NAME) (?:ENEMY )?UNIT)|VS (?:ENEMY )?UNIT (NAME)(?= ,)", (names) =>
-    waits("target", labelOf(names.join("")))),
-  reader("(?<=FRIENDLY (?:KEYWORD )?UNIT )(<[^ _]{1,20}ed(?:_up)?>)(?= [,:])", ([name]) => waits("unit", labelOf(name))),
-  reader("IF (?:(SELF|PRONOUN) )?(<[^ _]{1,20}ed(?:_up)?>|<[^ _]{1,20}>(?= [,:]))(?= [,:])", ([subject, name], before) =>
-    waits(isOfTarget(before, subject) ? "target" : "unit", labelOf(name), hint(subject))),
+  reader("(?:IF )?(NAME|KEYWORD) ACTIVE(?! IT)(?: ARMY| SELF)?", ([name]) =>
+    waits("army", labelOf(name)),
+  ),
+  reader(
+    "(?:VS|TARGET) (?:ENEMY )?(?:UNIT )?(?:YOUR (NAME)(?: TARGET)?|(NAME) (?:ENEMY )?UNIT)|VS (?:ENEMY )?UNIT (NAME)(?= ,)",
+    (names) => waits("target", labelOf(names.join(""))),
+  ),
+  reader("(?<=FRIENDLY (?:KEYWORD )?UNIT )(<[^ _]{1,20}ed(?:_up)?>)(?= [,:])", ([name]) =>
+    waits("unit", labelOf(name)),
+  ),
+  reader(
+    "IF (?:(SELF|PRONOUN|UNIT) )?(<[^ _]{1,20}ed(?:_up)?>|<[^ _]{1,20}>(?= [,:]))(?= [,:])",
+    ([subject, name], before) =>
+      waits(isOfTarget(before, subject) ? "target" : "unit", labelOf(name), hint(subject)),
+  ),
 ];
 
 /** Read after auras, which also give a distance. */
 export const DISTANCES = [
-  reader("(?:(SELF) )?WITHIN INCHES (?:SOME )?(?:OTHER )?FRIENDLY(?: KEYWORD)?(?: BODY)?", ([subject]) => waits("unit", null, hint(subject))),
+  reader(
+    "(?:(SELF) )?WITHIN INCHES (?:SOME )?(?:OTHER )?FRIENDLY(?: KEYWORD)?(?: BODY)?",
+    ([subject]) => waits("unit", null, hint(subject)),
+  ),
   reader("(?:WITHIN )?(INCHES)(?: (SELF|IT))?", ([inches, subject], before) =>
-    waits("pair", `${before.endsWith("MORE ") ? "Beyond" : "Within"} ${inches}`, hint(subject))),
-  reader("(?:WITHIN )?(?:ITS )?ENGAGED(?: (SELF|IT))?", ([subject]) => waits("pair", "Engaged", hint(subject))),
+    waits("pair", `${before.endsWith("MORE ") ? "Beyond" : "Within"} ${inches}`, hint(subject)),
+  ),
+  reader("(?:WITHIN )?(?:ITS )?ENGAGED(?: (SELF|IT))?", ([subject]) =>
+    waits("pair", "Engaged", hint(subject)),
+  ),
 ];

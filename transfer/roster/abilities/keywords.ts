@@ -9,7 +9,8 @@ const MOST_TESTS = 16;
 function keywordsIn(words: string): string[] {
   const pieces = words.split(CORE).map((piece) => piece.trim());
   const names = pieces.filter((piece, at) => piece && at % 2 === 0);
-  const isOneName = names.length > 1 || (/^(?:daemon|beast|swarm) \w/.test(words) && names.length > 0);
+  const isOneName =
+    names.length > 1 || (/^(?:daemon|beast|swarm) \w/.test(words) && names.length > 0);
   return (isOneName ? [words] : pieces.filter(Boolean)).map((keyword) => keyword.toUpperCase());
 }
 
@@ -22,7 +23,11 @@ export function testsOf(term: string): string[] {
   let tests: string[][] = [[]];
   for (const keywords of options) {
     tests = tests
-      .flatMap((test) => (keywords.some((each) => test.includes(each)) ? [test] : keywords.map((each) => [...test, each])))
+      .flatMap((test) =>
+        keywords.some((each) => test.includes(each))
+          ? [test]
+          : keywords.map((each) => [...test, each]),
+      )
       .slice(0, MOST_TESTS);
   }
   const isNeedless = (test: string[]): boolean =>

@@ -10,19 +10,24 @@ import { sentenceOf } from "./sentence";
 
 const AMOUNT = "\\d|\\d?d[36](?:\\+\\d)?";
 const WOUNDS = pattern(`(${AMOUNT}) MORTAL`, "g");
-const OWN_HARM = pattern(`(?:SELF|IT) (?:${AMOUNT}) MORTAL|(?:${AMOUNT}) MORTAL SELF`, "g");
+const OWN_HARM = pattern(`SELF (?:${AMOUNT}) MORTAL|(?:${AMOUNT}) MORTAL SELF`, "g");
 const CAP = pattern("(?:\\( |, )?(?:<max(?:imum)?>|WITHIN) \\d MORTAL(?: \\))?", "g");
 const DICE = pattern("(?:(\\d{1,2}) d6|(\\d?)d6)(?! MORTAL)", "g");
 const TO_ROLL = pattern("(TOROLL)|PER (6)", "g");
-const EACH_MODEL = pattern("PER (?:(KEYWORD|NAME) MODEL )?US|PER MODEL|US ~(WITHIN|ITS|ENGAGED|THAT|ENEMY|IT|UNIT)ROLL");
+const EACH_MODEL = pattern(
+  "PER (?:(KEYWORD|NAME) MODEL )?US|PER MODEL|US ~(WITHIN|ITS|ENGAGED|THAT|ENEMY|IT|UNIT)ROLL",
+);
 const TABLE = pattern("\\d-\\d");
 const CHANGED = pattern("[+-]\\d|ADD|SUBTRACT|REROLL|INSTEAD");
-const DEALT = pattern(`(?:${AMOUNT}|<number>|<many>) MORTAL|MORTAL (?!OR|AND)~(THAT|IT|ENEMY|UNIT|NAME):|ROLL MORTAL`);
+const DEALT = pattern(
+  `(?:${AMOUNT}|<number>|<many>) MORTAL|MORTAL (?!OR|AND)~(THAT|IT|ENEMY|UNIT|NAME):|ROLL MORTAL`,
+);
 const NO_ATTACK = pattern("KILLS|BLOCKED");
 /** What a plain roll is made of. */
 const PLAIN = /^(?:SELECT|SAME|START|AFTER|WITHIN|SOME|CONTEXT|\d{1,2}\+?|\d?d[36](?:\+\d)?)$/;
 
-const allOf = (text: string, found: RegExp): string[][] => [...text.matchAll(found)].map((match) => match.slice(1));
+const allOf = (text: string, found: RegExp): string[][] =>
+  [...text.matchAll(found)].map((match) => match.slice(1));
 
 /** A clause, "uncounted" for mortal wounds that no plain roll gives, or null if the enemy suffers none. */
 export function mortalWoundsIn(statements: Statement[]): Clause | "uncounted" | null {
@@ -31,11 +36,16 @@ export function mortalWoundsIn(statements: Statement[]): Clause | "uncounted" | 
   if (!full.includes("MORTAL")) return null;
   const text = full.replace(OWN_HARM, " <harm>").replace(CAP, " <cap>");
   if (!DEALT.test(text) && !(TABLE.test(text) && text.includes("MORTAL"))) return null;
-  if (!/ (?:ENEMY|TARGET|ATTACKER) /.test(text)) return null;
+  const isBare = statements.length === 1 && !/ (?:ME|US|THAT|IT|UNIT|MODEL) /.test(text);
+  if (!isBare && !/ (?:ENEMY|TARGET|ATTACKER) /.test(text)) return null;
   const [wounds, dice, rolls] = [WOUNDS, DICE, TO_ROLL].map((found) => allOf(text, found));
-  const isRolled = dice.length === 1 && rolls.length === 1;
-  const isAutomatic = dice.length + rolls.length === 0 && text.includes("SELECT 1 ENEMY") && !/ (?:PER|ASIDE|IF) /.test(text);
-  if (wounds.length !== 1 || !(isRolled || isAutomatic) || TABLE.test(text) || NO_ATTACK.test(text)) return "uncounted";
+  const isRolled = (dice.length === 1 || (isBare && dice.length === 0)) && rolls.length === 1;
+  const isAutomatic =
+    dice.length + rolls.length === 0 &&
+    (isBare || text.includes("SELECT 1 ENEMY")) &&
+    !/ (?:PER|ASIDE|IF) /.test(text);
+  if (wounds.length !== 1 || !(isRolled || isAutomatic) || TABLE.test(text) || NO_ATTACK.test(text))
+    return "uncounted";
   const { data: mortalWounds } = mortalWoundsSchema.safeParse({
     dice: Number(dice[0]?.join("") || 1),
     on: parseInt(rolls[0]?.join("") ?? "1"),
@@ -46,7 +56,11 @@ export function mortalWoundsIn(statements: Statement[]): Clause | "uncounted" | 
   const { terms, meanings } = sentenceOf(text);
   const scope = narrowed(OPEN, terms, meanings);
   const isCharge = scope.conditions.includes("charged");
-  const [phase = null] = isCharge ? (["melee"] as const) : scope.phases.length === 1 ? scope.phases : [];
+  const [phase = null] = isCharge
+    ? (["melee"] as const)
+    : scope.phases.length === 1
+      ? scope.phases
+      : [];
   const except = / NOT (\{[^ ]+\})/.exec(text);
   const eachModel = EACH_MODEL.exec(text);
   const isFree =
@@ -61,10 +75,13 @@ export function mortalWoundsIn(statements: Statement[]): Clause | "uncounted" | 
     units: scope.who === "army" ? scope.units : [],
     models: eachModel ? scope.models : [],
     effects: { mortalWounds },
-    enabled: isFree && phase !== null && scope.group === null && !CHANGED.test(text),
+    enabled: isFree && (phase !== null || isBare) && scope.group === null && !CHANGED.test(text),
     kind: phase,
     weapons: [],
-    against: CHANGED.test(text) && !except ? null : (scope.against[0] ?? (except && exclusionOf(except[1]))),
+    against:
+      CHANGED.test(text) && !except
+        ? null
+        : (scope.against[0] ?? (except && exclusionOf(except[1]))),
     when: isCharge ? "charged" : null,
     switch: "unit",
     fact: null,

@@ -2,13 +2,15 @@
 import { evened } from "./spelling";
 import { termsOf } from "./terms";
 
-export type Field = "result" | "timing" | "restriction" | "select" | "condition" | "duration" | "limits" | "target";
+export type Field =
+  "result" | "timing" | "restriction" | "select" | "condition" | "duration" | "limits" | "target";
 
 export interface Statement {
   field: Field;
   terms: string;
   /** It stands in a list, under the last statement that does not. */
   isListed: boolean;
+  indent: number;
   /** It goes on from the statement before it, on the same line. */
   goesOn: boolean;
 }
@@ -29,7 +31,8 @@ const FIELDS: Record<string, Field> = {
 const LABEL = new RegExp(`^(${Object.keys(FIELDS).join("|")})s?(?: \\([^)]{1,30}\\))?: ?`, "i");
 /** A pasted stratagem may have lost its line breaks. */
 const INLINE_LABEL = / (?=(?:WHEN|TARGET|EFFECT|RESTRICTIONS?|When|Effect):)|(?<=\.) (?=Target:)/g;
-const WRAPPED = /(?<=\b(?:the|an?|of|to|from|and|or|by|that|this)) ?\n(?= ?[\w^[])|(?<=[\w,]) ?\n(?=[a-z])/g;
+const WRAPPED =
+  /(?<=\b(?:the|an?|of|to|from|and|or|by|that|this)) ?\n(?= ?[\w^[])|(?<=[\w,]) ?\n(?=[a-z])/g;
 /** A list that only names the rolls that its heading acts on. */
 const OBJECTS = /(?:modifiers to(?: the following)?|re-roll):(?:\s{1,4}[-■•▪◦][^\n]{1,70}){1,5}/g;
 const BULLET = /^(?:- |[■•▪◦] ?)/;
@@ -46,7 +49,9 @@ export function outlineOf(text: string): Statement[] {
     .split("\n");
   const statements: Statement[] = [];
   let field: Field = "result";
-  for (const line of lines.map((each) => each.trim())) {
+  for (const indented of lines) {
+    const line = indented.trim();
+    const indent = indented.length - indented.trimStart().length;
     const content = line.replace(BULLET, "");
     const label = LABEL.exec(content);
     const isListed = !label && content !== line;
@@ -55,9 +60,13 @@ export function outlineOf(text: string): Statement[] {
     const sentences = content.slice(label?.[0].length).split(SENTENCE_END);
     const terms = sentences.filter((sentence) => /\w/.test(sentence)).map(termsOf);
     if (label && terms.length === 0) terms.push(" ");
-    terms.forEach((each, at) => statements.push({ field, terms: each, isListed, goesOn: at > 0 }));
+    terms.forEach((each, at) =>
+      statements.push({ field, terms: each, isListed, indent, goesOn: at > 0 }),
+    );
   }
   // What stands before a stratagem's fields is its name, cost and story.
   const isStratagem = statements.some((each) => each.field === "target");
-  return isStratagem ? statements.slice(statements.findIndex((each) => each.field !== "result")) : statements;
+  return isStratagem
+    ? statements.slice(statements.findIndex((each) => each.field !== "result"))
+    : statements;
 }

@@ -14,12 +14,15 @@ const MOST_CHARACTERS = 3 * LIMITS.abilityTextLength;
 const MOST_GIFTS = 40;
 /** 11th edition prints this limit in the title, and not in the text. */
 const LIMITED_USE = /\b(?:once|twice) per\b/i;
-const PICKS_ABILITIES = /\b(?:select|choose|pick)\W{1,4}(?:up to )?(?:one|two|[12])\b(?:(?!this|unit|model)[^.\n]){0,50}\babilit/i;
+const PICKS_ABILITIES =
+  /\b(?:select|choose|pick)\W{1,4}(?:up to )?(?:one|two|[12])\b(?:(?!this|unit|model)[^.\n]){0,50}\babilit/i;
 const NAME_TAGS = / ?[([][^()[\]]{1,60}[)\]]/g;
 
 export function readRule({ name, text }: { name: string; text: string }): RuleReading {
   const statements = outlineOf(textToRead(name, text.slice(0, MOST_CHARACTERS)));
-  const gifts = passagesOf(statements).flatMap((passage) => passage.gifts.map((gift) => ({ gift, passage })));
+  const gifts = passagesOf(statements).flatMap((passage) =>
+    passage.gifts.map((gift) => ({ gift, passage })),
+  );
   const found: Found[] = [];
   const uncounted = new Set<Kind>();
   let toughness: number | undefined;
@@ -39,9 +42,13 @@ export function readRule({ name, text }: { name: string; text: string }): RuleRe
   const isWhole = text.length <= MOST_CHARACTERS && gifts.length <= MOST_GIFTS;
   const mayStartOn = isWhole && !LIMITED_USE.test(name);
   const picksAbilities =
-    gifts.length === 0 && PICKS_ABILITIES.test(text) && !statements.some(({ isListed }) => isListed);
+    gifts.length === 0 &&
+    PICKS_ABILITIES.test(text) &&
+    !statements.some(({ isListed }) => isListed);
   return {
-    clauses: mayStartOn ? clauses : clauses.map((clause): Clause => ({ ...clause, enabled: false })),
+    clauses: mayStartOn
+      ? clauses
+      : clauses.map((clause): Clause => ({ ...clause, enabled: false })),
     uncounted: [...uncounted],
     ...(toughness && { toughness }),
     ...(picksAbilities && { picksAbilities }),

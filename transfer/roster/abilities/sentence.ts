@@ -22,7 +22,10 @@ export interface Part {
 
 export function sentenceOf(text: string): Sentence {
   const meanings: Meaning[] = [];
-  const terms = readChanges(applyReaders(text, READERS, meanings).split(" ").filter(Boolean), meanings);
+  const terms = readChanges(
+    applyReaders(text, READERS, meanings).split(" ").filter(Boolean),
+    meanings,
+  );
   return { terms, meanings, gives: meanings.some(({ gifts }) => gifts?.length) };
 }
 
@@ -49,7 +52,8 @@ export function partsOf({ terms, meanings }: Sentence, outer: Scope): Part[] {
   }
   let held = runs[0].gifts[0]?.isMention ? doubted(outer) : outer;
   return runs.map(({ before, gifts, after }, at) => {
-    const isNewAttack = at > 0 && before.includes("ATTACK") && /\b(?:ME|US|THAT)\b/.test(before.join(" "));
+    const isNewAttack =
+      at > 0 && before.includes("ATTACK") && /\b(?:ME|US|THAT)\b/.test(before.join(" "));
     const start = isNewAttack ? { ...held, kinds: outer.kinds, weapons: outer.weapons } : held;
     const scope = narrowed(start, [...before, ...after], meanings);
     held = after.includes("VS") || after.includes("IF") ? narrowed(start, before, meanings) : scope;

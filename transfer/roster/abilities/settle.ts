@@ -13,14 +13,26 @@ const MODIFIER_FACTS: Partial<Record<Condition, string>> = {
   stationary: "Stationary",
   halfRange: "Half range",
 };
-const WEAKER: Partial<Record<Condition, Condition>> = { belowHalf: "belowStarting", targetBelowHalf: "targetBelowStarting" };
-const PRINTED = ["attacksMod", "strengthMod", "apMod", "damageMod", "skillMod", "toughnessMod", "saveMod"];
+const WEAKER: Partial<Record<Condition, Condition>> = {
+  belowHalf: "belowStarting",
+  targetBelowHalf: "targetBelowStarting",
+};
+const PRINTED = [
+  "attacksMod",
+  "strengthMod",
+  "apMod",
+  "damageMod",
+  "skillMod",
+  "toughnessMod",
+  "saveMod",
+];
 /** Effects that a model has, whoever attacks whom. */
 const HELD = ["invuln", "fnp", "stealth", "cover", "toughnessMod", "saveMod"];
 /** From the switch that says most to the one that says least. */
 const OWNERS: SwitchOwner[] = ["target", "pair", "army", "unit"];
 
-const isAmong = (keys: string[], effects: Effects | null): boolean => keys.some((key) => effects && key in effects);
+const isAmong = (keys: string[], effects: Effects | null): boolean =>
+  keys.some((key) => effects && key in effects);
 
 /** A rule helps its holder, unless the text says that the attacks go the other way. */
 export function roleOf({ favours, effects }: Gift, { notes }: Scope): Kind {
@@ -52,14 +64,22 @@ function conditionOf(all: Condition[]): { when: Condition | null; waits: Wait[] 
     ...needed.filter((each) => !MODIFIER_FACTS[each]),
     ...needed.filter((each) => MODIFIER_FACTS[each]),
   ];
-  return { when, waits: others.map((each) => ({ switch: "unit", fact: MODIFIER_FACTS[each] ?? null })) };
+  return {
+    when,
+    waits: others.map((each) => ({ switch: "unit", fact: MODIFIER_FACTS[each] ?? null })),
+  };
 }
 
 function switchOf(waits: Wait[], isSure: boolean): Wait {
   const owner = OWNERS.find((each) => waits.some((wait) => wait.switch === each)) ?? "unit";
   const call = waits.find((wait) => wait.switch === "army");
   // That a call is made once in a battle is no second thing to wait for.
-  if (call && waits.every((wait) => wait.fact === call.fact || (wait.switch === "unit" && !wait.fact))) return call;
+  if (
+    call &&
+    isSure &&
+    waits.every((wait) => wait.fact === call.fact || (wait.switch === "unit" && !wait.fact))
+  )
+    return call;
   const [first] = waits;
   const isOneFact = waits.every((wait) => wait.fact === first.fact && wait.switch === owner);
   return { switch: owner, fact: isSure && first && isOneFact ? first.fact : null };
@@ -87,17 +107,22 @@ export function settle(gift: Gift, scope: Scope): Clause | null {
   const isDefence = role === "defender";
   // The modifiers and the weapons are the attacker's.
   const isMisplaced =
-    isDefence && (tests.length > 0 || scope.weapons.length > 0 || scope.conditions.some((each) => each !== "leading" && !each.startsWith("below")));
+    isDefence &&
+    (tests.length > 0 ||
+      scope.weapons.length > 0 ||
+      scope.conditions.some((each) => each !== "leading" && !each.startsWith("below")));
   const isSure =
     scope.doubts.length === 0 &&
     tests.length < 2 &&
     !(gift.isRough || isMisplaced || has("OTHERWISE") || role !== gift.favours) &&
     !(has("PER") && isPrinted && !isDefence) &&
     !(has("MORTAL") && !effects.mortalFnp && !isDefence) &&
+    !(has("ENEMY") && !has("INCOMING") && isDefence && isAmong(HELD, effects)) &&
     !(has("OPPONENT") && !isDefence);
   const allWaits = [...scope.waits, ...waits];
   const named = scope.who ?? scope.group ?? scope.fallback ?? "unit";
-  const isConditional = tests.length > 0 || allWaits.length > 0 || (when !== null && when !== "leading");
+  const isConditional =
+    tests.length > 0 || allWaits.length > 0 || (when !== null && when !== "leading");
   const isMark = has("MARKED") && !has("STRATAGEM");
   return {
     role,
@@ -108,13 +133,16 @@ export function settle(gift: Gift, scope: Scope): Clause | null {
     enabled: isSure && allWaits.length === 0,
     kind: gift.kind ?? (isMark && isDefence && scope.kinds.length === 0 ? null : scopeKind),
     weapons: isDefence ? [] : scope.weapons,
-    against: tests[0] ?? null,
+    against: tests[tests.length - 1] ?? null,
     when: isDefence && when && MODIFIER_FACTS[when] ? null : when,
     ...(has("STRATAGEM")
       ? { switch: "unit", fact: null }
       : switchOf(isMark ? allWaits.slice(0, 1) : allWaits, isSure || has("NAMED"))),
     pick: null,
-    ...(isPrinted && !isConditional && !has("THEATTACK") && isDefence === isAmong(HELD, effects) && { changesProfile: true }),
+    ...(isPrinted &&
+      !isConditional &&
+      !has("THEATTACK") &&
+      isDefence === isAmong(HELD, effects) && { changesProfile: true }),
     ...(gift.grants && { grants: gift.grants }),
   };
 }

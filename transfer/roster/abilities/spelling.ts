@@ -7,11 +7,13 @@ const CORE_KEYWORDS =
 export const CORE_KEYWORD = `\\b(${CORE_KEYWORDS})s?\\b`;
 
 const WEAPON_RULE =
-  "lethal hits|sustained hits (?:\\d|d3)|devastating wounds|twin[- ]linked|ignores cover|precision" +
+  "lethal hits|sustained hits (?:\\d|d3)|devastating wounds|twin[- ]linked|ignores cover|precision(?! (?!and|abilit|on|for|to|vs|against|wh)\\w)" +
   "|anti-[a-z/-]{3,40} \\d\\+|(?:rapid fire|melta) \\d";
 const ABBREVIATION = /^(?:\d*(?:AP|BS|WS|OC|CP|FNP|INSV|SV|MW|OR|AND|NOT|STEALTH|D\d?)\b ?)+$/;
 const MARKED = /\[[^[\]]{1,80}\]|\{[^{}]{1,120}\}/.source;
-const CAPITALS = /(?<![\wÀ-ÿ'])[A-ZÀ-Þ][A-ZÀ-Þ'-]{1,30}(?: [A-ZÀ-Þ][A-ZÀ-Þ'-]{1,30}){0,6}(?![\wà-ÿ-]|'[^s ])/.source;
+const CAPITALS =
+  /(?<![\wÀ-ÿ'])[A-ZÀ-Þ][A-ZÀ-Þ'-]{1,30}(?: [A-ZÀ-Þ][A-ZÀ-Þ'-]{1,30}){0,6}(?![\wà-ÿ-]|'[^s ])/
+    .source;
 
 /** Leaves alone what stands in brackets or braces already. */
 function outsideMarks(source: string, flags: string, mark: (found: string) => string) {
@@ -27,7 +29,9 @@ const markLoneRules = outsideMarks(
   "gi",
   bracketed,
 );
-const markCapitals = outsideMarks(CAPITALS, "g", (run) => (ABBREVIATION.test(run) ? run : `{${run}}`));
+const markCapitals = outsideMarks(CAPITALS, "g", (run) =>
+  ABBREVIATION.test(run) ? run : `{${run}}`,
+);
 const markCore = outsideMarks(`(?<!this |-)${CORE_KEYWORD}(?!-)`, "gi", (word) => `{${word}}`);
 
 const OTHER_STAT = "(?:Strength|Armour|Damage|Weapon Skill|Ballistic|Toughness)";
@@ -45,15 +49,21 @@ export function evened(text: string): string {
     .replace(/[‐-―−]/g, "-")
     .replace(/[‘’`´]/g, "'")
     .replace(/[“”″]|''/g, '"')
-    .replace(/[^\S\n]+/g, " ");
+    .replace(/[^\S\n]/g, " ")
+    .replace(/(?<=\S) {2,}/g, " ");
 }
 
 /** A sentence in lower case, with its keywords in braces and its weapon rules in brackets. */
 export function spelled(sentence: string): string {
   const marked = sentence
+    .replace(/\bdev(?:astating|\.)? wounds\b|\bdevs\b/gi, "devastating wounds")
+    .replace(/\bsustained(?= d?\d)/gi, "sustained hits")
+    .replace(/\blethals\b|^lethal$/gi, "lethal hits")
     .replace(/[{}<>@]/g, (sign) => (sign === "<" ? " less " : sign === ">" ? " more than " : " "))
     .replace(/\[[^[\]]{1,80}\]/g, (rule) => rule.replaceAll("^", ""))
-    .replace(/\^\^([^^]{1,120})\^\^/g, (_, words) => (words.includes("[") ? words : ` {${words.trim()}} `))
+    .replace(/\^\^([^^]{1,120})\^\^/g, (_, words) =>
+      words.includes("[") ? words : ` {${words.trim()}} `,
+    )
     .replace(/\bnon-(?![^[\]]{0,60}\])/gi, "non ")
     .replace(ATTACKS_STAT, "attacks characteristic");
   const ruled = markLoneRules(markRules(marked));
@@ -61,11 +71,31 @@ export function spelled(sentence: string): string {
     .toLowerCase()
     .replace(/(\d)(?:×|x(?= ))/g, "$1")
     .replace(/\bthis +\{[^{}]{1,120}\} *(?:model\b)?/g, "this model ")
-    .replace(/\b(?:that|those|the (?:chosen|selected)) +\{[^{}]{1,120}\} *(?:(?:model|unit)s?\b)?/g, "same-unit ")
+    .replace(
+      /\b(?:that|those|the (?:chosen|selected)) +\{[^{}]{1,120}\} *(?:(?:model|unit)s?\b)?/g,
+      "same-unit ",
+    )
     .replace(/\binstead of \[[^[\]]{1,80}\]|\bregains (?:up to )?\S{1,4} lost wounds?(?= and)/g, "")
     .replace(/\bre ?-? ?roll/g, "re-roll")
-    .replace(/([+-]\d) ?(?:a\b|(?:to )?attacks?(?= ?$|[,.]| and | on | for | in | when ))/g, "$1 attacks characteristic")
-    .replace(/\b(hit|wound)s?( and | or |\/| and\/or )(?:to )?(?=(?:hit|wound)s?\b)/g, "$1 roll and to ")
-    .replace(/((?:re-rolls? (?:all |failed ){0,2}|(?<!\d)[+-]\d )(?:hit|wound))s?\b(?! roll)/g, "$1 roll")
-    .replace(/\b(?<!comes? )(?:with|without|having|that ha(?:s|ve)) (?:the |an? )?\[[^[\]]{1,80}\]|\[[^[\]]{1,80}\] (?=weapon|attack)/g, " some-weapons ");
+    .replace(
+      /(?<=re-roll(?: all)? |rolls of )ones\b|\b(?:natural|unmodified) 1\b(?!\+)|(?<![+-]|by |add )\b1(?= on )/g,
+      "1s",
+    )
+    .replace(/(?<=crit\w{0,9} (?:hits )?(?:on )?[2-6])s\b/g, "+")
+    .replace(
+      /([+-]\d) ?(?:a\b|(?:to )?attacks?(?= ?$|[,.]| and | on | for | in | when ))/g,
+      "$1 attacks characteristic",
+    )
+    .replace(
+      /\b(hit|wound)s?( and | or |\/| and\/or )(?:to )?(hit|wound)s?\b(?: rolls?)?/g,
+      "$1 roll and $3 roll",
+    )
+    .replace(
+      /((?:re-rolls? (?:all |failed ){0,2}|(?<!\d)[+-]\d )(?:hit|wound))s?(?=$|[,)]| (?:and|vs|against|when|if|on|in|for|of)\b)/g,
+      "$1 roll",
+    )
+    .replace(
+      /\b(?<!comes? )(?:with|without|having|that ha(?:s|ve)) (?:the |an? )?\[[^[\]]{1,80}\]|\[[^[\]]{1,80}\] (?=weapon|attack)/g,
+      " some-weapons ",
+    );
 }

@@ -21,20 +21,24 @@ const isUnknown = (word = ""): boolean => /^[a-z]/.test(word) && !MEANINGS.has(w
 function termsIn(words: string[]): string[] {
   const terms: string[] = [];
   let nameEnd = -3;
-  for (let at = 0; at < words.length; ) {
+  for (let at = 0; at < words.length;) {
     let length = Math.min(LONGEST_PHRASE, words.length - at);
     while (length > 0 && !MEANINGS.has(words.slice(at, at + length).join(" "))) length--;
     const word = words[at];
-    if (length === 1 && IN_NAMES.test(word) && (nameEnd === at || isUnknown(words[at + 1]))) length = 0;
+    if (length === 1 && IN_NAMES.test(word) && (nameEnd === at || isUnknown(words[at + 1])))
+      length = 0;
     const meaning = MEANINGS.get(words.slice(at, at + length).join(" "));
     if (meaning) terms.push(meaning);
-    else if (length === 0 && /^(?:[[{+\d(),:-]|d[36])/.test(word)) terms.push(word.replaceAll(" ", "_"));
+    else if (length === 0 && /^(?:[[{+\d(),:-]|d[36])/.test(word))
+      terms.push(word.replaceAll(" ", "_"));
     else if (length === 0) {
       // A name goes on over "of" and "of the".
       const joint = at - nameEnd <= 2 && nameEnd >= 0 ? words.slice(nameEnd, at).join("_") : null;
       const goesOn = joint !== null && /^(?:of|of_the|)$/.test(joint);
       if (goesOn && joint) terms.pop();
-      const start = goesOn ? `${terms.pop()?.slice(0, -1).slice(0, 120)}_${joint && `${joint}_`}` : "<";
+      const start = goesOn
+        ? `${terms.pop()?.slice(0, -1).slice(0, 120)}_${joint && `${joint}_`}`
+        : "<";
       terms.push(`${start}${word}>`);
       nameEnd = at + 1;
     }
@@ -46,15 +50,23 @@ function termsIn(words: string[]): string[] {
 const joinKeywords = (terms: string): string =>
   terms
     .replace(/\} \{/g, "_")
-    .replace(/\} (?:(?:, )?(?:OR|AND|NOT)|,|(?:UNIT|MODEL) OR) \{/g, (joint) => (joint.includes("NOT") ? joint : "/"))
+    .replace(/\} (?:(?:, )?(?:OR|AND|NOT)|,|(?:UNIT|MODEL) OR) \{/g, (joint) =>
+      joint.includes("NOT") ? joint : "/",
+    )
     .replace(/(NOT \{[^ ]{1,200})\} (?:, )?NOT \{/g, "$1/");
 
-const PLAIN_NAMES = /(?<= (?:FRIENDLY|YOUR) )(?:[<{][^ ]{1,99}[>}] (?:, |OR |AND )?){1,6}(?=UNIT|MODEL)|(?:[<{][^ ]{1,99}[>}] (?:, |OR |AND )?){1,6}(?=(?:UNIT|MODEL) (?:OF ARMY|ONLY))/g;
+const PLAIN_NAMES =
+  /(?<= (?:FRIENDLY|YOUR) )(?:[<{][^ ]{1,99}[>}] (?:, |OR |AND )?){1,6}(?=UNIT|MODEL)|(?:[<{][^ ]{1,99}[>}] (?:, |OR |AND )?){1,6}(?=(?:UNIT|MODEL) (?:OF ARMY|ONLY))/g;
 /** Whatever stands between "friendly" and "unit" is a keyword, marked or not. */
 const markKeywords = (terms: string): string =>
-  terms.replace(PLAIN_NAMES, (names) => names.replaceAll("<", "{").replaceAll(">", "}"));
+  terms.replace(PLAIN_NAMES, (names) =>
+    /(?:^| )<[a-z-]{1,30}(?:ed|ing)> $/.test(names)
+      ? names
+      : names.replaceAll("<", "{").replaceAll(">", "}"),
+  );
 
-const joinNames = (terms: string): string => terms.replace(/> 'S </g, "'s_");
+const joinNames = (terms: string): string =>
+  terms.replace(/> 'S </g, "'s_").replace(/> <(?=[a-z]{1,20}_profile>)/g, "_-_");
 
 const REWRITES = [
   joinNames,
@@ -66,6 +78,7 @@ const REWRITES = [
   rewrite("FRIENDLY (BODY) WITH (KEYWORD)", "FRIENDLY $2 $1"),
   rewrite("(?:SELECT|<picks>) (SELF|THAT|LED) (?:ITS )?TARGET", "VS $1"),
   rewrite("(?<=^ )(KEYWORD) (?:UNIT )?TARGET(?! OF (?:SELF|ATTACK|KIND))(?: UNIT)?", "TARGET $1 ,"),
+  rewrite("(INCHES) OF (?:SELF 'S NAME MODEL|NAME(?= ,))", "$1 OF ME"),
   rewrite("(TRAIT|STAT) INCHES", "$1"),
   rewrite("(ADD|SUBTRACT) INCHES", "$1 1"),
   rewrite("ME (?:'S )?UNIT|(?:UNIT|THAT) (?:OF|CONTAINS) ME(?! 'S)", "US"),
@@ -74,18 +87,33 @@ const REWRITES = [
   rewrite("(?<!(?:KEYWORD|NAME|NOT) )(?:1 OF )?MODEL (?:OF )?(US|THAT|LED)", "$1"),
   rewrite("(US|THAT|LED) (?:'S )?MODEL", "$1"),
   rewrite("(?:YOUR|ARMY 'S) (?=KEYWORD|BODY)(\\S+)", "FRIENDLY $1"),
-  rewrite("((?:KEYWORD (?:BODY )?|BODY )(?:\\( NOT KEYWORD (?:BODY )?\\) )?)(?:OF|ON) ARMY", "FRIENDLY $1"),
+  rewrite(
+    "((?:KEYWORD (?:BODY )?|BODY )(?:\\( NOT KEYWORD (?:BODY )?\\) )?)(?:OF|ON) ARMY",
+    "FRIENDLY $1",
+  ),
   rewrite("UNIT OF (KEYWORD)", "$1 UNIT"),
   rewrite("(BODY) OF ENEMY", "ENEMY $1"),
   // A weapon's name
-  rewrite("(?:WITH|OF) ITS (NAME)|WITH (NAME)", "NAMED $1$2"),
+  rewrite(
+    "(?:(?:WITH|OF) ITS|WITH) (NAME)(?<!(?:ed|ing)>)(?! DETACHMENT| MODEL| UNIT)",
+    "NAMED $1",
+  ),
   rewrite("(?<=(?:^|,|IF) )ITS (NAME)(?<!ed>)", "ITS NAMED $1"),
   rewrite("(?<!(?:VS|ON) )(SELF|THAT) 'S (NAME)(?! TARGET)", "$1 NAMED $2"),
   rewrite("(VS|ON) SELF 'S (NAME)(?! WEAPON)", "$1 YOUR $2"),
   rewrite("(NAMED NAME) ON (?=KEYWORD|ENEMY)(\\S+)", "$1 VS $2"),
-  rewrite("(?<!(?:VS|ON|NAMED|TARGET|YOUR) )(NAME)(?<!ed>)(?= (?:WEAPON|CARRIED OF|OF SELF|ATTACK|(?:RANGED )?VS (?:ENEMY )?KEYWORD))", "NAMED $1"),
-  rewrite("(KEYWORD BODY) (?:TARGET OF|(?:TARGET OF )?(KIND )?ATTACK OF) (SELF)", "$3 $2 ATTACK VS $1"),
-  rewrite("(ATTACK|KIND|KIND WEAPON) (?:ON |OF (?=MELEE))?(MELEE )?(?=KEYWORD|NOT KEYWORD|ENEMY|UNIT|CLOSEST)(\\S+)", "$1 $2 VS $3"),
+  rewrite(
+    "(?<!(?:VS|ON|NAMED|TARGET|YOUR) )(NAME)(?<!(?:ed|ing)>)(?= (?:WEAPON|CARRIED OF|OF SELF|ATTACK|(?:RANGED )?VS (?:ENEMY )?KEYWORD))",
+    "NAMED $1",
+  ),
+  rewrite(
+    "(KEYWORD BODY) (?:TARGET OF|(?:TARGET OF )?(KIND )?ATTACK OF) (SELF)",
+    "$3 $2 ATTACK VS $1",
+  ),
+  rewrite(
+    "(ATTACK|KIND|KIND WEAPON) (?:ON |OF (?=MELEE))?(MELEE )?(?=KEYWORD|NOT KEYWORD|ENEMY|UNIT|CLOSEST)(\\S+)",
+    "$1 $2 VS $3",
+  ),
   rewrite("ATTACK ON (SELF|LED|IT|THAT)", "ATTACK VS $1"),
   rewrite("ATTACK TARGET (SELF|LED)", "ATTACK VS $1"),
   rewrite("(?:ATTACK|WEAPON) OF (SELF|IT|LED)", "$1 ATTACK"),

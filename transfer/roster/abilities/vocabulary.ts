@@ -2,7 +2,7 @@
 
 /** Words that say nothing about who gets what, or when. */
 export const FILLER =
-  "unmodifed,instead of a 6,instead of only a 6,instead of on a 6,rather than 6,instead of 6,effective,occur,occurs,belongs,belong,completed,alike,very,theirs,moment,been,combined,were,had,just,simply,same,entire,whole,everyone,equally,likewise,respectively,access to,benefit from,enabled,permitted,entitled,option to,automatically gain,feature,features,bear,bears,bearing,provide,confer,conferred,provided with,lends,imposes,imposed,subject to,suffered,taken,further,regardless,no matter,always on,passive,in all cases,among its,condition is,whatever,yourself,if you wish,if you like,if desired,at your choice,your choice,your call,was,rides,standing effect,among them,a,an,the,each,every,any,all,both,each time,every time,is,are,be,being,get,gets,has,have,having,gain,gains," +
+  "meet,meets,members,member,come up,comes up,may not stand,lasts,lasting,throughout,through,boasts,benefiting,unmodifed,instead of a 6,instead of only a 6,instead of on a 6,rather than 6,instead of 6,effective,occur,occurs,belongs,belong,completed,alike,very,theirs,at the moment,been,combined,were,had,just,simply,same,entire,whole,everyone,equally,likewise,respectively,access to,benefit from,enabled,permitted,entitled,option to,automatically gain,feature,features,bear,bears,bearing,provide,confer,conferred,provided with,lends,imposes,imposed,subject to,suffered,taken,further,regardless,no matter,always on,passive,in all cases,among its,condition is,whatever,yourself,if you wish,if you like,if desired,at your choice,your choice,your call,was,rides,standing effect,among them,a,an,the,each,every,any,all,both,each time,every time,is,are,be,being,get,gets,has,have,having,gain,gains," +
   "gained,gaining,grant,grants,granted,granting,give,gives,given,go,goes,receive,receives,receiving,take,takes," +
   "suffer,suffers,make,makes,made,making,can,may,must,you,optional,optionally,mandatory,also,too,then,as well," +
   "in addition,additionally,separately,that,which,whose,this,those,these,such,so,added,onto," +
@@ -24,7 +24,7 @@ export const TERMS: Record<string, string> = {
   THAT: "that unit,the unit,such a unit,such units,those units,its models,their models,those models,the models,selected unit,chosen unit,the unit picked,picked unit,each unit selected,the selected unit,the chosen unit,the selected model,the chosen model",
   IT: "it,that model,the model,such a model,they",
   ITS: "its,their",
-  LED: "led unit,commanded unit,unit it leads,unit it is leading,attached unit,joined unit",
+  LED: "the unit it leads,the unit it is leading,led unit,commanded unit,unit it leads,unit it is leading,attached unit,joined unit",
   LEADING: "part of an attached unit,leading,leads,heads,heading,in charge of,commands,leader,attached to",
   LEDBY: "led by",
   UNIT: "unit,units",
@@ -46,9 +46,10 @@ export const TERMS: Record<string, string> = {
   ATTACKER: "attacker,attackers,attacking model,attacking unit",
   WEAPON: "weapon,weapons",
   CARRIED: "equipped,carried,carry,carries,carrying,wield,wields,wielded,in the hands of,borne",
-  RANGED: "ranged,range attack,shooting,shot,shots,shoot,shoots,fire,fires,fired,firing",
-  MELEE: "melee,fight,fights,fighting,close combat",
-  VS: "land on,lands on,hitting,made against,levelled at,fired at,shoots at,directed against,that strike,striking,against,vs,versus,targets,targeting,aimed at,aims at,directed at,that target,which target,allocated to,landing on,into,going to,toward,towards",
+  RANGED: "ranged-only,ranged,range attack,shooting,shot,shots,shoot,shoots,fire,fires,fired,firing",
+  MELEE: "melee-only,melee,fight,fights,fighting,close combat",
+  VS: "land on,lands on,hitting,made against,levelled at,directed against,that strike,striking,against,vs,versus,targets,targeting,aimed at,aims at,directed at,that target,which target,allocated to,landing on,into,going to,toward,towards",
+  "RANGED VS": "fired at,shoots at,fires at",
   TARGET: "target,targeted,victim,attacked,defender",
   INCOMING: "incoming,allocated,harder to hit,harder to wound",
   PSYCHIC: "psychic melee,psychic ranged,psychic attack,psychic attacks,psychic weapon,psychic weapons",
@@ -74,7 +75,7 @@ export const TERMS: Record<string, string> = {
   SUBTRACT: "subtract,subtracts,subtracted,subtracting,reduce,reduces,reduced,reduction,lowered,lowers,decrease,decreases,decreased,drops,goes down,down by,minus",
   HALVE: "half its,half their,halve,halves,halved",
   "HALVE D": "half damage",
-  REROLL: "re-roll,re-rolls,re-rolled,re-rolling,re-rollable",
+  REROLL: "full re-roll,full re-rolls,re-roll,re-rolls,re-rolled,re-rolling,re-rollable",
   ONES: "1s,a 1,rolls of 1s",
   IGNORE: "ignore,ignores,ignored,ignoring,disregard,disregards,disregarded,discard,skip",
   MODIFIER: "modifier,modifiers,penalties",
@@ -104,7 +105,7 @@ export const TERMS: Record<string, string> = {
   SHOCKED: "battle-shocked,battleshocked",
   OBJECTIVE: "objective,objectives,objective marker,objective markers",
   CLOSEST: "closest,nearest",
-  WITHIN: "within,≤,inside,in range,within range,no more than,up to,at most",
+  WITHIN: "range covers,near,within,≤,inside,in range,within range,no more than,up to,at most",
   NEARER: "or closer,or nearer,or less",
   ENGAGED: "engagement range,engaged,engagement",
   MORE: "greater,higher,above,exceeds,exceeding,beats,more,over,bigger,larger",
@@ -114,6 +115,7 @@ export const TERMS: Record<string, string> = {
   LIMIT: "once per,twice per,once each,once a,single use,one use,1 per,1 use,limit,use this,uses this,activate,spend,pay,costs",
   SELECT: "select,selects,choose,pick,nominate,name",
   SELECTED: "selected to,chosen to,picked to",
+  CHOSEN: "selected,chosen,picked,affected",
   ACTIVE: "active,called,in effect",
   ROLL: "roll,rolls,rolling,rolled",
   "SELECT 1": "select one of,choose one of,pick one of",
@@ -136,7 +138,8 @@ export const TERMS: Record<string, string> = {
   // What the calculator has no part for
   BLOCKED: "overwatch,some-weapons,extra attacks,heavy weapon,heavy weapons,assault weapons,rapid fire weapons,torrent weapons,blast weapons,melta weapons,deadly demise,pistol,pistols",
   TRAIT: "deep strike,infiltrators,scouts,fights first,lone operative",
-  ASIDE: "may cover,can cover,take cover,restores,pile-in,consolidate,consolidation,out of action,leadership test,leadership tests,can be attached,be attached,cp,regains,regain,heals,heal,battle-shock,stratagem,detachment,tag,tagged,fall back,fell back,advanced,charge,reserves,embark,attachment,designer",
+  DETACHMENT: "detachment,tag,tagged",
+  ASIDE: "one per army,may cover,can cover,take cover,restores,pile-in,consolidate,consolidation,out of action,leadership test,leadership tests,can be attached,be attached,cp,regains,regain,heals,heal,battle-shock,stratagem,fall back,fell back,advanced,charge,reserves,embark,attachment,designer",
   // Joints
   ABILITY: "ability,abilities",
   AND: "and,plus,as well as,along with,together with",
