@@ -44,7 +44,7 @@ const PERIOD = "PHASE|SHOOTING|FIGHT|STEP|TURN|BATTLE";
 /** Read before the effects, whose terms they share. */
 export const COMPARISONS = [
   reader(`(S ${GAP}MORE ${GAP}T|T ${GAP}LESS ${GAP}S|MORE S ${GAP}T)`, ([all]) => ({
-    leaves: `STRONGER ${holders(all)}`,
+    leaves: `${holders(all)} STRONGER`,
   })),
   reader(
     `([ST] ${GAP}(?:MORE|LESS|<equal[^ ]{0,9}>) ~(OR|MORE|LESS|<equal[^ ]{0,9}>)${GAP}[ST]|(?<=UNIT )(?:MORE|LESS) [ST](?: ${GAP}[ST])?)`,

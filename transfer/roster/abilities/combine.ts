@@ -5,8 +5,8 @@ import { effectsSchema } from "../../../models/ruleShapes";
 import { antiTitle } from "../../../models/ruleValues";
 import { type Effects, type RuleKey, rowOf } from "../../../models/rules";
 import { clipped } from "../wording";
-import type { Passage } from "./passages";
 import type { Clause } from "./reading";
+import type { Passage } from "./walk";
 
 export interface Found {
   clause: Clause;

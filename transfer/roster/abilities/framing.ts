@@ -1,12 +1,11 @@
 // Reads the statements that give nothing themselves: who may take a rule, what is picked, when it is used.
 import { labelOf } from "./circumstances";
-import { exclusionOf, testsOf } from "./keywords";
+import { exclusionOf } from "./keywords";
+import { narrowed } from "./narrow";
 import type { Statement } from "./outline";
-import { pattern } from "./pattern";
-import { OPEN, type Scope, doubted, narrowed } from "./scope";
+import { pattern, whole } from "./pattern";
+import { OPEN, type Scope, doubted } from "./scope";
 import { sentenceOf } from "./sentence";
-
-const whole = (source: string): RegExp => new RegExp(`^${pattern(source).source} $`);
 
 const TAKER = "KEYWORD|NAME|BODY|OR|AND|,|\\(|\\)|NOT";
 /** Says who may take an enhancement, which the roster has settled. */
@@ -15,12 +14,12 @@ const ELIGIBILITY = whole(
 );
 const STATE = pattern("<[a-z-]{1,30}(?:ed|ing)>");
 const EXCLUSION = whole("NOT (KEYWORD)(?: BODY)?");
-const TAKERS = whole("(?:UNIT |THAT )?(KEYWORD)(?: BODY)?");
 const ONLY_FOR = pattern(
   "(?:\\( |, )?(?:ONLY (?:KEYWORD|NAME) BODY|KEYWORD (?:BODY |(ME) )?ONLY)(?: \\))?(?= :| $)",
   "g",
 );
 const ASIDE = pattern("ASIDE|DETACHMENT|TRAIT|STAT|\\[(?:assault|pistol)\\]");
+const LONE_CONDITION = /^ (?:IF|ONLY|NOT|AFTER) [^,:]{0,200}$/;
 /** That a unit can be picked only once limits nothing that it gets. */
 const ONCE_EACH = pattern("ONLY CHOSEN LIMIT");
 const GATE = pattern("SELECT|LIMIT|\\d?d[36] (?!NAME)\\S+|ACTIVE|<does>|<do>");
@@ -56,7 +55,7 @@ export const withoutEligibility = (terms: string): string =>
 
 /** It is about something else than attacks, and sets no terms for what follows. */
 export const isAside = (terms: string): boolean =>
-  (ASIDE.test(terms) && !GATE.test(terms)) || ONCE_EACH.test(terms);
+  (ASIDE.test(terms) && !GATE.test(terms) && !LONE_CONDITION.test(terms)) || ONCE_EACH.test(terms);
 
 export const offersChoice = (terms: string): boolean =>
   !PICKS.test(terms) && (CHOICE.test(terms) || NAMED_CHOICE.test(terms));
@@ -118,38 +117,4 @@ export function framed(scope: Scope, terms: string): Scope {
   const said = afterPick(scope, terms) ?? narrowed(scope, sentence.terms, sentence.meanings);
   // An effect that stands among the conditions is one of them.
   return sentence.gives ? doubted(said) : said;
-}
-
-const HEAD_ORDER = ["restriction", "limits", "timing", "condition", "select", "target", "duration"];
-
-/** What the fields beside Result say, which governs all of it. */
-export function headScope(statements: Statement[]): Scope {
-  let scope = OPEN;
-  const isStratagem = statements.some(({ field }) => field === "target");
-  for (const statement of HEAD_ORDER.flatMap((field) =>
-    statements.filter((each) => each.field === field),
-  )) {
-    const { field } = statement;
-    const terms = asSentence(statement);
-    const takers = field === "restriction" ? TAKERS.exec(terms) : null;
-    if (takers) scope = { ...scope, units: testsOf(takers[1]) };
-    else if (field === "limits") scope = framed(scope, " LIMIT ");
-    else if (field === "duration") {
-      const isLong = / (?:TURN|BATTLE|STEP|NEXT|START) /.test(terms);
-      const isLimiting = / (?:IF|\d|KILLS|<first>) /.test(terms) && scope.group !== "aura";
-      scope = framed(scope, isLimiting ? terms : isLong ? " LASTING " : " ");
-    } else if (field === "restriction" && isEligibility(statement)) {
-      scope = takerIn(scope, terms);
-    } else if (field !== "restriction" || !(isStratagem || terms.includes(" DETACHMENT ")))
-      scope = framed(scope, terms);
-    if (field === "condition" && scope.models.length > 0) scope = doubted({ ...scope, models: [] });
-  }
-  if (!isStratagem) return scope;
-  return {
-    ...OPEN,
-    phases: scope.phases,
-    units: scope.units,
-    notes: ["STRATAGEM"],
-    waits: [{ switch: "unit", fact: null }],
-  };
 }

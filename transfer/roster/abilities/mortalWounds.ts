@@ -2,10 +2,11 @@
 import { mortalWoundsSchema } from "../../../models/ruleValues";
 import { asSentence, isEligibility } from "./framing";
 import { exclusionOf } from "./keywords";
+import { narrowed } from "./narrow";
 import type { Statement } from "./outline";
 import { pattern } from "./pattern";
 import type { Clause } from "./reading";
-import { OPEN, narrowed } from "./scope";
+import { OPEN } from "./scope";
 import { sentenceOf } from "./sentence";
 
 const AMOUNT = "\\d|\\d?d[36](?:\\+\\d)?";
@@ -68,6 +69,7 @@ export function mortalWoundsIn(statements: Statement[]): Clause | "uncounted" | 
     scope.waits.every((wait) => wait.switch === "pair" && wait.fact) &&
     scope.conditions.every((when) => when === "charged") &&
     scope.against.length < 2 &&
+    scope.weapons.length === 0 &&
     !scope.notes.some((note) => /OPPONENT|INCOMING|CRIT/.test(note));
   return {
     role: "attacker",

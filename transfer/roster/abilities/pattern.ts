@@ -21,7 +21,10 @@ export function pattern(source: string, flags = ""): RegExp {
   return new RegExp(` (?:${expanded})(?= )`, flags);
 }
 
-export type Rewrite = (terms: string) => string;
+/** Matches a statement from its first term to its last. */
+export const whole = (source: string): RegExp => new RegExp(`^${pattern(source).source} $`);
+
+type Rewrite = (terms: string) => string;
 
 export function rewrite(source: string, replacement: string): Rewrite {
   const found = pattern(source, "g");

@@ -3,8 +3,9 @@ import { readChanges } from "./changes";
 import { CIRCUMSTANCES, COMPARISONS, DISTANCES } from "./circumstances";
 import { GRANTS } from "./grants";
 import { type Gift, type Meaning, applyReaders } from "./meaning";
+import { narrowed } from "./narrow";
 import { FRIENDS, TARGETS } from "./parties";
-import { type Scope, doubted, narrowed } from "./scope";
+import { type Scope, doubted } from "./scope";
 
 const READERS = [...COMPARISONS, ...GRANTS, ...CIRCUMSTANCES, ...FRIENDS, ...DISTANCES, ...TARGETS];
 

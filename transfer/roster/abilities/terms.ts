@@ -73,6 +73,7 @@ const REWRITES = [
   markKeywords,
   joinKeywords,
   rewrite("(?:SELF 'S |ITS )(NAME) ABILITY", "$1"),
+  rewrite("WITH (NAME) ABILITY", "$1"),
   rewrite("ABILITY", ""),
   rewrite("(?<=^ )KEYWORD ME", "ME"),
   rewrite("FRIENDLY (BODY) WITH (KEYWORD)", "FRIENDLY $2 $1"),
@@ -119,6 +120,7 @@ const REWRITES = [
   rewrite("(?:ATTACK|WEAPON) OF (SELF|IT|LED)", "$1 ATTACK"),
   rewrite("OF|ON|WITH|'S|CARRIED|THAN|NEARER|YOUR(?! NAME)", ""),
   rewrite("PER (?=(?:KIND |ITS )?(?:ATTACK|WEAPON))(\\S+)", "$1"),
+  rewrite("NOT (\\d (?:ITS )?(?:D|AP|S|A))", "SUBTRACT $1"),
   rewrite("IF (HIT|WOUND) 1", "$1 1"),
   rewrite("OR :(?= IF)", "INSTEAD"),
 ];

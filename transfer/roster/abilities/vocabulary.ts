@@ -13,7 +13,7 @@ export const FILLER =
   "including itself,one of,ones,unmodified,natural,score,scores,scored,showing,shows,result,results,value,away," +
   "eligible,failed,some,them,there,where,whichever,you like,you decide,fully,partly,two parts,two effects,base," +
   "following,below,rule,trait,keyword,keywords,resolve,resolves,resolving,resolved,at,perform,performs,performed," +
-  "protects,protection,protected,incur,incurs,deal,deals,dealt,inflict,inflicts,inflicted,will,does not stack," +
+  "protects,protection,protected,incur,incurs,deal,deals,dealt,inflict,inflicts,inflicted,will," +
   "become,becomes,wholly,extra,additional,upgrades,in either case,aura,allocation,choose to,',;,-,=,→,|,],&";
 
 // prettier-ignore
@@ -139,7 +139,7 @@ export const TERMS: Record<string, string> = {
   BLOCKED: "overwatch,some-weapons,extra attacks,heavy weapon,heavy weapons,assault weapons,rapid fire weapons,torrent weapons,blast weapons,melta weapons,deadly demise,pistol,pistols",
   TRAIT: "deep strike,infiltrators,scouts,fights first,lone operative",
   DETACHMENT: "detachment,tag,tagged",
-  ASIDE: "one per army,may cover,can cover,take cover,restores,pile-in,consolidate,consolidation,out of action,leadership test,leadership tests,can be attached,be attached,cp,regains,regain,heals,heal,battle-shock,stratagem,fall back,fell back,advanced,charge,reserves,embark,attachment,designer",
+  ASIDE: "does not stack,one per army,may cover,can cover,take cover,restores,pile-in,consolidate,consolidation,out of action,leadership test,leadership tests,can be attached,be attached,cp,regains,regain,heals,heal,battle-shock,stratagem,fall back,fell back,advanced,charge,reserves,embark,attachment,designer",
   // Joints
   ABILITY: "ability,abilities",
   AND: "and,plus,as well as,along with,together with",
