@@ -1,5 +1,5 @@
 // Who gets an army's rule, and how it reads in a list.
-import type { Ability } from "../models/ability";
+import { type Ability, isCounted } from "../models/ability";
 import { type Unit, armyKey, unitsOf } from "../models/army";
 import type { ArmyRule } from "../models/army/armyRule";
 import { passesTest } from "../models/keywordTest";
@@ -23,12 +23,12 @@ function passes({ parts }: Unit, tests: readonly string[]): boolean {
   return tests.every((test) => passesTest(test, keywords));
 }
 
-const hasEffects = ({ attacker, defender }: ArmyRule): boolean =>
+const hasRoles = ({ attacker, defender }: ArmyRule): boolean =>
   attacker.length + defender.length > 0;
 
 /** Whether it acts for the unit in this role, or might, since it is not counted. */
 export function reaches(rule: ArmyRule, unit: Unit, role: Kind): boolean {
-  return passes(unit, rule.units) && (rule[role].length > 0 || !hasEffects(rule));
+  return passes(unit, rule.units) && (rule[role].length > 0 || !hasRoles(rule));
 }
 
 function share(some: number, all: number): string {
@@ -50,9 +50,13 @@ export function describeReach(tests: readonly string[], units: readonly Unit[]):
 export function describeEffects(rule: Record<Kind, Ability[]>, only?: Kind): string {
   const roles = only ? [only] : (["attacker", "defender"] as const);
   const lines = roles.flatMap((role) =>
-    rule[role].map((each) => (only ? "" : `${ROLE_WORDS[role]}: `) + describeInList(each, role)),
+    rule[role]
+      .filter(isCounted)
+      .map((each) => (only ? "" : `${ROLE_WORDS[role]}: `) + describeInList(each, role)),
   );
-  return lines.join("\n") || NOT_COUNTED;
+  if (lines.length === 0) return NOT_COUNTED;
+  const isWhole = roles.every((role) => rule[role].every(isCounted));
+  return [...lines, ...(isWhole ? [] : ["The rest is not counted"])].join("\n");
 }
 
 /** Who gets it and who gives it: "2 of 9 units (INFANTRY), from Captain". */
@@ -64,5 +68,8 @@ export function describeUnits({ units: tests, bearer }: ArmyRule, units: readonl
 }
 
 export function describeSwitches({ attacker, defender }: ArmyRule): string | undefined {
-  return [...new Set([...attacker, ...defender].map(describeSwitch))].join(" · ") || undefined;
+  return (
+    [...new Set([...attacker, ...defender].filter(isCounted).map(describeSwitch))].join(" · ") ||
+    undefined
+  );
 }

@@ -33,7 +33,9 @@ export function RuleEffects(): ReactNode {
         setValue("units", typable(next.units));
       }
       if (isSame(next.parts, read.parts)) return;
-      const follows = parts.length === 0 || savesAlike(parts, typableParts(read.parts));
+      const isEmpty = parts.every(({ effects }) => Object.keys(effects).length === 0);
+      const follows =
+        (isEmpty && next.parts.length > 0) || savesAlike(parts, typableParts(read.parts));
       if (follows) replace(typableParts(next.parts));
       if (changed === "text") setIsBehind(!follows && next.parts.length > 0);
     });

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { describeEffects } from "../../../analysis/armyRules";
 import { Button } from "../../../components/Button";
 import { Text } from "../../../components/Text";
+import { isCounted } from "../../../models/ability";
 import type { ActiveRule } from "../../../models/activeRules";
 import { type RulePart, byRole } from "../../../models/army/ruleParts";
 import type { Kind } from "../../../models/profile";
@@ -22,8 +23,9 @@ export function RulePartCard({ name, index, open, onOpen, focus, onRemove }: Car
   const { getValues, setValue } = useFormContext();
   if (!part) return null;
   const sorted = byRole([{ ...part, weapons: part.weapons.filter(Boolean) }], "");
-  const [attacks, defends] = [sorted.attacker.length > 0, sorted.defender.length > 0];
-  const title = attacks || defends ? describeEffects(sorted) : "No effects yet";
+  const [attacks, defends] = [sorted.attacker.some(isCounted), sorted.defender.some(isCounted)];
+  const counts = attacks || defends;
+  const title = counts || part.uncounted !== undefined ? describeEffects(sorted) : "No effects yet";
   const hasLimits = !!part.against || part.weapons.some(Boolean);
   const holderOf = ({ key }: ActiveRule): Kind | undefined =>
     key in part.effects && !(attacks && defends) ? (attacks ? "attacker" : "defender") : undefined;
@@ -44,13 +46,16 @@ export function RulePartCard({ name, index, open, onOpen, focus, onRemove }: Car
 
   return (
     <View role="group" aria-label={`Effects ${index + 1}`}>
-      <Fold {...{ name, title, open, onOpen }} summary={describeSwitch(part)}>
+      <Fold
+        {...{ name, title, open, onOpen }}
+        summary={counts ? describeSwitch(part) : "Give it effects to count it"}
+      >
         <FormRules
           name={`${name}.effects`}
           site="effect"
           text={getValues("text") as string}
           holderOf={holderOf}
-          startsChoosing={focus.autoFocus && !attacks && !defends}
+          startsChoosing={focus.autoFocus && !counts}
           onFirstRule={start}
         />
         <AbilityTerms name={name} onChoose={choose} />
