@@ -146,7 +146,7 @@ test("the defaults reach Simulate and survive a restart", async ({ app, page }) 
   await app.fill({ "Default iterations": "60000" });
   await expect(app.text(/from 1000 to 50000/)).toBeVisible();
   await app.fill({ "Default iterations": "2000" });
-  await app.tap("11th edition");
+  await app.tap("11th");
   await app.tab("Simulate");
   await page.reload();
   await app.tab("Simulate");
