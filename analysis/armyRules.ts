@@ -1,9 +1,7 @@
 // Who gets an army's rule, and how it reads in a list.
 import { type Ability, isCounted } from "../models/ability";
 import { type Unit, armyKey, unitsOf } from "../models/army";
-import type { ArmyRule } from "../models/army/armyRule";
-import { passesTest } from "../models/keywordTest";
-import { nameKey } from "../models/names";
+import { type ArmyRule, qualifies } from "../models/army/armyRule";
 import type { Kind, Library } from "../models/profile";
 import { NOT_COUNTED, describeInList, describeSwitch } from "../utils/abilityWording";
 import { counted, firstLines } from "../utils/format";
@@ -18,17 +16,12 @@ export function unitsIn(library: Library, army: string): Unit[] {
   return [...new Set(parts.flatMap(({ id }) => units.unitOf(id) ?? []))];
 }
 
-function passes({ parts }: Unit, tests: readonly string[]): boolean {
-  const keywords = parts.flatMap(({ defender }) => defender?.keywords ?? []).map(nameKey);
-  return tests.every((test) => passesTest(test, keywords));
-}
-
 const hasRoles = ({ attacker, defender }: ArmyRule): boolean =>
   attacker.length + defender.length > 0;
 
 /** Whether it acts for the unit in this role, or might, since it is not counted. */
 export function reaches(rule: ArmyRule, unit: Unit, role: Kind): boolean {
-  return passes(unit, rule.units) && (rule[role].length > 0 || !hasRoles(rule));
+  return qualifies(unit.parts, rule.units) && (rule[role].length > 0 || !hasRoles(rule));
 }
 
 function share(some: number, all: number): string {
@@ -38,7 +31,7 @@ function share(some: number, all: number): string {
 
 /** "2 of 9 units: Squad, Lancers". */
 export function describeReach(tests: readonly string[], units: readonly Unit[]): string {
-  const names = units.filter((unit) => passes(unit, tests)).map(({ name }) => name);
+  const names = units.filter((unit) => qualifies(unit.parts, tests)).map(({ name }) => name);
   if (names.length === 0) return "No unit of this army has these keywords";
   const count = share(names.length, units.length);
   return names.length === units.length
@@ -61,7 +54,7 @@ export function describeEffects(rule: Record<Kind, Ability[]>, only?: Kind): str
 
 /** Who gets it and who gives it: "2 of 9 units (INFANTRY), from Captain". */
 export function describeUnits({ units: tests, bearer }: ArmyRule, units: readonly Unit[]): string {
-  const count = share(units.filter((unit) => passes(unit, tests)).length, units.length);
+  const count = share(units.filter((unit) => qualifies(unit.parts, tests)).length, units.length);
   return (
     count + (tests.length > 0 ? ` (${tests.join(", ")})` : "") + (bearer ? `, from ${bearer}` : "")
   );

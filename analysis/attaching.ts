@@ -1,5 +1,6 @@
 // Which units are offered an attachment, and in what words.
 import { type Part, isCharacter, unitsOf } from "../models/army";
+import type { Keyworded } from "../models/army/parts";
 import { nameKey } from "../models/names";
 import type { Library, Profile } from "../models/profile";
 
@@ -7,11 +8,11 @@ const ALWAYS_ALONE = ["aircraft", "fortification", "titanic"];
 const NO_RETINUE = [...ALWAYS_ALONE, "battleline", "monster", "vehicle"];
 
 /** Without keywords, nothing tells a retinue from a leader. */
-function isRetinue(part: Part): boolean {
+function isRetinue(part: Keyworded): boolean {
   return !!part.defender?.keywords.length && !isCharacter(part);
 }
 
-export function attachVerb(part: Part): "Leads" | "Joins" {
+export function attachVerb(part: Keyworded): "Leads" | "Joins" {
   return isRetinue(part) ? "Joins" : "Leads";
 }
 

@@ -2,7 +2,10 @@
 import { z } from "zod";
 import { abilitySchema } from "../ability";
 import { field, freeText, labels, listOf, optionalText, requiredText } from "../fields";
+import { passesTest } from "../keywordTest";
 import { LIMITS } from "../limits";
+import { nameKey } from "../names";
+import type { Part } from "./parts";
 
 export const armyRuleSchema = z.strictObject(
   {
@@ -20,3 +23,9 @@ export const armyRuleSchema = z.strictObject(
 );
 
 export type ArmyRule = z.output<typeof armyRuleSchema>;
+
+/** Whether a unit of these parts passes a rule's keyword tests. */
+export function qualifies(parts: readonly Part[], tests: readonly string[]): boolean {
+  const keywords = parts.flatMap(({ defender }) => defender?.keywords ?? []).map(nameKey);
+  return tests.every((test) => passesTest(test, keywords));
+}

@@ -1,8 +1,8 @@
 // The abilities that a unit holds: its living parts' own, and those of its army's rules that reach it.
 import { type Ability, type SwitchOwner, isCounted, plainAbility } from "../ability";
-import { passesTest } from "../keywordTest";
 import { nameKey } from "../names";
 import type { Kind } from "../profile";
+import { qualifies } from "./armyRule";
 import { isAlive } from "./casualties";
 import type { Part } from "./parts";
 import type { Overlay, Unit } from "./unit";
@@ -40,7 +40,6 @@ function signature(ability: Ability): string {
 
 function armyAbilities({ rules }: Unit, kind: Kind, overlay: Overlay, living: Part[]): Ability[] {
   if (rules.length === 0) return [];
-  const keywords = living.flatMap(({ defender }) => defender?.keywords ?? []).map(nameKey);
   // An aura holds on its own bearer without a switch, as the bearer's own ability.
   const hasItself = (bearer: Part, name: string): boolean =>
     living.includes(bearer) &&
@@ -48,11 +47,11 @@ function armyAbilities({ rules }: Unit, kind: Kind, overlay: Overlay, living: Pa
   return rules.flatMap(({ rule, bearer }) => {
     const { name, text, units } = rule;
     if (bearer && (!isAlive(bearer, overlay) || hasItself(bearer, name))) return [];
-    if (!units.every((test) => passesTest(test, keywords))) return [];
+    if (!qualifies(living, units)) return [];
     const isText = kind === "attacker" && rule.attacker.length + rule.defender.length === 0;
     return (isText ? [plainAbility(name, {})] : rule[kind]).map((each) => ({
       ...each,
-      name,
+      name: isCounted(each) ? name : each.name,
       text,
     }));
   });

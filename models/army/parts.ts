@@ -35,7 +35,12 @@ export function rolesOf({ attacker, defender }: Part): Profile[] {
   return [attacker, defender].filter((role) => role !== undefined);
 }
 
-export function isCharacter({ defender }: Pick<Part, "defender">): boolean {
+/** A part, or a unit that is not stored yet. */
+export interface Keyworded {
+  defender?: Pick<Defender, "keywords">;
+}
+
+export function isCharacter({ defender }: Keyworded): boolean {
   return defender?.keywords.some((keyword) => nameKey(keyword) === "character") ?? false;
 }
 

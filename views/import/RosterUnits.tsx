@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { attachVerb } from "../../analysis/attaching";
 import { Group } from "../../components/Group";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
@@ -16,7 +17,7 @@ function describe(unit: Roles): string {
   return [
     counted(modelCount(defender ?? roles[0]), "model"),
     counted(attacker?.weapons.length ?? 0, "weapon"),
-    leads && `Leads ${leads}`,
+    leads && `${attachVerb(unit)} ${leads}`,
   ]
     .filter(Boolean)
     .join(" · ");

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { seeksSquad, partnersOf } from "../../../analysis/game/forces";
+import { attachVerb } from "../../../analysis/attaching";
+import { partnersOf, seeksSquad } from "../../../analysis/game/forces";
 import { attachLeader } from "../../../analysis/game/moves/units";
 import { pickedAs } from "../../../analysis/game/table";
 import { GroupedList } from "../../../components/GroupedList";
@@ -37,7 +38,7 @@ export function Leaders({ kind, onDone }: { kind: Kind; onDone: () => void }): R
       <ListRow
         title={part.name}
         subtitle={profileLine(part.defender ?? rolesOf(part)[0])}
-        note={host && `Leads ${host.name}`}
+        note={host && `${attachVerb(part)} ${host.name}`}
         checked={unit.parts.includes(part)}
         onPress={() => choose(part)}
       />
