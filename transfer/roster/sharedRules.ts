@@ -5,6 +5,7 @@ import { type Option, findOptions } from "./options";
 import { type Reader, isCoreRule, keyOf } from "./readings";
 import { abilitiesOn, isUnitRule } from "./sources";
 import { type Entry, type Selection, descendants, tooLarge } from "./tree";
+import { lower } from "./wording";
 
 export interface SharedRule extends Entry {
   /** The units of the forces that list it. Allies are further forces. */
@@ -77,11 +78,11 @@ export function sharedRulesIn(tree: Selection, read: Reader): SharedRule[] {
     };
     for (const rule of rules) add(rule);
     for (const row of rows) {
-      const option =
-        options.get(row) ?? (row.isRule ? undefined : { chooser: row.section, pick: null });
+      const table =
+        rules.find(({ name }) => lower(row.section).startsWith(lower(name)))?.name ?? row.section;
+      const option = options.get(row) ?? (row.isRule ? undefined : { chooser: table, pick: null });
       // A row can be named only by its dice roll.
-      const name = /[a-z]/i.test(row.name) ? row.name : `${option?.chooser ?? ""} ${row.name}`;
-      add({ ...row, name }, option);
+      add(/[a-z]/i.test(row.name) ? row : { ...row, name: `${table} ${row.name}` }, option);
     }
   }
   return [...shared.values()];
