@@ -63,7 +63,8 @@ function changesIn(terms: string[]): Change[] {
         JOINTS.includes(term) &&
         (terms[at + 1] in KEYS || JOINTS.includes(terms[at + 1]));
       const isStray = change.stats.length === 0 && !change.verb;
-      if (!listGoesOn && JOINTS.includes(term) && (isWhole(change) || isStray)) next();
+      const isLoose = isStray && /^\d/.test(change.amount ?? "");
+      if (isLoose || (!listGoesOn && JOINTS.includes(term) && (isWhole(change) || isStray))) next();
       isListing = listGoesOn;
       return;
     }

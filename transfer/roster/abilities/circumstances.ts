@@ -1,6 +1,5 @@
 // Reads when a rule holds: what the calculator works out, and what it must ask the player.
-import type { SwitchOwner } from "../../../models/ability";
-import { type Meaning, reader } from "./meaning";
+import { type Meaning, reader, waits } from "./meaning";
 import { wordsOf } from "./pattern";
 
 const SMALL_WORDS = /(?<= )(?:Of|The)(?= )/g;
@@ -12,11 +11,6 @@ export function labelOf(name: string): string {
     .replace(SMALL_WORDS, (word) => word.toLowerCase());
 }
 
-const waits = (owner: SwitchOwner, fact: string | null, leaves = ""): Meaning => ({
-  wait: { switch: owner, fact },
-  leaves,
-});
-
 const OWNER = /\b(?:ME|US|LED|FRIENDLY|ATTACKER|VS|TARGET|ENEMY)\b/g;
 
 /** Whether the unit that was last spoken of is the enemy's. "That unit" looks further back. */
@@ -25,39 +19,23 @@ function isOfTarget(before: string, subject: string): boolean {
   return /VS|TARGET|ENEMY/.test(before.match(OWNER)?.pop() ?? "");
 }
 
+const isDenied = (before: string): boolean => / (?:NOT|MORE) (?:WITHIN )?$/.test(before);
+
 /** The unit that a condition is about is not yet the one that gets the effect. */
 const ABOUT = "(?:(SELF|LED|PRONOUN|SAME) )?";
 const hint = (subject: string): string =>
   ({ ME: "ABOUTME", US: "ABOUTUS", LED: "LED" })[subject] ?? "";
 
 function about(source: string, own: Meaning, target: Meaning = own) {
-  return reader(`${ABOUT}(?:${source})`, ([subject], before) =>
-    isOfTarget(before, subject) ? target : { ...own, leaves: hint(subject) },
-  );
+  return reader(`${ABOUT}(?:${source})`, ([subject], before) => {
+    if (own.when && isDenied(before)) return null;
+    if (isOfTarget(before, subject)) return target;
+    const isVague = /THAT|IT/.test(subject) && !before.match(OWNER);
+    return { ...own, leaves: isVague ? "VAGUE" : hint(subject) };
+  });
 }
 
-const GAP = "~(SELF|LED|PRONOUN|THEATTACK|ATTACK|KIND|UNIT|TARGET|FRIENDLY)";
-const holders = (terms: string): string =>
-  (terms.match(/\b(?:ME|US|LED|RANGED|MELEE)\b/g) ?? []).join(" ");
 const PERIOD = "PHASE|SHOOTING|FIGHT|STEP|TURN|BATTLE";
-
-/** Read before the effects, whose terms they share. */
-export const COMPARISONS = [
-  reader(`(S ${GAP}MORE ${GAP}T|T ${GAP}LESS ${GAP}S|MORE S ${GAP}T)`, ([all]) => ({
-    leaves: `${holders(all)} STRONGER`,
-  })),
-  reader(
-    `([ST] ${GAP}(?:MORE|LESS|<equal[^ ]{0,9}>) ~(OR|MORE|LESS|<equal[^ ]{0,9}>)${GAP}[ST]|(?<=UNIT )(?:MORE|LESS) [ST](?: ${GAP}[ST])?)`,
-    ([all]) => waits("pair", null, holders(all)),
-  ),
-  reader(
-    "(?<=(?:VS (?:ENEMY )?(?:UNIT|TARGET)|IF TARGET) (?:NOT )?)(?:COVER|STEALTH|INSV|FNP)(?! TOROLL)",
-    waits("target", null),
-  ),
-  reader("IF (SELF|PRONOUN) COVER", ([subject]) => waits("unit", "In cover", subject)),
-  reader("IF (SELF|PRONOUN) (?:STEALTH|INSV|FNP)", ([subject]) => waits("unit", null, subject)),
-  reader("ATTACK (INCOMING )?D 1(?! :)", ([incoming]) => ({ leaves: `${incoming}BLOCKED D` })),
-];
 
 export const CIRCUMSTANCES = [
   reader(`UNTIL (~(END|START|NEXT|OPPONENT))(${PERIOD})(?: END| START)?`, ([way, period]) => ({
@@ -98,7 +76,7 @@ export const CIRCUMSTANCES = [
       ? null
       : { when: "stationary", leaves: hint(subject) },
   ),
-  reader("(?:WITHIN )?HALFRANGE", { when: "halfRange" }),
+  reader("(?:WITHIN )?HALFRANGE", (_, before) => (isDenied(before) ? null : { when: "halfRange" })),
   about("BELOWSTART", { when: "belowStarting" }, { when: "targetBelowStarting" }),
   about("BELOWHALF", { when: "belowHalf" }, { when: "targetBelowHalf" }),
   about(
@@ -140,7 +118,11 @@ export const DISTANCES = [
     ([subject]) => waits("unit", null, hint(subject)),
   ),
   reader("(?:WITHIN )?(INCHES)(?: (SELF|IT))?", ([inches, subject], before) =>
-    waits("pair", `${before.endsWith("MORE ") ? "Beyond" : "Within"} ${inches}`, hint(subject)),
+    waits(
+      "pair",
+      `${before.endsWith("MORE ") ? "Beyond" : "Within"} ${inches}`,
+      before.includes("ENEMY") ? "" : hint(subject),
+    ),
   ),
   reader("(?:WITHIN )?(?:ITS )?ENGAGED(?: (SELF|IT))?", ([subject]) =>
     waits("pair", "Engaged", hint(subject)),

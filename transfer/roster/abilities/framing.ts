@@ -70,7 +70,7 @@ export function markIn(terms: string): string | null {
 export function asSentence({ field, terms }: Statement): string {
   const isPick =
     field === "select" &&
-    /^ (?:\( \) )?(?:\d|WITHIN \d|ENEMY|OTHER|.{0,200}: \d (?:OTHER )?FRIENDLY|FRIENDLY .{0,200}\( 1 \))/.test(
+    /^ (?:\( \) )?(?:\d|WITHIN \d|ENEMY|OTHER|.{0,200}: \d (?:OTHER )?(?:FRIENDLY|ENEMY)|FRIENDLY .{0,200}\( 1 \))/.test(
       terms,
     );
   return isPick ? ` SELECT${terms.replace(/ \( \)|^.{0,200}:(?= \d)/, "")}` : terms;

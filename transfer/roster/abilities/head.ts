@@ -19,10 +19,12 @@ export function headScope(statements: Statement[]): Scope {
     const terms = asSentence(statement);
     const takers = field === "restriction" ? TAKERS.exec(terms) : null;
     if (takers) scope = { ...scope, units: testsOf(takers[1]) };
+    // "Second effect only: …" governs a part of the rule, and it is not known which.
+    else if (terms.startsWith(" FIRST ") && field !== "duration") scope = doubted(scope);
     else if (field === "limits") scope = framed(scope, " LIMIT ");
     else if (field === "duration") {
       const isLong = / (?:TURN|BATTLE|STEP|NEXT|START) /.test(terms);
-      const isLimiting = / (?:IF|\d|KILLS|<first>) /.test(terms) && scope.group !== "aura";
+      const isLimiting = / (?:IF|\d|KILLS|FIRST) /.test(terms) && scope.group !== "aura";
       scope = framed(scope, isLimiting ? terms : isLong ? " LASTING " : " ");
     } else if (field === "restriction" && isEligibility(statement)) {
       scope = takerIn(scope, terms);

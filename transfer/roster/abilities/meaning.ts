@@ -40,6 +40,11 @@ export interface Meaning {
   leaves?: string;
 }
 
+export const waits = (owner: SwitchOwner, fact: string | null, leaves = ""): Meaning => ({
+  wait: { switch: owner, fact },
+  leaves,
+});
+
 /** `before` has the last few terms. Null leaves the terms as they are. */
 type Read = (groups: string[], before: string) => Meaning | null;
 

@@ -64,9 +64,10 @@ export function mortalWoundsIn(statements: Statement[]): Clause | "uncounted" | 
       : [];
   const except = / NOT (\{[^ ]+\})/.exec(text);
   const eachModel = EACH_MODEL.exec(text);
+  const distance = scope.waits.find(({ fact }) => fact?.startsWith("Within"));
   const isFree =
     scope.doubts.every((term) => PLAIN.test(term)) &&
-    scope.waits.every((wait) => wait.switch === "pair" && wait.fact) &&
+    scope.waits.every((wait) => wait.fact === "Engaged" || wait === distance) &&
     scope.conditions.every((when) => when === "charged") &&
     scope.against.length < 2 &&
     scope.weapons.length === 0 &&
@@ -77,7 +78,12 @@ export function mortalWoundsIn(statements: Statement[]): Clause | "uncounted" | 
     units: scope.who === "army" ? scope.units : [],
     models: eachModel ? scope.models : [],
     effects: { mortalWounds },
-    enabled: isFree && (phase !== null || isBare) && scope.group === null && !CHANGED.test(text),
+    enabled:
+      isFree &&
+      !distance &&
+      (phase !== null || isBare) &&
+      scope.group === null &&
+      !CHANGED.test(text),
     kind: phase,
     weapons: [],
     against:
@@ -85,8 +91,7 @@ export function mortalWoundsIn(statements: Statement[]): Clause | "uncounted" | 
         ? null
         : (scope.against[0] ?? (except && exclusionOf(except[1]))),
     when: isCharge ? "charged" : null,
-    switch: "unit",
-    fact: null,
+    ...(isFree && phase && distance ? distance : { switch: "unit", fact: null }),
     pick: null,
     ...(eachModel && { dicePerModel: true }),
   };

@@ -6,10 +6,10 @@ import { type Scope, union } from "./scope";
 
 const setOf = (terms: string): Set<string> => new Set(terms.split(" "));
 const NOTES = setOf(
-  "INCOMING STRONGER INSTEAD OTHERWISE LASTING LIMITED MORTAL PSYCHIC BLOCKED CRITHIT CRITWOUND PER THEATTACK WEAPON ENEMY OPPONENT",
+  "INCOMING STRONGER INSTEAD OTHERWISE LASTING LIMITED MORTAL PSYCHIC BLOCKED CRITHIT CRITWOUND PER THEATTACK TARGET WEAPON ENEMY OPPONENT",
 );
 const HARMLESS = setOf(
-  "ME US THAT SAME IT ITS LED LEADS UNIT MODEL FRIENDS AURA PICKED ABOUTME ABOUTUS ATTACK ATTACKER RANGED MELEE VS TARGET" +
+  "ME US THAT SAME VAGUE IT ITS LED LEADS UNIT MODEL FRIENDS AURA PICKED ABOUTME ABOUTUS ATTACK ATTACKER RANGED MELEE VS" +
     " SHOOTING FIGHT PHASE TURN END SELECTED SUCCESS ROLL MODIFIER TRAIT IF ONLY AND OR , : ( )",
 );
 const INCOMING =
@@ -75,6 +75,11 @@ export function narrowed(outer: Scope, terms: string[], meanings: Meaning[]): Sc
   if (terms.filter((term) => term === "IF").length > limits) doubts.push("IF");
   if (terms.includes("SAME") && (!group || group === "unit") && !outer.notes.includes("MARKED"))
     doubts.push("SAME");
+  if (
+    has("VAGUE") &&
+    (outer.notes.includes("ENEMY") || (!outer.group && outer.notes.includes("TARGET")))
+  )
+    doubts.push("VAGUE");
   // Being near friends is a condition, where the effect is not theirs.
   if (group === "aura" && who && who !== "aura") doubts.push("AURA");
   if (
@@ -90,7 +95,8 @@ export function narrowed(outer: Scope, terms: string[], meanings: Meaning[]): Sc
     ...(INCOMING.test(text) ? ["INCOMING"] : []),
     ...(OUTGOING.test(text) ? ["OUTGOING"] : []),
   ];
-  const isTurned = ways.length > 0;
+  if (has("VS") && !ways.includes("INCOMING")) ways.push("TARGET");
+  const isTurned = ways.some((way) => way !== "TARGET");
   const held = isTurned
     ? outer.notes.filter((note) => note !== "INCOMING" && note !== "OUTGOING")
     : outer.notes;
@@ -113,7 +119,11 @@ export function narrowed(outer: Scope, terms: string[], meanings: Meaning[]): Sc
         ? either(all("units"), outer.units)
         : union(outer.units, all("units")),
     models: either(all("models"), outer.models),
-    weapons: either(all("weapons"), outer.weapons),
+    // "That rifle" is the one that was named in full.
+    weapons: either(
+      all("weapons").map((name) => outer.weapons.find((full) => full.endsWith(` ${name}`)) ?? name),
+      outer.weapons,
+    ),
     notes: [...new Set([...held, ...ways, ...terms.filter((term) => NOTES.has(term))])],
     doubts: union(outer.doubts, doubts),
   };

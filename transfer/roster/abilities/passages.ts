@@ -17,7 +17,7 @@ import { OPEN, type Scope, doubted } from "./scope";
 import { type Part, partsOf, sentenceOf } from "./sentence";
 import { type Step, type Walk, enterOption, startOf } from "./walk";
 
-const TAKES_BACK = pattern("NOT|ONLY|INSTEAD|<unavailable>|<exempt>");
+const TAKES_BACK = pattern("NOT|ONLY|INSTEAD|<unavailable>|EXCLUDED");
 const OWN_RULE = pattern("SELECT|LIMIT|KILLS|MORTAL|ROLL|REROLL");
 const AFTER_PICKING = / [,:] (?!NOT)(?<= (?:ENEMY|FRIENDLY) .{0,200})/;
 const KIND_OF_HARM = pattern("MORTAL|PSYCHIC|BLOCKED");

@@ -92,13 +92,20 @@ test("a text too long to be read whole starts off", () => {
 test.each([
   `While this model is leading a unit, each time a model in that unit makes a melee attack that targets a Swarm unit, ${AIM} and re-roll a Wound roll of 1`,
   "- Restriction: this unit \n- Timing: your Shooting phase \n- Result: Hit roll +1 against Swarm units",
-])("an unknown word anywhere keeps a rule from holding for every weapon: %s", (text) => {
+])("an unknown word anywhere keeps a rule from holding for every model and weapon: %s", (text) => {
   const words = text.split(" ");
   expect(reading(text).clauses).toMatchObject([{ enabled: true }]);
   for (const word of ["seldom", "moonlit"]) {
     for (let at = 0; at <= words.length; at++) {
+      // A word after "and" governs only the second effect.
+      if (words[at - 1] === "and") continue;
       const { clauses } = reading([...words.slice(0, at), word, ...words.slice(at)].join(" "));
-      expect(clauses.filter(({ enabled, weapons }) => enabled && weapons.length === 0)).toEqual([]);
+      expect(
+        clauses.filter(
+          ({ enabled, weapons, units, models }) =>
+            enabled && [weapons, units, models].flat().length === 0,
+        ),
+      ).toEqual([]);
     }
   }
 });

@@ -16,6 +16,8 @@ const MOST_GIFTS = 40;
 const LIMITED_USE = /\b(?:once|twice) per\b/i;
 const PICKS_ABILITIES =
   /\b(?:select|choose|pick)\W{1,4}(?:up to )?(?:one|two|[12])\b(?:(?!this|unit|model)[^.\n]){0,50}\babilit/i;
+/** A text that only mentions these still bears on attacks. */
+const ROLLS = / (?:HIT|WOUND|CRITHIT|CRITWOUND|AP|BS|WS) /;
 const NAME_TAGS = / ?[([][^()[\]]{1,60}[)\]]/g;
 
 export function readRule({ name, text }: { name: string; text: string }): RuleReading {
@@ -38,6 +40,9 @@ export function readRule({ name, text }: { name: string; text: string }): RuleRe
   const mortals = mortalWoundsIn(statements);
   if (mortals === "uncounted") uncounted.add("attacker");
   else if (mortals) clauses.push(mortals);
+
+  if (gifts.length === 0 && statements.some(({ terms }) => ROLLS.test(terms)))
+    uncounted.add("attacker");
 
   const isWhole = text.length <= MOST_CHARACTERS && gifts.length <= MOST_GIFTS;
   const mayStartOn = isWhole && !LIMITED_USE.test(name);

@@ -1,6 +1,7 @@
 // Reads one statement: what it gives, and which of its other terms govern each gift.
 import { readChanges } from "./changes";
-import { CIRCUMSTANCES, COMPARISONS, DISTANCES } from "./circumstances";
+import { CIRCUMSTANCES, DISTANCES } from "./circumstances";
+import { COMPARISONS } from "./comparisons";
 import { GRANTS } from "./grants";
 import { type Gift, type Meaning, applyReaders } from "./meaning";
 import { narrowed } from "./narrow";

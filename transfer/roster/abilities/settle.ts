@@ -48,9 +48,14 @@ export function kindOf({ kinds, phases, notes }: Scope): WeaponKind | null {
 }
 
 /** Null where the scope holds something that no ability can test. */
-function effectsOf({ effects }: Gift, { notes }: Scope): Effects | null {
+function effectsOf({ effects }: Gift, { notes, doubts, waits, who }: Scope): Effects | null {
   const has = (note: string): boolean => notes.includes(note);
   if (!effects || has("BLOCKED")) return null;
+  // It is for a character in the unit, and would protect the whole squad.
+  const isAnothers =
+    doubts.some((term) => /^(?:SAME|OTHER|LEADING)$/.test(term)) ||
+    (!who && waits.some(({ fact }) => fact === "Led"));
+  if (effects.fnp && isAnothers) return null;
   if (effects.fnp && has("MORTAL")) return { mortalFnp: effects.fnp };
   if (has("CRITHIT") || has("CRITWOUND") || has("PSYCHIC")) return null;
   if (has("STRONGER")) return effects.woundMod === -1 ? { minusOneToWoundIfStronger: true } : null;
@@ -118,6 +123,12 @@ export function settle(gift: Gift, scope: Scope): Clause | null {
     !(has("PER") && isPrinted && !isDefence) &&
     !(has("MORTAL") && !effects.mortalFnp && !isDefence) &&
     !(has("ENEMY") && !has("INCOMING") && isDefence && isAmong(HELD, effects)) &&
+    !(
+      has("LASTING") &&
+      scope.phases.length > 0 &&
+      !(when && MODIFIER_FACTS[when]) &&
+      scope.group !== "picked"
+    ) &&
     !(has("OPPONENT") && !isDefence);
   const allWaits = [...scope.waits, ...waits];
   const named = scope.who ?? scope.group ?? scope.fallback ?? "unit";
@@ -133,7 +144,7 @@ export function settle(gift: Gift, scope: Scope): Clause | null {
     enabled: isSure && allWaits.length === 0,
     kind: gift.kind ?? (isMark && isDefence && scope.kinds.length === 0 ? null : scopeKind),
     weapons: isDefence ? [] : scope.weapons,
-    against: tests[tests.length - 1] ?? null,
+    against: tests.filter((test) => !test.startsWith("non-")).pop() ?? tests[0] ?? null,
     when: isDefence && when && MODIFIER_FACTS[when] ? null : when,
     ...(has("STRATAGEM")
       ? { switch: "unit", fact: null }

@@ -36,7 +36,7 @@ const markCore = outsideMarks(`(?<!this |-)${CORE_KEYWORD}(?!-)`, "gi", (word) =
 
 const OTHER_STAT = "(?:Strength|Armour|Damage|Weapon Skill|Ballistic|Toughness)";
 const ATTACKS_STAT = new RegExp(
-  `\\bAttacks(?=(?:,| and) ${OTHER_STAT}| [+-]\\d| by \\d| of )(?<!^Attacks| Psychic Attacks|: Attacks(?= of))` +
+  `\\bAttacks(?=(?:,| and) ${OTHER_STAT}| [+-]\\d| by \\d| of )(?<!(?:^|: )Attacks(?= of)| Psychic Attacks)` +
     `|(?<=${OTHER_STAT}(?:,| and) )Attacks\\b|(?<=[a-zA-Z\\d,] )A(?=$|[,.;]| and | [+-]\\d| char| by )`,
   "g",
 );
@@ -69,6 +69,8 @@ export function spelled(sentence: string): string {
   const ruled = markLoneRules(markRules(marked));
   return markCore(/[a-z]/.test(sentence) || !/\d|-/.test(sentence) ? markCapitals(ruled) : ruled)
     .toLowerCase()
+    .replace(/\b0-1\b/g, "1")
+    .replace(/\b5 or 6\b/g, "5+")
     .replace(/(\d)(?:×|x(?= ))/g, "$1")
     .replace(/\bthis +\{[^{}]{1,120}\} *(?:model\b)?/g, "this model ")
     .replace(

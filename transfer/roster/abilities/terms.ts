@@ -80,6 +80,7 @@ const REWRITES = [
   rewrite("(?:SELECT|<picks>) (SELF|THAT|LED) (?:ITS )?TARGET", "VS $1"),
   rewrite("(?<=^ )(KEYWORD) (?:UNIT )?TARGET(?! OF (?:SELF|ATTACK|KIND))(?: UNIT)?", "TARGET $1 ,"),
   rewrite("(INCHES) OF (?:SELF 'S NAME MODEL|NAME(?= ,))", "$1 OF ME"),
+  rewrite("\\( (?:INSV|FNP) \\)", ""),
   rewrite("(TRAIT|STAT) INCHES", "$1"),
   rewrite("(ADD|SUBTRACT) INCHES", "$1 1"),
   rewrite("ME (?:'S )?UNIT|(?:UNIT|THAT) (?:OF|CONTAINS) ME(?! 'S)", "US"),
@@ -114,6 +115,11 @@ const REWRITES = [
   rewrite(
     "(ATTACK|KIND|KIND WEAPON) (?:ON |OF (?=MELEE))?(MELEE )?(?=KEYWORD|NOT KEYWORD|ENEMY|UNIT|CLOSEST)(\\S+)",
     "$1 $2 VS $3",
+  ),
+  rewrite("(ATTACK OF SELF) (?:ON )?(UNIT|ENEMY|KEYWORD|CLOSEST)", "$1 VS $2"),
+  rewrite(
+    "(?:NOT|IGNORE) (REROLL|STEALTH|FNP|INSV|\\[\\S{1,80})|(?<=SELF )NOT (COVER)",
+    "BLOCKED $1$2",
   ),
   rewrite("ATTACK ON (SELF|LED|IT|THAT)", "ATTACK VS $1"),
   rewrite("ATTACK TARGET (SELF|LED)", "ATTACK VS $1"),

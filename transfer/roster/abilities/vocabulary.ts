@@ -2,7 +2,7 @@
 
 /** Words that say nothing about who gets what, or when. */
 export const FILLER =
-  "meet,meets,members,member,come up,comes up,may not stand,lasts,lasting,throughout,through,boasts,benefiting,unmodifed,instead of a 6,instead of only a 6,instead of on a 6,rather than 6,instead of 6,effective,occur,occurs,belongs,belong,completed,alike,very,theirs,at the moment,been,combined,were,had,just,simply,same,entire,whole,everyone,equally,likewise,respectively,access to,benefit from,enabled,permitted,entitled,option to,automatically gain,feature,features,bear,bears,bearing,provide,confer,conferred,provided with,lends,imposes,imposed,subject to,suffered,taken,further,regardless,no matter,always on,passive,in all cases,among its,condition is,whatever,yourself,if you wish,if you like,if desired,at your choice,your choice,your call,was,rides,standing effect,among them,a,an,the,each,every,any,all,both,each time,every time,is,are,be,being,get,gets,has,have,having,gain,gains," +
+  "launched,appended,hold,holding,rules,size,two abilities,thrown,puts,carrying it,what,acts,hands,minimum 1,min 1,to a minimum of 1,minimum of 1,meet,meets,members,member,come up,comes up,may not stand,lasts,lasting,throughout,through,boasts,benefiting,unmodifed,instead of a 6,instead of only a 6,instead of on a 6,rather than 6,instead of 6,effective,occur,occurs,belongs,belong,completed,alike,very,theirs,at the moment,been,combined,were,had,just,simply,same,entire,whole,everyone,equally,likewise,respectively,access to,benefit from,enabled,permitted,entitled,option to,automatically gain,feature,features,bear,bears,bearing,provide,confer,conferred,provided with,lends,imposes,imposed,subject to,suffered,taken,further,regardless,no matter,always on,passive,in all cases,among its,condition is,whatever,yourself,if you wish,if you like,if desired,at your choice,your choice,your call,was,rides,standing effect,among them,a,an,the,each,every,any,all,both,each time,every time,is,are,be,being,get,gets,has,have,having,gain,gains," +
   "gained,gaining,grant,grants,granted,granting,give,gives,given,go,goes,receive,receives,receiving,take,takes," +
   "suffer,suffers,make,makes,made,making,can,may,must,you,optional,optionally,mandatory,also,too,then,as well," +
   "in addition,additionally,separately,that,which,whose,this,those,these,such,so,added,onto," +
@@ -12,7 +12,7 @@ export const FILLER =
   "possesses,bestows,acquire,acquires,obtains,comes,sits,sit,stands,standing,lies,located,itself,itself included," +
   "including itself,one of,ones,unmodified,natural,score,scores,scored,showing,shows,result,results,value,away," +
   "eligible,failed,some,them,there,where,whichever,you like,you decide,fully,partly,two parts,two effects,base," +
-  "following,below,rule,trait,keyword,keywords,resolve,resolves,resolving,resolved,at,perform,performs,performed," +
+  "following,below,rule,trait,keyword,keywords,resolve,resolves,resolving,resolved,perform,performs,performed," +
   "protects,protection,protected,incur,incurs,deal,deals,dealt,inflict,inflicts,inflicted,will," +
   "become,becomes,wholly,extra,additional,upgrades,in either case,aura,allocation,choose to,',;,-,=,→,|,],&";
 
@@ -25,11 +25,11 @@ export const TERMS: Record<string, string> = {
   IT: "it,that model,the model,such a model,they",
   ITS: "its,their",
   LED: "the unit it leads,the unit it is leading,led unit,commanded unit,unit it leads,unit it is leading,attached unit,joined unit",
-  LEADING: "part of an attached unit,leading,leads,heads,heading,in charge of,commands,leader,attached to",
+  LEADING: "in command of,attached as leader,commanding,joined to,part of an attached unit,leading,leads,heads,heading,in charge of,commands,leader,attached to",
   LEDBY: "led by",
   UNIT: "unit,units",
   MODEL: "model,models",
-  CONTAINS: "contains,containing,includes,including",
+  CONTAINS: "part of,contains,containing,includes,including",
   FRIENDLY: "friendly,allied",
   YOUR: "your,own",
   ARMY: "your army,your crusade army,your crusade force,yours,your side,your force",
@@ -69,13 +69,13 @@ export const TERMS: Record<string, string> = {
   SAVING: "saving throw,saving throws,save roll,save rolls,saves",
   W: "wounds characteristic,wounds characteristics,w",
   STAT: "move characteristic,move characteristics,m,objective control,oc,leadership,ld,range characteristic,charge roll,charge rolls,advance roll,advance rolls,advance and charge rolls,detection range",
-  BETTER: "improve,improves,improved,improving,improvement,better,boost,boosts,boosted",
-  WORSE: "worsen,worsens,worsened,worsening,worse",
+  BETTER: "step better,steps better,improve,improves,improved,improving,improvement,better,boost,boosts,boosted",
+  WORSE: "step worse,steps worse,worsen,worsens,worsened,worsening,worse",
   ADD: "add,adds,adding,increase,increases,increased,raise,raises,raised,rises,goes up,up by",
-  SUBTRACT: "subtract,subtracts,subtracted,subtracting,reduce,reduces,reduced,reduction,lowered,lowers,decrease,decreases,decreased,drops,goes down,down by,minus",
+  SUBTRACT: "cut,lessened,subtract,subtracts,subtracted,subtracting,reduce,reduces,reduced,reduction,lowered,lowers,decrease,decreases,decreased,drops,goes down,down by,minus",
   HALVE: "half its,half their,halve,halves,halved",
   "HALVE D": "half damage",
-  REROLL: "full re-roll,full re-rolls,re-roll,re-rolls,re-rolled,re-rolling,re-rollable",
+  REROLL: "rolls again,roll again,rolled again,full re-roll,full re-rolls,re-roll,re-rolls,re-rolled,re-rolling,re-rollable",
   ONES: "1s,a 1,rolls of 1s",
   IGNORE: "ignore,ignores,ignored,ignoring,disregard,disregards,disregarded,discard,skip",
   MODIFIER: "modifier,modifiers,penalties",
@@ -83,15 +83,15 @@ export const TERMS: Record<string, string> = {
   CRITHIT: "critical hit,critical hits,crit hits,crits,crit",
   CRITWOUND: "critical wound,critical wounds,crit wounds",
   FNP: "feel no pain,fnp",
-  INSV: "invulnerable save,invulnerable saves,invulnerable,insv,invuln,invuln save,invul",
+  INSV: "invsv,inv sv,inv save,invulnerable sv,invulnerable saving throw of,invulnerable save,invulnerable saves,invulnerable,insv,invuln,invuln save,invul",
   STEALTH: "stealth",
   COVER: "benefit of cover,benefits of cover,cover",
   MORTAL: "mortal wound,mortal wounds,mortals,mw",
   // Conditions
   IF: "if,while,whilst,provided,providing,as long as,for as long as,so long as",
   "IF NOT": "unless",
-  NOT: "not,non,no,cannot,can't,does not,do not,neither,nor,never,lacking,lacks,lack,without,excluding,except,other than,unable,denied,loses,lose",
-  EXCLUDED: "excluded,excepted,aside,apart",
+  NOT: "removes,strips,stripped,denies,forfeits,outside,beyond,did not,out of,not,non,no,cannot,can't,does not,do not,neither,nor,never,lacking,lacks,lack,without,excluding,except,other than,unable,denied,loses,lose",
+  EXCLUDED: "exempt,excluded,excepted,aside,apart",
   ONLY: "only",
   INSTEAD: "instead,in its place,in place of that,rather than just 1s,rather than only 1s,replaced by,instead of just 1s",
   OTHERWISE: "otherwise",
@@ -119,7 +119,7 @@ export const TERMS: Record<string, string> = {
   ACTIVE: "active,called,in effect",
   ROLL: "roll,rolls,rolling,rolled",
   "SELECT 1": "select one of,choose one of,pick one of",
-  OPTIONS: "one of the following,of the following,listed below,options,option,from the list",
+  OPTIONS: "choices,one of the following,of the following,listed below,options,option,from the list",
   "SELECT OPTIONS": "select one of the following,choose one of the following,pick one of the following,select either",
   KILLS: "kill,kills,killed,destroy,destroys,destroyed,destruction,dies,slain",
   ORDERED: "under an order,affected by an order,under an active order,under the effect of an order",
@@ -133,6 +133,9 @@ export const TERMS: Record<string, string> = {
   START: "start,starts,beginning,begins,opening",
   END: "end,ends,finishes,completes,concludes,close",
   UNTIL: "until,till,rest of,remainder of",
+  FIRST: "first,second,last",
+  "AFTER RANGED": "has shot,has fired,finished shooting,finishes shooting,post-shooting",
+  "AFTER MELEE": "has fought,finished fighting,finishes fighting",
   NEXT: "next",
   AFTER: "after,once",
   // What the calculator has no part for
@@ -145,7 +148,7 @@ export const TERMS: Record<string, string> = {
   AND: "and,plus,as well as,along with,together with",
   OR: "or,/,and / or",
   OF: "of,by,from,in,belonging to",
-  ON: "on,to,for",
+  ON: "at,on,to,for",
   WITH: "with,using",
   THAN: "than",
   "1": "one,single",
