@@ -18,7 +18,8 @@ const CAPITALS =
 /** Leaves alone what stands in brackets or braces already. */
 function outsideMarks(source: string, flags: string, mark: (found: string) => string) {
   const pattern = new RegExp(`(${MARKED})|${source}`, flags);
-  return (text: string): string => text.replace(pattern, (found, marked) => marked ?? mark(found));
+  return (text: string): string =>
+    text.replace(pattern, (found, marked?: string) => marked ?? mark(found));
 }
 
 const bracketed = (rule: string): string => `[${rule}]`;
@@ -61,7 +62,7 @@ export function spelled(sentence: string): string {
     .replace(/\blethals\b|^lethal$/gi, "lethal hits")
     .replace(/[{}<>@]/g, (sign) => (sign === "<" ? " less " : sign === ">" ? " more than " : " "))
     .replace(/\[[^[\]]{1,80}\]/g, (rule) => rule.replaceAll("^", ""))
-    .replace(/\^\^([^^]{1,120})\^\^/g, (_, words) =>
+    .replace(/\^\^([^^]{1,120})\^\^/g, (_, words: string) =>
       words.includes("[") ? words : ` {${words.trim()}} `,
     )
     .replace(/\bnon-(?![^[\]]{0,60}\])/gi, "non ")
