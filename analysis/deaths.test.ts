@@ -122,3 +122,15 @@ test("a squad's rule for being led holds while a leader lives", () => {
   expect(held({})).toMatchObject([{ when: null, whileAlive: [[1], [0]] }]);
   expect(held(losing(unit, [0], [4]))).toEqual([]);
 });
+
+test("a leader's defence for its whole unit counts once, with or without its squad", () => {
+  const veil = { name: "Veil", effects: { apMod: -1, hitMod: -1 } };
+  const abilities = [veil, { ...veil, effects: { hitMod: -1 }, when: "leading" }];
+  const unit = makeUnit(makePart("Squad"), makeLeader("Captain", { defence: { abilities } }));
+  for (const lost of [0, 5]) {
+    const { defender } = resolveDefender(unit, { ...losing(unit, [lost]), ruleset: "eleventh" });
+    expect(
+      defender.abilities.filter(({ effects, onceDead }) => effects.hitMod && !onceDead),
+    ).toHaveLength(1);
+  }
+});

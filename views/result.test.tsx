@@ -134,7 +134,8 @@ test("a fight with a led squad names its losses, its reply and all that is left 
   expect(defender).toBe(`Target: Squad + Captain (180 pts)
 • Squad: 3 of 5 models · T4 · W1
 • Captain: 1 model · T4 · W4 · 1 wound lost
-• Keywords: Character`);
+• Keywords: Character
+• Toughness 4, from Squad · Hit first: Squad`);
   expect(leftOut).toBe(`Not counted
 • A leader’s own defence does not cover its squad. Captain: -1 Damage
 • Switched off. Raiders: Flare

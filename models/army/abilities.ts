@@ -32,13 +32,22 @@ export function abilitiesOf(unit: Unit, kind: Kind, overlay: Overlay = {}): Unit
   const living = livingParts(unit, overlay);
   const held = heldBy(unit, kind, overlay, living);
   const [bodyguard] = unit.parts;
-  const needsSquad = !RULESETS[overlay.ruleset ?? "classic"].leadsWithoutSquad;
+  const { leadsWithoutSquad } = RULESETS[overlay.ruleset ?? "classic"];
+  // A leader's own defence takes over from its gift of the same, and the two must not add up.
+  const isOwnToo = ({ name, effects }: Ability): boolean =>
+    held.some(
+      ({ ability: own }) =>
+        own.when === null &&
+        own.name === name &&
+        Object.keys(effects).every((key) => key in own.effects),
+    );
   const defending = living.filter((part) => part.defender);
   const stealthy = held.flatMap(({ on, ability, bearers }) =>
     on && ability.effects.stealth && ability.when !== "leading" ? bearers : [],
   );
 
-  function termsOf({ ability: { effects, when }, bearers }: Held): Term[] {
+  function termsOf({ ability, bearers }: Held): Term[] {
+    const { effects, when } = ability;
     const below = kind === "attacker" && when && STRENGTHS[when];
     if (below && strengthLeft(unit, overlay) >= below) return [];
     if (when === "led") {
@@ -46,6 +55,7 @@ export function abilitiesOf(unit: Unit, kind: Kind, overlay: Overlay = {}): Unit
       return leaders.length > 0 ? [{ effects, whileAlive: [leaders, bearers], onceDead: [] }] : [];
     }
     if (when === "leading") {
+      const needsSquad = !leadsWithoutSquad || isOwnToo(ability);
       const leaders = bearers.filter((part) => part !== bodyguard);
       if (leaders.length === 0 || (needsSquad && !living.includes(bodyguard))) return [];
       return [

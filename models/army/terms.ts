@@ -11,7 +11,8 @@ export interface Term {
   reason?: "leadersOwn" | "notEveryPart";
 }
 
-function ownDefencesIn(effects: Effects): Effects {
+/** Those that don't spread from a leader to its squad. */
+export function ownDefencesIn(effects: Effects): Effects {
   const isOwn = ([key, value]: [string, unknown]): boolean =>
     ["minusOneDamage", "halfDamage", "minusOneToWoundIfStronger"].includes(key) ||
     (["hitMod", "woundMod"].includes(key) && Number(value) < 0);

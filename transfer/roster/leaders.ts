@@ -89,7 +89,7 @@ export function switchOnLed([squad, ...leaders]: Listed[]): void {
     // A bodyguard's Feel No Pain is for the model that it guards.
     const isForLeader =
       !!ability.effects.fnp || /\bthat (?:\S+ ){0,2}model\b/.test(lower(ability.text));
-    if (ability.fact === LED && !ability.pick && !isForLeader && namesOne(ability))
-      ability.enabled = true;
+    if (ability.fact !== LED || ability.pick || isForLeader || !namesOne(ability)) continue;
+    Object.assign(ability, { enabled: true }, ability.when === null && { when: "led", fact: null });
   }
 }

@@ -1,9 +1,9 @@
 // Which of a unit's models and weapons a clause reaches.
 import { isOn } from "../../models/activeRules";
-import { defenceTerms } from "../../models/army/terms";
+import { ownDefencesIn } from "../../models/army/terms";
 import { distinct } from "../../models/army/unit";
 import { RANGES } from "../../models/limits";
-import { type Effects, keysOn, rowOf } from "../../models/rules";
+import { keysOn, rowOf } from "../../models/rules";
 import type { WeaponDraft } from "../../models/weapon";
 import type { Clause } from "./abilities/reading";
 import { uncountedClause } from "./clauseAbilities";
@@ -72,17 +72,9 @@ function offence(clause: Clause, models: Model[], isOwn: boolean, rows: Row[]): 
   return [{ ...clause, weapons, kind: itsKind, enabled: clause.enabled && isExact }];
 }
 
-/** Those that the resolver keeps from spreading from a leader to its squad. */
-function ownDefencesIn(effects: Effects): Effects {
-  const [squad, leader] = ["squad", "leader"].map((id) => ({ id, name: id, army: null }));
-  const waiting = defenceTerms(effects, [leader], [squad, leader], []).filter(
-    ({ reason }) => reason,
-  );
-  return waiting.reduce((own, term) => ({ ...own, ...term.effects }), {});
-}
-
 function defence(clause: Clause, isOwn: boolean): Clause[] {
-  const own = ownDefencesIn(clause.effects);
+  const { stealth } = clause.effects;
+  const own = { ...ownDefencesIn(clause.effects), ...(stealth && { stealth }) };
   const keys = Object.keys(clause.effects);
   // In a joined unit, any other defence of one model would cover them all.
   if (isOwn) return [{ ...clause, enabled: clause.enabled && keys.every((key) => key in own) }];

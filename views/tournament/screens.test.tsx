@@ -38,7 +38,10 @@ test("casualties, a leader and a modifier reach the stored game", async () => {
   await tap(/^Half Damage/, "switch");
   expect((await stored(player)).fight.attack).toMatchObject({
     attackers: [{ models: 2 }],
-    defender: { name: "Elite guard + Warlord", abilities: [{}, { name: "Half Damage" }] },
+    defender: {
+      name: "Elite guard + Warlord",
+      abilities: [{ name: "Grim resolve" }, { name: "-1 to wound" }, { name: "Half Damage" }],
+    },
   });
 });
 
