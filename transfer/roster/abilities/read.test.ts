@@ -109,3 +109,11 @@ test.each([
     }
   }
 });
+
+test("a model's own drawback is not counted as a penalty on the enemy", () => {
+  const { clauses, uncounted } = readRule({
+    name: "Old wound",
+    text: "Subtract 1 from this model's Toughness characteristic.",
+  });
+  expect([clauses, uncounted.length]).toEqual([[], 1]);
+});

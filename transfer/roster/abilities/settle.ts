@@ -56,6 +56,12 @@ function effectsOf({ effects }: Gift, { notes, doubts, waits, who }: Scope): Eff
     doubts.some((term) => /^(?:SAME|OTHER|LEADING)$/.test(term)) ||
     (!who && waits.some(({ fact }) => fact === "Led"));
   if (effects.fnp && isAnothers) return null;
+  // A characteristic of its own that gets worse is a drawback, and no penalty on the enemy.
+  const isWorse = Object.entries(effects).some(
+    ([key, value]) => PRINTED.includes(key) && Number(value) < 0,
+  );
+  if (isWorse && who === "model" && !["ENEMY", "INCOMING", "MARKED", "THEATTACK"].some(has))
+    return null;
   if (effects.fnp && has("MORTAL")) return { mortalFnp: effects.fnp };
   if (has("CRITHIT") || has("CRITWOUND") || has("PSYCHIC")) return null;
   if (has("STRONGER")) return effects.woundMod === -1 ? { minusOneToWoundIfStronger: true } : null;
