@@ -22,7 +22,7 @@ const PURE = ["models", "engine", "utils", "analysis", "transfer"];
 
 // Within these folders, a subfolder may import only those before it, so none make a circle.
 const ORDERS = {
-  analysis: ["result", "simulate", "game"],
+  analysis: ["result", "simulate", "game", "plan"],
   views: ["data", "result", "editor", "profiles", "import", "simulate", "tournament"],
 };
 

@@ -4,16 +4,16 @@ import * as fc from "fast-check";
 import { MODIFIERS, modifiersIn } from "../models/modifiers";
 import { attackerSchema, defenderSchema } from "../models/profile";
 import { UNTUNED, sideOf, withSwitch, withTap } from "../models/setup";
-import { switchesOf } from "./simulate/switches";
+import { settingsChanged } from "../state/events";
+import { configChanged, modifierTapped, tuned } from "../state/simulation";
+import { loadUnit } from "../state/simulationPicks";
+import { selectPicks } from "../state/simulationSelectors";
 import { Player } from "../testing/game";
 import { makeAttacker, makeDefender } from "../testing/profiles";
 import { PARTS, records } from "../testing/referee";
 import { runAfter } from "../testing/simulation";
-import { settingsChanged } from "../state/events";
-import { setPhase } from "./game/moves/units";
-import { configChanged, modifierTapped, tuned } from "../state/simulation";
-import { loadUnit } from "../state/simulationPicks";
-import { selectPicks } from "../state/simulationSelectors";
+import { setOwnPhase } from "./game/moves/turns";
+import { switchesOf } from "./simulate/switches";
 
 async function onBothScreens(drafts, { attacker, target, ruleset, phase, forAll, own, fury }) {
   await disk.wipe();
@@ -21,7 +21,8 @@ async function onBothScreens(drafts, { attacker, target, ruleset, phase, forAll,
   const { dispatch, getState } = player.store;
   dispatch(settingsChanged({ ruleset }));
   dispatch(configChanged({ phase }));
-  player.pick(attacker, target).play(setPhase(player.table.attacker, phase));
+  player.pick(attacker, target);
+  if (phase !== "shooting") player.play(setOwnPhase(player.table.attacker.id, phase));
   dispatch(loadUnit("attacker", player.idOf("attacker", attacker)));
   dispatch(loadUnit("defender", player.idOf("defender", target)));
   const tune = (kind, change) => {

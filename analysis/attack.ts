@@ -11,7 +11,13 @@ import {
   survivingAttacker,
 } from "../models/army";
 import { factKey, switchKey } from "../models/army/held";
-import { type Against, type Attack, type Attacking, targetLeft } from "../models/attack";
+import {
+  type Against,
+  type Attack,
+  type Attacking,
+  targetLeft,
+  withoutExtras,
+} from "../models/attack";
 import { memoized } from "../models/memo";
 import { type Modifier, situationFrom } from "../models/modifiers";
 import type { Ruleset } from "../models/rulesets";
@@ -25,6 +31,10 @@ export interface Orders extends Pick<Situation, "phase" | "rerollWeaponId" | "cp
   modifiers?: readonly Modifier[];
   /** The same for rules, by `factKey`. */
   facts?: Facts;
+  /** By weapon id, where not all of them attack. */
+  counts?: Readonly<Record<string, number>>;
+  /** Its stratagems and mortal wounds went with an earlier attack. */
+  isRepeat?: boolean;
 }
 
 /** Null if nothing of it can attack. */
@@ -79,6 +89,14 @@ function defencesAgainst(attacker: Combatant, target: Combatant, pair?: Facts): 
   return now.filter((ability) => ability.enabled && !isUsual(ability));
 }
 
+function withCounts(attacker: Attacking, counts: Orders["counts"]): Attacking {
+  if (!counts) return attacker;
+  const weapons = attacker.weapons.flatMap((weapon) =>
+    counts[weapon.id] === 0 ? [] : { ...weapon, count: counts[weapon.id] ?? weapon.count },
+  );
+  return { ...attacker, weapons };
+}
+
 /** Attackers that can't attack are left out. Null without any, or without a target that stands. */
 export function attackOf(
   shared: Pick<Situation, "ruleset" | "phase">,
@@ -86,15 +104,18 @@ export function attackOf(
   target: Combatant,
 ): Attack | null {
   const against = targetOf(target);
-  const attackers = team.flatMap(([combatant, { modifiers = [], facts, ...orders } = {}]) => {
-    const attacker = attackerOf(facing(combatant, target, facts));
-    if (!attacker) return [];
-    const situation = { ...attacker.situation, ...situationFrom(modifiers), ...orders };
-    const defences = defencesAgainst(combatant, target, facts);
-    const abilities =
-      defences.length > 0 ? [...attacker.abilities, ...defences] : attacker.abilities;
-    return { ...attacker, situation, abilities };
-  });
+  const attackers = team.flatMap(
+    ([combatant, { modifiers = [], facts, counts, isRepeat, ...orders } = {}]) => {
+      const attacker = attackerOf(facing(combatant, target, facts));
+      if (!attacker) return [];
+      const situation = { ...attacker.situation, ...situationFrom(modifiers), ...orders };
+      const defences = defencesAgainst(combatant, target, facts);
+      const abilities =
+        defences.length > 0 ? [...attacker.abilities, ...defences] : attacker.abilities;
+      const whole = { ...attacker, situation, abilities };
+      return withCounts(isRepeat ? withoutExtras(whole) : whole, counts);
+    },
+  );
   if (!against || attackers.length === 0 || targetLeft(against).wounds === 0) return null;
   const situation = { ...shared, ...against.situation, saveRerollWaits: true };
   return { situation, attackers, defender: against.defender };

@@ -1,6 +1,7 @@
 // An attack as the resolver gives it, from a game or a simulation alike.
 import { sum } from "./army/unit";
 import type { Attacker, Defending, Group } from "./profile";
+import type { Effects } from "./rules";
 import type { Situation } from "./simulation";
 
 /** Its own `situation` lies over the one that all attackers share. */
@@ -48,5 +49,20 @@ export function targetLeft(attack: Against): { models: number; wounds: number } 
   return {
     models: sum(lines.map(({ models }) => models)),
     wounds: sum(lines.map(({ wounds }) => wounds)),
+  };
+}
+
+/** For a further attack in one phase: stratagems and mortal wounds go once, with the first. */
+export function withoutExtras<
+  T extends { situation?: Situation; abilities?: { effects?: Effects }[] },
+>(attacker: T): T {
+  const abilities = attacker.abilities?.map((ability) => {
+    const { mortalWounds, ...effects } = ability.effects ?? {};
+    return mortalWounds ? { ...ability, effects } : ability;
+  });
+  return {
+    ...attacker,
+    abilities,
+    situation: { ...attacker.situation, grenade: false, tankShock: false },
   };
 }

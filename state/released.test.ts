@@ -74,6 +74,8 @@ test("the second release's data opens whole, with its card, at each launch", asy
   const { card, ruleset, ...counts } = JSON.parse(read("expected.json", "v2"));
   const profiles = bodies("SELECT body FROM profiles");
   const [settings, simulation, game] = ["settings", "simulation", "game"].map(preference);
+  // Units no longer keep a phase for the turn. That of the card's attacker is in its figures.
+  for (const { turn } of Object.values(game.ledgers)) delete turn.phases;
   for (let time = 0; time < 2; time++) {
     const player = await Player.start();
     const state = player.store.getState();

@@ -1,6 +1,6 @@
 // An independent reading of a game: notes as an onlooker would keep them, and plain engine input
 // made from those. It shares no code with the game's state or the resolver.
-const { solve, solveTogether } = require("../engine");
+const { solveTogether } = require("../engine");
 
 const weapon = (name, kind, attacks, strength, ap, damage, more = {}) => ({
   ...{ name, kind, attacks, skill: 3, strength, ap, damage, rules: {} },
@@ -73,6 +73,7 @@ const other = (side) => (side === "mine" ? "theirs" : "mine");
 
 class Referee {
   attacking = "mine";
+  phase = "shooting";
   picks = { mine: { team: [] }, theirs: { team: [] } };
   lasting = {};
   thisTurn = {};
@@ -90,8 +91,7 @@ class Referee {
     return owner === "target" ? other(this.attacking) : this.attacking;
   }
 
-  holder(owner, unit = this.now.inHand) {
-    const { target } = this.now;
+  holder(owner, unit = this.now.inHand, target = this.now.target) {
     const names = { attacker: unit, target, pair: `${unit} at ${target}` };
     return `${this.hasSides ? this.sideOf(owner) : "any"} ${names[owner]}`;
   }
@@ -102,15 +102,9 @@ class Referee {
     return own ?? this.lasting[`${this.sideOf(owner)} ${what}`] ?? false;
   }
 
-  /** A tap leaves every attacker in the phase that the card showed. */
-  keepPhases() {
-    for (const { name, situation } of this.attackers()) this.setPhase(situation.phase, name);
-  }
-
   toggle(what, wholeSide) {
     const [owner] = MODIFIERS[what] ?? ["attacker"];
     const [own, shared] = [this.holder(owner), this.sideOf(owner)].map((who) => `${who} ${what}`);
-    this.keepPhases();
     this.thisTurn[own] = wholeSide ? undefined : !this.isOn(what, owner);
     if (wholeSide) this.lasting[shared] = !this.lasting[shared];
     if (wholeSide) delete this.lasting[`${this.sideOf(owner)} ${RIVAL[what]}`];
@@ -128,7 +122,6 @@ class Referee {
   }
 
   hold(weaponName) {
-    this.keepPhases();
     // The 11th edition has one save re-roll in all, so the other attackers lose theirs.
     for (const { name } of this.ruleset === "eleventh" ? this.attackers() : []) {
       const pair = this.holder("pair", name);
@@ -140,8 +133,72 @@ class Referee {
     this.thisTurn[`${this.holder("pair")} hold`] = weaponName;
   }
 
-  setPhase(phase, unit) {
-    this.thisTurn[`${this.holder("attacker", unit)} phase`] = phase;
+  /** A command point that is set for one phase waits through the other. */
+  setPhase(phase) {
+    if (phase === this.phase) return;
+    this.phase = phase;
+    const swapped = (key) =>
+      key.endsWith(" later")
+        ? key.slice(0, -6)
+        : / (hold|cpSaveReroll)$/.test(key)
+          ? `${key} later`
+          : key;
+    this.thisTurn = Object.fromEntries(
+      Object.entries(this.thisTurn).map(([key, value]) => [swapped(key), value]),
+    );
+  }
+
+  /** By unit: how many of each weapon have attacked, and by target, how many are meant for it. */
+  fireOf(unit) {
+    return (this.thisTurn[`${this.holder("attacker", unit)} fire`] ??= { used: {}, at: {} });
+  }
+
+  split(unit, target, counts) {
+    const fire = this.fireOf(unit);
+    if (counts) fire.first ??= target;
+    else if (fire.first === target) delete fire.first;
+    fire.at[target] = counts;
+  }
+
+  /** The unit's weapons for its phase, each with how many have attacked, are kept back and fire. */
+  guns(name) {
+    // The lance is the last gun to fall.
+    const carried = (gun, left) => ({ Rifle: left - 1, Lance: 1 })[gun.name] ?? left;
+    const all = this.living("attacker", name)
+      .flatMap((part) =>
+        part.weapons.map((w) => ({ ...w, id: w.name, all: carried(w, part.left) })),
+      )
+      .filter((gun) => gun.all > 0);
+    const inPhase = all.filter(({ kind }) => (kind === "melee") === (this.phase === "melee"));
+    const { used, at } = this.fireOf(name);
+    const others = Object.keys(at).filter(
+      (target) => target !== this.now.target && this.living("target", target).length > 0,
+    );
+    return (inPhase.length > 0 ? inPhase : all).map((gun) => {
+      const spent = Math.min(gun.all, used[gun.name] ?? 0);
+      const kept = Math.min(
+        gun.all - spent,
+        others.reduce((sum, target) => sum + (at[target]?.[gun.name] ?? 0), 0),
+      );
+      const free = gun.all - spent - kept;
+      return {
+        ...gun,
+        spent,
+        kept,
+        free,
+        count: Math.min(free, at[this.now.target]?.[gun.name] ?? free),
+      };
+    });
+  }
+
+  /** Call it before the target's casualties are entered. */
+  hasAttacked(name) {
+    for (const gun of this.guns(name)) this.fireOf(name).used[gun.name] = gun.spent + gun.count;
+    const team = this.attackers()
+      .map((each) => each.name)
+      .filter((each) => each !== name);
+    this.split(name, this.now.target, null);
+    if (team.length > 0) Object.assign(this.now, { team, inHand: team[0] });
   }
 
   pick(owner, unit) {
@@ -166,6 +223,7 @@ class Referee {
 
   nextTurn() {
     this.thisTurn = {};
+    this.phase = "shooting";
     for (const picks of Object.values(this.picks)) picks.team = [picks.inHand].filter(Boolean);
   }
 
@@ -177,7 +235,7 @@ class Referee {
   }
 
   lostBy(owner, unit = owner === "target" ? this.now.target : this.now.inHand) {
-    return this.lasting[`${this.holder(owner, unit)} lost`] ?? PARTS[unit].map(() => 0);
+    return this.lasting[`${this.holder(owner, unit, unit)} lost`] ?? PARTS[unit].map(() => 0);
   }
 
   living(owner, unit) {
@@ -209,12 +267,17 @@ class Referee {
     const keywords = [...living.flatMap((part) => part.body.keywords), ...added];
     const groups = leaders.map((leader) => ({ ...leader, character: true }));
     return {
-      shared: { ...flags, ruleset: this.ruleset, saveRerollWaits: true, woundsLost: { target: this.lostBy("target") } },
+      shared: {
+        ...flags,
+        ruleset: this.ruleset,
+        saveRerollWaits: true,
+        woundsLost: { target: this.lostBy("target") },
+      },
       defender: { ...body, id: "target", keywords, groups, abilities },
     };
   }
 
-  attacker(name, { shared, defender }) {
+  attacker(name, { shared }) {
     const living = this.living("attacker", name);
     if (living.length === 0) return [];
     const { flags, abilities } = this.modifiersOn(["attacker", "pair"], name);
@@ -224,22 +287,19 @@ class Referee {
       abilities.push({ name: "Fury", effects: { attacksMod: 1 } });
     }
     if (name === "Tank" && living[0].lost >= 4) abilities.push({ effects: { hitMod: -1 } });
-    // The lance is the last gun to fall.
-    const carried = (gun, left) => ({ Rifle: left - 1, Lance: 1 })[gun.name] ?? left;
-    const weapons = living
-      .flatMap((part) =>
-        part.weapons.map((w) => ({ ...w, id: w.name, count: carried(w, part.left) })),
-      )
-      .filter(({ count }) => count > 0);
+    const guns = this.guns(name);
+    const isDone = guns.every(({ all, spent }) => all === spent);
+    const weapons = isDone
+      ? guns.map((gun) => ({ ...gun, count: gun.all }))
+      : guns.filter(({ count }) => count > 0);
+    const isFirst = this.fireOf(name).first === this.now.target;
+    if (!isDone && guns.some(({ spent, kept }) => spent > 0 || (kept > 0 && !isFirst))) {
+      Object.assign(flags, { grenade: false, tankShock: false });
+    }
     const toughness = Math.max(...living.map(({ body }) => body.toughness));
     const attacker = { id: name, name, models: 1, toughness, weapons, abilities };
 
-    const inAnyPhase = this.ruleset === "classic" && { grenade: false, tankShock: false };
-    const unspent = { ...shared, ...flags, ...inAnyPhase, cpSaveReroll: false };
-    const resultOf = (changes) => solve({ ...unspent, ...changes }, attacker, defender);
-    const [shot, struck] = ["shooting", "melee"].map((phase) => resultOf({ phase }).meanDamage);
-    const chosen = this.thisTurn[`${this.holder("attacker", name)} phase`];
-    const phase = chosen ?? (struck > shot + 1e-9 && !flags.overwatch ? "melee" : "shooting");
+    const phase = guns[0].kind === "melee" ? "melee" : "shooting";
     const held = weapons.find((w) => w.name === this.thisTurn[`${this.holder("pair", name)} hold`]);
     const cover = shared.inCover && this.ruleset === "classic" && held?.kind === "ranged" ? 1 : 0;
     const saves = this.living("target", this.now.target).map(({ body }) => body.save);
@@ -258,7 +318,7 @@ class Referee {
   /** Null when there is no attack on the table. */
   card() {
     const attackers = this.attackers();
-    if (!attackers.some(({ name }) => name === this.now.inHand)) return null;
+    if (attackers.length === 0) return null;
     const { shared, defender } = this.target();
     return solveTogether(shared, attackers, defender);
   }

@@ -148,7 +148,7 @@ test("the fight back is that of the survivors", async () => {
   const guard = makeUnit(makePart("Guard", { models: 1, weapons: [{ ...KNIFE, attacks: "9" }] }));
   await show(makeDetail([duellists], { unit: guard }, { phase: "melee" }));
   // Nine blows against three models slay 2.45 on average, and all three 62.3% of the time.
-  await see("Survivors fight back: 0.7 wounds, 0.7 slain, 18% to lose the attacker");
+  await see("Survivors fight back: 0.7 wounds, 0.7 slain, 18% to wipe the attacker");
 });
 
 test("shooting has no fight back", async () => {

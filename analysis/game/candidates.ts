@@ -6,6 +6,7 @@ import {
   type Ranking,
   MOST_ATTACKERS,
   fieldUnit,
+  isDestroyed,
   kindOfQuick,
   ledgerOf,
   otherSide,
@@ -16,10 +17,10 @@ import {
 import { type Kind, type Profile, profilesOf } from "../../models/profile";
 import { findProfiles } from "../../utils/search";
 import { cardOf } from "./card";
+import { hasAttacked } from "./firing";
 import { membersOf } from "./forces";
-import { after } from "./moves";
-import { setPhase } from "./moves/units";
-import { type Fight, type Table, fightOf, isDestroyed } from "./table";
+import { picksIn } from "./moves/picks";
+import { type Fight, type Table, fightOf } from "./table";
 
 /** Picking one role's unit, or adding attackers to those there are. */
 export type Purpose = Kind | "focus fire";
@@ -42,12 +43,14 @@ export interface Candidates {
   recent: string[];
   attacking: string[];
   destroyed: Set<string>;
+  /** Attackers that have attacked in this phase. */
+  spent: Set<string>;
 }
 
 export function candidatesOf(table: Table, kind: Kind): Candidates {
   const { game, library } = table;
   const side = sideOf(game, kind);
-  const { quick, casualties } = ledgerOf(game, side);
+  const { quick, casualties, turn } = ledgerOf(game, side);
   const rowIds = (ids: string[], keep: (unit: Fielded) => boolean = () => true): string[] =>
     ids.flatMap((id) => {
       const fielded = fieldCandidate(table, kind, id);
@@ -74,6 +77,11 @@ export function candidatesOf(table: Table, kind: Kind): Candidates {
     hasForce,
     recent,
     attacking: kind === "attacker" ? rowIds(table.team.map(({ id }) => id)) : [],
+    spent: new Set(
+      rowIds(kind === "attacker" ? Object.keys(turn.pairs) : [], (unit) =>
+        hasAttacked(table, unit),
+      ),
+    ),
     destroyed: new Set(rowIds(Object.keys(casualties), isDestroyed)),
   };
 }
@@ -82,20 +90,27 @@ export function candidatesOf(table: Table, kind: Kind): Candidates {
 export interface Question {
   table: Table;
   purpose: Purpose;
-  /** Attackers shoot, even those that do more in melee. */
-  shooting: boolean;
+  /** Attackers that are added charge, after the others have shot. */
+  charging: boolean;
 }
 
 /** The attack that picking the unit would give; null while the other pick is missing. */
-export function fightWith({ table, purpose, shooting }: Question, unit?: Fielded): Fight | null {
+export function fightWith({ table, purpose, charging }: Question, unit?: Fielded): Fight | null {
   const { attacker, target, team } = table;
   if (!unit || isDestroyed(unit)) return null;
   if (purpose === "defender") return attacker ? fightOf(table, [attacker], unit) : null;
   const others = purpose === "attacker" ? [] : team;
   if (others.some(({ id }) => id === unit.id)) return table.fight;
-  if (others.length === MOST_ATTACKERS) return null;
-  const game = shooting ? after(table.game, setPhase(unit, "shooting")) : table.game;
-  return target ? fightOf({ ...table, game }, [...others, unit], target) : null;
+  if (others.length >= MOST_ATTACKERS) return null;
+  const phases = purpose === "focus fire" ? picksIn(table.game).phases : {};
+  return target
+    ? fightOf(
+        table,
+        [...others, unit],
+        target,
+        charging ? { ...phases, [unit.id]: "melee" } : phases,
+      )
+    : null;
 }
 
 /** Most first. Wounds settle a tie, and stand in for missing points. */

@@ -6,11 +6,15 @@ import { settingsChanged } from "../../state/events";
 import { noticeDismissed, undoLast } from "../../state/notice";
 import { Player } from "../../testing/game";
 import { MODIFIERS, PARTS, Referee, SHEETS, records } from "../../testing/referee";
+import { putOnCard, seeAll } from "../plan/moves";
+import { planOf } from "../plan/plan";
+import { unitsFor } from "../plan/roster";
 import { worthOf } from "./chips/worth";
+import { fire, markAttacked } from "./moves/attacks";
 import { followPlan } from "./moves/modifiers";
 import { focusFire, swap } from "./moves/picks";
-import { nextTurn } from "./moves/turns";
-import { setKeywords, setPhase } from "./moves/units";
+import { nextTurn, setPhase } from "./moves/turns";
+import { setKeywords } from "./moves/units";
 
 const KIND = { attacker: "attacker", target: "defender" };
 const FIGURES = { wipe: "wipeChance", slain: "meanSlain", wounds: "meanDamage" };
@@ -25,6 +29,8 @@ function expectPromiseKept(promise, { scale, solution }, after) {
 
 const hasCard = ({ table }, referee) =>
   table.fight && table.fight.inHand.unit.parts[0].name === referee.now.inHand;
+
+let planned = 0;
 
 // Each is done twice: in the app, and in the referee's notes.
 const STEPS = {
@@ -48,6 +54,7 @@ const STEPS = {
   hold(player, referee, { number }) {
     if (!hasCard(player, referee)) return;
     const { inHand } = player.table.fight;
+    if (inHand.attacker.weapons.length === 0) return;
     const { id, name } = inHand.attacker.weapons[number % inHand.attacker.weapons.length];
     const plan = followPlan(player.table, inHand.attacker.id, {
       cpSaveReroll: true,
@@ -57,10 +64,49 @@ const STEPS = {
     referee.hold(name);
   },
   phase(player, referee, { number }) {
-    if (!hasCard(player, referee)) return;
     const phase = number % 2 ? "melee" : "shooting";
-    player.play(setPhase(player.table.attacker, phase));
+    player.play(setPhase(phase));
     referee.setPhase(phase);
+  },
+  split(player, referee, { number }) {
+    if (!hasCard(player, referee)) return;
+    const { inHand, target } = player.table.fight;
+    const place = number % inHand.batteries.length;
+    const guns = referee.guns(referee.now.inHand);
+    guns[place].count = number % (guns[place].free + 1);
+    player.play(fire(inHand, target.id, inHand.batteries[place], guns[place].count));
+    const counts =
+      guns.some(({ count, free }) => count < free) &&
+      Object.fromEntries(guns.map(({ name, count }) => [name, count]));
+    referee.split(referee.now.inHand, referee.now.target, counts);
+  },
+  result(player, referee) {
+    if (!hasCard(player, referee) || player.table.fight.inHand.hasAttacked) return;
+    player.play(markAttacked(player.table.fight, player.table.fight.inHand));
+    referee.hasAttacked(referee.now.inHand);
+  },
+  // The referee is told the line as a player would read it, and then works its card out alone.
+  plan(player, referee, { number }) {
+    player.play(seeAll(unitsFor(player.table, "defender")));
+    const { shots, targets } = finish(planOf(player.table));
+    if (targets.length === 0) return;
+    const { target, fighters, card } = targets[number % targets.length];
+    player.play(putOnCard(shots, target));
+    expect(player.outcome.running).toEqual(card.running);
+    const nameOf = ({ unit }) => unit.parts[0].name;
+    const team = fighters.map(nameOf);
+    Object.assign(referee.now, { target: nameOf(target), team, inHand: team[0] });
+    for (const name of team) Object.assign(referee.fireOf(name), { at: {}, first: undefined });
+    for (const shot of shots.filter(
+      (each) => each.firing && team.includes(nameOf(each.attacker)),
+    )) {
+      const weapons = shot.attacker.unit.parts.flatMap(({ attacker }) => attacker.weapons);
+      const counts = weapons
+        .filter(({ id }) => id in shot.firing)
+        .map(({ id, name }) => [name, shot.firing[id]]);
+      referee.split(nameOf(shot.attacker), nameOf(shot.target), Object.fromEntries(counts));
+    }
+    planned += team.length;
   },
   casualties(player, referee, { role, number }) {
     const unit = referee.now[role === "target" ? "target" : "inHand"];
@@ -130,4 +176,5 @@ test("in random games, each card is an independent reading of the table and each
     numRuns: 40,
   });
   expect(cards).toBeGreaterThan(1_000);
+  expect(planned).toBeGreaterThan(100);
 });

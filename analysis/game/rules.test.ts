@@ -9,8 +9,7 @@ import { detailOfCard } from "./card";
 import { chooseRow } from "./chips/row";
 import { rulesOn, toggleOf } from "./chips/rules";
 import { focusFire } from "./moves/picks";
-import { nextTurn } from "./moves/turns";
-import { setPhase } from "./moves/units";
+import { nextTurn, setPhase } from "./moves/turns";
 
 const off = (name, effects, more) => ({ name, effects, enabled: false, ...more });
 const FISTS = [{}, { name: "Fist", kind: "melee" }];
@@ -67,7 +66,7 @@ test("a war cry is one switch for both roles and the fight back", async () => {
     defender: [off("Cry", { fnp: 4 }, { switch: "army" })],
   };
   const player = await start([], {}, [cry]);
-  player.play(setPhase(player.table.attacker, "melee"));
+  player.play(setPhase("melee"));
   const figures = () => {
     const struck = finish(fightBackOf(detailOfCard(player.table, player.outcome)));
     return [player.card.meanDamage, struck.stageMeans.attacks];

@@ -1,27 +1,28 @@
 // Reads a game as the attack that is on the table.
 import { strongerPhase } from "../../engine";
-import { mainProfile, whatIsLeft } from "../../models/army";
+import { mainProfile } from "../../models/army";
 import type { Attack, Attacking } from "../../models/attack";
 import {
   type Fielded,
-  type Game,
-  type GamePhase,
+  type Player,
   type QuickUnit,
   type Setting,
   fieldUnit,
   ledgerOf,
-  modifiersOf,
-  newPair,
   otherSide,
-  pairOf,
 } from "../../models/game";
 import type { Kind } from "../../models/profile";
-import { type Orders, attackOf, attackerOf, facing } from "../attack";
+import type { Phase } from "../../models/simulation";
+import { attackOf, attackerOf, facing } from "../attack";
+import { type Battery, batteriesOf, isSpent, ordersFor, phaseFor } from "./firing";
 
 /** One of the attackers, with what the engine gets for it. */
 export interface Fighter extends Fielded {
   attacker: Attacking;
-  phase: GamePhase;
+  /** "all" is both at once. */
+  phase: Phase;
+  batteries: Battery[];
+  hasAttacked: boolean;
 }
 
 export interface Fight {
@@ -48,46 +49,48 @@ export function isLive(table: Table): table is LiveTable {
   return table.fight !== null;
 }
 
-export function isDestroyed({ unit, overlay }: Fielded): boolean {
-  return whatIsLeft(unit, overlay).destroyed;
-}
-
-function ordersFor(game: Game, fielded: Fielded, targetId: string): Orders {
-  const { side, id } = fielded;
-  const pair = pairOf(game, fielded, targetId) ?? newPair();
-  const modifiers = modifiersOf(game, { side, id, owner: "pair", targetId });
-  return { ...pair, modifiers };
-}
-
-/** Shooting comes before melee, as in a turn; otherwise the order is the one given. */
+/** `phases` are of those that are not in the game's. Shooting comes before melee, as in a turn. */
 export function fightOf(
-  { game, ruleset }: Setting,
+  setting: Setting,
   team: readonly Fielded[],
   target: Fielded,
+  phases: Player["picks"]["phases"] = {},
 ): Fight | null {
-  const able = team.filter(attackerOf);
-  const orders = able.map((each) => [each, ordersFor(game, each, target.id)] as const);
-  const attack = attackOf({ ruleset }, orders, target);
-  if (!attack) return null;
-  const fighters = attack.attackers
-    .map((attacker, at): Fighter => {
-      const { side, id } = able[at];
-      const phase =
-        ledgerOf(game, side).turn.phases[id] ??
-        strongerPhase(attack.situation, attacker, attack.defender);
-      const situation = { ...attacker.situation, phase };
+  const { game, ruleset } = setting;
+  const settled = (fielded: Fielded): Phase => {
+    const phase = phases[fielded.id] ?? phaseFor(game, fielded);
+    const alone =
+      phase === "stronger" &&
+      attackOf({ ruleset }, [[fielded, ordersFor(setting, fielded, target.id, phase, [])]], target);
+    return alone ? strongerPhase(alone.situation, alone.attackers[0], alone.defender) : phase;
+  };
+  const lineUp = team
+    .filter(attackerOf)
+    .map((fielded) => {
+      const phase = settled(fielded);
+      const batteries = batteriesOf(setting, fielded, phase, target.id);
       return {
-        ...facing(able[at], target, orders[at][1].facts),
-        attacker: { ...attacker, situation },
+        fielded,
         phase,
+        batteries,
+        orders: ordersFor(setting, fielded, target.id, phase, batteries),
       };
     })
     .sort((a, b) => Number(a.phase === "melee") - Number(b.phase === "melee"));
-  return {
-    attack: { ...attack, attackers: fighters.map(({ attacker }) => attacker) },
-    fighters,
+  const attack = attackOf(
+    { ruleset },
+    lineUp.map(({ fielded, orders }) => [fielded, orders]),
     target,
-  };
+  );
+  if (!attack) return null;
+  const fighters = lineUp.map(({ fielded, phase, batteries, orders }, at) => ({
+    ...facing(fielded, target, orders.facts),
+    attacker: attack.attackers[at],
+    phase,
+    batteries,
+    hasAttacked: isSpent(batteries),
+  }));
+  return { attack, fighters, target };
 }
 
 export function tableOf({ game, library, ruleset }: Setting): Table {
@@ -99,8 +102,9 @@ export function tableOf({ game, library, ruleset }: Setting): Table {
   // Attaching a leader can make one unit of two picks.
   const team = [...new Map(picked.flatMap((each) => (each ? [[each.id, each]] : []))).values()];
   const inHandId = picked[picks.attackers.findIndex((id) => id === picks.inHand)]?.id;
-  const fight = target ? fightOf(setting, team, target) : null;
-  const inHand = fight?.fighters.find(({ id }) => id === inHandId);
+  const fight = target ? fightOf(setting, team, target, picks.phases) : null;
+  // A destroyed unit in hand must not hide the others.
+  const inHand = fight?.fighters.find(({ id }) => id === inHandId) ?? fight?.fighters[0];
   if (!fight || !inHand) {
     const attacker = team.find(({ id }) => id === inHandId);
     return { ...setting, attacker, target, team, fight: null };
@@ -123,10 +127,4 @@ export function pickedAs({ attacker, target }: Table, kind: Kind): Fielded | und
 
 export function quickUnitOf({ game }: Setting, { side, id }: Fielded): QuickUnit | undefined {
   return ledgerOf(game, side).quick.find((unit) => unit.id === id);
-}
-
-/** A unit whose weapons are all of the kind in play has nothing to switch to. */
-export function hasOtherPhase({ attacker, phase }: Fighter): boolean {
-  const kindInPlay = { shooting: "ranged", melee: "melee", all: null }[phase];
-  return attacker.weapons.some(({ kind }) => kind !== kindInPlay);
 }

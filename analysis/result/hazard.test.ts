@@ -21,7 +21,7 @@ function hazardIn(ruleset, defence, switchOff = []) {
   const attacker = { unit, overlay: { ruleset, switches } };
   const target = { unit: loneUnit(makeDefender()), overlay: {} };
   const { situation, attackers, defender } = attackOf({ ruleset }, [[attacker]], target);
-  return hazardsOf([attacker], solveTogether(situation, attackers, defender))[0];
+  return hazardsOf([attacker], attackers, solveTogether(situation, attackers, defender))[0];
 }
 
 test("the risk is one line, and the safe profile takes it away", () => {

@@ -9,6 +9,7 @@ import {
   weaponsLeft,
 } from "../../models/army";
 import { sum } from "../../models/army/unit";
+import type { Attacking } from "../../models/attack";
 import { passesTest } from "../../models/keywordTest";
 import { nameKey } from "../../models/names";
 import { RULESETS } from "../../models/rulesets";
@@ -45,7 +46,11 @@ function meanLoss(
 }
 
 /** Null unless a Hazardous weapon attacked, or the player has put one away for its safe profile. */
-export function hazardOf({ unit, overlay, alias }: Combatant, played: Played): Hazard | null {
+export function hazardOf(
+  { unit, overlay, alias }: Combatant,
+  played: Played,
+  attacker: Attacking,
+): Hazard | null {
   const isHazardous = ({ attacker }: Part): boolean =>
     !!attacker?.weapons.some(({ rules }) => rules.hazardous);
   if (!unit.parts.some(isHazardous)) return null;
@@ -72,7 +77,13 @@ export function hazardOf({ unit, overlay, alias }: Combatant, played: Played): H
       carrierOf(part, weapon, overlay) ??
       (part.defender && linesLeft(part, overlay).find(({ modelsLeft }) => modelsLeft > 0));
     const key = line?.key ?? part.id;
-    tests.set(key, { dice: (tests.get(key)?.dice ?? 0) + weapon.count, part, line });
+    tests.set(key, {
+      dice:
+        (tests.get(key)?.dice ?? 0) +
+        (attacker.weapons.find(({ id }) => id === weapon.id)?.count ?? weapon.count),
+      part,
+      line,
+    });
   }
   if (tests.size === 0 && !isAvoided) return null;
   const all = [...tests.values()];
@@ -92,8 +103,12 @@ export function hazardOf({ unit, overlay, alias }: Combatant, played: Played): H
   };
 }
 
-export function hazardsOf(team: readonly Combatant[], { played }: Figures): Hazard[] {
-  return team.flatMap((combatant, at) => hazardOf(combatant, played[at]) ?? []);
+export function hazardsOf(
+  team: readonly Combatant[],
+  attackers: readonly Attacking[],
+  { played }: Figures,
+): Hazard[] {
+  return team.flatMap((combatant, at) => hazardOf(combatant, played[at], attackers[at]) ?? []);
 }
 
 /** `named` says whose it is, where several attack. */

@@ -92,9 +92,10 @@ export function describeCopyChances(copies: Copies, points: number | null): stri
   return steps.slice(enough ? -2 : -1).join(" · ") + cost;
 }
 
-export function describeFightBack(reply: Figures & { exact: boolean }): string {
+/** `victim` is named where there are several attackers. */
+export function describeFightBack(reply: Figures & { exact: boolean }, victim?: string): string {
   if (reply.stageMeans.damage === 0) return "No survivor can fight back";
-  return `Survivors fight back: ${formatMean(reply.meanDamage)} wounds, ${formatMean(reply.meanSlain)} slain, ${formatWipe(reply)} to lose the attacker${estimated(reply.exact)}`;
+  return `Survivors fight back${victim ? ` against ${victim}` : ""}: ${formatMean(reply.meanDamage)} wounds, ${formatMean(reply.meanSlain)} slain, ${formatWipe(reply)} to wipe ${victim ? "it" : "the attacker"}${estimated(reply.exact)}`;
 }
 
 /** The points that each side removes, counting wounds. Null unless both have points. */

@@ -24,7 +24,11 @@ export function detailOfCell(run: Run, { attackerId, defenderId }: Cell): Detail
     outcome: outcomeOfResult(result, config.iterations),
     before: config.sharedPool && !combined ? team.slice(0, place) : [],
     shares: result.shares,
-    hazards: hazardsOf(rows.slice(0, MOST_LISTED), result),
+    hazards: hazardsOf(
+      rows.slice(0, MOST_LISTED),
+      rows.map(({ profile }) => profile),
+      result,
+    ),
     leftOut: leftOutIn(rows.slice(0, MOST_LISTED), column),
     // Of several attackers, none is the one that the survivors would strike.
     reply: combined ? null : replyOf(rows[0], column, config.ruleset),

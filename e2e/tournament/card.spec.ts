@@ -68,7 +68,7 @@ test("the fullest card fits 390 × 844 without scrolling", async ({ app, page })
   }
   await app.closeSheet();
   expect(await app.settled()).toMatch(
-    /Warlord: \d+% to be slain.*to lose the attacker.*Half Damage/s,
+    /Warlord: \d+% to be slain.*to wipe the attacker.*Half Damage/s,
   );
   for (const id of ["tournament", "card-scroller"]) {
     expect(await page.getByTestId(id).evaluate((v) => v.scrollHeight - v.clientHeight)).toBe(0);

@@ -9,7 +9,7 @@ function couldCarry(count: number, models: number, left: number): number {
 }
 
 /** The weapons' positions, with those of one either/or set together. */
-function setsOf(weapons: readonly Weapon[]): number[][] {
+export function setsOf(weapons: readonly Weapon[]): number[][] {
   const sets = new Map<string | number, number[]>();
   weapons.forEach(({ choice, kind }, at) => {
     const key = choice === null ? at : `${kind} ${nameKey(choice)}`;

@@ -1,5 +1,5 @@
 // A unit as it stands in a game, ready for the resolver.
-import { type Combatant, type Units, loneUnit, unitsOf } from "../army";
+import { type Combatant, type Units, loneUnit, unitsOf, whatIsLeft } from "../army";
 import { type Modifier, type Owner, modifiersFor, modifiersIn } from "../modifiers";
 import type { Library } from "../profile";
 import type { Ruleset } from "../rulesets";
@@ -82,4 +82,8 @@ export function fieldUnit(
     ruleset,
   };
   return { side, id, unit, overlay };
+}
+
+export function isDestroyed({ unit, overlay }: Fielded): boolean {
+  return whatIsLeft(unit, overlay).destroyed;
 }

@@ -18,16 +18,24 @@ const held = byId(z.boolean());
 /** Rules, by `factKey`. False excepts a unit from what always holds, or holds for its side. */
 const facts = byId(z.boolean());
 
+const aims = { rerollWeaponId: id.nullable(), cpAttackReroll: attackReroll.nullable() };
+
 const pair = z.object({
   modifiers: held,
   facts,
-  rerollWeaponId: id.nullable(),
-  cpAttackReroll: attackReroll.nullable(),
+  /** By weapon id: how many attack this target. Null for all that are free. */
+  firing: byId(count).nullable(),
+  ...aims,
+  /** The command points of the phase that is not being played. */
+  otherPhase: z.object({ cpSaveReroll: z.boolean().optional(), ...aims }),
 });
 
 /** What Next turn clears. */
 const turn = z.object({
-  phases: byId(z.enum(["all", "shooting", "melee"])),
+  /** By weapon id: how many of it have attacked. */
+  used: byId(count),
+  /** By attacker that splits its fire: the target that gets its stratagems and mortal wounds. */
+  firstAt: byId(id),
   attacker: byId(held),
   target: byId(held),
   /** By attacker, then by target. */
@@ -59,12 +67,23 @@ const player = z.object({
   sideWide: z.object({ attacker: ids, target: ids, pair: ids }),
   /** The `factKey`s of the rules that are on for the whole side. */
   sideAbilities: ids,
-  /** Its last attack. The chips and the phase switch act on the attacker `inHand`. */
-  picks: z.object({ attackers: ids, inHand: id.nullable(), target: id.nullable() }),
+  /** Its last attack. The chips act on the attacker `inHand`. */
+  picks: z.object({
+    attackers: ids,
+    inHand: id.nullable(),
+    target: id.nullable(),
+    /** Of the attackers that are not in the game's phase, as when focus fire ends with a charge. */
+    phases: byId(z.enum(["all", "shooting", "melee", "stronger"])),
+    /** Whether the attack is a line of the plan, so that the next follows it. */
+    planned: z.boolean(),
+  }),
+  /** What the player has told the plan this turn. */
+  marks: z.object({ inSight: ids, starred: ids, leftOut: ids, outOfReach: byId(ids) }),
 });
 
 export const gameSchema = z.object({
   attacking: z.enum(["mine", "theirs"]),
+  phase: z.enum(["shooting", "melee"]),
   players: bySide(player),
   /** When false, a unit is itself on either side, and `ledgers.mine` has all. */
   twoSided: z.boolean(),
@@ -81,8 +100,10 @@ export type Ledger = z.output<typeof ledger>;
 export type Turn = z.output<typeof turn>;
 export type Pair = z.output<typeof pair>;
 export type Held = z.output<typeof held>;
-export type GamePhase = Turn["phases"][string];
+export type GamePhase = Game["phase"];
+export type Marks = Player["marks"];
 
+/** That a player can add by hand. */
 export const MOST_ATTACKERS = 8;
 
 export function otherSide(side: Side): Side {
@@ -99,11 +120,16 @@ export function ledgerOf(game: Game, side: Side): Ledger {
 }
 
 export function newPair(): Pair {
-  return { modifiers: {}, facts: {}, rerollWeaponId: null, cpAttackReroll: null };
+  const unaimed = { rerollWeaponId: null, cpAttackReroll: null };
+  return { modifiers: {}, facts: {}, firing: null, ...unaimed, otherPhase: unaimed };
 }
 
 export function newTurn(): Turn {
-  return { phases: {}, attacker: {}, target: {}, pairs: {}, facts: {}, switches: {} };
+  return { used: {}, firstAt: {}, attacker: {}, target: {}, pairs: {}, facts: {}, switches: {} };
+}
+
+export function newMarks(): Marks {
+  return { inSight: [], starred: [], leftOut: [], outOfReach: {} };
 }
 
 function newLedger(): Ledger {
@@ -118,13 +144,15 @@ function newPlayer(chosen: Force | null): Player {
     recent: [],
     sideWide: { attacker: [], target: [], pair: [] },
     sideAbilities: [],
-    picks: { attackers: [], inHand: null, target: null },
+    picks: { attackers: [], inHand: null, target: null, phases: {}, planned: false },
+    marks: newMarks(),
   };
 }
 
 export function newGame(mine: Force | null = null, theirs: Force | null = null): Game {
   return {
     attacking: "mine",
+    phase: "shooting",
     players: { mine: newPlayer(mine), theirs: newPlayer(theirs) },
     twoSided: false,
     ledgers: { mine: newLedger(), theirs: newLedger() },

@@ -6,7 +6,7 @@ import { libraryReplaced, loaded } from "../events";
 import { noticeDismissed, undoable } from "../notice";
 import type { Thunk } from "../store";
 
-const gameChanged = createAction<Game>("game/changed");
+export const gameChanged = createAction<Game>("game/changed");
 
 export const gameReducer: Reducer<Game> = (game = newGame(), action) => {
   if (gameChanged.match(action)) return action.payload;

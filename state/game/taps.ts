@@ -5,7 +5,7 @@ import type { GameChip } from "../../analysis/game/chips/toggles";
 import type { Move } from "../../analysis/game/moves";
 import { followPlan } from "../../analysis/game/moves/modifiers";
 import { focusFire } from "../../analysis/game/moves/picks";
-import { keepingPhases, setKeywords, switchWeapon } from "../../analysis/game/moves/units";
+import { setKeywords, switchWeapon } from "../../analysis/game/moves/units";
 import type { LiveTable } from "../../analysis/game/table";
 import type { Hazard } from "../../analysis/result/hazard";
 import type { Situation } from "../../models/simulation";
@@ -40,15 +40,13 @@ export function followPlanInGame(attackerId: string, change: Situation): Thunk {
 export function giveTarget(keywords: string[]): Thunk {
   return (dispatch, getState) => {
     const table = selectTable(getState());
-    if (table.target) dispatch(play(keepingPhases(table, setKeywords(table.target, keywords))));
+    if (table.target) dispatch(play(setKeywords(table.target, keywords)));
   };
 }
 
 /** Puts an attacker's Hazardous profiles away for their safe ones, or takes them out again. */
 export function playSafe({ avoidable, isAvoided }: Hazard): Thunk {
-  return playOnTable((table) =>
-    keepingPhases(table, (game) => {
-      for (const id of avoidable) switchWeapon(game.attacking, id, isAvoided)(game);
-    }),
-  );
+  return playOnTable(() => (game) => {
+    for (const id of avoidable) switchWeapon(game.attacking, id, isAvoided)(game);
+  });
 }

@@ -1,6 +1,7 @@
 import type { SQLiteDatabase } from "expo-sqlite";
 import { storeRulesOnce } from "./6-army-rules";
 import { giveRulesOneSwitch } from "./6-switches";
+import { giveTheGameAPhase } from "./6-turns";
 import { reshapePreference, reshapeProfiles } from "./reshape";
 
 function createArmiesTable(connection: SQLiteDatabase): Promise<void> {
@@ -61,4 +62,5 @@ export async function addArmyRecords(connection: SQLiteDatabase): Promise<void> 
   await giveAbilitiesSwitches(connection);
   await giveRulesOneSwitch(connection);
   await storeRulesOnce(connection);
+  await giveTheGameAPhase(connection);
 }

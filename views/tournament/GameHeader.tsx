@@ -1,16 +1,19 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { nextTurn } from "../../analysis/game/moves/turns";
 import { IconButton } from "../../components/Button";
 import { Chip } from "../../components/Chip";
 import { SPACE } from "../../components/theme";
 import { play } from "../../state/game";
-import { nextTurn } from "../../analysis/game/moves/turns";
 import { useAppDispatch } from "../../state/store";
 import { HomeHeader } from "../HomeHeader";
 
-const WIDTH_FOR_THREE_LABELS = 385;
+const WIDTH_FOR_THREE_LABELS = 480;
 
-export function GameHeader({ onNewGame }: { onNewGame: () => void }): ReactNode {
+export function GameHeader({
+  onNewGame,
+  onPlan,
+}: Record<"onNewGame" | "onPlan", () => void>): ReactNode {
   const dispatch = useAppDispatch();
   const { width, fontScale } = useWindowDimensions();
   return (
@@ -27,6 +30,7 @@ export function GameHeader({ onNewGame }: { onNewGame: () => void }): ReactNode 
           onPress={() => dispatch(play(nextTurn, "Next turn: modifiers cleared"))}
           style={styles.chip}
         />
+        <Chip icon="Crosshair" label="Plan" onPress={onPlan} style={styles.chip} />
       </View>
     </HomeHeader>
   );

@@ -1,25 +1,28 @@
 import type { ReactNode } from "react";
-import { ROLE_NAMES, rerollNames, roleTitle } from "../../analysis/game/sides";
+import { ROLE_NAMES, WHOSE, rerollNames, roleTitle } from "../../analysis/game/sides";
 import { type Table, pickedAs } from "../../analysis/game/table";
 import type { ApplyPlan } from "../../analysis/result/detail";
 import { Page } from "../../components/Page";
-import { Sheet, type SheetControl } from "../../components/Sheet";
+import { type SheetControl, Sheet } from "../../components/Sheet";
 import { whatIsLeft } from "../../models/army";
 import type { Kind } from "../../models/profile";
 import { selectTable } from "../../state/game/selectors";
 import { followPlanInGame } from "../../state/game/taps";
-import { useAppSelector, useAppDispatch } from "../../state/store";
+import { useAppDispatch, useAppSelector } from "../../state/store";
 import { useLatest } from "../../state/useLatest";
 import { RerollPlans } from "../result/RerollPlans";
 import { Modifiers } from "./chips/Modifiers";
 import { FocusPicker, Picker } from "./pickers/Picker";
+import { PlanSheet } from "./plan/PlanSheet";
 import { Leaders } from "./unit/Leaders";
 import { QuickUnitForm } from "./unit/QuickUnitForm";
+import { SplitFire } from "./unit/SplitFire";
 import { UnitSheet } from "./unit/UnitSheet";
 import { useGameDetail } from "./useCard";
 
 type RoleSheet = "picker" | "casualties" | "leaders" | "quick" | "stats";
-export type SheetName = `${Kind} ${RoleSheet}` | "focus fire" | "modifiers" | "advice" | "new game";
+export type SheetName =
+  `${Kind} ${RoleSheet}` | "focus fire" | "modifiers" | "advice" | "weapons" | "plan" | "new game";
 
 interface GameSheetsProps {
   shown: SheetName | null;
@@ -41,7 +44,7 @@ function unitSheetHeight(table: Table, kind: Kind): number {
   const strips = lines.flatMap(({ models, woundsPerModel }) =>
     models > 1 && woundsPerModel > 1 ? [models + 1, woundsPerModel] : models * woundsPerModel + 1,
   );
-  const rest = kind === "attacker" ? 440 : 260;
+  const rest = kind === "attacker" ? 440 : 330;
   return strips.reduce((height, cells) => height + 42 + 48 * Math.ceil(cells / 7), rest);
 }
 
@@ -86,6 +89,7 @@ function RoleSheets({ kind, shown, show }: GameSheetsProps & { kind: Kind }): Re
 
 export function GameSheets({ shown, show }: GameSheetsProps): ReactNode {
   const close = (): void => show(null);
+  const whose = useAppSelector((state) => WHOSE[state.game.attacking]);
   const control = (name: SheetName): SheetControl => ({ open: shown === name, onClose: close });
   return (
     <>
@@ -93,6 +97,12 @@ export function GameSheets({ shown, show }: GameSheetsProps): ReactNode {
       <RoleSheets kind="defender" shown={shown} show={show} />
       <Sheet title="Focus fire" {...control("focus fire")}>
         <FocusPicker onDone={close} />
+      </Sheet>
+      <Sheet title="Weapons at this target" height={560} {...control("weapons")}>
+        <SplitFire onDone={close} />
+      </Sheet>
+      <Sheet title={`${whose} plan`} {...control("plan")}>
+        <PlanSheet onDone={close} />
       </Sheet>
       <Sheet title="Modifiers" {...control("modifiers")}>
         <Modifiers />

@@ -1,10 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { shallowEqual } from "react-redux";
 import { forcesIn } from "../../analysis/game/forces";
 import { startGame } from "../../analysis/game/moves/turns";
-import { hasOtherPhase } from "../../analysis/game/table";
 import { Page, Screen } from "../../components/Page";
 import { Sheet } from "../../components/Sheet";
 import { SPACE } from "../../components/theme";
@@ -13,9 +11,10 @@ import type { Force } from "../../models/game";
 import { settingsChanged } from "../../state/events";
 import { play } from "../../state/game";
 import { selectTable } from "../../state/game/selectors";
-import { type RootState, useAppDispatch, useAppSelector } from "../../state/store";
+import { selectHasMelee } from "../../state/simulationSelectors";
+import { useAppDispatch, useAppSelector } from "../../state/store";
 import { GameHeader } from "./GameHeader";
-import { GameSheets, type SheetName } from "./GameSheets";
+import { type SheetName, GameSheets } from "./GameSheets";
 import { KeywordField } from "./KeywordField";
 import { NewGame, PlainNewGame } from "./NewGame";
 import { Picks } from "./Picks";
@@ -24,19 +23,13 @@ import { PhaseSwitch } from "./chips/PhaseSwitch";
 import { ToggleRow } from "./chips/ToggleRow";
 import { useIsCramped } from "./useIsCramped";
 
-function phaseToSwitch(state: RootState) {
-  const inHand = selectTable(state).fight?.inHand;
-  if (!inHand || !hasOtherPhase(inHand)) return null;
-  return { side: inHand.side, id: inHand.id, phase: inHand.phase };
-}
-
 /** Where the chips have only one line, the phase switch shares the keyword field's. */
 function KeywordLine({ onNeedTarget }: { onNeedTarget: () => void }): ReactNode {
   const cramped = useIsCramped();
-  const phase = useAppSelector(phaseToSwitch, shallowEqual);
+  const phase = useAppSelector(selectHasMelee);
   const beside = cramped && phase && (
     <View style={styles.phase}>
-      <PhaseSwitch {...phase} />
+      <PhaseSwitch />
     </View>
   );
   return <KeywordField onNeedTarget={onNeedTarget} beside={beside} />;
@@ -62,9 +55,13 @@ export function TournamentView(): ReactNode {
   };
 
   return (
-    <Screen header={<GameHeader onNewGame={askForNewGame} />}>
+    <Screen header={<GameHeader onNewGame={askForNewGame} onPlan={() => setSheet("plan")} />}>
       <Page testID="tournament" contentContainerStyle={styles.content}>
-        <Answer onAdvice={() => setSheet("advice")} onChooseArmies={askForNewGame} />
+        <Answer
+          onAdvice={() => setSheet("advice")}
+          onWeapons={() => setSheet("weapons")}
+          onChooseArmies={askForNewGame}
+        />
         <KeywordLine key={gamesStarted} onNeedTarget={() => setSheet("defender picker")} />
         <ToggleRow
           onMore={() => setSheet("modifiers")}

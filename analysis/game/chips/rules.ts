@@ -5,7 +5,6 @@ import type { Owner } from "../../../models/modifiers";
 import { facing } from "../../attack";
 import { type RuleSwitch, ruleSwitchesOf } from "../../ruleSwitches";
 import { setPairFact, setSideFact, setUnitFact } from "../moves/facts";
-import { keepingPhases } from "../moves/units";
 import type { LiveTable } from "../table";
 import {
   type GameChip,
@@ -71,7 +70,7 @@ function ruleToggle(table: LiveTable, chip: RuleChip): Toggle | undefined {
   const needsOwner =
     owner === "target" && (isBare || all.filter((each) => each.rule.fact === rule.fact).length > 1);
   const label = labelled(rule.label, needsOwner && owner, onSide && !wholeSide && "side");
-  return { label, on, tap: keepingPhases(table, tap) };
+  return { label, on, tap: tap };
 }
 
 export function toggleOf(table: LiveTable, chip: GameChip): Toggle | undefined {

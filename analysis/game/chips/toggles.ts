@@ -5,7 +5,6 @@ import { type Modifier, type Owner, MAIN_MODIFIERS } from "../../../models/modif
 import { labelOf } from "../../modifierWording";
 import type { Move } from "../moves";
 import { setModifier, setSideWide } from "../moves/modifiers";
-import { keepingPhases } from "../moves/units";
 import type { LiveTable } from "../table";
 
 export type Role = Exclude<Owner, "pair">;
@@ -76,6 +75,6 @@ export function modifierToggle(table: LiveTable, chip: ModifierChip): Toggle {
   return {
     label: labelled(name, owner !== modifier.owner && owner, onSide && !wholeSide && "side"),
     on,
-    tap: keepingPhases(table, (wholeSide ? setSideWide : setModifier)(recipient, modifier, !on)),
+    tap: (wholeSide ? setSideWide : setModifier)(recipient, modifier, !on),
   };
 }

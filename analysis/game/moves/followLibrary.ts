@@ -12,6 +12,12 @@ function recordsOf(ledger: Ledger): Record<string, unknown>[] {
   return [...lasting, ...Object.values(turn), ...Object.values(turn.pairs)];
 }
 
+function rekey(record: Record<string, unknown>, from: string, to: string | null): void {
+  if (!(from in record)) return;
+  if (to !== null) record[to] ??= record[from];
+  delete record[from];
+}
+
 /** What `to` has already stays. Null forgets the id. */
 export function replaceId(game: Game, from: string, to: string | null): void {
   const replaced = (ids: string[]): string[] =>
@@ -22,12 +28,13 @@ export function replaceId(game: Game, from: string, to: string | null): void {
     picks.attackers = replaced(picks.attackers);
     if (picks.inHand === from) picks.inHand = to ?? picks.attackers[0] ?? null;
     if (picks.target === from) picks.target = to;
+    const { marks } = player;
+    for (const key of ["inSight", "starred", "leftOut"] as const) marks[key] = replaced(marks[key]);
+    for (const id in marks.outOfReach) marks.outOfReach[id] = replaced(marks.outOfReach[id]);
+    for (const record of [picks.phases, marks.outOfReach]) rekey(record, from, to);
   }
   for (const ledger of Object.values(game.ledgers)) {
-    for (const record of recordsOf(ledger).filter((each) => from in each)) {
-      if (to !== null) record[to] ??= record[from];
-      delete record[from];
-    }
+    for (const record of recordsOf(ledger)) rekey(record, from, to);
     const { attachments } = ledger;
     for (const leader in attachments) if (attachments[leader] === from) attachments[leader] = to;
   }

@@ -20,7 +20,6 @@ import {
 import type { Situation } from "../../../models/simulation";
 import { changesFor } from "../../result/rerolls";
 import type { LiveTable } from "../table";
-import { keepingPhases } from "./units";
 
 export function pairIn(game: Game, { side, id }: UnitRef, targetId: string): Pair {
   const { pairs } = ledgerOf(game, side).turn;
@@ -76,11 +75,11 @@ export function followPlan(table: LiveTable, attackerId: string, change: Situati
   const { attack, fighters, target } = table.fight;
   const place = attack.attackers.findIndex(({ id }) => id === attackerId);
   const changes = place < 0 ? [] : changesFor(attack.situation, fighters, fighters[place], change);
-  return keepingPhases(table, (game) => {
+  return (game) => {
     for (const [{ side, id }, { cpSaveReroll, ...aimed }] of changes) {
       const pair = { side, id, owner: "pair", targetId: target.id } as const;
       if (cpSaveReroll !== undefined) setModifier(pair, SAVE_REROLL, cpSaveReroll)(game);
       Object.assign(pairIn(game, pair, target.id), aimed);
     }
-  });
+  };
 }

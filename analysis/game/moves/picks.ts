@@ -1,21 +1,23 @@
 // Moves that choose who attacks whom.
 import type { Move } from ".";
-import { type Game, MOST_ATTACKERS, type Player, otherSide, sideOf } from "../../../models/game";
+import { type Game, type Player, otherSide, sideOf } from "../../../models/game";
 import type { Kind } from "../../../models/profile";
 
 const RECENT_PICKS = 5;
 
-function picksOf(game: Game): Player["picks"] {
+export function picksIn(game: Game): Player["picks"] {
   return game.players[game.attacking].picks;
 }
 
 /** Focus fire is on one target, so it comes back only with the same pair. */
 export const swap: Move = (game) => {
-  const { inHand, target } = picksOf(game);
+  const { inHand, target } = picksIn(game);
   game.attacking = otherSide(game.attacking);
-  const picks = picksOf(game);
+  const picks = picksIn(game);
   if (target === null) picks.attackers = [];
   else if (picks.target !== inHand || !picks.attackers.includes(target)) picks.attackers = [target];
+  if (picks.target !== inHand || picks.inHand !== target)
+    Object.assign(picks, { phases: {}, planned: false });
   picks.inHand = target;
   picks.target = inHand;
 };
@@ -23,12 +25,12 @@ export const swap: Move = (game) => {
 /** A new pair ends focus fire. */
 export function pick(kind: Kind, id: string): Move {
   return (game) => {
-    const picks = picksOf(game);
+    const picks = picksIn(game);
     const player = game.players[sideOf(game, kind)];
     player.recent = [id, ...player.recent.filter((other) => other !== id)].slice(0, RECENT_PICKS);
     const role = kind === "attacker" ? "inHand" : "target";
     if (picks[role] === id) return;
-    picks[role] = id;
+    Object.assign(picks, { [role]: id, phases: {}, planned: false });
     picks.attackers = picks.inHand === null ? [] : [picks.inHand];
   };
 }
@@ -36,8 +38,9 @@ export function pick(kind: Kind, id: string): Move {
 /** Sets all the attackers, in order. */
 export function focusFire(ids: readonly string[], inHand?: string): Move {
   return (game) => {
-    const picks = picksOf(game);
-    picks.attackers = ids.slice(0, MOST_ATTACKERS);
+    const picks = picksIn(game);
+    picks.attackers = [...ids];
+    for (const id in picks.phases) if (!ids.includes(id)) delete picks.phases[id];
     const wanted = [inHand, picks.inHand, ids[0]];
     picks.inHand = wanted.find((id) => id && picks.attackers.includes(id)) ?? null;
   };

@@ -10,7 +10,6 @@ import {
 } from "../../../models/army";
 import {
   type Fielded,
-  type GamePhase,
   type QuickUnit,
   type Side,
   type UnitRef,
@@ -18,7 +17,6 @@ import {
   ledgerOf,
   quickProfile,
 } from "../../../models/game";
-import type { Table } from "../table";
 import { carryOver, replaceId } from "./followLibrary";
 import { focusFire, pick } from "./picks";
 
@@ -55,26 +53,6 @@ export function switchWeapon(side: Side, id: string, on: boolean): Move {
   return (game) => (ledgerOf(game, side).turn.switches[id] = on);
 }
 
-export function setPhase({ side, id }: UnitRef, phase: GamePhase): Move {
-  return (game) => (ledgerOf(game, side).turn.phases[id] = phase);
-}
-
-/** The move, and then the unit shoots, unless the move took it out of the attack. */
-export function thenShooting(unit: UnitRef, move: Move): Move {
-  return (game) => {
-    move(game);
-    if (game.players[unit.side].picks.attackers.includes(unit.id)) setPhase(unit, "shooting")(game);
-  };
-}
-
-/** The move, without letting it tip an attacker into its other phase under the player's finger. */
-export function keepingPhases({ fight }: Table, move: Move): Move {
-  return (game) => {
-    for (const fighter of fight?.fighters ?? []) setPhase(fighter, fighter.phase)(game);
-    move(game);
-  };
-}
-
 export function setKeywords({ side, id, unit }: Fielded, keywords: string[]): Move {
   return (game) => {
     const byPart = ledgerOf(game, side).keywords;
@@ -91,15 +69,16 @@ export function attachLeader(side: Side, leader: Part, host: Part | null): Move 
 /** Adds it and picks it, or changes the one with its id. */
 export function fieldQuickUnit(side: Side, unit: QuickUnit): Move {
   return (game) => {
-    const { quick, casualties } = ledgerOf(game, side);
+    const { quick } = ledgerOf(game, side);
     const known = quick.find(({ id }) => id === unit.id);
     if (!known) {
       quick.push(unit);
       return pick(kindOfQuick(unit), unit.id)(game);
     }
-    // Wounds lost mean nothing once the unit has another size.
-    const sizes = ["models", "woundsPerModel"];
-    if (sizes.some((key) => known.record[key] !== unit.record[key])) delete casualties[unit.id];
+    const [before, after] = [known, unit].map(
+      ({ id, record }) => loneUnit(quickProfile({ id, record })).parts[0],
+    );
+    carryOver(game, before, after);
     known.record = unit.record;
   };
 }

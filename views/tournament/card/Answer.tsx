@@ -12,18 +12,20 @@ import { ResultCard } from "./ResultCard";
 
 interface AnswerProps {
   onAdvice: () => void;
+  onWeapons: () => void;
   onChooseArmies: () => void;
 }
 
 /** The card, or what it still needs. */
-export function Answer({ onAdvice, onChooseArmies }: AnswerProps): ReactNode {
+export function Answer({ onChooseArmies, ...actions }: AnswerProps): ReactNode {
   const table = useAppSelector(selectTable);
   const missing = useAppSelector(selectMissingKind);
-  if (isLive(table)) return <ResultCard table={table} onAdvice={onAdvice} />;
+  if (isLive(table)) return <ResultCard table={table} {...actions} />;
   const { game, library, attacker, target } = table;
   const obstacle = obstacleOn(table);
   if (obstacle) return <Message icon="Dices" title={obstacle[0]} text={obstacle[1]} />;
-  if (missing) return <GetStarted kind={missing} />;
+  // A quick unit stands in for the kind that the library lacks.
+  if (missing && !attacker && !target) return <GetStarted kind={missing} />;
   const isUnstarted = !game.twoSided && !attacker && !target;
   return (
     <Message

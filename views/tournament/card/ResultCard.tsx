@@ -18,9 +18,10 @@ import { SmallPrint } from "./SmallPrint";
 interface ResultCardProps {
   table: LiveTable;
   onAdvice: () => void;
+  onWeapons: () => void;
 }
 
-export function ResultCard({ table, onAdvice }: ResultCardProps): ReactNode {
+export function ResultCard({ table, onAdvice, onWeapons }: ResultCardProps): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const backgroundColor = useTheme().surface;
@@ -29,7 +30,7 @@ export function ResultCard({ table, onAdvice }: ResultCardProps): ReactNode {
   const { fight } = table;
   const outcome = useCard(fight.attack);
   const played = outcome?.solution.played[fight.fighters.indexOf(fight.inHand)];
-  const hazard = played && hazardOf(fight.inHand, played);
+  const hazard = played && hazardOf(fight.inHand, played, fight.inHand.attacker);
   return (
     <View style={[styles.card, { backgroundColor }]}>
       {/* Words that don't fit scroll in here, so that they never push the controls about. */}
@@ -51,8 +52,13 @@ export function ResultCard({ table, onAdvice }: ResultCardProps): ReactNode {
           {fight.fighters.some(({ phase }) => phase !== "shooting") && (
             <FightBackLine table={table} size={size} />
           )}
-          <SmallPrint table={table} solution={outcome?.solution} brief={cramped} />
         </Touch>
+        <SmallPrint
+          table={table}
+          solution={outcome?.solution}
+          brief={cramped}
+          onWeapons={onWeapons}
+        />
         {hazard && (
           <View style={styles.hazard}>
             <HazardLine

@@ -2,42 +2,55 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { smallPrintOf } from "../../../analysis/game/smallPrint";
 import type { LiveTable } from "../../../analysis/game/table";
-import { PHASE_NAMES } from "../../../analysis/modifierWording";
+import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
+import { Touch } from "../../../components/Touch";
+import { SPACE, layout } from "../../../components/theme";
 import type { Solution } from "../../../engine";
 
 interface SmallPrintProps {
   table: LiveTable;
   solution?: Solution;
   brief: boolean;
+  onWeapons: () => void;
 }
 
-export function SmallPrint({ table, solution, brief }: SmallPrintProps): ReactNode {
-  const { fighters, inHand, target } = table.fight;
-  const { weapons, anti, settings } = smallPrintOf(table, solution);
+/** What the card rests on. A tap on it chooses which weapons attack. */
+export function SmallPrint({ table, solution, brief, onWeapons }: SmallPrintProps): ReactNode {
+  const { inHand, target } = table.fight;
+  const { lead, weapons, anti, settings } = smallPrintOf(table, solution);
   return (
-    <View style={styles.lines}>
-      {!(brief && fighters.length > 1) && (
+    <Touch
+      testID="small-print"
+      accessibilityHint="Chooses which weapons attack"
+      onPress={onWeapons}
+      style={[layout.row, styles.print]}
+    >
+      <View style={styles.lines}>
         <Text size="caption" numberOfLines={brief ? 1 : 2}>
-          <Text size="caption" bold>{`${PHASE_NAMES[inHand.phase]}: `}</Text>
-          {weapons || "no weapon attacks"}
+          <Text
+            size="caption"
+            bold
+            tone={inHand.hasAttacked ? "accentText" : "text"}
+          >{`${lead}: `}</Text>
+          {weapons}
         </Text>
-      )}
-      {anti !== "" && (
-        <Text size="caption" bold tone="accentText">
-          {`Sets off ${anti}`}
+        {anti !== "" && <Text size="caption" bold tone="accentText">{`Sets off ${anti}`}</Text>}
+        {!table.game.twoSided && inHand.id === target.id && (
+          <Text size="caption" bold>
+            One unit on both sides. New game offers a mirror match.
+          </Text>
+        )}
+        <Text size="caption" tone="muted">
+          {settings}
         </Text>
-      )}
-      {!table.game.twoSided && inHand.id === target.id && (
-        <Text size="caption" bold>
-          One unit on both sides. New game offers a mirror match.
-        </Text>
-      )}
-      <Text size="caption" tone="muted">
-        {settings}
-      </Text>
-    </View>
+      </View>
+      <Icon name="ChevronRight" tone="muted" />
+    </Touch>
   );
 }
 
-const styles = StyleSheet.create({ lines: { gap: 2 } });
+const styles = StyleSheet.create({
+  print: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
+  lines: { flex: 1, gap: 2 },
+});

@@ -58,7 +58,6 @@ function LiveModifiers({ table }: { table: LiveTable }): ReactNode {
   const [typed, setTyped] = useState("");
   const query = typed.trim();
   const perLine = width / fontScale < 300 ? 1 : 2;
-  const { inHand } = table.fight;
   const lines = modifierSections(table, role, wholeSide, query).flatMap((section) =>
     linesOf(section, perLine),
   );
@@ -67,7 +66,7 @@ function LiveModifiers({ table }: { table: LiveTable }): ReactNode {
     line === RULES_LINE ? (
       <View style={[layout.sections, styles.title]}>
         <Section title="Phase">
-          <PhaseSwitch withBoth side={inHand.side} id={inHand.id} phase={inHand.phase} />
+          <PhaseSwitch />
         </Section>
         <RulesetChoice />
       </View>

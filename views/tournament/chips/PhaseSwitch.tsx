@@ -1,18 +1,12 @@
 import type { ReactNode } from "react";
-import { setPhase } from "../../../analysis/game/moves/units";
+import { setPhase } from "../../../analysis/game/moves/turns";
 import { PHASE_NAMES } from "../../../analysis/modifierWording";
 import { Segmented } from "../../../components/Segmented";
-import type { GamePhase, UnitRef } from "../../../models/game";
+import type { GamePhase } from "../../../models/game";
 import { play } from "../../../state/game";
-import { useAppDispatch } from "../../../state/store";
+import { useAppDispatch, useAppSelector } from "../../../state/store";
 
-interface PhaseSwitchProps extends UnitRef {
-  phase: GamePhase;
-  /** Also offers all weapons at once. */
-  withBoth?: boolean;
-}
-
-export function PhaseSwitch({ side, id, phase, withBoth }: PhaseSwitchProps): ReactNode {
+export function PhaseSwitch(): ReactNode {
   const dispatch = useAppDispatch();
   return (
     <Segmented<GamePhase>
@@ -20,10 +14,9 @@ export function PhaseSwitch({ side, id, phase, withBoth }: PhaseSwitchProps): Re
       options={[
         ["shooting", PHASE_NAMES.shooting],
         ["melee", PHASE_NAMES.melee],
-        ...(withBoth || phase === "all" ? [["all", "Both"] as const] : []),
       ]}
-      value={phase}
-      onChange={(chosen) => dispatch(play(setPhase({ side, id }, chosen)))}
+      value={useAppSelector((state) => state.game.phase)}
+      onChange={(chosen) => dispatch(play(setPhase(chosen)))}
     />
   );
 }

@@ -2,12 +2,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { toggleOf } from "../../../analysis/game/chips/rules";
 import { MAIN_CHIPS, keyOf, modifiersThatAreOn } from "../../../analysis/game/chips/toggles";
-import { type LiveTable, hasOtherPhase } from "../../../analysis/game/table";
+import type { LiveTable } from "../../../analysis/game/table";
 import { labelOf } from "../../../analysis/modifierWording";
 import { Chip, ChipStrip } from "../../../components/Chip";
 import { SPACE, layout } from "../../../components/theme";
 import { selectLiveTable } from "../../../state/game/selectors";
 import { selectRuleset } from "../../../state/selectors";
+import { selectHasMelee } from "../../../state/simulationSelectors";
 import { useAppSelector } from "../../../state/store";
 import { useIsCramped } from "../useIsCramped";
 import { PhaseSwitch } from "./PhaseSwitch";
@@ -52,8 +53,7 @@ function Frame({ onMore, hidden = 0, busy, scrollKey, children }: FrameProps): R
 
 function LiveRow({ table, onMore }: { table: LiveTable; onMore: () => void }): ReactNode {
   const cramped = useIsCramped();
-  const { inHand } = table.fight;
-  const withPhase = !cramped && hasOtherPhase(inHand);
+  const withPhase = useAppSelector(selectHasMelee) && !cramped;
   const places = withPhase ? PLACES - 2 : PLACES;
   const row = useRow(table, places);
   const chips = row.chips.slice(0, places);
@@ -64,7 +64,7 @@ function LiveRow({ table, onMore }: { table: LiveTable; onMore: () => void }): R
     <Frame onMore={onMore} hidden={hidden.length} busy={row.busy} scrollKey={shown.join()}>
       {withPhase && (
         <View style={styles.phase}>
-          <PhaseSwitch side={inHand.side} id={inHand.id} phase={inHand.phase} />
+          <PhaseSwitch />
         </View>
       )}
       {chips.map((chip, at) => {

@@ -7,16 +7,14 @@ import {
   kindFor,
 } from "../../../analysis/game/candidates";
 import { describeCasualties } from "../../../analysis/game/cardWording";
-import { figuresOf } from "../../../analysis/game/pickWording";
+import { describeLeft, figuresOf } from "../../../analysis/game/pickWording";
 import type { Fight } from "../../../analysis/game/table";
 import { PHASE_NAMES } from "../../../analysis/modifierWording";
 import { ListRow } from "../../../components/Rows";
 import { Text } from "../../../components/Text";
 import { whatIsLeft } from "../../../models/army";
 import type { Fielded, Ranking } from "../../../models/game";
-import { type Profile, isAttacker } from "../../../models/profile";
-import { counted } from "../../../utils/format";
-import { defenderLine } from "../../../utils/statLines";
+import type { Profile } from "../../../models/profile";
 import { useCard } from "../useCard";
 
 interface PreviewProps {
@@ -49,18 +47,20 @@ interface CandidateRowProps extends Question {
 
 /** A unit, what is left of it, and what picking it would do. */
 export function CandidateRow(props: CandidateRowProps): ReactNode {
-  const { table, purpose, shooting, profile, ranking, isRecent, namesArmy, onPress } = props;
+  const { table, purpose, charging, profile, ranking, isRecent, namesArmy, onPress } = props;
   const unit = fieldCandidate(table, kindFor(purpose), profile.id);
   if (!unit) return null;
-  const fight = fightWith({ table, purpose, shooting }, unit);
+  const fight = fightWith({ table, purpose, charging }, unit);
   const fighter = fight?.fighters.find(({ id }) => purpose === "defender" || id === unit.id);
   const adding = purpose === "focus fire";
   const picked = purpose === "defender" ? [table.target] : adding ? table.team : [table.attacker];
   const isPicked = picked.some((each) => each?.id === unit.id);
   const about = [
     namesArmy && profile.army,
-    fighter && PHASE_NAMES[fighter.phase],
-    isAttacker(profile) ? counted(profile.models, "model") : defenderLine(profile),
+    fighter?.hasAttacked
+      ? "Has attacked"
+      : fighter && fighter.phase !== table.game.phase && PHASE_NAMES[fighter.phase],
+    describeLeft(unit, kindFor(purpose)),
   ];
   return (
     <ListRow

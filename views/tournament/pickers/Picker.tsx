@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { describeRunning } from "../../../analysis/game/cardWording";
-import type { Move } from "../../../analysis/game/moves";
-import { focusFire, pick } from "../../../analysis/game/moves/picks";
+import { pick } from "../../../analysis/game/moves/picks";
+import { toggleInTeam } from "../../../analysis/game/moves/team";
 import { ROLE_NAMES } from "../../../analysis/game/sides";
 import { Button } from "../../../components/Button";
 import { Text } from "../../../components/Text";
@@ -24,7 +24,7 @@ interface PickerProps {
 export function Picker({ kind, onDone, onQuickUnit }: PickerProps): ReactNode {
   return (
     <>
-      <UnitList purpose={kind} moveFor={(id) => pick(kind, id)} onPicked={onDone} />
+      <UnitList purpose={kind} moveFor={({ id }) => pick(kind, id)} onPicked={onDone} />
       <View style={[layout.gutter, layout.footer]}>
         <Button icon="Pencil" label={`Set up a quick ${ROLE_NAMES[kind]}`} onPress={onQuickUnit} />
       </View>
@@ -34,13 +34,8 @@ export function Picker({ kind, onDone, onQuickUnit }: PickerProps): ReactNode {
 
 /** A sheet's content: adds attackers to the same target, and takes them off again. */
 export function FocusPicker({ onDone }: { onDone: () => void }): ReactNode {
-  const { fight } = useAppSelector(selectTable);
-  const outcome = useCard(fight?.attack);
-  const ids = fight?.fighters.map(({ id }) => id) ?? [];
-  const moveFor = (id: string): Move => {
-    const others = ids.filter((other) => other !== id);
-    return focusFire(ids.includes(id) && others.length > 0 ? others : [...others, id], id);
-  };
+  const table = useAppSelector(selectTable);
+  const outcome = useCard(table.fight?.attack);
   return (
     <>
       <View style={[layout.gutter, layout.footer]}>
@@ -48,9 +43,12 @@ export function FocusPicker({ onDone }: { onDone: () => void }): ReactNode {
           {outcome ? describeRunning(outcome.running) : "…"}
         </Text>
       </View>
-      <UnitList purpose="focus fire" moveFor={moveFor} />
+      <UnitList
+        purpose="focus fire"
+        moveFor={(unit, charging) => toggleInTeam(table, unit, charging)}
+      />
       <View style={[layout.gutter, layout.stack, layout.footer]}>
-        {ids.length === MOST_ATTACKERS && (
+        {table.team.length >= MOST_ATTACKERS && (
           <Text tone="muted" centred>{`Focus fire takes up to ${MOST_ATTACKERS} attackers.`}</Text>
         )}
         <Button kind="primary" label="Done" onPress={onDone} />

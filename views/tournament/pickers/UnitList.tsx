@@ -3,7 +3,6 @@ import { View } from "react-native";
 import { type Purpose, kindFor } from "../../../analysis/game/candidates";
 import type { Move } from "../../../analysis/game/moves";
 import { filterBy, rankBy } from "../../../analysis/game/moves/picks";
-import { thenShooting } from "../../../analysis/game/moves/units";
 import { Chip } from "../../../components/Chip";
 import { GroupedList } from "../../../components/GroupedList";
 import { TagFilter } from "../../../components/TagFilter";
@@ -21,7 +20,7 @@ import { useCandidates } from "./useCandidates";
 
 interface UnitListProps {
   purpose: Purpose;
-  moveFor: (unitId: string) => Move;
+  moveFor: (unit: Fielded, charging: boolean) => Move;
   onPicked?: () => void;
 }
 
@@ -31,8 +30,9 @@ export function UnitList({ purpose, moveFor, onPicked }: UnitListProps): ReactNo
   const table = useAppSelector(selectTable);
   const kind = kindFor(purpose);
   const [query, setQuery] = useState("");
-  const [shooting, setShooting] = useState(false);
-  const listed = useCandidates({ table, purpose, shooting }, query);
+  const [charging, setCharging] = useState(false);
+  const [withSpent, setWithSpent] = useState(false);
+  const listed = useCandidates({ table, purpose, charging }, query, withSpent);
   const { opening, rows, offered, recent, hasForce, tag, canRank } = listed;
   const { ranking } = table.game;
   const targets = kind === "defender" ? offered : [opening.target?.unit];
@@ -41,8 +41,7 @@ export function UnitList({ purpose, moveFor, onPicked }: UnitListProps): ReactNo
     ["wipe", "Likeliest wipe"],
   ];
   const choose = (unit: Fielded): void => {
-    const move = moveFor(unit.id);
-    dispatch(play(shooting ? thenShooting(unit, move) : move));
+    dispatch(play(moveFor(unit, charging)));
     onPicked?.();
   };
   return (
@@ -62,6 +61,13 @@ export function UnitList({ purpose, moveFor, onPicked }: UnitListProps): ReactNo
           query={query}
           onChange={(chosen) => dispatch(play(filterBy(kind, chosen)))}
         >
+          {listed.spent.size > 0 && (
+            <Chip
+              label={`Has attacked (${listed.spent.size})`}
+              on={withSpent}
+              onPress={() => setWithSpent(!withSpent)}
+            />
+          )}
           {canRank && (
             <>
               {rankings.map(([each, label]) => (
@@ -72,9 +78,11 @@ export function UnitList({ purpose, moveFor, onPicked }: UnitListProps): ReactNo
                   onPress={() => dispatch(play(rankBy(each === ranking ? null : each)))}
                 />
               ))}
-              {offered.some(hasMeleeWeapon) && (
-                <Chip label="Shooting" on={shooting} onPress={() => setShooting(!shooting)} />
-              )}
+              {purpose === "focus fire" &&
+                table.game.phase === "shooting" &&
+                offered.some(hasMeleeWeapon) && (
+                  <Chip label="Then charge" on={charging} onPress={() => setCharging(!charging)} />
+                )}
             </>
           )}
         </TagFilter>
@@ -82,12 +90,20 @@ export function UnitList({ purpose, moveFor, onPicked }: UnitListProps): ReactNo
       <GroupedList
         items={rows ?? []}
         scrollKey={`${ranking} ${tag} ${query}`}
-        emptyText={offered.length === 0 ? `No ${kind}s yet.` : rows ? NO_MATCH : "Ranking…"}
+        emptyText={
+          offered.length === 0
+            ? `No ${kind}s yet.`
+            : !rows
+              ? "Ranking…"
+              : query || listed.spent.size === 0
+                ? NO_MATCH
+                : "All have attacked."
+        }
         renderRow={(profile) => (
           <CandidateRow
             table={purpose === "focus fire" ? table : opening}
             purpose={purpose}
-            shooting={shooting}
+            charging={charging}
             profile={profile}
             ranking={ranking}
             isRecent={recent.includes(profile.id)}

@@ -23,7 +23,11 @@ interface Listed extends Candidates {
   rows?: Profile[];
 }
 
-export function useCandidates({ table, purpose, shooting }: Question, query: string): Listed {
+export function useCandidates(
+  { table, purpose, charging }: Question,
+  query: string,
+  withSpent: boolean,
+): Listed {
   const kind = kindFor(purpose);
   const [opening] = useState(table);
   const [candidates] = useState(() => candidatesOf(table, kind));
@@ -39,14 +43,18 @@ export function useCandidates({ table, purpose, shooting }: Question, query: str
   }, [offered, tag, recent]);
   const inOrder = useTask(
     useCallback(
-      () => ranked({ table: opening, purpose, shooting }, pool, ranking),
-      [opening, purpose, shooting, pool, ranking],
+      () => ranked({ table: opening, purpose, charging }, pool, ranking),
+      [opening, purpose, charging, pool, ranking],
     ),
   );
   const leading = [
     ...(purpose === "focus fire" ? candidates.attacking : []),
     ...(ranking ? (inOrder?.map(({ id }) => id) ?? []) : recent),
   ];
-  const rows = inOrder && rowsOf(candidates, pool, leading, query);
+  const rows =
+    inOrder &&
+    rowsOf(candidates, pool, leading, query).filter(
+      ({ id }) => withSpent || charging || query.trim() || !candidates.spent.has(id),
+    );
   return { ...candidates, opening, tag, canRank, rows };
 }

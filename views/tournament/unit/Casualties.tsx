@@ -1,20 +1,17 @@
-import { Fragment, type ReactNode, useState } from "react";
-import { takeCasualties } from "../../../analysis/game/moves/units";
+import { type ReactNode, Fragment, useState } from "react";
 import { NumberStrip } from "../../../components/NumberStrip";
 import { Text } from "../../../components/Text";
 import { whatIsLeft, woundsLostWith, woundsOnHurtModel } from "../../../models/army";
 import type { Fielded } from "../../../models/game";
-import { play } from "../../../state/game";
-import { useAppDispatch } from "../../../state/store";
 
 interface CasualtiesProps {
   fielded: Fielded;
+  onChange: (woundsLost: number[]) => void;
   onDone: () => void;
 }
 
 /** For each stat line, a strip of the models left and one of the wounds left on its hurt model. */
-export function Casualties({ fielded, onDone }: CasualtiesProps): ReactNode {
-  const dispatch = useAppDispatch();
+export function Casualties({ fielded, onChange, onDone }: CasualtiesProps): ReactNode {
   const { lines } = whatIsLeft(fielded.unit, fielded.overlay);
   const [askedAt, setAskedAt] = useState<number | null>(null);
 
@@ -22,12 +19,7 @@ export function Casualties({ fielded, onDone }: CasualtiesProps): ReactNode {
     const lost = lines.map((line, other) =>
       other === at ? woundsLostWith(line, models, onHurtModel) : line.woundsLost,
     );
-    // No number on the strip would bring a hurt model back as it was.
-    const line = lines[at];
-    const losesWounds = models === 0 && woundsOnHurtModel(line) < line.woundsPerModel;
-    dispatch(
-      play(takeCasualties(fielded, lost), losesWounds ? `${line.name}: none left` : undefined),
-    );
+    onChange(lost);
   };
   const setWounds = (at: number, wounds: number): void => {
     leave(at, wounds === 0 ? 0 : Math.max(1, lines[at].modelsLeft), wounds);

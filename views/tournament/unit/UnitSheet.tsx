@@ -1,19 +1,18 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { after } from "../../../analysis/game/moves";
-import {
-  allocate,
-  keepingPhases,
-  restore,
-  takeCasualties,
-} from "../../../analysis/game/moves/units";
+import { allocate, restore } from "../../../analysis/game/moves/units";
 import { pickedAs, quickUnitOf } from "../../../analysis/game/table";
 import { Button } from "../../../components/Button";
+import { Group } from "../../../components/Group";
 import { Page } from "../../../components/Page";
+import { ListRow } from "../../../components/Rows";
 import { layout } from "../../../components/theme";
 import { whatIsLeft } from "../../../models/army";
+import { sum } from "../../../models/army/unit";
 import type { Kind } from "../../../models/profile";
 import { play } from "../../../state/game";
+import { enterResult } from "../../../state/game/results";
 import { selectTable } from "../../../state/game/selectors";
 import { useAppDispatch, useAppSelector } from "../../../state/store";
 import { AllocationChips } from "../../result/AllocationChips";
@@ -33,39 +32,71 @@ export function UnitSheet({ kind, onDone, onLeaders, onEdit }: UnitSheetProps): 
   const dispatch = useAppDispatch();
   const table = useAppSelector(selectTable);
   const fielded = pickedAs(table, kind);
+  // As on opening, so that a second entry for one attack does not mark the next attacker.
+  const [attacker] = useState(
+    kind === "defender" && !table.fight?.inHand.hasAttacked ? table.fight?.inHand : undefined,
+  );
+  const [hasRolled, setHasRolled] = useState(true);
   if (!fielded) return null;
   const { game } = table;
   const { unit, overlay } = fielded;
   const { lines, destroyed } = whatIsLeft(unit, overlay);
   const everyWound = lines.map(({ models, woundsPerModel }) => models * woundsPerModel);
-  const finish = (...args: Parameters<typeof play>): void => {
-    dispatch(play(...args));
+  const asItIs = lines.map(({ woundsLost }) => woundsLost);
+  // Wounds that come back are a correction, and no attack's result.
+  const enter = (lost: number[]): void =>
+    dispatch(
+      enterResult(
+        fielded,
+        lost,
+        hasRolled && sum(lost) >= sum(asItIs) ? (attacker?.id ?? null) : null,
+      ),
+    );
+  const finish = (lost: number[]): void => {
+    enter(lost);
+    onDone();
+  };
+  const heal = (): void => {
+    dispatch(play(restore(fielded), `${unit.name} is at full strength`));
     onDone();
   };
   return (
     <>
       <LiveFigures table={table} />
       <Page>
-        <Casualties fielded={fielded} onDone={onDone} />
+        {attacker && (
+          <Group>
+            <ListRow
+              title={`${attacker.unit.name} has attacked`}
+              titleLines={2}
+              checked={hasRolled}
+              onPress={() => setHasRolled(!hasRolled)}
+            />
+          </Group>
+        )}
+        <Casualties fielded={fielded} onChange={enter} onDone={onDone} />
         <View style={layout.wrap}>
+          {attacker && (
+            <Button grow label="No damage" disabled={!hasRolled} onPress={() => finish(asItIs)} />
+          )}
           <Button
             grow
             kind="danger"
             label="Destroyed"
             disabled={destroyed}
-            onPress={() => finish(takeCasualties(fielded, everyWound), `${unit.name} is destroyed`)}
+            onPress={() => finish(everyWound)}
           />
           <Button
             grow
             label="Full strength"
             disabled={after(game, restore(fielded)) === game}
-            onPress={() => finish(restore(fielded), `${unit.name} is at full strength`)}
+            onPress={heal}
           />
         </View>
         {kind === "defender" && (
           <AllocationChips
             target={fielded}
-            onChange={(chosen) => dispatch(play(keepingPhases(table, allocate(fielded, chosen))))}
+            onChange={(chosen) => dispatch(play(allocate(fielded, chosen)))}
           />
         )}
         {quickUnitOf(table, fielded) ? (
@@ -75,7 +106,7 @@ export function UnitSheet({ kind, onDone, onLeaders, onEdit }: UnitSheetProps): 
             <Button icon="Link" label="Leaders for this game" onPress={onLeaders} />
           )
         )}
-        {kind === "attacker" && <UnitWeapons table={table} fielded={fielded} />}
+        {kind === "attacker" && <UnitWeapons fielded={fielded} />}
       </Page>
     </>
   );

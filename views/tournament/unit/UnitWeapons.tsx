@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Move } from "../../../analysis/game/moves";
-import { correctCount, keepingPhases, switchWeapon } from "../../../analysis/game/moves/units";
-import type { Table } from "../../../analysis/game/table";
+import { correctCount, switchWeapon } from "../../../analysis/game/moves/units";
 import { weaponLabel } from "../../../analysis/result/adviceWording";
 import { Group, Section } from "../../../components/Group";
 import { ListRow } from "../../../components/Rows";
@@ -17,15 +16,15 @@ import { useAppDispatch } from "../../../state/store";
 const COUNTS = { min: 0, max: RANGES.weaponCount.max };
 
 /** The living parts' weapons, to switch off or to correct how many the survivors carry. */
-export function UnitWeapons({ table, fielded }: { table: Table; fielded: Fielded }): ReactNode {
+export function UnitWeapons({ fielded }: { fielded: Fielded }): ReactNode {
   const dispatch = useAppDispatch();
   const { side, unit, overlay } = fielded;
-  const make = (move: Move): void => dispatch(play(keepingPhases(table, move)));
+  const make = (move: Move): void => dispatch(play(move));
   const carried = weaponsLeft(unit, overlay).filter(({ models }) => models > 0);
   const weapons = carried.map(({ weapon }) => weapon);
   if (carried.length === 0) return null;
   return (
-    <Section title="Weapons and how many attack">
+    <Section title="Weapons that it still carries">
       <Group>
         {carried.map(({ weapon, models }) => (
           <StepperRow
