@@ -39,3 +39,5 @@ export type {
   Task,
   WeaponInput,
 } from "./types";
+
+export { PLAN_LIMITS, POINTS_PER_WOUND, planTurnInSteps } from "./plan";
