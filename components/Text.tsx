@@ -41,6 +41,8 @@ const useTones = themed((theme) => ({
   muted: { color: theme.muted },
   accentText: { color: theme.accentText },
   dangerText: { color: theme.dangerText },
+  mine: { color: theme.mine },
+  theirs: { color: theme.theirs },
   onFill: { color: theme.onFill },
 }));
 

@@ -15,6 +15,9 @@ const LIGHT = {
   accentText: "#4559d0",
   accentFill: "#4559d0",
   accentWash: "#e6eaff",
+  /** The two sides of a game, always beside their word. Teal and orange differ to colour-blind eyes. */
+  mine: "#0f6b66",
+  theirs: "#a8420a",
   onFill: "#ffffff",
   dangerText: "#b91c1c",
   dangerFill: "#c62828",
@@ -37,6 +40,8 @@ const DARK: Theme = {
   muted: "#b8b8c0",
   accentText: "#a5b4fc",
   accentWash: "#2c3260",
+  mine: "#5eead4",
+  theirs: "#fdba74",
   dangerText: "#fca5a5",
   warningWash: "#463811",
   shades: ["#2e2e34", "#31354f", "#353e72", "#3a4796", "#4152ba"],
