@@ -43,3 +43,38 @@ export const PHASE_NAMES: Record<Phase, string> = {
   all: "All weapons",
   stronger: "Stronger phase",
 };
+
+const plus = (value: string): string => `+${value}`;
+const roll = (value: string): string => `${value}+`;
+const WORDS: Partial<Record<string, string>> = {
+  ones: "1s",
+  failed: "Failed",
+  nonCritical: "Non-crit",
+  "1:2:D3": "D3 on 2+",
+  "6:4:1": "6D6, 4+",
+};
+const worded = (value: string): string => WORDS[value] ?? value;
+
+/** By effect: the name that its modifiers share, and what each of them adds to it. */
+const RUNS: Partial<Record<string, [string, (value: string) => string]>> = {
+  attacksMod: ["Attacks", plus],
+  rerollHits: ["Re-roll hits", worded],
+  criticalHitOn: ["Critical hits", roll],
+  sustainedHits: ["Sustained Hits", worded],
+  strengthMod: ["Strength", plus],
+  rerollWounds: ["Re-roll wounds", worded],
+  criticalWoundOn: ["Critical wounds", roll],
+  apMod: ["Better AP", (value) => `by ${value}`],
+  invuln: ["Invulnerable save", (value) => `${value}++`],
+  damageMod: ["Damage", plus],
+  fnp: ["Feel No Pain", roll],
+  mortalFnp: ["Feel No Pain against mortals", roll],
+  mortalWounds: ["Mortal wounds", worded],
+};
+
+/** A modifier as one step of a stepper, such as "Feel No Pain" and "5+". */
+export function asStep({ id, label }: Modifier): { name: string; value: string } {
+  const [key, ...value] = id.split(":");
+  const [name, format] = RUNS[key] ?? [label, worded];
+  return { name, value: format(value.join(":")) };
+}

@@ -8,48 +8,51 @@ import { SPACE, TOUCH_SIZE, layout, themed } from "./theme";
 interface ChipProps {
   label: string;
   onPress: () => void;
-  /** Makes the chip a switch. Without it, it is a button that shows `icon`. */
+  /** Makes the chip a switch. Without it, it is a button. */
   on?: boolean;
   icon?: IconName;
   /** A second, smaller line. */
   detail?: string;
+  /** What it does, under both. */
+  note?: string;
   spokenLabel?: string;
-  /** For a chip of a fixed size: a long label is set smaller, on two lines at most. */
+  /** For a chip of a fixed size: two lines at most, with the dot on the second to give the label room. */
   fitted?: boolean;
+  small?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-const SHORT_LABEL = 12;
-
 export function Chip(props: ChipProps): ReactNode {
-  const { label, onPress, on, icon, detail, spokenLabel, fitted, style } = props;
+  const { label, onPress, on, icon, detail, note, spokenLabel, fitted, small, style } = props;
   const colours = useColours();
+  const lines = fitted ? 1 : undefined;
+  const dot = on !== undefined && (
+    <View style={[styles.dot, on ? colours.dotOn : colours.dotOff]} />
+  );
+  const isDotBelow = fitted && detail !== undefined;
   return (
     <Touch
       role={on === undefined ? "button" : "switch"}
       aria-checked={on}
-      aria-label={spokenLabel ?? (detail ? `${label}, ${detail}` : label)}
+      aria-label={spokenLabel ?? [label, detail, note].filter(Boolean).join(", ")}
       repeats={on === undefined ? undefined : label}
       onPress={onPress}
-      style={[styles.chip, on ? colours.on : colours.off, style]}
+      style={[styles.chip, small && styles.small, on ? colours.on : colours.off, style]}
     >
-      {icon ? (
-        <Icon name={icon} size={14} />
-      ) : (
-        <View style={[styles.dot, on ? colours.dotOn : colours.dotOff]} />
-      )}
+      {icon ? <Icon name={icon} size={14} /> : !isDotBelow && dot}
       <View style={layout.shrink}>
-        <Text
-          size={fitted && label.length > SHORT_LABEL ? "caption" : "body"}
-          numberOfLines={fitted ? 2 : undefined}
-        >
+        <Text size={small ? "caption" : "body"} numberOfLines={lines}>
           {label}
         </Text>
         {detail !== undefined && (
-          <Text size="caption" tone="muted" numberOfLines={fitted ? 1 : undefined}>
-            {detail}
-          </Text>
+          <View style={styles.detail}>
+            {isDotBelow && dot}
+            <Text size="caption" tone="muted" numberOfLines={lines} style={layout.shrink}>
+              {detail}
+            </Text>
+          </View>
         )}
+        {note !== undefined && <Text size="caption">{note}</Text>}
       </View>
     </Touch>
   );
@@ -88,6 +91,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
   },
+  small: { paddingHorizontal: SPACE.sm },
+  detail: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   dot: { width: 10, height: 10, borderRadius: 5, borderWidth: 1.5 },
   strip: { flexGrow: 0, flexShrink: 0 },
 });

@@ -37,7 +37,7 @@ const CIRCUMSTANCES = [
   circumstance("stationary", "Stationary", "attacker", "position"),
   circumstance("charged", "Charged", "attacker", "position"),
   circumstance("indirect", "Indirect fire", "pair", "position"),
-  circumstance("sparePrecision", "Spare the leader", "pair", "save"),
+  circumstance("sparePrecision", "Skip Precision", "pair", "save"),
 ];
 
 const EFFECTS = keysOn("effect").flatMap((key) => {

@@ -8,9 +8,11 @@ import { useAppDispatch, useAppSelector } from "../state/store";
 /** The header of the tabs and of Tournament Mode, with the toggle between them. */
 export function HomeHeader({
   title,
+  small,
   children,
 }: {
   title?: string;
+  small?: boolean;
   children?: ReactNode;
 }): ReactNode {
   const dispatch = useAppDispatch();
@@ -23,7 +25,8 @@ export function HomeHeader({
         spokenLabel="Tournament Mode"
         on={on}
         onPress={() => dispatch(settingsChanged({ tournamentMode: !on }))}
-        style={layout.shrink}
+        small={small}
+        style={title !== undefined && layout.shrink}
       />
     </Header>
   );

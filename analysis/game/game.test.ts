@@ -1,16 +1,21 @@
 import { adviseAttackReroll, adviseReroll, finish, solve } from "../../engine";
+import { plainAbility } from "../../models/ability";
 import { sampleProfiles } from "../../models/samples";
 import { renameArmy } from "../../state/armies";
 import { settingsChanged } from "../../state/events";
 import { saveQuickUnit } from "../../state/game/quickUnits";
 import { deleteProfile, saveProfile } from "../../state/profiles";
 import { Player } from "../../testing/game";
+import { asStep } from "../modifierWording";
 import { planInUse } from "../result/rerolls";
 import { candidatesOf, ranked } from "./candidates";
 import { detailOfCard } from "./card";
 import { headline } from "./cardWording";
+import { linesOf, stepOf, stepTo } from "./chips/lines";
 import { chooseRow } from "./chips/row";
 import { toggleOf } from "./chips/rules";
+import { modifierSections } from "./chips/sections";
+import { keyOf } from "./chips/toggles";
 import { worthOf } from "./chips/worth";
 import { fatesOf } from "./fates";
 import { followPlan } from "./moves/modifiers";
@@ -18,6 +23,7 @@ import { focusFire, pick, rankBy, swap } from "./moves/picks";
 import { nextTurn, setPhase, startGame } from "./moves/turns";
 import { attachLeader, correctCount, fieldQuickUnit, setKeywords } from "./moves/units";
 import { recordFrom, statsFrom } from "./quickStats";
+import { smallPrintOf } from "./smallPrint";
 
 const ARMIES = ["Frontier Company", "Ashen Host"];
 const start = (...armies) => Player.start(sampleProfiles(), ...armies);
@@ -137,13 +143,86 @@ test("the big figure is the wipe chance when it is in doubt, else the usual loss
   expect(big(player.pick("Rifle squad"))).toMatch(/^\d+% to deal any wound$/);
 });
 
-test("the row holds what is on, then abilities, then what else changes this pair", async () => {
-  const player = (await start(ARMIES[1], ARMIES[0])).pick("Heavy tank", "Battle tank");
-  const row = finish(chooseRow(player.tap("fnp:6").table, 8));
-  const labels = row.map((chip) => toggleOf(player.table, chip).label);
-  expect(labels.slice(0, 3)).toEqual(["Feel No Pain 6+", "Smoke screen", "Cover"]);
-  expect(labels).not.toContain("Big game");
-  for (const chip of row) expect(finish(worthOf(player.table, chip))).toMatch(/^[+−]\d/);
+const labels = ({ table }, row) => row.map((chip) => toggleOf(table, chip).label);
+
+test("the row holds Cover, what is on, facts and rules, and only then buffs", async () => {
+  const player = (await start(ARMIES[1], ARMIES[0])).pick("Heavy tank", "Battle tank").tap("fnp:6");
+  const row = labels(player, chooseRow(player.table, 5));
+  expect(row.slice(0, 2)).toEqual(["Cover", "Feel No Pain 6+"]);
+  expect(row).not.toContain("Big game");
+  expect(labels(player, chooseRow(player.table, row.indexOf("Save re-roll")))).toContain(
+    "Smoke screen",
+  );
+});
+
+test("for every pair, chips keep their places and no fact that counts is left out", async () => {
+  const player = await start(...ARMIES);
+  const [attackers, targets] = ["attacker", "defender"].map(
+    (kind) => candidatesOf(player.table, kind).offered,
+  );
+  let last = [];
+  for (const attacker of attackers) {
+    for (const target of targets) {
+      const { table } = player
+        .play(pick("attacker", attacker.id))
+        .play(pick("defender", target.id));
+      const row = chooseRow(table, 5, last);
+      const keys = row.map(keyOf);
+      expect([keys[0], new Set(keys).size]).toEqual(["target inCover", 5]);
+      last.map(keyOf).forEach((key, at) => expect([-1, at]).toContain(keys.indexOf(key)));
+      for (const fact of ["halfRange", "stationary", "charged", "sparePrecision"]) {
+        if (/^[+−]/.test(worth(player, fact))) expect(keys).toContain(keyOf(player.chip(fact)));
+      }
+      last = row;
+    }
+  }
+});
+
+test.each([
+  ["tenth", [], ["grenade", "tankShock"]],
+  ["tenth", ["INFANTRY"], []],
+  ["tenth", ["Infantry", "Grenades"], ["grenade"]],
+  ["eleventh", ["EXPLOSIVES"], ["grenade"]],
+  ["tenth", ["VEHICLE"], ["tankShock"]],
+  ["tenth", ["MONSTER"], []],
+  ["eleventh", ["MONSTER"], ["tankShock"]],
+])("%s: a unit with the keywords %j is offered %j", async (ruleset, keywords, offered) => {
+  const player = (await start(...ARMIES)).pick("Rifle squad", "Horde");
+  player.store.dispatch(settingsChanged({ ruleset }));
+  const { parts } = player.table.attacker.unit;
+  for (const { defender } of parts)
+    await player.store.dispatch(saveProfile({ ...defender, keywords }, defender.id));
+  const flags = ["shooting", "melee"].flatMap((phase) =>
+    chooseRow(player.play(setPhase(phase)).table, 20).map((chip) => chip.modifier?.flag),
+  );
+  expect(["grenade", "tankShock"].filter((flag) => flags.includes(flag))).toEqual(offered);
+});
+
+test("each slot of several modifiers is one stepper, which can step below its army's", async () => {
+  const player = (await start(...ARMIES)).pick("Rifle squad", "Horde");
+  const runs = ["attacker", "target"]
+    .flatMap((role) => modifierSections(player.table, role, false, ""))
+    .flatMap((section) => linesOf(section, 2).flatMap((line) => (line.run ? [line.run] : [])));
+  for (const run of runs)
+    expect(new Set(run.map(({ modifier }) => asStep(modifier).name)).size).toBe(1);
+  const run = runs.find(([{ modifier }]) => modifier.id === "fnp:6");
+  player.tap("fnp:5", { wholeSide: true });
+  for (const step of [3, 2, 1, 0, 1]) {
+    expect(stepOf(player.play(stepTo(player.table, run, step)).table, run)).toBe(step);
+  }
+});
+
+test("a long small print counts the rules that hold anyway, and names what was switched", async () => {
+  const player = (await start(...ARMIES)).pick("Tank hunters", "Horde");
+  const { attacker } = player.table.attacker.unit.parts[0];
+  const abilities = [1, 2, 3, 4, 5, 6].map((at) => ({
+    ...plainAbility(`Doctrine of the watch, part ${at}`, { strengthMod: 1 }),
+    enabled: at < 6,
+  }));
+  await player.store.dispatch(saveProfile({ ...attacker, abilities }, attacker.id));
+  expect(smallPrintOf(player.tap(abilities[5].name).tap("inCover").table).settings).toBe(
+    "Classic rules · Doctrine of the watch, part 6 · Cover · 5 abilities hold",
+  );
 });
 
 test("a modifier that the rules forbid says why", async () => {

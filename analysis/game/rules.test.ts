@@ -81,7 +81,7 @@ test("a rule reaches the units that qualify, while its bearer lives", async () =
   const gift = rule("Hymn", TWICE, { enabled: true }, { units: ["INFANTRY"], bearer: "Priest" });
   const player = await start([gift]);
   expect(times(player, "Squad>Horde", "Tank>Horde")).toEqual([2, 1]);
-  expect(finish(chooseRow(player.pick("Squad").table, 8)).filter(({ fact }) => fact)).toEqual([]);
+  expect(chooseRow(player.pick("Squad").table, 8).filter(({ fact }) => fact)).toEqual([]);
   player.pick("Priest").lose("attacker", 10);
   expect(times(player, "Squad>Horde")).toEqual([1]);
 });

@@ -8,7 +8,8 @@ import { play } from "../../state/game";
 import { useAppDispatch } from "../../state/store";
 import { HomeHeader } from "../HomeHeader";
 
-const WIDTH_FOR_THREE_LABELS = 480;
+const WIDTH_FOR_THREE_LABELS = 410;
+const WIDTH_FOR_FULL_SIZE = 360;
 
 export function GameHeader({
   onNewGame,
@@ -16,21 +17,22 @@ export function GameHeader({
 }: Record<"onNewGame" | "onPlan", () => void>): ReactNode {
   const dispatch = useAppDispatch();
   const { width, fontScale } = useWindowDimensions();
+  const small = width / fontScale < WIDTH_FOR_FULL_SIZE;
   return (
-    <HomeHeader>
+    <HomeHeader small={small}>
       <View style={styles.buttons}>
         {width / fontScale < WIDTH_FOR_THREE_LABELS ? (
           <IconButton kind="plain" icon="RotateCcw" label="New game" onPress={onNewGame} />
         ) : (
-          <Chip icon="RotateCcw" label="New game" onPress={onNewGame} style={styles.chip} />
+          <Chip label="New game" onPress={onNewGame} style={styles.chip} />
         )}
         <Chip
-          icon="SkipForward"
+          small={small}
           label="Next turn"
           onPress={() => dispatch(play(nextTurn, "Next turn: modifiers cleared"))}
           style={styles.chip}
         />
-        <Chip icon="Crosshair" label="Plan" onPress={onPlan} style={styles.chip} />
+        <Chip small={small} label="Plan" onPress={onPlan} style={styles.chip} />
       </View>
     </HomeHeader>
   );
@@ -38,5 +40,5 @@ export function GameHeader({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexShrink: 1, gap: SPACE.xs },
-  chip: { flexShrink: 1, paddingHorizontal: 10 },
+  chip: { flexShrink: 1, justifyContent: "center" },
 });

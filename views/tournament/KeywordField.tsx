@@ -59,7 +59,7 @@ export function KeywordField({ onNeedTarget, beside }: KeywordFieldProps): React
   return (
     <View style={[layout.row, styles.line]}>
       {!searching && beside}
-      <View style={searching || added.length > 0 ? styles.narrow : layout.fill}>
+      <View style={searching || (added.length > 0 && !beside) ? styles.narrow : layout.fill}>
         <Input
           label="Target keyword"
           placeholder={beside || added.length > 0 ? "Keyword" : "Add a target keyword"}
@@ -76,7 +76,7 @@ export function KeywordField({ onNeedTarget, beside }: KeywordFieldProps): React
         </Text>
       )}
       {(searching ? suggestions : added).length > 0 && (
-        <View style={styles.chips}>
+        <View style={beside && !searching ? styles.below : styles.chips}>
           <ChipStrip>
             {searching
               ? suggestions.map((keyword) => {
@@ -111,5 +111,6 @@ export function KeywordField({ onNeedTarget, beside }: KeywordFieldProps): React
 const styles = StyleSheet.create({
   line: { flexWrap: "wrap" },
   narrow: { width: "36%" },
+  below: { width: "100%" },
   chips: { flex: 1, minWidth: "50%" },
 });

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { hasQuickMelee } from "../../analysis/game/chips/phases";
 import { forcesIn } from "../../analysis/game/forces";
 import { startGame } from "../../analysis/game/moves/turns";
 import { Page, Screen } from "../../components/Page";
@@ -21,18 +22,11 @@ import { Picks } from "./Picks";
 import { Answer } from "./card/Answer";
 import { PhaseSwitch } from "./chips/PhaseSwitch";
 import { ToggleRow } from "./chips/ToggleRow";
-import { useIsCramped } from "./useIsCramped";
 
-/** Where the chips have only one line, the phase switch shares the keyword field's. */
+/** Without a melee weapon anywhere there is no phase to choose. */
 function KeywordLine({ onNeedTarget }: { onNeedTarget: () => void }): ReactNode {
-  const cramped = useIsCramped();
-  const phase = useAppSelector(selectHasMelee);
-  const beside = cramped && phase && (
-    <View style={styles.phase}>
-      <PhaseSwitch />
-    </View>
-  );
-  return <KeywordField onNeedTarget={onNeedTarget} beside={beside} />;
+  const hasPhases = useAppSelector((state) => selectHasMelee(state) || hasQuickMelee(state.game));
+  return <KeywordField onNeedTarget={onNeedTarget} beside={hasPhases && <PhaseSwitch />} />;
 }
 
 export function TournamentView(): ReactNode {
@@ -89,5 +83,4 @@ export function TournamentView(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.sm, paddingTop: 0, paddingBottom: SPACE.sm },
-  phase: { width: "58%" },
 });

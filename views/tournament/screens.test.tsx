@@ -77,8 +77,8 @@ test("a new game, with a quick attacker against a picked target", async () => {
 
 test("with large system text the chips take one line that scrolls, and no label is cut", async () => {
   await open(2);
-  await find("switch", /^Grenade, \+/);
+  await find("switch", /^\+1 to wound, \+/);
   const row = within(screen.getByTestId("toggle-row"));
   expect(row.UNSAFE_getByType(ScrollView).props.horizontal).toBe(true);
-  expect(row.getByText("Grenade").props.numberOfLines).toBeUndefined();
+  expect(row.getByText("+1 to wound").props.numberOfLines).toBeUndefined();
 });

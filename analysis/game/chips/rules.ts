@@ -50,9 +50,13 @@ export const rulesOn = memoized(({ game, fight: { inHand, target } }: LiveTable)
 });
 
 /** Undefined for a rule that has died with its bearer. */
+export function ruleBehind(table: LiveTable, chip: GameChip): RuleSwitch | undefined {
+  return rulesOn(table).find((each) => keyOf(each.chip) === keyOf(chip))?.rule;
+}
+
 function ruleToggle(table: LiveTable, chip: RuleChip): Toggle | undefined {
   const all = rulesOn(table);
-  const rule = all.find((each) => keyOf(each.chip) === keyOf(chip))?.rule;
+  const rule = ruleBehind(table, chip);
   if (!rule) return undefined;
   const { owner, wholeSide } = chip;
   const unit = unitFor(table, owner);
@@ -69,8 +73,8 @@ function ruleToggle(table: LiveTable, chip: RuleChip): Toggle | undefined {
   );
   const needsOwner =
     owner === "target" && (isBare || all.filter((each) => each.rule.fact === rule.fact).length > 1);
-  const label = labelled(rule.label, needsOwner && owner, onSide && !wholeSide && "side");
-  return { label, on, tap: tap };
+  const label = labelled(rule.label, needsOwner && owner, onSide && !wholeSide && "army");
+  return { label, on, tap };
 }
 
 export function toggleOf(table: LiveTable, chip: GameChip): Toggle | undefined {

@@ -73,8 +73,20 @@ export function modifierToggle(table: LiveTable, chip: ModifierChip): Toggle {
   const on = wholeSide ? onSide : modifiersOf(table.game, recipient).includes(modifier);
   const name = labelOf(modifier, table.ruleset);
   return {
-    label: labelled(name, owner !== modifier.owner && owner, onSide && !wholeSide && "side"),
+    label: labelled(name, owner !== modifier.owner && owner, onSide && !wholeSide && "army"),
     on,
-    tap: (wholeSide ? setSideWide : setModifier)(recipient, modifier, !on),
+    tap: setChip(table, chip, !on),
   };
+}
+
+export function setChip(table: LiveTable, chip: ModifierChip, on: boolean): Move {
+  const set = chip.wholeSide ? setSideWide : setModifier;
+  return set(recipientOf(table, chip.owner), chip.modifier, on);
+}
+
+const LONGEST_IN_ROW = 16;
+
+/** Of a long "Stance: Lethal Hits", the part that tells it from its rivals. */
+export function shortLabel(label: string): string {
+  return label.length > LONGEST_IN_ROW ? label.replace(/^.*: /, "") : label;
 }

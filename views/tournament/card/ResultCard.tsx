@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import type { LiveTable } from "../../../analysis/game/table";
 import { hazardOf } from "../../../analysis/result/hazard";
 import { Touch } from "../../../components/Touch";
-import { RADIUS, SPACE, useTheme } from "../../../components/theme";
+import { RADIUS, SPACE, layout, useTheme } from "../../../components/theme";
 import { playSafe } from "../../../state/game/taps";
 import { useAppDispatch } from "../../../state/store";
 import { HazardLine } from "../../result/HazardLine";
@@ -31,47 +31,52 @@ export function ResultCard({ table, onAdvice, onWeapons }: ResultCardProps): Rea
   const outcome = useCard(fight.attack);
   const played = outcome?.solution.played[fight.fighters.indexOf(fight.inHand)];
   const hazard = played && hazardOf(fight.inHand, played, fight.inHand.attacker);
+  const advice = <AdviceLine table={table} size={size} onPress={onAdvice} />;
   return (
     <View style={[styles.card, { backgroundColor }]}>
       {/* Words that don't fit scroll in here, so that they never push the controls about. */}
-      <ScrollView
-        testID="card-scroller"
-        nestedScrollEnabled
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        style={StyleSheet.absoluteFill}
-        contentContainerStyle={styles.content}
-      >
-        <Touch
-          testID="result-card"
-          accessibilityHint="Opens the full result"
-          onPress={() => navigation.navigate("Result", {})}
-          style={styles.body}
+      <View style={layout.fill}>
+        <ScrollView
+          testID="card-scroller"
+          nestedScrollEnabled
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={StyleSheet.absoluteFill}
+          contentContainerStyle={styles.content}
         >
-          <Figures fight={fight} outcome={outcome} size={size} />
-          {fight.fighters.some(({ phase }) => phase !== "shooting") && (
-            <FightBackLine table={table} size={size} />
-          )}
-        </Touch>
-        <SmallPrint
-          table={table}
-          solution={outcome?.solution}
-          brief={cramped}
-          onWeapons={onWeapons}
-        />
-        {hazard && (
-          <View style={styles.hazard}>
-            <HazardLine
-              hazard={hazard}
-              named={fight.fighters.length > 1}
-              size="caption"
-              onSafe={() => dispatch(playSafe(hazard))}
+          <View testID="result-card" style={styles.content}>
+            <Touch
+              accessibilityHint="Opens the full result"
+              onPress={() => navigation.navigate("Result", {})}
+              style={styles.body}
+            >
+              <Figures fight={fight} outcome={outcome} size={size} />
+              {fight.fighters.some(({ phase }) => phase !== "shooting") && (
+                <FightBackLine table={table} size={size} />
+              )}
+            </Touch>
+            <SmallPrint
+              table={table}
+              solution={outcome?.solution}
+              brief={cramped}
+              onWeapons={onWeapons}
             />
           </View>
-        )}
-        {fight.fighters.length > 1 && <FocusSteps table={table} outcome={outcome} />}
-        <AdviceLine table={table} size={size} onPress={onAdvice} />
-      </ScrollView>
+          {hazard && (
+            <View style={styles.hazard}>
+              <HazardLine
+                hazard={hazard}
+                named={fight.fighters.length > 1}
+                size="caption"
+                onSafe={() => dispatch(playSafe(hazard))}
+              />
+            </View>
+          )}
+          {fight.fighters.length > 1 && <FocusSteps table={table} outcome={outcome} />}
+          {cramped && advice}
+        </ScrollView>
+      </View>
+      {!cramped && advice}
     </View>
   );
 }

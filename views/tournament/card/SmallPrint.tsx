@@ -41,7 +41,7 @@ export function SmallPrint({ table, solution, brief, onWeapons }: SmallPrintProp
             One unit on both sides. New game offers a mirror match.
           </Text>
         )}
-        <Text size="caption" tone="muted">
+        <Text size="caption" tone="muted" numberOfLines={brief ? 2 : 3}>
           {settings}
         </Text>
       </View>

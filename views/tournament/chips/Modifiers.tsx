@@ -1,12 +1,10 @@
-import { type ReactNode, useCallback, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
-import { toggleOf } from "../../../analysis/game/chips/rules";
-import { type ChipSection, modifierSections } from "../../../analysis/game/chips/sections";
-import { type GameChip, type Role, keyOf } from "../../../analysis/game/chips/toggles";
-import { worthOf } from "../../../analysis/game/chips/worth";
+import { type Line, linesOf } from "../../../analysis/game/chips/lines";
+import { modifierSections } from "../../../analysis/game/chips/sections";
+import type { Role } from "../../../analysis/game/chips/toggles";
 import type { LiveTable } from "../../../analysis/game/table";
 import { Chip } from "../../../components/Chip";
-import { Section } from "../../../components/Group";
 import { GroupedList } from "../../../components/GroupedList";
 import { Page } from "../../../components/Page";
 import { Segmented } from "../../../components/Segmented";
@@ -15,40 +13,11 @@ import { SearchField } from "../../../components/TextField";
 import { SPACE, layout } from "../../../components/theme";
 import { selectLiveTable } from "../../../state/game/selectors";
 import { useAppSelector } from "../../../state/store";
-import { useSteady } from "../../../state/useLater";
 import { RulesetChoice } from "../../RulesetChoice";
 import { LiveFigures } from "../LiveFigures";
-import { PhaseSwitch } from "./PhaseSwitch";
-import { ToggleChip } from "./ToggleChip";
+import { SheetLine } from "./SheetLine";
 
-/** Works out its own worth, so that only the chips in view cost anything. */
-function SheetChip({ table, chip }: { table: LiveTable; chip: GameChip }): ReactNode {
-  const toggle = toggleOf(table, chip);
-  const { value, fresh } = useSteady(useCallback(() => worthOf(table, chip), [table, chip]));
-  return (
-    <View aria-busy={!fresh} style={layout.fill}>
-      {toggle && (
-        <ToggleChip
-          chip={chip}
-          label={toggle.label}
-          on={toggle.on}
-          worth={value}
-          style={styles.chip}
-        />
-      )}
-    </View>
-  );
-}
-
-/** A section cut into lines of chips, of which the first has the title. */
-function linesOf({ title, chips }: ChipSection, perLine: number): ChipSection[] {
-  return Array.from({ length: Math.ceil(chips.length / perLine) }, (_, line) => ({
-    title: line === 0 ? title : "",
-    chips: chips.slice(line * perLine, (line + 1) * perLine),
-  }));
-}
-
-const RULES_LINE: ChipSection = { title: "", chips: [] };
+const RULES_LINE: Line = { title: "", chips: [] };
 const standsAlone = (): boolean => true;
 
 function LiveModifiers({ table }: { table: LiveTable }): ReactNode {
@@ -62,28 +31,13 @@ function LiveModifiers({ table }: { table: LiveTable }): ReactNode {
     linesOf(section, perLine),
   );
 
-  const renderLine = (line: ChipSection): ReactNode =>
+  const renderLine = (line: Line): ReactNode =>
     line === RULES_LINE ? (
-      <View style={[layout.sections, styles.title]}>
-        <Section title="Phase">
-          <PhaseSwitch />
-        </Section>
+      <View style={styles.rules}>
         <RulesetChoice />
       </View>
     ) : (
-      <View style={[layout.stack, styles.line]}>
-        {line.title !== "" && (
-          <Text role="heading" aria-level={2} size="large" bold style={styles.title}>
-            {line.title}
-          </Text>
-        )}
-        <View style={layout.columns}>
-          {line.chips.map((chip) => (
-            <SheetChip key={keyOf(chip)} table={table} chip={chip} />
-          ))}
-          {line.chips.length < perLine && <View style={layout.fill} />}
-        </View>
-      </View>
+      <SheetLine table={table} line={line} perLine={perLine} />
     );
 
   return (
@@ -106,11 +60,11 @@ function LiveModifiers({ table }: { table: LiveTable }): ReactNode {
             value={typed}
             onChangeText={setTyped}
           />
-          <Chip label="Whole side" on={wholeSide} onPress={() => setWholeSide(!wholeSide)} />
+          <Chip label="Whole army" on={wholeSide} onPress={() => setWholeSide(!wholeSide)} />
         </View>
         {wholeSide && (
           <Text size="caption" tone="accentText">
-            These are for every unit of that side, and stay through Next turn.
+            What you switch now counts for every unit of that army, and stays after Next turn.
           </Text>
         )}
       </View>
@@ -137,8 +91,4 @@ export function Modifiers(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  line: { paddingBottom: SPACE.sm },
-  title: { paddingTop: SPACE.sm },
-  chip: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ rules: { paddingTop: SPACE.sm } });

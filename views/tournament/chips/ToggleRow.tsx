@@ -1,84 +1,83 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { onElsewhere } from "../../../analysis/game/chips/row";
 import { toggleOf } from "../../../analysis/game/chips/rules";
-import { MAIN_CHIPS, keyOf, modifiersThatAreOn } from "../../../analysis/game/chips/toggles";
+import { MAIN_CHIPS, keyOf } from "../../../analysis/game/chips/toggles";
 import type { LiveTable } from "../../../analysis/game/table";
 import { labelOf } from "../../../analysis/modifierWording";
 import { Chip, ChipStrip } from "../../../components/Chip";
+import { BAR_TEXT_SCALE } from "../../../components/Text";
 import { SPACE, layout } from "../../../components/theme";
 import { selectLiveTable } from "../../../state/game/selectors";
 import { selectRuleset } from "../../../state/selectors";
-import { selectHasMelee } from "../../../state/simulationSelectors";
 import { useAppSelector } from "../../../state/store";
-import { useIsCramped } from "../useIsCramped";
-import { PhaseSwitch } from "./PhaseSwitch";
 import { ToggleChip } from "./ToggleChip";
 import { useRow } from "./useRow";
 
-/** Three lines of three, less More. The phase switch takes two. */
-const PLACES = 8;
+/** Two lines of three with More last, two lines of two beside More, or for large text one that scrolls. */
+type Shape = "wide" | "narrow" | "strip";
+
+const PLACES: Record<Shape, number> = { wide: 5, narrow: 4, strip: 5 };
+
+function useShape(): Shape {
+  const { width, fontScale } = useWindowDimensions();
+  if (fontScale > BAR_TEXT_SCALE) return "strip";
+  return width / fontScale < 360 ? "narrow" : "wide";
+}
 
 interface FrameProps {
   onMore: () => void;
-  /** How many modifiers are on that have no chip here. */
+  /** How many are on that have no chip here. */
   hidden?: number;
   busy?: boolean;
-  /** A single line returns to its start when this changes. */
-  scrollKey?: string;
   children: ReactNode;
 }
 
-function Frame({ onMore, hidden = 0, busy, scrollKey, children }: FrameProps): ReactNode {
-  const cramped = useIsCramped();
+function Frame({ onMore, hidden = 0, busy, children }: FrameProps): ReactNode {
+  const shape = useShape();
   return (
-    <View testID="toggle-row" aria-busy={busy} style={cramped ? layout.columns : styles.grid}>
-      {cramped ? (
-        <View style={layout.fill}>
-          <ChipStrip key={scrollKey}>{children}</ChipStrip>
-        </View>
-      ) : (
+    <View
+      testID="toggle-row"
+      aria-busy={busy}
+      style={shape === "wide" ? styles.grid : styles.beside}
+    >
+      {shape === "wide" ? (
         children
+      ) : (
+        <View style={[layout.fill, shape === "narrow" && styles.grid]}>
+          {shape === "strip" ? <ChipStrip>{children}</ChipStrip> : children}
+        </View>
       )}
       <Chip
         icon="SlidersHorizontal"
         label="More"
         spokenLabel="More modifiers"
         detail={hidden > 0 ? `${hidden} on` : undefined}
+        small={shape === "narrow"}
         onPress={onMore}
-        style={!cramped && styles.third}
+        style={shape === "wide" ? styles.wide : shape === "narrow" && styles.upright}
       />
     </View>
   );
 }
 
 function LiveRow({ table, onMore }: { table: LiveTable; onMore: () => void }): ReactNode {
-  const cramped = useIsCramped();
-  const withPhase = useAppSelector(selectHasMelee) && !cramped;
-  const places = withPhase ? PLACES - 2 : PLACES;
-  const row = useRow(table, places);
-  const chips = row.chips.slice(0, places);
-  const shown = chips.map(keyOf);
-  const hidden = modifiersThatAreOn(table).filter((chip) => !shown.includes(keyOf(chip)));
-  const chipStyle = [cramped ? styles.inStrip : styles.third, row.choosing && styles.deaf];
+  const shape = useShape();
+  const { chips, worths, busy } = useRow(table, PLACES[shape]);
   return (
-    <Frame onMore={onMore} hidden={hidden.length} busy={row.busy} scrollKey={shown.join()}>
-      {withPhase && (
-        <View style={styles.phase}>
-          <PhaseSwitch />
-        </View>
-      )}
-      {chips.map((chip, at) => {
+    <Frame onMore={onMore} hidden={onElsewhere(table, chips).length} busy={busy}>
+      {chips.map((chip) => {
         const toggle = toggleOf(table, chip);
         return (
           toggle && (
             <ToggleChip
-              key={shown[at]}
+              key={keyOf(chip)}
               chip={chip}
               label={toggle.label}
               on={toggle.on}
-              worth={row.worths[shown[at]]}
-              fitted={!cramped}
-              style={chipStyle}
+              worth={worths[keyOf(chip)]}
+              fitted={shape !== "strip"}
+              style={styles[shape]}
             />
           )
         );
@@ -96,7 +95,7 @@ interface ToggleRowProps {
 export function ToggleRow({ onMore, onNeedPair }: ToggleRowProps): ReactNode {
   const table = useAppSelector(selectLiveTable);
   const ruleset = useAppSelector(selectRuleset);
-  const cramped = useIsCramped();
+  const shape = useShape();
   if (table) return <LiveRow table={table} onMore={onMore} />;
   return (
     <Frame onMore={onMore}>
@@ -105,9 +104,9 @@ export function ToggleRow({ onMore, onNeedPair }: ToggleRowProps): ReactNode {
           key={modifier.id}
           label={labelOf(modifier, ruleset)}
           on={false}
-          fitted={!cramped}
+          fitted={shape !== "strip"}
           onPress={onNeedPair}
-          style={!cramped && styles.third}
+          style={styles[shape]}
         />
       ))}
     </Frame>
@@ -116,15 +115,10 @@ export function ToggleRow({ onMore, onNeedPair }: ToggleRowProps): ReactNode {
 
 // Fixed sizes, so that no chip moves as the figures change.
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.xs },
-  third: {
-    width: "32.4%",
-    minHeight: 48,
-    paddingLeft: 10,
-    paddingRight: SPACE.xs,
-    paddingVertical: 0,
-  },
-  phase: { width: "66%" },
-  deaf: { pointerEvents: "none" },
-  inStrip: { minWidth: 120 },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs },
+  beside: { flexDirection: "row", gap: SPACE.xs },
+  wide: { width: "32.4%", paddingLeft: SPACE.md, paddingRight: SPACE.xs, paddingVertical: 0 },
+  narrow: { width: "49%", paddingLeft: SPACE.md, paddingRight: SPACE.xs, paddingVertical: 0 },
+  strip: { minWidth: 120 },
+  upright: { flexDirection: "column", justifyContent: "center" },
 });
