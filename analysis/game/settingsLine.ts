@@ -111,9 +111,7 @@ function listSettings(table: LiveTable, isNamed: IsNamed, solution?: Solution): 
 export function describeSettings(table: LiveTable, solution?: Solution): string {
   const { attack, fighters, inHand, target } = table.fight;
   const idle = describeIdle([...abilitiesFor(table, "attacker"), ...abilitiesFor(table, "target")]);
-  const joined = (parts: (string | false)[]): string =>
-    [...parts, idle].filter(Boolean).join(" · ");
-  const whole = joined(listSettings(table, () => true, solution));
+  const whole = [...listSettings(table, () => true, solution), idle].filter(Boolean).join(" · ");
   if (whole.length <= MOST_CHARACTERS) return whole;
 
   const switched = [
@@ -132,5 +130,6 @@ export function describeSettings(table: LiveTable, solution?: Solution): string 
     ...rulesOf(attack.defender, inHand.attacker.situation ?? {}, kindsIn(fighters), isStanding),
   ]);
   if (standing.size < 2) return whole;
-  return joined([...listSettings(table, isNamed, solution), `${standing.size} abilities hold`]);
+  const tally = [`${standing.size} abilities hold`, idle?.replace(/ abilit\w+/, "")];
+  return [...listSettings(table, isNamed, solution), tally.filter(Boolean).join(", ")].join(" · ");
 }

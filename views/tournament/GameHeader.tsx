@@ -3,7 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { nextTurn } from "../../analysis/game/moves/turns";
 import { IconButton } from "../../components/Button";
 import { Chip } from "../../components/Chip";
-import { SPACE } from "../../components/theme";
+import { SPACE, TOUCH_SIZE } from "../../components/theme";
 import { play } from "../../state/game";
 import { useAppDispatch } from "../../state/store";
 import { HomeHeader } from "../HomeHeader";
@@ -22,7 +22,9 @@ export function GameHeader({
     <HomeHeader small={small}>
       <View style={styles.buttons}>
         {width / fontScale < WIDTH_FOR_THREE_LABELS ? (
-          <IconButton kind="plain" icon="RotateCcw" label="New game" onPress={onNewGame} />
+          <View style={styles.round}>
+            <IconButton kind="plain" icon="RotateCcw" label="New game" onPress={onNewGame} />
+          </View>
         ) : (
           <Chip label="New game" onPress={onNewGame} style={styles.chip} />
         )}
@@ -40,5 +42,6 @@ export function GameHeader({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexShrink: 1, gap: SPACE.xs },
+  round: { borderRadius: TOUCH_SIZE / 2, overflow: "hidden" },
   chip: { flexShrink: 1, justifyContent: "center" },
 });

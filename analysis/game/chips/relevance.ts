@@ -21,9 +21,9 @@ const FACTS: [Flag, WeaponRule[]][] = [
   ["sparePrecision", ["precision"]],
 ];
 const BUFFS = [
-  "cpSaveReroll",
   "grenade",
   "tankShock",
+  "cpSaveReroll",
   "hitMod:1",
   "woundMod:1",
   "apMod:1",
@@ -46,10 +46,21 @@ function weaponsOf({ fight: { inHand } }: LiveTable): Weapon[] {
   );
 }
 
+function dealsMortals(table: LiveTable): boolean {
+  return (
+    weaponsOf(table).some(({ rules }) => rules.devastatingWounds) ||
+    table.fight.inHand.attacker.abilities.some(
+      ({ enabled, effects }) => enabled && (effects.devastatingWounds || effects.mortalWounds),
+    )
+  );
+}
+
 /** Whether an ability of the attacker or of the target reaches a weapon of this attack. */
-function reaches(table: LiveTable, { kind, against }: Ability, isAttackers: boolean): boolean {
+function reaches(table: LiveTable, ability: Ability, isAttackers: boolean): boolean {
+  const { kind, against, effects } = ability;
   const keys = table.fight.attack.defender.keywords.map(nameKey);
   if (isAttackers && against && !passesTest(against, keys)) return false;
+  if (Object.keys(effects).join() === "mortalFnp" && !dealsMortals(table)) return false;
   return weaponsOf(table).some((weapon) => !kind || weapon.kind === kind);
 }
 

@@ -1,22 +1,15 @@
 import { type ReactNode, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
-import { phaseFigures } from "../../../analysis/game/card";
+import { phaseCaptions } from "../../../analysis/game/chips/phases";
 import { setPhase } from "../../../analysis/game/moves/turns";
-import type { LiveTable } from "../../../analysis/game/table";
 import { PHASE_NAMES } from "../../../analysis/modifierWording";
 import { BAR_TEXT_SCALE, MaxTextScale, Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
 import { RADIUS, layout, themed } from "../../../components/theme";
-import type { Task } from "../../../engine";
-import type { GamePhase } from "../../../models/game";
 import { play } from "../../../state/game";
 import { selectLiveTable } from "../../../state/game/selectors";
 import { useAppDispatch, useAppSelector } from "../../../state/store";
 import { useSteady } from "../../../state/useLater";
-
-function* figuresIfAny(table: LiveTable | null): Task<Record<GamePhase, string> | null> {
-  return table && (yield* phaseFigures(table));
-}
 
 /** Each half shows what the card would. The system's segments have no room for a second line. */
 export function PhaseSwitch(): ReactNode {
@@ -24,7 +17,7 @@ export function PhaseSwitch(): ReactNode {
   const colours = useColours();
   const chosen = useAppSelector((state) => state.game.phase);
   const table = useAppSelector(selectLiveTable);
-  const { value, fresh } = useSteady(useCallback(() => figuresIfAny(table), [table]));
+  const { value, fresh } = useSteady(useCallback(() => phaseCaptions(table), [table]));
   return (
     <View
       role="radiogroup"

@@ -3,7 +3,12 @@ import { type ReactNode, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { type Line, stepOf, stepTo } from "../../../analysis/game/chips/lines";
 import { ruleBehind, toggleOf } from "../../../analysis/game/chips/rules";
-import { type GameChip, type ModifierChip, keyOf } from "../../../analysis/game/chips/toggles";
+import {
+  type GameChip,
+  type ModifierChip,
+  keyOf,
+  labelled,
+} from "../../../analysis/game/chips/toggles";
 import { worthOf } from "../../../analysis/game/chips/worth";
 import type { LiveTable } from "../../../analysis/game/table";
 import { asStep } from "../../../analysis/modifierWording";
@@ -46,7 +51,8 @@ function Run({ table, run }: { table: LiveTable; run: ModifierChip[] }): ReactNo
   const colours = useColours();
   const step = stepOf(table, run);
   const chip = run[Math.max(step - 1, 0)];
-  const { name, value } = asStep(chip.modifier);
+  const { name: bare, value } = asStep(chip.modifier);
+  const name = labelled(bare, chip.owner !== chip.modifier.owner && chip.owner);
   const { value: worth = "…", fresh } = useWorth(table, chip);
   return (
     <View aria-busy={!fresh} style={[styles.run, step > 0 ? colours.on : colours.off]}>
