@@ -15,6 +15,8 @@ export { fightBack, type Reply } from "./questions/fightBack";
 export type { Circumstance, Note, SkipReason } from "./explain/notes";
 export { bestOrder } from "./questions/order";
 export { mulberry32 } from "./maths/random";
+export { type PlanTarget, type TurnPlan, PLAN_LIMITS, planTurn, planTurnInSteps } from "./plan";
+export { POINTS_PER_WOUND } from "./plan/worth";
 export { allowsStratagem } from "./rules/mortals";
 export { simulate, simulateInSteps } from "./questions/simulate";
 export {
@@ -39,5 +41,3 @@ export type {
   Task,
   WeaponInput,
 } from "./types";
-
-export { PLAN_LIMITS, POINTS_PER_WOUND, planTurnInSteps } from "./plan";

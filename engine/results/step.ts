@@ -18,7 +18,11 @@ export function stepOf(matchup: Matchup, solved: Activation | null, furthest = 0
 }
 
 /** The states in which the attacker meets other rules are solved apart. */
-export function* stepByVariant(matchup: Matchup, before: Aftermath): Task<Step | null> {
+export function* stepByVariant(
+  matchup: Matchup,
+  before: Pick<Aftermath, "target" | "states" | "chances" | "furthest">,
+  limit?: number,
+): Task<Step | null> {
   const { target, states, chances } = before;
   const variantAt = variantsOf(matchup);
   const starts = new Map<Matchup, Board>();
@@ -35,7 +39,7 @@ export function* stepByVariant(matchup: Matchup, before: Aftermath): Task<Step |
     const chance = chanceOn(start);
     furthest = Math.max(furthest, furthestFrom(variant, start.high));
     scaleBoard(start, 1 / chance);
-    const solved = yield* activate(variant, start);
+    const solved = yield* activate(variant, start, limit);
     if (!solved) return null;
     const { low, high, chances: after } = solved.board;
     for (let state = low; state <= high; state++) addChance(board, state, after[state] * chance);

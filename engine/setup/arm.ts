@@ -75,7 +75,7 @@ function* armForStronger(scene: Scene): Task<Wargear> {
   return options[yield* strongest(scene, matchups)];
 }
 
-function arm(scene: Scene): Task<Wargear> {
+export function arm(scene: Scene): Task<Wargear> {
   const { phase = "all" } = scene.situation;
   return phase === "stronger" ? armForStronger(scene) : armFor(phase, scene);
 }
