@@ -1,5 +1,13 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef } from "react";
 import {
+  type ReactNode,
+  type Ref,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from "react";
+import {
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   ScrollView,
@@ -9,7 +17,18 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useKeyboardAware, useRevealing } from "./keyboard";
+import { NoticeBar, NoticeEdge } from "./noticeBar";
 import { SPACE, layout, useTheme } from "./theme";
+
+function NoticeSlot({ edge }: { edge: "top" | "bottom" }): ReactNode {
+  const bar = useContext(NoticeBar);
+  const isHere = useContext(NoticeEdge) === edge && bar !== null;
+  useEffect(() => {
+    // The keyboard of iOS lies over the foot of the screen.
+    if (isHere && edge === "bottom" && Platform.OS === "ios") Keyboard.dismiss();
+  }, [isHere, edge, bar]);
+  return isHere && <View style={[layout.gutter, styles.notice]}>{bar(3)}</View>;
+}
 
 interface ScreenProps {
   header?: ReactNode;
@@ -31,7 +50,9 @@ export function Screen({ header, footer, inTab, children }: ScreenProps): ReactN
     >
       {header}
       <View style={[layout.fill, { paddingBottom: inTab ? 0 : bottom }]}>
+        <NoticeSlot edge="top" />
         {children}
+        <NoticeSlot edge="bottom" />
         {footer && <View style={[layout.gutter, layout.stack, layout.footer]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
@@ -58,5 +79,6 @@ export function Page(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactN
 }
 
 const styles = StyleSheet.create({
+  notice: { paddingVertical: SPACE.xs },
   content: { flexGrow: 1, gap: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
 });

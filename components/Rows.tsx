@@ -29,7 +29,7 @@ export function StatRow({ label, value, aside }: StatRowProps): ReactNode {
 interface ListRowProps {
   title: string;
   titleLines?: number;
-  subtitle?: string;
+  subtitle?: ReactNode;
   subtitleLines?: number;
   /** A third line, in the accent colour. */
   note?: string;

@@ -1,26 +1,27 @@
 import { BottomSheetModal, BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { type ReactNode, createContext, useContext, useEffect, useRef, useState } from "react";
-import { Keyboard, StyleSheet, View, useWindowDimensions } from "react-native";
+import { Keyboard, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconButton } from "./Button";
 import { Backdrop, Background, Container, Handle } from "./SheetParts";
-import { Text } from "./Text";
+import { SheetTitle } from "./SheetTitle";
 import { useIsCovered } from "./covered";
+import { NoticeBar } from "./noticeBar";
 import { MAX_WIDTH, SPACE, layout } from "./theme";
 import { useBackButton } from "./useBackButton";
 
 const CountSheets = createContext<(change: number) => void>(() => undefined);
 
-/** Draws sheets over its children, and hides those from screen readers meanwhile. */
+/** Draws sheets over its children, which meanwhile lose the notice bar and screen readers. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const [open, setOpen] = useState(0);
+  const bar = useContext(NoticeBar);
   const [count] = useState(() => (change: number) => setOpen((sheets) => sheets + change));
   return (
     <CountSheets value={count}>
       <BottomSheetModalProvider>
         {/* A view that flattens on and off would make the screens under it mount again. */}
         <View collapsable={false} aria-hidden={open > 0} style={layout.fill}>
-          {children}
+          <NoticeBar value={open > 0 ? null : bar}>{children}</NoticeBar>
         </View>
       </BottomSheetModalProvider>
     </CountSheets>
@@ -110,12 +111,7 @@ function Panel({ open, onClose, title, height = 720, children }: SheetProps): Re
         onAccessibilityEscape={onClose}
         style={[layout.fill, { paddingBottom: detached ? SPACE.sm : insets.bottom }]}
       >
-        <View style={[layout.gutter, layout.row, styles.title]}>
-          <Text role="heading" size="title" bold numberOfLines={2} style={layout.fill}>
-            {title}
-          </Text>
-          <IconButton icon="X" label="Close" onPress={onClose} />
-        </View>
+        <SheetTitle title={title} showsNotice={isInSight} onClose={onClose} />
         {children}
       </View>
     </BottomSheetModal>
@@ -130,7 +126,3 @@ export function Sheet(props: SheetProps): ReactNode {
 }
 
 const ANIMATION = { duration: 200 };
-
-const styles = StyleSheet.create({
-  title: { paddingRight: SPACE.xs, paddingBottom: SPACE.xs },
-});

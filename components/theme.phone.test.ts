@@ -16,7 +16,7 @@ test.each(Object.entries(THEMES))("all text has AA contrast in the %s theme", (_
   const on = (inks, grounds) => inks.flatMap((ink) => grounds.map((ground) => [ink, ground]));
   const pairs = [
     ...on(
-      [theme.text, theme.muted, theme.accentText, theme.dangerText],
+      [theme.text, theme.muted, theme.accentText, theme.dangerText, theme.mine, theme.theirs],
       [theme.page, theme.surface],
     ),
     ...on([theme.text, theme.muted], [theme.accentWash]),

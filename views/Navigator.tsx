@@ -9,6 +9,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 import { SheetHost } from "../components/Sheet";
 import { Covered } from "../components/covered";
+import { NoticeEdge } from "../components/noticeBar";
 import { useStrayClickShield } from "../components/strayTaps";
 import { useTheme } from "../components/theme";
 import { screenLeft } from "../state/notice";
@@ -26,6 +27,16 @@ import type { Routes } from "./routes";
 import type { OpenedFile } from "./useOpenedFile";
 
 const Stack = createNativeStackNavigator<Routes>();
+
+/** A game's controls keep to the bottom, so its card gives way at the top. */
+function Home(): ReactNode {
+  const tournamentMode = useAppSelector((state) => state.settings.tournamentMode);
+  return (
+    <NoticeEdge value={tournamentMode ? "top" : "bottom"}>
+      <HomeView />
+    </NoticeEdge>
+  );
+}
 
 /** `getComponent` leaves a screen’s modules unloaded until it first opens. */
 export function Navigator({ opened }: { opened: OpenedFile | null }): ReactNode {
@@ -67,7 +78,7 @@ export function Navigator({ opened }: { opened: OpenedFile | null }): ReactNode 
       <Covered value={isImporting}>
         <SheetHost>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Home" component={HomeView} />
+            <Stack.Screen name="Home" component={Home} />
             <Stack.Screen name="Profile" getComponent={() => ProfileView} />
             <Stack.Screen name="AttackerEditor" getComponent={() => AttackerEditorView} />
             <Stack.Screen name="DefenderEditor" getComponent={() => DefenderEditorView} />

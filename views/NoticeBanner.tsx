@@ -1,54 +1,41 @@
-import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from "react";
-import {
-  AccessibilityInfo,
-  type GestureResponderEvent,
-  Keyboard,
-  StyleSheet,
-  View,
-  type ViewStyle,
-  useWindowDimensions,
-} from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { NavigationContext, useIsFocused } from "@react-navigation/native";
+import { type ReactNode, useContext, useEffect, useMemo } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { Icon } from "../components/Icon";
 import { BAR_TEXT_SCALE, MaxTextScale, Text } from "../components/Text";
 import { Touch } from "../components/Touch";
+import { NoticeBar } from "../components/noticeBar";
 import { RADIUS, SPACE, TOUCH_SIZE, layout, useTheme } from "../components/theme";
 import { type Notice, acceptOffer, noticeDismissed, undoLast } from "../state/notice";
 import { useAppDispatch, useAppSelector } from "../state/store";
 
-const SHOWN_MS = { success: 2_500, undo: 8_000, offer: null, error: null };
-const HEADER_ROOM = 56;
-/** For a pinned button and the tab bar. */
-const FOOTER_ROOM = 128;
-
 /** An error or an offer stays until it is tapped or put right; the others go by themselves. */
-function Banner({ notice }: { notice: Notice }): ReactNode {
+const SHOWN_MS = { success: 2_500, undo: 8_000, offer: null, error: null };
+
+interface BannerProps {
+  notice: Notice;
+  lines: number;
+}
+
+function Banner({ notice, lines }: BannerProps): ReactNode {
   const dispatch = useAppDispatch();
   const { successFill, accentFill, dangerFill } = useTheme();
   const { tone, text } = notice;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(notice.text);
-    const delay = SHOWN_MS[notice.tone];
-    if (delay === null) return undefined;
-    const timer = setTimeout(() => dispatch(noticeDismissed()), delay);
-    return () => clearTimeout(timer);
-  }, [notice, dispatch]);
-
   const backgroundColor = {
     success: successFill,
     undo: accentFill,
     offer: accentFill,
     error: dangerFill,
   }[tone];
-  const style = [
-    layout.row,
-    styles.banner,
-    tone !== "success" && styles.clearOfClose,
-    { backgroundColor },
-  ];
+  const style = [layout.row, styles.banner, { backgroundColor }];
+  const stays = SHOWN_MS[tone] === null;
   const label = (
-    <Text bold tone="onFill" numberOfLines={SHOWN_MS[tone] === null ? 6 : 3} style={styles.text}>
+    <Text
+      bold
+      tone="onFill"
+      numberOfLines={stays ? 6 : lines}
+      style={[layout.fill, stays && styles.long]}
+    >
       {text}
     </Text>
   );
@@ -77,7 +64,7 @@ function Banner({ notice }: { notice: Notice }): ReactNode {
     );
   }
   return (
-    <View style={[style, tone === "undo" ? styles.frame : styles.passive]}>
+    <View style={style}>
       {label}
       {tone === "undo" ? (
         <Touch onPress={() => dispatch(undoLast())} style={layout.row}>
@@ -93,52 +80,47 @@ function Banner({ notice }: { notice: Notice }): ReactNode {
   );
 }
 
-/** Floats the banner over its children: under the header or above the footer, away from the finger. */
-export function NoticeHost({ children }: { children: ReactNode }): ReactNode {
-  const notice = useAppSelector((state) => state.notice);
-  const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const lastTouch = useRef(0);
-  const [place, setPlace] = useState<ViewStyle>();
+function IfFocused({ children }: { children: ReactNode }): ReactNode {
+  return useIsFocused() && children;
+}
 
-  useLayoutEffect(() => {
-    if (!notice) return;
-    const keyboard = Keyboard.isVisible() ? Keyboard.metrics() : undefined;
-    const seen = keyboard?.screenY ?? height;
-    const bottom = keyboard ? height - seen + SPACE.sm : insets.bottom + FOOTER_ROOM;
-    // A success is brief and takes no taps, so it can lie over the header.
-    const top = insets.top + (notice.tone === "success" ? SPACE.xs : HEADER_ROOM);
-    setPlace(notice.tone !== "success" && lastTouch.current < seen / 2 ? { bottom } : { top });
-  }, [notice, insets.top, insets.bottom, height]);
-
-  const noteTouch = ({ nativeEvent }: GestureResponderEvent): boolean => {
-    lastTouch.current = nativeEvent.pageY;
-    return false;
-  };
-
-  return (
-    <>
-      <View onStartShouldSetResponderCapture={noteTouch} style={layout.fill}>
-        {children}
-      </View>
-      {notice && (
-        <View role="alert" style={[layout.gutter, styles.floating, styles.frame, place]}>
-          <MaxTextScale value={BAR_TEXT_SCALE}>
-            <Banner notice={notice} />
-          </MaxTextScale>
-        </View>
-      )}
-    </>
+/** Screens that are out of sight stay mounted, and must not draw it too. */
+function Bar(props: BannerProps): ReactNode {
+  const bar = (
+    <View role="alert">
+      <MaxTextScale value={BAR_TEXT_SCALE}>
+        <Banner {...props} />
+      </MaxTextScale>
+    </View>
   );
+  return useContext(NavigationContext) ? <IfFocused>{bar}</IfFocused> : bar;
+}
+
+/** Announces and times the notice, and hands its bar to the screens and sheets, which make room. */
+export function NoticeHost({ children }: { children: ReactNode }): ReactNode {
+  const dispatch = useAppDispatch();
+  const notice = useAppSelector((state) => state.notice);
+
+  useEffect(() => {
+    if (!notice) return undefined;
+    AccessibilityInfo.announceForAccessibility(notice.text);
+    const delay = SHOWN_MS[notice.tone];
+    if (delay === null) return undefined;
+    const timer = setTimeout(() => dispatch(noticeDismissed()), delay);
+    return () => clearTimeout(timer);
+  }, [notice, dispatch]);
+
+  const draw = useMemo(() => {
+    if (!notice) return null;
+    return function drawBar(lines: number): ReactNode {
+      return <Bar notice={notice} lines={lines} />;
+    };
+  }, [notice]);
+  return <NoticeBar value={draw}>{children}</NoticeBar>;
 }
 
 const styles = StyleSheet.create({
-  floating: { position: "absolute" },
-  frame: { pointerEvents: "box-none" },
-  // A sheet can have any height, so a banner that stays leaves the column of its Close free.
-  clearOfClose: { marginRight: TOUCH_SIZE + SPACE.xs - SPACE.lg },
   atEdge: { marginRight: -SPACE.md },
-  passive: { pointerEvents: "none" },
   banner: { minHeight: TOUCH_SIZE, borderRadius: RADIUS.md, paddingHorizontal: SPACE.md },
-  text: { flex: 1, marginVertical: SPACE.sm, pointerEvents: "none" },
+  long: { marginVertical: SPACE.sm },
 });

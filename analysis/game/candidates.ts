@@ -17,7 +17,7 @@ import {
 import { type Kind, type Profile, profilesOf } from "../../models/profile";
 import { findProfiles } from "../../utils/search";
 import { cardOf } from "./card";
-import { hasAttacked } from "./firing";
+import { batteriesOf, hasAttacked, isArmedFor, isSpent } from "./firing";
 import { membersOf } from "./forces";
 import { picksIn } from "./moves/picks";
 import { type Fight, type Table, fightOf } from "./table";
@@ -43,7 +43,7 @@ export interface Candidates {
   recent: string[];
   attacking: string[];
   destroyed: Set<string>;
-  /** Attackers that have attacked in this phase. */
+  /** Attackers that stand, and have attacked in this phase. */
   spent: Set<string>;
 }
 
@@ -78,8 +78,9 @@ export function candidatesOf(table: Table, kind: Kind): Candidates {
     recent,
     attacking: kind === "attacker" ? rowIds(table.team.map(({ id }) => id)) : [],
     spent: new Set(
-      rowIds(kind === "attacker" ? Object.keys(turn.pairs) : [], (unit) =>
-        hasAttacked(table, unit),
+      rowIds(
+        kind === "attacker" ? Object.keys(turn.pairs) : [],
+        (unit) => !isDestroyed(unit) && hasAttacked(table, unit),
       ),
     ),
     destroyed: new Set(rowIds(Object.keys(casualties), isDestroyed)),
@@ -94,12 +95,34 @@ export interface Question {
   charging: boolean;
 }
 
+/** Whether it stands, and has weapons that have not attacked in the phase that it would join in. */
+export function canJoin({ table, charging }: Question, unit: Fielded): boolean {
+  if (isDestroyed(unit)) return false;
+  if (!charging) return !hasAttacked(table, unit);
+  return isArmedFor(unit, "melee") && !isSpent(batteriesOf(table, unit, "melee"));
+}
+
+/** Those beside whom it would attack. An attack that has been rolled is not counted again. */
+export function teamFor(question: Question, unit: Fielded): Fielded[] {
+  const { team, fight } = question.table;
+  const isOver = fight?.fighters.every((fighter) => fighter.hasAttacked);
+  return isOver && canJoin(question, unit) ? [] : team;
+}
+
+/** Whether a row shows unasked. Focus fire keeps its own, so that they can be taken off. */
+export function isListed(question: Question, candidates: Candidates, id: string): boolean {
+  if (question.purpose !== "focus fire") return !candidates.spent.has(id);
+  const unit = fieldCandidate(question.table, "attacker", id);
+  return candidates.attacking.includes(id) || (!!unit && canJoin(question, unit));
+}
+
 /** The attack that picking the unit would give; null while the other pick is missing. */
-export function fightWith({ table, purpose, charging }: Question, unit?: Fielded): Fight | null {
-  const { attacker, target, team } = table;
+export function fightWith(question: Question, unit?: Fielded): Fight | null {
+  const { table, purpose, charging } = question;
+  const { attacker, target } = table;
   if (!unit || isDestroyed(unit)) return null;
   if (purpose === "defender") return attacker ? fightOf(table, [attacker], unit) : null;
-  const others = purpose === "attacker" ? [] : team;
+  const others = purpose === "attacker" ? [] : teamFor(question, unit);
   if (others.some(({ id }) => id === unit.id)) return table.fight;
   if (others.length >= MOST_ATTACKERS) return null;
   const phases = purpose === "focus fire" ? picksIn(table.game).phases : {};

@@ -1,16 +1,15 @@
 // The picked units and the candidates in words.
-import { type Solution, measureFor } from "../../engine";
 import { mainProfile, whatIsLeft, withCasualties } from "../../models/army";
 import { linesStanding } from "../../models/attack";
-import { type Fielded, type Ranking, isDestroyed, sideOf } from "../../models/game";
+import { type Fielded, isDestroyed } from "../../models/game";
 import type { Kind } from "../../models/profile";
-import { counted, formatMean } from "../../utils/format";
+import { counted } from "../../utils/format";
 import { defenderLine } from "../../utils/statLines";
 import { attackerOf, targetOf } from "../attack";
 import { weaponLabel } from "../result/adviceWording";
-import { describeCasualties, figureText, strengthOf } from "./cardWording";
+import { describeCasualties, strengthOf } from "./cardWording";
 import type { Battery } from "./firing";
-import { WHOSE, roleTitle } from "./sides";
+import { ROLE_NAMES, roleTitle, sideShown } from "./sides";
 import { type Table, pickedAs } from "./table";
 
 /** As an attacker, its models. As a target, the stats of the models that take the next wound. */
@@ -26,19 +25,21 @@ export function describeLeft(fielded: Fielded, kind: Kind): string | undefined {
   return defenderLine({ ...against.defender, ...front?.line });
 }
 
-/** As plain text, so that a row is redrawn only when it changes. */
+/** As plain text, so that a row is redrawn only when it changes. The side's word leads `subtitle`. */
 export function wordsFor(table: Table, kind: Kind) {
   const { game, fight } = table;
   const fielded = pickedAs(table, kind);
-  const role = roleTitle(game, kind);
-  if (!fielded)
-    return { subtitle: game.twoSided ? `${WHOSE[sideOf(game, kind)]} army` : undefined };
+  const side = sideShown(game, kind);
+  if (!fielded) return game.twoSided ? { side, subtitle: "army" } : { side: null };
+  const role = side ? ROLE_NAMES[kind] : roleTitle(game, kind);
   const [figure, what] = strengthOf(whatIsLeft(fielded.unit, fielded.overlay));
   const place = fight && `${fight.fighters.indexOf(fight.inHand) + 1} of ${fight.fighters.length}`;
-  const done = fight?.inHand.hasAttacked ? " · has attacked" : "";
-  const asAttacker = fight && fight.fighters.length > 1 ? `${role} ${place}` : role;
+  const isTeam = fight && fight.fighters.length > 1;
+  const done = fight?.inHand.hasAttacked ? " has attacked" : "";
+  // "Your attacker has attacked" does not fit a small phone.
+  const asAttacker = isTeam ? `${role} ${place}` : side && done ? "unit" : role;
   const subtitle = kind === "attacker" ? asAttacker + done : (describeLeft(fielded, kind) ?? role);
-  return { name: fielded.unit.name, subtitle, figure, what };
+  return { name: fielded.unit.name, side, subtitle, figure, what };
 }
 
 /** Why a unit that is picked gives no card. */
@@ -53,17 +54,6 @@ export function obstacleOn({ attacker, target }: Table): [title: string, text: s
     return ["It has no defence", `${target.unit.name} is only an attacker. Pick a target.`];
   }
   return null;
-}
-
-/** Two figures: the one that says most, and the one that the rows are ranked by, which leads. */
-export function figuresOf(solution: Solution, ranking: Ranking | null, running: boolean): string[] {
-  const byWipe = ranking === "wipe" || measureFor(solution) === "wipe";
-  const scales = byWipe ? (["wipe", "wounds"] as const) : (["wounds", "wipe"] as const);
-  const [telling, other] = scales.map((scale) => figureText(scale, solution));
-  const { woundPoints, exact } = solution;
-  if (ranking !== "points" || woundPoints === null) return [telling, other];
-  const points = `${exact ? "" : "~"}${formatMean(woundPoints, 0)} pts`;
-  return running ? [telling, points] : [points, telling];
 }
 
 /** Its name, and where the rest of it is: "of 5 · 2 have attacked". */
@@ -90,6 +80,6 @@ export function describeResult(
   const left = whatIsLeft(unit, withCasualties(unit, overlay, woundsLost));
   const state = (describeCasualties(left) ?? "full strength").toLowerCase();
   return attacker
-    ? `${attacker.unit.parts[0].name} has attacked: ${state}`
+    ? `${attacker.unit.parts[0].name} has attacked: ${left.destroyed ? "target " : ""}${state}`
     : `${unit.parts[0].name}: ${state}`;
 }

@@ -19,6 +19,11 @@ function hasSides({ twoSided, attacking, players }: Game): boolean {
   return twoSided || attacking === "theirs" || Object.values(players).some(isBuffed);
 }
 
+/** Whose unit has the role; null in a game without sides. */
+export function sideShown(game: Game, kind: Kind): Side | null {
+  return hasSides(game) ? sideOf(game, kind) : null;
+}
+
 /** "Their target", or just "Target". */
 export function roleTitle(game: Game, kind: Kind): string {
   if (hasSides(game)) return `${WHOSE[sideOf(game, kind)]} ${ROLE_NAMES[kind]}`;

@@ -92,7 +92,7 @@ test("focus fire reaches what its picker promised, and one tap finds a better or
   await app.casualties("Target", "Models left: 2");
   await app.tap("Add attackers");
   const hunters = app.role("checkbox", /^Tank hunters/);
-  const [, promised] = /→ (\d+%) wipe/.exec(await hunters.innerText());
+  const [, promised] = /(\d+%) wipe/.exec(await hunters.innerText());
   await hunters.click();
   await app.tap("Done");
   await expect(page.getByTestId("big-figure")).toHaveText(`${promised} to wipe`);

@@ -26,7 +26,7 @@ export function NewGame({ onStart }: NewGameProps): ReactNode {
   return (
     <>
       <View style={layout.gutter}>
-        <LiveText size="title" bold tone="accentText">
+        <LiveText size="title" bold tone={mine === undefined ? "mine" : "theirs"}>
           {mine === undefined ? "Which army is yours?" : "And which is theirs?"}
         </LiveText>
         <Text tone="muted">This clears the last game. Your profiles stay.</Text>
@@ -35,7 +35,11 @@ export function NewGame({ onStart }: NewGameProps): ReactNode {
         items={choices}
         renderRow={({ force, about }) => (
           <ListRow title={force.name} subtitle={about} onPress={() => choose(force)}>
-            {isMine(force) && <Text tone="accentText">Yours</Text>}
+            {isMine(force) && (
+              <Text bold tone="mine">
+                Yours
+              </Text>
+            )}
           </ListRow>
         )}
       />

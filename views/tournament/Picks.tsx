@@ -15,6 +15,7 @@ import type { Kind } from "../../models/profile";
 import { play } from "../../state/game";
 import { selectTable } from "../../state/game/selectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
+import { SideWord } from "./pickers/SideWord";
 
 interface PicksProps {
   onPick: (kind: Kind) => void;
@@ -29,7 +30,7 @@ interface PickRowProps extends PicksProps {
 
 function PickRow({ kind, onPick, onCasualties, children }: PickRowProps): ReactNode {
   const borderColor = useTheme().line;
-  const { name, subtitle, figure, what } = useAppSelector(
+  const { name, side, subtitle, figure, what } = useAppSelector(
     (state) => wordsFor(selectTable(state), kind),
     shallowEqual,
   );
@@ -39,7 +40,14 @@ function PickRow({ kind, onPick, onCasualties, children }: PickRowProps): ReactN
       leading={name ? undefined : kind === "attacker" ? "Swords" : "Shield"}
       title={name ?? `Pick ${kind === "attacker" ? "an" : "a"} ${ROLE_NAMES[kind]}`}
       titleLines={2}
-      subtitle={subtitle}
+      subtitle={
+        subtitle && (
+          <>
+            <SideWord side={side} />
+            {subtitle}
+          </>
+        )
+      }
       subtitleLines={1}
       spokenLabel={name ? `${role}: ${name}` : undefined}
       trailing={name || children ? undefined : "ChevronRight"}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { teamFor } from "../../../analysis/game/candidates";
 import { describeRunning } from "../../../analysis/game/cardWording";
 import { pick } from "../../../analysis/game/moves/picks";
 import { toggleInTeam } from "../../../analysis/game/moves/team";
@@ -45,7 +46,10 @@ export function FocusPicker({ onDone }: { onDone: () => void }): ReactNode {
       </View>
       <UnitList
         purpose="focus fire"
-        moveFor={(unit, charging) => toggleInTeam(table, unit, charging)}
+        moveFor={(unit, charging) => {
+          const team = teamFor({ table, purpose: "focus fire", charging }, unit);
+          return toggleInTeam({ ...table, team }, unit, charging);
+        }}
       />
       <View style={[layout.gutter, layout.stack, layout.footer]}>
         {table.team.length >= MOST_ATTACKERS && (

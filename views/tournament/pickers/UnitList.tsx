@@ -3,6 +3,8 @@ import { View } from "react-native";
 import { type Purpose, kindFor } from "../../../analysis/game/candidates";
 import type { Move } from "../../../analysis/game/moves";
 import { filterBy, rankBy } from "../../../analysis/game/moves/picks";
+import { sideShown } from "../../../analysis/game/sides";
+import { describeYardstick, isPriced, yardstickOf } from "../../../analysis/game/yardstick";
 import { Chip } from "../../../components/Chip";
 import { GroupedList } from "../../../components/GroupedList";
 import { TagFilter } from "../../../components/TagFilter";
@@ -16,6 +18,7 @@ import { useAppDispatch, useAppSelector } from "../../../state/store";
 import { tagsOf } from "../../../utils/search";
 import { NO_MATCH } from "../../profiles/useProfileSearch";
 import { CandidateRow } from "./CandidateRow";
+import { ListHeading } from "./ListHeading";
 import { useCandidates } from "./useCandidates";
 
 interface UnitListProps {
@@ -35,9 +38,10 @@ export function UnitList({ purpose, moveFor, onPicked }: UnitListProps): ReactNo
   const listed = useCandidates({ table, purpose, charging }, query, withSpent);
   const { opening, rows, offered, recent, hasForce, tag, canRank } = listed;
   const { ranking } = table.game;
-  const targets = kind === "defender" ? offered : [opening.target?.unit];
+  const priced = isPriced(opening, purpose, offered);
+  const yardstick = yardstickOf(ranking, priced);
   const rankings: [Ranking, string][] = [
-    ["points", targets.some((target) => target?.points) ? "Most points" : "Most wounds"],
+    ["points", priced ? "Most points" : "Most wounds"],
     ["wipe", "Likeliest wipe"],
   ];
   const choose = (unit: Fielded): void => {
@@ -86,6 +90,10 @@ export function UnitList({ purpose, moveFor, onPicked }: UnitListProps): ReactNo
             </>
           )}
         </TagFilter>
+        <ListHeading
+          side={sideShown(table.game, kind)}
+          figure={canRank && describeYardstick(yardstick, purpose)}
+        />
       </View>
       <GroupedList
         items={rows ?? []}
@@ -105,7 +113,7 @@ export function UnitList({ purpose, moveFor, onPicked }: UnitListProps): ReactNo
             purpose={purpose}
             charging={charging}
             profile={profile}
-            ranking={ranking}
+            yardstick={yardstick}
             isRecent={recent.includes(profile.id)}
             namesArmy={!hasForce}
             onPress={choose}

@@ -3,6 +3,7 @@ import {
   type Candidates,
   type Question,
   candidatesOf,
+  isListed,
   kindFor,
   ranked,
   rowsOf,
@@ -54,7 +55,10 @@ export function useCandidates(
   const rows =
     inOrder &&
     rowsOf(candidates, pool, leading, query).filter(
-      ({ id }) => withSpent || charging || query.trim() || !candidates.spent.has(id),
+      ({ id }) =>
+        query.trim() ||
+        (withSpent && candidates.spent.has(id)) ||
+        isListed({ table: opening, purpose, charging }, candidates, id),
     );
   return { ...candidates, opening, tag, canRank, rows };
 }
