@@ -88,8 +88,9 @@ test("focus fire reaches what its picker promised, and one tap finds a better or
   app,
   page,
 }) => {
-  await app.startGame("Flame team", "Elite guard");
+  await app.startGame("Rifle squad", "Elite guard");
   await app.casualties("Target", "Models left: 2");
+  await app.pick("attacker", "Flame team");
   await app.tap("Add attackers");
   const hunters = app.role("checkbox", /^Tank hunters/);
   const [, promised] = /(\d+%) wipe/.exec(await hunters.innerText());
