@@ -1,13 +1,13 @@
 // The card's two lines that are worked out after its figures are drawn.
-import { type ReactNode, useCallback } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { fightBackLine, adviceLine } from "../../../analysis/game/card";
+import { adviceLine, fightBackLine } from "../../../analysis/game/card";
 import type { LiveTable } from "../../../analysis/game/table";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touch } from "../../../components/Touch";
 import { SPACE, layout, useTheme } from "../../../components/theme";
-import { useSteady } from "../../../state/useLater";
+import { useAfterChips } from "../chips/useAfterChips";
 
 interface LineProps {
   table: LiveTable;
@@ -15,7 +15,7 @@ interface LineProps {
 }
 
 export function FightBackLine({ table, size }: LineProps): ReactNode {
-  const { value, fresh } = useSteady(useCallback(() => fightBackLine(table), [table]));
+  const { value, fresh } = useAfterChips(fightBackLine, table);
   return value ? (
     <Text size={size} aria-busy={!fresh}>
       {value}
@@ -29,7 +29,7 @@ export function AdviceLine({
   onPress,
 }: LineProps & { onPress: () => void }): ReactNode {
   const borderColor = useTheme().line;
-  const { value, fresh } = useSteady(useCallback(() => adviceLine(table), [table]));
+  const { value, fresh } = useAfterChips(adviceLine, table);
   return (
     <Touch
       testID="advice"

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { phaseCaptions } from "../../../analysis/game/chips/phases";
 import { setPhase } from "../../../analysis/game/moves/turns";
@@ -9,7 +9,7 @@ import { RADIUS, layout, themed } from "../../../components/theme";
 import { play } from "../../../state/game";
 import { selectLiveTable } from "../../../state/game/selectors";
 import { useAppDispatch, useAppSelector } from "../../../state/store";
-import { useSteady } from "../../../state/useLater";
+import { useAfterChips } from "./useAfterChips";
 
 /** Each half shows what the card would. The system's segments have no room for a second line. */
 export function PhaseSwitch(): ReactNode {
@@ -17,7 +17,7 @@ export function PhaseSwitch(): ReactNode {
   const colours = useColours();
   const chosen = useAppSelector((state) => state.game.phase);
   const table = useAppSelector(selectLiveTable);
-  const { value, fresh } = useSteady(useCallback(() => phaseCaptions(table), [table]));
+  const { value, fresh } = useAfterChips(phaseCaptions, table);
   return (
     <View
       role="radiogroup"
