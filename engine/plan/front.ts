@@ -113,7 +113,7 @@ export function* attackOn(
 export function* boardAfter(front: Front, matchup: Matchup, before: Board): Task<Board | null> {
   const { target } = front;
   const { low, high, chances } = before;
-  let solved: { board: Board } | null;
+  let solved: { board: Board; work?: number } | null;
   if (high > 0 && matchup.scene.varies) {
     const states = [...chances.keys()].filter((state) => chances[state] > 0);
     const start = {
@@ -123,8 +123,7 @@ export function* boardAfter(front: Front, matchup: Matchup, before: Board): Task
       furthest: high,
     };
     solved = yield* stepByVariant(matchup, start, STEP_LIMIT);
-    // Only the last variant's work is known.
-    front.work += workDone() + UNCOUNTED * 4 * matchup.volleys.length;
+    front.work += UNCOUNTED * 4 * matchup.volleys.length;
   } else {
     const start = emptyBoard(target.size);
     start.chances = chances.slice();
@@ -133,7 +132,8 @@ export function* boardAfter(front: Front, matchup: Matchup, before: Board): Task
     solved =
       (high === 0 && activateAtOnce(matchup, 0)) || (yield* activate(matchup, start, STEP_LIMIT));
   }
-  front.work += UNCOUNTED * (1 + matchup.volleys.length) + (solved ? workDone() : STEP_LIMIT);
+  front.work +=
+    UNCOUNTED * (1 + matchup.volleys.length) + (solved ? (solved.work ?? workDone()) : STEP_LIMIT);
   yield 0;
   return solved && solved.board;
 }

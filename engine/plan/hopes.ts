@@ -13,11 +13,13 @@ function doubtOf({ target }: Front, attacks: Attack[]): number {
 /**
  * By set of `free`, in which those that can't reach are missing; `fixed` attack too. The sets of
  * the first half give chances and those of the second give worths, so each set costs one product.
+ * `caution` is from 0 to 1: how much to allow for sketches that fall short.
  */
 export function* hopesOn(
   front: Front,
   fixed: Attack[],
   free: (Attack | undefined)[],
+  caution: number,
 ): Task<number[]> {
   const worths = worthsByCell(front);
   const most = worths[worths.length - 1];
@@ -39,7 +41,7 @@ export function* hopesOn(
       sets.push({ set: set | bit, extra: extra + sketch.extra, cells: add(cells, sketch) });
   }
 
-  const doubt = doubtOf(front, [...fixed, ...reaching]);
+  const doubt = caution * doubtOf(front, [...fixed, ...reaching]);
   const hopes = new Array<number>(1 << free.length).fill(0);
   for (let at = 0; at < early.length && most > 0; at++) {
     const first = early[at];

@@ -10,7 +10,7 @@ import { worthOf } from "./worth";
 
 export const PLAN_LIMITS = { attackers: 40, targets: 40 };
 /** The solver's work for refining and splitting, as a multiple of that for each pair alone. */
-const SPLIT_BUDGET = 8;
+const SPLIT_BUDGET = 6;
 
 export interface PlanTarget {
   defender: DefenderInput;

@@ -68,6 +68,7 @@ export function* regroup(
   teams: Teams,
   places: number[],
   budget: number,
+  caution: number,
 ): Task<void> {
   const stages: Stage[] = [];
   let best = { worth: 0, sets: [] as number[] };
@@ -78,7 +79,7 @@ export function* regroup(
     if (reach === 0) continue;
     if (stages.length > 0) later = hopesFrom(stages[0]);
     const fixed = teams[at].filter(({ place }) => !places.includes(place));
-    const hopes = yield* hopesOn(fronts[at], fixed, free);
+    const hopes = yield* hopesOn(fronts[at], fixed, free, caution);
     stages.unshift({ at, fixed, free, reach, hopes, solved: [], later, earlier: [] });
     best.worth += yield* worthOfAttacks(fronts[at], teams[at]);
     yield 0;
