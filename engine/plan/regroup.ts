@@ -5,6 +5,9 @@ import { hopesOn } from "./hopes";
 import { worthOfAttacks } from "./sketch";
 import { NO_GAIN } from "./worth";
 
+const CLOSE_ENOUGH = 0.995;
+const MOST_MENDS = 12;
+
 /** By front: its attacks in order of place. */
 export type Teams = Attack[][];
 
@@ -59,6 +62,25 @@ function promising({ hopes, later, reach }: Stage, left: number, needed: number)
   return sets.sort((a, b) => hopes[b] + later[left ^ b] - (hopes[a] + later[left ^ a]) || a - b);
 }
 
+/** Solves the most hopeful plan, and mends the hopes if it falls well short. True if it did. */
+function* mendHopes(fronts: Front[], stages: Stage[], all: number): Task<boolean> {
+  let [left, hoped, worth] = [all, 0, 0];
+  for (const stage of stages) {
+    const [set] = promising(stage, left, -1);
+    hoped += stage.hopes[set];
+    worth += stage.hopes[set] = yield* worthOfAttacks(fronts[stage.at], teamOf(stage, set));
+    stage.solved[set] = true;
+    left ^= set;
+    yield 0;
+  }
+  if (worth >= CLOSE_ENOUGH * hoped) return false;
+  for (let depth = stages.length - 1; depth > 0; depth--) {
+    stages[depth - 1].later = hopesFrom(stages[depth]);
+    yield 0;
+  }
+  return true;
+}
+
 /**
  * Branch and bound: hopes say which sets to try, and exact worths decide.
  * After `budget` of the solver's work, the best so far stands.
@@ -86,6 +108,9 @@ export function* regroup(
   }
 
   const limit = workOn(fronts) + budget;
+  // False hopes would have the search spend its budget in the wrong place.
+  for (let mends = 0; caution === 0 && mends < MOST_MENDS && workOn(fronts) < limit; mends++)
+    if (!(yield* mendHopes(fronts, stages, later.length - 1))) break;
   const sets: number[] = [];
   function* search(depth: number, left: number, worth: number): Task<void> {
     if (depth === stages.length) {
