@@ -44,6 +44,12 @@ test("the app asks for nothing but its own files, and then works offline", async
   await app.toggleTournament();
   await app.pick("attacker", "Lancers");
   await app.pick("defender", "Horde");
+  await app.weaponLine.click();
+  await app.closeSheet();
+  await app.tap("Plan");
+  await app.tap("All");
+  await expect(page.getByTestId("plan-sentence")).toContainText("should");
+  await app.closeSheet();
   await app.card.click();
   await expect(app.text("Weapon by weapon")).toBeVisible();
 

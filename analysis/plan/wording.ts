@@ -2,7 +2,6 @@
 import { sum, totalPoints } from "../../models/army/unit";
 import { usualRange } from "../../utils/distribution";
 import { counted, formatMean, formatWipe } from "../../utils/format";
-import { formatPoints } from "../../utils/statLines";
 import { figureText } from "../game/cardWording";
 import { WHOSE } from "../game/sides";
 import type { Table } from "../game/table";
@@ -19,7 +18,7 @@ export function describePlan({ game }: Table, { targets, obstacle }: TurnPlan): 
   const removed =
     points === null
       ? `${formatMean(wounds, wounds < 10 ? 1 : 0)} wounds`
-      : formatPoints(Math.round(points));
+      : `${Math.round(points)} points`;
   const who = `${WHOSE[game.attacking]} ${game.phase}`;
   return wipes > 0
     ? `${who} should wipe about ${counted(wipes, "unit")} and remove ${removed} in all.`
@@ -28,13 +27,15 @@ export function describePlan({ game }: Table, { targets, obstacle }: TurnPlan): 
 
 /** "62% to wipe · usually 3–5 slain". */
 export function describeLosses({ card: { solution, left } }: PlannedTarget): string {
-  const usually = countsModels(solution, left)
-    ? `${usualRange(solution.slainChances, "–")} of ${left.models} slain`
-    : `${usualRange(solution.damageChances, "–")} of ${counted(left.wounds, "wound")}`;
+  const [chances, most, what] = countsModels(solution, left)
+    ? [solution.slainChances, left.models, `${left.models} slain`]
+    : [solution.damageChances, left.wounds, counted(left.wounds, "wound")];
+  const range = usualRange(chances, "–");
+  const usually = range === `${most}` ? `all ${what}` : `${range} of ${what}`;
   return `${formatWipe(solution)} to wipe · usually ${usually}${solution.exact ? "" : " · estimated"}`;
 }
 
-/** The weapons of an attacker that splits its fire, and the figure once it has attacked. */
+/** The weapons of an attacker that splits its fire, and the target's losses once it has attacked. */
 export function describeLine(
   { fighters, card }: PlannedTarget,
   place: number,
@@ -44,5 +45,8 @@ export function describeLine(
   const names = firing.map(({ weapons }) => weapons[0].choice ?? weapons[0].name);
   const weapons =
     firing.length < batteries.length ? `Only ${[...new Set(names)].join(", ")}` : undefined;
-  return [weapons, `${place > 0 ? "→ " : ""}${figureText(card.scale, card.running[place])}`];
+  const soFar = card.running[place];
+  const scales = soFar.wipeChance >= 0.01 ? (["wounds", "wipe"] as const) : (["wounds"] as const);
+  const figures = scales.map((scale) => figureText(scale, soFar)).join(" · ");
+  return [weapons, place > 0 ? `→ ${figures}` : figures];
 }

@@ -10,6 +10,9 @@ const SHEETS = [
   [/^Target casualties/],
   [/^Target casualties/, "Leaders for this game"],
   ["Add attackers"],
+  [/^Shooting: /],
+  ["Plan"],
+  ["Plan", "All"],
   ["More modifiers"],
   [/^(Your|Their) .*re-roll/],
 ];

@@ -1,5 +1,5 @@
 // Every sheet of Tournament Mode, as iOS and as Android.
-import { act, render, screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
 import { Dimensions, ScrollView } from "react-native";
 import App from "../../App";
 import { sampleProfiles } from "../../models/samples";
@@ -81,4 +81,27 @@ test("with large system text the chips take one line that scrolls, and no label 
   const row = within(screen.getByTestId("toggle-row"));
   expect(row.UNSAFE_getByType(ScrollView).props.horizontal).toBe(true);
   expect(row.getByText("+1 to wound").props.numberOfLines).toBeUndefined();
+});
+
+test("a plan's line reaches the card, and its result the stored game", async () => {
+  const player = await open();
+  await tap("Plan");
+  await tap(/^Horde/, "checkbox");
+  await tap("Show plan");
+  await tap(/^Rifle squad.* at Horde/);
+  await tap(/^Target casualties/);
+  await tap("No damage");
+  const { fight, game } = await stored(player);
+  expect(fight.target.unit.name).toBe("Horde");
+  expect(fight.fighters.map(({ unit }) => unit.name).join()).not.toContain("Rifle squad");
+  expect(game.phase).toBe("shooting");
+});
+
+test("split fire reaches the stored game", async () => {
+  const player = await open();
+  const [{ count }] = player.table.fight.attack.attackers[0].weapons;
+  await tap(/^Shooting: /);
+  await find("button", "Done");
+  fireEvent.press(screen.getAllByRole("button", { name: /^Decrease/ })[0]);
+  expect((await stored(player)).fight.attack.attackers[0].weapons[0].count).toBe(count - 1);
 });

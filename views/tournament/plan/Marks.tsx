@@ -58,7 +58,7 @@ export function TargetMarks({ table, onPlan }: { table: Table; onPlan: () => voi
         renderRow={renderRow}
         header={
           <Text tone="muted" style={layout.footer}>
-            Tick what is in sight. Star what must die.
+            Star what must die.
           </Text>
         }
         emptyText="No target yet. Pick one for the card, or set up a quick target."

@@ -23,7 +23,7 @@ export function PlanSheet({ onDone }: { onDone: () => void }): ReactNode {
     <>
       <View style={[layout.gutter, layout.stack]}>
         <View aria-busy={!fresh} style={styles.sentence}>
-          <LiveText bold tone="accentText" testID="plan-sentence">
+          <LiveText bold tone={table.game.attacking} testID="plan-sentence">
             {plan ? describePlan(table, plan) : "Working it out…"}
           </LiveText>
         </View>
