@@ -48,6 +48,10 @@ export class App {
     return this.page.getByTestId("result-card");
   }
 
+  get weaponLine(): Locator {
+    return this.page.getByTestId("small-print");
+  }
+
   get sheet(): Locator {
     return this.page.getByRole("dialog");
   }
@@ -194,11 +198,19 @@ export class App {
     await this.sheetClosed();
   }
 
+  /** Enters the target's losses without marking the attacker as having attacked. */
+  async correct(number: Name): Promise<void> {
+    await this.tap(/^Target casualties/);
+    await this.role("checkbox", /has attacked$/).click();
+    await this.role("radio", number).click();
+    await this.sheetClosed();
+  }
+
   /** Waits for the card, its advice and the chips' figures, and gives the card's text. */
   async settled(): Promise<string> {
     await expect(this.card).not.toContainText("…");
     await expect(this.page.locator("[aria-busy=true]")).toHaveCount(0);
-    return this.card.innerText();
+    return `${await this.card.innerText()}\n${await this.weaponLine.innerText()}`;
   }
 
   /** The text beside a label in a stat row. */

@@ -79,7 +79,10 @@ export function describeResult(
 ): string {
   const left = whatIsLeft(unit, withCasualties(unit, overlay, woundsLost));
   const state = (describeCasualties(left) ?? "full strength").toLowerCase();
-  return attacker
-    ? `${attacker.unit.parts[0].name} has attacked: ${left.destroyed ? "target " : ""}${state}`
-    : `${unit.parts[0].name}: ${state}`;
+  if (!attacker) return `${unit.parts[0].name}: ${state}`;
+  const isUnhurt = whatIsLeft(unit, overlay).lines.every(
+    (line, at) => line.woundsLost === woundsLost[at],
+  );
+  const result = isUnhurt ? "no damage" : left.destroyed ? `target ${state}` : state;
+  return `${attacker.unit.parts[0].name} has attacked: ${result}`;
 }

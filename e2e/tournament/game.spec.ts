@@ -108,7 +108,9 @@ test("the picker ranks their army, remembers how, and puts the destroyed last", 
   }).toPass({ timeout: 10_000 });
 });
 
-test("a unit joins the card in the game's phase, even where the other does more", async ({ app }) => {
+test("a unit joins the card in the game's phase, even where the other does more", async ({
+  app,
+}) => {
   await app.startGame("Veteran gunners", "Elite guard");
   await expect(app.weaponLine).toContainText("Shooting: 4× Carbine");
   await app.role("radio", /^Melee/).click();

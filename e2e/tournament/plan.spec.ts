@@ -16,7 +16,10 @@ async function startGame(app) {
   await app.newGame("Frontier Company", "Ashen Host");
 }
 
-test("three taps put a line on the card, and a result moves on to the next", async ({ app, page }) => {
+test("three taps put a line on the card, and a result moves on to the next", async ({
+  app,
+  page,
+}) => {
   await startGame(app);
   await openPlan(app);
   const before = await linesOf(page).count();
@@ -31,6 +34,7 @@ test("three taps put a line on the card, and a result moves on to the next", asy
 
   await app.tap(/^Target casualties/);
   await app.tap("No damage");
+  await app.sheetClosed();
   await expect(app.button(`Attacker: ${attacker}`)).toHaveCount(0);
   await app.tap("Undo");
   await expect(app.button(`Attacker: ${attacker}`)).toBeVisible();
@@ -40,12 +44,18 @@ test("three taps put a line on the card, and a result moves on to the next", asy
   await expect(linesOf(page)).toHaveCount(before);
 });
 
-test("a struck line stays out until it is taken back, and Swap gives their plan", async ({ app, page }) => {
+test("a struck line stays out until it is taken back, and Swap gives their plan", async ({
+  app,
+  page,
+}) => {
   await startGame(app);
   await openPlan(app);
   const first = await linesOf(page).first().getAttribute("aria-label");
   const pair = new RegExp(`^${first.split(":")[0].replace(/\+/g, "\\+")}:`);
-  await app.button(/can’t reach/).first().click();
+  await app
+    .button(/can’t reach/)
+    .first()
+    .click();
   await expect(app.button(pair)).toHaveCount(0);
   await app.tap(/after all$/);
   await expect(app.button(first)).toBeVisible();
@@ -61,11 +71,12 @@ test("weapons left out of one attack can fire at another, until the next turn", 
   await app.weaponLine.click();
   await app.tap(/^Decrease Frag launcher/);
   await app.tap("Done");
-  await expect(app.weaponLine).toContainText(/^Shooting: 9× Rifle(?!,)/);
+  await expect(app.weaponLine).toContainText(/^Shooting, split: 9× Rifle(?!,)/);
   await app.tap(/^Target casualties/);
   await app.tap("No damage");
+  await app.sheetClosed();
   await app.pick("defender", "Elite guard");
-  await expect(app.weaponLine).toContainText(/^Shooting: 1× Frag launcher/);
+  await expect(app.weaponLine).toContainText(/^Shooting[^:]*: 1× Frag launcher(?!,)/);
   await app.tap("Next turn");
   await expect(app.weaponLine).toContainText(/9× Rifle, 1× Frag launcher/);
 });
