@@ -210,7 +210,7 @@ export class App {
   async settled(): Promise<string> {
     await expect(this.card).not.toContainText("…");
     await expect(this.page.locator("[aria-busy=true]")).toHaveCount(0);
-    return `${await this.card.innerText()}\n${await this.weaponLine.innerText()}`;
+    return this.card.innerText();
   }
 
   /** The text beside a label in a stat row. */

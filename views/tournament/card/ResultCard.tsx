@@ -82,7 +82,7 @@ export function ResultCard({ table, onAdvice, onWeapons }: ResultCardProps): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minHeight: 200, borderRadius: RADIUS.md },
+  card: { flexGrow: 1, minHeight: 120, borderRadius: RADIUS.md },
   hazard: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
   content: { flexGrow: 1 },
   body: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.xs },
