@@ -148,7 +148,9 @@ describe("the plan", () => {
       expect.arrayContaining(["Tank hunters at Heavy tank", "Flame team at Horde"]),
     );
     expect(lines(player).join()).not.toContain("Lancers");
-    expect(describePlan(player.table, planned(player))).toMatch(/^Your shooting should .* \d+ pts/);
+    expect(describePlan(player.table, planned(player))).toMatch(
+      /^Your shooting should .* \d+ points/,
+    );
     const wipe = () =>
       planned(player).targets.find(({ target }) => target.unit.name === "Horde").card.solution
         .wipeChance;
