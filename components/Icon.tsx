@@ -2,6 +2,7 @@
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import Calculator from "lucide-react-native/icons/calculator";
 import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
@@ -43,6 +44,7 @@ const ICONS = {
   ArrowDown,
   ArrowUp,
   ArrowUpDown,
+  Calculator,
   Check,
   ChevronDown,
   ChevronLeft,

@@ -11,6 +11,7 @@ export { strongerPhase } from "./setup/arm";
 export { type Copies, copiesToWipe } from "./questions/copies";
 export { ESTIMATE_ITERATIONS } from "./results/aftermath";
 export { explain, type Explanation, type WeaponExplanation } from "./explain/explain";
+export { CONDITION_OF } from "./explain/reasons";
 export { fightBack, type Reply } from "./questions/fightBack";
 export type { Circumstance, Note, SkipReason } from "./explain/notes";
 export { bestOrder } from "./questions/order";

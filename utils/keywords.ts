@@ -3,7 +3,7 @@ import { keywordsIn } from "../models/keywordTest";
 import { type Library, type Profile, isAttacker } from "../models/profile";
 import { distinctLabels, fold } from "./search";
 
-const BUILT_IN = [
+export const COMMON_KEYWORDS = [
   "AIRCRAFT",
   "BEAST",
   "CHARACTER",
@@ -35,7 +35,7 @@ export function keywordsReadBy(
   }
   const keywords = [...tests].flatMap((test) => (test ? keywordsIn(test) : []));
   const asBuiltIn = (keyword: string): string =>
-    BUILT_IN.find((each) => each === keyword.toUpperCase()) ?? keyword;
+    COMMON_KEYWORDS.find((each) => each === keyword.toUpperCase()) ?? keyword;
   return distinctLabels(keywords.filter(Boolean).map(asBuiltIn));
 }
 
@@ -46,7 +46,7 @@ export function knownKeywords({ attackers, defenders, armyRecords = [] }: Librar
       [...attackers, ...defenders],
       armyRecords.flatMap(({ rules }) => rules),
     ),
-    BUILT_IN,
+    COMMON_KEYWORDS,
     distinctLabels(defenders.flatMap(({ keywords }) => keywords)),
   ];
 }

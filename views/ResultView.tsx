@@ -1,5 +1,5 @@
 import { type ReactNode, useCallback, useMemo } from "react";
-import type { ApplyPlan, Detail } from "../analysis/result/detail";
+import { type ApplyPlan, type Detail, detailOf } from "../analysis/result/detail";
 import { copiesOf, fightBackOf } from "../analysis/result/followUps";
 import type { Hazard } from "../analysis/result/hazard";
 import { resultText } from "../analysis/result/resultText";
@@ -10,6 +10,7 @@ import { Header } from "../components/Header";
 import { Warning } from "../components/Message";
 import { Page, Screen } from "../components/Page";
 import { Text } from "../components/Text";
+import type { Attack } from "../models/attack";
 import { followPlanInGame, playSafe } from "../state/game/taps";
 import { selectIsCurrent } from "../state/run";
 import { shareText } from "../state/share";
@@ -20,7 +21,7 @@ import { useLatest } from "../state/useLatest";
 import { Breakdown } from "./result/Breakdown";
 import { type ViewProps, useAppNavigation } from "./routes";
 import { RunBar } from "./simulate/RunBar";
-import { useGameDetail } from "./tournament/useCard";
+import { useCard, useGameDetail } from "./tournament/useCard";
 
 // A plan that is applied adds lines further up, which must not move the plans under the finger.
 const KEEP_PLACE = { minIndexForVisible: 0 };
@@ -99,7 +100,20 @@ function GameResult(): ReactNode {
   );
 }
 
+function QuickResult({ attack }: { attack: Attack }): ReactNode {
+  const card = useCard(attack);
+  const detail = useMemo(() => card && detailOf(attack, card.running), [attack, card]);
+  return detail ? (
+    <Result detail={detail} />
+  ) : (
+    <Frame>
+      <Text tone="muted">Working it out…</Text>
+    </Frame>
+  );
+}
+
 export function ResultView({ route }: ViewProps<"Result">): ReactNode {
-  const { cell } = route.params;
+  const { cell, attack } = route.params;
+  if (attack) return <QuickResult attack={attack} />;
   return cell ? <CellResult cell={cell} /> : <GameResult />;
 }

@@ -6,6 +6,7 @@ import type {
 import type { Cell } from "../analysis/simulate/run";
 import type { Ability } from "../models/ability";
 import type { ArmyRule } from "../models/army/armyRule";
+import type { Attack } from "../models/attack";
 
 export type Tabs = Record<"Attackers" | "Defenders" | "Simulate" | "Settings", undefined>;
 
@@ -30,8 +31,8 @@ export type Routes = {
   RuleEditor: { army: string; rule?: ArmyRule };
   /** With the address of a file that another app has handed over; otherwise the picker opens. */
   Import: { uri: string } | undefined;
-  /** Without a cell, it shows Tournament Mode's result. */
-  Result: { cell?: Cell };
+  /** A cell of the grid or a quick calculation. With neither, it shows Tournament Mode's result. */
+  Result: { cell?: Cell; attack?: Attack };
 };
 
 export type ViewProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

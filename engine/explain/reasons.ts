@@ -9,7 +9,7 @@ import type { Note } from "./notes";
 
 type Reason = Pick<Note, "skipped" | "detail">;
 
-const CONDITION_OF: Partial<Record<RuleKey, "halfRange" | "stationary" | "charged">> = {
+export const CONDITION_OF: Partial<Record<RuleKey, "halfRange" | "stationary" | "charged">> = {
   rapidFire: "halfRange",
   melta: "halfRange",
   heavy: "stationary",

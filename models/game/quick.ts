@@ -5,7 +5,7 @@ import { memoized } from "../memo";
 import { type Kind, type Profile, attackerSchema, defenderSchema } from "../profile";
 import { toAttacker, toDefender } from "../stamp";
 
-/** A record of the import format, with just the fields that the sheet asks for. */
+/** A record of the import format. */
 export type QuickRecord = { name: string } & Record<string, unknown>;
 
 export interface QuickUnit {
@@ -13,7 +13,7 @@ export interface QuickUnit {
   record: QuickRecord;
 }
 
-export function kindOfQuick({ record }: QuickUnit): Kind {
+export function kindOfQuick({ record }: Pick<QuickUnit, "record">): Kind {
   return "weapons" in record ? "attacker" : "defender";
 }
 
@@ -22,15 +22,17 @@ export const quickUnitSchema = z
   .refine((unit) => refusalOfQuick(unit) === undefined);
 
 export function refusalOfQuick(unit: QuickUnit): string | undefined {
-  return schemaOf(unit).safeParse(unit.record).error?.issues[0].message;
+  return schemaOfQuick(unit).safeParse(unit.record).error?.issues[0].message;
 }
 
-function schemaOf(unit: QuickUnit): typeof attackerSchema | typeof defenderSchema {
+export function schemaOfQuick(
+  unit: Pick<QuickUnit, "record">,
+): typeof attackerSchema | typeof defenderSchema {
   return kindOfQuick(unit) === "attacker" ? attackerSchema : defenderSchema;
 }
 
 export const quickProfile = memoized((unit: QuickUnit): Profile => {
-  const draft = schemaOf(unit).parse(unit.record);
+  const draft = schemaOfQuick(unit).parse(unit.record);
   // The same ids each time: the unit's own, then its weapons'.
   let issued = 0;
   const stamp = { newId: () => (issued++ === 0 ? unit.id : `${unit.id}/${issued}`), now: "" };

@@ -1,12 +1,12 @@
 // Stats in one row, as a datasheet prints them. Next moves along it, and errors go under it.
 import type { ReactNode } from "react";
 import { get, useController, useFormContext, useFormState } from "react-hook-form";
-import { StyleSheet, type TextInputProps, View, useWindowDimensions } from "react-native";
+import { type TextInputProps, StyleSheet, View, useWindowDimensions } from "react-native";
 import { MAX_TEXT_SCALE, Text } from "../../components/Text";
 import { FieldError, Input } from "../../components/TextField";
-import { SPACE } from "../../components/theme";
+import { SPACE, TOUCH_SIZE } from "../../components/theme";
 import { ErrorAnchor, firstMessage } from "./ErrorAnchor";
-import { KEYBOARDS, type Typed, nextKey } from "./fields";
+import { type Typed, KEYBOARDS, nextKey } from "./fields";
 
 export interface Stat extends Pick<TextInputProps, "placeholder" | "editable" | "value"> {
   key: string;
@@ -18,7 +18,7 @@ export interface Stat extends Pick<TextInputProps, "placeholder" | "editable" | 
   print?: (value: number) => string;
 }
 
-const MIN_WIDTH = 50;
+const MIN_WIDTH = TOUCH_SIZE;
 const LETTER_WIDTH = 8;
 
 export const asRoll = (roll: number): string => `${roll}+`;

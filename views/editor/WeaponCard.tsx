@@ -10,24 +10,13 @@ import { ruleTitles, weaponLine } from "../../utils/statLines";
 import { CarriedBy } from "./CarriedBy";
 import { EitherOr } from "./EitherOr";
 import { Fold, NEEDS_CORRECTING } from "./Fold";
-import { type Stat, StatFields, asRoll } from "./StatFields";
+import { StatFields } from "./StatFields";
 import { FormAgainst, FormFlag, FormText } from "./fields";
 import { sharedChoice } from "./formValues";
 import { FormRules } from "./rules/FormRules";
+import { weaponStats } from "./unitStats";
 import type { Card } from "./useCards";
 import { useOpenOnError, useUnfolded } from "./useUnfolded";
-
-function statsOf({ kind, rules }: Weapon): Stat[] {
-  const automatic = rules.autoHits && { editable: false, value: "Auto" };
-  const short = kind === "melee" ? "WS" : "BS";
-  return [
-    { key: "attacks", label: "Attacks", short: "A", keyboard: "dice" },
-    { key: "skill", label: "Skill", short, print: asRoll, ...automatic },
-    { key: "strength", label: "Strength", short: "S" },
-    { key: "ap", label: "AP", print: (ap) => `${-ap || 0}` },
-    { key: "damage", label: "Damage", short: "D", keyboard: "dice" },
-  ];
-}
 
 /** What a folded card adds to its name, and its lines below: the weapon as it would be saved. */
 function folded(typed: Weapon, carriers: string[]): { marks: string; summary: string } {
@@ -110,7 +99,7 @@ export function WeaponCard(props: WeaponCardProps): ReactNode {
             />
           </View>
         </View>
-        <StatFields at={`${name}.`} stats={statsOf(weapon)} />
+        <StatFields at={`${name}.`} stats={weaponStats(weapon)} />
         <FormRules name={`${name}.rules`} site="weapon">
           <MeleeChip name={`${name}.kind`} />
         </FormRules>

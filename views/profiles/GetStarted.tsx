@@ -6,6 +6,7 @@ import { layout } from "../../components/theme";
 import type { Kind } from "../../models/profile";
 import { addSamples } from "../../state/profiles";
 import { useAppDispatch } from "../../state/store";
+import { QuickCalculation } from "../quick/QuickCalculation";
 import { EDITOR_OF, useAppNavigation } from "../routes";
 
 export function AddSamplesButton(): ReactNode {
@@ -34,6 +35,7 @@ export function GetStarted({ kind }: { kind: Kind }): ReactNode {
         />
         <Button grow icon="Download" label="Import" onPress={() => navigation.navigate("Import")} />
       </View>
+      <QuickCalculation />
       <AddSamplesButton />
     </Message>
   );

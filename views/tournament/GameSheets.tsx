@@ -77,7 +77,7 @@ function RoleSheets({ kind, shown, show }: GameSheetsProps & { kind: Kind }): Re
         <Sheet
           key={sheet}
           title={sheet === "stats" ? name : `Quick ${ROLE_NAMES[kind]}`}
-          height={kind === "attacker" ? 690 : 590}
+          height={kind === "attacker" ? 560 : 500}
           {...control(sheet)}
         >
           <QuickUnitForm role={kind} editing={sheet === "stats"} onDone={close} />

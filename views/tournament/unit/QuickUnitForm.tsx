@@ -3,12 +3,10 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { after } from "../../../analysis/game/moves";
 import { fieldQuickUnit } from "../../../analysis/game/moves/units";
-import { QUICK_STATS, recordFrom, openingOn } from "../../../analysis/game/quickStats";
+import { openingOn } from "../../../analysis/game/quickUnit";
 import { tableOf } from "../../../analysis/game/table";
 import { Button } from "../../../components/Button";
-import { Group } from "../../../components/Group";
 import { Page } from "../../../components/Page";
-import { StepperRow } from "../../../components/Stepper";
 import { FieldError, Input } from "../../../components/TextField";
 import { layout } from "../../../components/theme";
 import { type QuickUnit, refusalOfQuick } from "../../../models/game";
@@ -18,7 +16,11 @@ import { play } from "../../../state/game";
 import { saveQuickUnit } from "../../../state/game/quickUnits";
 import { selectTable } from "../../../state/game/selectors";
 import { useAppDispatch, useAppSelector } from "../../../state/store";
+import { QuickFields } from "../../editor/QuickFields";
+import { useTypedUnit } from "../../quick/useTypedUnit";
 import { LiveFigures } from "../LiveFigures";
+
+const TANK_SHOCK = [{ key: "toughness", label: "Toughness, if it uses Tank Shock" }];
 
 interface QuickUnitFormProps {
   role: Kind;
@@ -31,12 +33,13 @@ interface QuickUnitFormProps {
 export function QuickUnitForm({ role, editing, onDone }: QuickUnitFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const table = useAppSelector(selectTable);
-  const [{ side, kind, unnamed, ...opening }] = useState(() => openingOn(table, role, editing));
+  const [{ side, ...opening }] = useState(() => openingOn(table, role, editing));
   const [id] = useState(() => opening.id ?? randomUUID());
-  const [stats, setStats] = useState(opening.stats);
+  const { unit: typed, isClear, onChange } = useTypedUnit(() => opening.unit);
   const [name, setName] = useState("");
   const [error, setError] = useState<string>();
-  const unitNamed = (text: string): QuickUnit => ({ id, record: recordFrom(kind, text, stats) });
+  const unnamed = opening.unit.name;
+  const unitNamed = (text: string): QuickUnit => ({ id, record: { ...typed, name: text } });
   const tried = after(table.game, fieldQuickUnit(side, unitNamed(unnamed)));
 
   const use = (): void => {
@@ -56,8 +59,15 @@ export function QuickUnitForm({ role, editing, onDone }: QuickUnitFormProps): Re
 
   return (
     <>
-      <LiveFigures table={tableOf({ ...table, game: tried })} />
+      <LiveFigures
+        table={isClear ? tableOf({ ...table, game: tried }) : { ...table, fight: null }}
+      />
       <Page>
+        <QuickFields
+          unit={typed}
+          onChange={onChange}
+          more={"weapons" in typed ? TANK_SHOCK : undefined}
+        />
         <View style={layout.stack}>
           <View style={layout.columns}>
             <View style={layout.fill}>
@@ -70,26 +80,13 @@ export function QuickUnitForm({ role, editing, onDone }: QuickUnitFormProps): Re
                 invalid={!!error}
               />
             </View>
-            <Button label="Save" onPress={save} />
+            <Button label="Save" disabled={!isClear} onPress={save} />
           </View>
           <FieldError message={error} />
         </View>
-        <Group>
-          {QUICK_STATS[kind].map(({ key, label, values, format = String }) => (
-            <StepperRow
-              key={key}
-              label={label}
-              value={values.indexOf(stats[key])}
-              range={{ min: 0, max: values.length - 1 }}
-              wraps={values.length <= 2 || values.at(-1) === null}
-              format={(place) => format(values[place])}
-              onChange={(place) => setStats({ ...stats, [key]: values[place] })}
-            />
-          ))}
-        </Group>
       </Page>
       <View style={[layout.gutter, layout.footer]}>
-        <Button kind="primary" label="Use in this game" onPress={use} />
+        <Button kind="primary" label="Use in this game" disabled={!isClear} onPress={use} />
       </View>
     </>
   );
