@@ -8,7 +8,7 @@ import { rerollsOnce } from "../result/rerolls";
 import { bullets, listed, notCounted, paragraphs, priced, targetText } from "../result/textParts";
 import { type Grid, poolName } from "./grid";
 import type { Run } from "./run";
-import { describeOdds, findingsOf } from "./verdictWording";
+import { describeOdds, findingsOf } from "./verdicts";
 
 export function assumedIn({ run, view }: Grid): string[] {
   return view.roiByWounds ? [...run.assumed, "ROI by wounds"] : run.assumed;

@@ -7,6 +7,7 @@ import type { ForAll, Setup } from "../../models/setup";
 import type { Settings } from "../../models/simulation";
 import type { Orders } from "../attack";
 import type { UnitPick } from "./picks";
+import type { Rivalry } from "./verdicts/rivals";
 
 export interface Inputs extends ForAll, Pick<Setup, "tunings"> {
   config: Pick<Setup, "phase" | "sharedPool" | "iterations" | "seed"> & Pick<Settings, "ruleset">;
@@ -35,14 +36,17 @@ export interface Column extends UnitPick, Combatant, Pick<Row, "notes"> {
   results: SimResult[];
   /** Each attacker against a fresh unit, without sampling noise. Rankings rest on these. */
   alone: Score[];
-  /** The few attackers that deal it most wounds, and what they do together. */
-  hardest: { rows: Row[]; score: Score };
+  /** The same for the squads that are compared without their leaders. */
+  squads: Map<Row, Score>;
+  /** From `pacesOf`. */
+  paces: number[][];
 }
 
 export interface Run {
   inputs: Inputs;
   rows: Row[];
   columns: Column[];
+  rivalries: Rivalry[];
   /** The rule set, the phase and the modifiers for all, in words. */
   assumed: string[];
   /** False if a pair was too large to solve, so that rankings rest on an estimate. */

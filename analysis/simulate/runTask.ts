@@ -1,12 +1,5 @@
 // One run as a task: through the resolver, the simulation, and the exact figures that rank it.
-import {
-  type Solution,
-  type Task,
-  mulberry32,
-  simulateInSteps,
-  solveInSteps,
-  solveTogetherInSteps,
-} from "../../engine";
+import { type Solution, type Task, mulberry32, simulateInSteps, solveInSteps } from "../../engine";
 import { MODIFIERS, SAVE_REROLL } from "../../models/modifiers";
 import { UNTUNED } from "../../models/setup";
 import { attackOf, attackerOf } from "../attack";
@@ -16,7 +9,8 @@ import { type UnitPick, combatantOf } from "./picks";
 import type { Column, Inputs, Row, Run, Score } from "./run";
 import { abilitiesForAll } from "./switches";
 import { describeSwitch, describeTuning } from "./tuningWording";
-import { hardestHitters } from "./verdicts";
+import { rivalriesAmong } from "./verdicts/rivals";
+import { pacesOf } from "./verdicts/shares";
 
 // Of a run's time, roughly. The rest goes to solving.
 const SIMULATED_SHARE = 0.7;
@@ -74,8 +68,7 @@ function scoreOf({ meanDamage, meanSlain, wipeChance, canWipe, roi, woundRoi }: 
 }
 
 function* columnOf(
-  inputs: Inputs,
-  rows: Row[],
+  { inputs, rows, rivalries }: Run,
   pick: UnitPick,
   rng: () => number,
 ): Task<{ column: Column; exact: boolean }> {
@@ -104,17 +97,17 @@ function* columnOf(
     yield (1 - SIMULATED_SHARE) / attackers.length;
   }
 
-  const places = hardestHitters(alone);
-  const hardest = { rows: places.map((place) => rows[place]), score: alone[places[0]] };
-  if (places.length > 1) {
-    const hitters = places.map((place) => settled[place]);
-    const together = yield* solveTogetherInSteps(situation, hitters, defender);
-    hardest.score = scoreOf(together);
-    exact &&= together.exact;
+  const squads = new Map<Row, Score>();
+  for (const { row, place } of rivalries.flat()) {
+    const unled =
+      row !== rows[place] && !squads.has(row) && attackOf(config, [[row, row.orders]], target);
+    if (unled)
+      squads.set(row, scoreOf(yield* solveInSteps(situation, unled.attackers[0], defender)));
   }
+  const paces = pacesOf(rows, attack);
   const notes = notesOn(pick, inputs);
   return {
-    column: { ...target, profile: defender, notes, attack, results, alone, hardest },
+    column: { ...target, profile: defender, notes, attack, results, alone, squads, paces },
     exact,
   };
 }
@@ -128,13 +121,17 @@ export function* runTask(inputs: Inputs): Task<Run> {
     yield 0;
   }
 
-  const run: Run = { inputs, rows, columns: [], assumed: assumedIn(inputs), exact: true };
+  const run: Run = {
+    inputs,
+    rows,
+    rivalries: rivalriesAmong(rows),
+    columns: [],
+    assumed: assumedIn(inputs),
+    exact: true,
+  };
   const rng = mulberry32(config.seed);
   for (const target of targets) {
-    const { column, exact } = yield* scaled(
-      columnOf(inputs, rows, target, rng),
-      1 / targets.length,
-    );
+    const { column, exact } = yield* scaled(columnOf(run, target, rng), 1 / targets.length);
     run.columns.push(column);
     run.exact &&= exact;
   }

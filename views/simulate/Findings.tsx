@@ -6,7 +6,7 @@ import {
   type Topic,
   describeOdds,
   findingsOf,
-} from "../../analysis/simulate/verdictWording";
+} from "../../analysis/simulate/verdicts";
 import { Group } from "../../components/Group";
 import { GroupedList } from "../../components/GroupedList";
 import { Icon, type IconName } from "../../components/Icon";

@@ -1,0 +1,102 @@
+// How many points of the list's best answers it takes to wipe each target.
+import { sum } from "../../../models/army/unit";
+import { passesTest } from "../../../models/keywordTest";
+import { nameKey, splitNumber } from "../../../models/names";
+import { formatPoints } from "../../../utils/statLines";
+import type { Verdict } from "../../result/followUps";
+import type { Column, Run } from "../run";
+import { type Finding, isListed, listName, listedOr, named, targetsOf } from "./finding";
+import { type Share, roughly, sharesAgainst } from "./shares";
+
+/** A hard target takes more than this, a fifth of a usual army, and more than twice its own cost. */
+const MANY_POINTS = 400;
+const BAD_TRADE = 2;
+
+interface Cost {
+  column: Column;
+  points: number;
+  /** The best answers first. */
+  answers: Share[];
+  /** False where all of them together fall short, so that the points are more than the list has. */
+  inOneTurn: boolean;
+  isHard: boolean;
+}
+
+/** The last answer counts only as far as it is needed. */
+export function costOf(run: Run, column: Column): Cost {
+  const best = sharesAgainst(run, column).sort((a, b) => b.pace / b.points - a.pace / a.points);
+  const all = sum(best.map(({ pace }) => pace));
+  const answers: Share[] = [];
+  let [points, left] = [0, 1];
+  for (const share of best) {
+    if (left <= 0) break;
+    answers.push(share);
+    points += share.points * Math.min(1, left / share.pace);
+    left -= share.pace;
+  }
+  if (all < 1) points = all > 0 ? points / all : Infinity;
+  const isHard = points > Math.max(MANY_POINTS, BAD_TRADE * (column.profile.points ?? 0));
+  return { column, points, answers, inOneTurn: all >= 1, isHard };
+}
+
+function takes({ points, inOneTurn }: Cost, list: string): string {
+  if (points === Infinity) return `nothing in ${list} can harm it`;
+  const about = `about ${formatPoints(roughly(points))}`;
+  return inOneTurn
+    ? `a wipe takes ${about} of ${list}`
+    : `a wipe takes ${about}, more than one turn of ${list}`;
+}
+
+/** Said only of the kinds that are there, and only where it adds to the target that is named. */
+function antiTank(costs: readonly Cost[]): string {
+  const has = ({ column }: Cost, test: string): boolean =>
+    passesTest(test, column.profile.keywords.map(nameKey));
+  const tanks = costs.filter((cost) => has(cost, "MONSTER/VEHICLE"));
+  if (tanks.length < 2) return "";
+  const hard = tanks.filter(({ isHard }) => isHard);
+  const kinds = ["vehicle", "monster"].filter((kind) => tanks.some((cost) => has(cost, kind)));
+  const all = tanks.length === 2 ? "both" : `all ${tanks.length}`;
+  const which = hard.length % tanks.length > 0 ? `${hard.length} of ${tanks.length}` : all;
+  return `. ${hard.length > 0 ? "Too little" : "Enough"} anti-tank for ${which} ${kinds.map((kind) => `${kind}s`).join(" and ")}`;
+}
+
+function describe(cost: Cost, list: string): Verdict {
+  const { column, answers, isHard } = cost;
+  const stems = new Set(answers.map(({ name }) => splitNumber(name).stem));
+  const best =
+    answers.length > 0 &&
+    `Best answers: ${named(
+      [...stems].map((name) => ({ name })),
+      3,
+    )}`;
+  const own = column.profile.points !== null && `it costs ${formatPoints(column.profile.points)}`;
+  return {
+    sentence: `${column.name}${isHard ? " is hard" : ""}: ${takes(cost, list)}`,
+    small: [best, own].filter(Boolean).join(" · "),
+  };
+}
+
+export function hardTargets(run: Run): Finding[] {
+  const listed = run.rows.filter(isListed);
+  if (listed.length < 2 || listed.some(({ unit }) => unit.points === null)) return [];
+  const list = listName(run);
+  const costs = targetsOf(run)
+    .map((column) => costOf(run, column))
+    .sort((a, b) => Number(b.isHard) - Number(a.isHard) || b.points - a.points || 0);
+  const judged = listedOr(costs);
+  const [top] = judged;
+  const headline =
+    judged.length === 1
+      ? describe(top, list).sentence
+      : top.isHard
+        ? `The hardest target is ${top.column.name}: ${takes(top, list)}`
+        : `No target is a bad trade. The biggest job is ${top.column.name}: ${takes(top, list)}`;
+  return [
+    {
+      topic: "Hard targets",
+      headline: headline + antiTank(judged),
+      method: `The points that it takes on average to wipe a target, sending the best answers first. A target is hard when that is over ${MANY_POINTS} points and over twice its own cost. Command points are left out.`,
+      verdicts: () => costs.map((cost) => describe(cost, list)),
+    },
+  ];
+}

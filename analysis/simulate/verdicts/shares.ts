@@ -1,0 +1,41 @@
+// What each squad and leader of the list does for its own points, however they are joined.
+import { paceOf } from "../../../engine";
+import { pointsOf } from "../../../models/army/parts";
+import type { Attack } from "../../../models/attack";
+import type { Column, Row, Run } from "../run";
+import { isListed } from "./finding";
+
+/** By row, then by its unit's parts: the share of the target that one attack removes. */
+export function pacesOf(
+  rows: readonly Row[],
+  { situation, attackers, defender }: Attack,
+): number[][] {
+  return rows.map(({ unit }, place) => {
+    const groups = unit.parts.map(({ attacker }) => attacker?.weapons.map(({ id }) => id) ?? []);
+    return paceOf(situation, attackers[place], defender, groups);
+  });
+}
+
+export interface Share {
+  name: string;
+  points: number;
+  pace: number;
+}
+
+/** Of the list's parts that have points and can harm the target. */
+export function sharesAgainst({ rows }: Run, { paces }: Column): Share[] {
+  return rows
+    .flatMap((row, place) =>
+      (isListed(row) ? row.unit.parts : []).map((part, at) => ({
+        name: part.name,
+        points: pointsOf(part) ?? 0,
+        pace: paces[place][at],
+      })),
+    )
+    .filter(({ points, pace }) => points > 0 && pace > 0);
+}
+
+/** To the nearest 5, as a mean deserves. */
+export function roughly(points: number): number {
+  return Math.max(5, 5 * Math.round(points / 5));
+}
