@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { factsFor, quickAttack, usualUnit } from "../../analysis/quick/calculation";
-import { Button } from "../../components/Button";
+import { Button, IconButton } from "../../components/Button";
 import { Chip } from "../../components/Chip";
 import { Page } from "../../components/Page";
 import { Sheet } from "../../components/Sheet";
@@ -41,11 +41,12 @@ function Calculation({ open, onClose }: { open: boolean; onClose: () => void }):
 }
 
 /** The button, and the sheet that it opens: an attack and a target that need no profiles. */
-export function QuickCalculation(): ReactNode {
+export function QuickCalculation({ inHeader }: { inHeader?: boolean }): ReactNode {
   const [open, setOpen] = useState<boolean>();
+  const Opener = inHeader ? IconButton : Button;
   return (
     <>
-      <Button icon="Calculator" label="Quick calculation" onPress={() => setOpen(true)} />
+      <Opener icon="Calculator" label="Quick calculation" onPress={() => setOpen(true)} />
       {open !== undefined && <Calculation open={open} onClose={() => setOpen(false)} />}
     </>
   );

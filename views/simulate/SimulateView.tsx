@@ -4,6 +4,7 @@ import { selectMissingKind } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
 import { HomeHeader } from "../HomeHeader";
 import { GetStarted } from "../profiles/GetStarted";
+import { QuickCalculation } from "../quick/QuickCalculation";
 import { type Picking, PicksSheet } from "./PicksSheet";
 import { ResultsPage } from "./ResultsPage";
 import { RunBar } from "./RunBar";
@@ -15,7 +16,11 @@ export function SimulateView(): ReactNode {
   const [picking, setPicking] = useState<Picking | null>(null);
   useRefresh();
   return (
-    <Screen inTab header={<HomeHeader title="Simulate" />} footer={!missing && <RunBar />}>
+    <Screen
+      inTab
+      header={<HomeHeader title="Simulate">{!missing && <QuickCalculation inHeader />}</HomeHeader>}
+      footer={!missing && <RunBar />}
+    >
       {missing ? (
         <Page>
           <Setup onPick={setPicking} />

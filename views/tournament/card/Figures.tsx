@@ -1,13 +1,13 @@
 import { type ReactNode, useDeferredValue, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import type { Card } from "../../../analysis/game/card";
-import { headline, otherFigures } from "../../../analysis/game/cardWording";
 import { fatesOf } from "../../../analysis/game/fates";
 import type { Fight } from "../../../analysis/game/table";
 import { countsModels } from "../../../analysis/result/resultWording";
 import { AtLeastBars } from "../../../components/AtLeast";
 import { Text } from "../../../components/Text";
 import { SPACE } from "../../../components/theme";
+import { Headline } from "../../result/Headline";
 
 const LEAST_CHART_HEIGHT = 84;
 
@@ -43,26 +43,12 @@ interface FiguresProps {
 }
 
 export function Figures({ fight, outcome, size }: FiguresProps): ReactNode {
-  const [before, figure, after] = outcome
-    ? headline(outcome.scale, outcome.solution, outcome.left)
-    : ["", "…", ""];
   // The bars cost more to draw than all the words, so they come a frame later.
   const charted = useDeferredValue(outcome);
   const fates = outcome ? fatesOf(fight, outcome.solution) : [];
   return (
     <>
-      <View>
-        <Text size="title" bold testID="big-figure">
-          {before}
-          <Text size="figure" bold tone="accentText">
-            {figure}
-          </Text>
-          {after}
-        </Text>
-        <Text size={size} tone="muted">
-          {outcome ? otherFigures(outcome.scale, outcome.solution, outcome.left) : " "}
-        </Text>
-      </View>
+      <Headline card={outcome} size={size} />
       {fates.length > 0 && <Text size={size}>{fates.join("\n")}</Text>}
       <Chart outcome={charted} />
     </>
