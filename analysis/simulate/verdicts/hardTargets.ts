@@ -8,8 +8,8 @@ import type { Column, Run } from "../run";
 import { type Finding, isListed, listName, listedOr, named, targetsOf } from "./finding";
 import { type Share, roughly, sharesAgainst } from "./shares";
 
-/** A hard target takes more than this, a fifth of a usual army, and more than twice its own cost. */
-const MANY_POINTS = 400;
+/** A hard target takes more than this, a quarter of a usual army, and more than twice its own cost. */
+const MANY_POINTS = 500;
 const BAD_TRADE = 2;
 
 interface Cost {
@@ -24,7 +24,7 @@ interface Cost {
 
 /** The last answer counts only as far as it is needed. */
 export function costOf(run: Run, column: Column): Cost {
-  const best = sharesAgainst(run, column).sort((a, b) => b.pace / b.points - a.pace / a.points);
+  const best = sharesAgainst(run, column);
   const all = sum(best.map(({ pace }) => pace));
   const answers: Share[] = [];
   let [points, left] = [0, 1];
@@ -39,12 +39,9 @@ export function costOf(run: Run, column: Column): Cost {
   return { column, points, answers, inOneTurn: all >= 1, isHard };
 }
 
-function takes({ points, inOneTurn }: Cost, list: string): string {
-  if (points === Infinity) return `nothing in ${list} can harm it`;
-  const about = `about ${formatPoints(roughly(points))}`;
-  return inOneTurn
-    ? `a wipe takes ${about} of ${list}`
-    : `a wipe takes ${about}, more than one turn of ${list}`;
+function takes({ points, inOneTurn }: Cost): string {
+  if (points === Infinity) return "nothing can harm it";
+  return `a wipe takes about ${formatPoints(roughly(points))}${inOneTurn ? "" : ", over more than one turn"}`;
 }
 
 /** Said only of the kinds that are there, and only where it adds to the target that is named. */
@@ -55,12 +52,12 @@ function antiTank(costs: readonly Cost[]): string {
   if (tanks.length < 2) return "";
   const hard = tanks.filter(({ isHard }) => isHard);
   const kinds = ["vehicle", "monster"].filter((kind) => tanks.some((cost) => has(cost, kind)));
-  const all = tanks.length === 2 ? "both" : `all ${tanks.length}`;
+  const all = tanks.length > 2 ? `all ${tanks.length}` : kinds.length > 1 ? "the 2" : "both";
   const which = hard.length % tanks.length > 0 ? `${hard.length} of ${tanks.length}` : all;
   return `. ${hard.length > 0 ? "Too little" : "Enough"} anti-tank for ${which} ${kinds.map((kind) => `${kind}s`).join(" and ")}`;
 }
 
-function describe(cost: Cost, list: string): Verdict {
+function describe(cost: Cost): Verdict {
   const { column, answers, isHard } = cost;
   const stems = new Set(answers.map(({ name }) => splitNumber(name).stem));
   const best =
@@ -71,7 +68,7 @@ function describe(cost: Cost, list: string): Verdict {
     )}`;
   const own = column.profile.points !== null && `it costs ${formatPoints(column.profile.points)}`;
   return {
-    sentence: `${column.name}${isHard ? " is hard" : ""}: ${takes(cost, list)}`,
+    sentence: `${column.name}${isHard ? " is hard" : ""}: ${takes(cost)}`,
     small: [best, own].filter(Boolean).join(" · "),
   };
 }
@@ -85,18 +82,19 @@ export function hardTargets(run: Run): Finding[] {
     .sort((a, b) => Number(b.isHard) - Number(a.isHard) || b.points - a.points || 0);
   const judged = listedOr(costs);
   const [top] = judged;
-  const headline =
-    judged.length === 1
-      ? describe(top, list).sentence
-      : top.isHard
-        ? `The hardest target is ${top.column.name}: ${takes(top, list)}`
-        : `No target is a bad trade. The biggest job is ${top.column.name}: ${takes(top, list)}`;
+  const { name } = top.column;
+  const several = judged.length > 1;
+  const headline = top.isHard
+    ? `${name} is ${several ? "the hardest target" : "hard"} for ${list}: ${takes(top)}`
+    : several
+      ? `No target is hard for ${list}. ${name} needs most: ${takes(top)}`
+      : `${name} is not hard for ${list}: ${takes(top)}`;
   return [
     {
       topic: "Hard targets",
       headline: headline + antiTank(judged),
-      method: `The points that it takes on average to wipe a target, sending the best answers first. A target is hard when that is over ${MANY_POINTS} points and over twice its own cost. Command points are left out.`,
-      verdicts: () => costs.map((cost) => describe(cost, list)),
+      method: `The points of ${list} that it takes on average to wipe a target, sending the best answers first. A target is hard when that is over ${MANY_POINTS} points and over twice its own cost. Command points are left out.`,
+      verdicts: () => costs.map(describe),
     },
   ];
 }

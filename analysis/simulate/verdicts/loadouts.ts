@@ -92,8 +92,8 @@ function compare(pair: Rivalry, targets: readonly Column[]): Verdict & { differs
     const ahead = columns.length > 1 ? `, ahead against ${wins} of ${columns.length}` : "";
     return `${who}: ${figure} ${unit}${byPace && byPoints ? " before overkill" : ""}${ahead}`;
   });
-  const differs =
-    !isListed(first) || extras.flat().length > 0 || first.profile.points !== second.profile.points;
+  // Lists charge more for a third squad, which is no loadout.
+  const differs = !isListed(first) || extras.flat().length > 0;
   return { sentence, small: lines.join("\n"), differs };
 }
 

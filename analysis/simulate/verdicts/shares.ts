@@ -22,7 +22,7 @@ export interface Share {
   pace: number;
 }
 
-/** Of the list's parts that have points and can harm the target. */
+/** Of the list's parts that have points and can harm the target, the best for its points first. */
 export function sharesAgainst({ rows }: Run, { paces }: Column): Share[] {
   return rows
     .flatMap((row, place) =>
@@ -32,7 +32,8 @@ export function sharesAgainst({ rows }: Run, { paces }: Column): Share[] {
         pace: paces[place][at],
       })),
     )
-    .filter(({ points, pace }) => points > 0 && pace > 0);
+    .filter(({ points, pace }) => points > 0 && pace > 0)
+    .sort((a, b) => b.pace / b.points - a.pace / a.points);
 }
 
 /** To the nearest 5, as a mean deserves. */

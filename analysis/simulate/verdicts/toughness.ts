@@ -5,7 +5,7 @@ import { formatPoints } from "../../../utils/statLines";
 import { ties } from "../metrics";
 import type { Column, Run } from "../run";
 import { type Finding, listName, listedOr, named, targetsOf } from "./finding";
-import { roughly, sharesAgainst } from "./shares";
+import { type Share, roughly, sharesAgainst } from "./shares";
 
 interface Toughness {
   column: Column;
@@ -13,12 +13,23 @@ interface Toughness {
   perPoint: number;
 }
 
+/** At the rate of the better-suited half of the points, since nobody spends tank guns on chaff. */
+function pointsToRemove(shares: readonly Share[]): number {
+  const half = sum(shares.map(({ points }) => points)) / 2;
+  let [left, removed] = [half, 0];
+  for (const { points, pace } of shares) {
+    removed += pace * Math.min(1, Math.max(0, left) / points);
+    left -= points;
+  }
+  return half / removed;
+}
+
 /** The toughest first. */
 export function toughnessOf(run: Run): Toughness[] {
   const rated = targetsOf(run).flatMap((column) => {
     const shares = sharesAgainst(run, column);
     if (!column.profile.points || shares.length === 0) return [];
-    const points = sum(shares.map((each) => each.points)) / sum(shares.map(({ pace }) => pace));
+    const points = pointsToRemove(shares);
     return { column, points, perPoint: points / column.profile.points };
   });
   return rated.sort((a, b) => b.perPoint - a.perPoint);
@@ -41,11 +52,11 @@ export function toughness(run: Run): Finding[] {
     {
       topic: "Toughness",
       headline,
-      method: `The points of ${listName(run)} that it takes to remove a defender, with every unit joining in, for each point that the defender costs. A unit’s size makes no difference, Blast aside.`,
+      method: `The points of ${listName(run)} that it takes to remove a defender, using the half that suits it best, for each point that the defender costs. A unit’s size makes no difference, Blast aside.`,
       verdicts: () =>
         rated.map((each) => ({
           sentence: `${each.column.name} soaks up ${rate(each)}`,
-          small: `${formatPoints(roughly(each.points))} of average attacks, for its ${formatPoints(each.column.profile.points)}`,
+          small: `${formatPoints(roughly(each.points))} of well-suited attacks, for its ${formatPoints(each.column.profile.points)}`,
         })),
     },
   ];

@@ -71,12 +71,12 @@ async function withCopy(...profiles) {
 
 describe("toughness", () => {
   test("is the list's points that it takes, for each of its own", async () => {
-    // 250 points slay 5 of the horde's 100. The tank falls to four cannon wounds or thirty from rifles.
+    // The better 125 points slay 10/3 + 5/18 of the horde, or deal 25/18 of the tank's four cannon wounds.
     const attackers = [squad("Cannons", 150, 3, CANNON), squad("Rifles", 100), squad("Free", null)];
     expect(said(await ran(attackers, horde, tank("Tank")), "Toughness")).toEqual([
-      "The toughest for its points is Horde: it soaks up 5.0× its cost",
-      "Horde soaks up 5.0× its cost: 5,000 pts of average attacks, for its 1,000 pts",
-      "Tank soaks up 1.8× its cost: 550 pts of average attacks, for its 300 pts",
+      "The toughest for its points is Horde: it soaks up 3.5× its cost",
+      "Horde soaks up 3.5× its cost: 3,460 pts of well-suited attacks, for its 1,000 pts",
+      "Tank soaks up 1.2× its cost: 360 pts of well-suited attacks, for its 300 pts",
     ]);
   });
 
@@ -104,9 +104,9 @@ describe("hard targets", () => {
   test("are judged by the points of the best answers", async () => {
     // A cannon wounds 5 times in 9. The tank takes four such wounds, and the truck one.
     expect(said(await ran(cannons("Cannons", 8), rifles, targets), "Hard targets")).toEqual([
-      "The hardest target is Tank: a wipe takes about 720 pts of Host. Too little anti-tank for 1 of 2 vehicles",
-      "Tank is hard: a wipe takes about 720 pts of Host: Best answers: Cannons · it costs 300 pts",
-      "Truck: a wipe takes about 180 pts of Host: Best answers: Cannons · it costs 80 pts",
+      "Tank is the hardest target for Host: a wipe takes about 720 pts. Too little anti-tank for 1 of 2 vehicles",
+      "Tank is hard: a wipe takes about 720 pts: Best answers: Cannons · it costs 300 pts",
+      "Truck: a wipe takes about 180 pts: Best answers: Cannons · it costs 80 pts",
     ]);
   });
 
@@ -130,7 +130,7 @@ describe("hard targets", () => {
 
   test("say when one turn is too little", async () => {
     expect(said(await ran(squad("A", 100), squad("B", 50, 5), horde), "Hard targets")[0]).toBe(
-      "Horde is hard: a wipe takes about 3,000 pts, more than one turn of your list",
+      "Horde is hard for your list: a wipe takes about 3,000 pts, over more than one turn",
     );
   });
 
