@@ -7,6 +7,10 @@ for (const [title, display] of Object.entries(DISPLAYS)) {
 
     test("profiles, import and settings", async ({ app, page }) => {
       await audit(page, "empty list");
+      await app.tap("Quick calculation");
+      await app.fill({ Attack: "2 shots 3+ S9 D3" });
+      await audit(page, "quick calculation");
+      await app.closeSheet();
       await app.tap("Import");
       await app.pickFile("fixtures/import/200-valid-2-invalid.json");
       await audit(page, "import preview");

@@ -16,6 +16,9 @@ test("the app asks for nothing but its own files, and then works offline", async
   await expect(app.text("No attackers yet")).toBeVisible();
   await context.setOffline(true);
 
+  await app.tap("Quick calculation");
+  await app.fill({ Target: "T9 3+ W10" });
+  await app.closeSheet();
   await app.addSamples();
   await app.tap("Options for Ashen Host");
   await app.tap("Army rules");

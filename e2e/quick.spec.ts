@@ -1,7 +1,10 @@
 import { expect } from "@playwright/test";
 import { test } from "../testing/browser";
 
-test("a fresh install answers two typed lines, and opens their full result", async ({ app, page }) => {
+test("a fresh install answers two typed lines, and opens their full result", async ({
+  app,
+  page,
+}) => {
   const card = page.getByTestId("quick-card");
   await app.tap("Quick calculation");
   await app.fill({ Attack: "20 shots 3+ S4 AP-1 D1 lethal hits", Target: "10x T4 3+ 5++ W2" });
