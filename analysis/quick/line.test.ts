@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { finish } from "../../engine";
 import { defenderSchema } from "../../models/profile";
 import { STANDARD_TARGETS } from "../../models/standardTargets";

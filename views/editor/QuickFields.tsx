@@ -35,7 +35,10 @@ const SHORT: Record<string, string> = { invuln: "Inv", woundsPerModel: "W" };
 function statsOf(unit: Draft): Stat[] {
   if ("weapons" in unit) {
     const stats = weaponStats(unit.weapons[0]);
-    return [{ ...MODELS, label: "Attacking models" }, ...stats.map((stat) => ({ ...stat, key: `weapons.0.${stat.key}` }))];
+    return [
+      { ...MODELS, label: "Attacking models" },
+      ...stats.map((stat) => ({ ...stat, key: `weapons.0.${stat.key}` })),
+    ];
   }
   const saves = SAVE_STATS.map((stat) => ({
     ...stat,
@@ -114,7 +117,7 @@ export function QuickFields({ unit, onChange, more, children }: QuickFieldsProps
                 show({
                   ...unit,
                   weapons: [{ ...weapon, kind: isMelee ? "ranged" : "melee" }],
-                } as Draft)
+                })
               }
             />
           ) : (
