@@ -41,7 +41,7 @@ export const PHASE_NAMES: Record<Phase, string> = {
   shooting: "Shooting",
   melee: "Melee",
   all: "All weapons",
-  stronger: "Stronger phase",
+  stronger: "Best phase",
 };
 
 const plus = (value: string): string => `+${value}`;

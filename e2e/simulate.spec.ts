@@ -36,7 +36,7 @@ test("an imported 5 × 5 runs, and a cell opens its detail", async ({ app, page 
   await expect(app.text("5. Squad 14")).toBeVisible();
   await expect(app.button(/★/)).toHaveCount(0);
   await app.tap("Each alone");
-  await expect(app.text(/^Every attacker meets a fresh unit/)).toBeVisible();
+  await expect(app.text(/^★ Best buy/)).toBeVisible();
   await expect(app.button(/^Squad 14 against .*best against this target$/)).toHaveCount(5);
 
   await app.tap(/^Squad 14 against Target 10/);
@@ -113,7 +113,7 @@ test("two armies, a copy with its own modifier, and the grid as text", async ({
   await app.tap("Add a copy");
   await app.chip("+1 to hit").click();
   await app.tap("Done");
-  const verdict = /^Loadouts: Battle tank \(copy\) is a better buy than Battle tank, by \d+%$/;
+  const verdict = /^Loadouts: Battle tank \(copy\) with \+1 to hit returns \d+% more per point/;
   await expect(app.button(verdict)).toBeVisible();
 
   await page.reload();
@@ -124,7 +124,7 @@ test("two armies, a copy with its own modifier, and the grid as text", async ({
   await app.tap("Share results");
   await expect(app.text("Copied to the clipboard")).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
-    "Classic rules · Stronger phase · 10,000 iterations · seed 1\nBattle tank (copy): +1 to hit",
+    "Classic rules · Best phase · 10,000 iterations\nBattle tank (copy): +1 to hit",
   );
 });
 
@@ -188,4 +188,15 @@ test("a long run shows progress, and Cancel keeps the previous results", async (
   await app.pick("attacker", "Giant");
   await app.pick("defender", "Wall");
   await expect(app.card).toContainText("estimated", { timeout: 30_000 });
+});
+
+test("on a small phone the grid starts on the first screen", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.addSamples();
+  await app.tab("Simulate");
+  await app.chooseArmies("Frontier Company", "Ashen Host");
+  await app.run();
+  await expect(app.cells.first()).toBeInViewport({ ratio: 1 });
+  await app.tap(/^\d verdicts/);
+  await expect(app.button(/^Best buys/)).toBeVisible();
 });

@@ -9,7 +9,7 @@ import { chooseAll, choosing, runAfter, until } from "../testing/simulation";
 import { launch } from "../testing/store";
 import { settingsChanged } from "./events";
 import { saveProfile } from "./profiles";
-import { cancelRun, selectIsCurrent, selectIsRefreshDue, startRun } from "./run";
+import { cancelRun, selectIsCurrent, selectIsRefreshDue, selectShownPool, startRun } from "./run";
 import { selectRuleset } from "./selectors";
 import { configChanged, listed, modifierTapped, tuned } from "./simulation";
 import { movePick } from "./simulationPicks";
@@ -110,4 +110,18 @@ test("a long run reports progress, and cancelling keeps the previous results", a
   expect(store.getState().run).toMatchObject({ running: null, progress: null });
   expect(store.getState().run.last).toBe(previous);
   expect(selectIsRefreshDue(store.getState())).toBe(false);
+});
+
+test.each([
+  ["alone", [], false],
+  ["with another", [modifierTapped(COVER)], true],
+])("a cancelled change of mode, %s, shows the figures' mode", async (_, others, outOfDate) => {
+  const store = await afterOneRun(configChanged({ sharedPool: true }));
+  for (const action of [...others, configChanged({ sharedPool: false }), startRun("refresh")]) {
+    store.dispatch(action);
+  }
+  expect(selectShownPool(store.getState())).toBe(false);
+  store.dispatch(cancelRun());
+  expect(selectShownPool(store.getState())).toBe(true);
+  expect(selectIsOutOfDate(store.getState())).toBe(outOfDate);
 });

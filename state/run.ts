@@ -1,11 +1,11 @@
 import { type Reducer, createAction } from "@reduxjs/toolkit";
+import type { Run } from "../analysis/simulate/run";
+import { runTask } from "../analysis/simulate/runTask";
 import type { Task } from "../engine";
 import { LIMITS } from "../models/limits";
-import type { Run } from "../analysis/simulate/run";
 import { failed, recovered } from "./notice";
-import { runTask } from "../analysis/simulate/runTask";
 import { runInSlices } from "./scheduler";
-import { chosen } from "./simulation";
+import { chosen, configChanged } from "./simulation";
 import { selectInputs, selectIsOutOfDate, selectPairs } from "./simulationSelectors";
 import type { RootState, Thunk } from "./store";
 
@@ -60,11 +60,20 @@ export function selectIsCurrent(state: RootState): boolean {
   return !selectIsOutOfDate(state) || isRefreshing || selectIsRefreshDue(state);
 }
 
-/** Stops any run and keeps the previous results. */
+/** The mode of the figures on show, or of those on their way. */
+export function selectShownPool({ run: { last, running }, simulation }: RootState): boolean {
+  return (last && !running ? last.inputs.config : simulation).sharedPool;
+}
+
+/** Stops any run and keeps the previous results. If only the mode had changed, that is undone. */
 export function cancelRun(): Thunk {
-  return (dispatch, _, services) => {
+  return (dispatch, getState, services) => {
     services.stopRun?.();
     dispatch(runChanged(STOPPED));
+    const state = getState();
+    const sharedPool = selectShownPool(state);
+    const undone = { ...state, simulation: { ...state.simulation, sharedPool } };
+    if (!selectIsOutOfDate(undone)) dispatch(configChanged({ sharedPool }));
   };
 }
 

@@ -31,3 +31,8 @@ export function alikeAmong<T extends Row | Column>(units: readonly T[]): Alike<T
   });
   return [...byLikeness.values()];
 }
+
+/** "Boyz ×4". */
+export function countedName({ name, places }: Alike<unknown>): string {
+  return places.length > 1 ? `${name} ×${places.length}` : name;
+}

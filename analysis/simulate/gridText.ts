@@ -6,9 +6,12 @@ import { abilitiesOn } from "../result/assumptions";
 import { MOST_LISTED } from "../result/breakdown";
 import { rerollsOnce } from "../result/rerolls";
 import { bullets, listed, notCounted, paragraphs, priced, targetText } from "../result/textParts";
+import { countedName } from "./alike";
 import { type Grid, poolName } from "./grid";
-import type { Run } from "./run";
-import { describeOdds, findingsOf } from "./verdicts";
+import { METRICS } from "./metrics";
+import type { Inputs, Run } from "./run";
+import { measureOf } from "./verdicts/buys";
+import { verdictsText } from "./verdictsText";
 
 export function assumedIn({ run, view }: Grid): string[] {
   return view.roiByWounds ? [...run.assumed, "ROI by wounds"] : run.assumed;
@@ -28,51 +31,66 @@ function sharesStratagems({ columns: [{ attack }] }: Run): boolean {
   );
 }
 
-export function describePool({ run, inOrder }: Grid): string {
-  if (!inOrder) {
-    return `Every attacker meets a fresh unit. ★ is the best against a target${run.exact ? ", by exact odds" : ""}. Combined is all of them in order.`;
+const FIRST_SEQUENCE = 1;
+
+/** The dice sequence is named only where the player has changed it. */
+export function describeRolls({ iterations, seed }: Inputs["config"]): string {
+  const sequence = seed === FIRST_SEQUENCE ? "" : ` · dice sequence ${seed}`;
+  return `${formatCount(iterations)} iterations${sequence}`;
+}
+
+/** How to read the cells. */
+export function legendOf({ run, inOrder, ranked }: Grid): string {
+  if (inOrder) {
+    const once = rerollsOnce(run.inputs.config) && sharesStratagems(run);
+    return `Each attacks what the earlier ones left.${once ? " Each stratagem is used once in all." : ""}`;
   }
-  const once = rerollsOnce(run.inputs.config) && sharesStratagems(run);
-  return `Each attacks what the earlier ones left, so later ones look worse. Compare them under ${poolName(false)}.${once ? " Each stratagem is used once in all." : ""}`;
+  if (!ranked) return "Each attacks a fresh target.";
+  return measureOf(run) === METRICS.woundRoi
+    ? "★ Best buy: the highest ROI by wounds."
+    : "★ The most wounds dealt.";
 }
 
 function figuresAgainst(grid: Grid, column: number): string[] {
-  const { rows, columns } = grid.run;
+  const { rows, columns, rowCount } = grid;
+  const { attack } = columns[column].first;
+  const defender = { ...attack.defender, name: countedName(columns[column]) };
   const line = (place: number): string =>
     `${grid.rowName(place)}: ${grid.cell(place, column).sentence}`;
   const lines = rows.slice(0, MOST_LISTED).map((_, place) => line(place));
   return [
-    ...targetText(columns[column].attack),
+    ...targetText({ ...attack, defender }),
     ...firstLines(lines, MOST_LISTED, rows.length),
-    ...(rows.length > 1 ? [line(rows.length)] : []),
+    ...(rowCount > rows.length ? [line(rows.length)] : []),
   ];
 }
 
-export function gridText(grid: Grid): string {
-  const { run } = grid;
-  const { rows, columns, inputs } = run;
-  const { iterations, seed } = inputs.config;
+export function gridText(grid: Grid, isOutOfDate: boolean): string {
+  const { run, rows, columns } = grid;
   const [attackers, targets] = [rows.slice(0, MOST_LISTED), columns.slice(0, MOST_LISTED)];
   const unlisted = columns.length - targets.length;
-  const roster = attackers.map(({ profile }) =>
-    [priced(profile), ...listed("switched on", abilitiesOn(profile))].join(" · "),
+  const roster = attackers.map((row) =>
+    [
+      priced({ ...row.first.profile, name: countedName(row) }),
+      ...listed("switched on", abilitiesOn(row.first.profile)),
+    ].join(" · "),
   );
   return paragraphs([
     [
-      `${counted(rows.length, "attacker")} against ${counted(columns.length, "defender")}`,
-      ...bullets(findingsOf(run).map(({ headline }) => `${headline}.`)),
-      describeOdds(run),
+      `${counted(run.rows.length, "attacker")} against ${counted(run.columns.length, "defender")}`,
+      ...(isOutOfDate ? ["Out of date: the units or options have changed since this run."] : []),
     ],
+    ...verdictsText(run),
     [
-      [...assumedIn(grid), `${formatCount(iterations)} iterations`, `seed ${seed}`].join(" · "),
+      [...assumedIn(grid), describeRolls(run.inputs.config)].join(" · "),
       ...ownSettingsIn(run),
-      ...(rows.length > 1 ? [`${poolName(grid.inOrder)}. ${describePool(grid)}`] : []),
+      ...(run.rows.length > 1 ? [`${poolName(grid.inOrder)}. ${legendOf(grid)}`] : []),
     ],
     ...targets.map((_, column) => figuresAgainst(grid, column)),
     unlisted > 0 ? [`and ${counted(unlisted, "more target")}`] : [],
     ["Attackers", ...bullets(firstLines(roster, MOST_LISTED, rows.length))],
     notCounted(
-      [...attackers, ...targets].flatMap(({ name, unit, kind, overlay }) =>
+      [...attackers, ...targets].flatMap(({ first: { name, unit, kind, overlay } }) =>
         // A copy's parts have the names of the original's.
         leftOutOf(unit, kind, overlay).map((each) => ({ ...each, bearer: name })),
       ),

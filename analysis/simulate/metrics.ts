@@ -42,7 +42,7 @@ export function fourFigures({ roiByWounds }: GridView): Metric[] {
   return [wounds, slain, wipe, roiByWounds ? woundRoi : roi];
 }
 
-/** The one that shades, ranks, averages and sorts. */
+/** The one that shades, averages and sorts. */
 export function leadingFigure({ figure, roiByWounds }: GridView): Metric {
   if (figure === "roi" && roiByWounds) return METRICS.woundRoi;
   return METRICS[figure === "all" ? "wounds" : figure];

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View, useWindowDimensions } from "react-native";
 import type { Run } from "../../analysis/simulate/run";
 import {
   type Finding,
@@ -22,6 +22,9 @@ const ICONS: Record<Topic, IconName> = {
   "Hard targets": "Crosshair",
   Toughness: "Shield",
 };
+
+/** On a shorter screen, all the verdicts would push the grid out of view. */
+const TALL = 760;
 
 interface FindingProps {
   run: Run;
@@ -66,12 +69,29 @@ function FindingRow({ run, finding }: FindingProps): ReactNode {
 
 /** One sentence on each topic. A tap opens its verdict on every target. */
 export function Findings({ run }: { run: Run }): ReactNode {
+  const findings = findingsOf(run);
+  const [unfolded, setUnfolded] = useState(false);
+  const isShort = useWindowDimensions().height < TALL;
+  const title = `${findings.length} verdicts`;
   return (
     <View testID="verdicts">
       <Group>
-        {findingsOf(run).map((finding) => (
-          <FindingRow key={finding.topic} run={run} finding={finding} />
-        ))}
+        {isShort && !unfolded && findings.length > 1 ? (
+          <Touch
+            aria-label={`${title}: ${findings[0].headline}`}
+            aria-expanded={false}
+            onPress={() => setUnfolded(true)}
+            style={[layout.row, styles.finding]}
+          >
+            <Text numberOfLines={2} style={layout.fill}>
+              <Text bold tone="accentText">{`${title} · `}</Text>
+              {`${findings[0].headline}.`}
+            </Text>
+            <Icon name="ChevronDown" tone="muted" />
+          </Touch>
+        ) : (
+          findings.map((finding) => <FindingRow key={finding.topic} run={run} finding={finding} />)
+        )}
       </Group>
     </View>
   );

@@ -29,7 +29,7 @@ const RowHead = memo(function RowHead(
 ): ReactNode {
   const { grid, sizes, place, line, onAdjust } = props;
   const { cellHeight, averageWidth } = sizes;
-  const row = grid.run.rows.at(place);
+  const row = grid.rows.at(place)?.first;
   const name = <GridName name={grid.rowName(place)} notes={row?.notes} lines={3} accented={!row} />;
   const average = grid.average(place).text;
   return (
@@ -75,7 +75,7 @@ export function GridBody(props: GridBodyProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const open = (cell: Cell): void => navigation.navigate("Result", { cell });
   const height = grid.rowCount * sizes.cellHeight;
-  const width = grid.run.columns.length * sizes.cellWidth;
+  const width = grid.columns.length * sizes.cellWidth;
   const onScroll = Animated.event([{ nativeEvent: { contentOffset: { x: across } } }], {
     useNativeDriver: Platform.OS !== "web",
     listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>

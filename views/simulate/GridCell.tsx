@@ -1,5 +1,6 @@
 import { type ReactNode, memo } from "react";
 import { StyleSheet } from "react-native";
+import { countedName } from "../../analysis/simulate/alike";
 import { COMBINED, type Grid } from "../../analysis/simulate/grid";
 import type { Cell } from "../../analysis/simulate/run";
 import { Text } from "../../components/Text";
@@ -37,8 +38,8 @@ export const GridCell = memo(function GridCell(props: GridCellProps): ReactNode 
   const { cellWidth, cellHeight, narrow } = sizes;
   const { shades } = useTheme();
   const { figures, leading, sentence, phase, strength, best } = grid.cell(place, column);
-  const attacker = grid.run.rows.at(place);
-  const defender = grid.run.columns[column];
+  const attacker = grid.rows.at(place);
+  const defender = grid.columns[column];
   const marks = [best && "★", narrow ? phase?.[0].toUpperCase() : phase].filter(Boolean).join(" ");
   const frame = {
     left: column * cellWidth,
@@ -49,8 +50,10 @@ export const GridCell = memo(function GridCell(props: GridCellProps): ReactNode 
   };
   return (
     <Touch
-      aria-label={`${attacker?.name ?? COMBINED} against ${defender.name}: ${sentence}`}
-      onPress={() => onOpen({ attackerId: attacker?.id ?? null, defenderId: defender.id })}
+      aria-label={`${attacker ? countedName(attacker) : COMBINED} against ${countedName(defender)}: ${sentence}`}
+      onPress={() =>
+        onOpen({ attackerId: attacker?.first.id ?? null, defenderId: defender.first.id })
+      }
       style={[cellStyles.cell, cellStyles.placed, frame]}
     >
       {grid.view.figure === "all" ? <FourFigures texts={figures} /> : <Text bold>{leading}</Text>}

@@ -1,16 +1,14 @@
 import { type ReactNode, memo } from "react";
 import { Animated, StyleSheet, View } from "react-native";
+import { type Alike, countedName } from "../../analysis/simulate/alike";
+import { AVERAGE, type Grid, type Sort } from "../../analysis/simulate/grid";
+import type { Column } from "../../analysis/simulate/run";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { SPACE, layout, useTheme } from "../../components/theme";
-import { AVERAGE, type Grid, type Sort } from "../../analysis/simulate/grid";
-import { leadingFigure } from "../../analysis/simulate/metrics";
-import type { Column } from "../../analysis/simulate/run";
-import { FourFigures, cellStyles } from "./GridCell";
+import { GridKey } from "./GridKey";
 import { GridName } from "./GridName";
 import { GAP, type GridSizes } from "./gridSizes";
-
-const LABELS = ["wounds", "slain", "wipe", "ROI"];
 
 interface Sorting {
   sort: Sort | null;
@@ -22,41 +20,23 @@ function sortMarks(sort: Sort | null, by: string): [arrow: string, spoken: strin
   return sort.lowestFirst ? ["↑", ", now lowest first"] : ["↓", ", now highest first"];
 }
 
-/** Says once what every cell holds. */
-function Key({ grid, narrow }: { grid: Grid; narrow: boolean }): ReactNode {
-  const borderColor = useTheme().line;
-  if (grid.view.figure === "all") {
-    return (
-      <View aria-hidden style={[cellStyles.cell, styles.key, styles.outlined, { borderColor }]}>
-        <FourFigures texts={LABELS} />
-      </View>
-    );
-  }
-  return (
-    <Text size="caption" tone="muted" style={styles.key}>
-      <Text size="caption" bold>
-        {leadingFigure(grid.view).title}
-      </Text>
-      {narrow && grid.showsPhases && "\nS: shooting\nM: melee"}
-    </Text>
-  );
-}
-
 interface HeadingProps extends Sorting {
-  column: Column;
+  column: Alike<Column>;
   index: number;
   sizes: GridSizes;
 }
 
 const Heading = memo(function Heading(props: HeadingProps): ReactNode {
   const { column, index, sizes, sort, onSort } = props;
+  const { id, notes } = column.first;
+  const name = countedName(column);
   const { cellWidth, headerHeight, narrow } = sizes;
-  const [arrow, spoken] = sortMarks(sort, column.id);
+  const [arrow, spoken] = sortMarks(sort, id);
   return (
     <Touch
-      aria-label={`Sort by ${[column.name, ...column.notes].join(", ")}${spoken}`}
+      aria-label={`Sort by ${[name, ...notes].join(", ")}${spoken}`}
       repeats="sort"
-      onPress={() => onSort(column.id)}
+      onPress={() => onSort(id)}
       style={[
         styles.heading,
         narrow && layout.centred,
@@ -65,8 +45,8 @@ const Heading = memo(function Heading(props: HeadingProps): ReactNode {
     >
       <View style={narrow && [styles.turned, { width: headerHeight - 2 * SPACE.xs }]}>
         <GridName
-          name={arrow + column.name}
-          notes={column.notes}
+          name={arrow + name}
+          notes={notes}
           lines={narrow ? 3 : 4}
           accented={arrow !== ""}
           centred={!narrow}
@@ -93,7 +73,7 @@ export function GridHeader(props: GridHeaderProps): ReactNode {
   return (
     <View style={[styles.header, { height: sizes.headerHeight, backgroundColor }]}>
       <View style={[styles.corner, { width: sizes.pinnedWidth }]}>
-        <Key grid={grid} narrow={sizes.narrow} />
+        <GridKey grid={grid} narrow={sizes.narrow} />
         {sizes.averageWidth > 0 && (
           <Touch
             aria-label={`Sort by average${spoken}`}
@@ -109,13 +89,13 @@ export function GridHeader(props: GridHeaderProps): ReactNode {
         <Animated.View
           style={[
             layout.fill,
-            { width: grid.run.columns.length * sizes.cellWidth, transform: [{ translateX }] },
+            { width: grid.columns.length * sizes.cellWidth, transform: [{ translateX }] },
           ]}
         >
           {columns.map((index) => (
             <Heading
               key={index}
-              column={grid.run.columns[index]}
+              column={grid.columns[index]}
               index={index}
               sizes={sizes}
               sort={sort}
@@ -136,8 +116,6 @@ const styles = StyleSheet.create({
     alignItems: "flex-end",
     paddingBottom: SPACE.xs,
   },
-  key: { flex: 1, maxWidth: "75%" },
-  outlined: { borderWidth: StyleSheet.hairlineWidth, paddingVertical: SPACE.xs },
   average: { alignItems: "flex-end", justifyContent: "flex-end", paddingRight: SPACE.xs },
   clip: { overflow: "hidden" },
   heading: { position: "absolute", top: 0, bottom: SPACE.xs, justifyContent: "flex-end" },

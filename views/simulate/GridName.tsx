@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { nameParts } from "../../analysis/simulate/nameParts";
 import { Text } from "../../components/Text";
 
 interface GridNameProps {
@@ -13,18 +14,33 @@ interface GridNameProps {
 
 export function GridName({ name, notes = [], lines, accented, centred }: GridNameProps): ReactNode {
   const noted = notes.length > 0;
+  const { stem, joined, marks } = nameParts(name);
+  const hasEnd = joined + marks !== "";
+  const look = { size: "caption", bold: true, tone: accented ? "accentText" : "text" } as const;
   return (
     <>
       <Text
-        size="caption"
-        bold
+        {...look}
         centred={centred}
-        tone={accented ? "accentText" : "text"}
-        numberOfLines={lines - Number(noted)}
+        numberOfLines={lines - Number(noted) - Number(hasEnd)}
         style={styles.line}
       >
-        {name}
+        {stem}
       </Text>
+      {hasEnd && (
+        <View style={[styles.end, centred && styles.centred]}>
+          {joined !== "" && (
+            <Text {...look} numberOfLines={1} style={[styles.line, styles.joined]}>
+              {joined}
+            </Text>
+          )}
+          {marks !== "" && (
+            <Text {...look} style={styles.line}>
+              {marks}
+            </Text>
+          )}
+        </View>
+      )}
       {noted && (
         <Text
           size="caption"
@@ -40,4 +56,9 @@ export function GridName({ name, notes = [], lines, accented, centred }: GridNam
   );
 }
 
-const styles = StyleSheet.create({ line: { lineHeight: 14 } });
+const styles = StyleSheet.create({
+  line: { lineHeight: 14 },
+  end: { flexDirection: "row", gap: 3 },
+  centred: { justifyContent: "center" },
+  joined: { flexShrink: 1 },
+});

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { sharedAbilities } from "../../analysis/simulate/switches";
 import { Section } from "../../components/Group";
 import { Page } from "../../components/Page";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { RANGES } from "../../models/limits";
 import { FURTHER_MODIFIERS } from "../../models/modifiers";
-import { sharedAbilities } from "../../analysis/simulate/switches";
 import { configChanged, modifierTapped } from "../../state/simulation";
 import { selectInputs } from "../../state/simulationSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
@@ -66,6 +66,9 @@ export function Options(): ReactNode {
           />
         </View>
       </View>
+      <Text size="caption" tone="muted">
+        The seed picks the dice sequence: the same number always rolls the same dice.
+      </Text>
     </Page>
   );
 }

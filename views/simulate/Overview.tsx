@@ -1,21 +1,23 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import type { Grid } from "../../analysis/simulate/grid";
+import { assumedIn, gridText, ownSettingsIn } from "../../analysis/simulate/gridText";
 import { IconButton } from "../../components/Button";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import { shareText } from "../../state/share";
-import { useAppDispatch } from "../../state/store";
+import { selectIsOutOfDate } from "../../state/simulationSelectors";
+import { useAppDispatch, useAppSelector } from "../../state/store";
 import { firstLines } from "../../utils/format";
-import type { Grid } from "../../analysis/simulate/grid";
 import { Findings } from "./Findings";
 import { GridControls } from "./GridControls";
-import { assumedIn, gridText, ownSettingsIn } from "../../analysis/simulate/gridText";
 
 const MOST_NOTED = 4;
 
 /** What stands over the grid: its assumptions, the verdicts and its switches. */
 export function Overview({ grid }: { grid: Grid }): ReactNode {
   const dispatch = useAppDispatch();
+  const isOutOfDate = useAppSelector(selectIsOutOfDate);
   const lines = [assumedIn(grid).join(" · "), ...firstLines(ownSettingsIn(grid.run), MOST_NOTED)];
   return (
     <View style={layout.stack}>
@@ -31,13 +33,11 @@ export function Overview({ grid }: { grid: Grid }): ReactNode {
         <IconButton
           icon="Share"
           label="Share results"
-          onPress={() => void dispatch(shareText(gridText(grid)))}
+          onPress={() => void dispatch(shareText(gridText(grid, isOutOfDate)))}
         />
       </View>
-      <View style={layout.sections}>
-        <Findings run={grid.run} />
-        <GridControls grid={grid} />
-      </View>
+      <Findings run={grid.run} />
+      <GridControls grid={grid} />
     </View>
   );
 }

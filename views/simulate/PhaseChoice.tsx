@@ -1,18 +1,18 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { PHASE_NAMES } from "../../analysis/modifierWording";
 import { Segmented } from "../../components/Segmented";
 import { Text } from "../../components/Text";
 import { SPACE } from "../../components/theme";
 import { PHASES } from "../../models/setup";
 import type { Phase } from "../../models/simulation";
-import { PHASE_NAMES } from "../../analysis/modifierWording";
 
 // Four full names don't fit a small phone.
-const LABELS = { ...PHASE_NAMES, stronger: "Stronger", all: "Both" };
+const LABELS = { ...PHASE_NAMES, stronger: "Best", all: "Both" };
 const OPTIONS = PHASES.map((phase) => [phase, LABELS[phase]] as const);
 
 const MEANINGS: Record<Phase, string> = {
-  stronger: "whichever hurts each target more",
+  stronger: "shooting or melee, whichever hurts more",
   shooting: "only ranged weapons attack",
   melee: "only melee weapons attack",
   all: "shooting and melee, added up",

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { describeRolls } from "../../analysis/simulate/gridText";
 import { abilitiesForAll } from "../../analysis/simulate/switches";
 import { Group } from "../../components/Group";
 import { ListRow } from "../../components/Rows";
@@ -11,7 +12,7 @@ import { RULESETS } from "../../models/rulesets";
 import { configChanged, modifierTapped } from "../../state/simulation";
 import { selectHasMelee, selectInputs, selectPicks } from "../../state/simulationSelectors";
 import { useAppDispatch, useAppSelector } from "../../state/store";
-import { counted, formatCount } from "../../utils/format";
+import { counted } from "../../utils/format";
 import { AbilityChip } from "./AbilityChip";
 import { ArmyChips } from "./ArmyChips";
 import { ModifierChips } from "./ModifierChips";
@@ -52,7 +53,6 @@ export function Setup({ onPick }: SetupProps): ReactNode {
   const dispatch = useAppDispatch();
   const { config, modifiers, abilities, phase, attackers, defenders } =
     useAppSelector(selectInputs);
-  const { ruleset, iterations, seed } = config;
   const hasMelee = useAppSelector(selectHasMelee);
   const [optionsOpen, setOptionsOpen] = useState(false);
   const shown = MODIFIERS.filter(
@@ -82,7 +82,7 @@ export function Setup({ onPick }: SetupProps): ReactNode {
         <ListRow
           leading="SlidersHorizontal"
           title="More options"
-          subtitle={`${RULESETS[ruleset].name} rules · ${formatCount(iterations)} iterations · seed ${seed}`}
+          subtitle={`${RULESETS[config.ruleset].name} rules · ${describeRolls(config)}`}
           trailing="ChevronRight"
           onPress={() => setOptionsOpen(true)}
         />

@@ -1,7 +1,7 @@
 // The grid's measurements, and which of its rows and columns are near enough the screen to draw.
 import type { ScaledSize } from "react-native";
-import { MAX_WIDTH, SPACE, TOUCH_SIZE } from "../../components/theme";
 import type { Grid } from "../../analysis/simulate/grid";
+import { MAX_WIDTH, SPACE, TOUCH_SIZE } from "../../components/theme";
 
 export const GAP = 2;
 const SMALLEST = TOUCH_SIZE + GAP;
@@ -24,9 +24,9 @@ export interface GridSizes {
 }
 
 export function sizesOf(grid: Grid, { width, fontScale }: ScaledSize): GridSizes {
-  const { run, view, ranked, showsPhases } = grid;
+  const { columns, view, ranked, showsPhases } = grid;
   const scale = Math.max(1, Math.min(2, fontScale));
-  const count = run.columns.length;
+  const count = columns.length;
   const all = view.figure === "all";
   const gridWidth = Math.min(width, MAX_WIDTH) - 2 * SPACE.lg;
   const pinnedWidth = Math.round(
@@ -62,12 +62,12 @@ function indexesInView(offset: number, room: number, size: number, count: number
 }
 
 export function windowOf(
-  { rowCount, run }: Grid,
+  { rowCount, columns }: Grid,
   { pinnedWidth, cellWidth, cellHeight, headerHeight }: GridSizes,
   screen: ScaledSize,
   { down, across }: Offset,
 ): { lines: number[]; columns: number[] } {
-  const columnCount = run.columns.length;
+  const columnCount = columns.length;
   if (rowCount * columnCount <= SMALL_GRID) {
     return { lines: [...Array(rowCount).keys()], columns: [...Array(columnCount).keys()] };
   }
