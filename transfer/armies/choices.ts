@@ -2,7 +2,7 @@
 import { armyKey, unitsOf } from "../../models/army";
 import { listingOf } from "../../models/army/record";
 import { Refusal, readName } from "../../models/fields";
-import { freeName, nameKey, splitNumber } from "../../models/names";
+import { freeName, nameKey, numberedName, splitNumber } from "../../models/names";
 import type { Draft, Drafts, Library } from "../../models/profile";
 import type { Filed } from "../armyRules";
 import type { Roster } from "../roster/types";
@@ -59,13 +59,19 @@ export function unusedName(
   return freeName(title, new Set([...armyKeys(file), ...[...stored, ...others].map(nameKey)]));
 }
 
+/** Whether a name is the title, bare or numbered. A long title is cut to make room for its number. */
+function isCopyOf(name: string, title: string): boolean {
+  const copies = [title, numberedName(title, splitNumber(name).number)];
+  return copies.map(nameKey).includes(nameKey(name));
+}
+
 /** The stored army with its title, or a numbered copy of that, or else with much the same units. */
 function likestArmy(roster: Roster, library: Library) {
   const arrived = byUnit(roster);
   const datasheets = roster.units
     .filter(({ name }) => arrived.has(nameKey(name)))
     .map(({ datasheet }) => datasheetOf(datasheet));
-  const titleOf = (name: string): string => nameKey(splitNumber(name).stem);
+  const { stem } = splitNumber(roster.name);
   const likes = unitsOf(library).armies.map(({ name, parts, points }) => {
     // The record knows the list's units, whatever the player has renamed, added or deleted.
     const last = listingOf(library, name)?.units.map(({ datasheet }) => datasheet);
@@ -75,11 +81,11 @@ function likestArmy(roster: Roster, library: Library) {
       (each) => unmet.includes(each) && unmet.splice(unmet.indexOf(each), 1),
     );
     const share = shared.length / most;
-    const sameTitle = titleOf(name) === titleOf(roster.name);
+    const sameTitle = isCopyOf(name, stem) || isCopyOf(roster.name, splitNumber(name).stem);
     const isExact = nameKey(name) === nameKey(roster.name);
     const tieBreak = (isExact ? 0.002 : 0) + (points === roster.points ? 0.004 : 0);
     // "List (2)" may be the player's own variant of "List", so only the bare title claims copies.
-    const claims = isExact || titleOf(name) === nameKey(roster.name);
+    const claims = isExact || (stem === roster.name && isCopyOf(name, stem));
     return { name, share, sameTitle, claims, rank: share + (sameTitle ? 0.25 : 0) + tieBreak };
   });
   return likes

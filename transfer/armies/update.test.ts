@@ -37,6 +37,19 @@ describe("which army a roster becomes", () => {
     expect(choice).toMatchObject({ name, updates, likeArmy: expect.any(String) });
   });
 
+  test.each([20, 56, 57, 59, 60])("a title of %i characters finds its army again", (length) => {
+    const title = "The long march ".repeat(4).slice(0, length - 1) + "s";
+    const again = (library, units) =>
+      suggestChoices(fileOf(roster(title, plain(units))), library)[0];
+    const one = imported(EMPTY, roster(title, plain("ABCD")));
+    expect(again(one, "ABCDE")).toMatchObject({ name: title, updates: true });
+    const { name } = again(one, "KLMN");
+    expect(name).toMatch(/ \(2\)$/);
+    const two = imported(one, roster(name, plain("KLMN")));
+    expect(again(two, "KLMNO")).toMatchObject({ name, updates: true });
+    expect(again(two, "ABCDE")).toMatchObject({ name: title, updates: true });
+  });
+
   test("a faction's name is no sign of the same list", () => {
     const list = roster("Raiders", plain("ABCE"));
     list.defenders[0].keywords = ["RAIDERS"];
