@@ -1,11 +1,14 @@
-// A list of profiles as the Attackers and Defenders tabs show it.
+// A list of profiles as the tabs and the pickers show it.
 import { type Army, armyKey, rolesOf, unitsOf } from "../models/army";
 import { type Kind, type Library, type Profile, profilesOf } from "../models/profile";
 import { attachVerb } from "./attaching";
 
-/** A null army heads the profiles that have none. */
-interface ArmyHeading {
+export interface ArmyHeading {
+  /** Null heads the profiles that have no army. */
   heads: Army | null;
+  count: number;
+  /** Undefined where it can't be folded. */
+  folded?: boolean;
 }
 
 export type ListEntry = Profile | ArmyHeading;
@@ -14,21 +17,53 @@ export function isHeading(entry: ListEntry): entry is ArmyHeading {
   return "heads" in entry;
 }
 
-/** The profiles under their armies' headings, in one pass. Without armies, just the profiles. */
+/**
+ * The profiles under their armies' headings, in one pass. Without armies, just the profiles. Those
+ * of no army come last, unless `armies` has a null. `folds` are army keys; without them none folds.
+ */
 export function groupByArmy(
   profiles: readonly Profile[],
-  armies: readonly Army[],
+  armies: readonly (Army | null)[],
+  folds?: readonly string[],
 ): readonly ListEntry[] {
-  if (armies.length === 0) return profiles;
-  const groups = new Map<string, ListEntry[]>();
-  for (const army of [...armies, null]) groups.set(armyKey(army?.name ?? null), [{ heads: army }]);
-  const bySpelling = new Map<string | null, ListEntry[] | undefined>();
+  if (!armies.some(Boolean)) return profiles;
+  const groups = new Map<string, { heads: Army | null; members: Profile[] }>();
+  for (const heads of [...armies, null])
+    groups.set(armyKey(heads?.name ?? null), { heads, members: [] });
+  const bySpelling = new Map<string | null, Profile[] | undefined>();
   for (const profile of profiles) {
     const { army } = profile;
-    if (!bySpelling.has(army)) bySpelling.set(army, groups.get(armyKey(army)));
+    if (!bySpelling.has(army)) bySpelling.set(army, groups.get(armyKey(army))?.members);
     bySpelling.get(army)?.push(profile);
   }
-  return [...groups.values()].filter((group) => group.length > 1).flat();
+  return [...groups].flatMap(([key, { heads, members }]): ListEntry[] => {
+    if (members.length === 0) return [];
+    const heading = { heads, count: members.length, folded: folds?.includes(key) };
+    return heading.folded ? [heading] : [heading, ...members];
+  });
+}
+
+/** The keys of the profiles' armies, that of "no army" included. */
+export function armyKeysOf(profiles: readonly Profile[]): Set<string> {
+  return new Set([...new Set(profiles.map(({ army }) => army))].map(armyKey));
+}
+
+/**
+ * A game's picker: the `pinned` rows stay on top, and the rest are grouped if they are of several
+ * armies, with those of the `enemies` last.
+ */
+export function groupCandidates(
+  rows: readonly Profile[],
+  { pinned, enemies }: { pinned: ReadonlySet<string>; enemies: readonly Profile[] },
+  armies: readonly Army[],
+  folds?: readonly string[],
+): readonly ListEntry[] {
+  const rest = rows.filter(({ id }) => !pinned.has(id));
+  if (armyKeysOf(rest).size < 2) return rows;
+  const theirs = armyKeysOf(enemies);
+  const isTheirs = (army: Army | null): number => Number(theirs.has(armyKey(army?.name ?? null)));
+  const inOrder = [...armies, null].sort((a, b) => isTheirs(a) - isTheirs(b));
+  return [...rows.filter(({ id }) => pinned.has(id)), ...groupByArmy(rest, inOrder, folds)];
 }
 
 /** "Leads Squad" or "Led by Captain", by the profile id of either role. */

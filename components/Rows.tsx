@@ -28,6 +28,7 @@ export function StatRow({ label, value, aside }: StatRowProps): ReactNode {
 
 interface ListRowProps {
   title: string;
+  /** Without it the title wraps whole, since names differ at their ends: "(2)", "+ Leader". */
   titleLines?: number;
   subtitle?: ReactNode;
   subtitleLines?: number;
@@ -52,7 +53,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, onPress, trailing, checked, expanded, onDelete, actions } = props;
   const leading = checked === undefined ? props.leading : checked ? "CircleCheck" : "Circle";
   // Large text needs all the lines that it takes.
-  const lines = (most: number) => (PixelRatio.getFontScale() > BAR_TEXT_SCALE ? undefined : most);
+  const lines = (most?: number) => (PixelRatio.getFontScale() > BAR_TEXT_SCALE ? undefined : most);
   const row = (
     <Touch
       role={checked === undefined ? "button" : "checkbox"}
@@ -67,7 +68,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     >
       {leading && <Icon name={leading} tone={checked ? "accentText" : "muted"} />}
       <View style={[layout.fill, styles.text]}>
-        <Text size="large" bold numberOfLines={lines(props.titleLines ?? 4)}>
+        <Text size="large" bold numberOfLines={lines(props.titleLines)}>
           {title}
         </Text>
         {subtitle && (
@@ -75,11 +76,7 @@ export function ListRow(props: ListRowProps): ReactNode {
             {subtitle}
           </Text>
         )}
-        {props.note && (
-          <Text tone="accentText" numberOfLines={lines(2)}>
-            {props.note}
-          </Text>
-        )}
+        {props.note && <Text tone="accentText">{props.note}</Text>}
       </View>
       {props.children}
       {trailing && <Icon name={trailing} tone="muted" />}

@@ -121,3 +121,34 @@ test.describe("320 wide", () => {
     );
   });
 });
+
+test("a fold survives a restart, and holds in the lists and the pickers", async ({ app, page }) => {
+  const heading = app.button(/^Ashen Host \d+ units/);
+  const inSheet = app.sheet.getByRole("button", { name: /^Ashen Host \d+ units/ });
+  await app.addSamples();
+  await heading.click();
+  await expect(app.button(/^Heavy tank/)).toHaveCount(0);
+  await app.tab("Defenders");
+  await expect(heading).toHaveAttribute("aria-expanded", "false");
+  await page.reload();
+  await app.tab("Simulate");
+  await app.openChooser("attacker");
+  await expect(inSheet).toHaveAttribute("aria-expanded", "false");
+  await audit(page, "chooser");
+  await app.closeSheet();
+  await app.toggleTournament();
+  await app.openPicker("attacker");
+  await expect(inSheet).toHaveAttribute("aria-expanded", "false");
+  await inSheet.click();
+  await expect(app.sheet.getByRole("button", { name: /^Heavy tank/ })).toBeVisible();
+});
+
+test("a long name shows its end on a small phone", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const name = "Wandering Wardenkind Mammothguard Homeworld Watchmen (2)";
+  const wall = { name, models: 1, toughness: 9, save: 2, woundsPerModel: 9, points: 1000 };
+  await app.import(jsonFile({ defenders: [wall] }));
+  await app.tab("Defenders");
+  const title = app.button(/^Wandering/).getByText(name);
+  expect(await title.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+});

@@ -53,6 +53,8 @@ export interface Settings {
   /** Whether the player picked it, and not an import. */
   rulesetChosen: boolean;
   tournamentMode: boolean;
+  /** The keys of the armies that lists and pickers show folded. */
+  foldedArmies: string[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -60,4 +62,5 @@ export const DEFAULT_SETTINGS: Settings = {
   ruleset: "classic",
   rulesetChosen: false,
   tournamentMode: false,
+  foldedArmies: [],
 };

@@ -16,6 +16,7 @@ const settings = z.looseObject({
   ruleset: z.enum(RULESET_KEYS),
   rulesetChosen: z.boolean(),
   tournamentMode: z.boolean(),
+  foldedArmies: texts.default([]),
 });
 
 const tuning = z.looseObject({

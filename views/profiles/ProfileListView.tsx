@@ -1,16 +1,16 @@
 import { useIsFocused } from "@react-navigation/native";
 import { Activity, type ReactNode, useState } from "react";
 import { Platform, View } from "react-native";
+import { type ListEntry, groupByArmy, isHeading } from "../../analysis/armyLists";
 import { GroupedList } from "../../components/GroupedList";
 import { Page, Screen } from "../../components/Page";
 import { TagFilter } from "../../components/TagFilter";
 import { SearchField } from "../../components/TextField";
 import { layout } from "../../components/theme";
-import { type Army, unitsOf } from "../../models/army";
+import type { Army } from "../../models/army";
 import type { Kind, Profile } from "../../models/profile";
 import { selectAttachmentNotes } from "../../state/selectors";
 import { useAppSelector } from "../../state/store";
-import { type ListEntry, groupByArmy, isHeading } from "../../analysis/armyLists";
 import { HomeHeader } from "../HomeHeader";
 import { useAppNavigation } from "../routes";
 import { AddButtons } from "./AddButtons";
@@ -19,6 +19,7 @@ import { ArmySheet } from "./ArmySheet";
 import { DeleteDialog } from "./DeleteDialog";
 import { GetStarted } from "./GetStarted";
 import { ProfileRow } from "./ProfileRow";
+import { useArmies } from "./useArmies";
 import { NO_MATCH, useProfileSearch } from "./useProfileSearch";
 
 export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
@@ -26,9 +27,9 @@ export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
   const [tag, setTag] = useState<string | null>(null);
   const [doomed, setDoomed] = useState<Profile | null>(null);
   const { all, found, tags, query, field } = useProfileSearch(kind, tag);
-  const armies = useAppSelector((state) => unitsOf(state.library).armies);
+  const { armies, folds } = useArmies(query, tag);
   const notes = useAppSelector(selectAttachmentNotes);
-  const entries = groupByArmy(found, armies);
+  const entries = groupByArmy(found, armies, folds);
   // The army outlasts `open`, so that the sheet keeps its content while it slides away.
   const [options, setOptions] = useState<{ army?: Army; open: boolean }>({ open: false });
   const showOptions = (army: Army): void => setOptions({ army, open: true });
@@ -43,7 +44,7 @@ export function ProfileListView({ kind }: { kind: Kind }): ReactNode {
   };
   const renderRow = (entry: ListEntry): ReactNode =>
     isHeading(entry) ? (
-      <ArmyRow army={entry.heads} onOptions={showOptions} />
+      <ArmyRow {...entry} onOptions={showOptions} />
     ) : (
       <ProfileRow profile={entry} note={notes.get(entry.id)} onOpen={open} onDelete={setDoomed} />
     );

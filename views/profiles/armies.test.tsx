@@ -1,5 +1,5 @@
 // Armies through the real screens, as iOS and as Android.
-import { render, waitFor } from "@testing-library/react-native";
+import { render, screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import App from "../../App";
 import { sampleProfiles } from "../../models/samples";
@@ -55,4 +55,23 @@ test("a search does not hide the profile that is created next", async () => {
   await tap("Ashen Host", "switch");
   await tap("Save");
   expect(await see("Archers")).toBeVisible();
+});
+
+test("a fold is stored, gives way to a search, and opens for what is saved", async () => {
+  const heading = /^Ashen Host/;
+  const folds = async () => (await launch()).getState().settings.foldedArmies;
+  await type("Search attackers", "");
+  await tap(heading);
+  expect(screen.getByRole("button", { name: heading })).toBeCollapsed();
+  expect(screen.queryByText("Heavy tank")).toBeNull();
+  expect(await folds()).toEqual(["ashen host"]);
+  await type("Search attackers", "heavy tank");
+  await see("Heavy tank");
+  await tap("New attacker");
+  await type("Name", "Archers");
+  await tap(/^Army/);
+  await tap("Ashen Host", "switch");
+  await tap("Save");
+  expect(await see("Archers")).toBeVisible();
+  expect(await folds()).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { groupByArmy, isHeading } from "../../analysis/armyLists";
 import { Button, IconButton } from "../../components/Button";
 import { GroupedList } from "../../components/GroupedList";
 import { ListRow } from "../../components/Rows";
@@ -15,6 +16,8 @@ import { useAppDispatch, useAppSelector } from "../../state/store";
 import { formatCount } from "../../utils/format";
 import { findProfiles } from "../../utils/search";
 import { formatPoints, profileLine } from "../../utils/statLines";
+import { ArmyRow } from "../profiles/ArmyRow";
+import { useArmies } from "../profiles/useArmies";
 import { NO_MATCH, useProfileSearch } from "../profiles/useProfileSearch";
 import { ChosenList } from "./ChosenList";
 import { usePicked } from "./usePicked";
@@ -35,6 +38,7 @@ export function Chooser({ kind, onAdjust, onDone, children }: ChooserProps): Rea
   const [ordering, setOrdering] = useState(false);
   const [tag, setTag] = useState<string | null>(null);
   const { tags, query, field } = useProfileSearch(kind, tag);
+  const { armies, folds } = useArmies(query, tag);
   if (children) return children;
   const found = findProfiles(units, query, tag);
   const narrowed = !ordering && (tag !== null || query.trim() !== "");
@@ -47,7 +51,7 @@ export function Chooser({ kind, onAdjust, onDone, children }: ChooserProps): Rea
     return (
       <ListRow
         title={unit.name}
-        subtitle={[profileLine(unit), unit.army].filter(Boolean).join(" · ")}
+        subtitle={profileLine(unit)}
         note={own.length > 1 ? `Chosen ${own.length} times` : undefined}
         checked={checked}
         onPress={() => (checked ? dispatch(untick(kind, own)) : add([unit]))}
@@ -91,8 +95,9 @@ export function Chooser({ kind, onAdjust, onDone, children }: ChooserProps): Rea
         <ChosenList picks={picks} onAdjust={onAdjust} />
       ) : (
         <GroupedList
-          items={found}
-          renderRow={renderRow}
+          items={groupByArmy(found, armies, folds)}
+          isHeading={isHeading}
+          renderRow={(entry) => (isHeading(entry) ? <ArmyRow {...entry} /> : renderRow(entry))}
           scrollKey={`${tag} ${query}`}
           emptyText={NO_MATCH}
         />

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { isHeading } from "../../../analysis/armyLists";
 import { type Purpose, kindFor } from "../../../analysis/game/candidates";
 import type { Move } from "../../../analysis/game/moves";
 import { filterBy, rankBy } from "../../../analysis/game/moves/picks";
@@ -16,6 +17,7 @@ import { play } from "../../../state/game";
 import { selectTable } from "../../../state/game/selectors";
 import { useAppDispatch, useAppSelector } from "../../../state/store";
 import { tagsOf } from "../../../utils/search";
+import { ArmyRow } from "../../profiles/ArmyRow";
 import { NO_MATCH } from "../../profiles/useProfileSearch";
 import { CandidateRow } from "./CandidateRow";
 import { ListHeading } from "./ListHeading";
@@ -107,18 +109,23 @@ export function UnitList({ purpose, moveFor, onPicked }: UnitListProps): ReactNo
                 ? NO_MATCH
                 : "All have attacked."
         }
-        renderRow={(profile) => (
-          <CandidateRow
-            table={purpose === "focus fire" ? table : opening}
-            purpose={purpose}
-            charging={charging}
-            profile={profile}
-            yardstick={yardstick}
-            isRecent={recent.includes(profile.id)}
-            namesArmy={!hasForce}
-            onPress={choose}
-          />
-        )}
+        isHeading={isHeading}
+        renderRow={(entry) =>
+          isHeading(entry) ? (
+            <ArmyRow {...entry} />
+          ) : (
+            <CandidateRow
+              table={purpose === "focus fire" ? table : opening}
+              purpose={purpose}
+              charging={charging}
+              profile={entry}
+              yardstick={yardstick}
+              isRecent={recent.includes(entry.id)}
+              namesArmy={listed.namesArmy(entry.id)}
+              onPress={choose}
+            />
+          )
+        }
       />
     </>
   );

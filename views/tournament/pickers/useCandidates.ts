@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from "react";
+import { type ListEntry, groupCandidates } from "../../../analysis/armyLists";
 import {
   type Candidates,
   type Question,
@@ -8,11 +9,12 @@ import {
   ranked,
   rowsOf,
 } from "../../../analysis/game/candidates";
+import { membersOf } from "../../../analysis/game/forces";
 import type { Table } from "../../../analysis/game/table";
-import { sideOf } from "../../../models/game";
-import type { Profile } from "../../../models/profile";
+import { ledgerOf, otherSide, quickProfile, sideOf } from "../../../models/game";
 import { useTask } from "../../../state/useTask";
 import { findProfiles } from "../../../utils/search";
+import { useArmies } from "../../profiles/useArmies";
 
 interface Listed extends Candidates {
   /** The table as the sheet opened on it, so that no row moves under the finger. */
@@ -21,7 +23,9 @@ interface Listed extends Candidates {
   /** Whether the other pick is there to rank against. */
   canRank: boolean;
   /** Undefined while they are ranked. */
-  rows?: Profile[];
+  rows?: readonly ListEntry[];
+  /** Whether no heading says whose the unit is, and the player can't know. */
+  namesArmy: (id: string) => boolean;
 }
 
 export function useCandidates(
@@ -52,7 +56,8 @@ export function useCandidates(
     ...(purpose === "focus fire" ? candidates.attacking : []),
     ...(ranking ? (inOrder?.map(({ id }) => id) ?? []) : recent),
   ];
-  const rows =
+  const { armies, folds } = useArmies(query, tag);
+  const listed =
     inOrder &&
     rowsOf(candidates, pool, leading, query).filter(
       ({ id }) =>
@@ -60,5 +65,15 @@ export function useCandidates(
         (withSpent && candidates.spent.has(id)) ||
         isListed({ table: opening, purpose, charging }, candidates, id),
     );
-  return { ...candidates, opening, tag, canRank, rows };
+  const { game } = opening;
+  const side = sideOf(game, kind);
+  const quick = ledgerOf(game, side).quick.map((unit) => quickProfile(unit).id);
+  const pinned = new Set([...leading, ...quick]);
+  const enemies = membersOf(game.players[otherSide(side)].force, pool);
+  // A ranking or a search puts the best first, whatever its army.
+  const isOrdered = ranking !== null || query.trim() !== "";
+  const rows =
+    listed && !isOrdered ? groupCandidates(listed, { pinned, enemies }, armies, folds) : listed;
+  const namesArmy = (id: string): boolean => !hasForce && (rows === listed || pinned.has(id));
+  return { ...candidates, opening, tag, canRank, rows, namesArmy };
 }
