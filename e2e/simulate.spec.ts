@@ -26,6 +26,7 @@ test("an imported 5 × 5 runs, and a cell opens its detail", async ({ app, page 
   await expect(app.role("group", /^Phase/)).toHaveCount(0);
   await expect(page.getByRole("switch")).toHaveText([
     "Tournament",
+    "Standard targets",
     "Cover",
     "Save re-roll",
     "Grenade",

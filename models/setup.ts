@@ -4,8 +4,18 @@ import { type Modifier, SAVE_REROLL, afterTap, modifiersFor } from "./modifiers"
 import type { Kind } from "./profile";
 import type { AttackReroll, Phase, Situation } from "./simulation";
 
+/** What only a copy can change. What is left out follows its original. */
+export interface WhatIf {
+  /** Of the squad, without its leader. */
+  models?: number;
+  /** Of the whole unit. */
+  points?: number;
+  /** A part's id, or null for no leader. */
+  leaderId?: string | null;
+}
+
 /** How one chosen unit differs from its profiles and from what is set for all. */
-export interface Tuning {
+export interface Tuning extends WhatIf {
   /** Modifier ids. */
   on: string[];
   off: string[];
@@ -36,13 +46,19 @@ export interface ForAll {
   phase: Phase;
 }
 
-export interface Setup extends ForAll, GridView {
+/** How several attackers are played and shown. */
+export interface Mode extends GridView {
+  sharedPool: boolean;
+}
+
+export interface Setup extends ForAll, Mode {
   /** Pick ids: a profile's id, or `copyId` of it. */
   attackerIds: string[];
   defenderIds: string[];
   /** By pick id, for the units that differ. */
   tunings: Record<string, Tuning>;
-  sharedPool: boolean;
+  /** While attackers that came as a whole army remain: their ids, and the mode to go back to. */
+  army?: { ids: string[]; modeBefore: Mode };
   iterations: number;
   seed: number;
 }

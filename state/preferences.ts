@@ -27,7 +27,12 @@ const tuning = z.looseObject({
   phase: z.enum(PHASES).nullable(),
   rerollWeaponId: z.string().nullable(),
   cpAttackReroll: attackReroll.nullable(),
+  models: within(RANGES.models).optional(),
+  points: within(RANGES.points).optional(),
+  leaderId: z.string().nullable().optional(),
 });
+
+const mode = { sharedPool: z.boolean(), figure: z.enum(FIGURES), roiByWounds: z.boolean() };
 
 const simulation = z.looseObject({
   attackerIds: texts,
@@ -36,11 +41,10 @@ const simulation = z.looseObject({
   modifiers: texts,
   abilities: z.record(z.string(), z.boolean()),
   phase: z.enum(PHASES),
-  sharedPool: z.boolean(),
   iterations: within(RANGES.iterations),
   seed: within(RANGES.seed),
-  figure: z.enum(FIGURES),
-  roiByWounds: z.boolean(),
+  ...mode,
+  army: z.object({ ids: texts, modeBefore: z.object(mode) }).optional(),
 });
 
 type Table = { [Key in keyof Preferences]: { name: string; schema: z.ZodType<Preferences[Key]> } };

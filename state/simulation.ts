@@ -1,7 +1,8 @@
 import { type PayloadAction, createSlice, original } from "@reduxjs/toolkit";
+import { withArmy, withChoice, withoutGoneArmy } from "../analysis/simulate/armyMode";
 import type { SharedAbility } from "../analysis/simulate/switches";
 import { type Modifier, afterTap, SAVE_REROLL, withoutSlot } from "../models/modifiers";
-import type { Kind } from "../models/profile";
+import type { Kind, Profile } from "../models/profile";
 import {
   IDS_KEY,
   type Setup,
@@ -13,6 +14,7 @@ import {
   withRerolls,
 } from "../models/setup";
 import { DEFAULT_SETTINGS, type Situation } from "../models/simulation";
+import { standardUnit } from "../models/standardTargets";
 import { libraryChanged, loaded, settingsChanged } from "./events";
 
 type Choice = PayloadAction<{ kind: Kind; ids: string[] }>;
@@ -44,7 +46,7 @@ function withPicks(setup: Setup, picks: Partial<Setup>): Setup {
   const kept = Object.entries(setup.tunings).filter(
     ([id]) => next.attackerIds.includes(id) || next.defenderIds.includes(id),
   );
-  return { ...next, tunings: Object.fromEntries(kept) };
+  return withoutGoneArmy({ ...next, tunings: Object.fromEntries(kept) });
 }
 
 function keeping(setup: Setup, exists: (profileId: string) => boolean): Setup {
@@ -66,10 +68,11 @@ const slice = createSlice({
   name: "simulation",
   initialState,
   reducers: {
-    configChanged: (setup, { payload }: PayloadAction<Partial<Options>>) => ({
-      ...plain(setup),
-      ...payload,
-    }),
+    configChanged: (setup, { payload }: PayloadAction<Partial<Options>>) =>
+      withChoice(plain(setup), payload),
+    /** These attackers, already listed, came as a whole army. */
+    armyChosen: (setup, { payload }: PayloadAction<Pick<Profile, "id" | "points">[]>) =>
+      withArmy(plain(setup), payload),
     modifierTapped: (setup, { payload }: PayloadAction<Modifier>) => {
       setup.modifiers = afterTap(setup.modifiers, payload).sort();
       for (const [id, tuning] of Object.entries(setup.tunings)) tune(setup, id, tuning);
@@ -107,7 +110,10 @@ const slice = createSlice({
       .addCase(loaded, (setup, { payload: { simulation, library } }) => {
         // The app may have closed between deleting a profile and saving the selection.
         const stored = new Set([...library.attackers, ...library.defenders].map(({ id }) => id));
-        return keeping({ ...plain(setup), ...simulation }, (id) => stored.has(id));
+        return keeping(
+          { ...plain(setup), ...simulation },
+          (id) => stored.has(id) || !!standardUnit(id),
+        );
       })
       .addCase(libraryChanged, (setup, { payload }) => {
         const deleted = new Set(payload.deleteIds);
@@ -121,6 +127,7 @@ const slice = createSlice({
 export const simulationReducer = slice.reducer;
 export const {
   configChanged,
+  armyChosen,
   modifierTapped,
   abilityTapped,
   tuned,

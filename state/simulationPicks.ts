@@ -1,18 +1,18 @@
 // Edits to the lists of chosen units. They start from the picks as shown, where a joined unit has
 // taken the place of its parts.
+import { armiesWith } from "../analysis/armyLists";
 import type { Hazard } from "../analysis/result/hazard";
 import { changesFor } from "../analysis/result/rerolls";
-import type { UnitPick } from "../analysis/simulate/picks";
+import { type UnitPick, listAmong, unitFor } from "../analysis/simulate/picks";
 import type { Cell } from "../analysis/simulate/run";
 import { mainProfile, unitsOf } from "../models/army";
-import type { Kind } from "../models/profile";
+import type { Kind, Profile } from "../models/profile";
 import { type Setup, UNTUNED, copyId, splitPickId, withSwitch } from "../models/setup";
 import type { Situation } from "../models/simulation";
 import { counted } from "../utils/format";
 import { undoable } from "./notice";
 import { startRun } from "./run";
-import { selectProfile } from "./selectors";
-import { chosen, configChanged, listed, rerollsChanged, tuned } from "./simulation";
+import { armyChosen, chosen, configChanged, listed, rerollsChanged, tuned } from "./simulation";
 import { selectConfig, selectPicks, selectTuning } from "./simulationSelectors";
 import type { Thunk } from "./store";
 
@@ -23,6 +23,25 @@ export function loadUnit(kind: Kind, profileId: string): Thunk {
   return (dispatch, getState) => {
     const unit = unitsOf(getState().library).unitOf(profileId);
     dispatch(chosen({ kind, ids: [(unit && mainProfile(unit, kind)?.id) ?? profileId] }));
+  };
+}
+
+/** Adds to the end. Added `atOnce`, attackers that complete an army open on an army's mode. */
+export function addPicks(
+  kind: Kind,
+  units: readonly Pick<Profile, "id">[],
+  atOnce: boolean,
+): Thunk {
+  return (dispatch, getState) => {
+    const added = new Set(units.map(({ id }) => id));
+    const ids = new Set([...idsOf(selectPicks(getState(), kind)), ...added]);
+    dispatch(listed({ kind, ids: [...ids] }));
+    if (kind !== "attacker" || !atOnce) return;
+    const whole = armiesWith(getState().library, kind)
+      .map((army) => army.units)
+      .filter((all) => all.some(({ id }) => added.has(id)) && all.every(({ id }) => ids.has(id)));
+    if (whole.length > 0)
+      dispatch(armyChosen(whole.flat().map(({ id, points }) => ({ id, points }))));
   };
 }
 
@@ -38,7 +57,9 @@ export function movePick(kind: Kind, from: number, to: number): Thunk {
 export function copyPick({ id, kind, unit }: UnitPick): Thunk<string> {
   return (dispatch, getState) => {
     const picks = selectPicks(getState(), kind);
-    const taken = picks.filter((each) => each.unit === unit).map(({ copy }) => copy);
+    const taken = picks
+      .filter((each) => each.unit.parts[0].id === unit.parts[0].id)
+      .map(({ copy }) => copy);
     const added = copyId(splitPickId(id).profileId, Math.max(0, ...taken) + 1);
     const ids = idsOf(picks).flatMap((each) => (each === id ? [id, added] : each));
     dispatch(listed({ kind, ids }));
@@ -61,16 +82,19 @@ function restorePicks(
   kind: Kind,
   removed: ReadonlySet<string>,
   order: string[],
-  tunings: Setup["tunings"],
+  { tunings, army, sharedPool, figure, roiByWounds }: Setup,
 ): Thunk {
   return (dispatch, getState) => {
     const isBack = (id: string): boolean =>
-      removed.has(id) && selectProfile(getState(), splitPickId(id).profileId) !== undefined;
+      removed.has(id) && !!unitFor(unitsOf(getState().library), splitPickId(id).profileId);
     const current = new Set(idsOf(selectPicks(getState(), kind)));
     const inOrder = order.filter((id) => current.has(id) || isBack(id));
     dispatch(listed({ kind, ids: [...new Set([...inOrder, ...current])] }));
     for (const [id, tuning] of Object.entries(tunings)) {
       if (isBack(id)) dispatch(tuned({ id, tuning }));
+    }
+    if (army?.ids.some(isBack) && !getState().simulation.army) {
+      dispatch(configChanged({ army, sharedPool, figure, roiByWounds }));
     }
   };
 }
@@ -80,7 +104,7 @@ export function removePicks(kind: Kind, picks: readonly UnitPick[]): Thunk {
   return (dispatch, getState) => {
     const order = idsOf(selectPicks(getState(), kind));
     const removed = new Set(idsOf(picks));
-    const undo = restorePicks(kind, removed, order, getState().simulation.tunings);
+    const undo = restorePicks(kind, removed, order, getState().simulation);
     const what = picks.length === 1 ? picks[0].name : counted(picks.length, kind);
     dispatch(listed({ kind, ids: order.filter((id) => !removed.has(id)) }));
     dispatch(undoable(`Removed ${what}`, undo));
@@ -103,7 +127,9 @@ export function untick(kind: Kind, picks: readonly UnitPick[]): Thunk {
 export function followPlanIn(cell: Cell, id: string, change: Situation): Thunk {
   return (dispatch, getState) => {
     const { modifiers, tunings, sharedPool } = getState().simulation;
-    const team = sharedPool || cell.attackerId === null ? selectPicks(getState(), "attacker") : [];
+    const list = listAmong(selectPicks(getState(), "attacker"));
+    const isPooled = sharedPool && idsOf(list).includes(id);
+    const team = isPooled || cell.attackerId === null ? list : [];
     dispatch(rerollsChanged(changesFor(selectConfig(getState()), idsOf(team), id, change)));
     dispatch(startRun("refresh"));
     if (getState().simulation.modifiers.length === modifiers.length) return;

@@ -7,15 +7,19 @@ import { rolesOf, unitsOf } from "../models/army";
 import { type Kind, hasMeleeWeapon } from "../models/profile";
 import { IDS_KEY, type Tuning, UNTUNED, sameTuning } from "../models/setup";
 import type { Phase } from "../models/simulation";
-import { selectRuleset } from "./selectors";
+import { selectMissingKind, selectRuleset } from "./selectors";
 import type { RootState } from "./store";
 
 const derive = createSelector.withTypes<RootState>();
 
 function pickSelector(kind: Kind): (state: RootState) => UnitPick[] {
   return derive(
-    [(state) => state.library, (state) => state.simulation[IDS_KEY[kind]]],
-    (library, ids) => picksOf(unitsOf(library), kind, ids),
+    [
+      (state) => state.library,
+      (state) => state.simulation[IDS_KEY[kind]],
+      (state) => state.simulation.tunings,
+    ],
+    (library, ids, tunings) => picksOf(unitsOf(library), kind, ids, tunings),
   );
 }
 
@@ -23,6 +27,12 @@ const PICKS = { attacker: pickSelector("attacker"), defender: pickSelector("defe
 
 export function selectPicks(state: RootState, kind: Kind): UnitPick[] {
   return PICKS[kind](state);
+}
+
+/** The kind that Simulate has nothing of. Standard targets need no profile. */
+export function selectLackingKind(state: RootState): Kind | null {
+  const missing = selectMissingKind(state);
+  return missing === "defender" && PICKS.defender(state).length > 0 ? null : missing;
 }
 
 export function selectTuning({ simulation }: RootState, id: string): Tuning {
@@ -77,8 +87,9 @@ export const selectInputs = derive(
 );
 
 function sameInputs(first: Inputs, second: Inputs): boolean {
-  const profilesIn = ({ unit }: UnitPick) => [
-    ...unit.parts.flatMap(rolesOf),
+  const profilesIn = ({ unit, original }: UnitPick) => [
+    // A resized squad is made anew with each library, from its original and its tuning.
+    ...[original.parts[0], ...unit.parts.slice(1)].flatMap(rolesOf),
     ...unit.rules.map(({ rule }) => rule),
   ];
   const samePick = (one: UnitPick, other: UnitPick): boolean =>

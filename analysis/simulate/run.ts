@@ -32,7 +32,7 @@ export interface Column extends UnitPick, Combatant, Pick<Row, "notes"> {
   profile: Defender;
   /** Of all the rows. */
   attack: Attack;
-  /** One for each attacker, then the combined one if there are several. */
+  /** One for each attacker, then the list's combined one if there are several. Copies are not in it. */
   results: SimResult[];
   /** Each attacker against a fresh unit, without sampling noise. Rankings rest on these. */
   alone: Score[];

@@ -1,11 +1,12 @@
 // One run as a task: through the resolver, the simulation, and the exact figures that rank it.
-import { type Solution, type Task, mulberry32, simulateInSteps, solveInSteps } from "../../engine";
+import { type Solution, type Task, mulberry32, solveInSteps } from "../../engine";
 import { MODIFIERS, SAVE_REROLL } from "../../models/modifiers";
 import { UNTUNED } from "../../models/setup";
 import { attackOf, attackerOf } from "../attack";
 import { labelOf } from "../modifierWording";
 import { assumptionsOf, modifiersOn } from "../result/assumptions";
 import { type UnitPick, combatantOf } from "./picks";
+import { resultsOf, scaled } from "./pool";
 import type { Column, Inputs, Row, Run, Score } from "./run";
 import { abilitiesForAll } from "./switches";
 import { describeSwitch, describeTuning } from "./tuningWording";
@@ -56,32 +57,23 @@ function notePlans({ rows, columns }: Run): void {
   });
 }
 
-function* scaled<T>(task: Task<T>, share: number): Task<T> {
-  for (let step = task.next(); ; step = task.next()) {
-    if (step.done) return step.value;
-    yield step.value * share;
-  }
-}
-
 function scoreOf({ meanDamage, meanSlain, wipeChance, canWipe, roi, woundRoi }: Solution): Score {
   return { meanDamage, meanSlain, wipeChance, canWipe, roi, woundRoi };
 }
 
 function* columnOf(
-  { inputs, rows, rivalries }: Run,
+  run: Run,
   pick: UnitPick,
   rng: () => number,
 ): Task<{ column: Column; exact: boolean }> {
+  const { inputs, rows, rivalries } = run;
   const { config, tunings } = inputs;
   const target = combatantOf(pick, inputs, tunings[pick.id] ?? UNTUNED, config.ruleset);
   const team = rows.map((row) => [row, row.orders] as const);
   const attack = attackOf(config, team, target);
   if (!attack) throw new Error(`${pick.name} is no defender`);
   const { situation, attackers, defender } = attack;
-  const ids = { attackerIds: rows.map(({ id }) => id), defenderIds: [pick.id] };
-  const whole = { ...config, ...situation, ...ids };
-  const simulation = simulateInSteps(whole, attackers, [defender], rng);
-  const results = yield* scaled(simulation, SIMULATED_SHARE);
+  const results = yield* scaled(resultsOf(run, attack, rng), SIMULATED_SHARE);
 
   // The simulation has settled each attacker's phase, which costs more than solving it.
   const settled = attackers.map((attacker, place) => ({

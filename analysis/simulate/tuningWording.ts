@@ -6,6 +6,7 @@ import { PHASE_NAMES, labelOf } from "../modifierWording";
 import { describeAllocation } from "../result/allocation";
 import type { UnitPick } from "./picks";
 import { switchesOf } from "./switches";
+import { describeWhatIf } from "./whatIf";
 
 export function describeSwitch(name: string, on: boolean): string {
   return on ? name : `No ${name}`;
@@ -24,6 +25,7 @@ export function describeTuning(
     ({ slot }) => !added.some((each) => each.slot === slot),
   );
   return [
+    ...describeWhatIf(pick.unit, pick.original, pick.kind, tuning),
     ...(tuning.phase && tuning.phase !== forAll.phase ? [PHASE_NAMES[tuning.phase]] : []),
     ...added.map((each) => labelOf(each, ruleset)),
     ...dropped.map((each) => describeSwitch(labelOf(each, ruleset), false)),

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { Page, Screen } from "../../components/Page";
-import { selectMissingKind } from "../../state/selectors";
+import { selectLackingKind } from "../../state/simulationSelectors";
 import { useAppSelector } from "../../state/store";
 import { HomeHeader } from "../HomeHeader";
 import { GetStarted } from "../profiles/GetStarted";
@@ -12,7 +12,7 @@ import { Setup } from "./Setup";
 import { useRefresh } from "./useRefresh";
 
 export function SimulateView(): ReactNode {
-  const missing = useAppSelector(selectMissingKind);
+  const missing = useAppSelector(selectLackingKind);
   const [picking, setPicking] = useState<Picking | null>(null);
   useRefresh();
   return (

@@ -19,6 +19,7 @@ import { ruleTitles, weaponLine } from "../../utils/statLines";
 import { AllocationChips } from "../result/AllocationChips";
 import { ModifierSections } from "./ModifierChips";
 import { PhaseChoice } from "./PhaseChoice";
+import { WhatIfSettings } from "./WhatIfSettings";
 
 function describe(each: Switch): string {
   if ("rule" in each) return describeRule(each.rule);
@@ -95,7 +96,7 @@ export function UnitSettings({ pick, onCopied, onDone }: UnitSettingsProps): Rea
       <Page>
         <Text tone="muted">
           {pick.copy > 0
-            ? "This is a copy. Change it to compare it with the original."
+            ? "Change this copy to compare it with the original. It is no part of your list."
             : "Changes here are for this unit in the simulation. Its profile stays as it is."}
         </Text>
         <View style={layout.wrap}>
@@ -108,6 +109,7 @@ export function UnitSettings({ pick, onCopied, onDone }: UnitSettingsProps): Rea
           />
           <Button grow label="Remove" onPress={remove} />
         </View>
+        {pick.copy > 0 && <WhatIfSettings pick={pick} tuning={tuning} onChange={change} />}
         {hasPhases && (
           <PhaseChoice
             value={tuning.phase ?? phase}
