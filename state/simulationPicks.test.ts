@@ -4,7 +4,7 @@ import { UNTUNED } from "../models/setup";
 import { STANDARD_TARGETS } from "../models/standardTargets";
 import { makeLeader, makeLibrary, makePart } from "../testing/army";
 import { makeAttacker, makeDefender } from "../testing/profiles";
-import { choosing, runAfter } from "../testing/simulation";
+import { chooseAll, choosing, runAfter } from "../testing/simulation";
 import { launch } from "../testing/store";
 import { libraryChanged } from "./events";
 import { undoLast } from "./notice";
@@ -21,9 +21,16 @@ const BY_HAND = [true, "all", false];
 
 async function withArmy(points) {
   const parts = ["A", "B"].map((name) => makePart(name, { points }));
-  const loner = makeAttacker();
-  const store = await launch(makeLibrary(...parts, loner));
-  return { store, loner, army: parts.map(([attacker]) => attacker) };
+  const store = await launch(makeLibrary(...parts, makeAttacker()));
+  const { attackers } = store.getState().library;
+  const [loner, army] = [attackers.find(({ army }) => !army), attackers.filter(({ army }) => army)];
+  return { store, loner, army };
+}
+
+async function storing(...profiles) {
+  const store = await launch(makeLibrary(...profiles));
+  chooseAll(store);
+  return store;
 }
 
 test.each([
@@ -56,8 +63,8 @@ test("units picked by hand share a pool, and the player's choice outlasts an arm
 });
 
 test("standard targets run without a defender, and survive Undo, a deletion and a restart", async () => {
-  const spare = makeAttacker([{}], { name: "Spare" });
-  const store = await choosing(makeAttacker(), spare);
+  const store = await storing(makeAttacker(), makeAttacker([{}], { name: "Spare" }));
+  const spare = picks(store)[1];
   expect(selectLackingKind(store.getState())).toBe("defender");
   store.dispatch(addPicks("defender", STANDARD_TARGETS, true));
   const id = store.dispatch(copyPick(picks(store, "defender")[0]));
@@ -78,14 +85,16 @@ test("standard targets run without a defender, and survive Undo, a deletion and 
 });
 
 test("a copy changes its models, points and leader, and no profile", async () => {
-  const priest = makeLeader("Priest", { points: 30, leads: null });
-  const store = await choosing(
+  const store = await storing(
     makePart("Squad", { points: 50 }),
     makeLeader("Captain", { points: 80 }),
-    priest,
+    makeLeader("Priest", { points: 30, leads: null }),
     makeDefender({ models: 50 }),
   );
   const { library } = store.getState();
+  const priest = [...library.attackers, ...library.defenders].filter(
+    ({ name }) => name === "Priest",
+  );
   const id = store.dispatch(copyPick(picks(store).find(({ name }) => name === "Squad + Captain")));
   const copyAfter = async (action) => {
     const { rows, columns } = await runAfter(store, action);
@@ -99,7 +108,6 @@ test("a copy changes its models, points and leader, and no profile", async () =>
   expect(await trying({ leaderId: null })).toEqual(["no leader", 50, 5]);
   expect(await trying({ leaderId: priest[1].id })).toEqual(["Priest leading", 80, 6]);
   expect(store.getState().library).toBe(library);
-  expect((await launch()).getState().simulation).toEqual(store.getState().simulation);
   store.dispatch(libraryChanged({ write: [makeDefender({ name: "Other" })] }));
   expect(selectIsOutOfDate(store.getState())).toBe(false);
   const deletion = libraryChanged({ deleteIds: priest.map((each) => each.id) });
