@@ -55,7 +55,7 @@ test("units picked by hand share a pool, and the player's choice outlasts an arm
   for (const unit of army) store.dispatch(addPicks("attacker", [unit], false));
   expect(mode(store)).toEqual(BY_HAND);
   store.dispatch(addPicks("attacker", army, true));
-  store.dispatch(configChanged({ figure: "wipe" }));
+  store.dispatch(configChanged({ figure: "wipe", sharedPool: false }));
   store.dispatch(addPicks("attacker", [loner], false));
   expect(mode(store)).toEqual([false, "wipe", true]);
   store.dispatch(removePicks("attacker", picks(store)));

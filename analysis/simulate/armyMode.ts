@@ -24,9 +24,13 @@ export function withoutGoneArmy(setup: Setup): Setup {
   return army.ids.some((id) => picked.has(id)) ? setup : { ...rest, ...army.modeBefore };
 }
 
-/** What the player chooses outlasts the army. */
+/** What the player changes outlasts the army. */
 export function withChoice(setup: Setup, choice: Partial<Setup>): Setup {
   const { army } = setup;
-  const kept = army && { army: { ...army, modeBefore: modeIn({ ...army.modeBefore, ...choice }) } };
-  return { ...setup, ...kept, ...choice };
+  if (!army) return { ...setup, ...choice };
+  const changed = Object.entries(choice).filter(
+    ([key, value]) => value !== setup[key as keyof Setup],
+  );
+  const modeBefore = modeIn({ ...army.modeBefore, ...Object.fromEntries(changed) });
+  return { ...setup, army: { ...army, modeBefore }, ...choice };
 }
