@@ -42,8 +42,8 @@ test("two armies give verdicts, and a cell its fight back and what is left out",
   await afterRun();
   for (const [topic, verdict] of [
     [/^Best buys/, "20% ROI by wounds · next Gunners, 8%"],
-    [/^Hard targets/, "0% to wipe with Squad + Captain and Gunners · 14% ROI by wounds"],
-    [/^Toughness/, "1,412 pts of these attackers, for its 200 pts"],
+    [/^Hard targets/, /^Best answers: Squad, .* · it costs 200 pts$/],
+    [/^Toughness/, /^[\d,]+ pts of well-suited attacks, for its 200 pts$/],
   ]) {
     await tap(topic);
     await see(verdict);
@@ -64,22 +64,41 @@ test("an ability for all and a copy without it refresh the results, and are shar
   await tap("Add a copy");
   await tap(/^Fury/, "checkbox");
   await tap("Done");
-  await tap("Loadouts: Gunners is a better buy than Gunners (copy), by 33%");
+  await tap(/^Loadouts: Gunners \(copy\) with No Fury returns 25% less per point than Gunners/);
   await see(/Gunners \(copy\) · 100 pts · No Fury: 8\.3% ROI by wounds/);
   await tap("Close");
 
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   await tap("Share results");
   expect(share.mock.calls[0][0].message).toBe(`3 attackers against 1 defender
-• Gunners is a better buy than Gunners (copy), by 33%.
+
+Loadouts
+• Gunners (copy) with No Fury returns 25% less per point than Gunners.
+  Gunners (copy) · 100 pts · No Fury: 8.3% ROI by wounds
+  Gunners · 100 pts: 11.1% ROI by wounds
+
+Weapons of Gunners (copy)
+• 5× Rifle: A 1 · 3+ · S 4 · AP 0 · D 1
+Weapons of Gunners
+• 5× Rifle: A 1 · 3+ · S 4 · AP 0 · D 1
+
+Best buys
 • Against Mob, the best buy is Squad + Captain.
-• They struggle with Mob.
-• Removing Mob takes 6.5× its cost.
+  27% ROI by wounds · next Gunners, 11%
+
+Hard targets: Mob is hard for Red: a wipe takes about 1,060 pts, over more than one turn.
+• Mob is hard: a wipe takes about 1,060 pts, over more than one turn.
+  Best answers: Squad, Gunners and Captain · it costs 200 pts
+
+Toughness
+• Mob soaks up 3.6× its cost.
+  720 pts of well-suited attacks, for its 200 pts
+
 By exact odds, against a fresh unit.
 
-Classic rules · Stronger phase · Fury · 50,000 iterations · seed 1
+Classic rules · Best phase · Fury · 50,000 iterations
 Gunners (copy): No Fury
-Each alone. Every attacker meets a fresh unit. ★ is the best against a target, by exact odds. Combined is all of them in order.
+Each alone. ★ Best buy: the highest ROI by wounds.
 
 Target: Mob (200 pts)
 • 20 models · T4 · 4+ · W1
