@@ -1,6 +1,7 @@
 // A run's grid, against figures worked out on paper. A rifle removes a third of
 // a wound from T4 with no save.
-import { configChanged } from "../../state/simulation";
+import { pickId } from "../../models/setup";
+import { configChanged, listed } from "../../state/simulation";
 import { makeAttacker, makeDefender } from "../../testing/profiles";
 import { choosing, runAfter } from "../../testing/simulation";
 import { AVERAGE, gridOf, nextSort, rowOrder } from "./grid";
@@ -52,6 +53,18 @@ describe("the grid", () => {
       }
       expect(legendOf(gridOf(run, { figure: "wipe" }))).toContain("ROI by wounds");
     }
+  });
+
+  test("a copy never gets ★, though it ties with the best", async () => {
+    const store = await choosing(squad("A", 100), squad("B", 200), horde);
+    const ids = store.getState().simulation.attackerIds;
+    const run = await runAfter(
+      store,
+      ALONE,
+      listed({ kind: "attacker", ids: [...ids, pickId(ids[0], 1)] }),
+    );
+    expect(run.rows.map(({ name }) => name)).toEqual(["A", "B", "A (copy)"]);
+    expect(stars(run, "roi")).toEqual(["A"]);
   });
 
   test("without points ★ is for most wounds, and ties share it", async () => {

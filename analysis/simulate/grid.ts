@@ -83,7 +83,7 @@ export function gridOf(run: Run, view: GridView): Grid {
     view,
     rows,
     columns,
-    rowCount: rows.length + Number(run.columns[0].results.length > run.rows.length),
+    rowCount: rows.length + Number(list.length > 1),
     inOrder,
     ranked,
     showsPhases: chooses.includes(true),
