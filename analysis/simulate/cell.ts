@@ -1,8 +1,9 @@
 // One cell of the grid as Result Detail shows it.
-import { asPlayed, replyOf } from "../attack";
+import { replyOf } from "../attack";
 import { MOST_LISTED } from "../result/breakdown";
 import { type Detail, leftOutIn, outcomeOfResult } from "../result/detail";
 import { hazardsOf } from "../result/hazard";
+import { teamAt } from "./pool";
 import type { Cell, Run } from "./run";
 
 /** Null when the run has no such cell. */
@@ -14,15 +15,12 @@ export function detailOfCell(run: Run, { attackerId, defenderId }: Cell): Detail
   const { attack, results } = column;
   const result = results[place];
   const combined = attackerId === null;
-  const rows = combined ? run.rows : [run.rows[place]];
-  const team = attack.attackers.map((each, at) =>
-    asPlayed(each, combined ? result.played[at] : results[at].played[0]),
-  );
+  const { rows, attackers, before } = teamAt(run, column, place);
   return {
     ...attack,
-    attackers: combined ? team : [team[place]],
+    attackers,
     outcome: outcomeOfResult(result, config.iterations),
-    before: config.sharedPool && !combined ? team.slice(0, place) : [],
+    before,
     shares: result.shares,
     hazards: hazardsOf(
       rows.slice(0, MOST_LISTED),

@@ -1,9 +1,11 @@
 // A run's grid, against figures worked out on paper. A rifle removes a third of
 // a wound from T4 with no save.
-import { pickId } from "../../models/setup";
-import { configChanged, listed } from "../../state/simulation";
+import { configChanged } from "../../state/simulation";
+import { copyPick } from "../../state/simulationPicks";
+import { selectPicks } from "../../state/simulationSelectors";
 import { makeAttacker, makeDefender } from "../../testing/profiles";
 import { choosing, runAfter } from "../../testing/simulation";
+import { detailOfCell } from "./cell";
 import { AVERAGE, gridOf, nextSort, rowOrder } from "./grid";
 import { gridText, legendOf } from "./gridText";
 import { METRICS, figureText } from "./metrics";
@@ -57,14 +59,17 @@ describe("the grid", () => {
 
   test("a copy never gets ★, though it ties with the best", async () => {
     const store = await choosing(squad("A", 100), squad("B", 200), horde);
-    const ids = store.getState().simulation.attackerIds;
-    const run = await runAfter(
-      store,
-      ALONE,
-      listed({ kind: "attacker", ids: [...ids, pickId(ids[0], 1)] }),
-    );
-    expect(run.rows.map(({ name }) => name)).toEqual(["A", "B", "A (copy)"]);
+    const copy = copyPick(selectPicks(store.getState(), "attacker")[0]);
+    const run = await runAfter(store, ALONE, copy);
+    expect(run.rows.map(({ name }) => name)).toEqual(["A", "A (copy)", "B"]);
     expect(stars(run, "roi")).toEqual(["A"]);
+
+    const pooled = await runAfter(store, configChanged({ sharedPool: true }));
+    const grid = gridOf(pooled, { figure: "all" });
+    expect([0, 1, 2].map(grid.rowName)).toEqual(["1. A", "A (copy)", "2. B"]);
+    const detail = (attackerId) => detailOfCell(pooled, { attackerId, defenderId: horde.id });
+    expect(pooled.rows.map(({ id }) => detail(id).before.length)).toEqual([0, 0, 1]);
+    expect(detail(null).attackers.map(({ name }) => name)).toEqual(["A", "B"]);
   });
 
   test("without points ★ is for most wounds, and ties share it", async () => {

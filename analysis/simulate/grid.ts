@@ -5,6 +5,7 @@ import type { Phase } from "../../models/simulation";
 import { MISSING } from "../../utils/format";
 import { type Alike, alikeAmong, countedName } from "./alike";
 import { averageOf, figureText, fourFigures, leadingFigure } from "./metrics";
+import { listAmong } from "./picks";
 import type { Column, Row, Run, Score } from "./run";
 import { bestAgainst, measureOf } from "./verdicts/buys";
 import { isListed } from "./verdicts/finding";
@@ -56,7 +57,7 @@ export function poolName(shared: boolean): string {
 export function gridOf(run: Run, view: GridView): Grid {
   const { config } = run.inputs;
   const [metric, metrics] = [leadingFigure(view), fourFigures(view)];
-  const list = run.rows.filter(isListed);
+  const list = listAmong(run.rows);
   const inOrder = list.length > 1 && config.sharedPool;
   const rows = inOrder
     ? run.rows.map((first, at) => ({ first, places: [at], name: first.name }))
