@@ -1,5 +1,5 @@
 // Simulate and each of its sheets through the real screens, as iOS and as Android.
-import { render } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Share } from "react-native";
 import App from "../../App";
 import { settingsChanged } from "../../state/events";
@@ -49,7 +49,7 @@ test("two armies give verdicts, and a cell its fight back and what is left out",
     await see(verdict);
     await tap("Close");
   }
-  await tap(/^Squad \+ Captain against Mob: .*, melee$/);
+  await tap(/^Squad \+ Captain against Mob: .*, melee, ★ best against this target$/);
   await see("Classic rules · Melee, its stronger phase");
   await see(/^Survivors fight back/);
   await see("Squad: Fury");
@@ -96,16 +96,16 @@ Toughness
 
 By exact odds, against a fresh unit.
 
-Classic rules · Best phase · Fury · 50,000 iterations
+Classic rules · Best phase · Fury · ROI by wounds · 50,000 iterations
 Gunners (copy): No Fury
 Each alone. ★ Best buy: the highest ROI by wounds.
 
 Target: Mob (200 pts)
 • 20 models · T4 · 4+ · W1
-Gunners: 1.1 wounds, 1.1 slain, 0% wipe, 11% ROI, shooting
-Gunners (copy): 0.8 wounds, 0.8 slain, 0% wipe, 8% ROI, shooting
-Squad + Captain: 2.7 wounds, 2.7 slain, 0% wipe, 27% ROI, melee, ★ best against this target
-Combined: 4.6 wounds, 4.6 slain, <1% wipe, 15% ROI
+Gunners: 1.1 wounds, 1.1 slain, 0% wipe, 11% ROI by wounds, shooting
+Gunners (copy): 0.8 wounds, 0.8 slain, 0% wipe, 8% ROI by wounds, shooting
+Squad + Captain: 2.7 wounds, 2.7 slain, 0% wipe, 27% ROI by wounds, melee, ★ best against this target
+Combined: 3.8 wounds, 3.8 slain, 0% wipe, 19% ROI by wounds
 
 Attackers
 • Gunners (100 pts) · switched on: Fury (+1 to wound)
@@ -118,6 +118,8 @@ Not counted
 
 test("in an 11th-edition pool, only the attacker that meets the one save re-roll names it", async () => {
   await afterRun(settingsChanged({ ruleset: "eleventh" }));
+  const [pool] = screen.UNSAFE_root.findAll(({ props }) => props.values?.includes("Each alone"));
+  await act(async () => fireEvent(pool, "change", { nativeEvent: { selectedSegmentIndex: 0 } }));
   await tap("Save re-roll", "switch");
   await see(/Each stratagem is used once in all/);
   await tap(/^Gunners against Mob/);
