@@ -10,24 +10,29 @@ test("README screenshots", async ({ app, page }) => {
     await page.waitForTimeout(800);
     await page.screenshot({ path: `docs/screenshots/${name}.png` });
   };
+  await app.tap("Quick calculation");
+  await app.fill({ Attack: "20 shots 3+ S4 AP-1 D1 lethal hits", Target: "10x T4 3+ 5++ W2" });
+  await shoot("quick");
+  await app.closeSheet();
+
   await app.addSamples();
   await app.tab("Simulate");
   await app.chooseArmies("Frontier Company", "Ashen Host");
   await app.run();
-  await app.tap("Each alone");
   await expect(page.getByRole("alert")).toHaveCount(0);
   await shoot("simulate");
-  await app.tap(/^Battle tank against Armoured infantry/);
-  await shoot("result");
-  await app.tap("Back");
 
-  await page.emulateMedia({ colorScheme: "dark" });
   await app.toggleTournament();
   await app.newGame("Frontier Company", "Ashen Host");
+  await app.tap("Plan");
+  await app.tap("All");
+  await shoot("plan");
+  await app.closeSheet();
+
+  await page.emulateMedia({ colorScheme: "dark" });
   await app.pick("attacker", "Battle tank");
   await app.pick("defender", "Armoured infantry");
-  await app.casualties("Target", /models left: 1$/);
+  await app.correct(/models left: 1$/);
   await app.focusFire(["Flame team", "Tank hunters"]);
-  await app.chip("Half range").click();
   await shoot("tournament");
 });
