@@ -24,6 +24,6 @@ export default defineConfig({
   projects: [
     { name: "e2e", testDir: "e2e" },
     { name: "screenshots", testDir: "tools", testMatch: "screenshots.ts" },
-    { name: "bench", testDir: "tools/bench/app", testMatch: "actions.ts", timeout: 900_000 },
+    { name: "bench", testDir: "tools/bench/app", testMatch: "*.bench.ts", timeout: 900_000 },
   ],
 });

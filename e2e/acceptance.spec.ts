@@ -28,7 +28,7 @@ async function simulate(app, attacker, defenders) {
     defenders.map(({ name }) => name),
   );
   await app.tap(/^More options/);
-  await app.fill({ Iterations: "50000", Seed: "1" });
+  await app.fill({ Iterations: "50000", "Dice sequence": "1" });
   await app.closeSheet();
   await app.run();
 }

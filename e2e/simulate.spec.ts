@@ -125,7 +125,7 @@ test("two armies, a copy with its own modifier, and the grid as text", async ({
   await app.tap("Share results");
   await expect(app.text("Copied to the clipboard")).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
-    "Classic rules · Best phase · ROI by wounds · 10,000 iterations\nBattle tank (copy): +1 to hit",
+    "Basic rules · Best phase · ROI by wounds · 10,000 iterations\nBattle tank (copy): +1 to hit",
   );
 });
 

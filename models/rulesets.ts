@@ -31,8 +31,8 @@ export interface Differences {
 }
 
 const CLASSIC: Differences = {
-  name: "Classic",
-  purpose: "for typed-in profiles and quick sums; Devastating Wounds carry over",
+  name: "Basic",
+  purpose: "the plain attack sequence of no one edition; Devastating Wounds carry over",
   ordersByPhase: false,
   stratagemsOnce: false,
   names: { grenade: "Grenade", tankShock: "Tank Shock" },

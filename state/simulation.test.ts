@@ -53,7 +53,7 @@ test("a new set-up plays each unit's stronger phase against each target", async 
   const run = await runAfter(store);
   expectWounds(run, [20 / 3, 40 / 9]);
   expect(run.columns.map(({ results }) => results[0].phase)).toEqual(["melee", "shooting"]);
-  expect(run.assumed).toEqual(["Classic rules", "Best phase"]);
+  expect(run.assumed).toEqual(["Basic rules", "Best phase"]);
 
   const tuning = { ...UNTUNED, phase: "melee" };
   const own = await runAfter(store, tuned({ id: picks(store)[0].id, tuning }));

@@ -92,7 +92,7 @@ Usually slays 2 to 4 of 10 models; <1% to wipe
 On average 3.33 wounds dealt and 3.33 models slain
 It takes 4 of these to wipe it 80% of the time. 57% with 3 · 90% with 4
 
-Classic rules · All weapons · Exact odds
+Basic rules · All weapons · Exact odds
 
 Attacker: Riflemen
 • 10× Rifle: A 1 · 3+ · S 4 · AP 0 · D 1
@@ -120,7 +120,7 @@ test("a fight with a led squad names its losses, its reply and all that is left 
   await show(
     makeDetail([raiders], target, { phase: "stronger", ruleset: "eleventh", grenade: true }),
   );
-  await see("11th edition rules · Melee, its stronger phase · Explosives");
+  await see("11th edition rules · Melee, its best phase · Explosives");
   await see("+1 to wound: from Fury");
   await see("Captain: -1 Damage");
   await see(/^Survivors fight back/);
@@ -128,7 +128,7 @@ test("a fight with a led squad names its losses, its reply and all that is left 
   // Fifteen blows each wound four times in nine, and the captain falls to the sixth.
   expect(answer).toContain("• Captain: 72% to be slain");
   expect(answer).toContain("• Squad: 3.0 of 3 slain · 99% to wipe");
-  expect(rules).toBe("11th edition rules · Melee, its stronger phase · Explosives · Exact odds");
+  expect(rules).toBe("11th edition rules · Melee, its best phase · Explosives · Exact odds");
   expect(attacker).toContain("• Switched on: Fury (+1 to wound · melee)");
   expect(attacker).toContain("• Explosives: not in this phase\n• Impact: not set off");
   expect(defender).toBe(`Target: Squad + Captain (180 pts)

@@ -222,7 +222,7 @@ test("a long small print counts the rules that hold anyway, and names what was s
   }));
   await player.store.dispatch(saveProfile({ ...attacker, abilities }, attacker.id));
   expect(smallPrintOf(player.tap(abilities[5].name).tap("inCover").table).settings).toBe(
-    "Classic rules · Doctrine of the watch, part 6 · Cover · 5 abilities hold",
+    "Basic rules · Doctrine of the watch, part 6 · Cover · 5 abilities hold",
   );
 });
 

@@ -97,7 +97,7 @@ test("focus fire says whom the survivors hit, and all that is on", async () => {
   expect(finish(fightBackLine(player.table))).toMatch(/^Survivors fight back against Lancers: /);
   player.store.dispatch(takeInHand(player.idOf("attacker", "Lancers")));
   expect(smallPrintOf(player.table, player.card).settings).toBe(
-    "Classic rules · Grim resolve · Veteran gunners: Stationary, Fire discipline",
+    "Basic rules · Grim resolve · Veteran gunners: Stationary, Fire discipline",
   );
 });
 

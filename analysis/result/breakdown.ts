@@ -29,7 +29,7 @@ export function attackersName({ attackers }: Attack): string {
 
 /** The phase that was played, and whether the app chose it. */
 function describePhase({ phase }: Situation, played: Phase): string {
-  return PHASE_NAMES[played] + (phase === "stronger" ? ", its stronger phase" : "");
+  return PHASE_NAMES[played] + (phase === "stronger" ? ", its best phase" : "");
 }
 
 function modifiersOf({ abilities }: Profile): string[] {

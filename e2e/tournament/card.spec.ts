@@ -56,11 +56,11 @@ test("a modifier from the sheet joins the row, and can be set for a whole army",
   const card = await app.settled();
 
   await app.tap("Next turn");
-  await expect(app.card).toContainText(/Classic rules · Feel No Pain 5\+ \(army\)$/);
+  await expect(app.card).toContainText(/Basic rules · Feel No Pain 5\+ \(army\)$/);
   await app.tap("Undo");
   expect(await app.settled()).toBe(card);
   await app.pick("defender", "Heavy tank");
-  await expect(app.card).toContainText(/Classic rules · Feel No Pain 5\+ \(army\)$/);
+  await expect(app.card).toContainText(/Basic rules · Feel No Pain 5\+ \(army\)$/);
 });
 
 test("the fullest card fits 390 × 844 without scrolling", async ({ app, page }) => {
@@ -232,6 +232,6 @@ test("the small print stays short for a unit with many rules", async ({ app, pag
   await app.toggleTournament();
   await app.pick("attacker", "Gunner");
   await app.pick("defender", "Walker");
-  await expect(page.getByTestId("small-print")).toContainText(/Classic rules · 8 abilities hold$/);
+  await expect(page.getByTestId("small-print")).toContainText(/Basic rules · 8 abilities hold$/);
   await expect(rowChips(page).filter({ hasText: "Doctrine" })).toHaveCount(0);
 });

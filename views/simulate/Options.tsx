@@ -59,7 +59,7 @@ export function Options(): ReactNode {
         </View>
         <View style={layout.fill}>
           <WholeNumberField
-            label="Seed"
+            label="Dice sequence"
             value={seed}
             range={RANGES.seed}
             onChange={(value) => dispatch(configChanged({ seed: value }))}
@@ -67,7 +67,7 @@ export function Options(): ReactNode {
         </View>
       </View>
       <Text size="caption" tone="muted">
-        The seed picks the dice sequence: the same number always rolls the same dice.
+        The same dice sequence always gives the same figures.
       </Text>
     </Page>
   );

@@ -50,7 +50,7 @@ test("two armies give verdicts, and a cell its fight back and what is left out",
     await tap("Close");
   }
   await tap(/^Squad \+ Captain against Mob: .*, melee, ★ best against this target$/);
-  await see("Classic rules · Melee, its stronger phase");
+  await see("Basic rules · Melee, its best phase");
   await see(/^Survivors fight back/);
   await see("Squad: Fury");
 });
@@ -96,7 +96,7 @@ Toughness
 
 By exact odds, against a fresh unit.
 
-Classic rules · Best phase · Fury · ROI by wounds · 50,000 iterations
+Basic rules · Best phase · Fury · ROI by wounds · 50,000 iterations
 Gunners (copy): No Fury
 Each alone. ★ Best buy: the highest ROI by wounds.
 
@@ -123,10 +123,10 @@ test("in an 11th-edition pool, only the attacker that meets the one save re-roll
   await tap("Save re-roll", "switch");
   await see(/Each stratagem is used once in all/);
   await tap(/^Gunners against Mob/);
-  await see("11th edition rules · Shooting, its stronger phase · Save re-roll");
+  await see("11th edition rules · Shooting, its best phase · Save re-roll");
   await tap("Back");
   await tap(/^Squad \+ Captain against Mob/);
-  await see("11th edition rules · Melee, its stronger phase");
+  await see("11th edition rules · Melee, its best phase");
   await tap(/^First failed save/, "checkbox");
-  await see("11th edition rules · Melee, its stronger phase · Save re-roll");
+  await see("11th edition rules · Melee, its best phase · Save re-roll");
 });

@@ -51,7 +51,6 @@ export function PlanLines({ table, plan, fresh, onDone }: PlanLinesProps): React
                   <ListRow
                     key={id}
                     title={unit.name}
-                    titleLines={2}
                     subtitle={[figure, weapons].filter(Boolean).join(" · ")}
                     subtitleLines={3}
                     spokenLabel={`${unit.name} at ${target.unit.name}: ${figure}`}

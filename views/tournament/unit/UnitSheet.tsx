@@ -68,7 +68,6 @@ export function UnitSheet({ kind, onDone, onLeaders, onEdit }: UnitSheetProps): 
           <Group>
             <ListRow
               title={`${attacker.unit.name} has attacked`}
-              titleLines={2}
               checked={hasRolled}
               onPress={() => setHasRolled(!hasRolled)}
             />
