@@ -5,10 +5,12 @@ import { type ReadFile, deleteOwnCopies, readOpened, readPicked, shareZip } from
 import { pickDocument } from "../storage/picker";
 import { checkFileSize } from "../transfer/limits";
 import { type Reading, readImport } from "../transfer/read";
+import type { Runner } from "../transfer/steps";
 import { writeExports } from "../transfer/write";
 import { everythingDeleted } from "./events";
 import { failed, offered, recovered, succeeded } from "./notice";
 import { cancelRun } from "./run";
+import { runInSlices } from "./scheduler";
 import { selectIsEmpty } from "./selectors";
 import { setAsideText } from "./setAside";
 import type { RootState, Thunk } from "./store";
@@ -26,12 +28,15 @@ export interface PickedImport extends Reading {
 
 type OnProgress = (share: number) => void;
 
+const inSlices: Runner = (steps) =>
+  new Promise((onDone, onError) => void runInSlices(steps, { onDone, onError }));
+
 async function importOf(
   file: ReadFile,
   library: Library,
   onProgress: OnProgress,
 ): Promise<PickedImport> {
-  return { ...(await readImport(file.bytes, library, onProgress)), fileName: file.name };
+  return { ...(await readImport(file.bytes, library, onProgress, inSlices)), fileName: file.name };
 }
 
 /** Null when the user cancels the picker. Throws if the file is refused. */

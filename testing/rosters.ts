@@ -1,6 +1,7 @@
 // Builds rosters of invented units, in the shape of a list builder's JSON.
-import { type Roster, readRosterJson } from "../transfer/roster";
+import { type Roster, readRoster } from "../transfer/roster";
 import { parseRosterXml } from "../transfer/roster/xml";
+import { atOnce } from "../transfer/steps";
 
 type Raw = Record<string, unknown>;
 
@@ -65,6 +66,10 @@ export function roster(selections: Raw[], edition = 10): { roster: Raw } {
   return { roster: { name: "Test army", gameSystemName, forces: [{ selections }] } };
 }
 
+export function readRosterJson(json: unknown): Roster {
+  return atOnce(readRoster(json));
+}
+
 export function readRosterXml(text: string): Roster {
-  return readRosterJson(parseRosterXml(text));
+  return readRosterJson(atOnce(parseRosterXml(text)));
 }

@@ -1,13 +1,14 @@
 // The one place that tells from a file's content what it is.
 import { isRecord } from "../models/fields";
 import { ImportRefused, checkRosterSize } from "./limits";
-import { readRosterJson } from "./roster";
+import { readRoster } from "./roster";
 import { textListRefusal } from "./roster/textList";
 import type { Roster } from "./roster/types";
 import { parseRosterXml } from "./roster/xml";
+import type { Runner, Steps } from "./steps";
 import { decode, parseJson } from "./text";
 
-type Content = { readRoster: () => Roster } | { json: unknown };
+type Content = { roster: Steps<Roster> } | { json: unknown };
 
 function parse(text: string): unknown {
   try {
@@ -18,10 +19,10 @@ function parse(text: string): unknown {
   }
 }
 
-export function contentOf(bytes: Uint8Array): Content {
+export async function contentOf(bytes: Uint8Array, run: Runner): Promise<Content> {
   const text = decode(bytes);
-  const json = /^\s*</.test(text) ? parseRosterXml(text) : parse(text);
+  const json = /^\s*</.test(text) ? await run(parseRosterXml(text)) : parse(text);
   if (!isRecord(json) || !("roster" in json)) return { json };
   checkRosterSize(bytes.length);
-  return { readRoster: () => readRosterJson(json) };
+  return { roster: readRoster(json) };
 }

@@ -7,6 +7,7 @@ import { type Filed, type FiledRule, duplicateRules, recordsWith } from "./armyR
 export type OnDuplicate = "skip" | "replace";
 
 function withMatches<D extends Draft, P extends Profile>(drafts: D[], stored: readonly P[]) {
+  if (drafts.length === 0) return [];
   const byKey = byProfileKey(stored);
   return drafts.map((draft) => ({ draft, match: byKey.get(profileKey(draft)) }));
 }

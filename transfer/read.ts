@@ -15,6 +15,7 @@ import { ImportRefused, MAX_INVALID, MAX_PROFILES, MAX_ROSTERS, TooLarge } from 
 import { createChecker } from "./records";
 import { settleRepeats } from "./repeats";
 import type { Roster } from "./roster/types";
+import { type Runner, atOnce } from "./steps";
 
 const MAX_CAUSES = 5;
 
@@ -113,6 +114,7 @@ export async function readImport(
   bytes: Uint8Array,
   library?: Library,
   onProgress?: (share: number) => void,
+  run: Runner = atOnce,
 ): Promise<Reading> {
   const steps = await stepsOf(bytes);
   const pace = createPacer();
@@ -133,7 +135,7 @@ export async function readImport(
       return pause;
     };
     await advance(0);
-    for (const file of await step()) {
+    for (const file of await step(run)) {
       if ("roster" in file) found.rosters.push(file.roster);
       else if ("records" in file) {
         metProfileFile = true;

@@ -1,7 +1,6 @@
 import { stamp } from "../../testing/profiles";
-import { profile } from "../../testing/rosters";
+import { profile, readRosterJson } from "../../testing/rosters";
 import { updateOf } from "../../transfer/armies/update";
-import { readRosterJson } from "../../transfer/roster";
 import { inStep } from "./otherRole";
 import { withModels } from "./resize";
 

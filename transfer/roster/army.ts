@@ -2,6 +2,8 @@
 import { LIMITS } from "../../models/limits";
 import { freeName, nameKey } from "../../models/names";
 import { TooLarge } from "../limits";
+import type { Steps } from "../steps";
+import { warmUp } from "./abilities/warmUp";
 import { armyRulesOf, giftRulesOf } from "./armyRules";
 import { returnGifts } from "./gifts";
 import { switchOnLed, whoMayLead } from "./leaders";
@@ -54,7 +56,7 @@ function attach(arrived: Arrived[]): Arrived[][] {
   return arrived.filter((each) => !hosts.has(each)).map(withLeaders);
 }
 
-export function readArmy(tree: Selection, edition: Edition): Roster {
+export function* readArmy(tree: Selection, edition: Edition): Steps<Roster> {
   const listed = unitsIn(tree);
   if (listed.length === 0) throw refused("This roster has no units.");
   if (listed.length > MAX_UNITS)
@@ -73,10 +75,12 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
   const read = createReader(
     asKeywords(listed.flatMap(descendants).flatMap(({ categories }) => categories)),
   );
-  const shared = sharedRulesIn(tree, read);
+  yield* warmUp();
+  const shared = yield* sharedRulesIn(tree, read);
   const sharedKeys = new Set(shared.map(keyOf));
   const isShared = (rule: Entry): boolean => sharedKeys.has(keyOf(rule));
   for (const unit of listed) {
+    yield 0;
     const datasheet = clipped(unit.name, LIMITS.nameLength) || "Unit";
     const name = freeName(datasheet, taken);
     units.push({ name, datasheet, fileId: unit.id });
@@ -87,7 +91,7 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
       said.add(text);
     };
     try {
-      const found = readUnit(unit, { name, army, edition, read, isShared }, remark);
+      const found = yield* readUnit(unit, { name, army, edition, read, isShared }, remark);
       if (unit.name.length > LIMITS.nameLength)
         remark(`Its name is cut to ${LIMITS.nameLength} characters.`);
       if (found.fault) invalid.push({ name, reason: found.fault });
@@ -98,15 +102,23 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
       invalid.push({ name, reason: clipped(error.message, MAX_REMARK) });
     }
   }
-  const rules = [...armyRulesOf(shared, arrived, read, edition), ...giftRulesOf(arrived)];
+  const rules: Roster["rules"] = [];
+  for (const rule of shared) {
+    yield 0;
+    rules.push(...armyRulesOf(rule, arrived, read, edition));
+  }
+  yield 0;
+  rules.push(...giftRulesOf(arrived));
   for (const { name, bearer } of rules.splice(LIMITS.armyRules))
     remarks.push({
       unit: bearer ?? army,
       text: `An army can have ${LIMITS.armyRules} rules, so ${name} is left out.`,
     });
+  yield 0;
   const joined = attach(arrived);
   returnGifts(joined, edition);
   joined.forEach(switchOnLed);
+  yield 0;
 
   const summed = listed.reduce((sum, unit) => sum + (pointsOf(unit) ?? 0), 0);
   return {
@@ -117,7 +129,7 @@ export function readArmy(tree: Selection, edition: Edition): Roster {
     defenders: arrived.flatMap(({ defender }) => defender ?? []),
     units,
     rules,
-    mayLead: whoMayLead(arrived),
+    mayLead: yield* whoMayLead(arrived),
     remarks,
     invalid,
   };

@@ -1,4 +1,3 @@
-import { readRosterJson } from ".";
 import {
   ability,
   blade,
@@ -8,6 +7,7 @@ import {
   line,
   model,
   profile,
+  readRosterJson,
   roster,
 } from "../../testing/rosters";
 import { inKeywords } from "./keywordTests";

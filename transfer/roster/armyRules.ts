@@ -88,30 +88,28 @@ function keepOnUnits(rule: SharedRule, kept: Map<Member, Clause[]>): void {
 
 /** Where no keyword test can tell who has a rule, it is added to those units' drafts instead. */
 export function armyRulesOf(
-  shared: SharedRule[],
+  rule: SharedRule,
   all: Member[],
   read: Reader,
   edition: Edition,
 ): ArmyRule[] {
-  return shared.flatMap((rule) => {
-    const { clauses, uncounted } = read(rule);
-    const units = clauses[0]?.units ?? [];
-    const told: Clause[] = [];
-    const kept = new Map<Member, Clause[]>();
-    for (const said of [
-      ...clauses,
-      ...uncounted.map((role) => ({ ...uncountedClause(role), units })),
-    ]) {
-      const having = holdersOf(rule, said, all);
-      if (having.length === 0) continue;
-      const left = unprinted(settled(said, rule), having, edition);
-      const tests = testsTelling(having, all, said.units);
-      if (tests) told.push(...left.map((clause) => ({ ...clause, units: tests })));
-      else for (const each of having) kept.set(each, [...(kept.get(each) ?? []), ...left]);
-    }
-    keepOnUnits(rule, kept);
-    return rulesFor(rule, told, null);
-  });
+  const { clauses, uncounted } = read(rule);
+  const units = clauses[0]?.units ?? [];
+  const told: Clause[] = [];
+  const kept = new Map<Member, Clause[]>();
+  for (const said of [
+    ...clauses,
+    ...uncounted.map((role) => ({ ...uncountedClause(role), units })),
+  ]) {
+    const having = holdersOf(rule, said, all);
+    if (having.length === 0) continue;
+    const left = unprinted(settled(said, rule), having, edition);
+    const tests = testsTelling(having, all, said.units);
+    if (tests) told.push(...left.map((clause) => ({ ...clause, units: tests })));
+    else for (const each of having) kept.set(each, [...(kept.get(each) ?? []), ...left]);
+  }
+  keepOnUnits(rule, kept);
+  return rulesFor(rule, told, null);
 }
 
 /** What units give to others, one rule for each giver, so that it lasts while any of them lives. */

@@ -1,5 +1,4 @@
-import { readRosterJson } from ".";
-import { profile } from "../../testing/rosters";
+import { profile, readRosterJson } from "../../testing/rosters";
 
 function unit(id, { weapon = {}, stats = {}, gift, leads }) {
   const blade = { Range: "Melee", A: "3", WS: "3+", S: "5", AP: "-1", D: "1", ...weapon };

@@ -1,10 +1,11 @@
 // Which units can join others, and which of the roster's units their texts name.
 import type { Ability } from "../../models/ability";
 import type { Draft } from "../../models/profile";
+import type { Steps } from "../steps";
 import { abilitiesOn } from "./sources";
 import { type Entry, type Selection, descendants } from "./tree";
 import type { Roster } from "./types";
-import { lower, plain, wordsOf } from "./wording";
+import { lower, plain, unmarked, wordsOf } from "./wording";
 
 interface Listed {
   unit: Selection;
@@ -30,8 +31,11 @@ const JOINED_BEFORE =
 const JOINED_AFTER = /^[sS]?(?:-\w| (?!(?:OR|AND|Units?)\b)[A-Z]| (?:with|on) )|^(?![sS]\b)\w/;
 
 const entriesOf = (unit: Selection): Entry[] => descendants(unit).flatMap(abilitiesOn);
+/** Spares most texts the closer look. */
+const mayJoin = ({ text }: Entry): boolean => /attached|join/i.test(unmarked(text));
 const saysWhom = ({ name, text }: Entry): boolean =>
-  TITLE.test(name) || (JOINS.test(lower(text)) && !STANDS_IN.test(lower(text)));
+  TITLE.test(name) ||
+  (mayJoin({ name, text }) && JOINS.test(lower(text)) && !STANDS_IN.test(lower(text)));
 
 export function canLead(unit: Selection): boolean {
   return (
@@ -53,7 +57,9 @@ function isNamedIn(text: string, name: string): boolean {
 }
 
 function namesOf({ datasheet, unit }: Listed): string[] {
-  const others = entriesOf(unit).flatMap(({ text }) => STANDS_IN.exec(lower(text))?.[1] ?? []);
+  const others = entriesOf(unit)
+    .filter(mayJoin)
+    .flatMap(({ text }) => STANDS_IN.exec(lower(text))?.[1] ?? []);
   return [lower(datasheet).replace(/ ?\[.*/, ""), ...others];
 }
 
@@ -72,10 +78,15 @@ function hostsOf(leader: Listed, units: Listed[], names: string[][]): string[] {
   return units.filter(isHost).map(({ name }) => name);
 }
 
-export function whoMayLead(units: Listed[]): Roster["mayLead"] {
-  const names = units.map(namesOf);
+export function* whoMayLead(units: Listed[]): Steps<Roster["mayLead"]> {
   const free = units.filter((each) => each.canLead && !(each.attacker ?? each.defender)?.leads);
-  return Object.fromEntries(free.map((leader) => [leader.name, hostsOf(leader, units, names)]));
+  const names = free.length > 0 ? units.map(namesOf) : [];
+  const hosts: [string, string[]][] = [];
+  for (const leader of free) {
+    yield 0;
+    hosts.push([leader.name, hostsOf(leader, units, names)]);
+  }
+  return Object.fromEntries(hosts);
 }
 
 /** Of a joined unit, squad first: turns on what waits only for a leader such as the file gives it. */

@@ -1,5 +1,13 @@
-import { readRosterJson } from ".";
-import { ability, blade, gear, gun, line, model, roster } from "../../testing/rosters";
+import {
+  ability,
+  blade,
+  gear,
+  gun,
+  line,
+  model,
+  readRosterJson,
+  roster,
+} from "../../testing/rosters";
 
 const VEIL = ability(
   "Veil",

@@ -1,5 +1,14 @@
-import { readRosterJson } from ".";
-import { ability, blade, gear, gun, line, model, roster, squad } from "../../testing/rosters";
+import {
+  ability,
+  blade,
+  gear,
+  gun,
+  line,
+  model,
+  readRosterJson,
+  roster,
+  squad,
+} from "../../testing/rosters";
 
 const read = (unit, edition = 11) => readRosterJson(roster([unit], edition));
 const hero = (abilities, ...selections) =>

@@ -1,5 +1,6 @@
 // What each of a roster's rules says, read once, with its keyword tests in the roster's own keywords.
 import { plainAbility } from "../../models/ability";
+import type { Steps } from "../steps";
 import { readRule } from "./abilities/read";
 import type { Clause, RuleReading } from "./abilities/reading";
 import { isDamagedRule } from "./damaged";
@@ -47,4 +48,13 @@ export function createReader(keywords: readonly string[]): Reader {
     known.set(keyOf(entry), reading);
     return reading;
   };
+}
+
+/** Reads texts one at a time, so that later questions about them take no time. */
+export function* readAhead(entries: Entry[], read: Reader): Steps<void> {
+  for (const entry of entries) {
+    yield 0;
+    read(entry);
+  }
+  yield 0;
 }

@@ -1,6 +1,5 @@
 import { readFileSync } from "node:fs";
-import { readRosterJson } from ".";
-import { model, readRosterXml, roster } from "../../testing/rosters";
+import { model, readRosterJson, readRosterXml, roster } from "../../testing/rosters";
 import { ImportRefused, TooLarge } from "../limits";
 import { textListRefusal } from "./textList";
 

@@ -1,8 +1,9 @@
 // Finds a roster's units, and the rules that belong to the army rather than to one of them.
 import { LIMITS } from "../../models/limits";
+import type { Steps } from "../steps";
 import { isStatLine } from "./models";
 import { type Option, findOptions } from "./options";
-import { type Reader, isCoreRule, keyOf } from "./readings";
+import { type Reader, isCoreRule, keyOf, readAhead } from "./readings";
 import { abilitiesOn, isUnitRule } from "./sources";
 import { type Entry, type Selection, descendants, tooLarge } from "./tree";
 import { lower } from "./wording";
@@ -28,16 +29,17 @@ function isUnit(selection: Selection): boolean {
 
 const forcesIn = (holder: Selection): Selection[] => [holder, ...holder.forces.flatMap(forcesIn)];
 const rulesOn = ({ rules }: Selection): Entry[] =>
-  rules.filter((rule) => isUnitRule(rule) && !isCoreRule(rule));
+  rules.filter((rule) => !isCoreRule(rule) && isUnitRule(rule));
 
 export function unitsIn(tree: Selection): Selection[] {
   return forcesIn(tree).flatMap(({ children }) => children.filter(isUnit));
 }
 
 /** By `keyOf`, each rule that units print on themselves or their models. */
-function printedRules(units: Selection[]): Map<string, SharedRule> {
+function* printedRules(units: Selection[]): Steps<Map<string, SharedRule>> {
   const printed = new Map<string, SharedRule>();
   for (const unit of units) {
+    yield 0;
     const holders = descendants(unit).filter((each) => each === unit || each.type === "model");
     for (const rule of holders.flatMap(rulesOn)) {
       const known = printed.get(keyOf(rule)) ?? { ...rule, force: [], printedOn: [] };
@@ -48,8 +50,8 @@ function printedRules(units: Selection[]): Map<string, SharedRule> {
   return printed;
 }
 
-export function sharedRulesIn(tree: Selection, read: Reader): SharedRule[] {
-  const printed = printedRules(unitsIn(tree));
+export function* sharedRulesIn(tree: Selection, read: Reader): Steps<SharedRule[]> {
+  const printed = yield* printedRules(unitsIn(tree));
   const shared = new Map(
     [...printed].filter(
       ([, { text, printedOn }]) =>
@@ -66,11 +68,9 @@ export function sharedRulesIn(tree: Selection, read: Reader): SharedRule[] {
         .map((row) => ({ ...row, isRule: /detachment/i.test(setting.name) && !row.section })),
     );
     if (shared.size + rules.length + rows.length > MOST_RULES) throw tooLarge();
-    const options = findOptions(
-      rows,
-      read,
-      [...rules, ...shared.values()].slice(0, LIMITS.armyRules),
-    );
+    const choosers = [...rules, ...shared.values()].slice(0, LIMITS.armyRules);
+    yield* readAhead(choosers, read);
+    const options = findOptions(rows, read, choosers);
     const add = ({ name, text }: Entry, option?: Option): void => {
       const key = keyOf({ name, text });
       const { force: listed = [], printedOn = [] } = shared.get(key) ?? printed.get(key) ?? {};

@@ -1,9 +1,10 @@
 // Collects the rules and abilities in a unit's tree, each with the models that have it.
 import { readPrinted } from "../../models/printedRules";
+import type { Steps } from "../steps";
 import type { RuleReading } from "./abilities/reading";
 import { type Model, type Squad, isStatLine, isWeapon, modelsIn } from "./models";
 import { type Option, findOptions } from "./options";
-import { type Reader, isCoreRule, keyOf } from "./readings";
+import { type Reader, isCoreRule, keyOf, readAhead } from "./readings";
 import type { Entry, Selection } from "./tree";
 import { plain } from "./wording";
 
@@ -48,12 +49,12 @@ function gearOrigin({ group, categories, points }: Selection, { text }: Entry): 
 }
 
 /** `isShared` tells the army's rules, which are stored once and so left out here. */
-export function collectSources(
+export function* collectSources(
   { unit, models, shared, size }: Squad,
   read: Reader,
   isShared: (rule: Entry) => boolean,
-): Source[] {
-  const sources = new Map<string, Source>();
+): Steps<Source[]> {
+  const sources = new Map<string, Omit<Source, "reading">>();
   const isUniform = models.every(({ line }) => line.name === models[0].line.name);
   function add(entry: Headed, origin: Source["origin"], bearers: Model[], isPlaced: boolean): void {
     const known = sources.get(keyOf(entry));
@@ -62,7 +63,6 @@ export function collectSources(
       origin: known?.origin ?? origin,
       bearers: [...new Set([...(known?.bearers ?? []), ...bearers])],
       isPlaced: isPlaced && (known?.isPlaced ?? true),
-      reading: read(entry),
     });
   }
   function collect(selection: Selection, bearers: Model[], origin?: "unit" | "model"): void {
@@ -79,7 +79,7 @@ export function collectSources(
     // Wargear links the rules that its own text mentions, whoever gets them and whenever.
     if (!origin && selection.profiles.length > 0) return;
     for (const rule of selection.rules)
-      if (isUnitRule(rule) && !isShared(rule)) add({ ...rule, section: "" }, "rule", bearers, true);
+      if (!isShared(rule) && isUnitRule(rule)) add({ ...rule, section: "" }, "rule", bearers, true);
   }
 
   for (const selection of shared) {
@@ -94,7 +94,8 @@ export function collectSources(
     for (const gear of model.gear) collect(gear, [model]);
   }
   const all = [...sources.values()];
+  yield* readAhead(all, read);
   const own = all.filter(({ origin }) => origin === "unit" || origin === "model");
   const options = findOptions(own, read);
-  return all.map((source) => ({ ...source, option: options.get(source) }));
+  return all.map((source) => ({ ...source, reading: read(source), option: options.get(source) }));
 }

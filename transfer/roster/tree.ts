@@ -1,6 +1,7 @@
 // A roster's tree in one shape. XML wraps each list (`<rules><rule>`), and JSON does not.
 import { isRecord } from "../../models/fields";
 import { TooLarge } from "../limits";
+import type { Steps } from "../steps";
 
 export const MAX_DEPTH = 20;
 const MAX_ITEMS = 50_000;
@@ -52,7 +53,7 @@ export function descendants(selection: Selection): Selection[] {
   return [selection, ...selection.children.flatMap(descendants)];
 }
 
-export function readTree(roster: Raw): Selection {
+export function* readTree(roster: Raw): Steps<Selection> {
   let items = 0;
 
   function list(holder: Raw, plural: string, singular = plural.slice(0, -1)): Raw[] {
@@ -75,7 +76,16 @@ export function readTree(roster: Raw): Selection {
     return { name: textOf(raw.name), type: textOf(raw.typeName).toLowerCase(), stats, text };
   }
 
-  function selection(raw: Raw, depth: number): Selection {
+  function* selections(raws: Raw[], depth: number): Steps<Selection[]> {
+    const all: Selection[] = [];
+    for (const raw of raws) {
+      all.push(yield* selection(raw, depth));
+      yield 0;
+    }
+    return all;
+  }
+
+  function* selection(raw: Raw, depth: number): Steps<Selection> {
     if (depth > MAX_DEPTH) throw nestedTooDeeply();
     const cost = list(raw, "costs").find(({ name }) => /^(pts|points)$/i.test(textOf(name)));
     const points = Number(textOf(cost?.value) || NaN);
@@ -95,14 +105,14 @@ export function readTree(roster: Raw): Selection {
       links: list(raw, "associations")
         .filter(({ type }) => type !== "incoming")
         .map(({ to, action }) => ({ to: textOf(to), joins: action === "group" })),
-      children: list(raw, "selections")
-        .map((child) => selection(child, depth + 1))
-        .filter(({ number }) => number !== 0),
-      forces: list(raw, "forces").map((force) => selection(force, depth + 1)),
+      children: (yield* selections(list(raw, "selections"), depth + 1)).filter(
+        ({ number }) => number !== 0,
+      ),
+      forces: yield* selections(list(raw, "forces"), depth + 1),
     };
   }
 
-  return selection(roster, 0);
+  return yield* selection(roster, 0);
 }
 
 export function tooLarge(): TooLarge {

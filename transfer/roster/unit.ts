@@ -7,6 +7,7 @@ import {
   defenderSchema,
 } from "../../models/profile";
 import { createChecker } from "../records";
+import type { Steps } from "../steps";
 import { damagedAt } from "./damaged";
 import { settleDefences } from "./defences";
 import { canLead } from "./leaders";
@@ -84,30 +85,35 @@ function describeFault(lines: StatLine[], reason: string): string {
 }
 
 /** Throws `FaultyUnit` if neither role can be read. */
-export function readUnit(
+export function* readUnit(
   unit: Selection,
   { name, army, edition, read, isShared }: Setting,
   remark: Remark,
-): ReadUnit {
+): Steps<ReadUnit> {
   const entries = descendants(unit).reduce(
     (sum, { profiles, rules }) => sum + 1 + profiles.length + rules.length,
     0,
   );
   if (entries > MAX_ENTRIES) throw new FaultyUnit(`It has more than ${MAX_ENTRIES} entries.`);
   const squad = readSquad(unit, canLead(unit), remark);
+  yield 0;
   const loadouts = readLoadouts(squad, remark);
-  const sources = collectSources(squad, read, isShared);
+  yield 0;
+  const sources = yield* collectSources(squad, read, isShared);
   const defences = settleDefences(squad, sources, edition, remark);
   const handlers = handlersIn(squad, sources, remark);
   const { lines, lineOf } = statLinesOf(squad, defences.of, (model) => handlers.includes(model));
+  yield 0;
   const rows = weaponRows(loadouts, lineOf, singledOutIn(squad, sources), remark);
   switchOffLent(rows, sources, remark);
   choosePowers(rows, sources, remark);
   const [{ character, ...ownLine }, ...groups] = lines;
   const common = { name, army, points: usablePoints(unit, remark) };
 
+  yield 0;
   const keywords = keywordsOf(squad);
   const defender = checkDefender({ ...ownLine, ...common, groups, keywords });
+  yield 0;
   const checked = "draft" in defender ? [defender.draft, ...defender.draft.groups] : [];
   const abilities = abilitiesOf({ edition, squad, rows, lines: checked, defences }, remark);
   if ("draft" in defender) defender.draft.abilities = abilities.defender;
@@ -123,6 +129,7 @@ export function readUnit(
     remark("It has no weapons, so it is a defender only.");
     return { ...known, defender: defender.draft };
   }
+  yield 0;
   const attacker = checkAttacker({
     ...common,
     models: squad.size,

@@ -1,5 +1,4 @@
 import { readFileSync } from "node:fs";
-import { readRosterJson } from ".";
 import { attackerSchema, defenderSchema } from "../../models/profile";
 import {
   ability,
@@ -8,6 +7,7 @@ import {
   keywords,
   line,
   model,
+  readRosterJson,
   readRosterXml,
   roster,
   squad,

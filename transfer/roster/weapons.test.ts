@@ -1,5 +1,14 @@
-import { readRosterJson } from ".";
-import { blade, gear, gun, keywords, line, model, roster, squad } from "../../testing/rosters";
+import {
+  blade,
+  gear,
+  gun,
+  keywords,
+  line,
+  model,
+  readRosterJson,
+  roster,
+  squad,
+} from "../../testing/rosters";
 
 const read = (unit) => readRosterJson(roster([unit]));
 const rows = (unit) =>

@@ -2,8 +2,10 @@
 import { XMLParser } from "fast-xml-parser";
 import { messageOf } from "../../utils/format";
 import { unreadable } from "../limits";
+import type { Steps } from "../steps";
 import { refused } from "./refusals";
 import { MAX_DEPTH, nestedTooDeeply, tooLarge } from "./tree";
+import { cutUnits, withUnits } from "./xmlUnits";
 
 /** A 2,000-point roster has about 3,000 tags and 300,000 characters. */
 const MAX_TAGS = 50_000;
@@ -46,7 +48,7 @@ function parse(text: string): Record<string, unknown> {
   }
 }
 
-export function parseRosterXml(text: string): unknown {
+export function* parseRosterXml(text: string): Steps<unknown> {
   checkSize(text);
   if (OPENS.test(text)) {
     // Without a DOCTYPE there are no entities but XML's own, each shorter than its name.
@@ -54,10 +56,17 @@ export function parseRosterXml(text: string): unknown {
     // The library closes open tags by itself, which would give half an army.
     if (!CLOSES.test(text)) throw unreadable(CUT_SHORT);
   } else if (/<!ENTITY/i.test(text)) throw refused(HAS_DOCTYPE);
-  const root = parse(text);
+  const { outline, units } = cutUnits(text);
+  yield 0;
+  const root = parse(outline);
   if ("catalogue" in root || "gameSystem" in root) {
     throw refused("This is a list builder's data file, not an army list.");
   }
   if (!("roster" in root)) throw refused("This XML is not a roster.");
-  return root;
+  const parsed: unknown[] = [];
+  for (const unit of units) {
+    yield 0;
+    parsed.push(parse(unit).selection);
+  }
+  return withUnits(root, parsed);
 }

@@ -38,9 +38,10 @@ export function RosterPreview(props: RosterPreviewProps): ReactNode {
   const library = useAppSelector((state) => state.library);
   const [unfolded, setUnfolded] = useState(false);
   const offered = storedArmy(library, choice.name) ?? choice.likeArmy;
-  const asNew = updateOf(roster, { ...NO_PROFILES, lessons: library.lessons }, choice);
   const asUpdate = offered === null ? null : updateOf(named(roster, offered), library, choice);
-  const update = (choice.updates && asUpdate) || asNew;
+  const update =
+    (choice.updates && asUpdate) ||
+    updateOf(roster, { ...NO_PROFILES, lessons: library.lessons }, choice);
   const listed = byUnit(roster);
   const units = counted(listed.size, "unit");
   const noted = new Set(roster.remarks.map(({ unit }) => unit)).size;

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { startTransition, useEffect, useRef, useState } from "react";
 import { type PickedImport, openImport, pickImport } from "../../state/data";
 import { importProfiles } from "../../state/profiles";
 import { importRosters } from "../../state/rosters";
@@ -65,14 +65,14 @@ export function useImport(openedUri?: string) {
     return () => void (hasLeft.current = true);
   }, []);
 
-  const read = async (uri?: string): Promise<void> => {
+  const read = async (uri?: string): Promise<Step | null> => {
     const showProgress = (share: number): void => setBusy({ label: "Reading", share });
     const file = await (uri
       ? openImport(uri, library, showProgress)
       : pickImport(library, showProgress));
-    if (!file) return;
+    if (!file) return null;
     picks.current += 1;
-    setStep({
+    return {
       name: "preview",
       pick: picks.current,
       file,
@@ -80,11 +80,18 @@ export function useImport(openedUri?: string) {
       onDuplicate: "skip",
       armies: file.rosters.length > 0 ? suggestChoices(file, library) : [],
       ruleset: suggestRuleset(file.rosters, settings),
-    });
+    };
   };
   const show = async (uri?: string): Promise<void> => {
-    await read(uri).catch((error: unknown) => setStep({ name: "refused", text: messageOf(error) }));
-    setBusy(null);
+    const next = await read(uri).catch((error: unknown): Step => ({
+      name: "refused",
+      text: messageOf(error),
+    }));
+    // A transition is drawn in slices.
+    startTransition(() => {
+      if (next) setStep(next);
+      setBusy(null);
+    });
   };
   const choose = (): Promise<void> => show();
   const hasOpened = useRef(false);
