@@ -1,6 +1,7 @@
 // Who shares a target's wounds. A copy is no part of the list, so it always meets a fresh unit.
-import { type SimResult, type Task, mulberry32, simulateInSteps } from "../../engine";
+import { type Survey, type Task, mulberry32, survey } from "../../engine";
 import type { Attack, Attacking } from "../../models/attack";
+import { memoized } from "../../models/memo";
 import { asPlayed } from "../attack";
 import { listAmong } from "./picks";
 import type { Column, Row, Run } from "./run";
@@ -12,36 +13,46 @@ export function* scaled<T>(task: Task<T>, share: number): Task<T> {
   }
 }
 
-/** One for each row, then the list's combined one if there are several rows. */
-export function* resultsOf(
+const weaponsByPart = memoized(({ unit }: Row): string[][] =>
+  unit.parts.map(({ attacker }) => attacker?.weapons.map(({ id }) => id) ?? []),
+);
+
+/** By row. The results end with the list's combined one if there are several rows. */
+export function* surveyOf(
   { inputs: { config }, rows }: Run,
   { situation, attackers, defender }: Attack,
   rng: () => number,
-): Task<SimResult[]> {
-  const play = (team: Attacking[], dice: () => number): Task<SimResult[]> => {
-    const ids = { attackerIds: team.map(({ id }) => id), defenderIds: [defender.id] };
-    const task = simulateInSteps({ ...config, ...situation, ...ids }, team, [defender], dice);
+): Task<Survey> {
+  const play = (places: number[], dice: () => number): Task<Survey> => {
+    const team = places.map((at) => attackers[at]);
+    const groups = places.map((at) => weaponsByPart(rows[at]));
+    const task = survey({ ...config, ...situation }, team, groups, defender, dice);
     return scaled(task, team.length / rows.length);
   };
   const list = new Set(listAmong(rows));
   const pooled = yield* play(
-    attackers.filter((_, place) => list.has(rows[place])),
+    [...rows.keys()].filter((at) => list.has(rows[at])),
     rng,
   );
   if (list.size === rows.length) return pooled;
 
-  const results: SimResult[] = [];
+  const all: Survey = { results: [], alone: [], paces: [] };
   let next = 0;
   for (const [place, row] of rows.entries()) {
     // A copy rolls its own dice, so that the list's figures stay as they were.
-    results.push(
-      list.has(row)
-        ? pooled[next++]
-        : (yield* play([attackers[place]], mulberry32(config.seed)))[0],
-    );
+    const { results, alone, paces } = list.has(row)
+      ? pooled
+      : yield* play([place], mulberry32(config.seed));
+    const at = list.has(row) ? next++ : 0;
+    all.results.push(results[at]);
+    all.alone.push(alone[at]);
+    all.paces.push(paces[at]);
   }
-  const [only] = pooled;
-  return [...results, pooled[next] ?? { ...only, attackerId: null, shares: [only.meanDamage] }];
+  const [only] = pooled.results;
+  all.results.push(
+    pooled.results[next] ?? { ...only, attackerId: null, shares: [only.meanDamage] },
+  );
+  return all;
 }
 
 interface Team {

@@ -38,7 +38,7 @@ export interface Column extends UnitPick, Combatant, Pick<Row, "notes"> {
   alone: Score[];
   /** The same for the squads that are compared without their leaders. */
   squads: Map<Row, Score>;
-  /** From `pacesOf`. */
+  /** By row, then by its unit's parts: the share of the target that one attack removes. */
   paces: number[][];
 }
 

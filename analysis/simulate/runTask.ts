@@ -6,15 +6,11 @@ import { attackOf, attackerOf } from "../attack";
 import { labelOf } from "../modifierWording";
 import { assumptionsOf, modifiersOn } from "../result/assumptions";
 import { type UnitPick, combatantOf } from "./picks";
-import { resultsOf, scaled } from "./pool";
+import { scaled, surveyOf } from "./pool";
 import type { Column, Inputs, Row, Run, Score } from "./run";
 import { abilitiesForAll } from "./switches";
 import { describeSwitch, describeTuning } from "./tuningWording";
 import { rivalriesAmong } from "./verdicts/rivals";
-import { pacesOf } from "./verdicts/shares";
-
-// Of a run's time, roughly. The rest goes to solving.
-const SIMULATED_SHARE = 0.7;
 
 function notesOn(pick: UnitPick, inputs: Inputs): string[] {
   return describeTuning(pick, inputs.tunings[pick.id] ?? UNTUNED, inputs, inputs.config.ruleset);
@@ -72,22 +68,10 @@ function* columnOf(
   const team = rows.map((row) => [row, row.orders] as const);
   const attack = attackOf(config, team, target);
   if (!attack) throw new Error(`${pick.name} is no defender`);
-  const { situation, attackers, defender } = attack;
-  const results = yield* scaled(resultsOf(run, attack, rng), SIMULATED_SHARE);
-
-  // The simulation has settled each attacker's phase, which costs more than solving it.
-  const settled = attackers.map((attacker, place) => ({
-    ...attacker,
-    situation: { ...attacker.situation, phase: results[place].phase ?? undefined },
-  }));
-  const alone: Score[] = [];
-  let exact = true;
-  for (const attacker of settled) {
-    const solution = yield* solveInSteps(situation, attacker, defender);
-    alone.push(scoreOf(solution));
-    exact &&= solution.exact;
-    yield (1 - SIMULATED_SHARE) / attackers.length;
-  }
+  const { situation, defender } = attack;
+  const { results, alone: solutions, paces } = yield* surveyOf(run, attack, rng);
+  const alone = solutions.map(scoreOf);
+  const exact = solutions.every((solution) => solution.exact);
 
   const squads = new Map<Row, Score>();
   for (const { row, place } of rivalries.flat()) {
@@ -96,7 +80,6 @@ function* columnOf(
     if (unled)
       squads.set(row, scoreOf(yield* solveInSteps(situation, unled.attackers[0], defender)));
   }
-  const paces = pacesOf(rows, attack);
   const notes = notesOn(pick, inputs);
   return {
     column: { ...target, profile: defender, notes, attack, results, alone, squads, paces },

@@ -1,23 +1,31 @@
 // How fast weapons wear a target down in the long run. Overkill on a model is lost, but none on the
 // unit, so paces add up over weapons and halve exactly when the target doubles.
+import { memoized } from "../../models/memo";
 import type { Situation } from "../../models/simulation";
 import { addRolls, noStages } from "../results/tally";
 import type { Damage } from "../rules/damage";
 import { amountOf } from "../rules/dice";
 import { mortalsIn, mortalsPast } from "../rules/mortals";
 import { chanceToFail } from "../rules/save";
-import { attacksIn } from "../setup/arm";
+import { allFor } from "../setup/arm";
 import { areAlternatives } from "../setup/choices";
 import { matchupOf } from "../setup/matchup";
 import { type Scene, setScene } from "../setup/scene";
-import { compileVolley, openingOf } from "../setup/volley";
+import { type Volley, openingOf } from "../setup/volley";
 import { describeTarget } from "../target/target";
-import type { AttackerInput, DefenderInput, WeaponInput } from "../types";
+import type { AttackerInput, DefenderInput } from "../types";
+
+/** Weapons, by id. */
+export type Groups = readonly (readonly string[])[];
+
+/** By the wounds left, as far as they have been asked for. */
+const neededOf = memoized<Damage, number[]>(() => [0]);
 
 /** The mean number of unsaved wounds that slay one fresh model. */
-function woundsToSlay({ chances, highest }: Damage, perModel: number): number {
-  const needed = [0];
-  for (let left = 1; left <= perModel; left++) {
+function woundsToSlay(damage: Damage, perModel: number): number {
+  const { chances, highest } = damage;
+  const needed = neededOf(damage);
+  for (let left = needed.length; left <= perModel; left++) {
     let total = 1;
     for (let dealt = 1; dealt < left && dealt <= highest; dealt++)
       total += chances[dealt] * needed[left - dealt];
@@ -33,8 +41,8 @@ function shareOf({ target }: Scene, removed: (line: number) => number): number {
   );
 }
 
-function weaponPace(weapon: WeaponInput, scene: Scene): number {
-  const volley = compileVolley(weapon, scene);
+function weaponPace(volley: Volley): number {
+  const { scene } = volley;
   const matchup = matchupOf({ scene, phase: "all", volleys: [volley] }, {}, []);
   return shareOf(scene, (line) => {
     const { end, wounds, perModel } = scene.target.lines[line];
@@ -56,28 +64,14 @@ function weaponPace(weapon: WeaponInput, scene: Scene): number {
   });
 }
 
-/**
- * For each group of the attacker's weapons, by id: the share of the target that one attack removes,
- * without command points. Each group finds its own stronger phase, and the first has the abilities' mortal wounds.
- */
-export function paceOf(
-  situation: Situation,
-  attacker: AttackerInput,
-  defender: DefenderInput,
-  groups: readonly (readonly string[])[],
-): number[] {
-  const scene = setScene(
-    situation,
-    attacker,
-    describeTarget(defender, situation, () => false),
-  );
+/** `paceOf` in a scene whose target is not split. */
+export function paceIn(scene: Scene, groups: Groups): number[] {
   const { phase = "all", overwatch, indirect } = scene.situation;
   const either = overwatch || indirect ? (["shooting"] as const) : (["shooting", "melee"] as const);
   const phases = phase === "stronger" ? either : [phase];
   const totals = phases.map((played) => {
-    const paces = attacker.weapons
-      .filter((weapon) => attacksIn(weapon, played, scene))
-      .map((weapon) => ({ weapon, pace: weaponPace(weapon, scene) }))
+    const paces = allFor(played, scene)
+      .volleys.map((volley) => ({ weapon: volley.weapon, pace: weaponPace(volley) }))
       .sort((a, b) => b.pace - a.pace)
       .filter(
         ({ weapon }, at, all) =>
@@ -97,4 +91,18 @@ export function paceOf(
     );
   });
   return groups.map((_, group) => Math.max(...totals.map((each) => each[group])));
+}
+
+/**
+ * For each group of the attacker's weapons, by id: the share of the target that one attack removes,
+ * without command points. Each group finds its own stronger phase, and the first has the abilities' mortal wounds.
+ */
+export function paceOf(
+  situation: Situation,
+  attacker: AttackerInput,
+  defender: DefenderInput,
+  groups: Groups,
+): number[] {
+  const target = describeTarget(defender, situation, () => false);
+  return paceIn(setScene(situation, attacker, target), groups);
 }

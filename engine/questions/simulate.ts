@@ -5,7 +5,7 @@ import { figuresOf, pointsOf } from "../results/figures";
 import { type Round, freshIterations } from "../sample/round";
 import { joinRounds, playRound } from "../sample/rounds";
 import { armTeam } from "../setup/arm";
-import { aloneWith } from "../setup/matchup";
+import { type Wargear, aloneWith } from "../setup/matchup";
 import { sharePool } from "../setup/stratagems";
 import { isDead } from "../target/states";
 import { finish } from "../task";
@@ -40,6 +40,51 @@ function resultOf(
   return result;
 }
 
+export function checkIterations({ iterations }: Pick<SimConfig, "iterations">): void {
+  const { min, max } = RANGES.iterations;
+  if (!Number.isInteger(iterations) || iterations < min || iterations > max) {
+    throw new RangeError(`Iterations must be a whole number from ${min} to ${max}`);
+  }
+}
+
+/** The results against one target. `whole` is their part of the task, for progress. */
+export function* playTeam(
+  { iterations, sharedPool = true }: Pick<SimConfig, "iterations" | "sharedPool">,
+  team: Wargear[],
+  rng: Rng,
+  whole: number,
+): Task<SimResult[]> {
+  const share = whole / (sharedPool || team.length === 1 ? team.length : 2 * team.length);
+  const fresh = freshIterations(iterations);
+  const matchups = sharePool(team);
+  const results: SimResult[] = [];
+  const rounds: Round[] = [];
+  let byState = fresh;
+  for (let place = 0; place < team.length; place++) {
+    const matchup = matchups[place];
+    const { attacker } = matchup.scene;
+    const shared = yield* playRound(matchup, byState, rng, share);
+    yield shared.unreported;
+    let shown = shared;
+    if (!sharedPool && team.length > 1) {
+      const alone = aloneWith(matchup);
+      // The first attacker meets a fresh unit anyway, unless the save re-roll is held for another.
+      if (byState !== fresh || alone.saveReroll !== matchup.saveReroll)
+        shown = yield* playRound(alone, fresh, rng, share);
+      yield shown === shared ? share : shown.unreported;
+    }
+    byState = shared.after;
+    rounds.push(shared);
+    results.push(resultOf(shown, [attacker], attacker.id));
+  }
+  if (team.length > 1) {
+    const shares = rounds.map(({ losses }) => meanOf(losses.damage) / iterations);
+    const attackers = team.map(({ scene }) => scene.attacker);
+    results.push(Object.assign(resultOf(joinRounds(rounds), attackers, null), { shares }));
+  }
+  return results;
+}
+
 /** `simulate` as a task. Pausing draws no numbers, so it can't change the results. */
 export function* simulateInSteps(
   config: SimConfig,
@@ -47,44 +92,15 @@ export function* simulateInSteps(
   defenders: readonly DefenderInput[],
   rng: Rng,
 ): Task<SimResult[]> {
-  const { iterations, sharedPool = true } = config;
-  const { min, max } = RANGES.iterations;
-  if (!Number.isInteger(iterations) || iterations < min || iterations > max) {
-    throw new RangeError(`Iterations must be a whole number from ${min} to ${max}`);
-  }
+  checkIterations(config);
   const team = pick(config.attackerIds, attackers);
   const targets = pick(config.defenderIds, defenders);
   const results: SimResult[] = [];
   if (team.length === 0) return results;
-  const share =
-    1 / (targets.length * (sharedPool ? team.length : 2 * team.length - (team.length > 1 ? 0 : 1)));
-  const fresh = freshIterations(iterations);
-
   for (let column = 0; column < targets.length; column++) {
-    const matchups = sharePool(yield* armTeam(config, team, targets[column]));
-    const rounds: Round[] = [];
-    let byState = fresh;
-    for (let place = 0; place < team.length; place++) {
-      const attacker = team[place];
-      const matchup = matchups[place];
-      const shared = yield* playRound(matchup, byState, rng, share);
-      yield shared.unreported;
-      let shown = shared;
-      if (!sharedPool && team.length > 1) {
-        const alone = aloneWith(matchup);
-        // The first attacker meets a fresh unit anyway, unless the save re-roll is held for another.
-        if (byState !== fresh || alone.saveReroll !== matchup.saveReroll)
-          shown = yield* playRound(alone, fresh, rng, share);
-        yield shown === shared ? share : shown.unreported;
-      }
-      byState = shared.after;
-      rounds.push(shared);
-      results.push(resultOf(shown, [attacker], attacker.id));
-    }
-    if (team.length > 1) {
-      const shares = rounds.map(({ losses }) => meanOf(losses.damage) / iterations);
-      results.push(Object.assign(resultOf(joinRounds(rounds), team, null), { shares }));
-    }
+    const armed = yield* armTeam(config, team, targets[column]);
+    const played = yield* playTeam(config, armed, rng, 1 / targets.length);
+    for (let at = 0; at < played.length; at++) results.push(played[at]);
   }
   return results;
 }

@@ -1,6 +1,7 @@
 import type { Situation } from "../../models/simulation";
 import { type Activation, activate, activateAtOnce } from "../exact/activation";
 import { boardAt } from "../exact/board";
+import { solvedBefore } from "../exact/fresh";
 import { type Aftermath, aftermathsOf, sampleAftermaths } from "../results/aftermath";
 import {
   type Context,
@@ -76,8 +77,13 @@ export function solve(
   defender: DefenderInput,
 ): Solution {
   const matchup = aloneWith(armAtOnce(situation, attacker, defender));
-  const solved = activateAtOnce(matchup, 0);
+  const solved = solvedBefore(matchup) ?? activateAtOnce(matchup, 0);
   return solved ? solutionAfter(matchup, solved) : finish(solveInFull(matchup));
+}
+
+export function* solveArmed(matchup: Matchup): Task<Solution> {
+  const solved = solvedBefore(matchup) ?? activateAtOnce(matchup, 0);
+  return solved ? solutionAfter(matchup, solved) : yield* solveInFull(matchup);
 }
 
 /** `solve` as a task. */
@@ -87,9 +93,7 @@ export function* solveInSteps(
   defender: DefenderInput,
 ): Task<Solution> {
   yield 0;
-  const matchup = aloneWith(yield* armInSteps(situation, attacker, defender));
-  const solved = activateAtOnce(matchup, 0);
-  return solved ? solutionAfter(matchup, solved) : yield* solveInFull(matchup);
+  return yield* solveArmed(aloneWith(yield* armInSteps(situation, attacker, defender)));
 }
 
 /** `solveTogether` as a task. */

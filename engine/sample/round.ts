@@ -1,8 +1,9 @@
 // One attacker's turn in every iteration at once. Iterations in the same state are alike, so the
 // unit is held as the number of iterations in each state.
-import { type Activation, activate, activateAtOnce, startKey } from "../exact/activation";
-import { MOST_STATES, boardAt } from "../exact/board";
-import { PAUSE_AFTER, WORK_LIMIT, workDone } from "../exact/work";
+import { type Activation, startKey } from "../exact/activation";
+import { MOST_STATES } from "../exact/board";
+import { solveFrom } from "../exact/fresh";
+import { PAUSE_AFTER, WORK_LIMIT } from "../exact/work";
 import { zeros } from "../maths/chances";
 import { drawCounts } from "../maths/random";
 import { type Losses, addLoss, addLosses, noLosses } from "../results/figures";
@@ -158,10 +159,9 @@ export function* playAlike(
     const key = startKey(matchup, state);
     let known = byKey[key];
     if (!known && work > 0) {
-      const exact =
-        activateAtOnce(matchup, state) ?? (yield* activate(matchup, boardAt(state, target)));
-      work = exact ? work - workDone() : 0;
-      unpaused += VOLLEY_WORK * matchup.volleys.length + workDone();
+      const exact = yield* solveFrom(matchup, state);
+      work = exact ? work - exact.work : 0;
+      unpaused += VOLLEY_WORK * matchup.volleys.length + (exact?.work ?? PAUSE_AFTER);
       if (exact) solved.push((known = byKey[key] = solvedFrom(target, state, exact)));
     }
     if (known) {

@@ -30,11 +30,12 @@ export function attacksIn(weapon: WeaponInput, phase: Phase, scene: Scene): bool
 }
 
 /** Every weapon that can attack in the phase, either/or ones included. */
-function allFor(phase: Phase, scene: Scene): Wargear {
+export function allFor(phase: Phase, scene: Scene): Wargear {
   const { weapons } = scene.attacker;
   const volleys: Volley[] = [];
   for (let at = 0; at < weapons.length; at++) {
-    if (attacksIn(weapons[at], phase, scene)) volleys.push(compileVolley(weapons[at], scene));
+    if (attacksIn(weapons[at], phase, scene))
+      volleys.push((scene.volleys[at] ??= compileVolley(weapons[at], scene)));
   }
   return { scene, phase, volleys };
 }

@@ -1,8 +1,6 @@
 // Which of several options removes most wounds: either/or weapons, or phases.
 import { nameKey } from "../../models/names";
-import { activate, activateAtOnce } from "../exact/activation";
-import { boardAt } from "../exact/board";
-import { workDone } from "../exact/work";
+import { solveFrom } from "../exact/fresh";
 import { ROUNDING, meanOf } from "../maths/chances";
 import { addRolls, noStages } from "../results/tally";
 import { chanceToFail } from "../rules/save";
@@ -35,9 +33,8 @@ export function* strongest(scene: Scene, options: Matchup[]): Task<number> {
   const means: number[] = [];
   for (const matchup of options) {
     yield 0;
-    const solved =
-      activateAtOnce(matchup, 0) ?? (yield* activate(matchup, boardAt(0, target), scene.trialWork));
-    scene.trialWork = solved ? scene.trialWork - workDone() : -1;
+    const solved = yield* solveFrom(matchup, 0, scene.trialWork);
+    scene.trialWork = solved ? scene.trialWork - solved.work : -1;
     means.push(solved ? meanWoundsLost(target, solved.board.chances, 0) : roughlyRemoved(matchup));
   }
   const most = Math.max(...means);

@@ -6,10 +6,12 @@ import { nameKey } from "../../models/names";
 import { type RuleKey, type Rules, NO_RULES, keysOn } from "../../models/rules";
 import { type Differences, RULESETS } from "../../models/rulesets";
 import type { Situation } from "../../models/simulation";
+import type { Solve } from "../exact/fresh";
 import { WORK_LIMIT } from "../exact/work";
 import { isTargetCondition, keywordsAt, meetsCondition, meetsLines } from "../target/standing";
 import type { Target } from "../target/target";
 import type { AbilityInput, AttackerInput } from "../types";
+import type { Volley } from "./volley";
 
 export type Origin = "weapon" | "modifier" | "ability" | "target";
 
@@ -39,6 +41,9 @@ export interface Scene {
   grants: Grant[];
   /** The solver's work that is left for comparing weapons and phases. Below 0, some were guessed. */
   trialWork: number;
+  /** What has been worked out so far: volleys by their weapon's place, and solves from the first state. */
+  volleys: Volley[];
+  solves: Solve[] | null;
 }
 
 const DEFENCES = keysOn("defender");
@@ -131,9 +136,11 @@ export function setScene(shared: Situation, attacker: AttackerInput, target: Tar
     keywords: null,
     grants: [],
     trialWork: WORK_LIMIT,
+    volleys: [],
+    solves: null,
   });
 }
 
 export function sceneAt(scene: Scene, state: number): Scene {
-  return withGrants({ ...scene, state, keywords: null, grants: [] });
+  return withGrants({ ...scene, state, keywords: null, grants: [], volleys: [], solves: null });
 }

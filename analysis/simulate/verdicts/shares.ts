@@ -1,20 +1,7 @@
 // What each squad and leader of the list does for its own points, however they are joined.
-import { paceOf } from "../../../engine";
 import { pointsOf } from "../../../models/army/parts";
-import type { Attack } from "../../../models/attack";
-import type { Column, Row, Run } from "../run";
+import type { Column, Run } from "../run";
 import { isListed } from "./finding";
-
-/** By row, then by its unit's parts: the share of the target that one attack removes. */
-export function pacesOf(
-  rows: readonly Row[],
-  { situation, attackers, defender }: Attack,
-): number[][] {
-  return rows.map(({ unit }, place) => {
-    const groups = unit.parts.map(({ attacker }) => attacker?.weapons.map(({ id }) => id) ?? []);
-    return paceOf(situation, attackers[place], defender, groups);
-  });
-}
 
 export interface Share {
   name: string;
