@@ -25,18 +25,21 @@ export interface Card {
   scale: Scale;
 }
 
-const known = new WeakMap<Attack, Card>();
+/** Keeps what `ask` finds for as long as the attack lives. */
+function kept<T>(ask: (attack: Attack) => Task<T>): (attack: Attack) => Task<T> {
+  const known = new WeakMap<Attack, T>();
+  return function* (attack) {
+    if (!known.has(attack)) known.set(attack, yield* ask(attack));
+    return known.get(attack) as T;
+  };
+}
 
-export function* cardOf(attack: Attack): Task<Card> {
-  let card = known.get(attack);
-  if (card) return card;
+export const cardOf = kept(function* (attack): Task<Card> {
   const running = yield* solveRunning(attack.situation, attack.attackers, attack.defender);
   const solution = running[running.length - 1];
   const left = targetLeft(attack);
-  card = { running, solution, left, scale: scaleOf(measureFor(solution), solution, left) };
-  known.set(attack, card);
-  return card;
-}
+  return { running, solution, left, scale: scaleOf(measureFor(solution), solution, left) };
+});
 
 /** The survivors strike the attacker in hand, or failing that the last one in melee. */
 function replyOn({ ruleset, fight: { inHand, fighters, target } }: LiveTable): Reply | null {
@@ -63,9 +66,13 @@ export function* fightBackLine(table: LiveTable): Task<string | null> {
   );
 }
 
-export function* adviceLine({ game, fight: { attack } }: LiveTable): Task<string> {
+const bestAdviceOn = kept(function* (attack) {
   const forDefender = yield* adviseOnEach(attack, "defender");
-  const best = bestOf([...forDefender, ...(yield* adviseOnEach(attack, "attacker"))]);
+  return bestOf([...forDefender, ...(yield* adviseOnEach(attack, "attacker"))]);
+});
+
+export function* adviceLine({ game, fight: { attack } }: LiveTable): Task<string> {
+  const best = yield* bestAdviceOn(attack);
   return describeAdvice(best, rerollNames(game.attacking)[best.side]);
 }
 

@@ -11,9 +11,11 @@ import {
   ledgerOf,
   otherSide,
 } from "../../models/game";
+import { keeper, serialOf } from "../../models/game/kept";
+import { memoized } from "../../models/memo";
 import type { Kind } from "../../models/profile";
 import type { Phase } from "../../models/simulation";
-import { attackOf, attackerOf, facing } from "../attack";
+import { type Orders, attackOf, attackerOf, facing } from "../attack";
 import { type Battery, batteriesOf, isSpent, ordersFor, phaseFor } from "./firing";
 
 /** One of the attackers, with what the engine gets for it. */
@@ -49,6 +51,22 @@ export function isLive(table: Table): table is LiveTable {
   return table.fight !== null;
 }
 
+const keptAttack = keeper<Attack | null>(500);
+
+/** The same object for the same attack, so that what is known about it can be kept with it. */
+export function attackIn(
+  { ruleset }: Setting,
+  team: readonly (readonly [Fielded, Orders])[],
+  target: Fielded,
+): Attack | null {
+  const key = [ruleset, serialOf(target), team.map(([each, orders]) => [serialOf(each), orders])];
+  return keptAttack(key, () => attackOf({ ruleset }, team, target));
+}
+
+const strongerPhaseIn = memoized(({ situation, attackers, defender }: Attack) =>
+  strongerPhase(situation, attackers[0], defender),
+);
+
 /** `phases` are of those that are not in the game's. Shooting comes before melee, as in a turn. */
 export function fightOf(
   setting: Setting,
@@ -56,13 +74,13 @@ export function fightOf(
   target: Fielded,
   phases: Player["picks"]["phases"] = {},
 ): Fight | null {
-  const { game, ruleset } = setting;
+  const { game } = setting;
   const settled = (fielded: Fielded): Phase => {
     const phase = phases[fielded.id] ?? phaseFor(game, fielded);
     const alone =
       phase === "stronger" &&
-      attackOf({ ruleset }, [[fielded, ordersFor(setting, fielded, target.id, phase, [])]], target);
-    return alone ? strongerPhase(alone.situation, alone.attackers[0], alone.defender) : phase;
+      attackIn(setting, [[fielded, ordersFor(setting, fielded, target.id, phase, [])]], target);
+    return alone ? strongerPhaseIn(alone) : phase;
   };
   const lineUp = team
     .filter(attackerOf)
@@ -77,8 +95,8 @@ export function fightOf(
       };
     })
     .sort((a, b) => Number(a.phase === "melee") - Number(b.phase === "melee"));
-  const attack = attackOf(
-    { ruleset },
+  const attack = attackIn(
+    setting,
     lineUp.map(({ fielded, orders }) => [fielded, orders]),
     target,
   );

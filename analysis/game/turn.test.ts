@@ -177,3 +177,15 @@ describe("the plan", () => {
     expect(planned(player).obstacle).toBe("No unit is left to shoot.");
   });
 });
+
+test("what a move leaves as it was is not worked out again", async () => {
+  const player = (await start()).pick("Rifle squad", "Horde");
+  const { outcome } = player;
+  const tank = unit(player, "defender", "Heavy tank");
+  expect(player.tap("inCover").outcome).not.toBe(outcome);
+  expect(player.tap("inCover").outcome).toBe(outcome);
+  expect(player.lose("defender", 3).outcome.left.wounds).toBe(outcome.left.wounds - 3);
+  expect(unit(player, "defender", "Heavy tank")).toBe(tank);
+  player.pick(null, "Heavy tank").lose("defender", 1).pick(null, "Horde");
+  expect(player.outcome.left.wounds).toBe(outcome.left.wounds - 3);
+});

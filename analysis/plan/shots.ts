@@ -1,10 +1,11 @@
 // Asks the engine who shoots what, for the game as it stands.
-import { type Task, POINTS_PER_WOUND, planTurnInSteps, solveInSteps } from "../../engine";
+import { type Task, type TurnPlan, POINTS_PER_WOUND, planTurnInSteps } from "../../engine";
 import { type Attack, situationFor } from "../../models/attack";
 import type { Fielded, Pair } from "../../models/game";
-import { attackOf } from "../attack";
+import { keeper, serialOf } from "../../models/game/kept";
+import { cardOf } from "../game/card";
 import { type Battery, batteriesOf, byWeapon, ordersFor } from "../game/firing";
-import type { Table } from "../game/table";
+import { type Table, attackIn } from "../game/table";
 import { canReach, marksIn } from "./roster";
 
 /** One attacker at one target. `firing` is null unless it splits its weapons. */
@@ -25,27 +26,26 @@ const MUST_DIE_WEIGHT = 3;
 /** A target is a real choice for an attacker that does at least this share of its best to it. */
 const WORTHWHILE = 0.5;
 
+/** The sheet asks for the plan that a result has just led to. */
+const keptPlan = keeper<{ plan?: TurnPlan }>(8);
+
 function* optionsOf(
   table: Table,
   attacker: Fielded,
   targets: readonly Fielded[],
 ): Task<{ options: Option[]; choices: number }> {
-  const { game, ruleset } = table;
+  const { game } = table;
   const batteries = batteriesOf(table, attacker, game.phase);
   const options: Option[] = [];
   const worths: number[] = [];
   for (const target of targets.filter((each) => canReach(table, attacker, each))) {
-    const attack = attackOf(
-      { ruleset },
+    const attack = attackIn(
+      table,
       [[attacker, ordersFor(table, attacker, target.id, game.phase, batteries)]],
       target,
     );
     if (!attack) continue;
-    const { woundPoints, meanDamage } = yield* solveInSteps(
-      attack.situation,
-      attack.attackers[0],
-      attack.defender,
-    );
+    const { woundPoints, meanDamage } = (yield* cardOf(attack)).solution;
     if (meanDamage === 0) continue;
     options.push({ attacker, target, batteries, attack });
     worths.push(woundPoints ?? POINTS_PER_WOUND * meanDamage);
@@ -85,11 +85,18 @@ export function* shotsFor(
       weight: marksIn(table.game).starred.includes(target.id) ? MUST_DIE_WEIGHT : 1,
     };
   });
-  const { attacks } = yield* planTurnInSteps(
+  const kept = keptPlan(
+    [
+      options.map(({ attack }) => serialOf(attack)),
+      asked.map(({ defender, weight }) => [defender.id, weight]),
+    ],
+    () => ({}),
+  );
+  kept.plan ??= yield* planTurnInSteps(
     { ruleset: table.ruleset, saveRerollWaits: true, woundsLost },
     asked,
   );
-  const shots = attacks.flatMap(({ attackerId, defenderId, weaponIds }) => {
+  const shots = kept.plan.attacks.flatMap(({ attackerId, defenderId, weaponIds }) => {
     const option = options.find(
       ({ attack }) => attack.attackers[0].id === attackerId && attack.defender.id === defenderId,
     );

@@ -1,9 +1,11 @@
 // A unit as it stands in a game, ready for the resolver.
-import { type Combatant, type Units, loneUnit, unitsOf, whatIsLeft } from "../army";
+import { type Combatant, type Unit, type Units, loneUnit, unitsOf, whatIsLeft } from "../army";
+import { memoized } from "../memo";
 import { type Modifier, type Owner, modifiersFor, modifiersIn } from "../modifiers";
 import type { Library } from "../profile";
 import type { Ruleset } from "../rulesets";
-import { type Game, type Held, type Pair, type Side, ledgerOf } from "./game";
+import { type Game, type Held, type Ledger, type Pair, type Side, ledgerOf } from "./game";
+import { keeper, serialOf } from "./kept";
 import { quickProfile } from "./quick";
 
 export interface Setting {
@@ -48,7 +50,20 @@ export function unitsIn(game: Game, library: Library, side: Side): Units {
   return Object.keys(attachments).length > 0 ? unitsOf(library, attachments) : unitsOf(library);
 }
 
-/** Takes the id of a quick unit, or of any part's profile. */
+const unitOfQuick = memoized(loneUnit);
+const keptUnit = keeper<Fielded>(500);
+
+/** Its parts' and its rules' bearers', so that the others' losses leave it as it was. */
+function casualtiesOf({ parts, rules }: Unit, all: Ledger["casualties"]): Ledger["casualties"] {
+  const matters = (id: string): boolean =>
+    parts.some((part) => part.id === id) || rules.some(({ bearer }) => bearer?.id === id);
+  return Object.fromEntries(Object.entries(all).filter(([id]) => matters(id)));
+}
+
+/**
+ * Takes the id of a quick unit, or of any part's profile. A unit that stands as it did is the same
+ * object, so it is not resolved again.
+ */
 export function fieldUnit(
   { game, library, ruleset }: Setting,
   side: Side,
@@ -58,7 +73,7 @@ export function fieldUnit(
   const { quick, casualties, corrections, keywords, allocations, turn } = ledgerOf(game, side);
   const quickUnit = quick.find((each) => each.id === anyId);
   const unit = quickUnit
-    ? loneUnit(quickProfile(quickUnit))
+    ? unitOfQuick(quickProfile(quickUnit))
     : unitsIn(game, library, side).unitOf(anyId);
   if (!unit) return undefined;
   const { id } = unit.parts[0];
@@ -73,7 +88,7 @@ export function fieldUnit(
   const added = [...new Set(unit.parts.flatMap((part) => keywords[part.id] ?? []))];
   const allocation = allocations[id];
   const overlay = {
-    casualties,
+    casualties: casualtiesOf(unit, casualties),
     corrections,
     switches,
     keywords: added,
@@ -81,7 +96,7 @@ export function fieldUnit(
     allocation,
     ruleset,
   };
-  return { side, id, unit, overlay };
+  return keptUnit([side, serialOf(unit), overlay], () => ({ side, id, unit, overlay }));
 }
 
 export function isDestroyed({ unit, overlay }: Fielded): boolean {

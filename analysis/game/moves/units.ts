@@ -24,7 +24,8 @@ import { focusFire, pick } from "./picks";
 export function takeCasualties({ side, id, unit, overlay }: Fielded, woundsLost: number[]): Move {
   const { casualties, corrections } = withCasualties(unit, overlay, woundsLost);
   return (game) => {
-    Object.assign(ledgerOf(game, side), { casualties, corrections });
+    const ledger = ledgerOf(game, side);
+    Object.assign(ledger, { casualties: { ...ledger.casualties, ...casualties }, corrections });
     if (side !== game.attacking || !whatIsLeft(unit, { casualties }).destroyed) return;
     const others = game.players[side].picks.attackers.filter((other) => other !== id);
     if (others.length > 0) focusFire(others)(game);
