@@ -123,7 +123,8 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  compact: { paddingHorizontal: 0, textAlign: "center" },
+  // It reaches over the border, so that six fit across the smallest phone at a thumb's width each.
+  compact: { marginHorizontal: -1, paddingHorizontal: 0, textAlign: "center" },
   multiline: { minHeight: 2 * TOUCH_SIZE, paddingVertical: SPACE.md, textAlignVertical: "top" },
   labelled: { gap: SPACE.xs },
 });

@@ -88,6 +88,7 @@ for (const [title, display] of Object.entries(DISPLAYS)) {
       await app.closeSheet();
       await audit(page, "set-up");
       await app.openChooser("defender");
+      await app.field("Search defenders").fill("Battle tank");
       await app.tap("Adjust Battle tank");
       await audit(page, "a defender's settings");
       await app.closeSheet();
