@@ -28,6 +28,6 @@ test("an army meets the standard targets, and a copy tries another size", async 
   await app.tab("Simulate");
   await expect(app.text(/Squad \(copy\): 6 models, 110 pts, no leader/)).toBeVisible();
   await app.run();
-  await expect(app.text(/^Every attacker meets a fresh unit/)).toBeVisible();
+  await expect(app.role("group", /: Each alone$/)).toBeVisible();
   await expect(app.button(/^Squad \(copy\).* against Light infantry/)).toBeVisible();
 });
