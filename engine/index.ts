@@ -14,7 +14,7 @@ export { explain, type Explanation, type WeaponExplanation } from "./explain/exp
 export { CONDITION_OF } from "./explain/reasons";
 export { fightBack, type Reply } from "./questions/fightBack";
 export type { Circumstance, Note, SkipReason } from "./explain/notes";
-export { type Survey, survey } from "./questions/survey";
+export { type Entrant, type Survey, survey } from "./questions/survey";
 export { bestOrder } from "./questions/order";
 export { mulberry32 } from "./maths/random";
 export { type PlanTarget, type TurnPlan, PLAN_LIMITS, planTurn, planTurnInSteps } from "./plan";

@@ -1,8 +1,9 @@
 // Who shares a target's wounds. A copy is no part of the list, so it always meets a fresh unit.
-import { type Survey, type Task, mulberry32, survey } from "../../engine";
+import { type Entrant, type Survey, type Task, mulberry32, survey } from "../../engine";
 import type { Attack, Attacking } from "../../models/attack";
 import { memoized } from "../../models/memo";
 import { asPlayed } from "../attack";
+import { alikeAmong } from "./alike";
 import { listAmong } from "./picks";
 import type { Column, Row, Run } from "./run";
 
@@ -17,6 +18,21 @@ const weaponsByPart = memoized(({ unit }: Row): string[][] =>
   unit.parts.map(({ attacker }) => attacker?.weapons.map(({ id }) => id) ?? []),
 );
 
+function entrantsOf(rows: Row[], attackers: Attacking[]): Entrant[] {
+  const entrants = rows.map((row, at): Entrant => ({
+    attacker: attackers[at],
+    groups: weaponsByPart(row),
+  }));
+  for (const { places } of alikeAmong(rows)) {
+    // Rules that wait for this target could set identical units apart.
+    const [first, ...rest] = places.filter(
+      (at) => attackers[at].abilities === rows[at].profile.abilities,
+    );
+    for (const at of rest) entrants[at].twin = entrants[first];
+  }
+  return entrants;
+}
+
 /** By row. The results end with the list's combined one if there are several rows. */
 export function* surveyOf(
   { inputs: { config }, rows }: Run,
@@ -24,9 +40,11 @@ export function* surveyOf(
   rng: () => number,
 ): Task<Survey> {
   const play = (places: number[], dice: () => number): Task<Survey> => {
-    const team = places.map((at) => attackers[at]);
-    const groups = places.map((at) => weaponsByPart(rows[at]));
-    const task = survey({ ...config, ...situation }, team, groups, defender, dice);
+    const team = entrantsOf(
+      places.map((at) => rows[at]),
+      places.map((at) => attackers[at]),
+    );
+    const task = survey({ ...config, ...situation }, team, defender, dice);
     return scaled(task, team.length / rows.length);
   };
   const list = new Set(listAmong(rows));

@@ -1,7 +1,7 @@
 import type { Situation } from "../../models/simulation";
 import { type Activation, activate, activateAtOnce } from "../exact/activation";
 import { boardAt } from "../exact/board";
-import { solvedBefore } from "../exact/fresh";
+import { solvedBefore } from "../exact/solves";
 import { type Aftermath, aftermathsOf, sampleAftermaths } from "../results/aftermath";
 import {
   type Context,

@@ -7,12 +7,16 @@ import { solve } from "./solve";
 import { survey } from "./survey";
 
 describe.each(["classic", "tenth", "eleventh"])("under the %s rules", (ruleset) => {
-  test("a survey gives what simulate, solve and paceOf give apart", () => {
+  test("a survey gives what simulate, solve and paceOf give apart, also for twins", () => {
     const generator = new Generator(mulberry32(5), 0.15);
     for (let seed = 1; seed <= 25; seed++) {
-      const attackers = [generator.attacker(), generator.attacker(), generator.attacker()];
+      const first = generator.attacker();
+      const weapons = first.weapons.map((weapon) => ({ ...weapon, id: `twin ${weapon.id}` }));
+      const attackers = [first, generator.attacker(), { ...first, id: "twin", weapons }];
       const defender = generator.defender();
       const groups = attackers.map(({ weapons }) => [weapons.map(({ id }) => id)]);
+      const entrants = attackers.map((attacker, at) => ({ attacker, groups: groups[at] }));
+      entrants[2].twin = entrants[0];
       const config = {
         ruleset,
         phase: "stronger",
@@ -23,7 +27,7 @@ describe.each(["classic", "tenth", "eleventh"])("under the %s rules", (ruleset) 
         attackerIds: attackers.map(({ id }) => id),
         defenderIds: [defender.id],
       };
-      const found = finish(survey(config, attackers, groups, defender, mulberry32(seed)));
+      const found = finish(survey(config, entrants, defender, mulberry32(seed)));
       expect(found.results).toEqual(simulate(config, attackers, [defender], mulberry32(seed)));
       attackers.forEach((attacker, at) => {
         const settled = { ...config, phase: found.results[at].phase };

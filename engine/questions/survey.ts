@@ -1,9 +1,17 @@
 // All that ranks attackers against one target, from setting each of them up once.
 import type { SimConfig, Situation } from "../../models/simulation";
-import { solvedBefore } from "../exact/fresh";
+import { solvedBefore } from "../exact/solves";
 import { armTeam } from "../setup/arm";
 import { type Wargear, aloneWith } from "../setup/matchup";
-import type { AttackerInput, DefenderInput, Rng, SimResult, Solution, Task } from "../types";
+import type {
+  AttackerInput,
+  DefenderInput,
+  Played,
+  Rng,
+  SimResult,
+  Solution,
+  Task,
+} from "../types";
 import { type Groups, paceIn, paceOf } from "./pace";
 import { checkIterations, playTeam } from "./simulate";
 import { solveArmed, solveInSteps } from "./solve";
@@ -11,10 +19,18 @@ import { solveArmed, solveInSteps } from "./solve";
 // Of the time, roughly. The rest goes to the exact figures.
 const SIMULATED_SHARE = 0.8;
 
+export interface Entrant {
+  attacker: AttackerInput;
+  /** For `paceOf`. */
+  groups: Groups;
+  /** An earlier one that differs only in ids and names, and so does the work for both. */
+  twin?: Entrant;
+}
+
 export interface Survey {
   /** As `simulate` gives them. */
   results: SimResult[];
-  /** By attacker, as `solve` and `paceOf` give them. */
+  /** By attacker, as `solve` and `paceOf` give them. Twins share theirs. */
   alone: Solution[];
   paces: number[][];
 }
@@ -28,26 +44,56 @@ function solveAlone(situation: Situation, wargear: Wargear): Task<Solution> {
   return solveInSteps(situation, settled, target.defender);
 }
 
-/** `groups` are by attacker. */
+/** With the entrant's own ids in place of its twin's. */
+function playedBy({ attacker, twin }: Entrant, played: Played): Played {
+  if (!twin) return played;
+  const weaponIds = played.weaponIds.map(
+    (id) => attacker.weapons[twin.attacker.weapons.findIndex((each) => each.id === id)].id,
+  );
+  return { ...played, attackerId: attacker.id, weaponIds };
+}
+
 export function* survey(
   config: Omit<SimConfig, "attackerIds" | "defenderIds">,
-  attackers: readonly AttackerInput[],
-  groups: readonly Groups[],
+  entrants: readonly Entrant[],
   defender: DefenderInput,
   rng: Rng,
 ): Task<Survey> {
   checkIterations(config);
-  const team = yield* armTeam(config, attackers, defender);
-  const results = yield* playTeam(config, team, rng, SIMULATED_SHARE);
+  const firsts = entrants.filter(({ twin }) => !twin);
+  const armed = yield* armTeam(
+    config,
+    firsts.map(({ attacker }) => attacker),
+    defender,
+  );
+  const placeOf = new Map(firsts.map((entrant, place) => [entrant, place]));
+  const places = entrants.map((entrant) => placeOf.get(entrant.twin ?? entrant) as number);
+  entrants.forEach(({ twin }, at) => twin && (armed[places[at]].scene.isShared = true));
+  const results = yield* playTeam(
+    config,
+    places.map((place) => armed[place]),
+    rng,
+    SIMULATED_SHARE,
+  );
+  results.forEach((result, at) => {
+    const by = at < entrants.length ? [entrants[at]] : entrants;
+    result.played = result.played.map((played, turn) => playedBy(by[turn], played));
+    if (result.attackerId !== null) result.attackerId = by[0].attacker.id;
+  });
+
   const alone: Solution[] = [];
   const paces: number[][] = [];
-  for (let place = 0; place < team.length; place++) {
-    const { scene } = team[place];
-    alone[place] = yield* solveAlone(config, team[place]);
+  for (const [place, { attacker, groups }] of firsts.entries()) {
+    const { scene } = armed[place];
+    alone[place] = yield* solveAlone(config, armed[place]);
     paces[place] = scene.target.split
-      ? paceOf(config, attackers[place], defender, groups[place])
-      : paceIn(scene, groups[place]);
-    yield (1 - SIMULATED_SHARE) / team.length;
+      ? paceOf(config, attacker, defender, groups)
+      : paceIn(scene, groups);
+    yield (1 - SIMULATED_SHARE) / firsts.length;
   }
-  return { results, alone, paces };
+  return {
+    results,
+    alone: places.map((place) => alone[place]),
+    paces: places.map((place) => paces[place]),
+  };
 }

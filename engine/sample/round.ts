@@ -2,7 +2,7 @@
 // unit is held as the number of iterations in each state.
 import { type Activation, startKey } from "../exact/activation";
 import { MOST_STATES } from "../exact/board";
-import { solveFrom } from "../exact/fresh";
+import { solveFrom } from "../exact/solves";
 import { PAUSE_AFTER, WORK_LIMIT } from "../exact/work";
 import { zeros } from "../maths/chances";
 import { drawCounts } from "../maths/random";

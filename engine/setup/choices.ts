@@ -1,6 +1,6 @@
 // Which of several options removes most wounds: either/or weapons, or phases.
 import { nameKey } from "../../models/names";
-import { solveFrom } from "../exact/fresh";
+import { solveFrom } from "../exact/solves";
 import { ROUNDING, meanOf } from "../maths/chances";
 import { addRolls, noStages } from "../results/tally";
 import { chanceToFail } from "../rules/save";

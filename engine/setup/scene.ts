@@ -6,7 +6,7 @@ import { nameKey } from "../../models/names";
 import { type RuleKey, type Rules, NO_RULES, keysOn } from "../../models/rules";
 import { type Differences, RULESETS } from "../../models/rulesets";
 import type { Situation } from "../../models/simulation";
-import type { Solve } from "../exact/fresh";
+import type { Solve } from "../exact/solves";
 import { WORK_LIMIT } from "../exact/work";
 import { isTargetCondition, keywordsAt, meetsCondition, meetsLines } from "../target/standing";
 import type { Target } from "../target/target";
@@ -41,9 +41,11 @@ export interface Scene {
   grants: Grant[];
   /** The solver's work that is left for comparing weapons and phases. Below 0, some were guessed. */
   trialWork: number;
-  /** What has been worked out so far: volleys by their weapon's place, and solves from the first state. */
+  /** What has been worked out so far: volleys by their weapon's place, and solves by their starting state. */
   volleys: Volley[];
-  solves: Solve[] | null;
+  solves: Solve[][] | null;
+  /** Whether identical attackers share it, so that solves from later states may serve again. */
+  isShared: boolean;
 }
 
 const DEFENCES = keysOn("defender");
@@ -138,6 +140,7 @@ export function setScene(shared: Situation, attacker: AttackerInput, target: Tar
     trialWork: WORK_LIMIT,
     volleys: [],
     solves: null,
+    isShared: false,
   });
 }
 

@@ -1,9 +1,12 @@
-// A pair is met fresh in its trials, its sample and its exact figures, and is solved once for all.
+// A pair is met in its trials, its sample and its exact figures, and is solved once for all.
 import type { Matchup } from "../setup/matchup";
 import type { Task } from "../types";
 import { type Activation, activate, activateAtOnce } from "./activation";
 import { boardAt } from "./board";
 import { workDone } from "./work";
+
+// A larger target's solves from every state would take too much memory.
+const MOST_KEPT = 100;
 
 /** It may be shared, so it is only read. */
 export interface Solve extends Activation {
@@ -26,16 +29,16 @@ function playAlike(first: Matchup, second: Matchup): boolean {
   );
 }
 
-/** From the first state, if that has been solved and no weapon was chosen by a guess since. */
-export function solvedBefore(matchup: Matchup): Solve | undefined {
+/** None once a weapon has been chosen by a guess. */
+export function solvedBefore(matchup: Matchup, state = 0): Solve | undefined {
   const { solves, trialWork } = matchup.scene;
   if (!solves || trialWork < 0) return undefined;
-  return solves.find((each) => playAlike(each.matchup, matchup));
+  return solves[state]?.find((each) => playAlike(each.matchup, matchup));
 }
 
 /** Null when it is too large to solve. */
 export function* solveFrom(matchup: Matchup, state: number, limit?: number): Task<Solve | null> {
-  const known = state === 0 && solvedBefore(matchup);
+  const known = solvedBefore(matchup, state);
   if (known) return known;
   const { scene } = matchup;
   const solved =
@@ -44,10 +47,10 @@ export function* solveFrom(matchup: Matchup, state: number, limit?: number): Tas
   if (!solved) return null;
   const { board, tally } = solved;
   const solve = { board, tally, matchup, work: workDone() };
-  if (state === 0) {
+  if (state === 0 || (scene.isShared && board.size <= MOST_KEPT)) {
     // Thousands of attackers may each keep one.
     board.chances = board.chances.slice(0, board.high + 1);
-    (scene.solves ??= []).push(solve);
+    ((scene.solves ??= [])[state] ??= []).push(solve);
   }
   return solve;
 }
