@@ -12,6 +12,7 @@ import { adviseOnEach, bestOf } from "../result/rerolls";
 import { describeFightBack } from "../result/resultWording";
 import { type Left, type Scale, bareFigure, scaleOf } from "./cardWording";
 import { isArmedFor } from "./firing";
+import { kept } from "./keptTask";
 import { after } from "./moves";
 import { setPhase } from "./moves/turns";
 import { rerollNames } from "./sides";
@@ -25,16 +26,7 @@ export interface Card {
   scale: Scale;
 }
 
-/** Keeps what `ask` finds for as long as the attack lives. */
-function kept<T>(ask: (attack: Attack) => Task<T>): (attack: Attack) => Task<T> {
-  const known = new WeakMap<Attack, T>();
-  return function* (attack) {
-    if (!known.has(attack)) known.set(attack, yield* ask(attack));
-    return known.get(attack) as T;
-  };
-}
-
-export const cardOf = kept(function* (attack): Task<Card> {
+export const cardOf = kept(function* (attack: Attack): Task<Card> {
   const running = yield* solveRunning(attack.situation, attack.attackers, attack.defender);
   const solution = running[running.length - 1];
   const left = targetLeft(attack);
@@ -66,7 +58,7 @@ export function* fightBackLine(table: LiveTable): Task<string | null> {
   );
 }
 
-const bestAdviceOn = kept(function* (attack) {
+const bestAdviceOn = kept(function* (attack: Attack) {
   const forDefender = yield* adviseOnEach(attack, "defender");
   return bestOf([...forDefender, ...(yield* adviseOnEach(attack, "attacker"))]);
 });
