@@ -9,17 +9,13 @@ interface Done<T> {
   value: T;
 }
 
-/** Work starts once `frames` are drawn, and is cancelled when `start` changes or the component goes. */
-function useDone<T>(start: () => Task<T>, frames = 1): Done<T> | undefined {
+/** Work starts once the frame is drawn, and is cancelled when `start` changes or the component goes. */
+function useDone<T>(start: () => Task<T>): Done<T> | undefined {
   const [done, setDone] = useState<Done<T>>();
   useEffect(() => {
     const staleAt = Date.now() + STALE_FOR_MS;
     let cancel = (): void => cancelAnimationFrame(frame);
-    let frame = 0;
-    const waitFor = (left: number): void => {
-      frame = requestAnimationFrame(left > 1 ? () => waitFor(left - 1) : begin);
-    };
-    const begin = (): void => {
+    const frame = requestAnimationFrame(() => {
       cancel = runInSlices(start(), {
         onDone: (value) => setDone({ start, value }),
         onProgress: () => Date.now() > staleAt && setDone(undefined),
@@ -29,10 +25,9 @@ function useDone<T>(start: () => Task<T>, frames = 1): Done<T> | undefined {
             throw error;
           }),
       });
-    };
-    waitFor(frames);
+    });
     return () => cancel();
-  }, [start, frames]);
+  }, [start]);
   return done;
 }
 
@@ -43,7 +38,7 @@ export function useLater<T>(start: () => Task<T>): T | undefined {
 }
 
 /** As `useLater`, but the last value stands for a moment, so that quick work causes no flicker. */
-export function useSteady<T>(start: () => Task<T>, frames?: number): { value?: T; fresh: boolean } {
-  const done = useDone(start, frames);
+export function useSteady<T>(start: () => Task<T>): { value?: T; fresh: boolean } {
+  const done = useDone(start);
   return { value: done?.value, fresh: done?.start === start };
 }

@@ -1,17 +1,13 @@
-import { useCallback } from "react";
+import { useCallback, useDeferredValue } from "react";
 import type { Task } from "../../../engine";
 import { useSteady } from "../../../state/useLater";
 
-/** One draws the card, one the chips' figures, and one is spare for a slow phone. */
-const FRAMES_AHEAD = 3;
-
-/** Starts late, so that its slices of work don't hold up the drawing of the chips' figures. */
+/** Tasks are served in the order in which they start, so one that starts late lets the chips go first. */
 export function useAfterChips<I, T>(
   ask: (input: I) => Task<T>,
   input: I,
 ): { value?: T; fresh: boolean } {
-  return useSteady(
-    useCallback(() => ask(input), [ask, input]),
-    FRAMES_AHEAD,
-  );
+  const deferred = useDeferredValue(input);
+  const { value, fresh } = useSteady(useCallback(() => ask(deferred), [ask, deferred]));
+  return { value, fresh: fresh && deferred === input };
 }
