@@ -1,6 +1,7 @@
 const modules = "<rootDir>/node_modules";
 const untranspiled = "immer|@exodus/bytes|@gorhom|@reduxjs/toolkit|react-redux|@shopify/flash-list";
 
+const CONSOLE = "<rootDir>/testing/consoleSetup.js";
 const STORAGE = "<rootDir>/testing/storageSetup.js";
 const SCRIPTS = "\\.[jt]sx?$";
 
@@ -41,12 +42,13 @@ module.exports = {
       ...LOGIC,
       displayName: "logic",
       testMatch: ["<rootDir>/{engine,models,tools,transfer,utils}/**/*.test.ts"],
+      setupFilesAfterEnv: [CONSOLE],
     },
     {
       ...LOGIC,
       displayName: "state",
       testMatch: ["<rootDir>/{analysis,state,storage}/**/*.test.ts"],
-      setupFilesAfterEnv: [STORAGE],
+      setupFilesAfterEnv: [CONSOLE, STORAGE],
       moduleNameMapper: { "^react-native$": "<rootDir>/testing/platform.js" },
     },
     onPhone("ios"),

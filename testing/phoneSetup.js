@@ -1,3 +1,5 @@
+require("./consoleSetup");
+
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,

@@ -1,8 +1,17 @@
 // Drives the rendered app under Jest, as a player would.
-import { act, configure, fireEvent, screen } from "@testing-library/react-native";
-import { BackHandler, Platform } from "react-native";
+import { act, configure, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { BackHandler, DeviceEventEmitter, Platform } from "react-native";
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Time passes only while a test waits, so no timer can change the screen behind its back.
+jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "clearImmediate"] });
+
+/** Lets animations end, and the work that follows a frame: on this clock it takes one slice. */
+export const settle = () => act(async () => jest.advanceTimersByTime(300));
+
+// Work that outlives the screens must not write to the next test's database.
+afterEach(settle);
 
 export const find = (role, name) => screen.findByRole(role, { name });
 export const field = (label) => screen.findByLabelText(label);
@@ -32,9 +41,27 @@ export function backButton() {
 
 export const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
-/** Jest lays nothing out, so this tells each view that asks that it fills the screen. */
-export function layOut() {
+/** Jest lays nothing out, so this tells each view that it fills the screen, and lets sheets rise. */
+export async function layOut() {
+  await settle();
   const event = { persist() {}, nativeEvent: { layout: { x: 0, y: 0, ...PHONE } } };
   const asking = screen.UNSAFE_root.findAll(({ type, props }) => type === "View" && props.onLayout);
-  return act(async () => asking.forEach(({ props }) => props.onLayout(event)));
+  await act(async () => asking.forEach(({ props }) => props.onLayout(event)));
+  await settle();
 }
+
+export const KEYBOARD_HEIGHT = 300;
+
+/** `change` is "Show" or "Hide". Only iOS says so beforehand. */
+export function keyboard(change) {
+  const height = change === "Show" ? KEYBOARD_HEIGHT : 0;
+  const endCoordinates = { ...PHONE, screenX: 0, screenY: PHONE.height - height, height };
+  return act(async () => {
+    for (const time of Platform.OS === "ios" ? ["Will", "Did"] : ["Did"]) {
+      DeviceEventEmitter.emit(`keyboard${time}${change}`, { endCoordinates, duration: 0 });
+    }
+  });
+}
+
+/** Waits for something to go. A failing `expect` would print the element's whole tree each time. */
+export const gone = (query) => waitFor(() => expect(query() === null).toBe(true));

@@ -4,7 +4,7 @@ const { createStore } = require("../state/store");
 
 /** Starts the app's state on what is stored, after any writes that were under way. */
 exports.launch = async (drafts) => {
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await new Promise((resolve) => setImmediate(resolve));
   const store = createStore();
   await store.dispatch(loadStoredData());
   if (drafts) await store.dispatch(importProfiles(drafts, "skip"));

@@ -8,7 +8,7 @@ import { Screen } from "../components/Page";
 import { sampleProfiles } from "../models/samples";
 import { settingsChanged } from "../state/events";
 import { undoable } from "../state/notice";
-import { see, tab, tap, type } from "../testing/screens";
+import { gone, see, tab, tap, type } from "../testing/screens";
 import { launch } from "../testing/store";
 import * as statLines from "../utils/statLines";
 import { NoticeHost } from "./NoticeBanner";
@@ -39,7 +39,7 @@ test("a damaged profile is named in Settings and can be discarded", async () => 
   await see("Horde");
   await tap("Discard 1 damaged profile");
   await tap(/^Discard$/);
-  await waitFor(() => expect(screen.queryByText("Set aside")).toBeNull());
+  await gone(() => screen.queryByText("Set aside"));
   expect(disk.database.exec("SELECT count(*) FROM profiles")[0].values).toEqual([[33]]);
 });
 

@@ -9,6 +9,7 @@ import { createStore } from "../state/store";
 import { losing, makeLeader, makePart, makeUnit } from "../testing/army";
 import { makeDetail } from "../testing/detail";
 import { makeAttacker, makeDefender } from "../testing/profiles";
+import { field, see } from "../testing/screens";
 import { ResultView } from "./ResultView";
 import { RerollPlans } from "./result/RerollPlans";
 import { useGameDetail } from "./tournament/useCard";
@@ -18,12 +19,9 @@ jest.mock("../state/game/taps");
 jest.mock("./routes", () => ({ useAppNavigation: () => ({}) }));
 afterEach(() => jest.restoreAllMocks());
 
-const WAIT = { timeout: 10_000 };
-const see = async (text) => expect((await screen.findAllByText(text, {}, WAIT))[0]).toBeTruthy();
 const headings = () => screen.getAllByRole("heading").map(({ props }) => props.children);
 const press = (control) => act(async () => fireEvent.press(control));
-const side = async (name) =>
-  within(await screen.findByLabelText(`The ${name}’s re-roll`, {}, WAIT));
+const side = async (name) => within(await field(`The ${name}’s re-roll`));
 
 async function show(detail) {
   const store = createStore();

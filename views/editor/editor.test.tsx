@@ -11,7 +11,7 @@ import { rulesFrom, titleOf } from "../../models/activeRules";
 import { attackerSchema, defenderSchema } from "../../models/profile";
 import { keysOn } from "../../models/rules";
 import { duplicateProfile, saveProfile } from "../../state/profiles";
-import { see, tap, type } from "../../testing/screens";
+import { gone, see, tap, type } from "../../testing/screens";
 import { launch } from "../../testing/store";
 import { AttackerEditorView } from "./AttackerEditorView";
 import { attackerValues, defenderValues, toSchemaInput } from "./formValues";
@@ -96,7 +96,7 @@ test("Back asks on an edited form, but not once the old value is back", async ()
   expect(screen.getByLabelText("Models").props.value).toBe("6");
   await type("Models", "5");
   await tap("Back");
-  await waitFor(() => expect(screen.queryByText("Edit attacker")).toBeNull());
+  await gone(() => screen.queryByText("Edit attacker"));
 });
 
 test("an edit moves both roles, and an ability follows its weapon's new name", async () => {
@@ -112,7 +112,7 @@ test("an edit moves both roles, and an ability follows its weapon's new name", a
   await tap("Always", "switch");
   await tap("after a charge", "switch");
   await tap("Save");
-  await waitFor(() => expect(screen.queryByText("Edit attacker")).toBeNull());
+  await gone(() => screen.queryByText("Edit attacker"));
   const { attackers, defenders } = await stored();
   expect(defenders).toMatchObject([{ name: "Guard", army: "South" }]);
   expect(attackers[0]).toMatchObject({
@@ -129,7 +129,7 @@ test("an ability keeps its fact and its pick when its switch changes hands", asy
   await tap(/^Off · Fury/);
   await tap("For the whole army", "switch");
   await tap("Save");
-  await waitFor(() => expect(screen.queryByText("Edit attacker")).toBeNull());
+  await gone(() => screen.queryByText("Edit attacker"));
   expect((await stored()).attackers[0].abilities).toMatchObject([
     { ...abilities[0], switch: "army" },
     { ...abilities[1], switch: "unit" },
@@ -249,7 +249,7 @@ test("Feel No Pain on a unit with no defence yet opens it, and is saved there", 
   await tap("Back");
   await tap("Keep editing");
   await tap("Save");
-  await waitFor(() => expect(screen.queryByText("New defender")).toBeNull());
+  await gone(() => screen.queryByText("New defender"));
   expect(await stored()).toMatchObject({
     attackers: [{ abilities: [] }],
     defenders: [{ name: "Squad", models: 5, abilities: [{ effects: { fnp: 5 } }] }],
@@ -272,7 +272,7 @@ test("weapon counts follow Models, and nothing points at a removed weapon", asyn
   await tap(/^Blade/);
   await tap("Remove");
   await tap("Save");
-  await waitFor(() => expect(screen.queryByText("Edit attacker")).toBeNull());
+  await gone(() => screen.queryByText("Edit attacker"));
   expect((await stored()).attackers[0]).toMatchObject({
     weapons: [{ count: 5, choice: null }],
     abilities: [

@@ -2,7 +2,7 @@
 import { render, screen, waitFor } from "@testing-library/react-native";
 import App from "../../App";
 import { sampleProfiles } from "../../models/samples";
-import { find, see, tap, type } from "../../testing/screens";
+import { find, gone, see, tap, type } from "../../testing/screens";
 import { launch } from "../../testing/store";
 
 const library = async () => (await launch()).getState().library;
@@ -10,7 +10,7 @@ const rules = async () => (await library()).armyRecords.flatMap((record) => reco
 
 async function save() {
   await tap("Save");
-  await waitFor(() => expect(screen.queryByRole("button", { name: "Save" })).toBeNull());
+  await gone(() => screen.queryByRole("button", { name: "Save" }));
 }
 
 beforeEach(async () => {

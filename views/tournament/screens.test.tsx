@@ -1,11 +1,21 @@
 // Every sheet of Tournament Mode, as iOS and as Android.
-import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native";
-import { Dimensions, ScrollView } from "react-native";
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
+import { Dimensions, Platform, ScrollView } from "react-native";
 import App from "../../App";
 import { sampleProfiles } from "../../models/samples";
 import { settingsChanged } from "../../state/events";
 import { Player } from "../../testing/game";
-import { PHONE, find, layOut, see, tap, type } from "../../testing/screens";
+import {
+  PHONE,
+  backButton,
+  find,
+  gone,
+  layOut,
+  see,
+  settle,
+  tap,
+  type,
+} from "../../testing/screens";
 
 async function open(fontScale = 1) {
   const window = { ...PHONE, fontScale };
@@ -24,12 +34,14 @@ async function stored(player) {
   return player.table;
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test("casualties, a leader and a modifier reach the stored game", async () => {
   const player = await open();
   await tap(/^Attacker casualties/);
   await layOut();
   await tap("Models left: 2", "radio");
-  await waitFor(() => expect(screen.queryByText("Models left")).toBeNull());
+  await gone(() => screen.queryByText("Models left"));
   await tap(/^Target casualties/);
   await tap("Leaders for this game");
   await tap(/Warlord/, "checkbox");
@@ -91,6 +103,7 @@ test("a plan's line reaches the card, and its result the stored game", async () 
   await tap(/^Rifle squad.* at Horde/);
   await tap(/^Target casualties/);
   await tap("No damage");
+  await settle();
   const { fight, game } = await stored(player);
   expect(fight.target.unit.name).toBe("Horde");
   expect(fight.fighters.map(({ unit }) => unit.name).join()).not.toContain("Rifle squad");
@@ -105,3 +118,26 @@ test("split fire reaches the stored game", async () => {
   fireEvent.press(screen.getAllByRole("button", { name: /^Decrease/ })[0]);
   expect((await stored(player)).fight.attack.attackers[0].weapons[0].count).toBe(count - 1);
 });
+
+test("a restart straight after a tap, before any timer has run, keeps the tap", async () => {
+  await open();
+  await tap(/^\+1 to wound/, "switch");
+  screen.unmount();
+  render(<App />);
+  expect(await find("switch", /^\+1 to wound/)).toBeChecked();
+  await see("Flame team");
+});
+
+(Platform.OS === "android" ? test : test.skip)(
+  "Back closes the plan before it leaves the mode",
+  async () => {
+    const back = backButton();
+    await open();
+    await tap("Plan");
+    await find("checkbox", /^Horde/);
+    await back();
+    expect(await find("switch", "Tournament Mode")).toBeChecked();
+    await back();
+    expect(await find("switch", "Tournament Mode")).not.toBeChecked();
+  },
+);
