@@ -43,6 +43,10 @@ beforeEach(() => Dimensions.set({ window: PHONE, screen: PHONE }));
 afterEach(() => jest.restoreAllMocks());
 
 describe("the keyboard", () => {
+  // React Native's stand-in for a field lacks this method of the real one.
+  beforeAll(() => {
+    TextInput.prototype.setSelection = () => {};
+  });
   afterEach(() => keyboard("Hide"));
 
   test.each([
