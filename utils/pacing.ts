@@ -1,5 +1,5 @@
-// Only a progress bar moves meanwhile, and each pause costs a frame.
-const SLICE_MS = 100;
+// Short enough for a tap to be heard, though each pause costs a frame.
+const SLICE_MS = 40;
 
 /** Gives a check to call in a long loop; it returns a pause to await once a slice is used up. */
 export function createPacer(): () => Promise<void> | null {
