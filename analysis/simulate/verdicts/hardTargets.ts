@@ -52,9 +52,11 @@ function antiTank(costs: readonly Cost[]): string {
   if (tanks.length < 2) return "";
   const hard = tanks.filter(({ isHard }) => isHard);
   const kinds = ["vehicle", "monster"].filter((kind) => tanks.some((cost) => has(cost, kind)));
-  const all = tanks.length > 2 ? `all ${tanks.length}` : kinds.length > 1 ? "the 2" : "both";
-  const which = hard.length % tanks.length > 0 ? `${hard.length} of ${tanks.length}` : all;
-  return `. ${hard.length > 0 ? "Too little" : "Enough"} anti-tank for ${which} ${kinds.map((kind) => `${kind}s`).join(" and ")}`;
+  const verdict = `. ${hard.length > 0 ? "Too little" : "Enough"} anti-tank for`;
+  const what = kinds.map((kind) => `${kind}s`).join(" and ");
+  if (hard.length % tanks.length > 0) return `${verdict} ${hard.length} of ${tanks.length} ${what}`;
+  if (tanks.length > 2) return `${verdict} all ${tanks.length} ${what}`;
+  return `${verdict} ${kinds.length > 1 ? "the vehicle and the monster" : `both ${what}`}`;
 }
 
 function describe(cost: Cost): Verdict {
