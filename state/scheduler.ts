@@ -6,29 +6,47 @@ const SLICE_MS = 20;
 
 type Advance<T> = { done: true; value: T } | { done: false; progress: number };
 
-/** Gives a function that works on a task for what is left of the budget. */
-function createBudget(): <T>(task: Task<T>) => Advance<T> {
-  let spentMs: number | null = null;
-  return (task) => {
-    if (spentMs === null) {
-      spentMs = 0;
-      setTimeout(() => (spentMs = null), 0);
-    }
-    const start = performance.now() - spentMs;
-    let progress = 0;
-    while (spentMs < SLICE_MS) {
-      const step = task.next();
-      spentMs = performance.now() - start;
-      if (step.done) return { done: true, value: step.value };
-      progress += step.value;
-    }
-    return { done: false, progress };
-  };
+function workUntil<T>(task: Task<T>, deadline: number): Advance<T> {
+  let progress = 0;
+  while (performance.now() < deadline) {
+    const step = task.next();
+    if (step.done) return { done: true, value: step.value };
+    progress += step.value;
+  }
+  return { done: false, progress };
 }
 
+let spentInRender: number | null = null;
+
 /** For a render. It has a budget of its own, so that background work never blanks the card. */
-export const advance = createBudget();
-const advanceInBackground = createBudget();
+export function advance<T>(task: Task<T>): Advance<T> {
+  if (spentInRender === null) setTimeout(() => (spentInRender = null), 0);
+  const start = performance.now() - (spentInRender ??= 0);
+  const step = workUntil(task, start + SLICE_MS);
+  spentInRender = performance.now() - start;
+  return step;
+}
+
+/** The longest wait first, so that a long task starves no other. */
+const waiting = new Set<(deadline: number) => void>();
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+// On phones setImmediate is a microtask; only a timer lets the UI draw.
+function scheduleSlice(): void {
+  clearTimeout(timer);
+  if (waiting.size > 0) timer = setTimeout(slice, 0);
+}
+
+function slice(): void {
+  const deadline = performance.now() + SLICE_MS;
+  try {
+    for (const job of [...waiting]) {
+      if (performance.now() < deadline && waiting.delete(job)) job(deadline);
+    }
+  } finally {
+    scheduleSlice();
+  }
+}
 
 interface Callbacks<T> {
   onDone: (value: T) => void;
@@ -39,19 +57,18 @@ interface Callbacks<T> {
 /** Returns a function that cancels the task. */
 export function runInSlices<T>(task: Task<T>, callbacks: Callbacks<T>): () => void {
   let share = 0;
-  // On phones setImmediate is a microtask; only a timer lets the UI draw.
-  let timer = setTimeout(slice, 0);
-
-  function slice(): void {
+  const job = (deadline: number): void => {
     let step: Advance<T>;
     try {
-      step = advanceInBackground(task);
+      step = workUntil(task, deadline);
     } catch (error) {
       return callbacks.onError(error);
     }
     if (step.done) return callbacks.onDone(step.value);
-    timer = setTimeout(slice, 0);
+    waiting.add(job);
     callbacks.onProgress?.((share += step.progress));
-  }
-  return () => clearTimeout(timer);
+  };
+  waiting.add(job);
+  scheduleSlice();
+  return () => void waiting.delete(job);
 }
