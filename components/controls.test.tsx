@@ -3,6 +3,7 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { AccessibilityInfo, Platform, TextInput } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { field } from "../testing/screens";
 import { Button } from "./Button";
 import { Chip } from "./Chip";
 import { Sheet, SheetHost } from "./Sheet";
@@ -83,7 +84,7 @@ test("a field in a sheet, and no other, tells the sheet of its keyboard", async 
       </SheetHost>
     </GestureHandlerRootView>,
   );
-  await screen.findByLabelText("Inside", {}, { timeout: 10_000 });
+  await field("Inside");
   const inputs = screen.UNSAFE_getAllByType(BottomSheetTextInput.type);
   expect(inputs.map(({ props }) => props["aria-label"])).toEqual(["Inside"]);
 });
