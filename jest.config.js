@@ -32,7 +32,17 @@ const LOGIC = {
   testPathIgnorePatterns: ["\\.phone\\.test"],
   transformIgnorePatterns: ["/node_modules/(?!@exodus/bytes/)"],
   // Looking these up through Jest's sandbox makes the dice-heavy tests several times slower.
-  sandboxInjectedGlobals: ["Math"],
+  sandboxInjectedGlobals: [
+    "Math",
+    "Object",
+    "Array",
+    "Number",
+    "String",
+    "JSON",
+    "Infinity",
+    "Map",
+    "Set",
+  ],
 };
 
 module.exports = {

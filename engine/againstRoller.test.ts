@@ -7,41 +7,17 @@ import {
   solve,
   solveTogether,
 } from ".";
-import cases from "../fixtures/rule-cases.json";
-import { abilitySchema } from "../models/ability";
 import { isOn } from "../models/activeRules";
-import { attackerSchema, defenderSchema } from "../models/profile";
 import { keysOn } from "../models/rules";
 import { RULESET_KEYS } from "../models/rulesets";
 import { ArmyGenerator } from "../testing/armyGenerator";
 import { makeAttacker, makeDefender, makeScenario } from "../testing/profiles";
-import { rollEveryDie } from "../testing/roller";
-import { disagreements } from "../testing/roller/compare";
+import { expectRollerToAgree } from "../testing/roller/expectation";
 
 // ROLLER_SCALE=20 tries twenty times as many fights.
 const SCALE = Number(process.env.ROLLER_SCALE ?? 1);
 const seeds = (first, count) => Array.from({ length: count * SCALE }, (_, n) => first * 1e6 + n);
 const generatorFor = (seed) => new ArmyGenerator(mulberry32(seed), 0.3);
-
-function costOf(attackers, defender) {
-  const points = [defender, ...attackers].map((profile) => profile.points);
-  return (!points.includes(null) && points.slice(1).reduce((a, b) => a + b)) || null;
-}
-
-/** Each claim is of one `attacker`'s share, or without one of them all. */
-function expectRollerToAgree(config, attackers, defender, claims) {
-  let first;
-  for (const { shares, combined } of rollEveryDie(config, attackers, defender, mulberry32(1))) {
-    const found = claims.flatMap(({ from, attacker, samples = Infinity, ...claim }) => {
-      const tally = attacker ? shares[attackers.indexOf(attacker)] : combined;
-      const cost = costOf(attacker ? [attacker] : attackers, defender);
-      return disagreements(claim, tally, { samples, cost }).map((text) => `${from}, ${text}`);
-    });
-    if (found.length === 0) return;
-    first ??= found;
-  }
-  expect(first).toEqual([]);
-}
 
 const solved = (from, solution) => ({
   ...solution,
@@ -80,39 +56,6 @@ function expectEngineToAgree({ attackers, defenders: [defender], ...scenario }) 
     expect(total).toBeCloseTo(results.at(-1)[key], 9);
   }
 }
-
-/** With every default. The lines that an ability depends on are no part of a stored profile. */
-function filledIn({ abilities = [], ...record }) {
-  return {
-    ...defenderSchema.parse(record),
-    abilities: abilities.map(({ whileAlive, onceDead, ...stored }) => ({
-      ...abilitySchema.parse(stored),
-      whileAlive,
-      onceDead,
-    })),
-  };
-}
-
-test.each(cases.map((each) => [each.name, each]))("the roller plays case %s", (_, each) => {
-  const config = { ...each.config, iterations: 1_000 };
-  const attackers = each.attackers.map((attacker) => attackerSchema.parse(attacker));
-  for (const defender of each.defenders.map(filledIn)) {
-    const claims = each.expected
-      .filter(({ defenderId }) => defenderId === defender.id)
-      .map((claim) => ({
-        ...claim,
-        from: claim.attackerId ?? "combined",
-        attacker: attackers.find(({ id }) => id === claim.attackerId),
-      }));
-    if (config.sharedPool !== false) expectRollerToAgree(config, attackers, defender, claims);
-    else {
-      for (const claim of claims) {
-        const fighting = claim.attacker ? [claim.attacker] : attackers;
-        expectRollerToAgree(config, fighting, defender, [claim]);
-      }
-    }
-  }
-});
 
 describe("the engine agrees with rolling every die", () => {
   test.each(seeds(1, 30))("one stat line, seed %i", (seed) => {
@@ -175,11 +118,4 @@ test("the generated fights have every rule of the table, wherever it can stand",
   for (const [holder, all] of Object.entries(holders)) {
     expect(keysOn(holder).filter((key) => !all.some((each) => isOn(key, each[key])))).toEqual([]);
   }
-});
-
-test("a figure that is 5% off does not pass for sampling error", () => {
-  const { config, attackers, defenders } = makeScenario([makeAttacker()], [makeDefender()]);
-  const claim = (mean) => [{ meanDamage: mean, meanSlain: mean, wipeChance: 0, roi: null }];
-  expectRollerToAgree(config, attackers, defenders[0], claim(10 / 3));
-  expect(() => expectRollerToAgree(config, attackers, defenders[0], claim(3.5))).toThrow();
 });
