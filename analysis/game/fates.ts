@@ -1,7 +1,7 @@
 import type { Solution } from "../../engine";
 import { whatIsLeft } from "../../models/army";
-import type { Fight } from "./table";
 import { type Fate, describeFate } from "./cardWording";
+import type { Fight } from "./table";
 
 /** For a led unit: what becomes of each squad, whatever its stat lines, and of each character. */
 export function fatesOf({ attack, target }: Fight, { groups = [], canWipe }: Solution): string[] {

@@ -2,11 +2,11 @@ import { adviseReroll, explain, finish, solve } from "../../engine";
 import { sampleProfiles } from "../../models/samples";
 import { rulesSchema } from "../../models/weapon";
 import { makeAttacker, makeDefender } from "../../testing/profiles";
-import { describeAdvice, weaponLabel } from "./adviceWording";
 import { formatChance, formatChange, formatMean, formatRoi } from "../../utils/format";
+import { DEFENCES, defenderLine, ruleTitles, weaponLine } from "../../utils/statLines";
+import { describeAdvice, weaponLabel } from "./adviceWording";
 import { summarize } from "./resultWording";
 import { describeNote } from "./ruleWording";
-import { DEFENCES, defenderLine, ruleTitles, weaponLine } from "../../utils/statLines";
 
 test("figures never round the unlikely to nothing or the likely to certain", () => {
   expect([0, 0.004, 0.01, 0.625, 0.996, 1].map((chance) => formatChance(chance))).toEqual([

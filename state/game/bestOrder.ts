@@ -1,10 +1,10 @@
-import { bestOrder } from "../../engine";
 import { play } from ".";
 import { focusFire } from "../../analysis/game/moves/picks";
-import { selectLiveTable } from "./selectors";
+import { bestOrder } from "../../engine";
 import { failed, succeeded } from "../notice";
 import { runInSlices } from "../scheduler";
 import type { Thunk } from "../store";
+import { selectLiveTable } from "./selectors";
 
 /** Gives up if the table changes meanwhile. */
 export function findBestOrder(): Thunk<Promise<void>> {

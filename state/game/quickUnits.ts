@@ -1,4 +1,5 @@
 import { play } from ".";
+import { replaceQuickUnit } from "../../analysis/game/moves/units";
 import { unitsOf } from "../../models/army";
 import { type QuickUnit, type Side, kindOfQuick } from "../../models/game";
 import { schemaWithFreeName } from "../../models/profile";
@@ -6,7 +7,6 @@ import { succeeded } from "../notice";
 import { saveProfile } from "../profiles";
 import { takenNames } from "../selectors";
 import type { Thunk } from "../store";
-import { replaceQuickUnit } from "../../analysis/game/moves/units";
 
 /**
  * Makes a profile of it in its side's army or tag, without anything that the game gave it.

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { type LiveTable, isLive, tableOf } from "../../analysis/game/table";
 import { selectRuleset } from "../selectors";
 import type { RootState } from "../store";
-import { type LiveTable, isLive, tableOf } from "../../analysis/game/table";
 
 export const selectTable = createSelector(
   [(state: RootState) => state.game, (state: RootState) => state.library, selectRuleset],

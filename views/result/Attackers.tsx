@@ -1,5 +1,8 @@
 import { type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { IN_ORDER, MOST_LISTED, assumedApart } from "../../analysis/result/breakdown";
+import type { Detail } from "../../analysis/result/detail";
+import { describeMortals } from "../../analysis/result/resultWording";
 import { Group, Section } from "../../components/Group";
 import { ListRow, StatRow } from "../../components/Rows";
 import { Text } from "../../components/Text";
@@ -8,10 +11,7 @@ import { solveInSteps } from "../../engine";
 import type { Attack, Attacking } from "../../models/attack";
 import { useLater } from "../../state/useLater";
 import { formatMean } from "../../utils/format";
-import { describeMortals } from "../../analysis/result/resultWording";
 import { WeaponRows } from "./Weapons";
-import { IN_ORDER, MOST_LISTED, assumedApart } from "../../analysis/result/breakdown";
-import type { Detail } from "../../analysis/result/detail";
 
 function Alone({ attack, attacker }: { attack: Attack; attacker: Attacking }): ReactNode {
   const { situation, defender } = attack;

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
+import type { Outcome } from "../../analysis/result/resultWording";
 import { AtLeastTable } from "../../components/AtLeast";
 import { Group, Section } from "../../components/Group";
 import { Histogram } from "../../components/Histogram";
 import { StatRow } from "../../components/Rows";
 import type { StageMeans } from "../../engine";
 import { formatMean } from "../../utils/format";
-import type { Outcome } from "../../analysis/result/resultWording";
 
 const STAGES: [keyof StageMeans, string][] = [
   ["attacks", "Attacks"],

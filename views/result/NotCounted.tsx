@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { MOST_LISTED } from "../../analysis/result/breakdown";
+import { groupLeftOut } from "../../analysis/result/leftOutWording";
 import { Group, Section } from "../../components/Group";
 import { Text } from "../../components/Text";
 import { layout } from "../../components/theme";
 import type { LeftOut } from "../../models/army/leftOut";
 import { firstLines } from "../../utils/format";
-import { groupLeftOut } from "../../analysis/result/leftOutWording";
-import { MOST_LISTED } from "../../analysis/result/breakdown";
 
 export function NotCounted({ leftOut = [] }: { leftOut?: readonly LeftOut[] }): ReactNode {
   if (leftOut.length === 0) return null;

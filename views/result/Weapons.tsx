@@ -1,5 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { idleWeapons, mortalsMissed } from "../../analysis/result/breakdown";
+import { describeMortals } from "../../analysis/result/resultWording";
+import { describeNote } from "../../analysis/result/ruleWording";
 import { FigureRow } from "../../components/Figure";
 import { Group, Section } from "../../components/Group";
 import { Icon } from "../../components/Icon";
@@ -9,10 +12,7 @@ import { layout } from "../../components/theme";
 import { type Figures, type StageMeans, type WeaponExplanation, explain } from "../../engine";
 import type { Attack, Attacking } from "../../models/attack";
 import { formatMean } from "../../utils/format";
-import { describeMortals } from "../../analysis/result/resultWording";
-import { describeNote } from "../../analysis/result/ruleWording";
 import { formatRoll, weaponLine } from "../../utils/statLines";
-import { idleWeapons, mortalsMissed } from "../../analysis/result/breakdown";
 
 function Tick({ applied, text }: { applied: boolean; text: string }): ReactNode {
   return (

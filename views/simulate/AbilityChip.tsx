@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { Chip } from "../../components/Chip";
 import type { SharedAbility } from "../../analysis/simulate/switches";
+import { Chip } from "../../components/Chip";
 import { abilityTapped } from "../../state/simulation";
 import { useAppDispatch } from "../../state/store";
 import { counted, formatCount } from "../../utils/format";

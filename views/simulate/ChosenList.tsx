@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import type { UnitPick } from "../../analysis/simulate/picks";
 import { IconButton } from "../../components/Button";
 import { GroupedList } from "../../components/GroupedList";
 import { Text } from "../../components/Text";
 import { Touch } from "../../components/Touch";
 import { ROW_HEIGHT, layout } from "../../components/theme";
-import type { UnitPick } from "../../analysis/simulate/picks";
 import { movePick, removePicks } from "../../state/simulationPicks";
 import { useAppDispatch } from "../../state/store";
 import { useOwnSettings } from "./useOwnSettings";

@@ -1,11 +1,11 @@
 import { type ReactNode, useDeferredValue, useState } from "react";
 import { Animated, StyleSheet, View } from "react-native";
+import { type Sort, nextSort, rowOrder } from "../../analysis/simulate/grid";
 import { Page } from "../../components/Page";
 import { Text } from "../../components/Text";
 import { SPACE, layout } from "../../components/theme";
 import { selectGrid } from "../../state/simulationSelectors";
 import { useAppSelector } from "../../state/store";
-import { type Sort, nextSort, rowOrder } from "../../analysis/simulate/grid";
 import { GridBody } from "./GridBody";
 import { GridHeader } from "./GridHeader";
 import { Overview } from "./Overview";
