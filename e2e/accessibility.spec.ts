@@ -97,6 +97,8 @@ for (const [title, display] of Object.entries(DISPLAYS)) {
       await app.closeSheet();
       await app.run();
       await audit(page, "verdicts and grid");
+      // A short screen folds them.
+      if (display.viewport.height < 760) await app.tap(/^4 verdicts/);
       for (const topic of ["Loadouts", "Best buys", "Hard targets", "Toughness"]) {
         await app.tap(new RegExp(`^${topic}:`));
         await audit(page, topic);
