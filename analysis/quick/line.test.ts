@@ -22,7 +22,8 @@ test.each([
   ['48" 1 3+ 12 -3 D6+1 heavy', "1 shot 3+ S12 AP-3 D6+1 damage heavy"],
   ["3x melee 4 3+ 5 -2 3", "3x A4 WS3+ S5 AP-2 3 damage"],
   ["2x D6 shots torrent S5 assault ignores cover", "2x D6 shots S5 AP0 D1 auto hits ignores cover"],
-  ["D6+3 shots 4+ S10 AP-1 D D3 blast", "D6+3 shots 4+ S10 AP-1 D3 damage blast"],
+  ["D6+3 shots 4+ S10 AP-1 D D3 blast", "1x D6+3 shots 4+ S10 AP-1 D3 damage blast"],
+  ["1x 6 shots 3+ S4 rf6", "1x 6 shots 3+ S4 AP0 D1 rapid fire 6"],
   ["anti-vehicle 4+ 6 shots 3+ S6 twin", "6 shots 3+ S6 AP0 D1 twin-linked anti-vehicle 4+"],
   ["4 shots 3+ S9 -4 Dd6 melta 2 +1 to wound", "4 shots 3+ S9 AP-4 D6 damage +1 to wound melta 2"],
 ])("the attack “%s”", (line, meaning) => {
@@ -62,6 +63,11 @@ test.each([
   [attack, "20 shots 3+", "Add the Strength, as in S4."],
   [attack, "20 shots 3+ S4 letal hits", "“letal” is no stat or rule that a line can hold."],
   [attack, "20 shots 1+ S4", "The hit roll: Enter 2+ to 6+, or turn on Auto Hits."],
+  [
+    attack,
+    "20 shots 3+ S4 rapid fire 1",
+    "Rapid Fire 1 adds to each weapon. Say how many there are, as in 10x 2 shots.",
+  ],
   [target, "", "Add the Toughness, as in T4."],
   [target, "T40 3+", "Toughness: Enter a whole number from 1 to 14."],
 ])("an unclear line says why: %#", (read, line, why) => expect(read(line)).toEqual({ why }));

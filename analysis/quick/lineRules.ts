@@ -55,3 +55,8 @@ export function leadingRule(text: string, kind: Kind): [ActiveRule[], number] | 
   }
   return undefined;
 }
+
+/** Such a rule counts for each weapon, so the line must say how many there are. */
+export function addsAttacks({ key }: ActiveRule): boolean {
+  return key === "rapidFire" || key === "blast" || key === "blastAttacks";
+}

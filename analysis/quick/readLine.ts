@@ -1,12 +1,15 @@
 // Reads a unit as players write it: "20 shots 3+ S4 AP-1 D1 lethal hits", "10x T4 3+ 5++ W2".
-import { type ActiveRule, rulesFrom } from "../../models/activeRules";
+import { type ActiveRule, rulesFrom, titleOf } from "../../models/activeRules";
 import { type QuickRecord, kindOfQuick, schemaOfQuick } from "../../models/game";
 import type { Draft, Kind } from "../../models/profile";
 import { COMMON_KEYWORDS } from "../../utils/keywords";
-import { leadingRule } from "./lineRules";
+import { addsAttacks, leadingRule } from "./lineRules";
 import { NEEDED, SPELLINGS, STAT_NAMES, type Stats } from "./lineStats";
 
 export const MOST_LETTERS = 300;
+
+/** More attacks than this, without a count, are likely a whole squad's. */
+const MOST_FROM_ONE_WEAPON = 4;
 
 export interface Unclear {
   why: string;
@@ -126,6 +129,11 @@ export function readLine(typed: string, before: Draft): Draft | Unclear {
     (key) => !(key in parts.stats) && !(key === "skill" && hitsAlways),
   );
   if (missing) return { why: `Add ${NEEDED[kind][missing]}.` };
+  const perWeapon = parts.rules.find(addsAttacks);
+  if (perWeapon && !parts.stats.models && Number(parts.stats.attacks) > MOST_FROM_ONE_WEAPON)
+    return {
+      why: `${titleOf(perWeapon)} adds to each weapon. Say how many there are, as in 10x 2 shots.`,
+    };
   const record = recordOf(parts, before);
   const { data, error } = schemaOfQuick({ record }).safeParse(record);
   if (data) return data;

@@ -1,7 +1,9 @@
 // A quick unit as the line that reads back as it.
+import { activeRules } from "../../models/activeRules";
 import { NO_SAVE } from "../../models/limits";
 import type { AttackerDraft, DefenderDraft, Draft } from "../../models/profile";
 import { DEFENCES, ruleTitles } from "../../utils/statLines";
+import { addsAttacks } from "./lineRules";
 
 type Words = (string | false | null)[];
 
@@ -9,7 +11,7 @@ function attackWords({ models, weapons: [weapon] }: AttackerDraft): Words {
   const { kind, attacks, skill, strength, ap, damage, rules } = weapon;
   const isMelee = kind === "melee";
   return [
-    models > 1 && `${models}x`,
+    (models > 1 || activeRules(rules).some(addsAttacks)) && `${models}x`,
     isMelee
       ? `A${attacks.includes("D") ? " " : ""}${attacks}`
       : `${attacks} shot${attacks === "1" ? "" : "s"}`,
