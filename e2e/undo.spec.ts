@@ -82,6 +82,8 @@ for (const viewport of [
       await expect(page.getByRole("alert")).toHaveCount(0);
       const places = () =>
         Promise.all([/^Order/, "Done", "Close"].map((name) => app.button(name).boundingBox()));
+      // A trial click waits until the sheet has come to rest.
+      await app.button("Done").click({ trial: true });
       const before = await places();
       await app
         .button(/^Remove (?!all)/)

@@ -137,6 +137,8 @@ test("closing a quick target's sheet changes nothing, and one can be saved", asy
     await app.openPicker("defender");
     await app.tap("Set up a quick target");
     await app.fill({ Target: "5x T5 3+ 6++ W2" });
+    // The picker slides away meanwhile.
+    await expect(app.sheet).toHaveCount(1);
   };
   await setUp();
   await app.closeSheet();
