@@ -1,7 +1,7 @@
 // Reads a unit as players write it: "20 shots 3+ S4 AP-1 D1 lethal hits", "10x T4 3+ 5++ W2".
 import { type ActiveRule, rulesFrom, titleOf } from "../../models/activeRules";
-import { type QuickRecord, kindOfQuick, schemaOfQuick } from "../../models/game";
-import type { Draft, Kind } from "../../models/profile";
+import { type QuickRecord, schemaOfQuick } from "../../models/game";
+import { type Draft, type Kind, kindOf } from "../../models/profile";
 import { COMMON_KEYWORDS } from "../../utils/keywords";
 import { addsAttacks, leadingRule } from "./lineRules";
 import { NEEDED, SPELLINGS, STAT_NAMES, type Stats } from "./lineStats";
@@ -121,7 +121,7 @@ function recordOf({ stats, rules, keywords }: Parts, before: Draft): QuickRecord
 
 /** The unit that the line describes, in the place of `before`. */
 export function readLine(typed: string, before: Draft): Draft | Unclear {
-  const kind = kindOfQuick({ record: before });
+  const kind = kindOf(before);
   const parts = partsOf(tidy(typed), kind);
   if ("why" in parts) return parts;
   const hitsAlways = parts.rules.some(({ key }) => key === "autoHits");
